@@ -1,0 +1,23 @@
+import { TextInput } from 'react-native';
+
+// react-native-web reads the window's dimensions from visualViewport, when they are first requested.
+// On a wide window the root element is the phone-sized frame.
+const frameViewport = {
+  scale: 1,
+  get width(): number {
+    return document.documentElement.offsetWidth;
+  },
+  get height(): number {
+    return document.documentElement.offsetHeight;
+  },
+};
+Object.defineProperty(window, 'visualViewport', { value: frameViewport });
+
+// @gorhom/bottom-sheet calls this React Native function, which react-native-web lacks.
+Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+
+// Where navigator.connection exists NetInfo listens only to it, and it can miss a connectivity change.
+const { connection } = navigator as { connection?: EventTarget };
+for (const type of ['online', 'offline']) {
+  window.addEventListener(type, () => connection?.dispatchEvent(new Event('change')));
+}

@@ -1,0 +1,67 @@
+import type { ChannelToken, LocalNotification, PermissionStatus, PushChannel } from '@platform/pushChannel';
+
+const PERMISSION_KEY = 'preview:permission';
+const CHANNEL_ID_KEY = 'preview:channelId';
+const MAX_TIMEOUT_MS = 2 ** 31 - 1;
+
+/** The parts of the operating system that the preview draws. */
+interface SystemInterface {
+  showBanner(notification: LocalNotification, open: () => void): void;
+  showSettings(): void;
+}
+
+export function getPermission(): PermissionStatus {
+  const stored = localStorage.getItem(PERMISSION_KEY);
+  return stored === 'granted' || stored === 'denied' ? stored : 'undetermined';
+}
+
+export function setPermission(status: PermissionStatus): void {
+  localStorage.setItem(PERMISSION_KEY, status);
+}
+
+/** A PushChannel whose permission is a localStorage entry and whose alarms are timers of the page. */
+export function createFakePushChannel(system: SystemInterface): PushChannel {
+  const tokenListeners = new Set<(token: ChannelToken) => void>();
+  const openListeners = new Set<(path: string) => void>();
+  const timers = new Map<string, number>();
+
+  async function display(notification: LocalNotification): Promise<void> {
+    if (getPermission() !== 'granted') return;
+    system.showBanner(notification, () => openListeners.forEach(listener => listener(notification.path)));
+  }
+
+  return {
+    async register() {
+      const channelId = localStorage.getItem(CHANNEL_ID_KEY) ?? crypto.randomUUID();
+      localStorage.setItem(CHANNEL_ID_KEY, channelId);
+      const token: ChannelToken = { channelId, platform: 'android' };
+      tokenListeners.forEach(listener => listener(token));
+      return token;
+    },
+    onToken(listener) {
+      tokenListeners.add(listener);
+      return () => tokenListeners.delete(listener);
+    },
+    permissionStatus: async () => getPermission(),
+    async requestPermission() {
+      if (getPermission() === 'undetermined') setPermission('granted');
+      return getPermission();
+    },
+    openPermissionSettings: async () => system.showSettings(),
+    canScheduleExactly: async () => true,
+    openExactAlarmSettings: async () => system.showSettings(),
+    setCategoryNames: async () => {},
+    display,
+    async schedule(notification, fireAt) {
+      clearTimeout(timers.get(notification.id));
+      const delayMs = Math.min(fireAt - Date.now(), MAX_TIMEOUT_MS);
+      timers.set(notification.id, window.setTimeout(display, delayMs, notification));
+    },
+    cancelScheduled: async id => clearTimeout(timers.get(id)),
+    cancelAll: async () => timers.forEach(timer => clearTimeout(timer)),
+    onOpen(listener) {
+      openListeners.add(listener);
+      return () => openListeners.delete(listener);
+    },
+  };
+}
