@@ -1,0 +1,50 @@
+import cors from '@fastify/cors';
+import rateLimit from '@fastify/rate-limit';
+import Fastify, { LogController, type FastifyBaseLogger } from 'fastify';
+import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import type { Dependencies } from './dependencies.js';
+import { rejectUnknownRoute, sendError } from './plugins/errorHandler.js';
+import { registerOpenApi } from './plugins/openApi.js';
+import { registerRequestLog } from './plugins/requestLog.js';
+import { registerSecurityHeaders } from './plugins/securityHeaders.js';
+import type { Api } from './routes/api.js';
+import { registerHealthRoutes } from './routes/health/routes.js';
+import { registerUserRoutes } from './routes/userRoutes.js';
+
+const MAX_BODY_BYTES = 16 * 1024;
+const REQUEST_TIMEOUT_MS = 15_000;
+
+export async function createApp(dependencies: Dependencies): Promise<Api> {
+  const { config } = dependencies;
+  const loggerInstance: FastifyBaseLogger = dependencies.logger;
+  const app = Fastify({
+    loggerInstance,
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: config.trustProxy.length > 0 && config.trustProxy,
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    frameworkErrors: sendError,
+  }).withTypeProvider<ZodTypeProvider>();
+
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler(rejectUnknownRoute);
+
+  registerSecurityHeaders(app);
+  registerRequestLog(app);
+  await registerOpenApi(app);
+  if (config.corsOrigins.length > 0) {
+    await app.register(cors, {
+      origin: config.corsOrigins,
+      methods: ['GET', 'HEAD', 'POST', 'PUT', 'DELETE'],
+      exposedHeaders: ['Date', 'ETag', 'Retry-After'],
+      maxAge: 7200,
+    });
+  }
+  await app.register(rateLimit, { max: config.rateLimitPerMinute, timeWindow: 60_000, cache: 100_000 });
+
+  await registerHealthRoutes(app, dependencies);
+  await registerUserRoutes(app, dependencies);
+  return app;
+}

@@ -1,0 +1,107 @@
+import pg from 'pg';
+import type { Logger } from 'pino';
+import { CONNECTION_TIMEOUT_MS, type Queryable } from './pool.js';
+
+const RECONNECT_DELAY_MS = 500;
+const HEARTBEAT_INTERVAL_MS = 10_000;
+/** Every message travels on one PostgreSQL channel, so a subscription needs no round trip. */
+const POSTGRES_CHANNEL = 'laneside_changes';
+
+type Unsubscribe = () => void;
+
+/** Messages between server processes, over one LISTEN connection that reconnects by itself. */
+export interface ChangeFeed {
+  subscribe(channel: string, listener: (payload: string) => void): Unsubscribe;
+  /** Messages published while the connection was down are lost, so listeners reload their state. */
+  onReconnect(listener: () => void): Unsubscribe;
+  /** Rejects when the first connection fails. */
+  start(): Promise<void>;
+  stop(): Promise<void>;
+}
+
+/**
+ * Inside a transaction, the message is delivered on commit and identical messages are merged.
+ * `channel` has no colon, and `payload` stays under 7,900 bytes.
+ */
+export async function publishChange(db: Queryable, channel: string, payload = ''): Promise<void> {
+  await db.query('select pg_notify($1, $2)', [POSTGRES_CHANNEL, `${channel}:${payload}`]);
+}
+
+export function createChangeFeed(databaseUrl: string, logger: Logger): ChangeFeed {
+  const subscriptions = new Set<{ channel: string; listener: (payload: string) => void }>();
+  const reconnectListeners = new Set<() => void>();
+  let client: pg.Client | undefined;
+  let timer: NodeJS.Timeout | undefined;
+  let isStopped = false;
+
+  function dispatchMessage(message: string): void {
+    for (const { channel, listener } of subscriptions) {
+      if (message.startsWith(`${channel}:`)) listener(message.slice(channel.length + 1));
+    }
+  }
+
+  async function connect(): Promise<void> {
+    const connection = new pg.Client({
+      connectionString: databaseUrl,
+      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+      query_timeout: CONNECTION_TIMEOUT_MS,
+      application_name: 'laneside-listener',
+    });
+    connection.on('notification', ({ payload = '' }) => dispatchMessage(payload));
+    connection.on('error', error => handleFailure(connection, error));
+    try {
+      await connection.connect();
+      await connection.query(`listen ${POSTGRES_CHANNEL}`);
+    } catch (error) {
+      void connection.end();
+      throw error;
+    }
+    if (isStopped) return connection.end();
+
+    client = connection;
+    // A connection that the network dropped without a reset reports no error until it is used.
+    timer = setInterval(() => {
+      connection.query('select 1').catch((error: unknown) => handleFailure(connection, error));
+    }, HEARTBEAT_INTERVAL_MS);
+  }
+
+  function handleFailure(connection: pg.Client, error: unknown): void {
+    if (connection !== client) return;
+    logger.warn({ err: error }, 'LISTEN connection lost');
+    client = undefined;
+    clearInterval(timer);
+    void connection.end();
+    scheduleReconnect();
+  }
+
+  function scheduleReconnect(): void {
+    if (isStopped) return;
+    timer = setTimeout(() => void connect().then(announceReconnect, scheduleReconnect), RECONNECT_DELAY_MS);
+  }
+
+  function announceReconnect(): void {
+    if (isStopped) return;
+    logger.info('LISTEN connection restored');
+    for (const listener of reconnectListeners) listener();
+  }
+
+  return {
+    subscribe(channel, listener) {
+      const subscription = { channel, listener };
+      subscriptions.add(subscription);
+      return () => subscriptions.delete(subscription);
+    },
+    onReconnect(listener) {
+      reconnectListeners.add(listener);
+      return () => reconnectListeners.delete(listener);
+    },
+    start: connect,
+    async stop() {
+      const connection = client;
+      isStopped = true;
+      client = undefined;
+      clearTimeout(timer);
+      await connection?.end();
+    },
+  };
+}

@@ -1,0 +1,46 @@
+import type { Pool } from 'pg';
+import type { Logger } from 'pino';
+import type { Config } from './config.js';
+import { createChangeFeed, type ChangeFeed } from './db/changeFeed.js';
+import { createPool } from './db/pool.js';
+import { DEFAULT_FEED_INTERVALS, type FeedIntervals } from './feed/intervals.js';
+import { createLogger } from './logger.js';
+import { createPushDelivery, type PushDelivery } from './notifications/pushDelivery.js';
+
+export interface Clock {
+  now(): Date;
+}
+
+export interface Dependencies {
+  config: Config;
+  pool: Pool;
+  logger: Logger;
+  clock: Clock;
+  intervals: FeedIntervals;
+  pushDelivery: PushDelivery;
+  changeFeed: ChangeFeed;
+  /** The script that defines `Twitch.Player` on the stream page. */
+  twitchScriptUrl: string;
+  /** What precedes a path in a link that opens the app. */
+  appLinkPrefix: string;
+}
+
+export type DependencyOverrides = Partial<Omit<Dependencies, 'config' | 'pool' | 'changeFeed'>>;
+
+/** Opens no connection: the pool connects on first use, and the change feed on `start()`. */
+export function createDependencies(config: Config, overrides: DependencyOverrides = {}): Dependencies {
+  const logger = overrides.logger ?? createLogger(config.logLevel);
+  const pool = createPool(config.databaseUrl, logger);
+  return {
+    config,
+    pool,
+    logger,
+    clock: { now: () => new Date() },
+    intervals: DEFAULT_FEED_INTERVALS,
+    pushDelivery: createPushDelivery(pool),
+    changeFeed: createChangeFeed(config.databaseUrl, logger),
+    twitchScriptUrl: 'https://player.twitch.tv/js/embed/v1.js',
+    appLinkPrefix: 'laneside://',
+    ...overrides,
+  };
+}

@@ -1,0 +1,44 @@
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { isDatabaseUnavailable } from '../db/unavailability.js';
+import { ApiError, createInvalidRequestError } from '../errors.js';
+
+const CODE_BY_STATUS: Record<number, string> = {
+  404: 'not_found',
+  413: 'body_too_large',
+  415: 'unsupported_media_type',
+  429: 'rate_limited',
+};
+
+function convertError(error: FastifyError): ApiError {
+  if (error instanceof ApiError) return error;
+
+  const [issue] = error.validation ?? [];
+  if (issue) {
+    const parameter = issue.instancePath.split('/')[1] || (error.validationContext ?? 'request');
+    return createInvalidRequestError(parameter, issue.message ?? 'unexpected value');
+  }
+  const { statusCode = 500 } = error;
+  if (statusCode < 500) {
+    return new ApiError(statusCode, CODE_BY_STATUS[statusCode] ?? 'invalid_request', error.message);
+  }
+  if (isDatabaseUnavailable(error)) return new ApiError(503, 'unavailable', 'The database is unavailable');
+  return new ApiError(500, 'internal', 'Internal server error');
+}
+
+export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
+  const { statusCode, code, message } = convertError(error);
+  if (statusCode === 500) request.log.error({ err: error }, 'Request failed');
+  if (statusCode === 503) {
+    request.log.warn({ reason: error.message }, 'Service unavailable');
+    reply.header('retry-after', '1');
+  }
+  reply
+    .code(statusCode)
+    .header('cache-control', 'no-store')
+    .type('application/json; charset=utf-8')
+    .send(JSON.stringify({ code, message }));
+}
+
+export function rejectUnknownRoute(request: FastifyRequest): never {
+  throw new ApiError(404, 'not_found', `No ${request.method} route at this path`);
+}

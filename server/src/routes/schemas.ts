@@ -1,0 +1,24 @@
+import { z } from 'zod';
+
+export const idSchema = z.string().regex(/^[\w-]{1,64}$/, 'expected 1 to 64 letters, digits, "_" or "-"');
+export const idParamsSchema = z.object({ id: idSchema });
+
+/** A timestamp in a response: UTC, with milliseconds. */
+export const timestampSchema = z.string().meta({ format: 'date-time' });
+
+/** A timestamp in a request. The year range keeps it valid in PostgreSQL at any UTC offset. */
+export const timestampInputSchema = z.iso
+  .datetime({ offset: true, error: 'expected an ISO 8601 date-time such as 2027-01-31T17:00:00Z' })
+  .refine(text => text >= '1970' && text < '3000', 'expected a year from 1970 to 2999')
+  .transform(text => new Date(text));
+
+const errorSchema = z.object({ code: z.string(), message: z.string() }).meta({ id: 'ApiError' });
+
+/** Spread into every route's `response`. */
+export const errorResponses = { default: errorSchema };
+
+export function createPageSchema<Item extends z.ZodType>(
+  item: Item,
+): z.ZodObject<{ items: z.ZodArray<Item>; nextCursor: z.ZodNullable<z.ZodString> }> {
+  return z.object({ items: z.array(item), nextCursor: z.string().nullable() });
+}
