@@ -1,0 +1,23 @@
+import type { Match } from './types';
+
+/** The status as a fan reads it: a scheduled match is refined by the clock and the running series. */
+export type MatchPhase = Match['status'] | 'upNext' | 'startingSoon' | 'awaitingUpdate';
+
+const OVERDUE_LIMIT_MS = 6 * 3_600_000;
+
+export function getMatchPhase(match: Match, now: number): MatchPhase {
+  if (match.status !== 'scheduled') return match.status;
+  if (match.isUpNext) return 'upNext';
+  const overdueMs = now - Date.parse(match.startTime);
+  if (overdueMs < 0) return 'scheduled';
+  return overdueMs < OVERDUE_LIMIT_MS ? 'startingSoon' : 'awaitingUpdate';
+}
+
+export function getCurrentGameNumber(match: Match): number {
+  return Math.min(match.scoreA + match.scoreB + 1, match.bestOf);
+}
+
+export function getLosingSide(match: Match): 'A' | 'B' | null {
+  if (match.status !== 'completed' || match.scoreA === match.scoreB) return null;
+  return match.scoreA < match.scoreB ? 'A' : 'B';
+}

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { DataProvider } from '@data/DataProvider';
+import { ServicesProvider, type Services } from '@platform/services';
+import { ToastHost } from '@ui/shared/components/toast';
+
+import { CrashState } from './CrashState';
+import { NavigationRoot } from './navigation/NavigationRoot';
+import { LocaleProvider } from './providers/LocaleProvider';
+import { ThemeProvider } from './providers/ThemeProvider';
+
+export function App({ services }: { services: Services }): ReactElement {
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <ServicesProvider value={services}>
+          <DataProvider>
+            <ThemeProvider>
+              <LocaleProvider>
+                <ErrorBoundary FallbackComponent={CrashState}>
+                  <NavigationRoot />
+                </ErrorBoundary>
+                <ToastHost />
+              </LocaleProvider>
+            </ThemeProvider>
+          </DataProvider>
+        </ServicesProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

@@ -1,0 +1,43 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { DefaultTheme, NavigationContainer, type Theme as NavigationTheme } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { useServices } from '@platform/services';
+import { SignInSheet } from '@ui/features/auth/SignInSheet';
+import { NotificationSync } from '@ui/features/notifications/NotificationSync';
+import { useTheme, type Theme } from '@ui/shared/theme/theme';
+
+import { deepLinkConfig } from './deepLinks';
+import { ScreenStack } from './ScreenStack';
+
+function toNavigationTheme({ scheme, colors }: Theme): NavigationTheme {
+  return {
+    ...DefaultTheme,
+    dark: scheme === 'dark',
+    colors: {
+      primary: colors.primary,
+      background: colors.background,
+      card: colors.surface,
+      text: colors.text,
+      border: colors.border,
+      notification: colors.liveFill,
+    },
+  };
+}
+
+export function NavigationRoot(): ReactElement {
+  const theme = useTheme();
+  const { linkPrefixes } = useServices();
+  return (
+    <NavigationContainer
+      theme={toNavigationTheme(theme)}
+      linking={{ prefixes: linkPrefixes, config: deepLinkConfig }}
+    >
+      <BottomSheetModalProvider>
+        <ScreenStack />
+        <SignInSheet />
+        <NotificationSync />
+      </BottomSheetModalProvider>
+    </NavigationContainer>
+  );
+}

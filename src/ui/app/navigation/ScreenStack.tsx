@@ -1,0 +1,48 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+
+import { AboutScreen } from '@ui/features/account/screens/AboutScreen';
+import { AccountScreen } from '@ui/features/account/screens/AccountScreen';
+import { PrivacyScreen } from '@ui/features/account/screens/PrivacyScreen';
+import { SpoilersScreen } from '@ui/features/account/screens/SpoilersScreen';
+import { MagicLinkScreen } from '@ui/features/auth/screens/MagicLinkScreen';
+import { LeagueScreen } from '@ui/features/leagues/screens/LeagueScreen';
+import { MatchScreen } from '@ui/features/match/screens/MatchScreen';
+import { NewsDetailScreen } from '@ui/features/news/screens/NewsDetailScreen';
+import { NotificationSettingsScreen } from '@ui/features/notifications/screens/NotificationSettingsScreen';
+import { TeamPickerScreen } from '@ui/features/onboarding/screens/TeamPickerScreen';
+import { PlayerScreen } from '@ui/features/player/screens/PlayerScreen';
+import { BrowseScreen } from '@ui/features/search/screens/BrowseScreen';
+import { StreamScreen } from '@ui/features/stream/screens/StreamScreen';
+import { TeamMatchesScreen } from '@ui/features/team/screens/TeamMatchesScreen';
+import { TeamScreen } from '@ui/features/team/screens/TeamScreen';
+import type { StackRoutes } from '@ui/shared/navigation/routes';
+
+import { BottomTabs } from './BottomTabs';
+import { NotFoundScreen } from './NotFoundScreen';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+export function ScreenStack(): ReactElement {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false, orientation: 'portrait_up' }}>
+      <Stack.Screen name="Tabs" component={BottomTabs} />
+      <Stack.Screen name="Match" component={MatchScreen} />
+      <Stack.Screen name="Stream" component={StreamScreen} options={{ orientation: 'default' }} />
+      <Stack.Screen name="League" component={LeagueScreen} />
+      <Stack.Screen name="Team" component={TeamScreen} />
+      <Stack.Screen name="TeamMatches" component={TeamMatchesScreen} />
+      <Stack.Screen name="Player" component={PlayerScreen} />
+      <Stack.Screen name="NewsDetail" component={NewsDetailScreen} />
+      <Stack.Screen name="Search" component={BrowseScreen} />
+      <Stack.Screen name="Account" component={AccountScreen} />
+      <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
+      <Stack.Screen name="Spoilers" component={SpoilersScreen} />
+      <Stack.Screen name="Privacy" component={PrivacyScreen} />
+      <Stack.Screen name="About" component={AboutScreen} />
+      <Stack.Screen name="Onboarding" component={TeamPickerScreen} />
+      <Stack.Screen name="MagicLink" component={MagicLinkScreen} />
+      <Stack.Screen name="NotFound" component={NotFoundScreen} />
+    </Stack.Navigator>
+  );
+}

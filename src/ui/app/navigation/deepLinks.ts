@@ -1,0 +1,29 @@
+import type { LinkingOptions } from '@react-navigation/native';
+
+import type { StackRoutes } from '@ui/shared/navigation/routes';
+
+export const deepLinkConfig: LinkingOptions<StackRoutes>['config'] = {
+  // Back from a linked screen leads to the tabs.
+  initialRouteName: 'Tabs',
+  screens: {
+    Tabs: {
+      screens: { Home: '', Calendar: 'calendar', Leagues: 'leagues', News: 'news', Favourites: 'favourites' },
+    },
+    Match: 'matches/:matchId',
+    Stream: 'matches/:matchId/stream',
+    League: 'leagues/:leagueId',
+    Team: 'teams/:teamId',
+    TeamMatches: 'teams/:teamId/:list(upcoming|results)',
+    Player: 'players/:playerId',
+    NewsDetail: 'news/:newsId',
+    Search: 'search',
+    Account: 'account',
+    NotificationSettings: 'account/notifications',
+    Spoilers: 'account/spoilers',
+    Privacy: 'account/privacy',
+    About: 'account/about',
+    Onboarding: 'onboarding',
+    MagicLink: 'auth/magic',
+    NotFound: '*',
+  },
+};

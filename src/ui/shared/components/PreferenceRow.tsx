@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../theme/tokens';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Toggle } from './Toggle';
+import { Touchable } from './Touchable';
+
+type Props = {
+  icon: IconName;
+  title: string;
+  subtitle?: string;
+  onPress: () => void;
+  isDisabled?: boolean;
+} & (
+  { kind: 'link'; value?: string } | { kind: 'switch'; isOn: boolean } | { kind: 'action' | 'destructive' }
+);
+
+export function PreferenceRow(props: Props): ReactElement {
+  const { icon, title, subtitle, onPress, isDisabled } = props;
+  const isDestructive = props.kind === 'destructive';
+  const value = props.kind === 'link' ? props.value : undefined;
+  return (
+    <Touchable
+      role={props.kind === 'switch' ? 'switch' : 'button'}
+      label={value === undefined ? title : `${title}, ${value}`}
+      accessibilityHint={subtitle}
+      aria-checked={props.kind === 'switch' ? props.isOn : undefined}
+      disabled={isDisabled}
+      onPress={onPress}
+      style={styles.row}
+    >
+      <Icon name={icon} size={22} color={isDestructive ? 'loss' : 'textMuted'} />
+      <View style={styles.text}>
+        <Text variant="bodyStrong" color={isDestructive ? 'loss' : 'text'}>
+          {title}
+        </Text>
+        {subtitle !== undefined && (
+          <Text variant="small" color="textMuted">
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {props.kind === 'switch' && <Toggle isOn={props.isOn} />}
+      {props.kind === 'link' && (
+        <View style={styles.value}>
+          <Text variant="small" color="textMuted" align="right" style={styles.valueText}>
+            {value}
+          </Text>
+          <Icon name="chevron-right" size={20} color="textMuted" />
+        </View>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 54,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.md + 2,
+    paddingVertical: spacing.sm,
+  },
+  text: { flex: 1 },
+  value: { maxWidth: '45%', flexDirection: 'row', alignItems: 'center', gap: 2 },
+  valueText: { flexShrink: 1 },
+});

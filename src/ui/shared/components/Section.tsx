@@ -1,0 +1,53 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../theme/tokens';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+type Props = {
+  title: string;
+  /** `overline` suits settings and search results. */
+  variant?: 'title' | 'overline';
+  action?: { label: string; onPress: () => void };
+  children: ReactNode;
+};
+
+export function Section({ title, variant = 'title', action, children }: Props): ReactElement {
+  return (
+    <View style={styles.section}>
+      <View style={styles.header}>
+        <Text
+          role="heading"
+          variant={variant}
+          color={variant === 'title' ? 'text' : 'textMuted'}
+          style={[styles.title, variant === 'overline' && styles.overline]}
+        >
+          {title}
+        </Text>
+        {action && (
+          <Touchable
+            role="link"
+            label={`${action.label}, ${title}`}
+            onPress={action.onPress}
+            style={styles.action}
+          >
+            <Text variant="smallStrong" color="primary" align="right">
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: spacing.sm },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  title: { flex: 1 },
+  overline: { paddingHorizontal: spacing.xs },
+  // The touch target extends past the heading without making the row taller.
+  action: { justifyContent: 'center', marginVertical: -9 },
+});

@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { createStylesHook } from '../theme/theme';
+import { radii, spacing } from '../theme/tokens';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+type Props<T> = {
+  label: string;
+  options: { value: T; label: string }[];
+  value: T;
+  onChange: (value: T) => void;
+  isDisabled?: boolean;
+};
+
+export function SegmentedControl<T>({ label, options, value, onChange, isDisabled }: Props<T>): ReactElement {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.track}>
+      {options.map(option => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.label}
+            role="radio"
+            label={option.label}
+            aria-checked={isSelected}
+            disabled={isDisabled}
+            onPress={() => onChange(option.value)}
+            style={styles.target}
+          >
+            <View style={[styles.segment, isSelected && styles.selected]}>
+              <Text variant="smallStrong" color={isSelected ? 'text' : 'textMuted'} align="center">
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  track: { flexDirection: 'row', borderRadius: radii.field, backgroundColor: colors.background },
+  target: { flex: 1, padding: 3 },
+  segment: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    padding: spacing.xs,
+    borderRadius: radii.field - 3,
+    borderWidth: 1,
+    borderColor: colors.transparent,
+  },
+  selected: { backgroundColor: colors.surfaceRaised, borderColor: colors.border },
+}));

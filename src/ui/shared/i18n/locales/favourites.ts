@@ -1,0 +1,1 @@
+export const favouritesMessages = { en: {}, fr: {}, es: {} };

@@ -1,0 +1,1 @@
+export const leaguesMessages = { en: {}, fr: {}, es: {} };

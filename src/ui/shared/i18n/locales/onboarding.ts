@@ -1,0 +1,1 @@
+export const onboardingMessages = { en: {}, fr: {}, es: {} };

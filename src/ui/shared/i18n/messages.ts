@@ -1,0 +1,52 @@
+import { accountMessages } from './locales/account';
+import { authMessages } from './locales/auth';
+import { calendarMessages } from './locales/calendar';
+import { commonMessages } from './locales/common';
+import { favouritesMessages } from './locales/favourites';
+import { homeMessages } from './locales/home';
+import { leaguesMessages } from './locales/leagues';
+import { matchMessages } from './locales/match';
+import { newsMessages } from './locales/news';
+import { notificationsMessages } from './locales/notifications';
+import { onboardingMessages } from './locales/onboarding';
+import { playerMessages } from './locales/player';
+import { searchMessages } from './locales/search';
+import { streamMessages } from './locales/stream';
+import { teamMessages } from './locales/team';
+
+export const LANGUAGES = ['en', 'fr', 'es'] as const;
+export type Language = (typeof LANGUAGES)[number];
+
+const messagesByFeature = {
+  account: accountMessages,
+  auth: authMessages,
+  calendar: calendarMessages,
+  common: commonMessages,
+  favourites: favouritesMessages,
+  home: homeMessages,
+  leagues: leaguesMessages,
+  match: matchMessages,
+  news: newsMessages,
+  notifications: notificationsMessages,
+  onboarding: onboardingMessages,
+  player: playerMessages,
+  search: searchMessages,
+  stream: streamMessages,
+  team: teamMessages,
+};
+
+type EnglishMessages = {
+  [Feature in keyof typeof messagesByFeature]: (typeof messagesByFeature)[Feature]['en'];
+};
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: EnglishMessages };
+  }
+}
+
+export function getMessages(language: Language): Record<string, object> {
+  return Object.fromEntries(
+    Object.entries(messagesByFeature).map(([feature, messages]) => [feature, messages[language]]),
+  );
+}

@@ -1,0 +1,23 @@
+import 'intl-pluralrules';
+
+import { createInstance, type i18n } from 'i18next';
+import { findBestLanguageTag } from 'react-native-localize';
+
+import { getMessages, LANGUAGES, type Language } from './messages';
+
+export function resolveLanguage(preference: Language | 'system'): Language {
+  if (preference !== 'system') return preference;
+  return findBestLanguageTag(LANGUAGES)?.languageTag ?? 'en';
+}
+
+export function createTranslator(language: Language): i18n {
+  const translator = createInstance({
+    lng: language,
+    resources: { [language]: { translation: getMessages(language) } },
+    initAsync: false,
+    // Text components do not interpret markup, so escaping would show entities in team names.
+    interpolation: { escapeValue: false },
+  });
+  void translator.init();
+  return translator;
+}

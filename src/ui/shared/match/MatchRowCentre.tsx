@@ -1,0 +1,73 @@
+import type { TFunction } from 'i18next';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { getCurrentGameNumber } from '@domain/matchPhase';
+
+import { Text } from '../components/Text';
+import { joinDetails } from '../i18n/joinDetails';
+import { useTimeFormatter } from '../time/useTimeFormatter';
+import { getPhaseText } from './matchText';
+import { SeriesScore } from './SeriesScore';
+import { StatusPill } from './StatusPill';
+import type { MatchView } from './useMatchView';
+
+/** What the surrounding list does not already tell: `day` adds the date, `league` the date and the league. */
+export type MatchRowDetail = 'none' | 'day' | 'league';
+
+type Props = { view: MatchView; detail: MatchRowDetail };
+
+function getCaption(t: TFunction, { view: { match, phase }, detail }: Props, day: string): string {
+  const phaseText = getPhaseText(t, match, phase);
+  const bestOf = t('common.match.bestOfShort', { bestOf: match.bestOf });
+  const league = detail === 'league' && match.league.code;
+  switch (phase) {
+    case 'live': {
+      const game = t('common.match.game', { number: getCurrentGameNumber(match) });
+      return match.isScoreHidden ? joinDetails(phaseText, league) : joinDetails(league || phaseText, game);
+    }
+    case 'completed':
+      return joinDetails(detail === 'none' || match.isForfeit ? phaseText : day, league);
+    case 'scheduled':
+      return joinDetails(detail !== 'none' && day, league || bestOf);
+    case 'postponed':
+    case 'cancelled':
+      return league || bestOf;
+    default:
+      return phaseText;
+  }
+}
+
+export function MatchRowCentre({ view, detail }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { formatDay } = useTimeFormatter();
+  const { match, phase } = view;
+  const accentColor = phase === 'upNext' || phase === 'startingSoon' ? 'primary' : 'textMuted';
+  return (
+    <>
+      <View style={styles.headline}>
+        <Headline view={view} />
+      </View>
+      <Text variant="caption" color={phase === 'live' ? 'live' : accentColor} align="center">
+        {getCaption(t, { view, detail }, formatDay(match.startTime))}
+      </Text>
+    </>
+  );
+}
+
+function Headline({ view: { match, phase } }: { view: MatchView }): ReactElement | null {
+  const { formatTime } = useTimeFormatter();
+  if (match.isScoreHidden) return null;
+  if (phase === 'live' || phase === 'completed') {
+    return <SeriesScore match={match} variant="score" color={phase === 'live' ? 'live' : 'text'} />;
+  }
+  if (phase === 'postponed' || phase === 'cancelled') return <StatusPill status={phase} />;
+  return (
+    <Text variant="score" numberOfLines={1}>
+      {phase === 'upNext' ? `~${formatTime(match.startTime)}` : formatTime(match.startTime)}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({ headline: { minHeight: 26, justifyContent: 'center' } });

@@ -1,0 +1,63 @@
+import type { TFunction } from 'i18next';
+
+import type { MatchPhase } from '@domain/matchPhase';
+import type { ShownMatch } from '@domain/spoilers';
+import type { Match, Team } from '@domain/types';
+
+import { joinDetails } from '../i18n/joinDetails';
+import type { TimeFormatter } from '../time/timeFormatter';
+
+/** Returns the team's name or code, or the word for a team that is undecided or hidden. */
+export function getTeamText(
+  t: TFunction,
+  match: ShownMatch,
+  team: Team | null,
+  field: 'name' | 'code',
+): string {
+  return team?.[field] ?? t(match.areTeamsHidden ? 'common.spoilers.hiddenTeam' : 'common.match.tbd');
+}
+
+export function getMatchTitle(t: TFunction, match: ShownMatch, field: 'name' | 'code' = 'name'): string {
+  return t('common.match.versus', {
+    teamA: getTeamText(t, match, match.teamA, field),
+    teamB: getTeamText(t, match, match.teamB, field),
+  });
+}
+
+export function getStageText(match: Match): string {
+  return joinDetails(match.stage, match.round !== match.stage && match.round);
+}
+
+export function getPhaseText(t: TFunction, match: ShownMatch, phase: MatchPhase): string {
+  return t(match.isForfeit ? 'common.match.forfeit' : `common.phase.${phase}`);
+}
+
+function describeProgress(
+  t: TFunction,
+  formatter: TimeFormatter,
+  match: ShownMatch,
+  phase: MatchPhase,
+): string {
+  if (match.isScoreHidden) return t('common.spoilers.hiddenScore');
+  if (phase === 'live' || phase === 'completed') {
+    return t('common.match.spokenScore', { scoreA: match.scoreA, scoreB: match.scoreB });
+  }
+  const time = formatter.formatTime(match.startTime);
+  if (phase === 'upNext') return t('common.match.estimatedTime', { time });
+  return `${formatter.formatDay(match.startTime)} ${time}`;
+}
+
+/** The one sentence that a screen reader says for a match. */
+export function describeMatch(
+  t: TFunction,
+  formatter: TimeFormatter,
+  match: ShownMatch,
+  phase: MatchPhase,
+): string {
+  return [
+    getMatchTitle(t, match),
+    match.league.code,
+    getPhaseText(t, match, phase),
+    describeProgress(t, formatter, match, phase),
+  ].join(', ');
+}

@@ -1,0 +1,40 @@
+import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native';
+
+export type TabRoutes = {
+  Home: undefined;
+  Calendar: undefined;
+  Leagues: undefined;
+  News: undefined;
+  Favourites: undefined;
+};
+
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Match: { matchId: string };
+  Stream: { matchId: string };
+  League: { leagueId: string };
+  Team: { teamId: string };
+  TeamMatches: { teamId: string; list: 'upcoming' | 'results' };
+  Player: { playerId: string };
+  NewsDetail: { newsId: string };
+  Search: undefined;
+  Account: undefined;
+  NotificationSettings: undefined;
+  Spoilers: undefined;
+  Privacy: undefined;
+  About: undefined;
+  Onboarding: undefined;
+  MagicLink: { token?: string } | undefined;
+  NotFound: undefined;
+};
+
+export type ScreenProps<Name extends keyof StackRoutes> = { route: RouteProp<StackRoutes, Name> };
+
+// React Navigation types useNavigation() through this global interface.
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends StackRoutes {}
+  }
+}

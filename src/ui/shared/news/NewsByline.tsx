@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { NewsItem } from '@domain/types';
+
+import { Text } from '../components/Text';
+import { spacing } from '../theme/tokens';
+
+export function NewsByline({
+  category,
+  time,
+}: {
+  category: NewsItem['category'];
+  time: string;
+}): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.byline}>
+      <Text variant="overline" color="primary">
+        {t(`common.category.${category}`)}
+      </Text>
+      <Text variant="caption" color="textMuted">{`· ${time}`}</Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  byline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.xs + 2 },
+});

@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '../components/Button';
+import { Icon, type IconName } from '../components/Icon';
+import { Text } from '../components/Text';
+import { createStylesHook } from '../theme/theme';
+import { radii, spacing } from '../theme/tokens';
+
+type Props = {
+  icon: IconName;
+  title: string;
+  hint: string;
+  action?: { label: string; onPress: () => void };
+};
+
+/** An empty or error state, centred in the space that its parent leaves. */
+export function MessageState({ icon, title, hint, action }: Props): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.state}>
+      <View style={styles.badge}>
+        <Icon name={icon} size={34} color="primary" />
+      </View>
+      <Text variant="title" role="heading" align="center">
+        {title}
+      </Text>
+      <Text color="textMuted" align="center">
+        {hint}
+      </Text>
+      {action && (
+        <View style={styles.action}>
+          <Button label={action.label} onPress={action.onPress} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  state: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    padding: spacing.xxl,
+  },
+  badge: {
+    width: 72,
+    height: 72,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginBottom: spacing.md,
+    borderRadius: radii.pill,
+    backgroundColor: colors.primarySoft,
+  },
+  action: { marginTop: spacing.md },
+}));

@@ -1,0 +1,97 @@
+import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
+import { enGB } from 'date-fns/locale/en-GB';
+import { es } from 'date-fns/locale/es';
+import { fr } from 'date-fns/locale/fr';
+import type { TFunction } from 'i18next';
+
+import { countDaysBetween, getDayKey, type DayKey } from '@domain/days';
+
+import type { Language } from '../i18n/messages';
+
+type Instant = string | number;
+
+type TimeSettings = {
+  t: TFunction;
+  language: Language;
+  timeZone: string;
+  is24HourClock: boolean;
+  today: DayKey;
+};
+
+export type TimeFormatter = {
+  timeZone: string;
+  today: DayKey;
+  /** "20:30" or "8:30 PM". */
+  formatTime: (instant: Instant) => string;
+  /** "Today", "Tomorrow", "Yesterday", "Sun 17 Jan", or "17 Jan 2025" for a distant day. */
+  formatDay: (instant: Instant) => string;
+  /** "Today", "Tomorrow", "Yesterday", or null for any other day. */
+  getRelativeDayName: (day: DayKey) => string | null;
+  /** "Saturday 23 January", with the year for a distant day. */
+  formatLongDay: (day: DayKey) => string;
+  /** Formats `day` with a date-fns pattern in the current language. */
+  formatDayKey: (day: DayKey, pattern: string) => string;
+  /** "5 min ago", "2 h ago", "Yesterday" or "20 Jan". */
+  formatAge: (instant: Instant, now: number) => string;
+};
+
+const DATE_LOCALES = { en: enGB, fr, es };
+const MINUTE_MS = 60_000;
+const MAX_DAYS_WITHOUT_YEAR = 180;
+
+export function createTimeFormatter({
+  t,
+  language,
+  timeZone,
+  is24HourClock,
+  today,
+}: TimeSettings): TimeFormatter {
+  const locale = DATE_LOCALES[language];
+
+  function formatTime(instant: Instant): string {
+    return formatInTimeZone(new Date(instant), timeZone, is24HourClock ? 'HH:mm' : 'h:mm a', { locale });
+  }
+
+  function formatDayKey(day: DayKey, pattern: string): string {
+    return formatInTimeZone(new Date(`${day}T12:00:00Z`), 'UTC', pattern, { locale });
+  }
+
+  function getRelativeDayName(day: DayKey): string | null {
+    const dayCount = countDaysBetween(today, day);
+    if (dayCount === 0) return t('common.time.today');
+    if (dayCount === 1) return t('common.time.tomorrow');
+    return dayCount === -1 ? t('common.time.yesterday') : null;
+  }
+
+  function isDistant(day: DayKey): boolean {
+    return Math.abs(countDaysBetween(today, day)) > MAX_DAYS_WITHOUT_YEAR;
+  }
+
+  function formatDayWithPattern(instant: Instant, nearPattern: string): string {
+    const day = getDayKey(instant, timeZone);
+    return (
+      getRelativeDayName(day) ??
+      formatDayKey(day, isDistant(day) ? t('common.time.dayMonthYear') : nearPattern)
+    );
+  }
+
+  function formatAge(instant: Instant, now: number): string {
+    const minutes = Math.floor((now - new Date(instant).getTime()) / MINUTE_MS);
+    if (minutes < 1) return t('common.time.justNow');
+    if (minutes < 60) return t('common.time.minutesAgo', { minutes });
+    if (minutes < 24 * 60) return t('common.time.hoursAgo', { hours: Math.floor(minutes / 60) });
+    return formatDayWithPattern(instant, t('common.time.dayMonth'));
+  }
+
+  return {
+    timeZone,
+    today,
+    formatTime,
+    formatDay: instant => formatDayWithPattern(instant, t('common.time.shortDay')),
+    getRelativeDayName,
+    formatLongDay: day =>
+      formatDayKey(day, t(isDistant(day) ? 'common.time.longDayWithYear' : 'common.time.longDay')),
+    formatDayKey,
+    formatAge,
+  };
+}
