@@ -1,0 +1,28 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { applyQueuedChanges, filterByKind, getTargetId, type FavouriteTarget } from '@domain/followChanges';
+import type { FavouriteKind } from '@domain/types';
+
+import { useSessionApi } from '../dataContext';
+import { useStoreSelector } from '../store/hooks';
+import { selectQueue } from '../store/queue';
+import { selectUserId } from '../store/session';
+import { getFavouritesQuery } from './follows';
+import { useResource, type Resource } from './resource';
+
+/** The signed-in user's favourites, queued changes included. */
+export function useFavourites(): Resource<FavouriteTarget[]> {
+  const resource = useResource(getFavouritesQuery(useSessionApi(), useStoreSelector(selectUserId)));
+  const favourites = applyQueuedChanges(resource.data ?? [], useStoreSelector(selectQueue));
+  // Queued additions are listed even when the confirmed list has never loaded.
+  const isKnown = resource.data !== undefined || (resource.failure !== null && favourites.length > 0);
+  return { ...resource, data: isKnown ? favourites : undefined };
+}
+
+/** The ids of the favourites of one kind, queued changes included. Empty for a guest. */
+export function useFavouriteIds(kind: FavouriteKind): string[] {
+  const query = getFavouritesQuery(useSessionApi(), useStoreSelector(selectUserId));
+  const { data: confirmed } = useQuery({ ...query, enabled: false });
+  const favourites = applyQueuedChanges(confirmed ?? [], useStoreSelector(selectQueue));
+  return filterByKind(favourites, kind).map(getTargetId);
+}

@@ -1,0 +1,131 @@
+import { useIsFocused } from '@react-navigation/native';
+import {
+  onlineManager,
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+  type QueryKey,
+  type UseQueryOptions,
+} from '@tanstack/react-query';
+
+import type { Page } from '@domain/types';
+
+import { getErrorCode } from '../api/errors';
+import { useIsOnline } from '../useIsOnline';
+
+export const POLL_INTERVAL_MS = 30_000;
+
+export interface ResourceFailure {
+  /** `offline`: no connection. `unreachable`: a request failed on a connected device. */
+  kind: 'offline' | 'unreachable' | 'not-found';
+  /** When `data` was fetched, in milliseconds; 0 without data. */
+  updatedAt: number;
+}
+
+export interface Resource<Data> {
+  data: Data | undefined;
+  failure: ResourceFailure | null;
+  /** Fetches again unless the data is fresh. */
+  refresh(): Promise<void>;
+  /** Fetches again, fresh or not. */
+  retry(): Promise<void>;
+}
+
+export interface PagedResource<Item> extends Resource<Item[]> {
+  hasMore: boolean;
+  isLoadingMore: boolean;
+  loadMore(): void;
+}
+
+interface QueryResult<Data> {
+  data: Data | undefined;
+  dataUpdatedAt: number;
+  error: Error | null;
+}
+
+interface PagedResourceOptions<Item> {
+  queryKey: QueryKey;
+  fetchPage(cursor: string | undefined): Promise<Page<Item>>;
+  /** Continues a list whose first page came with another resource. Nothing is fetched before `loadMore`. */
+  startCursor?: string | null;
+}
+
+function getFailureKind(isOnline: boolean, error: Error | null): ResourceFailure['kind'] | null {
+  if (!isOnline) return 'offline';
+  if (!error) return null;
+  return getErrorCode(error) === 'not_found' ? 'not-found' : 'unreachable';
+}
+
+/** An offline fetch pauses until the connection returns, so the caller stops waiting when the device is offline. */
+function fetchWhileOnline(startFetch: () => Promise<unknown>): Promise<void> {
+  if (!onlineManager.isOnline()) return Promise.resolve();
+  return new Promise(resolve => {
+    const unsubscribe = onlineManager.subscribe(() => resolve());
+    void startFetch().finally(() => {
+      unsubscribe();
+      resolve();
+    });
+  });
+}
+
+function useQueryResource<Data>(
+  queryKey: QueryKey,
+  { data, dataUpdatedAt, error }: QueryResult<Data>,
+  refetch: () => Promise<unknown>,
+): Resource<Data> {
+  const queryClient = useQueryClient();
+  const kind = getFailureKind(useIsOnline(), error);
+
+  function refetchIfStale(): Promise<unknown> {
+    const isStale = queryClient.getQueryCache().find({ queryKey })?.isStale();
+    return isStale || error ? refetch() : Promise.resolve();
+  }
+
+  return {
+    data,
+    failure: kind && { kind, updatedAt: dataUpdatedAt },
+    refresh: () => fetchWhileOnline(refetchIfStale),
+    retry: () => fetchWhileOnline(refetch),
+  };
+}
+
+/** Observes a query while its screen is focused, so a covered screen neither polls nor renders. */
+export function useResource<Data>(options: UseQueryOptions<Data>): Resource<Data> {
+  const result = useQuery({ ...options, subscribed: useIsFocused(), notifyOnChangeProps: ['data', 'error'] });
+  return useQueryResource(options.queryKey, result, () => result.refetch({ cancelRefetch: false }));
+}
+
+/** A rescheduled item can appear on two pages that were fetched at different times. */
+export function mergePages<Item extends { id: string }>({ pages }: { pages: Page<Item>[] }): Item[] {
+  return [...new Map(pages.flatMap(page => page.items).map(item => [item.id, item])).values()];
+}
+
+export function usePagedResource<Item extends { id: string }>({
+  queryKey,
+  fetchPage,
+  startCursor,
+}: PagedResourceOptions<Item>): PagedResource<Item> {
+  const result = useInfiniteQuery<Page<Item>, Error, Item[], QueryKey, string | null>({
+    queryKey,
+    queryFn: ({ pageParam }) => fetchPage(pageParam ?? undefined),
+    initialPageParam: startCursor ?? null,
+    getNextPageParam: page => page.nextCursor,
+    select: mergePages,
+    enabled: query => startCursor === undefined || query.state.data !== undefined,
+    subscribed: useIsFocused(),
+    notifyOnChangeProps: ['data', 'error', 'hasNextPage', 'isFetchingNextPage'],
+  });
+  const resource = useQueryResource(queryKey, result, () =>
+    result.isFetchNextPageError ? result.fetchNextPage() : result.refetch({ cancelRefetch: false }),
+  );
+  const hasMore = result.data ? result.hasNextPage : Boolean(startCursor);
+
+  return {
+    ...resource,
+    hasMore,
+    isLoadingMore: result.isFetchingNextPage,
+    loadMore: () => {
+      if (hasMore && !result.isFetchingNextPage) void fetchWhileOnline(result.fetchNextPage);
+    },
+  };
+}

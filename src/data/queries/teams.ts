@@ -1,0 +1,25 @@
+import type { Team, TeamDetail } from '@domain/types';
+
+import { readBody, type ApiClient } from '../api/client';
+import { usePublicApi } from '../dataContext';
+import { createQueryKey } from './queryClient';
+import { useResource, type Resource } from './resource';
+
+async function fetchTeams(api: ApiClient, cursor?: string): Promise<Team[]> {
+  const { items, nextCursor } = await readBody(api.GET('/teams', { params: { query: { cursor } } }));
+  return nextCursor ? [...items, ...(await fetchTeams(api, nextCursor))] : items;
+}
+
+/** The teams of every regional league's current split, by league and name. */
+export function useTeams(): Resource<Team[]> {
+  const api = usePublicApi();
+  return useResource({ queryKey: createQueryKey(null, 'teams'), queryFn: () => fetchTeams(api) });
+}
+
+export function useTeam(id: string): Resource<TeamDetail> {
+  const api = usePublicApi();
+  return useResource({
+    queryKey: createQueryKey(null, 'team', id),
+    queryFn: () => readBody(api.GET('/teams/{id}', { params: { path: { id } } })),
+  });
+}

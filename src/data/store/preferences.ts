@@ -1,0 +1,55 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import { DEFAULT_SPOILER_SETTINGS, type SpoilerSettings } from '@domain/spoilers';
+
+export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
+export const LANGUAGE_PREFERENCES = ['system', 'en', 'fr', 'es'] as const;
+
+// More than two seasons of matches in every league, and about 100 kB in storage.
+const MAX_REVEALED_KEY_COUNT = 5_000;
+
+export interface Preferences {
+  theme: (typeof THEME_PREFERENCES)[number];
+  language: (typeof LANGUAGE_PREFERENCES)[number];
+  spoilers: SpoilerSettings;
+}
+
+const initialState: Preferences = { theme: 'system', language: 'system', spoilers: DEFAULT_SPOILER_SETTINGS };
+
+export const preferencesSlice = createSlice({
+  name: 'preferences',
+  initialState,
+  reducers: {
+    themeChosen(state, { payload }: PayloadAction<Preferences['theme']>) {
+      state.theme = payload;
+    },
+    languageChosen(state, { payload }: PayloadAction<Preferences['language']>) {
+      state.language = payload;
+    },
+    spoilerProtectionSwitched(state, { payload }: PayloadAction<boolean>) {
+      state.spoilers.isEnabled = payload;
+    },
+    spoilerLeaguesChosen(state, { payload }: PayloadAction<SpoilerSettings['leagueIds']>) {
+      state.spoilers.leagueIds = payload;
+    },
+    spoilerRevealed({ spoilers }, { payload: key }: PayloadAction<string>) {
+      if (spoilers.revealedKeys.includes(key)) return;
+      spoilers.revealedKeys = [...spoilers.revealedKeys, key].slice(-MAX_REVEALED_KEY_COUNT);
+    },
+  },
+  selectors: {
+    selectThemePreference: state => state.theme,
+    selectLanguagePreference: state => state.language,
+    selectSpoilerSettings: state => state.spoilers,
+  },
+});
+
+export const {
+  themeChosen,
+  languageChosen,
+  spoilerProtectionSwitched,
+  spoilerLeaguesChosen,
+  spoilerRevealed,
+} = preferencesSlice.actions;
+export const { selectThemePreference, selectLanguagePreference, selectSpoilerSettings } =
+  preferencesSlice.selectors;

@@ -1,0 +1,55 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import type { FollowTarget } from '@domain/followChanges';
+
+import { sessionStarted } from './session';
+
+export type SignInIntent = 'sign-in' | 'sign-up';
+
+export interface MagicLinkRequest {
+  email: string;
+  intent: SignInIntent;
+  /** Proves on redemption that this device requested the link. */
+  requestSecret: string;
+  /** The guest's star or bell, completed when the link is redeemed. */
+  pendingTarget: FollowTarget | null;
+}
+
+export interface SignInState {
+  /** The open sign-in sheet, with the guest's star or bell if one opened it. */
+  prompt: { pendingTarget: FollowTarget | null } | null;
+  magicLinkRequest: MagicLinkRequest | null;
+}
+
+const initialState: SignInState = { prompt: null, magicLinkRequest: null };
+
+export const signInSlice = createSlice({
+  name: 'signIn',
+  initialState,
+  reducers: {
+    signInPrompted(state, { payload: pendingTarget }: PayloadAction<FollowTarget | null>) {
+      state.prompt = { pendingTarget };
+    },
+    signInDismissed(state) {
+      state.prompt = null;
+      if (state.magicLinkRequest) state.magicLinkRequest.pendingTarget = null;
+    },
+    /** The sheet closes for the link's own screen, which completes the pending action. */
+    magicLinkOpened(state) {
+      state.prompt = null;
+    },
+    magicLinkRequested(state, { payload }: PayloadAction<MagicLinkRequest>) {
+      state.magicLinkRequest = payload;
+    },
+  },
+  extraReducers: builder => {
+    builder.addCase(sessionStarted, () => initialState);
+  },
+  selectors: {
+    selectSignInPrompt: state => state.prompt,
+    selectMagicLinkRequest: state => state.magicLinkRequest,
+  },
+});
+
+export const { signInPrompted, signInDismissed, magicLinkOpened, magicLinkRequested } = signInSlice.actions;
+export const { selectSignInPrompt, selectMagicLinkRequest } = signInSlice.selectors;

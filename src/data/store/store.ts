@@ -1,0 +1,54 @@
+import {
+  addListener,
+  combineSlices,
+  configureStore,
+  createListenerMiddleware,
+  type Store,
+  type ThunkDispatch,
+  type UnknownAction,
+  type UnsubscribeListener,
+} from '@reduxjs/toolkit';
+
+import { clockSlice } from './clock';
+import { preferencesSlice } from './preferences';
+import { queueSlice } from './queue';
+import { sessionSlice } from './session';
+import { signInSlice } from './signIn';
+
+const reducer = combineSlices(clockSlice, preferencesSlice, queueSlice, sessionSlice, signInSlice);
+
+export type StoreState = ReturnType<typeof reducer>;
+export type StoreDispatch = ThunkDispatch<StoreState, undefined, UnknownAction> &
+  ((action: ReturnType<typeof addListener>) => UnsubscribeListener);
+export type AppStore = Omit<Store<StoreState>, 'dispatch'> & { dispatch: StoreDispatch } & Store<StoreState>;
+
+export interface ActionMatcher<Action extends UnknownAction> {
+  match(action: unknown): action is Action;
+}
+
+export function createAppStore(preloadedState: Partial<StoreState>): AppStore {
+  return configureStore({
+    reducer,
+    preloadedState,
+    middleware: getDefaultMiddleware =>
+      // Immer freezes the state, and the slices' types admit only JSON, so both development checks are redundant.
+      getDefaultMiddleware({ immutableCheck: false, serializableCheck: false }).prepend(
+        createListenerMiddleware().middleware,
+      ),
+  });
+}
+
+/** Calls `listener` after each matching action has been reduced. Returns the function that unsubscribes. */
+export function subscribeToAction<Action extends UnknownAction>(
+  store: AppStore,
+  actionCreator: ActionMatcher<Action>,
+  listener: (action: Action) => void,
+): () => void {
+  const unsubscribe = store.dispatch(
+    addListener({
+      predicate: (action): action is Action => actionCreator.match(action),
+      effect: action => listener(action),
+    }),
+  ) as unknown as UnsubscribeListener;
+  return () => unsubscribe();
+}

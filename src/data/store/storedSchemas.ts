@@ -1,0 +1,60 @@
+import { z } from 'zod';
+
+import type { FollowTarget } from '@domain/followChanges';
+
+import { LANGUAGE_PREFERENCES, THEME_PREFERENCES } from './preferences';
+import type { StoreState } from './store';
+
+const namedRecordSchema = z.object({ id: z.string(), name: z.string() });
+
+// Only the fields that send and name a change are required, so a queue outlives a change of the API's records.
+const requiredTargetFieldsSchema = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('team'), team: namedRecordSchema }),
+  z.object({ kind: z.literal('league'), league: namedRecordSchema }),
+  z.object({ kind: z.literal('player'), player: z.object({ id: z.string(), handle: z.string() }) }),
+  z.object({ kind: z.literal('reminder'), matchId: z.string() }),
+]);
+const targetSchema = z.custom<FollowTarget>(value => requiredTargetFieldsSchema.safeParse(value).success);
+
+export const storedSliceSchemas: { [Name in keyof StoreState]: z.ZodType<StoreState[Name]> } = {
+  clock: z.object({ offsetMs: z.number(), lastChangedAt: z.number() }),
+  preferences: z.object({
+    theme: z.enum(THEME_PREFERENCES),
+    language: z.enum(LANGUAGE_PREFERENCES),
+    spoilers: z.object({
+      isEnabled: z.boolean(),
+      leagueIds: z.array(z.string()).nullable(),
+      revealedKeys: z.array(z.string()),
+    }),
+  }),
+  queue: z.record(
+    z.string(),
+    z.array(z.object({ target: targetSchema, isActive: z.boolean(), changedAt: z.number() })),
+  ),
+  session: z.object({
+    current: z
+      .object({
+        token: z.string(),
+        user: z.object({
+          userId: z.string(),
+          email: z.string(),
+          createdAt: z.iso.datetime({ offset: true }),
+          hasPassword: z.boolean(),
+        }),
+      })
+      .nullable(),
+  }),
+  signIn: z
+    .object({
+      magicLinkRequest: z
+        .object({
+          email: z.string(),
+          intent: z.enum(['sign-in', 'sign-up']),
+          requestSecret: z.string(),
+          pendingTarget: targetSchema.nullable(),
+        })
+        .nullable(),
+    })
+    // The sheet does not reopen at launch.
+    .transform(stored => ({ ...stored, prompt: null })),
+};

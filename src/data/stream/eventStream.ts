@@ -1,0 +1,77 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import type { EventSourceMessage } from 'eventsource-parser';
+
+import type { Services } from '@platform/services';
+
+import { parseComponent } from '../api/validation';
+import { getBackoffDelayMs } from '../backoff';
+import type { DataLayer } from '../dataContext';
+import { subscribeToDeviceState } from '../deviceState';
+import { holdsMatches } from '../queries/queryClient';
+import { expireSession, selectSession } from '../store/session';
+import { matchScheduleChanged, notificationReceived, streamOpened } from './actions';
+import { openConnection } from './connection';
+import { patchMatch } from './patchMatch';
+
+export type EventStreamServices = Pick<Services, 'apiBaseUrl' | 'fetchStream'>;
+
+/** Holds one connection, as the current user, while the app is online and in the foreground. */
+export function startEventStream(
+  { store, queryClient }: DataLayer,
+  services: EventStreamServices,
+): () => void {
+  let connection: { token: string | undefined; close(): void } | undefined;
+  let refreshTimer: ReturnType<typeof setTimeout> | undefined;
+  let mayHaveMissedEvents = false;
+
+  /** The delay merges a burst of events into one refetch, and spreads the refetches of all devices. */
+  function scheduleListRefresh(): void {
+    refreshTimer ??= setTimeout(() => {
+      refreshTimer = undefined;
+      void queryClient.invalidateQueries({ predicate: holdsMatches });
+      store.dispatch(matchScheduleChanged());
+    }, getBackoffDelayMs(0));
+  }
+
+  function handleOpen(): void {
+    if (mayHaveMissedEvents) scheduleListRefresh();
+    mayHaveMissedEvents = true;
+    store.dispatch(streamOpened());
+  }
+
+  // An event of the wrong shape throws, which ends the connection; the next one catches up.
+  function handleEvent({ event, data }: EventSourceMessage): void {
+    if (event === 'notification') store.dispatch(notificationReceived(parseComponent('PushMessage', data)));
+    if (event === 'match' && patchMatch(queryClient, parseComponent('Match', data)).areListsOutdated) {
+      scheduleListRefresh();
+    }
+  }
+
+  function updateConnection(): void {
+    const token = selectSession(store.getState())?.token;
+    const shouldConnect = onlineManager.isOnline() && focusManager.isFocused();
+    if (shouldConnect && connection && connection.token === token) return;
+
+    connection?.close();
+    connection = undefined;
+    if (!shouldConnect) return;
+    const close = openConnection({
+      url: `${services.apiBaseUrl}/events`,
+      token,
+      fetchStream: services.fetchStream,
+      onOpen: handleOpen,
+      onEvent: handleEvent,
+      onUnauthorized: () => token && store.dispatch(expireSession(token)),
+    });
+    connection = { token, close };
+  }
+
+  const stopFunctions = [store.subscribe(updateConnection), subscribeToDeviceState(updateConnection)];
+  updateConnection();
+
+  return () => {
+    stopFunctions.forEach(stop => stop());
+    clearTimeout(refreshTimer);
+    connection?.close();
+  };
+}

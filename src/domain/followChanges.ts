@@ -1,0 +1,74 @@
+import type { FavouriteKind, League, Match, PlayerWithTeam, Team } from './types';
+
+export const FAVOURITE_LIMIT_PER_KIND = 50;
+
+/** A favourite with the record that names it, so that it can be listed before the server has it. */
+export type FavouriteTarget =
+  | { kind: 'team'; team: Team; nextMatch?: Match | null }
+  | { kind: 'league'; league: League }
+  | { kind: 'player'; player: PlayerWithTeam };
+
+export type FollowTarget = FavouriteTarget | { kind: 'reminder'; matchId: string };
+
+export interface FollowChange {
+  target: FollowTarget;
+  /** True adds the favourite or reminder; false removes it. */
+  isActive: boolean;
+  /** Milliseconds on the server's clock. Unique on this device, so it also identifies the change. */
+  changedAt: number;
+}
+
+export function getTargetId(target: FollowTarget): string {
+  switch (target.kind) {
+    case 'team':
+      return target.team.id;
+    case 'league':
+      return target.league.id;
+    case 'player':
+      return target.player.id;
+    case 'reminder':
+      return target.matchId;
+  }
+}
+
+export function getTargetName(target: FavouriteTarget): string {
+  switch (target.kind) {
+    case 'team':
+      return target.team.name;
+    case 'league':
+      return target.league.kind === 'regional' ? target.league.code : target.league.name;
+    case 'player':
+      return target.player.handle;
+  }
+}
+
+export function isSameTarget(first: FollowTarget, second: FollowTarget): boolean {
+  return first.kind === second.kind && getTargetId(first) === getTargetId(second);
+}
+
+/** Removals go first, because they make room under the limit for the additions. */
+export function findNextChange(queue: FollowChange[]): FollowChange | undefined {
+  return queue.find(change => !change.isActive) ?? queue[0];
+}
+
+/** The favourites as they will be once the server has accepted `queue`. */
+export function applyQueuedChanges(confirmed: FavouriteTarget[], queue: FollowChange[]): FavouriteTarget[] {
+  const retained = confirmed.filter(
+    favourite => !queue.some(change => !change.isActive && isSameTarget(change.target, favourite)),
+  );
+  const added = queue.flatMap(({ target, isActive }) =>
+    isActive && target.kind !== 'reminder' && !confirmed.some(favourite => isSameTarget(favourite, target))
+      ? [target]
+      : [],
+  );
+  return [...retained, ...added];
+}
+
+export function filterByKind(favourites: FavouriteTarget[], kind: FavouriteKind): FavouriteTarget[] {
+  return favourites.filter(favourite => favourite.kind === kind);
+}
+
+export function exceedsFavouriteLimit(favourites: FavouriteTarget[], addition: FavouriteTarget): boolean {
+  const others = filterByKind(favourites, addition.kind).filter(other => !isSameTarget(other, addition));
+  return others.length >= FAVOURITE_LIMIT_PER_KIND;
+}

@@ -1,0 +1,39 @@
+import type { components } from '@data/api/schema.generated';
+
+type Schemas = components['schemas'];
+
+export type League = Schemas['League'];
+export type LeagueSummary = Schemas['LeagueSummary'];
+export type LeagueOverview = Schemas['LeagueOverview'];
+export type LeagueDetail = Schemas['LeagueDetail'];
+export type Split = Schemas['Split'];
+export type Team = Schemas['Team'];
+export type TeamDetail = Schemas['TeamDetail'];
+export type Player = Schemas['Player'];
+export type PlayerWithTeam = Schemas['PlayerWithTeam'];
+export type PlayerDetail = Schemas['PlayerDetail'];
+export type Match = Schemas['Match'];
+export type MatchSide = Schemas['MatchSide'];
+export type MatchDetail = Schemas['MatchDetail'];
+export type StandingRow = Schemas['StandingRow'];
+export type StageTable = Schemas['StageTable'];
+export type Bracket = Schemas['Bracket'];
+export type BracketMatch = Schemas['BracketMatch'];
+export type NewsItem = Schemas['NewsItem'];
+export type NewsDetail = Schemas['NewsDetail'];
+export type Home = Schemas['Home'];
+export type SearchResults = Schemas['SearchResults'];
+export type UserProfile = Schemas['UserProfile'];
+export type Session = Schemas['Session'];
+export type Favourite = Schemas['Favourite'];
+export type NotificationPrefs = Schemas['NotificationPrefs'];
+export type PushMessage = Schemas['PushMessage'];
+export type ScheduledAlert = Schemas['ScheduledAlert'];
+
+export type FormResult = StandingRow['form'][number];
+export type FavouriteKind = Favourite['kind'];
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}

@@ -1,0 +1,233 @@
+import type {
+  Favourite,
+  Home,
+  League,
+  LeagueDetail,
+  LeagueOverview,
+  Match,
+  MatchDetail,
+  NewsDetail,
+  NewsItem,
+  NotificationPrefs,
+  Page,
+  Player,
+  PlayerDetail,
+  PlayerWithTeam,
+  Split,
+  StandingRow,
+  Team,
+  TeamDetail,
+  UserProfile,
+} from '@domain/types';
+import type { FavouriteTarget } from '@domain/followChanges';
+import { getTargetId } from '@domain/followChanges';
+
+const NO_ARTWORK = { logoUrl: null, accentColor: null, logoBackground: 'dark' } as const;
+const USER_ID = '11111111-1111-4111-8111-111111111111';
+
+export function getTimeFromNow(minuteCount: number): string {
+  return new Date(Date.now() + minuteCount * 60_000).toISOString();
+}
+
+export function buildPage<Item>(items: Item[], nextCursor: string | null = null): Page<Item> {
+  return { items, nextCursor };
+}
+
+export function buildLeague(overrides: Partial<League> = {}): League {
+  const code = overrides.code ?? 'LEC';
+  return {
+    id: code.toLowerCase(),
+    code,
+    kind: 'regional',
+    name: 'EMEA Championship',
+    region: 'EMEA',
+    currentSplitId: 'winter',
+    ...NO_ARTWORK,
+    ...overrides,
+  };
+}
+
+export function buildSplit(overrides: Partial<Split> = {}): Split {
+  return { id: 'winter', leagueId: 'lec', name: 'Winter 2027', startsAt: null, endsAt: null, ...overrides };
+}
+
+export function buildLeagueOverview(overrides: Partial<LeagueOverview> = {}): LeagueOverview {
+  return { currentSplit: buildSplit(), featuredMatch: null, ...buildLeague(overrides) };
+}
+
+export function buildLeagueDetail(overrides: Partial<LeagueDetail> = {}): LeagueDetail {
+  return {
+    splits: [buildSplit()],
+    split: buildSplit(),
+    standings: [],
+    stageTables: [],
+    results: buildPage([]),
+    upcoming: buildPage([]),
+    brackets: [],
+    ...buildLeague(overrides),
+  };
+}
+
+export function buildTeam(overrides: Partial<Team> = {}): Team {
+  return {
+    id: 'wolves',
+    name: 'Sample Wolves',
+    code: 'WLF',
+    leagueId: 'lec',
+    region: 'EMEA',
+    ...NO_ARTWORK,
+    ...overrides,
+  };
+}
+
+export function buildTeamDetail(overrides: Partial<TeamDetail> = {}): TeamDetail {
+  return {
+    league: buildLeague(),
+    roster: [],
+    standing: null,
+    form: [],
+    upcomingMatches: [],
+    recentResults: [],
+    news: [],
+    ...buildTeam(overrides),
+  };
+}
+
+export function buildPlayer(overrides: Partial<Player> = {}): Player {
+  return {
+    id: 'kestrel',
+    handle: 'Kestrel',
+    role: 'mid',
+    teamId: 'wolves',
+    nationality: 'DK',
+    photoUrl: null,
+    ...overrides,
+  };
+}
+
+export function buildPlayerWithTeam(overrides: Partial<PlayerWithTeam> = {}): PlayerWithTeam {
+  const { team = buildTeam() } = overrides;
+  return { team, ...buildPlayer({ teamId: team?.id ?? null, ...overrides }) };
+}
+
+export function buildPlayerDetail(overrides: Partial<PlayerDetail> = {}): PlayerDetail {
+  return { standing: null, recentMatches: [], news: [], ...buildPlayerWithTeam(overrides) };
+}
+
+/** Sample Wolves against Lisbon Ravens in two hours. The id fields follow `teamA`, `teamB` and `league`. */
+export function buildMatch(overrides: Partial<Match> = {}): Match {
+  const {
+    teamA = buildTeam(),
+    teamB = buildTeam({ id: 'ravens', name: 'Lisbon Ravens', code: 'RVN' }),
+    league = buildLeague(),
+  } = overrides;
+  return {
+    id: 'match-1',
+    league,
+    leagueId: league.id,
+    splitId: 'winter',
+    splitName: 'Winter 2027',
+    stageId: 'regular',
+    stage: 'Regular Season',
+    round: 'Week 3',
+    teamA,
+    teamAId: teamA?.id ?? null,
+    teamB,
+    teamBId: teamB?.id ?? null,
+    startTime: getTimeFromNow(120),
+    bestOf: 3,
+    status: 'scheduled',
+    scoreA: 0,
+    scoreB: 0,
+    games: [],
+    twitchChannel: 'lec',
+    isForfeit: false,
+    isUpNext: false,
+    previousMatchIds: [],
+    updatedAt: '2026-01-01T00:00:00.000Z',
+    ...overrides,
+  };
+}
+
+export function buildMatchDetail(overrides: Partial<MatchDetail> = {}): MatchDetail {
+  return { headToHead: [], sideA: null, sideB: null, otherLiveMatches: [], ...buildMatch(overrides) };
+}
+
+export function buildStandingRow(overrides: Partial<StandingRow> = {}): StandingRow {
+  const { team = buildTeam() } = overrides;
+  return {
+    splitId: 'winter',
+    team,
+    teamId: team.id,
+    rank: 1,
+    wins: 5,
+    losses: 2,
+    gameDiff: 4,
+    form: [],
+    ...overrides,
+  };
+}
+
+export function buildNewsItem(overrides: Partial<NewsItem> = {}): NewsItem {
+  return {
+    id: 'news-1',
+    title: 'Sample Wolves promote Kestrel',
+    body: 'The academy mid laner joins the starting five.',
+    imageUrl: null,
+    sourceUrl: null,
+    category: 'roster',
+    teamIds: [],
+    playerIds: [],
+    leagueIds: [],
+    publishedAt: getTimeFromNow(-120),
+    ...overrides,
+  };
+}
+
+export function buildNewsDetail(overrides: Partial<NewsDetail> = {}): NewsDetail {
+  return { teams: [], players: [], ...buildNewsItem(overrides) };
+}
+
+export function buildHome(overrides: Partial<Home> = {}): Home {
+  return {
+    isPersonalised: false,
+    liveMatches: [],
+    nextMatches: [],
+    recentResults: [],
+    news: [],
+    ...overrides,
+  };
+}
+
+export function buildUser(overrides: Partial<UserProfile> = {}): UserProfile {
+  return {
+    userId: USER_ID,
+    email: 'fan@example.com',
+    createdAt: '2026-01-15T12:00:00.000Z',
+    hasPassword: true,
+    ...overrides,
+  };
+}
+
+export function buildFavourite(target: FavouriteTarget = { kind: 'team', team: buildTeam() }): Favourite {
+  return {
+    userId: USER_ID,
+    targetId: getTargetId(target),
+    createdAt: '2026-01-15T12:00:00.000Z',
+    ...(target.kind === 'team' ? { ...target, nextMatch: target.nextMatch ?? null } : target),
+  };
+}
+
+export function buildNotificationPrefs(overrides: Partial<NotificationPrefs> = {}): NotificationPrefs {
+  return {
+    userId: USER_ID,
+    enabled: true,
+    matchStart: true,
+    matchStartLeadMin: 15,
+    results: true,
+    highlights: true,
+    news: true,
+    players: true,
+    ...overrides,
+  };
+}

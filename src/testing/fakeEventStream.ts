@@ -1,0 +1,48 @@
+import { ReadableStream } from 'node:stream/web';
+
+import type { Services } from '@platform/services';
+
+interface FakeConnection {
+  token: string | null;
+  isOpen: boolean;
+  controller?: ReadableStreamDefaultController<Uint8Array>;
+}
+
+/** The server's side of `GET /events`. */
+export function createFakeEventStream() {
+  const connections: FakeConnection[] = [];
+  const state = { status: 200 };
+
+  const getOpenConnections = () => connections.filter(connection => connection.isOpen);
+
+  function endConnection(connection: FakeConnection) {
+    if (connection.isOpen) connection.controller?.error(new Error('Connection ended'));
+    connection.isOpen = false;
+  }
+
+  function writeText(text: string) {
+    getOpenConnections().forEach(({ controller }) => controller?.enqueue(new TextEncoder().encode(text)));
+  }
+
+  const fetchStream: Services['fetchStream'] = async (_url, { headers, signal }) => {
+    const connection: FakeConnection = {
+      token: headers.Authorization?.replace('Bearer ', '') ?? null,
+      isOpen: state.status === 200,
+    };
+    connections.push(connection);
+    signal.addEventListener('abort', () => endConnection(connection));
+    const body = new ReadableStream({ start: controller => void (connection.controller = controller) });
+    return { ok: connection.isOpen, status: state.status, body };
+  };
+
+  return {
+    state,
+    connections,
+    fetchStream,
+    getOpenConnections,
+    sendEvent: (event: 'match' | 'notification', data: object) =>
+      writeText(`event: ${event}\ndata: ${JSON.stringify(data)}\n\n`),
+    sendHeartbeat: () => writeText(':\n\n'),
+    disconnect: () => connections.forEach(endConnection),
+  };
+}
