@@ -9,7 +9,7 @@ config.cacheVersion = `${config.cacheVersion}:${process.env.EXPO_PUBLIC_API_BASE
 config.resolver.blockList = [
   config.resolver.blockList,
   /[\\/]server[\\/]node_modules[\\/]/,
-  /[\\/]\.cache[\\/]preview/,
+  /[\\/]\.cache[\\/](preview|bundles|codegen)/,
 ].flat();
 
 module.exports = config;

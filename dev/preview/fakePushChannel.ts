@@ -30,6 +30,11 @@ export function createFakePushChannel(system: SystemInterface): PushChannel {
     system.showBanner(notification, () => openListeners.forEach(listener => listener(notification.path)));
   }
 
+  function cancelTimer(id: string): void {
+    clearTimeout(timers.get(id));
+    timers.delete(id);
+  }
+
   return {
     async register() {
       const channelId = localStorage.getItem(CHANNEL_ID_KEY) ?? crypto.randomUUID();
@@ -53,12 +58,16 @@ export function createFakePushChannel(system: SystemInterface): PushChannel {
     setCategoryNames: async () => {},
     display,
     async schedule(notification, fireAt) {
-      clearTimeout(timers.get(notification.id));
-      const delayMs = Math.min(fireAt - Date.now(), MAX_TIMEOUT_MS);
-      timers.set(notification.id, window.setTimeout(display, delayMs, notification));
+      cancelTimer(notification.id);
+      const fire = (): void => {
+        timers.delete(notification.id);
+        void display(notification);
+      };
+      timers.set(notification.id, window.setTimeout(fire, Math.min(fireAt - Date.now(), MAX_TIMEOUT_MS)));
     },
-    cancelScheduled: async id => clearTimeout(timers.get(id)),
-    cancelAll: async () => timers.forEach(timer => clearTimeout(timer)),
+    listScheduledIds: async () => [...timers.keys()],
+    cancelScheduled: async id => cancelTimer(id),
+    cancelAll: async () => [...timers.keys()].forEach(cancelTimer),
     onOpen(listener) {
       openListeners.add(listener);
       return () => openListeners.delete(listener);

@@ -38,6 +38,8 @@ export interface PushChannel {
   display(notification: LocalNotification): Promise<void>;
   /** `fireAt` is a future time on the device's clock, in epoch milliseconds. */
   schedule(notification: LocalNotification, fireAt: number): Promise<void>;
+  /** The ids of the scheduled notifications that have not fired. */
+  listScheduledIds(): Promise<string[]>;
   cancelScheduled(id: string): Promise<void>;
   /** Removes every scheduled and displayed notification. */
   cancelAll(): Promise<void>;

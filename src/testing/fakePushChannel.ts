@@ -34,6 +34,7 @@ export function createFakePushChannel(initialPermission: PermissionStatus = 'gra
     display: async notification => void displayed.push(notification),
     schedule: async (notification, fireAt) =>
       void scheduled.set(notification.id, { ...notification, fireAt }),
+    listScheduledIds: async () => [...scheduled.keys()],
     cancelScheduled: async id => void scheduled.delete(id),
     cancelAll: async () => scheduled.clear(),
     onOpen(listener) {
