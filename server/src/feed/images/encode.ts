@@ -1,0 +1,35 @@
+import sharp from 'sharp';
+import { analyzeLogoColors, type LogoColors } from './colors.js';
+
+export type ImageKind = 'logo' | 'photo' | 'news';
+
+export interface EncodedImage extends LogoColors {
+  content: Buffer;
+}
+
+const MAX_INPUT_PIXEL_COUNT = 50_000_000;
+const ENCODING_TIMEOUT_SECONDS = 10;
+const COLOR_SAMPLE_SIZE = 48;
+/** The longest side in pixels: three times the largest size at which the app draws each kind. */
+const MAX_SIZES: Record<ImageKind, number> = { logo: 288, photo: 384, news: 1200 };
+
+/** Rejects when `source` is not an image. The format is detected from the content, as many URLs have no extension. */
+export async function encodeImage(source: Buffer, kind: ImageKind): Promise<EncodedImage> {
+  const content = await sharp(source, {
+    limitInputPixels: MAX_INPUT_PIXEL_COUNT,
+    autoOrient: true,
+    failOn: 'error',
+  })
+    .resize(MAX_SIZES[kind], MAX_SIZES[kind], { fit: 'inside', withoutEnlargement: true })
+    .timeout({ seconds: ENCODING_TIMEOUT_SECONDS })
+    .webp({ quality: 85 })
+    .toBuffer();
+  if (kind !== 'logo') return { content, accentColor: null, logoBackground: 'dark' };
+
+  const pixels = await sharp(content)
+    .resize(COLOR_SAMPLE_SIZE, COLOR_SAMPLE_SIZE, { fit: 'inside', kernel: 'nearest' })
+    .ensureAlpha()
+    .raw()
+    .toBuffer();
+  return { content, ...analyzeLogoColors(pixels) };
+}

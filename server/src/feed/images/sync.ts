@@ -1,0 +1,82 @@
+import pLimit from 'p-limit';
+import { downloadUrl } from '../download.js';
+import { describeError } from '../errors.js';
+import { HOUR_MS } from '../intervals.js';
+import type { JobContext, JobResult } from '../scheduler.js';
+import { withContentTransaction } from '../store/transaction.js';
+import { encodeImage, type EncodedImage } from './encode.js';
+import {
+  deleteUnusedMedia,
+  linkImages,
+  listDueImages,
+  registerImageSources,
+  storeImage,
+  storeImageFailure,
+  type ImageSource,
+} from './queries.js';
+
+const BATCH_SIZE = 64;
+/** Leaves half of the libuv thread pool to password hashing and compression. */
+const CONCURRENCY = 2;
+const MAX_IMAGE_BYTE_COUNT = 10_000_000;
+const MAX_REDIRECT_COUNT = 3;
+const FIRST_RETRY_DELAY_MS = HOUR_MS / 60;
+const MAX_RETRY_DELAYS_MS = { failed: 24 * HOUR_MS, refused: HOUR_MS };
+
+class RefusedHostError extends Error {}
+
+async function downloadImage(context: JobContext, url: URL, redirectCount = 0): Promise<Buffer> {
+  if (!context.config.mediaHosts.includes(url.hostname)) {
+    throw new RefusedHostError(`Host "${url.hostname}" is not in MEDIA_HOSTS`);
+  }
+  const { status, headers, body } = await downloadUrl(url, {
+    redirect: 'manual',
+    signal: context.signal,
+    timeoutMs: context.intervals.requestTimeoutMs,
+    maxByteCount: MAX_IMAGE_BYTE_COUNT,
+  });
+  if (status === 200) return body;
+
+  const location = headers.get('location');
+  if (!location || redirectCount === MAX_REDIRECT_COUNT) throw new Error(`HTTP ${status}`);
+  return downloadImage(context, new URL(location, url), redirectCount + 1);
+}
+
+async function handleImageFailure(context: JobContext, source: ImageSource, error: unknown): Promise<void> {
+  if (context.signal.aborted) return;
+  const status = error instanceof RefusedHostError ? 'refused' : 'failed';
+  const retryDelayMs = Math.min(FIRST_RETRY_DELAY_MS * 4 ** source.attemptCount, MAX_RETRY_DELAYS_MS[status]);
+  const logLevel = source.attemptCount === 0 ? 'warn' : 'debug';
+  context.logger[logLevel](
+    { url: source.sourceUrl, reason: describeError(error) },
+    'Could not copy an image',
+  );
+  await storeImageFailure(
+    context.pool,
+    source,
+    status,
+    new Date(context.clock.now().getTime() + retryDelayMs),
+  );
+}
+
+async function copyImage(context: JobContext, source: ImageSource): Promise<void> {
+  let image: EncodedImage;
+  try {
+    image = await encodeImage(await downloadImage(context, new URL(source.sourceUrl)), source.kind);
+  } catch (error) {
+    return handleImageFailure(context, source, error);
+  }
+  await storeImage(context.pool, source, image);
+}
+
+/** Copies one batch of images, and asks for the next run at once while more are due. */
+export async function syncImages(context: JobContext): Promise<JobResult> {
+  const { pool, clock, intervals } = context;
+  await registerImageSources(pool);
+  const sources = await listDueImages(pool, clock.now(), BATCH_SIZE);
+  await pLimit(CONCURRENCY).map(sources, source => copyImage(context, source));
+  await withContentTransaction(pool, async db => {
+    if ((await linkImages(db)) > 0) await deleteUnusedMedia(db);
+  });
+  return { nextDelayMs: sources.length === BATCH_SIZE ? 0 : intervals.imagesMs };
+}

@@ -1,0 +1,41 @@
+const SECOND_MS = 1000;
+const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+
+export interface FeedIntervals {
+  /** Between live requests while a match is live or due. */
+  liveMs: number;
+  /** Between live requests otherwise. */
+  idleMs: number;
+  changesMs: number;
+  /** Between full reads of the current and coming splits, brackets included. */
+  reconciliationMs: number;
+  rostersMs: number;
+  /** Between reads of the leagues and their splits. */
+  catalogMs: number;
+  newsMs: number;
+  imagesMs: number;
+  /** The delay after a job's first failure. It doubles with each further failure. */
+  retryMs: number;
+  /** How long no request is sent after a 429. */
+  rateLimitPauseMs: number;
+  requestTimeoutMs: number;
+  /** Between attempts to take the polling lock, and between checks that it is still held. */
+  lockCheckMs: number;
+}
+
+/** At most about 780 provider requests an hour, of a quota of 1,000. */
+export const DEFAULT_FEED_INTERVALS: FeedIntervals = {
+  liveMs: 5 * SECOND_MS,
+  idleMs: MINUTE_MS,
+  changesMs: 5 * MINUTE_MS,
+  reconciliationMs: HOUR_MS,
+  rostersMs: HOUR_MS,
+  catalogMs: 6 * HOUR_MS,
+  newsMs: MINUTE_MS,
+  imagesMs: 10 * SECOND_MS,
+  retryMs: 5 * SECOND_MS,
+  rateLimitPauseMs: MINUTE_MS,
+  requestTimeoutMs: 10 * SECOND_MS,
+  lockCheckMs: 2 * SECOND_MS,
+};

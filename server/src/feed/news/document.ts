@@ -1,0 +1,96 @@
+import { parseFeed, type AtomFeed, type JsonFeed, type MediaNs, type RdfFeed, type RssFeed } from 'feedsmith';
+
+export interface RichText {
+  value: string;
+  isHtml: boolean;
+}
+
+/** An item of any format, before its text, date and URLs are interpreted. */
+export interface DocumentItem {
+  id: string | undefined;
+  link: string | undefined;
+  title: RichText | undefined;
+  body: RichText | undefined;
+  date: string | undefined;
+  imageUrl: string | undefined;
+  tags: string[];
+}
+
+function createText(value: string | undefined, isHtml: boolean): RichText | undefined {
+  return value ? { value, isHtml } : undefined;
+}
+
+function readTypedText(text: { value?: string; type?: string } | undefined): RichText | undefined {
+  return createText(text?.value, text?.type?.includes('html') ?? false);
+}
+
+/** Media RSS elements can be on the item itself or inside a group. */
+function readMedia(media: MediaNs.ItemOrFeed | undefined): Pick<DocumentItem, 'body' | 'imageUrl'> {
+  const containers = media ? [media, ...(media.groups ?? [])] : [];
+  const contents = containers.flatMap(container => container.contents ?? []);
+  const image = contents.find(content => (content.medium ?? content.type ?? 'image').startsWith('image'));
+  const [thumbnail] = [...containers, ...contents].flatMap(container => container.thumbnails ?? []);
+  return {
+    body: readTypedText(containers.find(container => container.description)?.description),
+    imageUrl: image?.url ?? thumbnail?.url,
+  };
+}
+
+function readRssItem(item: RssFeed.Item<string> & RdfFeed.Item<string>): DocumentItem {
+  const media = readMedia(item.media);
+  const permalink =
+    item.guid?.isPermaLink !== false && item.guid?.value?.startsWith('http') ? item.guid.value : undefined;
+  return {
+    id: item.guid?.value,
+    link: item.link ?? permalink,
+    // RSS does not say whether a title is HTML, and blog engines put entities and tags in it.
+    title: createText(item.title, true),
+    body: createText(item.content?.encoded ?? item.description, true) ?? media.body,
+    date: item.pubDate ?? item.dc?.dates?.[0],
+    imageUrl: media.imageUrl ?? item.enclosures?.find(enclosure => enclosure.type?.startsWith('image/'))?.url,
+    tags: [...(item.categories ?? []).flatMap(category => category.name ?? []), ...(item.dc?.subjects ?? [])],
+  };
+}
+
+function readAtomEntry(entry: AtomFeed.Entry<string>): DocumentItem {
+  const media = readMedia(entry.media);
+  const links = entry.links ?? [];
+  return {
+    id: entry.id,
+    link: links.find(link => (link.rel ?? 'alternate') === 'alternate')?.href,
+    title: readTypedText(entry.title),
+    body: readTypedText(entry.content) ?? readTypedText(entry.summary) ?? media.body,
+    date: entry.published ?? entry.updated,
+    imageUrl:
+      media.imageUrl ?? links.find(link => link.rel === 'enclosure' && link.type?.startsWith('image/'))?.href,
+    tags: (entry.categories ?? []).flatMap(category =>
+      [category.term, category.label].filter(tag => tag !== undefined),
+    ),
+  };
+}
+
+function readJsonItem(item: JsonFeed.Item<string>): DocumentItem {
+  return {
+    id: item.id,
+    link: item.url ?? item.external_url,
+    title: createText(item.title, false),
+    body: createText(item.content_html, true) ?? createText(item.content_text ?? item.summary, false),
+    date: item.date_published ?? item.date_modified,
+    imageUrl: item.image ?? item.banner_image,
+    tags: item.tags ?? [],
+  };
+}
+
+/** Throws unless `text` is an RSS, Atom or JSON Feed document. */
+export function readDocumentItems(text: string): DocumentItem[] {
+  const { format, feed } = parseFeed(text);
+  switch (format) {
+    case 'rss':
+    case 'rdf':
+      return (feed.items ?? []).map(readRssItem);
+    case 'atom':
+      return (feed.entries ?? []).map(readAtomEntry);
+    case 'json':
+      return (feed.items ?? []).map(readJsonItem);
+  }
+}

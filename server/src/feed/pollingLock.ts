@@ -1,0 +1,64 @@
+import pg from 'pg';
+import { CONNECTION_TIMEOUT_MS } from '../db/pool.js';
+import { waitUnlessAborted, type FeedDependencies } from './scheduler.js';
+
+/** PostgreSQL ends a session that is silent for this long, which frees the lock of a frozen or unreachable process. */
+const SESSION_TIMEOUT_MS = 10_000;
+
+type LockedWork = (signal: AbortSignal) => Promise<void>;
+
+async function tryLock(connection: pg.Client): Promise<boolean> {
+  const { rows } = await connection.query<{ isLocked: boolean }>(
+    `select pg_try_advisory_lock(hashtext('laneside:polling')) as "isLocked"`,
+  );
+  return rows[0]?.isLocked === true;
+}
+
+/** Waits for the lock on one connection, then runs `work` until `stopSignal` aborts or the connection fails. */
+async function runLockSession(
+  dependencies: FeedDependencies,
+  stopSignal: AbortSignal,
+  work: LockedWork,
+): Promise<void> {
+  const { config, intervals, logger } = dependencies;
+  const connection = new pg.Client({
+    connectionString: config.databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    query_timeout: CONNECTION_TIMEOUT_MS,
+    application_name: 'laneside-polling',
+  });
+  const workController = new AbortController();
+  let workCompletion: Promise<void> | undefined;
+  connection.on('error', () => workController.abort());
+  try {
+    await connection.connect();
+    await connection.query(`set idle_session_timeout = ${SESSION_TIMEOUT_MS}`);
+    while (!stopSignal.aborted) {
+      if (workCompletion) {
+        await connection.query('select 1');
+      } else if (await tryLock(connection)) {
+        logger.info('Polling lock acquired');
+        workCompletion = work(workController.signal);
+      }
+      await waitUnlessAborted(intervals.lockCheckMs, stopSignal);
+    }
+  } finally {
+    workController.abort();
+    await workCompletion;
+    await connection.end();
+  }
+}
+
+/** Runs `work`, which must not reject, whenever this process holds the lock. Resolves after `stopSignal` aborts. */
+export async function runWithPollingLock(
+  dependencies: FeedDependencies,
+  stopSignal: AbortSignal,
+  work: LockedWork,
+): Promise<void> {
+  while (!stopSignal.aborted) {
+    await runLockSession(dependencies, stopSignal, work).catch((error: unknown) =>
+      dependencies.logger.warn({ err: error }, 'Polling lock connection failed'),
+    );
+    await waitUnlessAborted(dependencies.intervals.lockCheckMs, stopSignal);
+  }
+}

@@ -1,0 +1,77 @@
+// Each record has the columns of its table that ingest writes, in camel case.
+
+export interface LeagueRecord {
+  id: string;
+  name: string;
+  logoSourceUrl: string | null;
+}
+
+export interface SplitRecord {
+  id: string;
+  leagueId: string;
+  name: string;
+  startsAt: Date | null;
+  endsAt: Date | null;
+  isRegular: boolean;
+}
+
+export type StageKind = 'table' | 'swiss' | 'knockout' | 'other';
+
+export interface StageRecord {
+  id: string;
+  splitId: string;
+  name: string;
+  kind: StageKind;
+  startsAt: Date | null;
+}
+
+export interface TeamRecord {
+  id: string;
+  name: string;
+  code: string;
+  logoSourceUrl: string | null;
+}
+
+export interface PlayerRecord {
+  id: string;
+  handle: string;
+  role: 'top' | 'jungle' | 'mid' | 'bot' | 'support' | 'coach' | null;
+  teamId: string | null;
+  nationality: string | null;
+  photoSourceUrl: string | null;
+}
+
+export interface MatchRecord {
+  id: string;
+  leagueId: string;
+  splitId: string;
+  stageId: string;
+  round: string | null;
+  teamAId: string | null;
+  teamBId: string | null;
+  /** Null when the provider has no time: the stored one is kept. */
+  startTime: Date | null;
+  endedAt: Date | null;
+  bestOf: 1 | 3 | 5;
+  status: 'scheduled' | 'live' | 'completed' | 'postponed' | 'cancelled';
+  scoreA: number;
+  scoreB: number;
+  games: { number: number; winnerTeamId: string | null }[];
+  twitchChannel: string | null;
+  isForfeit: boolean;
+  isTiebreaker: boolean;
+  updatedAt: Date;
+}
+
+export interface MatchSource {
+  matchId: string;
+  outcome: 'winner' | 'loser';
+}
+
+/** A match with the records that it references. */
+export interface MatchBundle {
+  match: MatchRecord;
+  split: SplitRecord;
+  stage: StageRecord;
+  teams: TeamRecord[];
+}

@@ -1,0 +1,71 @@
+import type { QueryConfig } from 'pg';
+import type { Queryable } from '../../db/pool.js';
+
+async function listIds(db: Queryable, text: string, values: QueryConfig['values'] = []): Promise<string[]> {
+  const { rows } = await db.query<{ id: string }>(text, values);
+  return rows.map(row => row.id);
+}
+
+/** Live matches of any date, and scheduled matches that start between `from` and `to`. */
+export function listActiveMatchIds(db: Queryable, from: Date, to: Date): Promise<string[]> {
+  return listIds(
+    db,
+    `select id from matches where status = 'live'
+     union all
+     select id from matches where status = 'scheduled' and start_time between $1 and $2`,
+    [from, to],
+  );
+}
+
+export function listSplitMatchIds(db: Queryable, splitId: string): Promise<string[]> {
+  return listIds(db, 'select id from matches where split_id = $1', [splitId]);
+}
+
+export function listKnockoutStageIds(db: Queryable, splitId: string): Promise<string[]> {
+  return listIds(db, `select id from stages where split_id = $1 and kind = 'knockout' order by id`, [
+    splitId,
+  ]);
+}
+
+/** Current splits come first, then the newest. */
+export function listPendingSplitIds(db: Queryable): Promise<string[]> {
+  return listIds(
+    db,
+    `select splits.id
+       from splits
+       left join leagues on leagues.current_split_id = splits.id
+      where not is_backfilled
+      order by leagues.position nulls last, starts_at desc`,
+  );
+}
+
+/** Each regional league's current split, and every split that has not ended. */
+export function listOpenSplitIds(db: Queryable, now: Date): Promise<string[]> {
+  return listIds(
+    db,
+    `select splits.id
+       from splits
+       join leagues on leagues.id = splits.league_id
+      where (splits.id = leagues.current_split_id and (leagues.kind = 'regional' or ends_at is null))
+         or coalesce(ends_at, starts_at) > $1
+      order by leagues.position, starts_at`,
+    [now],
+  );
+}
+
+export async function markSplitBackfilled(db: Queryable, splitId: string): Promise<void> {
+  await db.query('update splits set is_backfilled = true where id = $1 and not is_backfilled', [splitId]);
+}
+
+/** Ordered by the start of each team's latest split, oldest first. */
+export function listTeamIdsByRecency(db: Queryable): Promise<string[]> {
+  return listIds(
+    db,
+    `select teams.id
+       from teams
+       left join standings on standings.team_id = teams.id
+       left join splits on splits.id = standings.split_id
+      group by teams.id
+      order by max(splits.starts_at) nulls first, teams.id`,
+  );
+}
