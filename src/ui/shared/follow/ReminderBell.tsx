@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Match } from '@domain/types';
+
+import { FollowButton } from './FollowButton';
+
+type Props = {
+  match: Pick<Match, 'id'>;
+  /** The match's title for screen readers, with spoiler protection applied. */
+  label: string;
+};
+
+export function ReminderBell({ match, label }: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <FollowButton
+      target={{ kind: 'reminder', matchId: match.id }}
+      size={22}
+      on={{ icon: 'bell-ring', color: 'primary', label: t('favourites.bell.remove', { match: label }) }}
+      off={{ icon: 'bell-outline', color: 'textMuted', label: t('favourites.bell.add', { match: label }) }}
+    />
+  );
+}

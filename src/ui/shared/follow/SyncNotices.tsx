@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { useNotificationPrefs } from '@data/queries/notificationPrefs';
+import { useActionListener, useStoreDispatch } from '@data/store/hooks';
+import { additionRefused, changeQueued } from '@data/store/queue';
+import { sessionEnded } from '@data/store/session';
+import { signInPrompted } from '@data/store/signIn';
+import { FAVOURITE_LIMIT_PER_KIND, getTargetName } from '@domain/followChanges';
+
+import { showToast } from '../components/toast';
+
+/** Shows the toasts for outcomes that can arrive after their star, bell or screen is gone. Mounted once. */
+export function SyncNotices(): null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dispatch = useStoreDispatch();
+  const { data: prefs } = useNotificationPrefs();
+
+  useActionListener(additionRefused, ({ payload: { target, reason } }) => {
+    if (target.kind === 'reminder') return showToast({ message: t('favourites.bell.unavailable') });
+    const values = { name: getTargetName(target), limit: FAVOURITE_LIMIT_PER_KIND };
+    showToast({
+      message: t(
+        reason === 'limit' ? `favourites.limit.${target.kind}` : 'favourites.star.unavailable',
+        values,
+      ),
+    });
+  });
+
+  useActionListener(changeQueued, ({ payload: { change } }) => {
+    if (change.target.kind !== 'reminder' || !change.isActive) return;
+    if (!prefs || (prefs.enabled && prefs.matchStart))
+      return showToast({ message: t('favourites.bell.set') });
+    showToast({
+      message: t('favourites.bell.alertsOff'),
+      action: {
+        label: t('favourites.bell.settings'),
+        onPress: () => navigation.navigate('NotificationSettings'),
+      },
+    });
+  });
+
+  useActionListener(sessionEnded, ({ payload: { reason } }) => {
+    const signIn = { label: t('auth.signIn'), onPress: () => dispatch(signInPrompted(null)) };
+    showToast({
+      message: t(`auth.sessionEnded.${reason}`),
+      action: reason === 'expired' ? signIn : undefined,
+    });
+  });
+
+  return null;
+}
