@@ -15,6 +15,7 @@ create table sessions (
   id uuid primary key default gen_random_uuid(),
   user_id uuid not null references users on delete cascade,
   token_hash bytea not null unique,
+  created_at timestamptz not null default now(),
   last_used_at timestamptz not null default now(),
   -- Until then, a session created by a link may set a password without the current one.
   password_reset_expires_at timestamptz
@@ -23,21 +24,8 @@ create table sessions (
 create index sessions_user_index on sessions (user_id);
 create index sessions_last_used_index on sessions (last_used_at);
 
--- A trigger also covers cascades and expiry, so no event stream outlives its session.
-create function notify_session_ended() returns trigger
-  language plpgsql
-  as $$
-begin
-  perform pg_notify('session_ended', old.id::text);
-  return null;
-end
-$$;
-
-create trigger sessions_ended after delete on sessions
-  for each row execute function notify_session_ended();
-
 create table magic_links (
-  id uuid primary key default gen_random_uuid(),
+  id uuid primary key,
   email text not null,
   intent text not null check (intent in ('sign-in', 'sign-up')),
   request_secret_hash bytea not null,
@@ -91,4 +79,3 @@ create table follow_changes (
 -- Down Migration
 
 drop table follow_changes, match_reminders, favourites, attempt_counters, magic_links, sessions, users;
-drop function notify_session_ended;

@@ -44,6 +44,7 @@ create index notification_events_expiry_index on notification_events (expires_at
 create table notification_deliveries (
   event_id bigint not null,
   user_id uuid not null,
+  delivered_at timestamptz not null,
   primary key (event_id, user_id)
 );
 

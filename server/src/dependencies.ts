@@ -5,7 +5,8 @@ import { createChangeFeed, type ChangeFeed } from './db/changeFeed.js';
 import { createPool } from './db/pool.js';
 import { DEFAULT_FEED_INTERVALS, type FeedIntervals } from './feed/intervals.js';
 import { createLogger } from './logger.js';
-import { createPushDelivery, type PushDelivery } from './notifications/pushDelivery.js';
+import { DEFAULT_NOTIFICATION_INTERVALS, type NotificationIntervals } from './notifications/intervals.js';
+import { streamPushDelivery, type PushDelivery } from './notifications/pushDelivery.js';
 
 export interface Clock {
   now(): Date;
@@ -16,7 +17,7 @@ export interface Dependencies {
   pool: Pool;
   logger: Logger;
   clock: Clock;
-  intervals: FeedIntervals;
+  intervals: FeedIntervals & NotificationIntervals;
   pushDelivery: PushDelivery;
   changeFeed: ChangeFeed;
   /** The script that defines `Twitch.Player` on the stream page. */
@@ -36,8 +37,8 @@ export function createDependencies(config: Config, overrides: DependencyOverride
     pool,
     logger,
     clock: { now: () => new Date() },
-    intervals: DEFAULT_FEED_INTERVALS,
-    pushDelivery: createPushDelivery(pool),
+    intervals: { ...DEFAULT_FEED_INTERVALS, ...DEFAULT_NOTIFICATION_INTERVALS },
+    pushDelivery: streamPushDelivery,
     changeFeed: createChangeFeed(config.databaseUrl, logger),
     twitchScriptUrl: 'https://player.twitch.tv/js/embed/v1.js',
     appLinkPrefix: 'laneside://',

@@ -1,0 +1,17 @@
+import type { Pool } from 'pg';
+import { withTransaction } from '../db/transaction.js';
+import { deleteUserDeliveries } from '../notifications/deliveries.js';
+import { deleteLinksOfUser } from './magicLinkQueries.js';
+import { endUserSessions } from './sessions.js';
+
+/** Removes every record of the user in one transaction; the tables not named here cascade. */
+export function deleteAccount(pool: Pool, userId: string): Promise<void> {
+  // Locks are taken in the order of the fan-out (deliveries first) and of a redemption (link, then user).
+  return withTransaction(pool, async client => {
+    await deleteUserDeliveries(client, userId);
+    await deleteLinksOfUser(client, userId);
+    await client.query('select from users where id = $1 for update', [userId]);
+    await endUserSessions(client, userId);
+    await client.query('delete from users where id = $1', [userId]);
+  });
+}

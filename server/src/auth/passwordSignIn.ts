@@ -1,0 +1,56 @@
+import { withTransaction } from '../db/transaction.js';
+import type { Dependencies } from '../dependencies.js';
+import { ApiError } from '../errors.js';
+import { countAttempt, limitFailedAttempts } from './attemptLimits.js';
+import { hashPassword, verifyPassword } from './passwords.js';
+import { createSession } from './sessions.js';
+import { findUserByEmail, insertUser, lockUserByEmail, type User } from './users.js';
+
+interface Credentials {
+  email: string;
+  password: string;
+}
+
+export interface SignInResult {
+  token: string;
+  user: User;
+}
+
+function createInvalidCredentialsError(): ApiError {
+  return new ApiError(401, 'invalid_credentials', 'No account matches this email and password.');
+}
+
+export async function signUp(
+  dependencies: Dependencies,
+  { email, password }: Credentials,
+  clientAddress: string,
+): Promise<SignInResult> {
+  await countAttempt(dependencies, { action: 'sign-up', email, clientAddress });
+  const passwordHash = await hashPassword(password);
+  const now = dependencies.clock.now();
+
+  return withTransaction(dependencies.pool, async client => {
+    const user = await insertUser(client, { email, passwordHash, isEmailVerified: false, createdAt: now });
+    if (!user) throw new ApiError(409, 'email_taken', 'An account with this email already exists.');
+    return { token: await createSession(client, user.id, now), user };
+  });
+}
+
+export async function logIn(
+  dependencies: Dependencies,
+  { email, password }: Credentials,
+  clientAddress: string,
+): Promise<SignInResult> {
+  const passwordHash = (await findUserByEmail(dependencies.pool, email))?.passwordHash ?? null;
+  const isValid = await limitFailedAttempts(dependencies, { action: 'password', email, clientAddress }, () =>
+    verifyPassword(passwordHash, password),
+  );
+  if (!isValid) throw createInvalidCredentialsError();
+
+  return withTransaction(dependencies.pool, async client => {
+    // The password can be replaced or cleared, or the account deleted, during the verification.
+    const user = await lockUserByEmail(client, email);
+    if (!user || user.passwordHash !== passwordHash) throw createInvalidCredentialsError();
+    return { token: await createSession(client, user.id, dependencies.clock.now()), user };
+  });
+}

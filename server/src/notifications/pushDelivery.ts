@@ -1,0 +1,49 @@
+import { publishChange } from '../db/changeFeed.js';
+import type { Queryable } from '../db/pool.js';
+import type { PushMessage } from '../routes/notifications/schemas.js';
+
+export interface PushDevice {
+  userId: string;
+  channelId: string;
+  platform: 'ios' | 'android';
+}
+
+export interface PushBatch {
+  message: PushMessage;
+  userIds: string[];
+  /** The device registrations of those users. */
+  devices: PushDevice[];
+}
+
+/** The place to attach APNs or FCM. */
+export interface PushDelivery {
+  /**
+   * `db` is the transaction that marks the batch as sent, so what is done through it happens exactly once.
+   * A rejection or a crash repeats the batch; phones drop a repeated `eventKey`.
+   */
+  send(batch: PushBatch, db: Queryable): Promise<void>;
+}
+
+/** The payload is a `NotificationSignal` as JSON. */
+export const NOTIFICATION_CHANNEL = 'notification';
+
+export interface NotificationSignal {
+  eventKey: string;
+  userIds: string[];
+}
+
+/** Keeps a signal under PostgreSQL's payload limit of 8,000 bytes. */
+const USER_IDS_PER_SIGNAL = 180;
+
+/** The first-party delivery: every process writes the message to the recipients' open event streams. */
+export const streamPushDelivery: PushDelivery = {
+  async send({ message, userIds }, db) {
+    for (let index = 0; index < userIds.length; index += USER_IDS_PER_SIGNAL) {
+      const signal: NotificationSignal = {
+        eventKey: message.eventKey,
+        userIds: userIds.slice(index, index + USER_IDS_PER_SIGNAL),
+      };
+      await publishChange(db, NOTIFICATION_CHANNEL, JSON.stringify(signal));
+    }
+  },
+};

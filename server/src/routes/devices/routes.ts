@@ -1,0 +1,30 @@
+import { withUserLock } from '../../auth/sessions.js';
+import type { Dependencies } from '../../dependencies.js';
+import type { Api } from '../api.js';
+import { getSession, noContentResponses } from '../personalScope.js';
+import { deleteSessionDevice, upsertDevice } from './queries.js';
+import { deviceSchema } from './schemas.js';
+
+export function registerDeviceRoutes(app: Api, { pool, clock }: Dependencies): void {
+  app.put(
+    '/devices',
+    { schema: { operationId: 'registerDevice', body: deviceSchema, response: noContentResponses } },
+    async (request, reply) => {
+      const session = getSession(request);
+      await withUserLock(pool, session, async client => {
+        await deleteSessionDevice(client, session.sessionId);
+        await upsertDevice(client, session, request.body, clock.now());
+      });
+      return reply.code(204).send();
+    },
+  );
+
+  app.delete(
+    '/devices',
+    { schema: { operationId: 'unregisterDevice', response: noContentResponses } },
+    async (request, reply) => {
+      await deleteSessionDevice(pool, getSession(request).sessionId);
+      return reply.code(204).send();
+    },
+  );
+}

@@ -1,0 +1,32 @@
+import { z } from 'zod';
+import { leagueSchema } from '../leagues/schemas.js';
+import { matchSchema } from '../matches/schemas.js';
+import { playerWithTeamSchema } from '../players/schemas.js';
+import { idSchema, timestampInputSchema, timestampSchema } from '../schemas.js';
+import { teamSchema } from '../teams/schemas.js';
+
+export const favouriteChangeSchema = z.object({
+  kind: z.enum(['team', 'league', 'player']),
+  targetId: idSchema,
+  changedAt: timestampInputSchema.optional(),
+});
+
+const recordShape = { userId: z.string(), targetId: z.string(), createdAt: timestampSchema };
+
+export const favouriteSchema = z
+  .discriminatedUnion('kind', [
+    z.object({
+      ...recordShape,
+      kind: z.literal('team'),
+      team: teamSchema,
+      nextMatch: matchSchema.nullable(),
+    }),
+    z.object({ ...recordShape, kind: z.literal('league'), league: leagueSchema }),
+    z.object({ ...recordShape, kind: z.literal('player'), player: playerWithTeamSchema }),
+  ])
+  .meta({ id: 'Favourite' });
+
+export const favouriteStateSchema = z.object({ favourite: favouriteSchema.nullable() });
+
+export type FavouriteChange = z.infer<typeof favouriteChangeSchema>;
+export type Favourite = z.infer<typeof favouriteSchema>;

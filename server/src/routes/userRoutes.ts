@@ -1,0 +1,33 @@
+import type { Dependencies } from '../dependencies.js';
+import { registerAccountRoutes } from './account/routes.js';
+import type { Api } from './api.js';
+import { registerAuthRoutes } from './auth/routes.js';
+import { registerDeviceRoutes } from './devices/routes.js';
+import { registerEventRoutes } from './events/routes.js';
+import { registerFavouriteRoutes } from './favourites/routes.js';
+import { registerNotificationPrefsRoutes } from './notificationPrefs/routes.js';
+import { registerNotificationRoutes } from './notifications/routes.js';
+import { requireSession } from './personalScope.js';
+import { registerReminderRoutes } from './reminders/routes.js';
+
+export async function registerUserRoutes(app: Api, dependencies: Dependencies): Promise<void> {
+  registerEventRoutes(app, dependencies);
+
+  await app.register(async (privateScope: Api) => {
+    privateScope.addHook('onRequest', (_request, reply, done) => {
+      reply.header('cache-control', 'private, no-store');
+      done();
+    });
+    registerAuthRoutes(privateScope, dependencies);
+
+    await privateScope.register(async (personalScope: Api) => {
+      requireSession(personalScope, dependencies);
+      registerAccountRoutes(personalScope, dependencies);
+      registerFavouriteRoutes(personalScope, dependencies);
+      registerReminderRoutes(personalScope, dependencies);
+      registerNotificationPrefsRoutes(personalScope, dependencies);
+      registerDeviceRoutes(personalScope, dependencies);
+      registerNotificationRoutes(personalScope, dependencies);
+    });
+  });
+}
