@@ -4,18 +4,20 @@ import { Text } from '../components/Text';
 import { BackHeader } from './BackHeader';
 import { Screen } from './Screen';
 
-type Props = { title?: string; actions?: ReactNode; children: ReactNode };
+type Props = { title?: string; actions?: ReactNode; isHeaderHidden?: boolean; children: ReactNode };
 
-export function DetailScreen({ title, actions, children }: Props): ReactElement {
+export function DetailScreen({ title, actions, isHeaderHidden = false, children }: Props): ReactElement {
   return (
     <Screen>
-      <BackHeader actions={actions}>
-        {title !== undefined && (
-          <Text variant="heading" role="heading" numberOfLines={2}>
-            {title}
-          </Text>
-        )}
-      </BackHeader>
+      {!isHeaderHidden && (
+        <BackHeader actions={actions}>
+          {title !== undefined && (
+            <Text variant="heading" role="heading" numberOfLines={2}>
+              {title}
+            </Text>
+          )}
+        </BackHeader>
+      )}
       {children}
     </Screen>
   );

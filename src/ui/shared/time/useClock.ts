@@ -1,6 +1,9 @@
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
+import { selectClockOffsetMs } from '@data/store/clock';
+import { useStoreSelector } from '@data/store/hooks';
+
 const TICK_INTERVAL_MS = 10_000;
 
 const listeners = new Set<() => void>();
@@ -33,5 +36,7 @@ function subscribe(listener: () => void): () => void {
  * return to the foreground. `select` must be coarse (a phase, a day, a count of minutes), never `now` itself.
  */
 export function useClock<T extends string | number | boolean | null>(select: (now: number) => T): T {
-  return useSyncExternalStore(subscribe, () => select(Date.now()));
+  // The server's time keeps countdowns right on a device whose clock is wrong.
+  const offsetMs = useStoreSelector(selectClockOffsetMs);
+  return useSyncExternalStore(subscribe, () => select(Date.now() + offsetMs));
 }

@@ -1,1 +1,32 @@
-export const searchMessages = { en: {}, fr: {}, es: {} };
+export const searchMessages = {
+  en: {
+    placeholder: 'Search teams and players',
+    teams: 'Teams',
+    players: 'Players',
+    noResults: 'No results for “{{text}}”',
+    noResultsHint: 'Try a team name, a team code or an in-game name.',
+    browse: 'Browse teams',
+    noTeams: 'No teams yet',
+    noTeamsHint: 'Teams appear when a league publishes its schedule.',
+  },
+  fr: {
+    placeholder: 'Équipes et joueurs',
+    teams: 'Équipes',
+    players: 'Joueurs',
+    noResults: 'Aucun résultat pour « {{text}} »',
+    noResultsHint: 'Essayez un nom d’équipe, son sigle ou un pseudo.',
+    browse: 'Parcourir les équipes',
+    noTeams: 'Pas encore d’équipes',
+    noTeamsHint: 'Les équipes apparaissent dès qu’une ligue publie son calendrier.',
+  },
+  es: {
+    placeholder: 'Equipos y jugadores',
+    teams: 'Equipos',
+    players: 'Jugadores',
+    noResults: 'Sin resultados para «{{text}}»',
+    noResultsHint: 'Prueba con el nombre de un equipo, sus siglas o un apodo.',
+    browse: 'Ver los equipos',
+    noTeams: 'Aún no hay equipos',
+    noTeamsHint: 'Los equipos aparecen cuando una liga publica su calendario.',
+  },
+};

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+
+import { useNewsItem } from '@data/queries/news';
+import { ShareButton } from '@ui/shared/components/ShareButton';
+import { DetailScreen } from '@ui/shared/layout/DetailScreen';
+import { ScreenScroll } from '@ui/shared/layout/ScreenScroll';
+import type { ScreenProps } from '@ui/shared/navigation/routes';
+import { QueryBoundary } from '@ui/shared/states/QueryBoundary';
+import { SkeletonBlock } from '@ui/shared/states/Skeleton';
+import { radii } from '@ui/shared/theme/tokens';
+
+import { NewsArticle } from '../components/NewsArticle';
+
+const skeleton = (
+  <>
+    <SkeletonBlock height={200} radius={radii.card} />
+    <SkeletonBlock width={140} height={14} />
+    <SkeletonBlock height={64} />
+    <SkeletonBlock height={14} />
+    <SkeletonBlock height={14} />
+    <SkeletonBlock width="60%" height={14} />
+  </>
+);
+
+export function NewsDetailScreen({ route }: ScreenProps<'NewsDetail'>): ReactElement {
+  const newsItem = useNewsItem(route.params.newsId);
+  const sourceUrl = newsItem.data?.sourceUrl;
+  return (
+    <DetailScreen actions={sourceUrl ? <ShareButton message={sourceUrl} /> : undefined}>
+      <QueryBoundary resource={newsItem} skeleton={skeleton}>
+        {item => (
+          <ScreenScroll onRefresh={newsItem.refresh}>
+            <NewsArticle item={item} />
+          </ScreenScroll>
+        )}
+      </QueryBoundary>
+    </DetailScreen>
+  );
+}

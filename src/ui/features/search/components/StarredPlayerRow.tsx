@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { PlayerWithTeam } from '@domain/types';
+import { PlayerPortrait } from '@ui/shared/artwork/PlayerPortrait';
+import { ListRow } from '@ui/shared/components/ListRow';
+import { HighlightedText } from '@ui/shared/directory/HighlightedText';
+import { FavouriteStar } from '@ui/shared/follow/FavouriteStar';
+import { joinDetails } from '@ui/shared/i18n/joinDetails';
+import { useOpenScreen } from '@ui/shared/navigation/useOpenScreen';
+
+export function StarredPlayerRow({ player, query }: { player: PlayerWithTeam; query: string }): ReactElement {
+  const { t } = useTranslation();
+  const openScreen = useOpenScreen();
+  return (
+    <ListRow
+      leading={<PlayerPortrait photoUrl={player.photoUrl} accentColor={player.team?.accentColor} size={40} />}
+      title={player.handle}
+      styledTitle={<HighlightedText text={player.handle} query={query} />}
+      subtitle={joinDetails(
+        player.role && t(`common.role.${player.role}`),
+        player.team?.name ?? t('common.freeAgent'),
+      )}
+      onPress={() => openScreen('Player', { playerId: player.id })}
+      accessory={<FavouriteStar target={{ kind: 'player', player }} />}
+    />
+  );
+}
