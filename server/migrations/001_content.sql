@@ -1,12 +1,16 @@
 -- Up Migration
 
 create extension if not exists unaccent with schema public;
-create extension if not exists pg_trgm with schema public;
 
 -- unaccent(text) is only stable, so indexes and generated columns need this immutable form.
 create function normalize_search_text(input text) returns text
   language sql immutable strict parallel safe
   return lower(public.unaccent('public.unaccent'::regdictionary, normalize(input, nfkc)));
+
+-- Search matches substrings of two characters, which a trigram index cannot serve.
+create function list_bigrams(input text) returns text[]
+  language sql immutable strict parallel safe
+  return array(select distinct substr(input, start_index, 2) from generate_series(1, char_length(input) - 1) as start_index);
 
 -- Images
 
@@ -102,14 +106,14 @@ create table teams (
   logo_background text not null default 'dark' check (logo_background in ('light', 'dark')),
   search_name text not null generated always as (normalize_search_text(name)) stored,
   search_code text not null generated always as (normalize_search_text(code)) stored,
+  search_bigrams text[] not null generated always as (list_bigrams(normalize_search_text(name || ' ' || code))) stored,
   foreign key (league_id) references leagues,
   foreign key (league_id, region) references leagues (id, region) on update cascade
 );
 
 create index teams_league_index on teams (league_id, name);
-create index teams_name_trigram_index on teams using gin (search_name gin_trgm_ops);
-create index teams_name_prefix_index on teams (search_name text_pattern_ops);
-create index teams_code_prefix_index on teams (search_code text_pattern_ops);
+create index teams_name_index on teams (search_name);
+create index teams_search_index on teams using gin (search_bigrams) with (fastupdate = off);
 
 create table players (
   id text primary key,
@@ -119,12 +123,13 @@ create table players (
   nationality text check (nationality ~ '^[A-Z]{2}$'),
   photo_source_url text,
   photo_hash text references media,
-  search_handle text not null generated always as (normalize_search_text(handle)) stored
+  search_handle text not null generated always as (normalize_search_text(handle)) stored,
+  search_bigrams text[] not null generated always as (list_bigrams(normalize_search_text(handle))) stored
 );
 
 create index players_team_index on players (team_id);
-create index players_handle_trigram_index on players using gin (search_handle gin_trgm_ops);
-create index players_handle_prefix_index on players (search_handle text_pattern_ops);
+create index players_handle_index on players (search_handle);
+create index players_search_index on players using gin (search_bigrams) with (fastupdate = off);
 
 -- Matches
 
@@ -250,4 +255,4 @@ create table ingest_status (
 
 drop table ingest_status, news_documents, news_players, news_teams, news, stage_standings, standings,
   matches, players, teams, stages, splits, leagues, images, media;
-drop function normalize_search_text;
+drop function list_bigrams, normalize_search_text;
