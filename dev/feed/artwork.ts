@@ -1,0 +1,55 @@
+import iconSet from '@iconify-json/game-icons/icons.json';
+import type { FastifyInstance } from 'fastify';
+import sharp from 'sharp';
+import { LEAGUES } from './season/leagues';
+import { TEAMS } from './season/teams';
+import type { Emblem } from './season/types';
+
+// The icons are by the artists of game-icons.net, under CC BY 3.0: https://game-icons.net/about.html
+const ICONS: Record<string, { body: string } | undefined> = iconSet.icons;
+
+function drawIcon(icon: string, colour: string): string {
+  const body = ICONS[icon]?.body;
+  if (!body) throw new RangeError(`Unknown game-icons.net icon "${icon}"`);
+  return `<g color="${colour}">${body}</g>`;
+}
+
+function drawLogo({ icon, colour }: Emblem): string {
+  return `<svg xmlns="http://www.w3.org/2000/svg" width="256" height="256" viewBox="0 0 512 512">${drawIcon(icon, colour)}</svg>`;
+}
+
+function drawPortrait({ colour }: Emblem): string {
+  return `<svg xmlns="http://www.w3.org/2000/svg" width="256" height="256" viewBox="0 0 100 100" fill="${colour}">
+    <rect width="100" height="100" opacity="0.2"/><circle cx="50" cy="41" r="17"/><circle cx="50" cy="100" r="35"/>
+  </svg>`;
+}
+
+function drawCover({ icon, colour }: Emblem): string {
+  return `<svg xmlns="http://www.w3.org/2000/svg" width="960" height="540">
+    <radialGradient id="glow" cx="0.72" cy="0.2" r="0.75">
+      <stop stop-color="${colour}" stop-opacity="0.65"/><stop offset="1" stop-color="${colour}" stop-opacity="0"/>
+    </radialGradient>
+    <rect width="960" height="540" fill="#0f172a"/><rect width="960" height="540" fill="url(#glow)"/>
+    <path d="M-300 270H1300" stroke="#fff" stroke-opacity="0.04" stroke-width="540" stroke-dasharray="44 70" transform="skewX(-22)"/>
+    <g transform="translate(326 116) scale(0.6)">${drawIcon(icon, '#e9eef2')}</g>
+  </svg>`;
+}
+
+/** Serves `/images/<kind>/<team or league code>.png`. */
+export async function registerArtworkRoutes(app: FastifyInstance): Promise<void> {
+  for (const [kind, drawImage] of Object.entries({
+    logos: drawLogo,
+    portraits: drawPortrait,
+    covers: drawCover,
+  })) {
+    app.get<{ Params: { code: string } }>(`/images/${kind}/:code.png`, async (request, reply) => {
+      const emblem = [...TEAMS, ...LEAGUES].find(candidate => candidate.code === request.params.code);
+      if (!emblem) return reply.callNotFound();
+      return reply.type('image/png').send(
+        await sharp(Buffer.from(drawImage(emblem)))
+          .png({ compressionLevel: 1 })
+          .toBuffer(),
+      );
+    });
+  }
+}

@@ -1,0 +1,151 @@
+import {
+  DOUBLE_ELIMINATION_4,
+  DOUBLE_ELIMINATION_6,
+  SINGLE_ELIMINATION_4,
+  SINGLE_ELIMINATION_8,
+  type BracketFormat,
+} from './bracket';
+import type { League } from './types';
+
+export interface RegionalLeague extends League {
+  /** The six splits of a year; each lasts two months. */
+  splitNames: string[];
+  /** Moves the splits earlier, so that the leagues are at different points of theirs. */
+  leadDays: number;
+  /** The UTC hour of the day's first match. The five leagues' hours cover the whole day twice. */
+  firstHour: number;
+  groupNames: string[];
+  playoffs: BracketFormat;
+}
+
+export interface InternationalEvent extends League {
+  monthIndex: number;
+  dayOfMonth: number;
+  /** The number of teams that each region sends. */
+  berths: Record<string, number>;
+  /** The number of Swiss-stage wins that qualifies a team, and of losses that eliminates it. */
+  swissWinCount: number;
+  playoffs: BracketFormat;
+}
+
+const NUMBERED_SPLITS = ['Split 1', 'Split 2', 'Split 3', 'Split 4', 'Split 5', 'Split 6'];
+const SINGLE_TABLE = ['Regular Season'];
+const EIGHT_BERTHS = { LEC: 2, LCK: 2, LPL: 1, LCS: 1, LCP: 1, GUEST: 1 };
+
+export const REGIONAL_LEAGUES: RegionalLeague[] = [
+  {
+    id: 4197,
+    code: 'LEC',
+    name: 'EMEA Championship',
+    channel: 'lec',
+    icon: 'elven-castle',
+    colour: '#2dd4bf',
+    splitNames: ['Winter', 'Versus', 'Spring', 'Summer', 'Masters', 'Autumn'],
+    leadDays: 12,
+    firstHour: 15,
+    groupNames: SINGLE_TABLE,
+    playoffs: DOUBLE_ELIMINATION_6,
+  },
+  {
+    id: 293,
+    code: 'LCK',
+    name: 'Champions Korea',
+    channel: 'lck',
+    icon: 'star-formation',
+    colour: '#818cf8',
+    splitNames: ['Cup', 'Spring', 'Challenge', 'Summer', 'Legends', 'Autumn'],
+    leadDays: 6,
+    firstHour: 5,
+    groupNames: SINGLE_TABLE,
+    playoffs: DOUBLE_ELIMINATION_6,
+  },
+  {
+    id: 294,
+    code: 'LPL',
+    name: 'Pro League',
+    channel: 'lpl',
+    icon: 'spade-skull',
+    colour: '#f43f5e',
+    splitNames: NUMBERED_SPLITS,
+    leadDays: 20,
+    firstHour: 10,
+    groupNames: ['Group A', 'Group B'],
+    playoffs: SINGLE_ELIMINATION_8,
+  },
+  {
+    id: 4198,
+    code: 'LCS',
+    name: 'Championship Series',
+    channel: 'lcs',
+    icon: 'lightning-trio',
+    colour: '#38bdf8',
+    splitNames: ['Lock-In', 'Spring', 'Showdown', 'Summer', 'Championship', 'Fall'],
+    leadDays: 30,
+    firstHour: 19,
+    groupNames: SINGLE_TABLE,
+    playoffs: SINGLE_ELIMINATION_4,
+  },
+  {
+    id: 5351,
+    code: 'LCP',
+    name: 'Championship Pacific',
+    channel: 'lolpacificen',
+    icon: 'big-wave',
+    colour: '#fb923c',
+    splitNames: NUMBERED_SPLITS,
+    leadDays: 47,
+    firstHour: 0,
+    groupNames: SINGLE_TABLE,
+    playoffs: DOUBLE_ELIMINATION_6,
+  },
+];
+
+export const INTERNATIONAL_EVENTS: InternationalEvent[] = [
+  {
+    id: 297,
+    code: 'WORLDS',
+    name: 'World Championship',
+    channel: 'riotgames',
+    icon: 'laurels-trophy',
+    colour: '#facc15',
+    monthIndex: 9,
+    dayOfMonth: 14,
+    berths: { LEC: 3, LCK: 4, LPL: 3, LCS: 3, LCP: 2, GUEST: 1 },
+    swissWinCount: 3,
+    playoffs: SINGLE_ELIMINATION_8,
+  },
+  {
+    id: 300,
+    code: 'MSI',
+    name: 'Mid-Season Invitational',
+    channel: 'riotgames',
+    icon: 'laurel-crown',
+    colour: '#f87171',
+    monthIndex: 5,
+    dayOfMonth: 3,
+    berths: EIGHT_BERTHS,
+    swissWinCount: 2,
+    playoffs: DOUBLE_ELIMINATION_4,
+  },
+  {
+    id: 5369,
+    code: 'FST',
+    name: 'First Stand',
+    channel: 'riotgames',
+    icon: 'flying-flag',
+    colour: '#fb923c',
+    monthIndex: 0,
+    dayOfMonth: 13,
+    berths: EIGHT_BERTHS,
+    swissWinCount: 2,
+    playoffs: SINGLE_ELIMINATION_4,
+  },
+];
+
+export const LEAGUES: League[] = [...REGIONAL_LEAGUES, ...INTERNATIONAL_EVENTS];
+
+export function getLeague(code: string): League {
+  const league = LEAGUES.find(candidate => candidate.code === code);
+  if (!league) throw new RangeError(`Unknown league code "${code}"`);
+  return league;
+}
