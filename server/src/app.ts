@@ -8,6 +8,7 @@ import { registerOpenApi } from './plugins/openApi.js';
 import { registerRequestLog } from './plugins/requestLog.js';
 import { registerSecurityHeaders } from './plugins/securityHeaders.js';
 import type { Api } from './routes/api.js';
+import { registerContentRoutes } from './routes/contentRoutes.js';
 import { registerHealthRoutes } from './routes/health/routes.js';
 import { registerUserRoutes } from './routes/userRoutes.js';
 
@@ -44,6 +45,7 @@ export async function createApp(dependencies: Dependencies): Promise<Api> {
   }
   await app.register(rateLimit, { max: config.rateLimitPerMinute, timeWindow: 60_000, cache: 100_000 });
 
+  registerContentRoutes(app, dependencies);
   await registerHealthRoutes(app, dependencies);
   await registerUserRoutes(app, dependencies);
   return app;

@@ -38,6 +38,7 @@ const configSchema = z
     TRUST_PROXY: createListSchema(proxyAddress).default([]),
     CORS_ORIGINS: createListSchema(origin).default([]),
     RATE_LIMIT_PER_MINUTE: createIntegerSchema(1, 1_000_000_000).default(6000),
+    MAX_EVENT_STREAMS: createIntegerSchema(1, 1_000_000).default(20_000),
   })
   .transform(variables => ({
     databaseUrl: variables.DATABASE_URL,
@@ -55,6 +56,7 @@ const configSchema = z
     trustProxy: variables.TRUST_PROXY,
     corsOrigins: variables.CORS_ORIGINS,
     rateLimitPerMinute: variables.RATE_LIMIT_PER_MINUTE,
+    maxEventStreams: variables.MAX_EVENT_STREAMS,
   }));
 
 export type Config = z.output<typeof configSchema>;

@@ -16,6 +16,8 @@ export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
     idleTimeoutMillis: 300_000,
     keepAlive: true,
     application_name: 'laneside',
+    // Queries are short index lookups on data that fits in memory: JIT compilation only delays them.
+    options: '-c jit=off -c random_page_cost=1.1',
   });
   // An `error` event without a listener ends the process. The pool covers idle clients only.
   pool.on('error', error => logger.debug({ err: error }, 'Idle database connection removed'));
@@ -23,4 +25,24 @@ export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
     client.on('error', error => logger.warn({ err: error }, 'Database connection lost'));
   });
   return pool;
+}
+
+/** Runs a query that selects one column, and returns that column's values. */
+export async function selectValues<Value>(
+  db: Queryable,
+  text: string,
+  values: unknown[] = [],
+): Promise<Value[]> {
+  const { rows } = await db.query<[Value]>({ text, values, rowMode: 'array' });
+  return rows.map(([value]) => value);
+}
+
+/** Runs a query that selects one column of at most one row. */
+export async function selectValue<Value>(
+  db: Queryable,
+  text: string,
+  values: unknown[],
+): Promise<Value | null> {
+  const [value = null] = await selectValues<Value>(db, text, values);
+  return value;
 }

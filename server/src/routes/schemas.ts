@@ -22,3 +22,30 @@ export function createPageSchema<Item extends z.ZodType>(
 ): z.ZodObject<{ items: z.ZodArray<Item>; nextCursor: z.ZodNullable<z.ZodString> }> {
   return z.object({ items: z.array(item), nextCursor: z.string().nullable() });
 }
+
+export const artworkFields = {
+  logoUrl: z.string().nullable().describe('Relative to the API'),
+  accentColor: z.string().nullable().describe('#rrggbb'),
+  logoBackground: z.enum(['light', 'dark']),
+};
+
+/** A comma-separated query parameter whose entries are `allowedValues`, in either case. */
+export function createEnumListSchema<const Value extends string>(
+  allowedValues: readonly Value[],
+): z.ZodType<Value[], string> {
+  const entrySchema = z.enum(allowedValues, `expected a comma-separated list of ${allowedValues.join(', ')}`);
+  return z
+    .string()
+    .max(100)
+    .transform(list => list.split(',').map(entry => entry.trim().toLowerCase()))
+    .pipe(z.array(entrySchema))
+    .describe(`Comma-separated: ${allowedValues.join(', ')}`);
+}
+
+/** Describes a response that is not JSON. */
+export function describeContent(contentType: string): {
+  description: string;
+  content: Record<string, { schema: z.ZodType }>;
+} {
+  return { description: contentType, content: { [contentType]: { schema: z.unknown() } } };
+}

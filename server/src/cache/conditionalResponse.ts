@@ -1,0 +1,52 @@
+import { hash } from 'node:crypto';
+import { promisify } from 'node:util';
+import { constants, gzip } from 'node:zlib';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+
+export const JSON_CONTENT_TYPE = 'application/json; charset=utf-8';
+/** Matches `gzip` unless its weight is zero. */
+const ACCEPTS_GZIP = /\bgzip\b(?!\s*;\s*q=0(?:\.0*)?\s*(?:,|$))/i;
+
+export const compressWithGzip = promisify(gzip);
+
+/** The tag is weak because the gzip and identity encodings share it. */
+export function computeEtag(content: string | Buffer): string {
+  return `W/"${hash('sha1', content, 'base64url')}"`;
+}
+
+export function acceptsGzip(request: FastifyRequest): boolean {
+  return ACCEPTS_GZIP.test(request.headers['accept-encoding'] ?? '');
+}
+
+export function appendVary(reply: FastifyReply, headerName: string): void {
+  const vary = reply.getHeader('vary');
+  reply.header('vary', vary ? `${String(vary)}, ${headerName}` : headerName);
+}
+
+/** Sets the validator headers. Returns true, having answered 304, when the client holds this version. */
+export function answerIfUnchanged(reply: FastifyReply, etag: string): boolean {
+  const isPrivate = reply.request.headers.authorization !== undefined;
+  appendVary(reply, 'Accept-Encoding');
+  reply.header('etag', etag).header('cache-control', isPrivate ? 'private, no-cache' : 'no-cache');
+  if (!reply.request.headers['if-none-match']?.includes(etag.slice('W/'.length))) return false;
+
+  reply.code(304).send();
+  return true;
+}
+
+/** Sends one user's JSON. `serialize` is not called when the client holds the version that `etag` names. */
+export async function sendPrivateJson(
+  reply: FastifyReply,
+  etag: string,
+  serialize: () => Buffer,
+): Promise<void> {
+  if (answerIfUnchanged(reply, etag)) return;
+
+  let body = serialize();
+  if (acceptsGzip(reply.request)) {
+    // This body is compressed for one request, so speed matters more than size.
+    body = await compressWithGzip(body, { level: constants.Z_BEST_SPEED });
+    reply.header('content-encoding', 'gzip');
+  }
+  await reply.type(JSON_CONTENT_TYPE).send(body);
+}

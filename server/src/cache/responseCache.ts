@@ -1,0 +1,66 @@
+import type { FastifyReply } from 'fastify';
+import type { Dependencies } from '../dependencies.js';
+import {
+  acceptsGzip,
+  answerIfUnchanged,
+  compressWithGzip,
+  computeEtag,
+  JSON_CONTENT_TYPE,
+} from './conditionalResponse.js';
+import { createContentCache } from './contentCache.js';
+
+const MAX_CACHE_BYTES = 64 * 1024 * 1024;
+/** An estimate of the objects around an entry's buffers, so that many small entries are bounded too. */
+const ENTRY_OVERHEAD_BYTES = 1024;
+
+interface StoredResponse {
+  etag: string;
+  contentType: string;
+  body: Buffer;
+  gzipBody: Buffer;
+  byteCount: number;
+}
+
+/** Public responses by URL. `load` must depend on nothing else of the request. */
+export interface ResponseCache {
+  /** Serialises the loaded value with the route's response schema. */
+  sendJson(reply: FastifyReply, load: () => Promise<unknown>): void | Promise<void>;
+  sendText(reply: FastifyReply, contentType: string, load: () => Promise<string>): void | Promise<void>;
+}
+
+/** Small buffers are slices of a shared allocation, which a stored slice would keep in memory whole. */
+function copyToOwnAllocation(source: Buffer): Buffer {
+  return Buffer.alloc(source.length, source);
+}
+
+async function encodeResponse(contentType: string, text: string): Promise<StoredResponse> {
+  const body = copyToOwnAllocation(Buffer.from(text));
+  const gzipBody = copyToOwnAllocation(await compressWithGzip(body));
+  const byteCount = body.length + gzipBody.length + ENTRY_OVERHEAD_BYTES;
+  return { etag: computeEtag(body), contentType, body, gzipBody, byteCount };
+}
+
+function sendStoredResponse(reply: FastifyReply, response: StoredResponse): void {
+  if (answerIfUnchanged(reply, response.etag)) return;
+
+  reply.type(response.contentType);
+  if (acceptsGzip(reply.request)) reply.header('content-encoding', 'gzip').send(response.gzipBody);
+  else reply.send(response.body);
+}
+
+export function createResponseCache(dependencies: Dependencies): ResponseCache {
+  const cache = createContentCache<StoredResponse>(dependencies, MAX_CACHE_BYTES);
+
+  const sendText: ResponseCache['sendText'] = (reply, contentType, load) => {
+    const response = cache.get(reply.request.url, async () => encodeResponse(contentType, await load()));
+    return response instanceof Promise
+      ? response.then(loaded => sendStoredResponse(reply, loaded))
+      : sendStoredResponse(reply, response);
+  };
+
+  return {
+    sendText,
+    sendJson: (reply, load) =>
+      sendText(reply, JSON_CONTENT_TYPE, async () => String(reply.serialize(await load()))),
+  };
+}

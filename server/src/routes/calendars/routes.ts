@@ -1,0 +1,59 @@
+import type { ResponseCache } from '../../cache/responseCache.js';
+import type { Dependencies } from '../../dependencies.js';
+import { createNotFoundError } from '../../errors.js';
+import type { Api } from '../api.js';
+import { findLeague } from '../leagues/queries.js';
+import { leagueParamsSchema } from '../leagues/schemas.js';
+import { listMatches, type MatchScope } from '../matches/queries.js';
+import { describeContent, errorResponses, idParamsSchema } from '../schemas.js';
+import { findTeam } from '../teams/queries.js';
+import { renderCalendar } from './calendar.js';
+
+const CONTENT_TYPE = 'text/calendar; charset=utf-8';
+const HISTORY_MS = 30 * 24 * 60 * 60 * 1000;
+const MAX_EVENT_COUNT = 500;
+
+export function registerCalendarRoutes(app: Api, { pool, clock }: Dependencies, cache: ResponseCache): void {
+  const response = { 200: describeContent('text/calendar'), ...errorResponses };
+
+  async function loadCalendar(name: string, scope: MatchScope): Promise<string> {
+    const from = new Date(clock.now().getTime() - HISTORY_MS);
+    return renderCalendar(name, await listMatches(pool, { scope, from, limit: MAX_EVENT_COUNT }));
+  }
+
+  app.get(
+    '/calendars/teams/:id.ics',
+    {
+      schema: {
+        operationId: 'getTeamCalendar',
+        summary: "A team's matches as an iCalendar feed",
+        params: idParamsSchema,
+        response,
+      },
+    },
+    ({ params }, reply) =>
+      cache.sendText(reply, CONTENT_TYPE, async () => {
+        const team = await findTeam(pool, params.id);
+        if (!team) throw createNotFoundError('team', params.id);
+        return loadCalendar(team.name, { teamIds: [team.id] });
+      }),
+  );
+
+  app.get(
+    '/calendars/leagues/:id.ics',
+    {
+      schema: {
+        operationId: 'getLeagueCalendar',
+        summary: "A league's matches as an iCalendar feed",
+        params: leagueParamsSchema,
+        response,
+      },
+    },
+    ({ params }, reply) =>
+      cache.sendText(reply, CONTENT_TYPE, async () => {
+        const league = await findLeague(pool, params.id);
+        if (!league) throw createNotFoundError('league', params.id);
+        return loadCalendar(league.name, { leagueIds: [league.id] });
+      }),
+  );
+}

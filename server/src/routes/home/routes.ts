@@ -1,0 +1,46 @@
+import type { FastifyReply } from 'fastify';
+import { authenticateRequest } from '../../auth/sessions.js';
+import { appendVary, sendPrivateJson } from '../../cache/conditionalResponse.js';
+import type { ResponseCache } from '../../cache/responseCache.js';
+import type { Dependencies } from '../../dependencies.js';
+import type { Api } from '../api.js';
+import { errorResponses } from '../schemas.js';
+import { findFavouriteIds } from './favouriteIds.js';
+import { computeSectionsEtag, serializeSections } from './fragments.js';
+import { loadGuestHome } from './guestHome.js';
+import { createPersonalHomeLoader } from './personalHome.js';
+import { homeSchema } from './schemas.js';
+
+export function registerHomeRoutes(app: Api, dependencies: Dependencies, cache: ResponseCache): void {
+  const { pool, clock } = dependencies;
+  const loadPersonalHome = createPersonalHomeLoader(dependencies);
+
+  function sendGuestHome(reply: FastifyReply): void | Promise<void> {
+    return cache.sendJson(reply, () => loadGuestHome(pool, clock.now()));
+  }
+
+  async function sendUserHome(reply: FastifyReply): Promise<void> {
+    const session = await authenticateRequest(dependencies, reply.request);
+    const favourites = session && (await findFavouriteIds(pool, session.userId));
+    if (!favourites || Object.values(favourites).every(ids => ids.length === 0)) return sendGuestHome(reply);
+
+    const sections = await loadPersonalHome(favourites);
+    await sendPrivateJson(reply, computeSectionsEtag(sections), () => serializeSections(sections));
+  }
+
+  app.get(
+    '/home',
+    {
+      schema: {
+        operationId: 'getHome',
+        summary: "Live matches, next matches, results and news; those of the user's favourites with a bearer",
+        security: [{}, { bearer: [] }],
+        response: { 200: homeSchema, ...errorResponses },
+      },
+    },
+    (request, reply) => {
+      appendVary(reply, 'Authorization');
+      return request.headers.authorization === undefined ? sendGuestHome(reply) : sendUserHome(reply);
+    },
+  );
+}

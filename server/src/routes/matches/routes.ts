@@ -1,0 +1,64 @@
+import type { FastifyReply } from 'fastify';
+import { authenticateRequest, createInvalidSessionError } from '../../auth/sessions.js';
+import { appendVary, computeEtag, sendPrivateJson } from '../../cache/conditionalResponse.js';
+import type { ResponseCache } from '../../cache/responseCache.js';
+import type { Dependencies } from '../../dependencies.js';
+import type { Api } from '../api.js';
+import { findFavouriteIds } from '../home/favouriteIds.js';
+import { createPageSchema, errorResponses, idParamsSchema } from '../schemas.js';
+import { loadMatchDetail } from './matchDetail.js';
+import { listMatchPage, type MatchFilter } from './queries.js';
+import { matchDetailSchema, matchListQuerySchema, matchSchema } from './schemas.js';
+
+export function registerMatchRoutes(app: Api, dependencies: Dependencies, cache: ResponseCache): void {
+  const { pool } = dependencies;
+
+  async function sendUserMatches(
+    reply: FastifyReply,
+    filter: MatchFilter,
+    isFavouritesOnly: boolean,
+  ): Promise<void> {
+    const session = await authenticateRequest(dependencies, reply.request);
+    if (!session) throw createInvalidSessionError();
+    if (!isFavouritesOnly) return cache.sendJson(reply, () => listMatchPage(pool, filter));
+
+    const { teamIds, playerTeamIds, leagueIds } = await findFavouriteIds(pool, session.userId);
+    const scope = { teamIds: [...teamIds, ...playerTeamIds], leagueIds };
+    const body = Buffer.from(JSON.stringify(await listMatchPage(pool, { ...filter, scope })));
+    await sendPrivateJson(reply, computeEtag(body), () => body);
+  }
+
+  app.get(
+    '/matches',
+    {
+      schema: {
+        operationId: 'listMatches',
+        summary: 'Matches by start time',
+        security: [{}, { bearer: [] }],
+        querystring: matchListQuerySchema,
+        response: { 200: createPageSchema(matchSchema), ...errorResponses },
+      },
+    },
+    ({ query, headers }, reply) => {
+      const { league, team, status, favourites, ...rest } = query;
+      const filter = { ...rest, leagueIds: league, opponentIds: team ? [team] : [], statuses: status };
+      appendVary(reply, 'Authorization');
+      return favourites === 'true' || headers.authorization !== undefined
+        ? sendUserMatches(reply, filter, favourites === 'true')
+        : cache.sendJson(reply, () => listMatchPage(pool, filter));
+    },
+  );
+
+  app.get(
+    '/matches/:id',
+    {
+      schema: {
+        operationId: 'getMatch',
+        summary: 'A match with its head-to-head, form, standings and rosters',
+        params: idParamsSchema,
+        response: { 200: matchDetailSchema, ...errorResponses },
+      },
+    },
+    ({ params }, reply) => cache.sendJson(reply, () => loadMatchDetail(pool, params.id)),
+  );
+}
