@@ -1,0 +1,178 @@
+import notifee, { AuthorizationStatus } from '@notifee/react-native';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { createNotifeePushChannel } from '@platform/notifeePushChannel';
+import { resetNotifee, setNotifeeSettings, START_ALERT } from '@testing/notifee';
+
+import { displayOnce, removeAllAlerts, replaceScheduledAlerts } from './alerts';
+
+const NOW = Date.parse('2027-01-23T16:00:00Z');
+const FIRE_AT = NOW + 5 * 60_000;
+const PLANNED_ALERT = { notification: START_ALERT, fireAt: FIRE_AT };
+
+const channel = createNotifeePushChannel();
+
+/** The system's pending triggers: the time of each id. */
+const triggers = new Map<string, number>();
+
+function fireTrigger() {
+  jest.setSystemTime(FIRE_AT);
+  triggers.delete(START_ALERT.id);
+}
+
+beforeEach(async () => {
+  jest.useFakeTimers({ now: NOW, doNotFake: ['nextTick'] });
+  await resetNotifee();
+  triggers.clear();
+  notifee.createTriggerNotification.mockImplementation(({ id }, { timestamp }) =>
+    triggers.set(id, timestamp),
+  );
+  notifee.cancelTriggerNotification.mockImplementation(id => triggers.delete(id));
+  notifee.getTriggerNotificationIds.mockImplementation(() => [...triggers.keys()]);
+});
+
+afterEach(() => jest.useRealTimers());
+
+describe('replaceScheduledAlerts', () => {
+  it('moves the trigger of a rescheduled match', async () => {
+    await replaceScheduledAlerts(channel, [PLANNED_ALERT]);
+
+    await replaceScheduledAlerts(channel, [{ ...PLANNED_ALERT, fireAt: FIRE_AT + 60_000 }]);
+
+    expect([...triggers]).toEqual([[START_ALERT.id, FIRE_AT + 60_000]]);
+  });
+
+  it('cancels a trigger that the server no longer lists', async () => {
+    await replaceScheduledAlerts(channel, [PLANNED_ALERT]);
+
+    await replaceScheduledAlerts(channel, []);
+
+    expect(triggers.size).toBe(0);
+  });
+
+  it('keeps a due trigger that the system has yet to fire', async () => {
+    await replaceScheduledAlerts(channel, [PLANNED_ALERT]);
+    jest.setSystemTime(FIRE_AT + 1);
+
+    await replaceScheduledAlerts(channel, []);
+
+    expect([...triggers.keys()]).toEqual([START_ALERT.id]);
+  });
+
+  it('skips a time in the past', async () => {
+    await replaceScheduledAlerts(channel, [{ ...PLANNED_ALERT, fireAt: NOW - 1 }]);
+
+    expect(triggers.size).toBe(0);
+  });
+
+  it('schedules nothing without the permission', async () => {
+    setNotifeeSettings({ authorizationStatus: AuthorizationStatus.DENIED });
+
+    await replaceScheduledAlerts(channel, [PLANNED_ALERT]);
+
+    expect(triggers.size).toBe(0);
+  });
+
+  it('does not schedule an alert again after its trigger fired', async () => {
+    await replaceScheduledAlerts(channel, [PLANNED_ALERT]);
+    fireTrigger();
+
+    await replaceScheduledAlerts(channel, [{ ...PLANNED_ALERT, fireAt: FIRE_AT + 3_600_000 }]);
+
+    expect(triggers.size).toBe(0);
+  });
+
+  it('does not schedule an alert that was displayed', async () => {
+    await displayOnce(channel, [START_ALERT]);
+
+    await replaceScheduledAlerts(channel, [PLANNED_ALERT]);
+
+    expect(triggers.size).toBe(0);
+  });
+});
+
+describe('displayOnce', () => {
+  it('displays an event key once', async () => {
+    await displayOnce(channel, [START_ALERT, START_ALERT]);
+    await displayOnce(channel, [START_ALERT]);
+
+    expect(notifee.displayNotification).toHaveBeenCalledTimes(1);
+  });
+
+  it('displays an event key once when the clock is set back', async () => {
+    await displayOnce(channel, [START_ALERT]);
+    jest.setSystemTime(NOW - 3_600_000);
+
+    await displayOnce(channel, [START_ALERT]);
+
+    expect(notifee.displayNotification).toHaveBeenCalledTimes(1);
+  });
+
+  it('skips a message whose trigger has fired', async () => {
+    await replaceScheduledAlerts(channel, [PLANNED_ALERT]);
+    fireTrigger();
+
+    await displayOnce(channel, [START_ALERT]);
+
+    expect(notifee.displayNotification).not.toHaveBeenCalled();
+  });
+
+  it.each([
+    ['the match starts early', NOW],
+    ['an inexact alarm is late', FIRE_AT + 60_000],
+  ])('replaces the trigger with the message when %s', async (_case, time) => {
+    await replaceScheduledAlerts(channel, [PLANNED_ALERT]);
+    jest.setSystemTime(time);
+
+    await displayOnce(channel, [START_ALERT]);
+
+    expect(notifee.displayNotification).toHaveBeenCalledTimes(1);
+    expect(triggers.size).toBe(0);
+  });
+
+  it('displays a message whose trigger was cancelled before its time', async () => {
+    await replaceScheduledAlerts(channel, [PLANNED_ALERT]);
+    await replaceScheduledAlerts(channel, []);
+    jest.setSystemTime(FIRE_AT + 60_000);
+
+    await displayOnce(channel, [START_ALERT]);
+
+    expect(notifee.displayNotification).toHaveBeenCalledTimes(1);
+  });
+
+  it('displays a message that arrived while the prompt was open', async () => {
+    setNotifeeSettings({ authorizationStatus: AuthorizationStatus.NOT_DETERMINED });
+    await displayOnce(channel, [START_ALERT]);
+    setNotifeeSettings();
+
+    await displayOnce(channel, [START_ALERT]);
+
+    expect(notifee.displayNotification).toHaveBeenCalledTimes(1);
+  });
+
+  it('releases no backlog when notifications are unblocked', async () => {
+    jest.spyOn(channel, 'permissionStatus').mockResolvedValueOnce('denied');
+    await displayOnce(channel, [START_ALERT]);
+
+    await displayOnce(channel, [START_ALERT]);
+
+    expect(notifee.displayNotification).not.toHaveBeenCalled();
+  });
+
+  it('displays a message when the stored log is corrupt', async () => {
+    await AsyncStorage.setItem('laneside/alert-log', '[["match-st');
+
+    await displayOnce(channel, [START_ALERT]);
+
+    expect(notifee.displayNotification).toHaveBeenCalledTimes(1);
+  });
+});
+
+it('removeAllAlerts cancels every notification and stores nothing', async () => {
+  await displayOnce(channel, [START_ALERT]);
+
+  await removeAllAlerts(channel);
+
+  expect(notifee.cancelAllNotifications).toHaveBeenCalledTimes(1);
+  expect(await AsyncStorage.getAllKeys()).toEqual([]);
+});

@@ -1,0 +1,88 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { requestPermission } from '@data/notifications/permission';
+import { useStoreDispatch } from '@data/store/hooks';
+import { useServices } from '@platform/services';
+import { Icon, type IconName } from '@ui/shared/components/Icon';
+import { Text } from '@ui/shared/components/Text';
+import { Touchable } from '@ui/shared/components/Touchable';
+import { createStylesHook } from '@ui/shared/theme/theme';
+import { radii, spacing } from '@ui/shared/theme/tokens';
+
+import { useSystemPermissions } from '../hooks/useSystemPermissions';
+
+type BannerProps = { kind: 'blocked' | 'notAsked' | 'inexact'; icon: IconName; onPress: () => void };
+
+function Banner({ kind, icon, onPress }: BannerProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const actionLabel = t(`notifications.${kind}.action`);
+  return (
+    <View style={styles.banner}>
+      <Icon name={icon} size={22} color="warning" />
+      <View style={styles.content}>
+        <Text variant="bodyStrong" color="warning" role="heading">
+          {t(`notifications.${kind}.title`)}
+        </Text>
+        <Text variant="small">{t(`notifications.${kind}.hint`)}</Text>
+        <Touchable label={actionLabel} onPress={onPress} style={styles.action}>
+          <Text variant="smallStrong">{actionLabel}</Text>
+        </Touchable>
+      </View>
+    </View>
+  );
+}
+
+/** Names the system setting that holds notifications back, if there is one, and leads to it. */
+export function PermissionBanner({ usesStartAlerts }: { usesStartAlerts: boolean }): ReactElement | null {
+  const { pushChannel } = useServices();
+  const dispatch = useStoreDispatch();
+  const permissions = useSystemPermissions();
+
+  if (permissions?.status === 'denied') {
+    return (
+      <Banner kind="blocked" icon="bell-off-outline" onPress={() => pushChannel.openPermissionSettings()} />
+    );
+  }
+  if (permissions?.status === 'undetermined') {
+    return (
+      <Banner
+        kind="notAsked"
+        icon="bell-alert-outline"
+        onPress={() => dispatch(requestPermission(pushChannel))}
+      />
+    );
+  }
+  if (permissions && !permissions.canScheduleExactly && usesStartAlerts) {
+    return (
+      <Banner
+        kind="inexact"
+        icon="clock-alert-outline"
+        onPress={() => pushChannel.openExactAlarmSettings()}
+      />
+    );
+  }
+  return null;
+}
+
+const useStyles = createStylesHook(colors => ({
+  banner: {
+    flexDirection: 'row',
+    gap: spacing.md,
+    padding: spacing.md + 2,
+    borderRadius: radii.card,
+    backgroundColor: colors.warningSoft,
+  },
+  content: { flex: 1, gap: spacing.xs },
+  action: {
+    alignSelf: 'flex-start',
+    justifyContent: 'center',
+    marginTop: spacing.sm,
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.field,
+    backgroundColor: colors.surface,
+  },
+}));

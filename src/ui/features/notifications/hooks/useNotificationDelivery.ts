@@ -1,0 +1,51 @@
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useDataLayer, useSessionApi } from '@data/dataContext';
+import { createNotifier } from '@data/notifications/notifier';
+import { permissionAnswered } from '@data/notifications/permission';
+import { useSavedPrefs } from '@data/notifications/useSavedPrefs';
+import { useActionListener, useStoreSelector } from '@data/store/hooks';
+import { selectSpoilerSettings } from '@data/store/preferences';
+import { queueSynced } from '@data/store/queue';
+import { matchScheduleChanged, notificationReceived, streamOpened } from '@data/stream/actions';
+import { useServices } from '@platform/services';
+import { useTimeFormatter } from '@ui/shared/time/useTimeFormatter';
+
+import { createNotificationComposer } from '../notificationComposer';
+import { useForegroundEffect } from './useForegroundEffect';
+
+// Covers a blocked event stream, a failed request and changes made on another device.
+const SYNC_INTERVAL_MS = 5 * 60_000;
+
+/** Shows the signed-in user's messages and keeps the scheduled start alerts equal to the server's list. */
+export function useNotificationDelivery(): void {
+  const { t } = useTranslation();
+  const { pushChannel } = useServices();
+  const { store } = useDataLayer();
+  const formatter = useTimeFormatter();
+  const spoilers = useStoreSelector(selectSpoilerSettings);
+  const prefs = useSavedPrefs();
+  const notifier = createNotifier({
+    api: useSessionApi(),
+    store,
+    channel: pushChannel,
+    composer: createNotificationComposer({ t, formatter, spoilers }),
+  });
+
+  useActionListener(notificationReceived, ({ payload }) => void notifier.receiveMessage(payload));
+
+  const syncAll = useEffectEvent(notifier.syncAll);
+  useForegroundEffect(notifier.syncAll);
+  useActionListener(streamOpened, notifier.syncAll);
+  useActionListener(permissionAnswered, notifier.syncAll);
+  useEffect(() => {
+    const timer = setInterval(() => syncAll(), SYNC_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, []);
+
+  const syncScheduledAlerts = useEffectEvent(notifier.syncScheduledAlerts);
+  useActionListener(queueSynced, notifier.syncScheduledAlerts);
+  useActionListener(matchScheduleChanged, notifier.syncScheduledAlerts);
+  useEffect(() => void syncScheduledAlerts(), [prefs, formatter, spoilers]);
+}

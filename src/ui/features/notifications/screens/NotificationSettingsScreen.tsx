@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useNotificationPrefs } from '@data/queries/notificationPrefs';
+import { useStoreDispatch, useStoreSelector } from '@data/store/hooks';
+import { selectUserId } from '@data/store/session';
+import { signInPrompted } from '@data/store/signIn';
+import { DetailScreen } from '@ui/shared/layout/DetailScreen';
+import { ScreenScroll } from '@ui/shared/layout/ScreenScroll';
+import { MessageState } from '@ui/shared/states/MessageState';
+import { QueryBoundary } from '@ui/shared/states/QueryBoundary';
+import { SkeletonRows } from '@ui/shared/states/Skeleton';
+
+import { PermissionBanner } from '../components/PermissionBanner';
+import { PrefsForm } from '../components/PrefsForm';
+
+function GuestPrompt(): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useStoreDispatch();
+  return (
+    <ScreenScroll>
+      <MessageState
+        icon="bell-outline"
+        title={t('notifications.guest.title')}
+        hint={t('notifications.guest.hint')}
+        action={{ label: t('notifications.guest.action'), onPress: () => dispatch(signInPrompted(null)) }}
+      />
+    </ScreenScroll>
+  );
+}
+
+function UserSettings(): ReactElement {
+  const resource = useNotificationPrefs();
+  const skeleton = [1, 2, 3].map(rowCount => <SkeletonRows key={rowCount} shape="list" count={rowCount} />);
+  return (
+    <QueryBoundary resource={resource} skeleton={skeleton}>
+      {prefs => (
+        <ScreenScroll>
+          <PermissionBanner usesStartAlerts={prefs.enabled && prefs.matchStart} />
+          <PrefsForm prefs={prefs} />
+        </ScreenScroll>
+      )}
+    </QueryBoundary>
+  );
+}
+
+export function NotificationSettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const userId = useStoreSelector(selectUserId);
+  return (
+    <DetailScreen title={t('notifications.title')}>
+      {userId ? <UserSettings /> : <GuestPrompt />}
+    </DetailScreen>
+  );
+}
