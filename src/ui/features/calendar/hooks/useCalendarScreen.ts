@@ -1,0 +1,88 @@
+import { useEffect, useState } from 'react';
+
+import { useFavouriteIds } from '@data/queries/favourites';
+import { useMatches } from '@data/queries/matches';
+import type { PagedResource } from '@data/queries/resource';
+import { useStoreSelector } from '@data/store/hooks';
+import { selectUserId } from '@data/store/session';
+import { listCalendarEntries, type CalendarEntry } from '@domain/calendarEntries';
+import { DEFAULT_CALENDAR_FILTER, getCalendarRange, type CalendarFilter } from '@domain/calendarFilter';
+import type { DayKey } from '@domain/days';
+import type { Match } from '@domain/types';
+import { useSpoilerFreeMatches } from '@ui/shared/spoilers/useSpoilers';
+import { useTimeFormatter } from '@ui/shared/time/useTimeFormatter';
+
+type CalendarSheet = 'date' | 'team';
+
+type CalendarScreenState = {
+  resource: PagedResource<Match>;
+  entries: CalendarEntry[];
+  /** Changes with the request, so that a new list starts at its top. */
+  listKey: string;
+  filter: CalendarFilter;
+  selectedDay: DayKey;
+  isSignedIn: boolean;
+  isFiltered: boolean;
+  isSingleDay: boolean;
+  openedSheet: CalendarSheet | null;
+  setOpenedSheet: (sheet: CalendarSheet | null) => void;
+  selectDay: (day: DayKey) => void;
+  updateFilter: (changes: Partial<CalendarFilter>) => void;
+  clearFilters: () => void;
+};
+
+/** A match that is listed because of one of its teams would reveal that the team advanced. */
+function useListedMatches(matches: Match[], { team, favouritesOnly }: CalendarFilter): Match[] {
+  const spoilerFreeMatches = useSpoilerFreeMatches(matches);
+  const favouriteLeagueIds = useFavouriteIds('league');
+  if (team !== null) return spoilerFreeMatches;
+  if (!favouritesOnly) return matches;
+  return matches.filter(
+    match => favouriteLeagueIds.includes(match.leagueId) || spoilerFreeMatches.includes(match),
+  );
+}
+
+export function useCalendarScreen(): CalendarScreenState {
+  const { today, timeZone } = useTimeFormatter();
+  const isSignedIn = useStoreSelector(selectUserId) !== null;
+  const [storedFilter, setStoredFilter] = useState(DEFAULT_CALENDAR_FILTER);
+  const [openedSheet, setOpenedSheet] = useState<CalendarSheet | null>(null);
+
+  const filter = { ...storedFilter, favouritesOnly: isSignedIn && storedFilter.favouritesOnly };
+  const { leagueIds, team, favouritesOnly } = filter;
+  const selectedDay = filter.day ?? today;
+  const isDefaultRange = selectedDay === today;
+  const range = getCalendarRange(filter, today, timeZone);
+  const matchFilter = { ...range, leagueIds, teamId: team?.id, favouritesOnly, isDefaultRange };
+
+  const resource = useMatches(matchFilter);
+  const entries = listCalendarEntries(useListedMatches(resource.data ?? [], filter), timeZone);
+
+  // Spoiler protection can remove a whole page, and an empty list has no end to scroll to.
+  const { hasMore, failure, loadMore } = resource;
+  const needsNextPage = entries.length === 0 && hasMore && failure === null;
+  useEffect(() => {
+    if (needsNextPage) loadMore();
+  }, [needsNextPage, loadMore]);
+
+  function updateFilter(changes: Partial<CalendarFilter>): void {
+    setStoredFilter(current => ({ ...current, ...changes }));
+    setOpenedSheet(null);
+  }
+
+  return {
+    resource,
+    entries,
+    listKey: JSON.stringify(matchFilter),
+    filter,
+    selectedDay,
+    isSignedIn,
+    isFiltered: !isDefaultRange || leagueIds.length > 0 || team !== null || favouritesOnly,
+    isSingleDay: range.to !== undefined,
+    openedSheet,
+    setOpenedSheet,
+    selectDay: day => updateFilter({ day: day === today ? null : day, includesFollowingDays: false }),
+    updateFilter,
+    clearFilters: () => updateFilter(DEFAULT_CALENDAR_FILTER),
+  };
+}

@@ -1,0 +1,102 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { getCurrentGameNumber } from '@domain/matchPhase';
+import type { ShownMatch } from '@domain/spoilers';
+import type { Match, Team } from '@domain/types';
+import { AccentGlow } from '@ui/shared/artwork/AccentGlow';
+import { LogoTile } from '@ui/shared/artwork/LogoTile';
+import { Card } from '@ui/shared/components/Card';
+import { Text } from '@ui/shared/components/Text';
+import { Touchable } from '@ui/shared/components/Touchable';
+import { joinDetails } from '@ui/shared/i18n/joinDetails';
+import { getTeamText } from '@ui/shared/match/matchText';
+import { SeriesScore } from '@ui/shared/match/SeriesScore';
+import { StatusPill } from '@ui/shared/match/StatusPill';
+import { useMatchView } from '@ui/shared/match/useMatchView';
+import { useOpenScreen } from '@ui/shared/navigation/useOpenScreen';
+import { RevealButton } from '@ui/shared/spoilers/RevealButton';
+import { spacing } from '@ui/shared/theme/tokens';
+
+export function LiveSeriesCard({ match: fullMatch, width }: { match: Match; width: number }): ReactElement {
+  const { t } = useTranslation();
+  const openScreen = useOpenScreen();
+  const { match, title, description, reveal } = useMatchView(fullMatch);
+  const bestOf = t('common.match.bestOfShort', { bestOf: match.bestOf });
+  return (
+    <Card style={{ width }}>
+      <AccentGlow
+        accentColors={[match.teamA?.accentColor ?? null, match.teamB?.accentColor ?? null]}
+        shape="card"
+      />
+      <Touchable
+        label={description}
+        onPress={() => openScreen('Match', { matchId: match.id })}
+        style={styles.body}
+      >
+        <View style={styles.header}>
+          <Text variant="caption" numberOfLines={1} style={styles.stage}>
+            <Text variant="smallStrong">{match.league.code}</Text>
+            {` · ${joinDetails(match.round ?? match.stage, bestOf)}`}
+          </Text>
+          <StatusPill status="live" />
+        </View>
+        <View style={styles.teams}>
+          <LiveTeam match={match} team={match.teamA} />
+          <View style={styles.score}>
+            {!match.isScoreHidden && (
+              <>
+                <SeriesScore match={match} variant="scoreLarge" />
+                <Text variant="caption" color="textMuted" align="center">
+                  {t('common.match.game', { number: getCurrentGameNumber(match) })}
+                </Text>
+              </>
+            )}
+          </View>
+          <LiveTeam match={match} team={match.teamB} />
+        </View>
+      </Touchable>
+      {match.isScoreHidden && (
+        <View style={styles.reveal}>
+          <RevealButton subject={title} onPress={reveal} />
+        </View>
+      )}
+    </Card>
+  );
+}
+
+function LiveTeam({ match, team }: { match: ShownMatch; team: Team | null }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.team}>
+      <LogoTile owner={team} size={52} isHidden={match.areTeamsHidden} />
+      <Text
+        variant="bodyStrong"
+        color={team ? 'text' : 'textMuted'}
+        align="center"
+        maxFontSizeMultiplier={1.4}
+      >
+        {getTeamText(t, match, team, 'code')}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flex: 1, gap: spacing.md, padding: spacing.md },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  stage: { flex: 1 },
+  teams: { flexDirection: 'row', alignItems: 'center' },
+  team: { flex: 1, alignItems: 'center', gap: spacing.xs + 2 },
+  score: { minWidth: 96, alignItems: 'center' },
+  // The button overlays the card, because a screen reader cannot reach nested controls.
+  reveal: {
+    position: 'absolute',
+    inset: 0,
+    top: spacing.md,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'box-none',
+  },
+});

@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@ui/shared/components/Card';
+import { ScreenScroll } from '@ui/shared/layout/ScreenScroll';
+import { TabScreen } from '@ui/shared/layout/TabScreen';
+import { MatchListSection } from '@ui/shared/match/MatchListSection';
+import { NewsListSection } from '@ui/shared/news/NewsListSection';
+import { MessageState } from '@ui/shared/states/MessageState';
+import { QueryBoundary } from '@ui/shared/states/QueryBoundary';
+
+import { HomeSkeleton } from '../components/HomeSkeleton';
+import { LiveStrip } from '../components/LiveStrip';
+import { NextMatchesSection } from '../components/NextMatchesSection';
+import { useHomeScreen } from '../hooks/useHomeScreen';
+
+export function HomeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const {
+    resource,
+    promptPosition,
+    liveMatches,
+    nextMatches,
+    recentResults,
+    openBrowse,
+    openCalendar,
+    openNews,
+  } = useHomeScreen();
+
+  const prompt = (
+    <Card>
+      <MessageState
+        icon="star-outline"
+        title={t('home.personalise')}
+        hint={t('home.personaliseHint')}
+        action={{ label: t('home.browse'), onPress: openBrowse }}
+      />
+    </Card>
+  );
+
+  return (
+    <TabScreen title={t('home.title')}>
+      <QueryBoundary resource={resource} skeleton={<HomeSkeleton />}>
+        {({ isPersonalised, news }) => (
+          <ScreenScroll onRefresh={resource.refresh}>
+            <LiveStrip matches={liveMatches} />
+            {promptPosition === 'before' && prompt}
+            <NextMatchesSection
+              matches={nextMatches}
+              isPersonalised={isPersonalised}
+              onOpenCalendar={openCalendar}
+            />
+            <NewsListSection
+              title={t(isPersonalised ? 'home.yourNews' : 'home.latestNews')}
+              action={{ label: t('home.allNews'), onPress: openNews }}
+              items={news}
+            />
+            <MatchListSection title={t('home.recentResults')} matches={recentResults} detail="league" />
+            {promptPosition === 'after' && prompt}
+          </ScreenScroll>
+        )}
+      </QueryBoundary>
+    </TabScreen>
+  );
+}

@@ -1,0 +1,116 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { getLosingSide } from '@domain/matchPhase';
+import type { ShownMatch } from '@domain/spoilers';
+import type { Match, MatchDetail } from '@domain/types';
+import { LogoTile } from '@ui/shared/artwork/LogoTile';
+import { Text } from '@ui/shared/components/Text';
+import { Touchable } from '@ui/shared/components/Touchable';
+import { joinDetails } from '@ui/shared/i18n/joinDetails';
+import { getStageText, getTeamText } from '@ui/shared/match/matchText';
+import type { MatchView } from '@ui/shared/match/useMatchView';
+import { useOpenScreen } from '@ui/shared/navigation/useOpenScreen';
+import { spacing } from '@ui/shared/theme/tokens';
+import { useIsCompact } from '@ui/shared/theme/useIsCompact';
+
+import { HeroStatus } from './HeroStatus';
+
+type Props = { view: MatchView<MatchDetail>; showsStandings: boolean };
+
+export function MatchHero({ view, showsStandings }: Props): ReactElement {
+  return (
+    <View style={styles.hero}>
+      <LeagueLink match={view.match} />
+      <View style={styles.teams}>
+        <HeroTeam match={view.match} side="A" showsStanding={showsStandings} />
+        <HeroStatus view={view} />
+        <HeroTeam match={view.match} side="B" showsStanding={showsStandings} />
+      </View>
+    </View>
+  );
+}
+
+function LeagueLink({ match }: { match: Match }): ReactElement {
+  const { t } = useTranslation();
+  const openScreen = useOpenScreen();
+  const details = joinDetails(getStageText(match), t('common.match.bestOf', { bestOf: match.bestOf }));
+  return (
+    <Touchable
+      role="link"
+      label={`${match.league.code}, ${details}`}
+      onPress={() => openScreen('League', { leagueId: match.leagueId })}
+      style={styles.league}
+    >
+      <LogoTile owner={match.league} size={24} />
+      <Text variant="small" style={styles.leagueText}>
+        <Text variant="smallStrong">{match.league.code}</Text>
+        {` · ${details}`}
+      </Text>
+    </Touchable>
+  );
+}
+
+type TeamProps = { match: ShownMatch<MatchDetail>; side: 'A' | 'B'; showsStanding: boolean };
+
+function HeroTeam({ match, side, showsStanding }: TeamProps): ReactElement {
+  const { t } = useTranslation();
+  const openScreen = useOpenScreen();
+  const isCompact = useIsCompact();
+  const team = match[`team${side}`];
+  const name = getTeamText(t, match, team, 'name');
+  const standing = showsStanding && match[`side${side}`]?.standing;
+  const record =
+    standing &&
+    joinDetails(
+      t('common.rank', { count: standing.rank, ordinal: true }),
+      `${standing.wins}–${standing.losses}`,
+    );
+
+  const content = (
+    <>
+      <LogoTile owner={team} size={isCompact ? 64 : 76} isHidden={match.areTeamsHidden} />
+      <Text
+        variant={isCompact ? 'smallStrong' : 'bodyStrong'}
+        color={team === null || getLosingSide(match) === side ? 'textMuted' : 'text'}
+        align="center"
+        maxFontSizeMultiplier={1.4}
+        style={styles.name}
+      >
+        {name}
+      </Text>
+      {record && (
+        <Text variant="caption" color="textMuted" align="center">
+          {record}
+        </Text>
+      )}
+    </>
+  );
+  if (team === null) return <View style={styles.team}>{content}</View>;
+  return (
+    <Touchable
+      role="link"
+      label={record ? `${name}, ${record}` : name}
+      onPress={() => openScreen('Team', { teamId: team.id })}
+      style={styles.team}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { gap: spacing.xs, marginTop: -spacing.xs },
+  league: {
+    maxWidth: '100%',
+    alignSelf: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  leagueText: { flexShrink: 1 },
+  teams: { flexDirection: 'row', gap: spacing.xs },
+  team: { flex: 1, alignItems: 'center', gap: 2 },
+  name: { alignSelf: 'stretch', marginTop: spacing.sm },
+});

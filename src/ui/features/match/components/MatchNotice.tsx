@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { MatchView } from '@ui/shared/match/useMatchView';
+import { RevealButton } from '@ui/shared/spoilers/RevealButton';
+import type { IconName } from '@ui/shared/components/Icon';
+
+import { NoticeCard } from './NoticeCard';
+
+const NOTICE_ICONS = {
+  teamsHidden: 'eye-off-outline',
+  forfeit: 'flag-outline',
+  postponed: 'calendar-clock-outline',
+  cancelled: 'calendar-remove-outline',
+  upNext: 'timer-sand',
+  awaitingUpdate: 'clock-alert-outline',
+  noStream: 'television-off',
+  undecided: 'tournament',
+} satisfies Record<string, IconName>;
+
+function getNoticeKind({ match, phase }: MatchView): keyof typeof NOTICE_ICONS | null {
+  if (match.areTeamsHidden) return 'teamsHidden';
+  if (match.isForfeit) return 'forfeit';
+  switch (phase) {
+    case 'live':
+      return match.twitchChannel === null ? 'noStream' : null;
+    case 'completed':
+      return null;
+    case 'scheduled':
+    case 'startingSoon':
+      return match.teamA === null || match.teamB === null ? 'undecided' : null;
+    default:
+      return phase;
+  }
+}
+
+/** Explains a status that the hero only names. */
+export function MatchNotice({ view }: { view: MatchView }): ReactElement | null {
+  const { t } = useTranslation();
+  const kind = getNoticeKind(view);
+  if (kind === null) return null;
+  return (
+    <NoticeCard
+      icon={NOTICE_ICONS[kind]}
+      text={t(`match.notice.${kind}`, { league: view.match.league.code })}
+    >
+      {/* A hidden score has its own button in the hero, which reveals the teams too. */}
+      {kind === 'teamsHidden' && !view.match.isScoreHidden && (
+        <RevealButton subject={view.title} onPress={view.reveal} />
+      )}
+    </NoticeCard>
+  );
+}
