@@ -25,6 +25,7 @@ export type Home = Schemas['Home'];
 export type SearchResults = Schemas['SearchResults'];
 export type UserProfile = Schemas['UserProfile'];
 export type Session = Schemas['Session'];
+export type MagicLinkSession = Schemas['MagicLinkSession'];
 export type Favourite = Schemas['Favourite'];
 export type NotificationPrefs = Schemas['NotificationPrefs'];
 export type PushMessage = Schemas['PushMessage'];

@@ -27,7 +27,9 @@ export function getAuthorizationHeaders(token: string | undefined): Record<strin
 function createApiError(operation: string, { status, body }: TextResponse): ApiError {
   try {
     const { code, message } = errorBodySchema.parse(JSON.parse(body));
-    return new ApiError(status, code, message);
+    // A malformed id, as in a truncated link, names no record.
+    const isUnknownId = code === 'invalid_request' && operation.endsWith('{id}');
+    return new ApiError(status, isUnknownId ? 'not_found' : code, message);
   } catch {
     return new ApiError(status, null, `${operation} returned status ${status} without an API error body`);
   }

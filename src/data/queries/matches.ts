@@ -61,7 +61,7 @@ export function useMatches(filter: MatchFilter): PagedResource<Match> {
   const api = userId ? sessionApi : publicApi;
   const league = [...leagueIds].sort().join(',') || undefined;
   const team = teamId ?? undefined;
-  const favourites = userId ? true : undefined;
+  const favourites = userId ? 'true' : undefined;
   const keyPrefix = createQueryKey(userId, 'matches', league ?? null, team ?? null, isDefaultRange);
   const resource = usePagedResource({
     queryKey: [...keyPrefix, from ?? null, to ?? null],

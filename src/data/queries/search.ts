@@ -10,18 +10,20 @@ import { createQueryKey } from './queryClient';
 import { useResource, type Resource } from './resource';
 
 export const MIN_SEARCH_LENGTH = 2;
+const MAX_SEARCH_LENGTH = 100;
 const DEBOUNCE_MS = 200;
 
 /** Keeps the previous results while the next ones load. Has no data for a text under `MIN_SEARCH_LENGTH`. */
 export function useSearch(text: string): Resource<SearchResults> {
   const api = usePublicApi();
-  const [searchText, setSearchText] = useState(text.trim());
+  const enteredText = text.trim().slice(0, MAX_SEARCH_LENGTH);
+  const [searchText, setSearchText] = useState(enteredText);
   const isSearchable = searchText.length >= MIN_SEARCH_LENGTH;
 
   useEffect(() => {
-    const timer = setTimeout(() => setSearchText(text.trim()), DEBOUNCE_MS);
+    const timer = setTimeout(() => setSearchText(enteredText), DEBOUNCE_MS);
     return () => clearTimeout(timer);
-  }, [text]);
+  }, [enteredText]);
 
   // Offline, a new search never completes, and the previous results would pass for its answer.
   const keepsPreviousResults = useIsOnline() && isSearchable;

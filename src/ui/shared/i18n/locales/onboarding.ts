@@ -1,1 +1,32 @@
-export const onboardingMessages = { en: {}, fr: {}, es: {} };
+export const onboardingMessages = {
+  en: {
+    title: 'Who do you follow?',
+    hint: 'Pick teams to see their matches first.',
+    skip: 'Skip',
+    pick: 'Pick your teams',
+    follow_one: 'Follow {{count}} team',
+    follow_other: 'Follow {{count}} teams',
+    emptyTitle: 'No teams announced yet',
+    emptyHint: 'Try another league, or add teams later from Favourites.',
+  },
+  fr: {
+    title: 'Qui suivez-vous ?',
+    hint: 'Choisissez des équipes pour voir leurs matchs en premier.',
+    skip: 'Passer',
+    pick: 'Choisissez vos équipes',
+    follow_one: 'Suivre {{count}} équipe',
+    follow_other: 'Suivre {{count}} équipes',
+    emptyTitle: 'Aucune équipe annoncée',
+    emptyHint: 'Essayez une autre ligue, ou ajoutez des équipes plus tard depuis Favoris.',
+  },
+  es: {
+    title: '¿A quién sigues?',
+    hint: 'Elige equipos para ver antes sus partidos.',
+    skip: 'Omitir',
+    pick: 'Elige tus equipos',
+    follow_one: 'Seguir a {{count}} equipo',
+    follow_other: 'Seguir a {{count}} equipos',
+    emptyTitle: 'Aún no hay equipos anunciados',
+    emptyHint: 'Prueba con otra liga o añade equipos más tarde desde Favoritos.',
+  },
+};

@@ -1,0 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useNotificationPrefs } from '@data/queries/notificationPrefs';
+import { useStoreDispatch, useStoreSelector } from '@data/store/hooks';
+import {
+  LANGUAGE_PREFERENCES,
+  languageChosen,
+  selectLanguagePreference,
+  selectSpoilerSettings,
+  selectThemePreference,
+  THEME_PREFERENCES,
+  themeChosen,
+} from '@data/store/preferences';
+import { CardList } from '@ui/shared/components/Card';
+import { PreferenceRow } from '@ui/shared/components/PreferenceRow';
+
+import { describeSelection } from '../spoilerLeagues';
+import { ChoiceRow } from './ChoiceRow';
+import { SpoilerSwitchRow } from './SpoilerSwitchRow';
+
+// Each language is named in itself, so that it can be found from any other.
+const LANGUAGE_NAMES = { en: 'English', fr: 'Français', es: 'Español' };
+
+export function PreferencesCard({ isSignedIn }: { isSignedIn: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dispatch = useStoreDispatch();
+  const theme = useStoreSelector(selectThemePreference);
+  const language = useStoreSelector(selectLanguagePreference);
+  const spoilers = useStoreSelector(selectSpoilerSettings);
+  const { data: prefs } = useNotificationPrefs();
+
+  return (
+    <CardList>
+      {isSignedIn && (
+        <PreferenceRow
+          kind="link"
+          icon="bell-outline"
+          title={t('account.notifications')}
+          value={prefs && t(prefs.enabled ? 'account.on' : 'account.off')}
+          onPress={() => navigation.navigate('NotificationSettings')}
+        />
+      )}
+      <SpoilerSwitchRow />
+      {spoilers.isEnabled && (
+        <PreferenceRow
+          kind="link"
+          icon="trophy-outline"
+          title={t('account.spoilers.leagues')}
+          value={describeSelection(t, spoilers.leagueIds)}
+          onPress={() => navigation.navigate('Spoilers')}
+        />
+      )}
+      <ChoiceRow
+        icon="theme-light-dark"
+        title={t('account.appearance')}
+        values={THEME_PREFERENCES}
+        value={theme}
+        getLabel={option => t(`account.options.${option}`)}
+        onChange={option => dispatch(themeChosen(option))}
+      />
+      <ChoiceRow
+        icon="translate"
+        title={t('account.language')}
+        values={LANGUAGE_PREFERENCES}
+        value={language}
+        getLabel={option => (option === 'system' ? t('account.options.system') : LANGUAGE_NAMES[option])}
+        onChange={option => dispatch(languageChosen(option))}
+      />
+    </CardList>
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CardList } from '@ui/shared/components/Card';
+import { Text } from '@ui/shared/components/Text';
+import { DetailScreen } from '@ui/shared/layout/DetailScreen';
+import { ScreenScroll } from '@ui/shared/layout/ScreenScroll';
+
+import { TopicRow } from '../components/TopicRow';
+
+const TOPICS = [
+  { name: 'account', icon: 'account-outline' },
+  { name: 'technical', icon: 'key-outline' },
+  { name: 'logs', icon: 'text-box-outline' },
+  { name: 'phone', icon: 'cellphone' },
+  { name: 'twitch', icon: 'twitch' },
+  { name: 'deletion', icon: 'trash-can-outline' },
+] as const;
+
+export function PrivacyScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <DetailScreen title={t('account.privacy.title')}>
+      <ScreenScroll>
+        <Text variant="article">{t('account.privacy.summary')}</Text>
+        <CardList>
+          {TOPICS.map(({ name, icon }) => (
+            <TopicRow
+              key={name}
+              icon={icon}
+              title={t(`account.privacy.${name}.title`)}
+              body={t(`account.privacy.${name}.body`)}
+            />
+          ))}
+        </CardList>
+      </ScreenScroll>
+    </DetailScreen>
+  );
+}

@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { getTargetId, getTargetName, type FavouriteTarget } from '@domain/followChanges';
+import type { FavouriteKind } from '@domain/types';
+import { Button } from '@ui/shared/components/Button';
+import { CardList } from '@ui/shared/components/Card';
+import { MessageState } from '@ui/shared/states/MessageState';
+import { spacing } from '@ui/shared/theme/tokens';
+
+import { FavouriteRow } from './FavouriteRow';
+
+const EMPTY_ICONS = {
+  team: 'shield-star-outline',
+  league: 'trophy-outline',
+  player: 'account-star-outline',
+} as const;
+
+export function FavouriteList({
+  kind,
+  favourites,
+}: {
+  kind: FavouriteKind;
+  favourites: FavouriteTarget[];
+}): ReactElement {
+  const { t, i18n } = useTranslation();
+  const navigation = useNavigation();
+  const addAction = {
+    label: t(`favourites.add.${kind}`),
+    onPress: () =>
+      kind === 'league' ? navigation.navigate('Tabs', { screen: 'Leagues' }) : navigation.navigate('Search'),
+  };
+
+  if (favourites.length === 0) {
+    return (
+      <MessageState
+        icon={EMPTY_ICONS[kind]}
+        title={t(`favourites.emptyTitle.${kind}`)}
+        hint={t(`favourites.emptyHint.${kind}`)}
+        action={addAction}
+      />
+    );
+  }
+
+  // Sorting by name returns a row to its index after Undo, and keeps it there when the server confirms it.
+  const { compare } = new Intl.Collator(i18n.language);
+  const sorted = [...favourites].sort((first, second) =>
+    compare(getTargetName(first), getTargetName(second)),
+  );
+  return (
+    <View style={styles.list}>
+      <CardList>
+        {sorted.map(favourite => (
+          <FavouriteRow key={getTargetId(favourite)} favourite={favourite} />
+        ))}
+      </CardList>
+      <Button variant="secondary" icon="plus" {...addAction} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ list: { gap: spacing.md } });

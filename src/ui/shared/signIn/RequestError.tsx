@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getErrorCode } from '@data/api/errors';
+import { useIsOnline } from '@data/useIsOnline';
+
+import { InlineError } from '../components/InlineError';
+
+const WORDED_CODES = [
+  'invalid_credentials',
+  'email_taken',
+  'wrong_password',
+  'too_many_attempts',
+  'invalid_request',
+] as const;
+
+/** Words the failure of an account request. */
+export function useRequestErrorText(error: Error | null): string | undefined {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  if (!error) return undefined;
+  const code = getErrorCode(error) === 'rate_limited' ? 'too_many_attempts' : getErrorCode(error);
+  const wordedCode = WORDED_CODES.find(candidate => candidate === code);
+  return t(`auth.errors.${wordedCode ?? (isOnline ? 'unreachable' : 'offline')}`);
+}
+
+export function RequestError({ error }: { error: Error | null }): ReactElement | null {
+  const message = useRequestErrorText(error);
+  return message === undefined ? null : <InlineError message={message} />;
+}
