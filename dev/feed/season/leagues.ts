@@ -77,7 +77,7 @@ export const REGIONAL_LEAGUES: RegionalLeague[] = [
     code: 'LCS',
     name: 'Championship Series',
     channel: 'lcs',
-    icon: 'lightning-trio',
+    icon: 'lightning-helix',
     colour: '#38bdf8',
     splitNames: ['Lock-In', 'Spring', 'Showdown', 'Summer', 'Championship', 'Fall'],
     leadDays: 30,

@@ -37,7 +37,7 @@ export const TEAM_TABLE = {
     ['Jade Dragons', 'DRG', 'CN', 'dragon-head', '#10b981', 'Longwei Yunhai Feicui Pearl/KR Ruyi Shifu'],
     ['Crimson Cobras', 'CBR', 'CN', 'cobra', '#ef4444', 'Hood Coil Zhusha Fang Charmer Laoshe'],
     ['Chengdu Pandas', 'PND', 'CN', 'panda', '#f1f5f9', 'Bamboo Mala Gungun Huajiao Tangyuan Chaguan'],
-    ['Shanghai Storm', 'STM', 'CN', 'lightning-helix', '#38bdf8', 'Bund Squall Leiting Static/KR Xiaoyu Isobar'],
+    ['Shanghai Storm', 'STM', 'CN', 'lightning-trio', '#38bdf8', 'Bund Squall Leiting Static/KR Xiaoyu Isobar'],
     ['Golden Monkeys', 'MKY', 'CN', 'monkey', '#fbbf24', 'Cudgel Jindou Dasheng Peach Vine Sanzang'],
     ['Hangzhou Lotus', 'LTS', 'CN', 'lotus', '#f9a8d4', 'Xihu Ripple Lianhua Petal Longjing Causeway'],
     ['Harbin Mammoths', 'MMT', 'CN', 'mammoth', '#93c5fd', 'Tusk Permafrost Bingdeng Icicle Dongbei Elder'],
@@ -47,7 +47,7 @@ export const TEAM_TABLE = {
     ['Nanjing Lanterns', 'LNT', 'CN', 'asian-lantern', '#fb7185', 'Qinhuai Flicker Denghuo Riddle Tassel Jinling'],
     ["Xi'an Sabres", 'SBR', 'CN', 'crossed-swords', '#c084fc', 'Terracotta Silkroad Changan Parry Sheath Qin'],
     ['Qingdao Tridents', 'TRI', 'CN', 'trident', '#06b6d4', 'Pier Laoshan Haichao Prong Regatta Helm'],
-    ['Suzhou Swallows', 'SWL', 'CN', 'swallow', '#a5b4fc', 'Eaves Canal Yanzi Dart Pingtan Gardener'],
+    ['Suzhou Swallows', 'SWL', 'CN', 'sparrow', '#a5b4fc', 'Eaves Canal Yanzi Dart Pingtan Gardener'],
   ],
   LCS: [
     ['Dakota Bison', 'BSN', 'US', 'bison', '#d97706', 'Prairie Stampede Badlands Dustoff Sage Rancher'],
