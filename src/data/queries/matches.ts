@@ -33,10 +33,12 @@ export interface MatchFilter {
   isDefaultRange?: boolean;
 }
 
-const SPLIT_LIST_QUERIES = {
+const LIST_QUERIES = {
   results: { status: 'completed', order: 'desc' },
   upcoming: { status: 'live,scheduled,postponed', order: 'asc' },
 } as const;
+
+type MatchListName = keyof typeof LIST_QUERIES;
 
 function findLatestList(
   queryClient: QueryClient,
@@ -78,7 +80,7 @@ export function useMatches(filter: MatchFilter): PagedResource<Match> {
 /** Continues the results or upcoming matches whose first page came with the league. */
 export function useSplitMatches(
   splitId: string,
-  list: keyof typeof SPLIT_LIST_QUERIES,
+  list: MatchListName,
   firstPage: Page<Match>,
 ): PagedResource<Match> {
   const api = usePublicApi();
@@ -86,12 +88,21 @@ export function useSplitMatches(
     queryKey: createQueryKey(null, 'matches', { splitId, list }, firstPage.nextCursor),
     startCursor: firstPage.nextCursor,
     fetchPage: cursor =>
-      readBody(api.GET('/matches', { params: { query: { splitId, ...SPLIT_LIST_QUERIES[list], cursor } } })),
+      readBody(api.GET('/matches', { params: { query: { splitId, ...LIST_QUERIES[list], cursor } } })),
   });
   return {
     ...resource,
     data: mergePages({ pages: [firstPage, { items: resource.data ?? [], nextCursor: null }] }),
   };
+}
+
+export function useTeamMatchList(teamId: string, list: MatchListName): PagedResource<Match> {
+  const api = usePublicApi();
+  return usePagedResource({
+    queryKey: createQueryKey(null, 'matches', { teamId, list }),
+    fetchPage: cursor =>
+      readBody(api.GET('/matches', { params: { query: { team: teamId, ...LIST_QUERIES[list], cursor } } })),
+  });
 }
 
 /** The delay until a match needs polling: 0 when it is live or about to be, Infinity when it never will. */

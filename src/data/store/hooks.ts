@@ -2,13 +2,7 @@ import type { UnknownAction } from '@reduxjs/toolkit';
 import { useEffect, useEffectEvent } from 'react';
 import { useDispatch, useSelector, useStore } from 'react-redux';
 
-import {
-  subscribeToAction,
-  type ActionMatcher,
-  type AppStore,
-  type StoreDispatch,
-  type StoreState,
-} from './store';
+import { subscribeToAction, type ActionMatcher, type StoreDispatch, type StoreState } from './store';
 
 export const useStoreSelector = useSelector.withTypes<StoreState>();
 export const useStoreDispatch = useDispatch.withTypes<StoreDispatch>();
@@ -18,7 +12,7 @@ export function useActionListener<Action extends UnknownAction>(
   actionCreator: ActionMatcher<Action>,
   listener: (action: Action) => void,
 ): void {
-  const store: AppStore = useStore<StoreState>();
+  const store = useStore();
   const handleAction = useEffectEvent(listener);
   useEffect(
     () => subscribeToAction(store, actionCreator, action => handleAction(action)),

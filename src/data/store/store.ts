@@ -18,9 +18,8 @@ import { signInSlice } from './signIn';
 const reducer = combineSlices(clockSlice, preferencesSlice, queueSlice, sessionSlice, signInSlice);
 
 export type StoreState = ReturnType<typeof reducer>;
-export type StoreDispatch = ThunkDispatch<StoreState, undefined, UnknownAction> &
-  ((action: ReturnType<typeof addListener>) => UnsubscribeListener);
-export type AppStore = Omit<Store<StoreState>, 'dispatch'> & { dispatch: StoreDispatch } & Store<StoreState>;
+export type StoreDispatch = ThunkDispatch<StoreState, undefined, UnknownAction>;
+export type AppStore = Store<StoreState> & { dispatch: StoreDispatch };
 
 export interface ActionMatcher<Action extends UnknownAction> {
   match(action: unknown): action is Action;
@@ -40,10 +39,11 @@ export function createAppStore(preloadedState: Partial<StoreState>): AppStore {
 
 /** Calls `listener` after each matching action has been reduced. Returns the function that unsubscribes. */
 export function subscribeToAction<Action extends UnknownAction>(
-  store: AppStore,
+  store: Store,
   actionCreator: ActionMatcher<Action>,
   listener: (action: Action) => void,
 ): () => void {
+  // The listener middleware answers this action with the unsubscribe function, which `Store` does not declare.
   const unsubscribe = store.dispatch(
     addListener({
       predicate: (action): action is Action => actionCreator.match(action),
