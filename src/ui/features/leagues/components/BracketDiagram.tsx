@@ -1,0 +1,102 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+
+import type { BracketLayout } from '@domain/bracketLayout';
+import { Text } from '@ui/shared/components/Text';
+import { useTheme } from '@ui/shared/theme/theme';
+import { spacing } from '@ui/shared/theme/tokens';
+
+import { BRACKET_MAX_FONT_SCALE, BracketCard } from './BracketCard';
+
+// In points at the default text size. The whole diagram grows with the text.
+const CARD_WIDTH = 160;
+const CARD_HEIGHT = 76;
+const LABEL_HEIGHT = 20;
+const COLUMN_GAP = 24;
+const COLUMN_PITCH = CARD_WIDTH + COLUMN_GAP;
+const ROW_PITCH = LABEL_HEIGHT + CARD_HEIGHT + spacing.lg;
+
+function getConnectorPath({ from, to }: BracketLayout['connectors'][number]): string {
+  const centreY = LABEL_HEIGHT + CARD_HEIGHT / 2;
+  const endX = to.column * COLUMN_PITCH;
+  return [
+    `M${from.column * COLUMN_PITCH + CARD_WIDTH} ${from.row * ROW_PITCH + centreY}`,
+    `H${endX - COLUMN_GAP / 2}`,
+    `V${to.row * ROW_PITCH + centreY}`,
+    `H${endX}`,
+  ].join('');
+}
+
+// Under the headings of a double-elimination bracket, the provider's "Upper bracket final" is the "Final".
+function getRoundLabel(round: string | null, hasHeadings: boolean): string {
+  const label = (hasHeadings ? round?.replace(/^(upper|lower) bracket /i, '') : round) ?? '';
+  return label.charAt(0).toUpperCase() + label.slice(1);
+}
+
+export function BracketDiagram({ layout }: { layout: BracketLayout }): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const scale = Math.min(Math.max(useWindowDimensions().fontScale, 1), BRACKET_MAX_FONT_SCALE);
+  const width = layout.columnCount * COLUMN_PITCH - COLUMN_GAP;
+  const height = layout.rowCount * ROW_PITCH;
+  return (
+    <ScrollView horizontal style={styles.scroll} contentContainerStyle={styles.content}>
+      <View>
+        <Svg aria-hidden width={width * scale} height={height * scale} viewBox={`0 0 ${width} ${height}`}>
+          <Path
+            d={layout.connectors.map(getConnectorPath).join('')}
+            fill="none"
+            stroke={colors.track}
+            strokeWidth={1.5}
+            strokeLinejoin="round"
+          />
+        </Svg>
+        {layout.headings.map(({ side, row }) => (
+          <Text
+            key={row}
+            variant="title"
+            role="heading"
+            style={[styles.heading, { top: row * ROW_PITCH * scale }]}
+          >
+            {t(`leagues.playoffs.${side}`)}
+          </Text>
+        ))}
+        {layout.nodes.map(({ match, column, row }) => (
+          <View
+            key={match.id}
+            style={[
+              styles.node,
+              {
+                left: column * COLUMN_PITCH * scale,
+                top: row * ROW_PITCH * scale,
+                width: CARD_WIDTH * scale,
+                height: (LABEL_HEIGHT + CARD_HEIGHT) * scale,
+              },
+            ]}
+          >
+            <Text
+              variant="caption"
+              color="textMuted"
+              numberOfLines={1}
+              maxFontSizeMultiplier={BRACKET_MAX_FONT_SCALE}
+              style={[styles.label, { height: LABEL_HEIGHT * scale }]}
+            >
+              {getRoundLabel(match.round, layout.headings.length > 0)}
+            </Text>
+            <BracketCard match={match} />
+          </View>
+        ))}
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scroll: { flexGrow: 0, marginHorizontal: -spacing.gutter },
+  content: { paddingHorizontal: spacing.gutter },
+  heading: { position: 'absolute', left: 0, paddingTop: spacing.sm + 2 },
+  node: { position: 'absolute' },
+  label: { paddingHorizontal: spacing.xs },
+});

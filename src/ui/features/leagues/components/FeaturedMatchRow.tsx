@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Match } from '@domain/types';
+import { LogoTile } from '@ui/shared/artwork/LogoTile';
+import { Text } from '@ui/shared/components/Text';
+import { Touchable } from '@ui/shared/components/Touchable';
+import { getTeamText } from '@ui/shared/match/matchText';
+import { useMatchView } from '@ui/shared/match/useMatchView';
+import { useOpenScreen } from '@ui/shared/navigation/useOpenScreen';
+import { spacing } from '@ui/shared/theme/tokens';
+import { useTimeFormatter } from '@ui/shared/time/useTimeFormatter';
+
+const LOGO_SIZE = 22;
+
+/** The live or next match on a league's card. */
+export function FeaturedMatchRow({ match: fullMatch }: { match: Match }): ReactElement {
+  const { t } = useTranslation();
+  const { formatDay, formatTime } = useTimeFormatter();
+  const openScreen = useOpenScreen();
+  const { match, phase, description } = useMatchView(fullMatch);
+
+  function getTimeText(): string {
+    if (phase === 'scheduled') return `${formatDay(match.startTime)} ${formatTime(match.startTime)}`;
+    return t(phase === 'live' ? 'leagues.now' : `common.phase.${phase}`);
+  }
+
+  return (
+    <Touchable
+      label={description}
+      onPress={() => openScreen('Match', { matchId: match.id })}
+      style={styles.row}
+    >
+      <Text variant="small" color="textMuted">
+        {getTimeText()}
+      </Text>
+      <View style={styles.teams}>
+        <Text variant="smallStrong">{getTeamText(t, match, match.teamA, 'code')}</Text>
+        <LogoTile owner={match.teamA} size={LOGO_SIZE} isHidden={match.areTeamsHidden} />
+        <Text variant="small" color="textMuted">
+          {t('common.match.vs')}
+        </Text>
+        <LogoTile owner={match.teamB} size={LOGO_SIZE} isHidden={match.areTeamsHidden} />
+        <Text variant="smallStrong">{getTeamText(t, match, match.teamB, 'code')}</Text>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.md + 2,
+    paddingVertical: spacing.sm,
+  },
+  teams: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs + 2 },
+});

@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useSplitMatches } from '@data/queries/matches';
+import { getDayKey } from '@domain/days';
+import { groupAdjacentMatches } from '@domain/matchGroups';
+import type { Match, Page } from '@domain/types';
+import { Button } from '@ui/shared/components/Button';
+import { joinDetails } from '@ui/shared/i18n/joinDetails';
+import { GroupedMatchList } from '@ui/shared/match/GroupedMatchList';
+import { getStageText } from '@ui/shared/match/matchText';
+import { useTimeFormatter } from '@ui/shared/time/useTimeFormatter';
+
+import { EmptyTab } from './EmptyTab';
+
+type Props = {
+  splitId: string;
+  list: 'results' | 'upcoming';
+  firstPage: Page<Match>;
+  onRefresh: () => Promise<void>;
+};
+
+/** The stage and round that `matches` share, or else their stages. */
+function describeStages(matches: Match[]): string {
+  const stageTexts = new Set(matches.map(getStageText));
+  return joinDetails(...(stageTexts.size === 1 ? stageTexts : new Set(matches.map(match => match.stage))));
+}
+
+export function SplitMatchesTab({ splitId, list, firstPage, onRefresh }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { timeZone, formatDay } = useTimeFormatter();
+  const pages = useSplitMatches(splitId, list, firstPage);
+  const groups = groupAdjacentMatches(pages.data ?? [], match => getDayKey(match.startTime, timeZone));
+
+  if (groups.length === 0) {
+    return (
+      <EmptyTab
+        icon={list === 'results' ? 'scoreboard-outline' : 'calendar-blank-outline'}
+        title={t(`leagues.${list}.emptyTitle`)}
+        hint={t(`leagues.${list}.emptyHint`)}
+        onRefresh={onRefresh}
+      />
+    );
+  }
+  const retryLabel = joinDetails(t('common.states.loadFailed'), t('common.states.retry'));
+  const hasFailedPage = pages.hasMore && pages.failure?.kind === 'unreachable';
+  return (
+    <GroupedMatchList
+      groups={groups}
+      getHeading={({ matches }) => ({
+        title: formatDay(matches[0].startTime),
+        subtitle: describeStages(matches),
+      })}
+      detail="none"
+      paging={{ ...pages, refresh: onRefresh }}
+      footer={
+        hasFailedPage ? <Button variant="secondary" label={retryLabel} onPress={pages.loadMore} /> : null
+      }
+    />
+  );
+}

@@ -1,0 +1,38 @@
+import { useState } from 'react';
+
+import { useLeague } from '@data/queries/leagues';
+import type { Resource } from '@data/queries/resource';
+import type { LeagueDetail, Split } from '@domain/types';
+
+export const LEAGUE_TABS = ['standings', 'results', 'upcoming', 'playoffs'] as const;
+export type LeagueTab = (typeof LEAGUE_TABS)[number];
+
+type LeagueScreenState = {
+  resource: Resource<LeagueDetail>;
+  /** Stays defined while another split loads or fails, so that the header and its picker remain. */
+  league: LeagueDetail | undefined;
+  split: Split | undefined;
+  selectSplit: (splitId: string) => void;
+  tab: LeagueTab;
+  selectTab: (tab: LeagueTab) => void;
+};
+
+export function useLeagueScreen(leagueId: string): LeagueScreenState {
+  const [selection, setSelection] = useState<{ splitId: string; league: LeagueDetail | undefined }>();
+  const [selectedTab, selectTab] = useState<LeagueTab>();
+  // The current split is cached under the request that has no splitId.
+  const isCurrentSplit = selection?.splitId === selection?.league?.currentSplitId;
+  const resource = useLeague(leagueId, isCurrentSplit ? undefined : selection?.splitId);
+
+  const league = resource.data ?? selection?.league;
+  const splitId = resource.data?.split?.id ?? selection?.splitId;
+  const isKnockoutOnly = league?.standings.length === 0 && league.brackets.length > 0;
+  return {
+    resource,
+    league,
+    split: league?.splits.find(split => split.id === splitId),
+    selectSplit: selectedId => setSelection({ splitId: selectedId, league }),
+    tab: selectedTab ?? (isKnockoutOnly ? 'playoffs' : 'standings'),
+    selectTab,
+  };
+}

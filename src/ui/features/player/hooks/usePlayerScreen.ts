@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+
+import { usePlayer } from '@data/queries/players';
+import type { Resource } from '@data/queries/resource';
+import type { Match, PlayerDetail } from '@domain/types';
+import { joinDetails } from '@ui/shared/i18n/joinDetails';
+import { useSpoilerFreeMatches } from '@ui/shared/spoilers/useSpoilers';
+
+import { getCountryName } from '../countryName';
+
+const MATCH_COUNT = 5;
+
+type PlayerScreenState = { resource: Resource<PlayerDetail>; subtitle: string; recentMatches: Match[] };
+
+export function usePlayerScreen(playerId: string): PlayerScreenState {
+  const { t, i18n } = useTranslation();
+  const resource = usePlayer(playerId);
+  const player = resource.data;
+  return {
+    resource,
+    subtitle: joinDetails(
+      player?.role && t(`common.role.${player.role}`),
+      player?.nationality && getCountryName(player.nationality, i18n.language),
+    ),
+    recentMatches: useSpoilerFreeMatches(player?.recentMatches ?? []).slice(0, MATCH_COUNT),
+  };
+}

@@ -1,0 +1,86 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PlayerPortrait } from '@ui/shared/artwork/PlayerPortrait';
+import { Card } from '@ui/shared/components/Card';
+import { Text } from '@ui/shared/components/Text';
+import { FavouriteStar } from '@ui/shared/follow/FavouriteStar';
+import { HeroScreen } from '@ui/shared/layout/HeroScreen';
+import { ProfileBanner, ProfileBannerSkeleton } from '@ui/shared/layout/ProfileBanner';
+import { MatchListSection } from '@ui/shared/match/MatchListSection';
+import type { ScreenProps } from '@ui/shared/navigation/routes';
+import { NewsListSection } from '@ui/shared/news/NewsListSection';
+import { OmittedMatchesNote } from '@ui/shared/spoilers/OmittedMatchesNote';
+import { EmptySection } from '@ui/shared/states/EmptySection';
+import { MessageState } from '@ui/shared/states/MessageState';
+import { SkeletonBlock, SkeletonRows } from '@ui/shared/states/Skeleton';
+import { radii } from '@ui/shared/theme/tokens';
+
+import { CurrentTeamCard } from '../components/CurrentTeamCard';
+import { usePlayerScreen } from '../hooks/usePlayerScreen';
+
+const PORTRAIT_SIZE = 88;
+
+export function PlayerScreen({ route }: ScreenProps<'Player'>): ReactElement {
+  const { t } = useTranslation();
+  const { resource, subtitle, recentMatches } = usePlayerScreen(route.params.playerId);
+  const { data } = resource;
+  return (
+    <HeroScreen
+      resource={resource}
+      title={data?.handle}
+      accentColors={data ? [data.team?.accentColor ?? null] : []}
+      actions={data && <FavouriteStar target={{ kind: 'player', player: data }} />}
+      skeleton={<PlayerSkeleton />}
+    >
+      {({ handle, photoUrl, team, standing, news }) => (
+        <>
+          <ProfileBanner
+            artwork={
+              <PlayerPortrait photoUrl={photoUrl} accentColor={team?.accentColor} size={PORTRAIT_SIZE} />
+            }
+            title={handle}
+          >
+            <Text variant="small" color="textMuted">
+              {subtitle}
+            </Text>
+          </ProfileBanner>
+          {team ? (
+            <>
+              <CurrentTeamCard team={team} standing={standing} />
+              {recentMatches.length === 0 && (
+                <EmptySection
+                  title={t('player.recentMatches')}
+                  icon="scoreboard-outline"
+                  message={t('player.noMatches', { team: team.name })}
+                />
+              )}
+              <MatchListSection title={t('player.recentMatches')} matches={recentMatches} detail="day" />
+              <OmittedMatchesNote homeLeagueId={team.leagueId} />
+            </>
+          ) : (
+            <Card>
+              <MessageState
+                icon="account-search-outline"
+                title={t('common.freeAgent')}
+                hint={t('player.freeAgentHint', { handle })}
+              />
+            </Card>
+          )}
+          <NewsListSection title={t('team.news')} items={news} />
+        </>
+      )}
+    </HeroScreen>
+  );
+}
+
+function PlayerSkeleton(): ReactElement {
+  return (
+    <>
+      <ProfileBannerSkeleton size={PORTRAIT_SIZE} radius={radii.pill} />
+      <SkeletonRows shape="list" count={1} />
+      <SkeletonBlock width={140} height={22} />
+      <SkeletonRows shape="match" count={5} />
+    </>
+  );
+}

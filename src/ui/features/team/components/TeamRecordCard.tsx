@@ -1,0 +1,94 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { TeamDetail } from '@domain/types';
+import { Card } from '@ui/shared/components/Card';
+import { Text } from '@ui/shared/components/Text';
+import { FormStrip } from '@ui/shared/match/FormStrip';
+import { RevealButton } from '@ui/shared/spoilers/RevealButton';
+import { useTableConcealment, useTeamHistoryConcealment } from '@ui/shared/spoilers/useSpoilers';
+import { createStylesHook } from '@ui/shared/theme/theme';
+import { spacing } from '@ui/shared/theme/tokens';
+
+/** The team's position and record in its league's current split, and its form. */
+export function TeamRecordCard({ team }: { team: TeamDetail }): ReactElement | null {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { standing, form } = team;
+  const table = useTableConcealment(team.leagueId ?? '');
+  const history = useTeamHistoryConcealment([team.leagueId]);
+
+  function revealAll(): void {
+    table.reveal();
+    history.reveal();
+  }
+
+  if (standing === null && form.length === 0) return null;
+  if (table.isHidden) {
+    return (
+      <Card style={[styles.card, styles.hiddenCard]}>
+        <Text color="textMuted" style={styles.hiddenText}>
+          {t('team.summaryHidden')}
+        </Text>
+        <RevealButton subject={t('team.summary')} onPress={revealAll} />
+      </Card>
+    );
+  }
+  return (
+    <Card style={styles.card}>
+      {standing && (
+        <>
+          <Statistic label={t('team.standing')}>
+            <Text variant="score">{t('common.rank', { count: standing.rank, ordinal: true })}</Text>
+          </Statistic>
+          <View style={styles.divider} />
+          <Statistic label={t('team.series')}>
+            <Text variant="score">{`${standing.wins}–${standing.losses}`}</Text>
+          </Statistic>
+          <View style={styles.divider} />
+        </>
+      )}
+      <Statistic label={t('common.form.title')}>
+        {history.isHidden ? (
+          <RevealButton subject={t('common.form.title')} onPress={history.reveal} />
+        ) : (
+          <FormStrip form={form} />
+        )}
+      </Statistic>
+    </Card>
+  );
+}
+
+function Statistic({ label, children }: { label: string; children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.statistic}>
+      <View style={styles.value}>{children}</View>
+      <Text variant="caption" color="textMuted">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  card: {
+    minHeight: 68,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: spacing.sm,
+    paddingVertical: spacing.md,
+  },
+  hiddenCard: {
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    alignContent: 'center',
+  },
+  hiddenText: { flex: 1 },
+  statistic: { flexGrow: 1, alignItems: 'center', paddingHorizontal: spacing.sm },
+  value: { flexGrow: 1, minHeight: 26, justifyContent: 'center' },
+  divider: { width: 1, backgroundColor: colors.border },
+}));

@@ -1,0 +1,91 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CalendarFeedButton } from '@ui/shared/calendarFeed/CalendarFeedButton';
+import { FavouriteStar } from '@ui/shared/follow/FavouriteStar';
+import { HeroScreen } from '@ui/shared/layout/HeroScreen';
+import { ProfileBannerSkeleton } from '@ui/shared/layout/ProfileBanner';
+import { MatchListSection } from '@ui/shared/match/MatchListSection';
+import type { ScreenProps } from '@ui/shared/navigation/routes';
+import { NewsListSection } from '@ui/shared/news/NewsListSection';
+import { OmittedMatchesNote } from '@ui/shared/spoilers/OmittedMatchesNote';
+import { EmptySection } from '@ui/shared/states/EmptySection';
+import { SkeletonBlock, SkeletonRows } from '@ui/shared/states/Skeleton';
+import { radii } from '@ui/shared/theme/tokens';
+
+import { RosterSection } from '../components/RosterSection';
+import { TEAM_LOGO_SIZE, TeamBanner } from '../components/TeamBanner';
+import { TeamRecordCard } from '../components/TeamRecordCard';
+import { useTeamScreen } from '../hooks/useTeamScreen';
+
+export function TeamScreen({ route }: ScreenProps<'Team'>): ReactElement {
+  const { t } = useTranslation();
+  const { resource, upcomingMatches, recentResults, isProtected, openMatchList } = useTeamScreen(
+    route.params.teamId,
+  );
+  const { data } = resource;
+  const actions = data && (
+    <>
+      <CalendarFeedButton collection="teams" id={data.id} name={data.name} hasSpoilerWarning={isProtected} />
+      <FavouriteStar target={{ kind: 'team', team: data }} />
+    </>
+  );
+  return (
+    <HeroScreen
+      resource={resource}
+      title={data?.name}
+      accentColors={data ? [data.accentColor] : []}
+      actions={actions}
+      skeleton={<TeamSkeleton />}
+    >
+      {team => (
+        <>
+          <TeamBanner team={team} />
+          <TeamRecordCard team={team} />
+          {upcomingMatches.length === 0 && (
+            <EmptySection
+              title={t('team.upcoming.title')}
+              icon="calendar-blank-outline"
+              message={t('team.upcoming.emptyHint')}
+            />
+          )}
+          <MatchListSection
+            title={t('team.upcoming.title')}
+            action={{ label: t('common.seeAll'), onPress: () => openMatchList('upcoming') }}
+            matches={upcomingMatches}
+            detail="day"
+          />
+          <RosterSection players={team.roster} accentColor={team.accentColor} />
+          {recentResults.length === 0 && (
+            <EmptySection
+              title={t('team.recentResults')}
+              icon="scoreboard-outline"
+              message={t('team.results.emptyHint')}
+            />
+          )}
+          <MatchListSection
+            title={t('team.recentResults')}
+            action={{ label: t('common.seeAll'), onPress: () => openMatchList('results') }}
+            matches={recentResults}
+            detail="day"
+          />
+          <OmittedMatchesNote homeLeagueId={team.leagueId} />
+          <NewsListSection title={t('team.news')} items={team.news} />
+        </>
+      )}
+    </HeroScreen>
+  );
+}
+
+function TeamSkeleton(): ReactElement {
+  return (
+    <>
+      <ProfileBannerSkeleton size={TEAM_LOGO_SIZE} radius={radii.sheet} />
+      <SkeletonBlock height={68} radius={radii.card} />
+      <SkeletonBlock width={110} height={22} />
+      <SkeletonRows shape="match" count={3} />
+      <SkeletonBlock width={80} height={22} />
+      <SkeletonBlock height={124} radius={radii.card} />
+    </>
+  );
+}

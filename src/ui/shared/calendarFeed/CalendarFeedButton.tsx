@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '../components/Button';
+import { Footnote } from '../components/Footnote';
+import { IconButton } from '../components/IconButton';
+import { InlineError } from '../components/InlineError';
+import { Sheet } from '../components/Sheet';
+import { Text } from '../components/Text';
+import { createStylesHook } from '../theme/theme';
+import { radii, spacing } from '../theme/tokens';
+import { useCalendarFeed } from './useCalendarFeed';
+
+type Props = {
+  collection: 'teams' | 'leagues';
+  id: string;
+  name: string;
+  /** Warns that the calendar names the teams of playoff matches, which the app hides. */
+  hasSpoilerWarning: boolean;
+};
+
+/** A header button whose sheet subscribes to the iCalendar feed of a team or league. */
+export function CalendarFeedButton({ collection, id, name, hasSpoilerWarning }: Props): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const feed = useCalendarFeed(`/calendars/${collection}/${encodeURIComponent(id)}.ics`);
+  return (
+    <>
+      <IconButton icon="calendar-plus" label={t('common.addToCalendar')} onPress={feed.openSheet} />
+      <Sheet isOpen={feed.isSheetOpen} onClose={feed.closeSheet} title={t('common.addToCalendar')}>
+        <Text color="textMuted">{t('leagues.calendarFeed.description', { name })}</Text>
+        <View style={styles.address}>
+          <Text variant="small" selectable>
+            {feed.url}
+          </Text>
+        </View>
+        {hasSpoilerWarning && <Footnote icon="eye-outline" text={t('leagues.calendarFeed.spoilerWarning')} />}
+        {feed.failure && <InlineError message={t(feed.failure)} />}
+        <Button icon="calendar-sync" label={t('leagues.calendarFeed.subscribe')} onPress={feed.subscribe} />
+        <Button
+          variant="secondary"
+          icon="share-variant-outline"
+          label={t('leagues.calendarFeed.shareLink')}
+          onPress={feed.shareLink}
+        />
+      </Sheet>
+    </>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  address: { padding: spacing.md, borderRadius: radii.field, backgroundColor: colors.background },
+}));

@@ -1,0 +1,76 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { MatchGroup } from '@domain/matchGroups';
+import type { Match } from '@domain/types';
+
+import { CardSegment } from '../components/Card';
+import { Text } from '../components/Text';
+import { PagedList } from '../layout/PagedList';
+import { spacing } from '../theme/tokens';
+import { MatchRow } from './MatchRow';
+import type { MatchRowDetail } from './MatchRowCentre';
+
+type Heading = { title: string; subtitle: string };
+type Row = { match: Match; heading: Heading | null; isLast: boolean };
+
+type Props = {
+  groups: MatchGroup[];
+  getHeading: (group: MatchGroup) => Heading;
+  detail: MatchRowDetail;
+  paging: ComponentProps<typeof PagedList>['paging'];
+  footer: ReactElement | null;
+};
+
+/** A paged list with a heading and a card for each group of matches. */
+export function GroupedMatchList({ groups, getHeading, detail, paging, footer }: Props): ReactElement {
+  const rows = groups.flatMap(group =>
+    group.matches.map<Row>((match, index) => ({
+      match,
+      heading: index === 0 ? getHeading(group) : null,
+      isLast: index === group.matches.length - 1,
+    })),
+  );
+  return (
+    <PagedList
+      data={rows}
+      paging={paging}
+      keyExtractor={row => row.match.id}
+      getItemType={row => (row.heading ? 'first' : 'following')}
+      renderItem={({ item }) => <GroupRow {...item} detail={detail} />}
+      ListFooterComponent={footer}
+    />
+  );
+}
+
+function GroupRow({ match, heading, isLast, detail }: Row & { detail: MatchRowDetail }): ReactElement {
+  return (
+    <View style={isLast && styles.lastRow}>
+      {heading && (
+        <View style={styles.heading}>
+          <Text variant="title" role="heading">
+            {heading.title}
+          </Text>
+          <Text variant="small" color="textMuted" style={styles.subtitle}>
+            {heading.subtitle}
+          </Text>
+        </View>
+      )}
+      <CardSegment isFirst={heading !== null} isLast={isLast}>
+        <MatchRow match={match} detail={detail} />
+      </CardSegment>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+    paddingBottom: spacing.sm,
+  },
+  subtitle: { flexShrink: 1 },
+  lastRow: { paddingBottom: spacing.xl },
+});
