@@ -1,5 +1,7 @@
 import { parseFeed, type AtomFeed, type JsonFeed, type MediaNs, type RdfFeed, type RssFeed } from 'feedsmith';
 
+const ROOT_END_TAG = /<\/(\w+:)?(rss|feed|rdf)\s*>/i;
+
 export interface RichText {
   value: string;
   isHtml: boolean;
@@ -83,7 +85,12 @@ function readJsonItem(item: JsonFeed.Item<string>): DocumentItem {
 
 /** Throws unless `text` is an RSS, Atom or JSON Feed document. */
 export function readDocumentItems(text: string): DocumentItem[] {
-  const { format, feed } = parseFeed(text);
+  // JSON.parse names the position of a syntax error, which feedsmith does not.
+  const { format, feed } = parseFeed(/^\s*\{/.test(text) ? JSON.parse(text) : text);
+  // The XML parser accepts some truncated documents, whose last item would be stored incomplete.
+  if (format !== 'json' && !ROOT_END_TAG.test(text))
+    throw new Error('Truncated document: the root element is not closed');
+
   switch (format) {
     case 'rss':
     case 'rdf':

@@ -25,7 +25,9 @@ export function hashIdentifier(identifier: string): string {
 }
 
 function findCategory(tag: string): NewsEntry['category'] | undefined {
-  const singular = removeAccents(tag).toLowerCase().replace(/s$/, '');
+  const singular = removeAccents(tag)
+    .toLowerCase()
+    .replace(/s?\.?$/, '');
   return CATEGORIES.find(category => category === singular);
 }
 

@@ -2,6 +2,7 @@ import { compile } from 'html-to-text';
 import { normalizeLine } from '../text.js';
 import type { RichText } from './document.js';
 
+const HTML_TAG = /<[a-z!]/i;
 const BLOCK_ELEMENTS = [
   'h1',
   'h2',
@@ -58,7 +59,8 @@ const convertHtml: (html: string, imageUrls: string[]) => string = compile({
 export function parseRichText(text: RichText | undefined): { paragraphs: string[]; imageUrls: string[] } {
   const imageUrls: string[] = [];
   const value = text?.value ?? '';
-  // In plain text, an empty line ends a paragraph and a single line break only wraps it.
-  const blocks = text?.isHtml ? convertHtml(value, imageUrls).split('\n') : value.split(/\n\s*\n/);
+  // Without tags, an empty line ends a paragraph and a single line break only wraps it.
+  const sections = text?.isHtml && HTML_TAG.test(value) ? [value] : value.split(/\n\s*\n/);
+  const blocks = text?.isHtml ? sections.flatMap(html => convertHtml(html, imageUrls).split('\n')) : sections;
   return { paragraphs: blocks.map(normalizeLine).filter(paragraph => paragraph !== ''), imageUrls };
 }
