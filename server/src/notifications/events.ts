@@ -10,7 +10,7 @@ export interface MatchState {
 export interface MatchChange {
   /** Null for a match that is stored for the first time. */
   previous: MatchState | null;
-  current: MatchState;
+  current: MatchState & { scoreA: number; scoreB: number };
 }
 
 type MatchEventType = 'match-start' | 'match-result' | 'match-cancelled';
@@ -30,7 +30,9 @@ function findEventType({ previous, current }: MatchChange, now: Date): MatchEven
   if (previous === null || previous.status === current.status) return null;
   switch (current.status) {
     case 'live': {
-      const isRecent = addMilliseconds(current.startTime, START_ALERT_LIFETIME_MS) > now;
+      // A series can begin hours after its start time; while no game is won, it has only just begun.
+      const maxDelayMs = current.scoreA + current.scoreB === 0 ? MAX_EVENT_AGE_MS : START_ALERT_LIFETIME_MS;
+      const isRecent = addMilliseconds(current.startTime, maxDelayMs) > now;
       return isRecent && previous.status !== 'completed' ? 'match-start' : null;
     }
     case 'completed': {

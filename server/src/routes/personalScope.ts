@@ -7,7 +7,7 @@ import { errorResponses } from './schemas.js';
 
 const SESSION_DECORATOR = 'userSession';
 
-export const noContentResponses = { 204: z.undefined().describe('Done'), ...errorResponses };
+export const noContentResponses = { 204: z.null().describe('Done'), ...errorResponses };
 
 /** Makes every route of `scope` answer 401 without a valid session, before its input is read. */
 export function requireSession(scope: Api, dependencies: Dependencies): void {

@@ -22,7 +22,7 @@ export function registerAccountRoutes(app: Api, dependencies: Dependencies): voi
     { schema: { operationId: 'deleteAccount', response: noContentResponses } },
     async (request, reply) => {
       await deleteAccount(pool, getSession(request).userId);
-      return reply.code(204).send();
+      return reply.code(204).send(null);
     },
   );
 
@@ -31,7 +31,7 @@ export function registerAccountRoutes(app: Api, dependencies: Dependencies): voi
     { schema: { operationId: 'setPassword', body: passwordChangeBodySchema, response: noContentResponses } },
     async (request, reply) => {
       await changePassword(dependencies, getSession(request), request.body, request.ip);
-      return reply.code(204).send();
+      return reply.code(204).send(null);
     },
   );
 
@@ -41,7 +41,7 @@ export function registerAccountRoutes(app: Api, dependencies: Dependencies): voi
     async (request, reply) => {
       const session = getSession(request);
       await withUserLock(pool, session, client => endSession(client, session.sessionId));
-      return reply.code(204).send();
+      return reply.code(204).send(null);
     },
   );
 }

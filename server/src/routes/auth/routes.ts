@@ -1,10 +1,9 @@
-import { z } from 'zod';
 import { redeemMagicLink, requestMagicLink } from '../../auth/magicLinks.js';
 import { logIn, signUp } from '../../auth/passwordSignIn.js';
 import type { Dependencies } from '../../dependencies.js';
 import { toUserProfile } from '../account/schemas.js';
 import type { Api } from '../api.js';
-import { errorResponses } from '../schemas.js';
+import { describeContent, errorResponses } from '../schemas.js';
 import { LINK_PAGE_POLICY, renderLinkPage } from './linkPage.js';
 import {
   loginBodySchema,
@@ -69,7 +68,7 @@ export function registerAuthRoutes(app: Api, dependencies: Dependencies): void {
     {
       schema: {
         operationId: 'getMagicLinkPage',
-        response: { 200: { content: { 'text/html': { schema: z.string() } } }, ...errorResponses },
+        response: { 200: describeContent('text/html'), ...errorResponses },
       },
     },
     (_request, reply) => {

@@ -15,7 +15,7 @@ export function registerDeviceRoutes(app: Api, { pool, clock }: Dependencies): v
         await deleteSessionDevice(client, session.sessionId);
         await upsertDevice(client, session, request.body, clock.now());
       });
-      return reply.code(204).send();
+      return reply.code(204).send(null);
     },
   );
 
@@ -24,7 +24,7 @@ export function registerDeviceRoutes(app: Api, { pool, clock }: Dependencies): v
     { schema: { operationId: 'unregisterDevice', response: noContentResponses } },
     async (request, reply) => {
       await deleteSessionDevice(pool, getSession(request).sessionId);
-      return reply.code(204).send();
+      return reply.code(204).send(null);
     },
   );
 }

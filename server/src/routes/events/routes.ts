@@ -1,11 +1,10 @@
 import type { OutgoingHttpHeaders } from 'node:http';
 import { normalizeIP } from '@fastify/rate-limit';
-import { z } from 'zod';
 import { authenticateRequest, hasSession, type UserSession } from '../../auth/sessions.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../errors.js';
 import type { Api } from '../api.js';
-import { errorResponses } from '../schemas.js';
+import { describeContent, errorResponses } from '../schemas.js';
 import { startRelay } from './relay.js';
 import { closeStreams, createStreamRegistry, writeToStreams } from './streamRegistry.js';
 
@@ -57,7 +56,7 @@ export function registerEventRoutes(app: Api, dependencies: Dependencies): void 
         operationId: 'streamEvents',
         description: 'Sends `match` events (Match) and, with a bearer, `notification` events (PushMessage).',
         security: [{}, { bearer: [] }],
-        response: { 200: { content: { 'text/event-stream': { schema: z.string() } } }, ...errorResponses },
+        response: { 200: describeContent('text/event-stream'), ...errorResponses },
       },
     },
     async (request, reply) => {

@@ -1,0 +1,114 @@
+import { describe, expect, it } from 'vitest';
+import { fanOutNext } from '../../src/notifications/fanOut.js';
+import { insertDeliveries, tryLockFanOut } from '../../src/notifications/deliveries.js';
+import { selectValues } from '../../src/db/pool.js';
+import { EMAIL, logInClient, postLogin, postSignUp, signUpClient } from '../support/accounts.js';
+import { countRows, listTablesContaining } from '../support/databaseSearch.js';
+import { createNotificationScene, getTimeAfter } from '../support/notificationScene.js';
+
+const RESULT = { status: 'completed', ended_at: getTimeAfter(0) };
+
+/** The fan has a row in every personal table, an unsent push and an unsent mail. */
+async function createActiveAccount() {
+  const scene = await createNotificationScene();
+  const { app, fan, dependencies } = scene;
+  await scene.follow('team', 'wolves');
+  await fan.delete('/favourites', { kind: 'team', targetId: 'ravens' });
+  await fan.put('/reminders', { matchId: 'm1' });
+  await fan.put('/notification-prefs', { news: false });
+  await app.inject({ method: 'POST', url: '/auth/magic', body: { email: EMAIL } });
+  await scene.changeMatch(RESULT);
+  await fanOutNext(dependencies);
+  return scene;
+}
+
+describe('DELETE /account', () => {
+  it('is tested with a row in every table that has a user column', async () => {
+    const { pool, fan } = await createActiveAccount();
+
+    const personalTables = await selectValues(
+      pool,
+      "select table_name::text from information_schema.columns where column_name in ('user_id', 'user_ids')",
+    );
+
+    expect(await listTablesContaining(pool, fan.userId)).toEqual(expect.arrayContaining(personalTables));
+    expect(await countRows(pool, 'graphile_worker.jobs')).toBe(1);
+  });
+
+  it('leaves the id and the email in no table, queued jobs included', async () => {
+    const { pool, fan } = await createActiveAccount();
+
+    const response = await fan.delete('/account');
+
+    expect(response.statusCode).toBe(204);
+    expect(await listTablesContaining(pool, fan.userId)).toEqual([]);
+    expect(await listTablesContaining(pool, EMAIL)).toEqual([]);
+  });
+
+  it('sends no push that was still queued', async () => {
+    const { fan, dispatch } = await createActiveAccount();
+
+    await fan.delete('/account');
+
+    expect(await dispatch()).toEqual([]);
+  });
+
+  it('ends every session, and login fails as for an unknown account', async () => {
+    const { app, fan } = await createActiveAccount();
+    const tablet = await logInClient(app);
+
+    await fan.delete('/account');
+
+    expect((await tablet.get('/account')).statusCode).toBe(401);
+    expect((await postLogin(app)).json().code).toBe('invalid_credentials');
+  });
+
+  it('frees the address for a new, empty account', async () => {
+    const { app, fan } = await createActiveAccount();
+    await fan.delete('/account');
+
+    await postSignUp(app);
+
+    expect(await (await logInClient(app)).listItems('/favourites')).toEqual([]);
+  });
+
+  it('keeps the queued push of another user', async () => {
+    const { app, fan, dependencies, follow, changeMatch, dispatch } = await createNotificationScene();
+    const other = await signUpClient(app, 'other@example.com');
+    await other.put('/favourites', { kind: 'team', targetId: 'wolves' });
+    await follow('team', 'wolves');
+    await changeMatch(RESULT);
+    await fanOutNext(dependencies);
+
+    await other.delete('/account');
+
+    expect(await dispatch()).toEqual(['match-result:m1']);
+    expect(await fan.listItems('/notifications')).toHaveLength(1);
+  });
+
+  it('also removes the deliveries of a fan-out that is in progress', async () => {
+    const { pool, clock, fan, follow, changeMatch } = await createNotificationScene();
+    await follow('team', 'wolves');
+    await changeMatch(RESULT);
+    const fanOutClient = await pool.connect();
+    await fanOutClient.query('begin');
+    await tryLockFanOut(fanOutClient);
+    await insertDeliveries(
+      fanOutClient,
+      await selectValues(pool, 'select id from notification_events'),
+      clock.now(),
+    );
+
+    const deletion = fan.delete('/account').then(response => response.statusCode);
+    await expect
+      .poll(() =>
+        countRows(pool, "pg_stat_activity where datname = current_database() and wait_event = 'advisory'"),
+      )
+      .toBe(1);
+    await fanOutClient.query('commit');
+    fanOutClient.release();
+
+    expect(await deletion).toBe(204);
+    expect(await listTablesContaining(pool, fan.userId)).toEqual([]);
+  });
+});

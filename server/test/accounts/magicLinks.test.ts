@@ -1,0 +1,163 @@
+import { describe, expect, it } from 'vitest';
+import { countStatuses, createClient, EMAIL, postLogin, signUpClient } from '../support/accounts.js';
+import { countRows, listTablesContaining } from '../support/databaseSearch.js';
+import { createMailApp } from '../support/magicLinks.js';
+import { createTestApp } from '../support/testApp.js';
+
+describe('POST /auth/magic', () => {
+  it('mails the link in a text part and an HTML part', async () => {
+    const { app, smtp, postMagic } = await createMailApp();
+    await signUpClient(app);
+
+    const response = await postMagic();
+    const mail = await smtp.waitForMail();
+
+    expect(response.statusCode).toBe(202);
+    expect(mail).toEqual({
+      recipients: [EMAIL],
+      subject: 'Your Laneside sign-in link',
+      text: expect.stringMatching(/\nhttps:\/\/api\.laneside\.test\/auth\/magic#token=[\w-]{43}\n/),
+      html: expect.stringMatching(/href="https:\/\/api\.laneside\.test\/auth\/magic#token=[\w-]{43}"/),
+    });
+  });
+
+  it.each(["o'brien+lec@example.ie", 'fan@bücher.example', 'josé@example.es'])(
+    'delivers to %s',
+    async email => {
+      const { smtp, postMagic } = await createMailApp();
+
+      await postMagic({ email, intent: 'sign-up' });
+
+      expect((await smtp.waitForMail()).recipients).toEqual([email]);
+    },
+  );
+
+  it('answers a sign-in for an unknown address alike, and mails a notice without a link', async () => {
+    const { smtp, postMagic } = await createMailApp();
+
+    const response = await postMagic();
+    const mail = await smtp.waitForMail();
+
+    expect([response.statusCode, response.json()]).toEqual([202, { requestSecret: expect.any(String) }]);
+    expect(mail.subject).toBe('No Laneside account for this address');
+    expect(mail.text + mail.html).not.toContain('token');
+  });
+
+  it('stores and logs neither the token nor the request secret', async () => {
+    const { pool, logLines, requestLink } = await createMailApp();
+
+    const { token, requestSecret } = await requestLink({ intent: 'sign-up' });
+
+    expect(await listTablesContaining(pool, token)).toEqual([]);
+    expect(await listTablesContaining(pool, requestSecret)).toEqual([]);
+    expect(logLines.join('')).not.toContain(token);
+  });
+
+  it('allows five mails to one address in a window', async () => {
+    const { postMagic } = await createMailApp();
+
+    expect(await countStatuses(6, () => postMagic())).toEqual({ 202: 5, 429: 1 });
+  });
+});
+
+describe('GET /auth/magic', () => {
+  it('serves a page that opens the app and may load nothing', async () => {
+    const { app } = await createTestApp();
+
+    const response = await app.inject('/auth/magic');
+
+    expect(response.body).toContain('data-url="laneside://auth/magic?token="');
+    expect(response.headers).toMatchObject({
+      'content-type': 'text/html; charset=utf-8',
+      'content-security-policy': expect.stringContaining("default-src 'none'; style-src 'sha256-"),
+      'referrer-policy': 'no-referrer',
+    });
+  });
+});
+
+describe('POST /auth/magic/redeem', () => {
+  it('creates the account of a sign-up on redemption, not before', async () => {
+    const { pool, requestLink, redeemLink } = await createMailApp();
+    const link = await requestLink({ intent: 'sign-up' });
+    expect(await countRows(pool, 'users')).toBe(0);
+
+    const response = await redeemLink(link);
+
+    expect(response.json()).toMatchObject({
+      user: { email: EMAIL, hasPassword: false },
+      isNewAccount: true,
+      wasPasswordCleared: false,
+    });
+  });
+
+  it('signs in to the existing account when the intent is sign-up', async () => {
+    const { app, requestLink, redeemLink } = await createMailApp();
+    const { userId } = await signUpClient(app);
+
+    const response = await redeemLink(await requestLink({ intent: 'sign-up' }));
+
+    expect(response.json()).toMatchObject({ user: { userId }, isNewAccount: false });
+  });
+
+  it('accepts a link once, also when redemptions are concurrent', async () => {
+    const { requestLink, redeemLink } = await createMailApp();
+    const link = await requestLink({ intent: 'sign-up' });
+
+    expect(await countStatuses(4, () => redeemLink(link))).toEqual({ 200: 1, 410: 3 });
+  });
+
+  it.each([
+    [15 * 60_000 - 1, 200],
+    [15 * 60_000, 410],
+  ])('answers a link of age %i ms with %i', async (ageMs, statusCode) => {
+    const { clock, requestLink, redeemLink } = await createMailApp();
+    const link = await requestLink({ intent: 'sign-up' });
+
+    clock.advance(ageMs);
+
+    expect((await redeemLink(link)).statusCode).toBe(statusCode);
+  });
+
+  it.each([undefined, 'another-secret'])('refuses the secret %s and keeps the link', async requestSecret => {
+    const { requestLink, redeemLink } = await createMailApp();
+    const link = await requestLink({ intent: 'sign-up' });
+
+    const response = await redeemLink({ ...link, requestSecret });
+
+    expect([response.statusCode, response.json().code]).toEqual([403, 'link_other_device']);
+    expect((await redeemLink(link)).statusCode).toBe(200);
+  });
+
+  it('accepts the first mail after a resend, and then voids the second', async () => {
+    const { requestLink, redeemLink } = await createMailApp();
+    const first = await requestLink({ intent: 'sign-up' });
+    const second = await requestLink({ intent: 'sign-up', requestSecret: first.requestSecret });
+
+    expect((await redeemLink(first)).statusCode).toBe(200);
+    expect((await redeemLink(second)).json().code).toBe('link_expired');
+  });
+
+  it('ends the password, sessions and devices of an unverified account', async () => {
+    const { app, pool, requestLink, redeemLink } = await createMailApp();
+    const earlierClient = await signUpClient(app);
+    await earlierClient.put('/devices', { channelId: 'earlier-phone', platform: 'android' });
+
+    const response = await redeemLink(await requestLink());
+
+    expect(response.json()).toMatchObject({ user: { hasPassword: false }, wasPasswordCleared: true });
+    expect((await earlierClient.get('/account')).statusCode).toBe(401);
+    expect((await postLogin(app)).statusCode).toBe(401);
+    expect(await countRows(pool, 'device_registrations')).toBe(0);
+  });
+
+  it('keeps the password and sessions of a verified account', async () => {
+    const { app, requestLink, redeemLink } = await createMailApp();
+    const phone = createClient(app, (await redeemLink(await requestLink({ intent: 'sign-up' }))).json());
+    await phone.put('/account/password', { password: 'a new password' });
+
+    const response = await redeemLink(await requestLink());
+
+    expect(response.json()).toMatchObject({ user: { hasPassword: true }, wasPasswordCleared: false });
+    expect((await phone.get('/account')).statusCode).toBe(200);
+  });
+});

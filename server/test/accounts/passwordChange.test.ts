@@ -1,0 +1,85 @@
+import { describe, expect, it } from 'vitest';
+import {
+  countStatuses,
+  createClient,
+  EMAIL,
+  logInClient,
+  PASSWORD,
+  postLogin,
+  signUpClient,
+} from '../support/accounts.js';
+import { createMailApp } from '../support/magicLinks.js';
+import { createTestApp } from '../support/testApp.js';
+
+const password = 'a new password';
+const HOUR_MS = 3_600_000;
+
+async function createLinkSession() {
+  const context = await createMailApp();
+  const response = await context.redeemLink(await context.requestLink({ intent: 'sign-up' }));
+  return { ...context, fan: createClient(context.app, response.json()) };
+}
+
+describe('PUT /account/password', () => {
+  it('replaces the password', async () => {
+    const { app } = await createTestApp();
+    const fan = await signUpClient(app);
+
+    await fan.put('/account/password', { password, currentPassword: PASSWORD });
+
+    expect((await postLogin(app, EMAIL, password)).statusCode).toBe(200);
+    expect((await postLogin(app, EMAIL, PASSWORD)).statusCode).toBe(401);
+  });
+
+  it('ends the other sessions', async () => {
+    const { app } = await createTestApp();
+    const phone = await signUpClient(app);
+    const tablet = await logInClient(app);
+
+    await phone.put('/account/password', { password, currentPassword: PASSWORD });
+
+    expect((await phone.get('/account')).statusCode).toBe(200);
+    expect((await tablet.get('/account')).statusCode).toBe(401);
+  });
+
+  it.each([undefined, 'wrong'])('refuses the current password %s', async currentPassword => {
+    const { app } = await createTestApp();
+    const fan = await signUpClient(app);
+
+    const response = await fan.put('/account/password', { password, currentPassword });
+
+    expect([response.statusCode, response.json().code]).toEqual([403, 'wrong_password']);
+  });
+
+  it('limits guesses of the current password', async () => {
+    const { app } = await createTestApp();
+    const fan = await signUpClient(app);
+
+    const counts = await countStatuses(11, () =>
+      fan.put('/account/password', { password, currentPassword: 'x' }),
+    );
+
+    expect(counts).toEqual({ 403: 10, 429: 1 });
+  });
+
+  it('sets the first password of an account at any time', async () => {
+    const { fan, clock } = await createLinkSession();
+    clock.advance(24 * HOUR_MS);
+
+    await fan.put('/account/password', { password });
+
+    expect((await fan.get('/account')).json().hasPassword).toBe(true);
+  });
+
+  it.each([
+    [HOUR_MS - 1, 204],
+    [HOUR_MS, 403],
+  ])('answers a reset from a link session of age %i ms with %i', async (ageMs, statusCode) => {
+    const { fan, clock } = await createLinkSession();
+    await fan.put('/account/password', { password: PASSWORD });
+
+    clock.advance(ageMs);
+
+    expect((await fan.put('/account/password', { password })).statusCode).toBe(statusCode);
+  });
+});

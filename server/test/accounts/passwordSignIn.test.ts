@@ -1,0 +1,199 @@
+import { describe, expect, it } from 'vitest';
+import {
+  countStatuses,
+  EMAIL,
+  logInClient,
+  PASSWORD,
+  postLogin,
+  postSignUp,
+  signUpClient,
+} from '../support/accounts.js';
+import { listTablesContaining } from '../support/databaseSearch.js';
+import { createTestApp, TEST_NOW } from '../support/testApp.js';
+
+const DAY_MS = 86_400_000;
+
+describe('POST /auth/signup', () => {
+  it('creates an account and a session', async () => {
+    const { app } = await createTestApp();
+
+    const response = await postSignUp(app);
+
+    expect(response.statusCode).toBe(201);
+    expect(response.headers['cache-control']).toBe('private, no-store');
+    expect(response.json()).toEqual({
+      token: expect.any(String),
+      user: {
+        userId: expect.any(String),
+        email: EMAIL,
+        createdAt: TEST_NOW.toISOString(),
+        hasPassword: true,
+      },
+    });
+  });
+
+  it('stores the password as an Argon2id hash', async () => {
+    const { app, pool } = await createTestApp();
+    await postSignUp(app);
+
+    const { rows } = await pool.query('select password_hash from users');
+
+    expect(rows[0].password_hash).toMatch(/^\$argon2id\$v=19\$m=19456,t=2,p=1\$/);
+  });
+
+  it('stores and logs no session token', async () => {
+    const { app, pool, logLines } = await createTestApp();
+    const fan = await signUpClient(app);
+    await fan.get('/account');
+
+    expect(await listTablesContaining(pool, fan.token)).toEqual([]);
+    expect(logLines.join('')).not.toContain(fan.token);
+  });
+
+  it('refuses an address that differs from a taken one only in case and spaces', async () => {
+    const { app } = await createTestApp();
+    await postSignUp(app);
+
+    const response = await postSignUp(app, ' FAN@example.com ');
+
+    expect([response.statusCode, response.json().code]).toEqual([409, 'email_taken']);
+  });
+
+  it('creates one account from concurrent sign-ups', async () => {
+    const { app } = await createTestApp();
+
+    expect(await countStatuses(4, () => postSignUp(app))).toEqual({ 201: 1, 409: 3 });
+  });
+
+  it.each([
+    ['fan@example,com', PASSWORD, 'Invalid email: the address contains a comma or a semicolon'],
+    [EMAIL, 'a'.repeat(7), 'Invalid password: expected 8 to 128 characters'],
+    [EMAIL, 'a'.repeat(129), 'Invalid password: expected 8 to 128 characters'],
+  ])('names the invalid field (%#)', async (email, password, message) => {
+    const { app } = await createTestApp();
+
+    expect((await postSignUp(app, email, password)).json()).toEqual({ code: 'invalid_request', message });
+  });
+});
+
+describe('POST /auth/login', () => {
+  it('signs in to the same account however the address is typed', async () => {
+    const { app } = await createTestApp();
+    const { userId } = await signUpClient(app, "o'brien+lec@bücher.example");
+
+    const phone = await logInClient(app, ' O’Brien+LEC@xn--bcher-kva.example');
+
+    expect((await phone.get('/account')).json().userId).toBe(userId);
+  });
+
+  it('accepts a password whose accents are composed differently', async () => {
+    const { app } = await createTestApp();
+    await postSignUp(app, EMAIL, 'caf\u00e9 au lait');
+
+    expect((await postLogin(app, EMAIL, 'cafe\u0301 au lait')).statusCode).toBe(200);
+  });
+
+  it.each([
+    ['a wrong password', EMAIL, 'wrong'],
+    ['an unknown address', 'nobody@example.com', PASSWORD],
+  ])('gives the same 401 for %s', async (_case, email, password) => {
+    const { app } = await createTestApp();
+    await postSignUp(app);
+
+    const response = await postLogin(app, email, password);
+
+    expect(response.statusCode).toBe(401);
+    expect(response.json()).toEqual({
+      code: 'invalid_credentials',
+      message: 'No account matches this email and password.',
+    });
+  });
+});
+
+describe('attempt limits', () => {
+  it('allows ten concurrent wrong passwords for an address, across clients', async () => {
+    const { app } = await createTestApp();
+    await postSignUp(app);
+
+    const counts = await countStatuses(14, index => postLogin(app, EMAIL, 'wrong', `192.0.2.${index}`));
+
+    expect(counts).toEqual({ 401: 10, 429: 4 });
+  });
+
+  it('shares the count between servers', async () => {
+    const { app, databaseUrl } = await createTestApp();
+    const second = await createTestApp({ environment: { DATABASE_URL: databaseUrl } });
+    await postSignUp(app);
+    await countStatuses(10, () => postLogin(app, EMAIL, 'wrong'));
+
+    expect((await postLogin(second.app)).json().code).toBe('too_many_attempts');
+  });
+
+  it('accepts the password again when the window has ended', async () => {
+    const { app, clock } = await createTestApp();
+    await postSignUp(app);
+    await countStatuses(10, () => postLogin(app, EMAIL, 'wrong'));
+
+    clock.advance(15 * 60_000);
+
+    expect((await postLogin(app)).statusCode).toBe(200);
+  });
+
+  it('does not count successful logins', async () => {
+    const { app } = await createTestApp();
+    await postSignUp(app);
+    await countStatuses(10, () => postLogin(app));
+
+    expect((await postLogin(app)).statusCode).toBe(200);
+  });
+
+  it('limits one IPv6 network that tries many addresses, and no other client', async () => {
+    const { app } = await createTestApp();
+    const sendRequest = (email: string, remoteAddress: string) =>
+      app.inject({ method: 'POST', url: '/auth/magic', body: { email }, remoteAddress });
+
+    const counts = await countStatuses(201, index =>
+      sendRequest(`${index}@example.com`, `2001:db8::${index}`),
+    );
+
+    expect(counts).toEqual({ 202: 200, 429: 1 });
+    expect((await sendRequest(EMAIL, '192.0.2.1')).statusCode).toBe(202);
+  });
+});
+
+describe('sessions', () => {
+  it('ends only the calling session on logout', async () => {
+    const { app } = await createTestApp();
+    const phone = await signUpClient(app);
+    const tablet = await logInClient(app);
+
+    const response = await phone.post('/auth/logout');
+
+    expect([response.statusCode, response.body]).toEqual([204, '']);
+    expect((await phone.get('/account')).statusCode).toBe(401);
+    expect((await tablet.get('/account')).statusCode).toBe(200);
+  });
+
+  it('stays valid for more than 90 days while it is used', async () => {
+    const { app, clock } = await createTestApp();
+    const fan = await signUpClient(app);
+    clock.advance(89 * DAY_MS);
+    await fan.get('/account');
+
+    clock.advance(89 * DAY_MS);
+
+    expect((await fan.get('/account')).statusCode).toBe(200);
+  });
+
+  it('writes nothing for a request on the day of the last use', async () => {
+    const { app, pool, clock } = await createTestApp();
+    const fan = await signUpClient(app);
+
+    clock.advance(DAY_MS - 1);
+    await fan.get('/account');
+
+    expect((await pool.query('select last_used_at from sessions')).rows).toEqual([
+      { last_used_at: TEST_NOW },
+    ]);
+  });
+});

@@ -1,0 +1,159 @@
+import { describe, expect, it, onTestFinished } from 'vitest';
+import { publishChange } from '../../src/db/changeFeed.js';
+import { DEFAULT_FEED_INTERVALS } from '../../src/feed/intervals.js';
+import { startDispatcher } from '../../src/notifications/dispatcher.js';
+import { logInClient, signUpClient } from '../support/accounts.js';
+import { openEventStream } from '../support/eventStream.js';
+import { createNotificationScene, getTimeAfter } from '../support/notificationScene.js';
+import { insertMatch } from '../support/rows.js';
+import { createTestApp } from '../support/testApp.js';
+
+async function startApp(options?: Parameters<typeof createTestApp>[0]) {
+  const context = await createTestApp(options);
+  return { ...context, address: await context.app.listen({ host: '127.0.0.1', port: 0 }) };
+}
+
+/** The streams are held by a second server, so everything reaches them through PostgreSQL. */
+async function startTwoServers() {
+  const scene = await createNotificationScene();
+  const { address } = await startApp({
+    environment: { DATABASE_URL: scene.databaseUrl },
+    clock: scene.clock,
+  });
+  const publishMatch = () => publishChange(scene.pool, 'match_changed', '["m1"]');
+  return { ...scene, address, publishMatch };
+}
+
+describe('GET /events', () => {
+  it('opens an uncached stream with the security headers', async () => {
+    const { address } = await startApp();
+
+    const { response } = await openEventStream(address);
+
+    expect(response.headers).toMatchObject({
+      'content-type': 'text/event-stream; charset=utf-8',
+      'cache-control': 'no-store, no-transform',
+      'x-content-type-options': 'nosniff',
+    });
+  });
+
+  it('sends a match change to guests and users', async () => {
+    const { app, address, fan, changeMatch, publishMatch } = await startTwoServers();
+    const guestStream = await openEventStream(address);
+    const fanStream = await openEventStream(address, fan.headers);
+
+    await changeMatch({ status: 'live', score_a: 1 });
+    await publishMatch();
+
+    const { items } = (await app.inject('/matches')).json();
+    expect(await guestStream.waitForEvents('match')).toEqual(items);
+    expect(await fanStream.waitForEvents('match')).toMatchObject([{ id: 'm1', scoreA: 1 }]);
+  });
+
+  it("sends a notification to its recipient's stream only", async () => {
+    const { app, address, fan, dependencies, follow, changeMatch, publishMatch } = await startTwoServers();
+    const fanStream = await openEventStream(address, fan.headers);
+    const otherStream = await openEventStream(
+      address,
+      (await signUpClient(app, 'other@example.com')).headers,
+    );
+    onTestFinished(startDispatcher(dependencies).stop);
+    await follow('team', 'wolves');
+
+    await changeMatch({ start_time: getTimeAfter(15) });
+
+    expect(await fanStream.waitForEvents('notification')).toEqual(await fan.listItems('/notifications'));
+    await publishMatch();
+    await otherStream.waitForEvents('match');
+    expect(otherStream.listEvents('notification')).toEqual([]);
+  });
+
+  it('sends heartbeats', async () => {
+    const { address } = await startApp({
+      intervals: { ...DEFAULT_FEED_INTERVALS, dispatchMs: 500, heartbeatMs: 10 },
+    });
+
+    const stream = await openEventStream(address);
+
+    await expect.poll(stream.getText).toContain(': heartbeat\n\n: heartbeat\n\n');
+  });
+
+  it('drops a client that does not read', async () => {
+    const { app, address, pool } = await startApp();
+    await insertMatch(pool, { id: 'large', round: 'x'.repeat(500_000) });
+    const countConnections = () =>
+      new Promise(resolve => app.server.getConnections((_, count) => resolve(count)));
+
+    (await openEventStream(address)).response.pause();
+
+    await expect.poll(() => publishChange(pool, 'match_changed', '["large"]').then(countConnections)).toBe(0);
+  });
+});
+
+describe('an event stream closes', () => {
+  it('when its session ends, and leaves other sessions open', async () => {
+    const { app, address, fan, publishMatch } = await startTwoServers();
+    const phoneStream = await openEventStream(address, fan.headers);
+    const tabletStream = await openEventStream(address, (await logInClient(app)).headers);
+
+    await fan.post('/auth/logout');
+
+    await expect.poll(() => phoneStream.response.closed).toBe(true);
+    await publishMatch();
+    expect(await tabletStream.waitForEvents('match')).toHaveLength(1);
+  });
+
+  it('when its account is deleted', async () => {
+    const { address, fan } = await startTwoServers();
+    const stream = await openEventStream(address, fan.headers);
+
+    await fan.delete('/account');
+
+    await expect.poll(() => stream.response.closed).toBe(true);
+  });
+
+  it('cleanly at shutdown', async () => {
+    const { app, address } = await startApp();
+    const stream = await openEventStream(address);
+
+    await app.close();
+
+    await expect.poll(() => stream.response.complete).toBe(true);
+  });
+
+  it('after the LISTEN connection was lost', async () => {
+    const { address, pool } = await startApp();
+    const stream = await openEventStream(address);
+
+    await pool.query(
+      `select pg_terminate_backend(pid)
+         from pg_stat_activity
+        where datname = current_database() and application_name = 'laneside-listener'`,
+    );
+
+    await expect.poll(() => stream.response.closed).toBe(true);
+  });
+
+  it('when its session opens a fifth', async () => {
+    const { app, address } = await startApp();
+    const { headers } = await signUpClient(app);
+    const oldestStream = await openEventStream(address, headers);
+
+    await Promise.all(Array.from({ length: 4 }, () => openEventStream(address, headers)));
+
+    await expect.poll(() => oldestStream.response.closed).toBe(true);
+  });
+});
+
+describe('the limit on open streams', () => {
+  it('refuses one more, and accepts it after another has closed', async () => {
+    const { address } = await startApp({ environment: { MAX_EVENT_STREAMS: '1' } });
+    const firstStream = await openEventStream(address);
+
+    const refusedStream = await openEventStream(address);
+    await expect.poll(refusedStream.getText).toContain('The limit of 1 open streams is reached');
+    firstStream.response.destroy();
+
+    await expect.poll(async () => (await openEventStream(address)).response.statusCode).toBe(200);
+  });
+});

@@ -1,0 +1,99 @@
+import { selectValues, type Queryable } from '../../src/db/pool.js';
+import type { Dependencies } from '../../src/dependencies.js';
+import { recordMatchEvents } from '../../src/notifications/events.js';
+import { fanOutNext } from '../../src/notifications/fanOut.js';
+import { streamPushDelivery, type PushBatch } from '../../src/notifications/pushDelivery.js';
+import { pushNextBatch } from '../../src/notifications/pushOutbox.js';
+import { signUpClient } from './accounts.js';
+import { insertMatch, insertPlayer, insertTeam } from './rows.js';
+import { createTestApp, TEST_NOW } from './testApp.js';
+
+export const MINUTE_MS = 60_000;
+
+export function getTimeAfter(minutes: number) {
+  return new Date(TEST_NOW.getTime() + minutes * MINUTE_MS).toISOString();
+}
+
+/** Does everything that is due, as the dispatcher would. */
+export async function runDispatcher(dependencies: Dependencies) {
+  while (await fanOutNext(dependencies));
+  while (await pushNextBatch(dependencies));
+}
+
+/** Inserts users who follow the team, and returns their ids. */
+export function insertFollowers(db: Queryable, teamId: string, count: number) {
+  return selectValues<string>(
+    db,
+    `with follower as (
+       insert into users (email)
+       select gen_random_uuid() || '@example.com' from generate_series(1, $2)
+       returning id
+     )
+     insert into favourites (user_id, kind, target_id)
+     select id, 'team', $1 from follower
+     returning user_id`,
+    [teamId, count],
+  );
+}
+
+/** Updates a match and records its events, as the ingest does. */
+async function updateMatch(db: Queryable, id: string, columns: object, now: Date) {
+  const stateColumns = 'id, status, start_time as "startTime", ended_at as "endedAt"';
+  const previous = await db.query(`select ${stateColumns} from matches where id = $1`, [id]);
+  const names = Object.keys(columns).join(', ');
+  const current = await db.query(
+    `update matches
+        set (${names}) = (select ${names} from jsonb_populate_record(null::matches, $2))
+      where id = $1
+     returning ${stateColumns}, score_a as "scoreA", score_b as "scoreB"`,
+    [id, JSON.stringify(columns)],
+  );
+  await recordMatchEvents(db, [{ previous: previous.rows[0], current: current.rows[0] }], now);
+}
+
+/**
+ * The LEC match "m1" of "wolves" (with the player "fenrir") against "ravens" starts in two hours.
+ * The LCK team "tigers" (with "stripe") is not involved. `fan` has a device and follows nothing.
+ */
+export async function createNotificationScene() {
+  const batches: PushBatch[] = [];
+  const pushDelivery = {
+    async send(batch: PushBatch, db: Queryable) {
+      batches.push(batch);
+      await streamPushDelivery.send(batch, db);
+    },
+  };
+  const context = await createTestApp({ pushDelivery });
+  const { app, pool, clock, dependencies } = context;
+  await insertTeam(pool, { id: 'wolves' });
+  await insertTeam(pool, { id: 'ravens', name: 'Sample Ravens', code: 'RVN' });
+  await insertTeam(pool, { id: 'tigers', name: 'Sample Tigers', code: 'TGR', league_id: 'lck' });
+  await insertPlayer(pool, { id: 'fenrir', team_id: 'wolves' });
+  await insertPlayer(pool, { id: 'stripe', handle: 'Stripe', team_id: 'tigers' });
+  await insertMatch(pool, {
+    id: 'm1',
+    team_a_id: 'wolves',
+    team_b_id: 'ravens',
+    start_time: getTimeAfter(120),
+  });
+  const fan = await signUpClient(app);
+  await fan.put('/devices', { channelId: 'fan-phone', platform: 'ios' });
+
+  return {
+    ...context,
+    fan,
+    batches,
+    follow: (kind: string, targetId: string) => fan.put('/favourites', { kind, targetId }),
+    changeMatch: (columns: object) => updateMatch(pool, 'm1', columns, clock.now()),
+    /** Runs the dispatcher, optionally `minutes` after TEST_NOW, and lists every key pushed to the fan so far. */
+    async dispatch(minutes?: number) {
+      if (minutes !== undefined) clock.set(getTimeAfter(minutes));
+      await runDispatcher(dependencies);
+      return batches.flatMap(({ message, devices }) =>
+        devices.filter(device => device.channelId === 'fan-phone').map(() => message.eventKey),
+      );
+    },
+  };
+}
+
+export type NotificationScene = Awaited<ReturnType<typeof createNotificationScene>>;
