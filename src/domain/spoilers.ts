@@ -27,7 +27,7 @@ export function isLeagueProtected(settings: SpoilerSettings, leagueId: string): 
  */
 export function isTeamHistoryProtected(settings: SpoilerSettings, homeLeagueIds: (string | null)[]): boolean {
   const knownLeagueIds = homeLeagueIds.filter(leagueId => leagueId !== null);
-  if (knownLeagueIds.length === 0) return settings.isEnabled;
+  if (knownLeagueIds.length === 0) return settings.isEnabled && settings.leagueIds?.length !== 0;
   return [...knownLeagueIds, ...INTERNATIONAL_LEAGUE_IDS].some(id => isLeagueProtected(settings, id));
 }
 

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -14,6 +14,8 @@ import { LocaleProvider } from './providers/LocaleProvider';
 import { ThemeProvider } from './providers/ThemeProvider';
 
 export function App({ services }: { services: Services }): ReactElement {
+  // Opening the launch link again would repeat a crash of its screen.
+  const [hasCrashed, setHasCrashed] = useState(false);
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
@@ -21,8 +23,8 @@ export function App({ services }: { services: Services }): ReactElement {
           <DataProvider>
             <ThemeProvider>
               <LocaleProvider>
-                <ErrorBoundary FallbackComponent={CrashState}>
-                  <NavigationRoot />
+                <ErrorBoundary FallbackComponent={CrashState} onReset={() => setHasCrashed(true)}>
+                  <NavigationRoot ignoresLaunchLink={hasCrashed} />
                 </ErrorBoundary>
                 <ToastHost />
               </LocaleProvider>

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useServices } from '@platform/services';
 import { SignInSheet } from '@ui/features/auth/SignInSheet';
 import { NotificationSync } from '@ui/features/notifications/NotificationSync';
+import { SyncNotices } from '@ui/shared/follow/SyncNotices';
 import { useTheme, type Theme } from '@ui/shared/theme/theme';
 
 import { deepLinkConfig } from './deepLinks';
@@ -25,17 +26,22 @@ function toNavigationTheme({ scheme, colors }: Theme): NavigationTheme {
   };
 }
 
-export function NavigationRoot(): ReactElement {
+export function NavigationRoot({ ignoresLaunchLink }: { ignoresLaunchLink: boolean }): ReactElement {
   const theme = useTheme();
   const { linkPrefixes } = useServices();
   return (
     <NavigationContainer
       theme={toNavigationTheme(theme)}
-      linking={{ prefixes: linkPrefixes, config: deepLinkConfig }}
+      linking={{
+        prefixes: linkPrefixes,
+        config: deepLinkConfig,
+        ...(ignoresLaunchLink && { getInitialURL: () => null }),
+      }}
     >
       <BottomSheetModalProvider>
         <ScreenStack />
         <SignInSheet />
+        <SyncNotices />
         <NotificationSync />
       </BottomSheetModalProvider>
     </NavigationContainer>

@@ -1,5 +1,5 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { use, useState, type ReactElement, type ReactNode } from 'react';
+import { use, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { createStylesHook, useTheme } from '../theme/theme';
@@ -10,6 +10,7 @@ import { IsInSheetContext } from './Sheet';
 import { Text } from './Text';
 
 type Props = Omit<TextInputProps, 'style'> & {
+  ref?: Ref<TextInput>;
   label: string;
   isLabelHidden?: boolean;
   error?: string;
@@ -31,7 +32,7 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   // A sheet moves above the keyboard only for its own input component.
   const isInSheet = use(IsInSheetContext);
-  const Input = isInSheet ? BottomSheetTextInput : TextInput;
+  const Input = (isInSheet ? BottomSheetTextInput : TextInput) as typeof TextInput;
   return (
     <View style={styles.field}>
       {!isLabelHidden && (

@@ -1,23 +1,26 @@
 import 'intl-pluralrules';
 
 import { createInstance, type i18n } from 'i18next';
-import { findBestLanguageTag } from 'react-native-localize';
+import { getLocales } from 'react-native-localize';
 
 import { getMessages, LANGUAGES, type Language } from './messages';
 
 export function resolveLanguage(preference: Language | 'system'): Language {
   if (preference !== 'system') return preference;
-  return findBestLanguageTag(LANGUAGES)?.languageTag ?? 'en';
+  const [language = 'en'] = getLocales().flatMap(locale =>
+    LANGUAGES.filter(code => code === locale.languageCode),
+  );
+  return language;
 }
 
 export function createTranslator(language: Language): i18n {
-  const translator = createInstance({
+  const translator = createInstance();
+  void translator.init({
     lng: language,
     resources: { [language]: { translation: getMessages(language) } },
     initAsync: false,
     // Text components do not interpret markup, so escaping would show entities in team names.
     interpolation: { escapeValue: false },
   });
-  void translator.init();
   return translator;
 }

@@ -11,7 +11,7 @@ type Props = {
   icon: IconName;
   title: string;
   hint: string;
-  action?: { label: string; onPress: () => void };
+  action?: { label: string; onPress: () => void; isLoading?: boolean };
 };
 
 /** An empty or error state, centred in the space that its parent leaves. */
@@ -30,7 +30,7 @@ export function MessageState({ icon, title, hint, action }: Props): ReactElement
       </Text>
       {action && (
         <View style={styles.action}>
-          <Button label={action.label} onPress={action.onPress} />
+          <Button {...action} />
         </View>
       )}
     </View>

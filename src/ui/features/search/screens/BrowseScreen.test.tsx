@@ -1,0 +1,116 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { buildPage, buildPlayerWithTeam, buildTeam, buildTeamDetail } from '@testing/builders';
+import { fail, neverRespond } from '@testing/fakeResponses';
+import { advanceTime } from '@testing/launchElement';
+import { renderApp } from '@testing/renderApp';
+
+const wolves = buildTeam();
+const tigers = buildTeam({ id: 'tigers', name: 'Seoul Tigers', code: 'TGR', leagueId: 'lck' });
+const freeAgent = buildPlayerWithTeam({ handle: 'Ráfaga', role: 'coach', teamId: null, team: null });
+
+function renderBrowse(routes = {}, options = {}) {
+  return renderApp('search', {
+    routes: { 'GET /teams': buildPage([wolves, tigers]), ...routes },
+    ...options,
+  });
+}
+
+async function typeQuery(text) {
+  fireEvent.changeText(screen.getByLabelText('Search teams and players'), text);
+  await advanceTime(500);
+  await advanceTime(0);
+}
+
+it('shows a skeleton while loading', async () => {
+  await renderBrowse({ 'GET /teams': neverRespond });
+
+  expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+});
+
+it('lists teams under their league', async () => {
+  await renderBrowse();
+
+  expect(await screen.findByRole('heading', { name: 'LCK' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Seoul Tigers, TGR · LCK' })).toBeOnTheScreen();
+});
+
+it('explains an empty list of teams', async () => {
+  await renderBrowse({ 'GET /teams': buildPage([]) });
+
+  expect(await screen.findByText('No teams yet')).toBeOnTheScreen();
+});
+
+it('does not search for one character', async () => {
+  const app = await renderBrowse();
+
+  await typeQuery(' r ');
+
+  expect(app.api.getRequests('GET /search')).toHaveLength(0);
+});
+
+it('shows the results for two characters', async () => {
+  await renderBrowse({ 'GET /search': { teams: [], players: [freeAgent] } });
+
+  await typeQuery('ra');
+
+  expect(await screen.findByRole('button', { name: 'Ráfaga, Coach · Free agent' })).toBeOnTheScreen();
+});
+
+it('keeps the previous results while the next ones load', async () => {
+  const app = await renderBrowse({ 'GET /search': { teams: [], players: [freeAgent] } });
+  await typeQuery('ra');
+  await screen.findByText('Ráfaga');
+  app.api.setRoute('GET /search', neverRespond);
+
+  await typeQuery('raf');
+
+  expect(screen.getByText('Ráfaga')).toBeOnTheScreen();
+});
+
+it('ignores a late answer to an earlier text', async () => {
+  const answerLate = () =>
+    new Promise(resolve => setTimeout(resolve, 3000, { teams: [], players: [freeAgent] }));
+  const app = await renderBrowse({ 'GET /search': answerLate });
+  await typeQuery('ra');
+  app.api.setRoute('GET /search', { teams: [tigers], players: [] });
+  await typeQuery('seoul');
+
+  await advanceTime(3000);
+
+  expect(screen.queryByText('Ráfaga')).toBeNull();
+});
+
+it('names the text that has no results', async () => {
+  await renderBrowse();
+
+  await typeQuery('100%');
+
+  expect(await screen.findByText('No results for “100%”')).toBeOnTheScreen();
+});
+
+it('opens a team', async () => {
+  const app = await renderBrowse({ 'GET /teams/wolves': buildTeamDetail() });
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Sample Wolves, WLF · LEC' }));
+  await advanceTime(0);
+
+  expect(app.api.getRequests('GET /teams/wolves')).toHaveLength(1);
+});
+
+it('reports a failed search', async () => {
+  await renderBrowse({ 'GET /search': fail() });
+
+  await typeQuery('ra');
+
+  expect(await screen.findByText("Couldn't load")).toBeOnTheScreen();
+});
+
+it('says that a new search needs a connection', async () => {
+  const app = await renderBrowse();
+  await app.setOnline(false);
+
+  await typeQuery('ra');
+
+  expect(screen.getByText(/You're offline/)).toBeOnTheScreen();
+});
