@@ -4,6 +4,8 @@ import { TextInput } from 'react-native';
 // On a wide window the root element is the phone-sized frame.
 const frameViewport = {
   scale: 1,
+  addEventListener: window.addEventListener.bind(window),
+  removeEventListener: window.removeEventListener.bind(window),
   get width(): number {
     return document.documentElement.offsetWidth;
   },
