@@ -42,6 +42,28 @@ export function getTargetName(target: FavouriteTarget): string {
   }
 }
 
+/** Profile screens pass their whole record, whose related lists would overflow the stored queue. */
+export function omitDetailFields(target: FollowTarget): FollowTarget {
+  switch (target.kind) {
+    case 'team': {
+      const { id, name, code, leagueId, region, logoUrl, accentColor, logoBackground } = target.team;
+      return { ...target, team: { id, name, code, leagueId, region, logoUrl, accentColor, logoBackground } };
+    }
+    case 'league': {
+      const { id, code, kind, name, region, currentSplitId, logoUrl, accentColor, logoBackground } =
+        target.league;
+      const artwork = { logoUrl, accentColor, logoBackground };
+      return { ...target, league: { id, code, kind, name, region, currentSplitId, ...artwork } };
+    }
+    case 'player': {
+      const { id, handle, role, teamId, nationality, photoUrl, team } = target.player;
+      return { ...target, player: { id, handle, role, teamId, nationality, photoUrl, team } };
+    }
+    case 'reminder':
+      return target;
+  }
+}
+
 export function isSameTarget(first: FollowTarget, second: FollowTarget): boolean {
   return first.kind === second.kind && getTargetId(first) === getTargetId(second);
 }

@@ -2,6 +2,8 @@ import { ReadableStream } from 'node:stream/web';
 
 import type { Services } from '@platform/services';
 
+const HEARTBEAT_INTERVAL_MS = 20_000;
+
 interface FakeConnection {
   token: string | null;
   isOpen: boolean;
@@ -11,7 +13,7 @@ interface FakeConnection {
 /** The server's side of `GET /events`. */
 export function createFakeEventStream() {
   const connections: FakeConnection[] = [];
-  const state = { status: 200 };
+  const state = { status: 200, sendsHeartbeats: true };
 
   const getOpenConnections = () => connections.filter(connection => connection.isOpen);
 
@@ -30,7 +32,11 @@ export function createFakeEventStream() {
       isOpen: state.status === 200,
     };
     connections.push(connection);
-    signal.addEventListener('abort', () => endConnection(connection));
+    const heartbeat = setInterval(() => state.sendsHeartbeats && writeText(':\n\n'), HEARTBEAT_INTERVAL_MS);
+    signal.addEventListener('abort', () => {
+      clearInterval(heartbeat);
+      endConnection(connection);
+    });
     const body = new ReadableStream({ start: controller => void (connection.controller = controller) });
     return { ok: connection.isOpen, status: state.status, body };
   };
@@ -42,7 +48,6 @@ export function createFakeEventStream() {
     getOpenConnections,
     sendEvent: (event: 'match' | 'notification', data: object) =>
       writeText(`event: ${event}\ndata: ${JSON.stringify(data)}\n\n`),
-    sendHeartbeat: () => writeText(':\n\n'),
     disconnect: () => connections.forEach(endConnection),
   };
 }

@@ -40,7 +40,6 @@ export async function launchElement(
       await advanceTime(CACHE_WRITE_DELAY_MS);
       const storage = await readStorage();
       unmount();
-      jest.clearAllTimers();
       return { api, storage };
     },
   };

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { serverTimeObserved } from '../store/clock';
 import { expireSession } from '../store/session';
 import type { AppStore } from '../store/store';
-import { ApiError } from './errors';
+import { ApiResponseError } from './errors';
 import type { paths } from './schema.generated';
 import { createTransport, type TextResponse } from './transport';
 import { validateResponseBody } from './validation';
@@ -24,14 +24,18 @@ export function getAuthorizationHeaders(token: string | undefined): Record<strin
   return token ? { Authorization: `Bearer ${token}` } : {};
 }
 
-function createApiError(operation: string, { status, body }: TextResponse): ApiError {
+function createResponseError(operation: string, { status, body }: TextResponse): ApiResponseError {
   try {
     const { code, message } = errorBodySchema.parse(JSON.parse(body));
     // A malformed id, as in a truncated link, names no record.
     const isUnknownId = code === 'invalid_request' && operation.endsWith('{id}');
-    return new ApiError(status, isUnknownId ? 'not_found' : code, message);
+    return new ApiResponseError(status, isUnknownId ? 'not_found' : code, message);
   } catch {
-    return new ApiError(status, null, `${operation} returned status ${status} without an API error body`);
+    return new ApiResponseError(
+      status,
+      null,
+      `${operation} returned status ${status} without an API error body`,
+    );
   }
 }
 
@@ -49,7 +53,7 @@ export function createApiClient({ baseUrl, store, token }: ApiClientOptions): Ap
       if (serverTime) store.dispatch(serverTimeObserved({ serverTime, deviceTime: Date.now() }));
 
       if (response.status >= 300) {
-        const error = createApiError(operation, response);
+        const error = createResponseError(operation, response);
         if (token && error.code === 'invalid_session') store.dispatch(expireSession(token));
         throw error;
       }

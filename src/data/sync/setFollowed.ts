@@ -1,6 +1,7 @@
 import {
   applyQueuedChanges,
   exceedsFavouriteLimit,
+  omitDetailFields,
   type FavouriteTarget,
   type FollowTarget,
 } from '@domain/followChanges';
@@ -20,7 +21,7 @@ export function setFollowed(
   const state = store.getState();
   const userId = selectUserId(state);
   if (userId === null) {
-    store.dispatch(signInPrompted(target));
+    store.dispatch(signInPrompted(omitDetailFields(target)));
     return;
   }
 
@@ -30,5 +31,5 @@ export function setFollowed(
     store.dispatch(additionRefused({ target, reason: 'limit' }));
     return;
   }
-  store.dispatch(queueChange(userId, target, isActive));
+  store.dispatch(queueChange(userId, omitDetailFields(target), isActive));
 }

@@ -1,0 +1,104 @@
+import { buildHome, buildUser } from '@testing/builders';
+import { setUpDevice } from '@testing/fakeDevice';
+import { fail, neverRespond } from '@testing/fakeResponses';
+
+import { selectClockOffsetMs } from '../store/clock';
+import { selectSession } from '../store/session';
+import { createAppStore } from '../store/store';
+import { createApiClient, readBody } from './client';
+
+async function createClient(routes = {}, token = 'current-token') {
+  jest.useFakeTimers({ now: new Date('2027-01-23T12:00:00Z'), doNotFake: ['nextTick', 'queueMicrotask'] });
+  const { api, services } = await setUpDevice({ routes });
+  const store = createAppStore({ session: { current: { token: 'current-token', user: buildUser() } } });
+  return { server: api, store, client: createApiClient({ baseUrl: services.apiBaseUrl, store, token }) };
+}
+
+afterEach(() => jest.useRealTimers());
+
+it('sends its token as the bearer', async () => {
+  const { client, server } = await createClient();
+
+  await client.GET('/home');
+
+  expect(server.requests[0].token).toBe('current-token');
+});
+
+it('aborts a request after 10 seconds', async () => {
+  const { client } = await createClient({ 'GET /home': neverRespond });
+  const onFailure = jest.fn();
+  client.GET('/home').catch(onFailure);
+
+  await jest.advanceTimersByTimeAsync(9_999);
+  expect(onFailure).not.toHaveBeenCalled();
+  await jest.advanceTimersByTimeAsync(1);
+  expect(onFailure).toHaveBeenCalled();
+});
+
+it('resolves a 304 to the body that it confirms', async () => {
+  const home = buildHome({ isPersonalised: true });
+  const { client, server } = await createClient({ 'GET /home': home });
+  await client.GET('/home');
+
+  expect(await readBody(client.GET('/home'))).toEqual(home);
+  expect(server.requests.map(request => request.status)).toEqual([200, 304]);
+});
+
+it.each([
+  ['a missing field', { liveMatches: [] }],
+  ['a field of the wrong type', { ...buildHome(), news: 'none' }],
+  ['a malformed nested record', buildHome({ liveMatches: [{ id: 'match-1' }] })],
+  ['HTML', new Response('<html>Sign in to the Wi-Fi</html>')],
+  ['truncated JSON', new Response('{"liveMatches":[')],
+  ['an empty body', new Response('')],
+])('rejects a 200 with %s', async (_description, body) => {
+  const { client } = await createClient({ 'GET /home': body });
+
+  await expect(client.GET('/home')).rejects.toThrow();
+});
+
+it('accepts a field that a newer server adds', async () => {
+  const { client } = await createClient({ 'GET /home': { ...buildHome(), polls: [] } });
+
+  expect(await readBody(client.GET('/home'))).toMatchObject(buildHome());
+});
+
+it.each([
+  ['an API error', fail(503, 'unavailable'), { status: 503, code: 'unavailable' }],
+  ['the error page of a proxy', new Response('Not found', { status: 404 }), { status: 404, code: null }],
+  ['a malformed id', fail(400, 'invalid_request'), { status: 400, code: 'not_found' }],
+])('rejects with the status and code of %s', async (_description, response, expected) => {
+  const { client } = await createClient({ 'GET /teams/wolves': response });
+
+  await expect(client.GET('/teams/{id}', { params: { path: { id: 'wolves' } } })).rejects.toMatchObject(
+    expected,
+  );
+});
+
+it('ends the session when its token is refused', async () => {
+  const { client, store } = await createClient({ 'GET /home': fail(401, 'invalid_session') });
+
+  await expect(client.GET('/home')).rejects.toThrow();
+
+  expect(selectSession(store.getState())).toBeNull();
+});
+
+it('keeps the session when the token of an earlier session is refused', async () => {
+  const { client, store } = await createClient(
+    { 'GET /home': fail(401, 'invalid_session') },
+    'earlier-token',
+  );
+
+  await expect(client.GET('/home')).rejects.toThrow();
+
+  expect(selectSession(store.getState())?.token).toBe('current-token');
+});
+
+it("records the offset to the server's clock", async () => {
+  const { client, server, store } = await createClient();
+  server.state.clockOffsetMs = -3_600_000;
+
+  await client.GET('/home');
+
+  expect(selectClockOffsetMs(store.getState())).toBe(-3_600_000);
+});

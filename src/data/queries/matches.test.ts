@@ -1,0 +1,108 @@
+import { buildMatch, buildMatchDetail, buildPage, buildUser, getTimeFromNow } from '@testing/builders';
+import { advanceTime } from '@testing/launchElement';
+import { renderDataHook } from '@testing/renderDataHook';
+
+import { useMatch, useMatches, useSplitMatches } from './matches';
+
+const YESTERDAY = '2027-01-22T23:00:00.000Z';
+const TODAY = '2027-01-23T23:00:00.000Z';
+const match = buildMatch();
+
+describe('useMatch', () => {
+  it.each([
+    ['live', 'live', -30, 3],
+    ['about to start', 'scheduled', 10, 3],
+    ['overdue', 'scheduled', -20, 3],
+    ['a day away', 'scheduled', 24 * 60, 1],
+    ['completed', 'completed', -300, 1],
+  ])('polls a match that is %s as needed', async (_description, status, minutesToStart, requestCount) => {
+    const detail = buildMatchDetail({ status, startTime: getTimeFromNow(minutesToStart) });
+    const app = await renderDataHook(() => useMatch(detail.id), {
+      routes: { 'GET /matches/match-1': detail },
+    });
+
+    await advanceTime(61_000);
+
+    expect(app.api.getRequests('GET /matches/match-1')).toHaveLength(requestCount);
+  });
+
+  it('starts polling when the start approaches while the screen stays open', async () => {
+    const detail = buildMatchDetail({ startTime: getTimeFromNow(65) });
+    const app = await renderDataHook(() => useMatch(detail.id), {
+      routes: { 'GET /matches/match-1': detail },
+    });
+
+    await advanceTime(6 * 60_000);
+
+    expect(app.api.getRequests('GET /matches/match-1').length).toBeGreaterThan(2);
+  });
+});
+
+describe('useMatches', () => {
+  async function cacheYesterdaysList() {
+    const app = await renderDataHook(() => useMatches({ from: YESTERDAY, isDefaultRange: true }), {
+      routes: { 'GET /matches': buildPage([match]) },
+    });
+    return { ...(await app.kill()), isOnline: false };
+  }
+
+  it('sends the filter, with a bearer only for favourites', async () => {
+    const filter = { leagueIds: ['lec', 'lck'], teamId: 'wolves', from: YESTERDAY, to: TODAY };
+    const app = await renderDataHook(() => [useMatches(filter), useMatches({ favouritesOnly: true })], {
+      user: buildUser(),
+    });
+
+    expect(app.api.getRequests('GET /matches')).toMatchObject([
+      { query: { league: 'lck,lec', team: 'wolves', from: YESTERDAY, to: TODAY }, token: null },
+      { query: { favourites: 'true' }, token: expect.any(String) },
+    ]);
+  });
+
+  it('shows the latest cached default list offline after midnight', async () => {
+    const app = await renderDataHook(
+      () => useMatches({ from: TODAY, isDefaultRange: true }),
+      await cacheYesterdaysList(),
+    );
+
+    expect(app.getValue()).toMatchObject({ data: [match], failure: { kind: 'offline' } });
+    expect(app.getValue().failure.updatedAt).toBeGreaterThan(0);
+  });
+
+  it.each([
+    ['a chosen date', { from: TODAY }],
+    ['another league', { from: TODAY, isDefaultRange: true, leagueIds: ['lck'] }],
+  ])('does not show that list for %s', async (_description, filter) => {
+    const app = await renderDataHook(() => useMatches(filter), await cacheYesterdaysList());
+
+    expect(app.getValue().data).toBeUndefined();
+  });
+});
+
+describe('useSplitMatches', () => {
+  const firstPage = buildPage([match], 'cursor-1');
+  const olderMatch = buildMatch({ id: 'older' });
+
+  function renderResults() {
+    return renderDataHook(() => useSplitMatches('winter', 'results', firstPage), {
+      routes: { 'GET /matches': buildPage([olderMatch]) },
+    });
+  }
+
+  it('shows the first page without a request', async () => {
+    const app = await renderResults();
+
+    expect(app.getValue()).toMatchObject({ data: [match], hasMore: true });
+    expect(app.api.getRequests('GET /matches')).toEqual([]);
+  });
+
+  it("continues from the first page's cursor", async () => {
+    const app = await renderResults();
+
+    await app.perform(app.getValue().loadMore);
+
+    expect(app.getValue()).toMatchObject({ data: [match, olderMatch], hasMore: false });
+    expect(app.api.getRequests('GET /matches')).toMatchObject([
+      { query: { splitId: 'winter', status: 'completed', order: 'desc', cursor: 'cursor-1' } },
+    ]);
+  });
+});

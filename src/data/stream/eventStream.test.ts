@@ -1,0 +1,189 @@
+import {
+  buildHome,
+  buildLeagueDetail,
+  buildMatch,
+  buildMatchDetail,
+  buildPage,
+  buildStandingRow,
+  buildUser,
+  getTimeFromNow,
+} from '@testing/builders';
+import { getFakeToken } from '@testing/fakeAccount';
+import { advanceTime } from '@testing/launchElement';
+import { renderDataHook } from '@testing/renderDataHook';
+
+import { useHome } from '../queries/home';
+import { useLeague } from '../queries/leagues';
+import { useMatch, useMatches } from '../queries/matches';
+import { selectUser, sessionStarted } from '../store/session';
+import { subscribeToAction } from '../store/store';
+import { notificationReceived } from './actions';
+
+const LEAGUE_ROUTE = 'GET /leagues/lec';
+const liveMatch = buildMatch({ status: 'live', scoreA: 1, scoreB: 1 });
+const otherMatch = buildMatch({ id: 'other' });
+const league = buildLeagueDetail({ upcoming: buildPage([liveMatch]) });
+
+function renderLeague(options = {}) {
+  return renderDataHook(() => useLeague('lec').data, { routes: { [LEAGUE_ROUTE]: league }, ...options });
+}
+
+describe('a match event', () => {
+  const bestOfFive = { ...liveMatch, bestOf: 5, scoreA: 2, updatedAt: getTimeFromNow(0) };
+
+  async function sendToEveryScreen(match) {
+    const app = await renderDataHook(
+      () => ({ home: useHome().data, list: useMatches({}).data, detail: useMatch(liveMatch.id).data }),
+      {
+        routes: {
+          'GET /home': buildHome({ liveMatches: [liveMatch], nextMatches: [otherMatch] }),
+          'GET /matches': buildPage([liveMatch, otherMatch]),
+          'GET /matches/match-1': buildMatchDetail({ ...liveMatch, headToHead: [otherMatch] }),
+        },
+      },
+    );
+    const before = app.getValue();
+    const requestCount = app.api.requests.length;
+    await app.sendEvent('match', match);
+    await advanceTime(2_000);
+    return { before, after: app.getValue(), newRequests: app.api.requests.slice(requestCount) };
+  }
+
+  it('updates the score wherever the match is cached, without a request', async () => {
+    const { after, newRequests } = await sendToEveryScreen(bestOfFive);
+
+    expect([after.home.liveMatches[0].scoreA, after.list[0].scoreA, after.detail.scoreA]).toEqual([2, 2, 2]);
+    expect(newRequests).toEqual([]);
+  });
+
+  it('keeps detail fields and the references of everything else', async () => {
+    const { before, after } = await sendToEveryScreen(bestOfFive);
+
+    expect(after.detail.headToHead).toBe(before.detail.headToHead);
+    expect(after.home.nextMatches).toBe(before.home.nextMatches);
+    expect(after.list[1]).toBe(before.list[1]);
+    expect(after.list[0].teamA).toBe(before.list[0].teamA);
+  });
+
+  it.each([
+    ['is older than the cache', { ...bestOfFive, updatedAt: '2020-01-01T00:00:00.000Z' }],
+    ['has the wrong shape', { ...bestOfFive, league: null }],
+  ])('is ignored when it %s', async (_description, match) => {
+    const { after } = await sendToEveryScreen(match);
+
+    expect(after.detail.scoreA).toBe(1);
+  });
+
+  it.each([
+    ['a series ends', { ...liveMatch, status: 'completed', scoreA: 2 }],
+    ['a start time changes', { ...liveMatch, startTime: getTimeFromNow(600) }],
+    ['an unknown match appears', otherMatch],
+  ])('refreshes standings within the one-minute limit when %s', async (_description, match) => {
+    const app = await renderLeague();
+    app.api.setRoute(LEAGUE_ROUTE, { ...league, standings: [buildStandingRow()] });
+
+    await app.sendEvent('match', match);
+    await advanceTime(2_000);
+
+    expect(app.getValue().standings).toHaveLength(1);
+  });
+
+  it('is not undone by a slower response that predates it', async () => {
+    const app = await renderLeague();
+    app.api.setRoute(LEAGUE_ROUTE, () => new Promise(resolve => setTimeout(resolve, 3_000, league)));
+    await app.perform(() => app.dataLayer.queryClient.refetchQueries({ type: 'active' }));
+    app.api.setRoute(LEAGUE_ROUTE, { ...league, upcoming: buildPage([bestOfFive]) });
+
+    await app.sendEvent('match', bestOfFive);
+    await advanceTime(4_000);
+
+    expect(app.getValue().upcoming.items[0].scoreA).toBe(2);
+  });
+});
+
+it('hands a notification to its listeners', async () => {
+  const message = {
+    eventKey: 'match-start:match-1',
+    type: 'match-start',
+    match: liveMatch,
+    createdAt: getTimeFromNow(0),
+    expiresAt: getTimeFromNow(30),
+  };
+  const app = await renderLeague({ user: buildUser() });
+  const listener = jest.fn();
+  subscribeToAction(app.dataLayer.store, notificationReceived, listener);
+
+  await app.sendEvent('notification', message);
+
+  expect(listener).toHaveBeenCalledWith(notificationReceived(message));
+});
+
+describe('the connection', () => {
+  it('is closed in the background and reopened in the foreground', async () => {
+    const app = await renderLeague();
+
+    await app.setAppState('background');
+    expect(app.api.stream.getOpenConnections()).toHaveLength(0);
+    await app.setAppState('active');
+    expect(app.api.stream.getOpenConnections()).toHaveLength(1);
+  });
+
+  it("is replaced by one with the user's token at sign-in", async () => {
+    const user = buildUser();
+    const app = await renderLeague();
+
+    await app.perform(() =>
+      app.dataLayer.store.dispatch(sessionStarted({ token: getFakeToken(user), user })),
+    );
+
+    expect(app.api.stream.getOpenConnections()).toMatchObject([{ token: getFakeToken(user) }]);
+  });
+
+  it('catches up after reconnecting', async () => {
+    const app = await renderLeague();
+    app.api.setRoute(LEAGUE_ROUTE, { ...league, standings: [buildStandingRow()] });
+
+    app.api.stream.disconnect();
+    await advanceTime(3_000);
+
+    expect(app.getValue().standings).toHaveLength(1);
+  });
+
+  it('backs off while the server refuses it', async () => {
+    const app = await renderLeague();
+    app.api.stream.state.status = 503;
+
+    app.api.stream.disconnect();
+    await advanceTime(31_000);
+
+    // The delays are 0.5 to 1 times 1, 2, 4, 8, 16 and 30 seconds.
+    expect([6, 7]).toContain(app.api.stream.connections.length);
+  });
+
+  it('is replaced when no heartbeat arrives', async () => {
+    const app = await renderLeague();
+    app.api.stream.state.sendsHeartbeats = false;
+
+    await advanceTime(52_000);
+
+    expect(app.api.stream.connections.map(connection => connection.isOpen)).toEqual([false, true]);
+  });
+
+  it('stays open while heartbeats arrive', async () => {
+    const app = await renderLeague();
+
+    await advanceTime(120_000);
+
+    expect(app.api.stream.connections).toHaveLength(1);
+  });
+
+  it('ends the session when the token is refused', async () => {
+    const app = await renderLeague({ user: buildUser() });
+    app.api.stream.state.status = 401;
+
+    app.api.stream.disconnect();
+    await advanceTime(1_000);
+
+    expect(selectUser(app.dataLayer.store.getState())).toBeNull();
+  });
+});

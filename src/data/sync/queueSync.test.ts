@@ -1,0 +1,189 @@
+import { buildFavourite, buildTeam, buildUser } from '@testing/builders';
+import { getFakeToken } from '@testing/fakeAccount';
+import { fail, neverRespond } from '@testing/fakeResponses';
+import { advanceTime } from '@testing/launchElement';
+import { renderDataHook } from '@testing/renderDataHook';
+
+import { useFavouriteIds } from '../queries/favourites';
+import { selectQueue } from '../store/queue';
+import { selectUser, sessionStarted } from '../store/session';
+import { setFollowed } from './setFollowed';
+
+const PUT_ROUTE = 'PUT /favourites';
+const MAX_BACKOFF_MS = 30_000;
+const user = buildUser();
+const otherUser = buildUser({ userId: 'other', email: 'other@example.com' });
+
+function buildTarget(id) {
+  return { kind: 'team', team: buildTeam({ id }) };
+}
+
+async function launch(options = {}) {
+  const app = await renderDataHook(() => useFavouriteIds('team'), { user, ...options });
+  const { store } = app.dataLayer;
+  return {
+    ...app,
+    setStar: (id, isActive = true) =>
+      app.perform(() => setFollowed(app.dataLayer, buildTarget(id), isActive)),
+    signIn: profile =>
+      app.perform(() => store.dispatch(sessionStarted({ token: getFakeToken(profile), user: profile }))),
+    getQueue: () => selectQueue(store.getState()),
+    getServerIds: () => app.api.account.favourites.map(favourite => favourite.targetId),
+  };
+}
+
+it('shows a star before the server answers', async () => {
+  const app = await launch({ routes: { [PUT_ROUTE]: neverRespond } });
+
+  await app.setStar('wolves');
+
+  expect(app.getValue()).toEqual(['wolves']);
+});
+
+it('sends only the latest offline change of a target when the connection returns', async () => {
+  const app = await launch();
+  await app.setOnline(false);
+  await app.setStar('wolves');
+  await app.setStar('wolves', false);
+  await app.setStar('wolves');
+
+  await app.setOnline(true);
+  await advanceTime(50);
+
+  expect(app.api.getRequests(PUT_ROUTE)).toHaveLength(1);
+  expect(app.api.getRequests('DELETE /favourites')).toHaveLength(0);
+  expect(app.getValue()).toEqual(['wolves']);
+});
+
+it('sends a change that was queued before the app was killed', async () => {
+  const first = await launch({ isOnline: false });
+  await first.setStar('wolves');
+
+  const app = await launch(await first.kill());
+
+  expect(app.getServerIds()).toEqual(['wolves']);
+  expect(app.getQueue()).toEqual([]);
+});
+
+it.each([
+  ['a 5xx', fail(500, 'internal')],
+  ['a rate limit', fail(429, 'rate_limited')],
+  ['a timeout', neverRespond],
+  ["a captive portal's page", new Response('<html></html>')],
+  ["a proxy's 404", new Response('Not found', { status: 404 })],
+])('retries with the same changedAt after %s', async (_description, responder) => {
+  const app = await launch({ routes: { [PUT_ROUTE]: responder } });
+  await app.setStar('wolves');
+  app.api.resetRoute(PUT_ROUTE);
+
+  await advanceTime(MAX_BACKOFF_MS);
+
+  const [attempt, retry] = app.api.getRequests(PUT_ROUTE);
+  expect(retry.body).toEqual(attempt.body);
+  expect(app.getServerIds()).toEqual(['wolves']);
+});
+
+it.each([fail(404, 'not_found'), fail(409, 'favourite_limit')])(
+  'rolls a star back on a $status',
+  async failure => {
+    const app = await launch({ routes: { [PUT_ROUTE]: failure } });
+
+    await app.setStar('wolves');
+
+    expect(app.getValue()).toEqual([]);
+    expect(app.getQueue()).toEqual([]);
+  },
+);
+
+it('keeps a newer change when the response to an older one arrives', async () => {
+  const favourite = buildFavourite(buildTarget('wolves'));
+  const respondLate = () => new Promise(resolve => setTimeout(resolve, 5_000, { favourite }));
+  const app = await launch({ routes: { [PUT_ROUTE]: respondLate } });
+  await app.setStar('wolves');
+
+  await app.setStar('wolves', false);
+  await advanceTime(5_000);
+
+  expect(app.api.getRequests('DELETE /favourites')).toHaveLength(1);
+  expect(app.getValue()).toEqual([]);
+});
+
+it('adopts the later change of another device', async () => {
+  const app = await launch({ routes: { [PUT_ROUTE]: { favourite: null } } });
+
+  await app.setStar('wolves');
+
+  expect(app.getValue()).toEqual([]);
+});
+
+it('sends removals before additions', async () => {
+  const app = await launch({ account: { favourites: [buildFavourite(buildTarget('ravens'))] } });
+  await app.setOnline(false);
+  await app.setStar('wolves');
+  await app.setStar('ravens', false);
+
+  await app.setOnline(true);
+  await advanceTime(50);
+
+  const changes = app.api.requests.filter(({ route }) => /^(PUT|DELETE)/.test(route));
+  expect(changes.map(({ route }) => route)).toEqual(['DELETE /favourites', PUT_ROUTE]);
+});
+
+describe('after the session expires', () => {
+  async function expireWithQueuedStar() {
+    const first = await launch({ routes: { [PUT_ROUTE]: fail(401, 'invalid_session') } });
+    await first.setStar('wolves');
+    first.api.resetRoute(PUT_ROUTE);
+    return launch({ ...(await first.kill()), user: undefined });
+  }
+
+  it('is signed out', async () => {
+    const app = await expireWithQueuedStar();
+
+    expect(selectUser(app.dataLayer.store.getState())).toBeNull();
+  });
+
+  it('sends the change when the same user signs in again', async () => {
+    const app = await expireWithQueuedStar();
+
+    await app.signIn(user);
+
+    expect(app.getServerIds()).toEqual(['wolves']);
+  });
+
+  it('neither shows nor sends the change as another user', async () => {
+    const app = await expireWithQueuedStar();
+
+    await app.signIn(otherUser);
+    await advanceTime(MAX_BACKOFF_MS);
+
+    expect(app.getValue()).toEqual([]);
+    expect(app.api.getRequests(PUT_ROUTE).map(request => request.token)).toEqual([getFakeToken(user)]);
+  });
+});
+
+describe('with a wrong device clock', () => {
+  const DAY_MS = 24 * 3_600_000;
+  const getChangeTimes = app => app.api.getRequests(PUT_ROUTE).map(({ body }) => Date.parse(body.changedAt));
+
+  it("dates a change by the server's clock", async () => {
+    const app = await launch();
+    app.api.state.clockOffsetMs = -DAY_MS;
+    await app.setStar('wolves');
+
+    await app.setStar('ravens');
+
+    expect(Math.abs(getChangeTimes(app)[1] - (Date.now() - DAY_MS))).toBeLessThan(5_000);
+  });
+
+  it('dates a change after the previous one when the clock is set back offline', async () => {
+    const app = await launch({ isOnline: false });
+    await app.setStar('wolves');
+    jest.setSystemTime(Date.now() - DAY_MS);
+
+    await app.setStar('ravens');
+
+    const [earlier, later] = app.getQueue();
+    expect(later.changedAt).toBeGreaterThan(earlier.changedAt);
+  });
+});
