@@ -41,6 +41,11 @@ export function BracketDiagram({ layout }: { layout: BracketLayout }): ReactElem
   const scale = Math.min(Math.max(useWindowDimensions().fontScale, 1), BRACKET_MAX_FONT_SCALE);
   const width = layout.columnCount * COLUMN_PITCH - COLUMN_GAP;
   const height = layout.rowCount * ROW_PITCH;
+  const caption = {
+    variant: 'caption',
+    numberOfLines: 1,
+    maxFontSizeMultiplier: BRACKET_MAX_FONT_SCALE,
+  } as const;
   return (
     <ScrollView horizontal style={styles.scroll} contentContainerStyle={styles.content}>
       <View>
@@ -76,15 +81,16 @@ export function BracketDiagram({ layout }: { layout: BracketLayout }): ReactElem
               },
             ]}
           >
-            <Text
-              variant="caption"
-              color="textMuted"
-              numberOfLines={1}
-              maxFontSizeMultiplier={BRACKET_MAX_FONT_SCALE}
-              style={[styles.label, { height: LABEL_HEIGHT * scale }]}
-            >
-              {getRoundLabel(match.round, layout.headings.length > 0)}
-            </Text>
+            <View aria-hidden style={[styles.label, { height: LABEL_HEIGHT * scale }]}>
+              <Text {...caption} color="textMuted" style={styles.round}>
+                {getRoundLabel(match.round, layout.headings.length > 0)}
+              </Text>
+              {match.status === 'live' && (
+                <Text {...caption} color="live">
+                  {t('common.phase.live')}
+                </Text>
+              )}
+            </View>
             <BracketCard match={match} />
           </View>
         ))}
@@ -98,5 +104,6 @@ const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.gutter },
   heading: { position: 'absolute', left: 0, paddingTop: spacing.sm + 2 },
   node: { position: 'absolute' },
-  label: { paddingHorizontal: spacing.xs },
+  label: { flexDirection: 'row', gap: spacing.xs, paddingHorizontal: spacing.xs },
+  round: { flex: 1 },
 });

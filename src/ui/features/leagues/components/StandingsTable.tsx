@@ -17,7 +17,7 @@ import { useIsCompact } from '@ui/shared/theme/useIsCompact';
 
 const FORM_LENGTH = 3;
 const MAX_FONT_SCALE = 1.4;
-const COLUMN_WIDTHS = { rank: 22, wins: 24, losses: 24, gameDiff: 34 };
+const COLUMN_WIDTHS = { rank: 24, wins: 24, losses: 24, gameDiff: 34 };
 
 export function StandingsTable({ rows }: { rows: StandingRow[] }): ReactElement {
   const { t } = useTranslation();
@@ -96,7 +96,7 @@ function TableRow({ row, hasForm, isFavourite }: RowProps): ReactElement {
         {row.rank}
       </Cell>
       <LogoTile owner={row.team} size={26} />
-      <Text variant="bodyStrong" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.name}>
+      <Text variant="smallStrong" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.name}>
         {row.team.name}
       </Text>
       <Cell column="wins" variant="bodyStrong">

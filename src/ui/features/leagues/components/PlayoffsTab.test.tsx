@@ -1,0 +1,60 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { buildLeagueDetail, buildMatchDetail } from '@testing/builders';
+import { buildKnockoutMatch, buildPlayoffs, wolves } from '@testing/knockoutBuilders';
+import { renderApp } from '@testing/renderApp';
+
+const { semifinal, final } = buildPlayoffs(wolves);
+
+// A split without a table opens on its playoffs.
+function renderPlayoffs(matches, preferences = {}) {
+  const league = buildLeagueDetail({ brackets: [{ stageId: 'playoffs', name: 'Playoffs', matches }] });
+  const routes = { 'GET /leagues/lec': league, 'GET /matches/semifinal': buildMatchDetail(semifinal) };
+  return renderApp('leagues/lec', { routes, preferences });
+}
+
+it('draws each match with its round and score', async () => {
+  await renderPlayoffs([semifinal, final]);
+
+  expect(
+    await screen.findByRole('button', { name: /^Semifinal, Sample Wolves vs Lisbon Ravens/ }),
+  ).toHaveTextContent(/WLF3.*RVN1/);
+});
+
+it('opens a match', async () => {
+  const app = await renderPlayoffs([semifinal, final]);
+
+  fireEvent.press(await screen.findByRole('button', { name: /^Semifinal, / }));
+
+  await waitFor(() => expect(app.api.getRequests('GET /matches/semifinal')).toHaveLength(1));
+});
+
+it('heads the two sides of a double-elimination bracket', async () => {
+  await renderPlayoffs([
+    buildKnockoutMatch('upper'),
+    buildKnockoutMatch('lower', { losersOf: ['upper'] }),
+    buildKnockoutMatch('final', { winnersOf: ['upper', 'lower'] }),
+  ]);
+
+  expect(await screen.findByRole('heading', { name: 'Upper bracket' })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Lower bracket' })).toBeOnTheScreen();
+});
+
+it('lists matches by round when they have no sources', async () => {
+  await renderPlayoffs(
+    ['Semifinal 1', 'Semifinal 2', 'Final'].map(round => buildKnockoutMatch(round, { round })),
+  );
+
+  const headings = await screen.findAllByRole('heading', { name: /final/i });
+
+  expect(headings.map(heading => heading.props.children)).toEqual(['Semifinal', 'Final']);
+});
+
+it('names the finalists once the match before is revealed', async () => {
+  await renderPlayoffs([semifinal, final], { spoilers: { isEnabled: true } });
+  await screen.findByRole('button', { name: /^Final, Hidden vs Hidden/ });
+
+  fireEvent.press(screen.getByRole('button', { name: /^Show Semifinal/ }));
+
+  expect(screen.getByRole('button', { name: /^Final, Sample Wolves vs Ember Foxes/ })).toBeOnTheScreen();
+});

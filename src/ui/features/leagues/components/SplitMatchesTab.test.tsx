@@ -1,0 +1,48 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { buildLeagueDetail, buildMatch, buildPage } from '@testing/builders';
+import { fail } from '@testing/fakeResponses';
+import { foxes } from '@testing/knockoutBuilders';
+import { renderApp } from '@testing/renderApp';
+
+const firstMatch = buildMatch({ startTime: '2027-01-24T12:00:00.000Z' });
+const nextPage = buildPage([
+  buildMatch({ id: 'match-2', teamB: foxes, startTime: '2027-01-30T12:00:00.000Z' }),
+]);
+
+async function renderUpcoming(matchesResponder) {
+  const league = buildLeagueDetail({ upcoming: buildPage([firstMatch], 'next') });
+  const app = await renderApp('leagues/lec', {
+    routes: { 'GET /leagues/lec': league, 'GET /matches': matchesResponder },
+  });
+  fireEvent.press(await screen.findByRole('tab', { name: 'Upcoming' }));
+  return app;
+}
+
+beforeEach(() => jest.useFakeTimers({ now: Date.parse('2027-01-23T12:00:00Z') }));
+
+it('heads the matches of a day with its name and their round', async () => {
+  await renderUpcoming(buildPage([]));
+
+  expect(await screen.findByRole('heading', { name: 'Tomorrow' })).toBeOnTheScreen();
+  expect(screen.getByText('Regular Season · Week 3')).toBeOnTheScreen();
+});
+
+it('loads the next page at the end of the list', async () => {
+  await renderUpcoming(({ query }) => (query.cursor === 'next' ? nextPage : fail()));
+
+  fireEvent(await screen.findByText('Tomorrow'), 'endReached');
+
+  expect(await screen.findByRole('button', { name: /^Sample Wolves vs Ember Foxes/ })).toBeOnTheScreen();
+});
+
+it('loads a failed page on Retry', async () => {
+  const app = await renderUpcoming(fail());
+  fireEvent(await screen.findByText('Tomorrow'), 'endReached');
+  const retryButton = await screen.findByRole('button', { name: /Retry$/ });
+  app.api.setRoute('GET /matches', nextPage);
+
+  fireEvent.press(retryButton);
+
+  expect(await screen.findByRole('button', { name: /^Sample Wolves vs Ember Foxes/ })).toBeOnTheScreen();
+});

@@ -1,0 +1,125 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import {
+  buildLeagueDetail,
+  buildLeagueOverview,
+  buildMatch,
+  buildMatchDetail,
+  buildPage,
+  buildUser,
+} from '@testing/builders';
+import { fail, neverRespond } from '@testing/fakeResponses';
+import { buildPlayoffs, ravens, wolves } from '@testing/knockoutBuilders';
+import { renderApp } from '@testing/renderApp';
+import { renderHiddenContent } from '@testing/renderHiddenContent';
+
+const lec = buildLeagueOverview({ featuredMatch: buildMatch({ status: 'live' }) });
+const lck = buildLeagueOverview({ code: 'LCK', region: 'Korea', currentSplit: null });
+const msi = buildLeagueOverview({ code: 'MSI', kind: 'international', name: 'Mid-Season Invitational' });
+const leagues = buildPage([lec, lck, msi]);
+const routes = { 'GET /leagues': leagues };
+
+beforeEach(() => jest.useFakeTimers({ now: Date.parse('2027-01-23T12:00:00Z') }));
+
+it('shows a skeleton while loading', async () => {
+  await renderApp('leagues', { routes: { 'GET /leagues': neverRespond } });
+
+  expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+});
+
+it('loads on Retry after an error', async () => {
+  const app = await renderApp('leagues', { routes: { 'GET /leagues': fail() } });
+  await screen.findByText("Couldn't load");
+  app.api.setRoute('GET /leagues', leagues);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+
+  expect(await screen.findByText('EMEA · Winter 2027')).toBeOnTheScreen();
+});
+
+it('shows cached data under the banner after an offline restart', async () => {
+  const app = await renderApp('leagues', { routes: { 'GET /leagues': leagues } });
+  await screen.findByText('EMEA · Winter 2027');
+
+  await renderApp('leagues', { ...(await app.kill()), isOnline: false });
+
+  expect(await screen.findByText('EMEA · Winter 2027')).toBeOnTheScreen();
+  expect(screen.getByText(/^Offline – last updated/)).toBeOnTheScreen();
+});
+
+it('marks a league that has a live match', async () => {
+  await renderApp('leagues', { routes });
+
+  expect(await screen.findByText('Live')).toBeOnTheScreen();
+});
+
+it('shows when the next match starts', async () => {
+  const featuredMatch = buildMatch({ startTime: '2027-01-24T12:00:00.000Z' });
+  await renderApp('leagues', { routes: { 'GET /leagues': buildPage([{ ...lec, featuredMatch }]) } });
+
+  expect(await screen.findByText(/^Tomorrow \d/)).toBeOnTheScreen();
+});
+
+it('says when a league has no match', async () => {
+  await renderApp('leagues', { routes: { 'GET /leagues': buildPage([lck]) } });
+
+  expect(await screen.findByText('No match scheduled')).toBeOnTheScreen();
+});
+
+it('lists international events in their own section', async () => {
+  await renderApp('leagues', { routes });
+
+  expect(await screen.findByRole('heading', { name: 'International events' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^MSI, Mid-Season Invitational/ })).toBeOnTheScreen();
+});
+
+it('translates the region', async () => {
+  await renderApp('leagues', { routes, preferences: { language: 'fr' } });
+
+  expect(await screen.findByText('Corée')).toBeOnTheScreen();
+});
+
+it('says when there are no leagues', async () => {
+  await renderApp('leagues', { routes: { 'GET /leagues': buildPage([]) } });
+
+  expect(await screen.findByText('No leagues yet')).toBeOnTheScreen();
+});
+
+it('opens a league', async () => {
+  await renderApp('leagues', { routes: { ...routes, 'GET /leagues/lec': buildLeagueDetail() } });
+
+  fireEvent.press(await screen.findByRole('button', { name: 'LEC, EMEA · Winter 2027' }));
+
+  expect(await screen.findByRole('tab', { name: 'Standings' })).toBeOnTheScreen();
+});
+
+it('opens the match on a card', async () => {
+  await renderApp('leagues', {
+    routes: { ...routes, 'GET /matches/match-1': buildMatchDetail({ status: 'live' }) },
+  });
+
+  fireEvent.press(await screen.findByRole('button', { name: /^Sample Wolves vs Lisbon Ravens/ }));
+
+  expect(await screen.findByText('Watch')).toBeOnTheScreen();
+});
+
+it('stars a league', async () => {
+  const app = await renderApp('leagues', { routes, user: buildUser() });
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Add LCK to favourites' }));
+
+  await waitFor(() =>
+    expect(app.api.getRequests('PUT /favourites')).toMatchObject([
+      { body: { kind: 'league', targetId: 'lck' } },
+    ]),
+  );
+});
+
+it('renders opposite results identically while spoilers are hidden', async () => {
+  function renderWinner(winner) {
+    const page = buildPage([{ ...lec, featuredMatch: buildPlayoffs(winner).final }]);
+    return renderHiddenContent('leagues', { 'GET /leagues': page }, 'EMEA · Winter 2027');
+  }
+
+  expect(await renderWinner(wolves)).toEqual(await renderWinner(ravens));
+});

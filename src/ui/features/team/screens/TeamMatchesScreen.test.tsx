@@ -1,0 +1,81 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { buildMatch, buildPage } from '@testing/builders';
+import { fail, neverRespond } from '@testing/fakeResponses';
+import { buildPlayoffs, foxes, ravens, wolves } from '@testing/knockoutBuilders';
+import { renderApp } from '@testing/renderApp';
+import { renderHiddenContent } from '@testing/renderHiddenContent';
+
+const result = buildMatch({ status: 'completed', scoreA: 2 });
+const page = buildPage([result]);
+
+beforeEach(() => jest.useFakeTimers({ now: Date.parse('2027-01-23T12:00:00Z') }));
+
+it('shows a skeleton while loading', async () => {
+  await renderApp('teams/wolves/results', { routes: { 'GET /matches': neverRespond } });
+
+  expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+});
+
+it('loads on Retry after an error', async () => {
+  const app = await renderApp('teams/wolves/results', { routes: { 'GET /matches': fail() } });
+  await screen.findByText("Couldn't load");
+  app.api.setRoute('GET /matches', page);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+
+  expect(await screen.findByText('Sample Wolves · Results')).toBeOnTheScreen();
+});
+
+it('shows cached data under the banner after an offline restart', async () => {
+  const app = await renderApp('teams/wolves/results', { routes: { 'GET /matches': page } });
+  await screen.findByText('Sample Wolves · Results');
+
+  await renderApp('teams/wolves/results', { ...(await app.kill()), isOnline: false });
+
+  expect(await screen.findByText('Sample Wolves · Results')).toBeOnTheScreen();
+  expect(screen.getByText(/^Offline – last updated/)).toBeOnTheScreen();
+});
+
+it.each([
+  ['results', { status: 'completed', order: 'desc' }],
+  ['upcoming', { status: 'live,scheduled,postponed', order: 'asc' }],
+])("requests the team's %s", async (list, query) => {
+  const app = await renderApp(`teams/wolves/${list}`, { routes: { 'GET /matches': page } });
+  await screen.findByText('Winter 2027');
+
+  expect(app.api.getRequests('GET /matches')).toMatchObject([{ query: { team: 'wolves', ...query } }]);
+});
+
+it('loads the previous split at the end of the list', async () => {
+  const olderResult = buildMatch({
+    id: 'match-2',
+    teamB: foxes,
+    splitId: 'autumn',
+    splitName: 'Autumn 2026',
+  });
+  const listMatches = ({ query }) => (query.cursor ? buildPage([olderResult]) : buildPage([result], 'next'));
+  await renderApp('teams/wolves/results', { routes: { 'GET /matches': listMatches } });
+
+  fireEvent(await screen.findByText('Winter 2027'), 'endReached');
+
+  expect(await screen.findByText('Autumn 2026')).toBeOnTheScreen();
+});
+
+it('says when the team has no upcoming match', async () => {
+  await renderApp('teams/wolves/upcoming');
+
+  expect(await screen.findByText('No upcoming matches')).toBeOnTheScreen();
+});
+
+it('renders opposite results identically while spoilers are hidden', async () => {
+  function renderMatches(matches) {
+    return renderHiddenContent('teams/wolves/results', { 'GET /matches': buildPage(matches) }, 'Winter 2027');
+  }
+  const { semifinal, final } = buildPlayoffs(wolves);
+
+  const afterWin = await renderMatches([{ ...final, status: 'completed', scoreA: 3 }, semifinal]);
+  const afterLoss = await renderMatches([buildPlayoffs(ravens).semifinal]);
+
+  expect(afterWin).toEqual(afterLoss);
+});

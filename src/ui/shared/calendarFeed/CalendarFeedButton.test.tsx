@@ -1,0 +1,49 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Linking, Share } from 'react-native';
+
+import { buildLeagueDetail, buildTeamDetail } from '@testing/builders';
+import { advanceTime } from '@testing/launchElement';
+import { renderApp } from '@testing/renderApp';
+
+const routes = { 'GET /teams/wolves': buildTeamDetail(), 'GET /leagues/lec': buildLeagueDetail() };
+
+async function openSheet(path, preferences = {}) {
+  const app = await renderApp(path, { routes, preferences });
+  fireEvent.press(await screen.findByRole('button', { name: 'Add to your calendar' }));
+  return app;
+}
+
+it.each(['teams/wolves', 'leagues/lec'])('subscribes to the feed of %s through webcal', async path => {
+  jest.mocked(Linking.openURL).mockResolvedValue(true);
+  const app = await openSheet(path);
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Subscribe' }));
+  await advanceTime(0);
+
+  const { host } = new URL(app.services.apiBaseUrl);
+  expect(Linking.openURL).toHaveBeenLastCalledWith(`webcal://${host}/calendars/${path}.ics`);
+});
+
+it('says what to do when no app handles webcal', async () => {
+  jest.mocked(Linking.openURL).mockRejectedValue(new Error('No activity found'));
+  await openSheet('teams/wolves');
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Subscribe' }));
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/Share the link/);
+});
+
+it('shares the link to the feed', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  const app = await openSheet('teams/wolves');
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Share link' }));
+
+  expect(share).toHaveBeenCalledWith({ message: `${app.services.apiBaseUrl}/calendars/teams/wolves.ics` });
+});
+
+it('warns that the calendar names playoff teams while spoilers are hidden', async () => {
+  await openSheet('teams/wolves', { spoilers: { isEnabled: true } });
+
+  expect(await screen.findByText(/who plays in each playoff round/)).toBeOnTheScreen();
+});
