@@ -27,6 +27,7 @@ export function DayStrip({ selectedDay, onSelectDay, onOpenPicker }: Props): Rea
   const styles = useStyles();
   const { today } = useTimeFormatter();
   const scrollRef = useRef<ScrollView>(null);
+  const isMeasuredRef = useRef(false);
   const isMotionReduced = useReducedMotion();
   const cellWidth = CELL_WIDTH * Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_FONT_SCALE);
 
@@ -38,7 +39,7 @@ export function DayStrip({ selectedDay, onSelectDay, onOpenPicker }: Props): Rea
   const scrollOffset = (days.indexOf(selectedDay) - 1) * (cellWidth + CELL_GAP);
 
   useEffect(() => {
-    scrollRef.current?.scrollTo({ x: scrollOffset, animated: !isMotionReduced });
+    if (isMeasuredRef.current) scrollRef.current?.scrollTo({ x: scrollOffset, animated: !isMotionReduced });
   }, [scrollOffset, centreDay, isMotionReduced]);
 
   return (
@@ -50,7 +51,10 @@ export function DayStrip({ selectedDay, onSelectDay, onOpenPicker }: Props): Rea
         ref={scrollRef}
         horizontal
         showsHorizontalScrollIndicator={false}
-        onContentSizeChange={() => scrollRef.current?.scrollTo({ x: scrollOffset, animated: false })}
+        onContentSizeChange={() => {
+          isMeasuredRef.current = true;
+          scrollRef.current?.scrollTo({ x: scrollOffset, animated: false });
+        }}
       >
         <View role="tablist" style={styles.days}>
           {days.map(day => (

@@ -35,11 +35,23 @@ function useListedMatches(matches: Match[], isPersonalised: boolean): Match[] {
   );
 }
 
+/** Puts the series of favourite teams first, unless that position would tell who is playing. */
+function useLiveMatches(matches: Match[]): Match[] {
+  // A live update ends a series before the lists are fetched again.
+  const liveMatches = matches.filter(match => match.status === 'live');
+  const teamIds = useFavouriteIds('team');
+  const favouriteMatches = useSpoilerFreeMatches(liveMatches).filter(match =>
+    teamIds.some(teamId => teamId === match.teamAId || teamId === match.teamBId),
+  );
+  return [...new Set([...favouriteMatches, ...liveMatches])];
+}
+
 export function useHomeScreen(): HomeScreenState {
   const navigation = useNavigation();
   const resource = useHome();
   const isGuest = useStoreSelector(selectUserId) === null;
   const isPersonalised = resource.data?.isPersonalised ?? false;
+  const liveMatches = useLiveMatches(resource.data?.liveMatches ?? []);
   const nextMatches = useListedMatches(resource.data?.nextMatches ?? [], isPersonalised);
   const recentResults = useListedMatches(resource.data?.recentResults ?? [], isPersonalised);
   const promptPosition = isGuest ? 'after' : 'before';
@@ -47,8 +59,7 @@ export function useHomeScreen(): HomeScreenState {
   return {
     resource,
     promptPosition: isPersonalised ? null : promptPosition,
-    // A live update ends a series before the lists are fetched again.
-    liveMatches: resource.data?.liveMatches.filter(match => match.status === 'live') ?? [],
+    liveMatches,
     nextMatches: nextMatches.slice(0, NEXT_MATCH_COUNT),
     recentResults: recentResults.slice(0, RESULT_COUNT),
     openBrowse: () => navigation.navigate('Search'),

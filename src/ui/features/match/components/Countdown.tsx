@@ -7,13 +7,18 @@ import { useClock } from '@ui/shared/time/useClock';
 
 const MINUTE_MS = 60_000;
 
+/** Gives the two largest units, and omits one whose value is 0. */
 function formatCountdown(t: TFunction, remainingMs: number): string {
   const minuteCount = Math.max(1, Math.ceil(remainingMs / MINUTE_MS));
-  const hourCount = Math.floor(minuteCount / 60);
-  const days = Math.floor(hourCount / 24);
-  if (days > 0) return t('match.startsInDays', { days, hours: hourCount % 24 });
-  if (hourCount > 0) return t('match.startsInHours', { hours: hourCount, minutes: minuteCount % 60 });
-  return t('match.startsInMinutes', { minutes: minuteCount });
+  const days = Math.floor(minuteCount / (24 * 60));
+  const hours = Math.floor(minuteCount / 60) % 24;
+  const minutes = days > 0 ? 0 : minuteCount % 60;
+  const parts = [
+    days > 0 && t('match.duration.days', { value: days }),
+    hours > 0 && t('match.duration.hours', { value: hours }),
+    minutes > 0 && t('match.duration.minutes', { value: minutes }),
+  ];
+  return t('match.startsIn', { duration: parts.filter(Boolean).join(' ') });
 }
 
 export function Countdown({ startTime }: { startTime: string }): ReactElement {

@@ -35,18 +35,22 @@ export function MatchHero({ view, showsStandings }: Props): ReactElement {
 function LeagueLink({ match }: { match: Match }): ReactElement {
   const { t } = useTranslation();
   const openScreen = useOpenScreen();
-  const details = joinDetails(getStageText(match), t('common.match.bestOf', { bestOf: match.bestOf }));
+  const bestOf = t('common.match.bestOf', { bestOf: match.bestOf });
   return (
     <Touchable
       role="link"
-      label={`${match.league.code}, ${details}`}
+      label={`${match.league.code}, ${joinDetails(getStageText(match), bestOf)}`}
       onPress={() => openScreen('League', { leagueId: match.leagueId })}
       style={styles.league}
     >
-      <LogoTile owner={match.league} size={24} />
-      <Text variant="small" style={styles.leagueText}>
-        <Text variant="smallStrong">{match.league.code}</Text>
-        {` · ${details}`}
+      <View style={styles.leagueName}>
+        <LogoTile owner={match.league} size={22} />
+        <Text variant="smallStrong" style={styles.leagueText}>
+          {joinDetails(match.league.code, match.stage)}
+        </Text>
+      </View>
+      <Text variant="caption" color="textMuted" align="center">
+        {joinDetails(match.round !== match.stage && match.round, bestOf)}
       </Text>
     </Touchable>
   );
@@ -101,14 +105,9 @@ function HeroTeam({ match, side, showsStanding }: TeamProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  hero: { gap: spacing.xs, marginTop: -spacing.xs },
-  league: {
-    maxWidth: '100%',
-    alignSelf: 'center',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-  },
+  hero: { gap: spacing.md, marginTop: -spacing.xs },
+  league: { maxWidth: '100%', alignSelf: 'center', alignItems: 'center', gap: spacing.xs },
+  leagueName: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   leagueText: { flexShrink: 1 },
   teams: { flexDirection: 'row', gap: spacing.xs },
   team: { flex: 1, alignItems: 'center', gap: 2 },

@@ -1,0 +1,38 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+
+import type { Match } from '@domain/types';
+
+import { buildPage } from './builders';
+import type { DeviceOptions } from './fakeDevice';
+import type { FakeRequest } from './fakeResponses';
+import { advanceTime } from './launchElement';
+import { renderApp } from './renderApp';
+
+function isRequested(match: Match, { league, team, from, to }: FakeRequest['query']) {
+  const startTime = Date.parse(match.startTime);
+  return (
+    startTime >= Date.parse(from) &&
+    (to === undefined || startTime < Date.parse(to)) &&
+    (league === undefined || league.split(',').includes(match.leagueId)) &&
+    (team === undefined || [match.teamAId, match.teamBId].includes(team))
+  );
+}
+
+/** Opens Calendar against an API that filters `matches` by the request's parameters. */
+export function renderCalendar(matches: Match[], options: DeviceOptions = {}) {
+  const listMatches = ({ query }: FakeRequest) =>
+    buildPage(matches.filter(match => isRequested(match, query)));
+  return renderApp('calendar', { ...options, routes: { 'GET /matches': listMatches, ...options.routes } });
+}
+
+/** Presses a control, then lets its request and any sheet animation finish. */
+export async function pressControl(role: string, name: string | RegExp) {
+  fireEvent.press(await screen.findByRole(role, { name }));
+  await advanceTime(1_000);
+}
+
+/** The code of each listed match's first team. */
+export async function findListedCodes() {
+  const rows = await screen.findAllByRole('button', { name: /^(?!Remind|Show).* vs .*, / });
+  return rows.map(row => within(row).getAllByText(/^[A-Z]{3}$/)[0].props.children);
+}

@@ -1,0 +1,267 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import {
+  buildFavourite,
+  buildLeague,
+  buildLeagueDetail,
+  buildMatch,
+  buildMatchDetail,
+  buildPage,
+  buildTeam,
+  buildUser,
+} from '@testing/builders';
+import { findListedCodes, pressControl, renderCalendar } from '@testing/calendar';
+import { fail, neverRespond } from '@testing/fakeResponses';
+import { renderApp } from '@testing/renderApp';
+import { getScreenContent } from '@testing/screenContent';
+
+const tigers = buildTeam({ id: 'tigers', name: 'Séoul Tigers', code: 'TGR', leagueId: 'lck' });
+
+function buildLeagueMatch(code, startTime, teamA) {
+  return buildMatch({ id: teamA.code, league: buildLeague({ code }), startTime, teamA: buildTeam(teamA) });
+}
+
+const matches = [
+  buildLeagueMatch('LEC', '2027-01-23T19:00:00Z', { code: 'WLF' }),
+  buildLeagueMatch('LCK', '2027-01-24T08:00:00Z', tigers),
+  buildLeagueMatch('LEC', '2027-01-24T17:00:00Z', { id: 'foxes', code: 'FOX' }),
+  buildLeagueMatch('MSI', '2027-02-02T08:00:00Z', { id: 'owls', code: 'OWL' }),
+];
+const teamRoutes = { 'GET /teams': buildPage([buildTeam(), tigers]) };
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: new Date('2027-01-23T17:00:00Z') });
+});
+
+describe('states', () => {
+  it('lists today and the following days under day and stage headings', async () => {
+    await renderCalendar(matches);
+    await screen.findByText('OWL');
+
+    expect(await findListedCodes()).toEqual(['WLF', 'TGR', 'FOX', 'OWL']);
+    expect(screen.getByRole('heading', { name: 'Tomorrow' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Tuesday 2 February' })).toBeOnTheScreen();
+    expect(screen.getByRole('link', { name: 'LCK, Regular Season · Week 3' })).toBeOnTheScreen();
+  });
+
+  it('requests no teams until their picker opens', async () => {
+    const app = await renderCalendar(matches);
+    await findListedCodes();
+
+    expect(app.api.getRequests('GET /matches')).toHaveLength(1);
+    expect(app.api.getRequests('GET /teams')).toHaveLength(0);
+  });
+
+  it('shows a skeleton while loading', async () => {
+    await renderApp('calendar', { routes: { 'GET /matches': neverRespond } });
+
+    expect(await screen.findByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+  });
+
+  it('explains the off-season when no filter is set', async () => {
+    await renderCalendar([]);
+
+    expect(await screen.findByText('No matches scheduled yet')).toBeOnTheScreen();
+  });
+
+  it('loads on Retry after an error', async () => {
+    const app = await renderApp('calendar', { routes: { 'GET /matches': fail() } });
+    await screen.findByText("Couldn't load");
+    app.api.setRoute('GET /matches', buildPage([matches[0]]));
+
+    await pressControl('button', 'Retry');
+
+    expect(await findListedCodes()).toEqual(['WLF']);
+  });
+
+  it('shows the cached list under the offline banner after a restart', async () => {
+    const app = await renderCalendar([matches[0]]);
+    await findListedCodes();
+
+    await renderApp('calendar', { ...(await app.kill()), isOnline: false });
+
+    expect(await findListedCodes()).toEqual(['WLF']);
+    expect(screen.getByText('Offline – last updated 18:00')).toBeOnTheScreen();
+  });
+
+  it('loads the next page near the end of the list', async () => {
+    const pages = { first: buildPage([matches[0]], 'second'), second: buildPage([matches[1]]) };
+    await renderApp('calendar', {
+      routes: { 'GET /matches': ({ query }) => pages[query.cursor ?? 'first'] },
+    });
+
+    expect(await screen.findByText('Tomorrow')).toBeOnTheScreen();
+    expect(await findListedCodes()).toEqual(['WLF', 'TGR']);
+  });
+});
+
+describe('navigation', () => {
+  it.each([
+    { control: /^Sample Wolves vs/, expected: 'Head to head' },
+    { control: 'LEC, Regular Season · Week 3', expected: 'Standings' },
+  ])('opens the screen behind $control', async ({ control, expected }) => {
+    const routes = { 'GET /matches/WLF': buildMatchDetail(), 'GET /leagues/lec': buildLeagueDetail() };
+    await renderCalendar([matches[0]], { routes });
+
+    fireEvent.press(await screen.findByLabelText(control));
+
+    expect(await screen.findByText(expected)).toBeOnTheScreen();
+  });
+});
+
+describe('filters', () => {
+  it('combines a league and a day', async () => {
+    await renderCalendar(matches);
+
+    await pressControl('checkbox', 'LCK');
+    await pressControl('tab', 'Tomorrow, Sunday 24 January');
+
+    expect(await findListedCodes()).toEqual(['TGR']);
+  });
+
+  it('combines several leagues, with one chip for international events', async () => {
+    await renderCalendar(matches);
+
+    await pressControl('checkbox', 'LCK');
+    await pressControl('checkbox', 'International');
+
+    expect(await findListedCodes()).toEqual(['TGR', 'OWL']);
+  });
+
+  it('extends one day with "Show following days"', async () => {
+    await renderCalendar(matches);
+    await pressControl('tab', 'Tomorrow, Sunday 24 January');
+
+    await pressControl('button', 'Show following days');
+
+    expect(await findListedCodes()).toEqual(['TGR', 'FOX', 'OWL']);
+  });
+
+  it('restores the following days when Today is picked', async () => {
+    await renderCalendar(matches);
+    await pressControl('tab', 'Tomorrow, Sunday 24 January');
+
+    await pressControl('tab', 'Today, Saturday 23 January');
+
+    expect(await findListedCodes()).toEqual(['WLF', 'TGR', 'FOX', 'OWL']);
+  });
+
+  it('picks a day of another month', async () => {
+    await renderCalendar(matches);
+    await pressControl('button', 'Pick a date');
+    await pressControl('button', 'Next month');
+
+    await pressControl('radio', 'Tuesday 2 February');
+
+    expect(await findListedCodes()).toEqual(['OWL']);
+  });
+
+  it("names the picker's months and days in the app's language", async () => {
+    await renderCalendar(matches, { preferences: { language: 'fr' } });
+
+    await pressControl('button', 'Choisir une date');
+
+    expect(await screen.findByText('Janvier 2027')).toBeOnTheScreen();
+    expect(screen.getByRole('radio', { name: 'Aujourd’hui, samedi 23 janvier' })).toBeChecked();
+  });
+
+  it.each(['seoul', ' TIGERS ', 'tgr'])('picks a team found by "%s"', async query => {
+    await renderCalendar(matches, { routes: teamRoutes });
+    await pressControl('button', 'All teams');
+    fireEvent.changeText(await screen.findByRole('searchbox'), query);
+
+    await pressControl('button', /^[^,]+, \w+ · L\w+$/);
+
+    expect(await findListedCodes()).toEqual(['TGR']);
+    expect(screen.getByRole('button', { name: 'Remove the Séoul Tigers filter' })).toBeOnTheScreen();
+  });
+
+  it.each([
+    { teams: teamRoutes['GET /teams'], expected: 'No team found' },
+    { teams: fail(), expected: "Couldn't load" },
+  ])('says "$expected" in the team picker', async ({ teams, expected }) => {
+    await renderCalendar(matches, { routes: { 'GET /teams': teams } });
+    await pressControl('button', 'All teams');
+
+    fireEvent.changeText(await screen.findByRole('searchbox'), 'zebra');
+
+    expect(await screen.findByText(expected)).toBeOnTheScreen();
+  });
+
+  it('requests favourites only for a signed-in fan', async () => {
+    const app = await renderCalendar(matches, { user: buildUser() });
+
+    await pressControl('switch', 'Favourites only');
+
+    expect(app.api.getRequests('GET /matches').at(-1).query.favourites).toBe('true');
+  });
+
+  it('offers a guest no "Favourites only" switch', async () => {
+    await renderCalendar(matches);
+    await findListedCodes();
+
+    expect(screen.queryByRole('switch')).not.toBeOnTheScreen();
+  });
+
+  it('restores the list with Clear filters when nothing matches', async () => {
+    await renderCalendar(matches);
+    await pressControl('checkbox', 'LCP');
+    await pressControl('tab', 'Monday 25 January');
+    await screen.findByText('No matches for these filters');
+
+    await pressControl('button', 'Clear filters');
+
+    expect(await findListedCodes()).toEqual(['WLF', 'TGR', 'FOX', 'OWL']);
+  });
+});
+
+describe('spoiler protection', () => {
+  const preferences = { spoilers: { isEnabled: true } };
+  const semifinal = { id: 'semifinal', status: 'completed', startTime: '2027-01-23T12:00:00Z' };
+  const final = { id: 'final', previousMatchIds: ['semifinal'], startTime: '2027-01-24T12:00:00Z' };
+
+  async function renderContent(scores, finalist, applyFilter = async () => {}) {
+    const listed = [
+      buildMatch({ ...semifinal, ...scores }),
+      buildMatch({ ...final, teamA: finalist, teamB: tigers }),
+    ];
+    const app = await renderCalendar(listed, { preferences, routes: teamRoutes });
+    await applyFilter();
+    await screen.findByText('Completed');
+    const content = getScreenContent();
+    await app.kill();
+    return content;
+  }
+
+  async function filterByWolves() {
+    await pressControl('button', 'All teams');
+    await pressControl('button', 'Sample Wolves, WLF · LEC');
+  }
+
+  it.each([
+    ['without a filter', undefined],
+    ['under a team filter', filterByWolves],
+  ])('renders opposite results identically %s', async (_name, applyFilter) => {
+    const ravens = buildTeam({ id: 'ravens', name: 'Lisbon Ravens', code: 'RVN' });
+
+    const win = await renderContent({ scoreA: 2, scoreB: 0 }, buildTeam(), applyFilter);
+    const loss = await renderContent({ scoreA: 1, scoreB: 2 }, ravens, applyFilter);
+
+    expect(win).toBe(loss);
+  });
+
+  it("pages past a favourite team's hidden playoff matches", async () => {
+    const pages = { first: buildPage([buildMatch(final)], 'second'), second: buildPage([matches[3]]) };
+    await renderApp('calendar', {
+      preferences,
+      user: buildUser(),
+      account: { favourites: [buildFavourite()] },
+      routes: { 'GET /matches': ({ query }) => pages[query.cursor ?? 'first'] },
+    });
+
+    await pressControl('switch', 'Favourites only');
+
+    expect(await findListedCodes()).toEqual(['OWL']);
+    expect(screen.queryByText('Hidden')).not.toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,265 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import {
+  buildFavourite,
+  buildHome,
+  buildLeague,
+  buildMatch,
+  buildMatchDetail,
+  buildNewsDetail,
+  buildNewsItem,
+  buildTeam,
+  buildUser,
+} from '@testing/builders';
+import { fail, neverRespond } from '@testing/fakeResponses';
+import { advanceTime } from '@testing/launchElement';
+import { renderApp } from '@testing/renderApp';
+import { getScreenContent } from '@testing/screenContent';
+
+const PROMPT = 'Add favourites to personalise';
+const LIVE_CARD = 'Sample Wolves vs Lisbon Ravens, LEC, Live, 1 to 0';
+const hiddenSpoilers = { spoilers: { isEnabled: true } };
+
+function buildLiveMatch(overrides = {}) {
+  return buildMatch({ status: 'live', scoreA: 1, ...overrides });
+}
+
+function buildMatches(count, overrides) {
+  return Array.from({ length: count }, (_, index) =>
+    buildMatch({ id: `${overrides.status}-${index}`, ...overrides }),
+  );
+}
+
+function buildFullHome(overrides = {}) {
+  return buildHome({
+    liveMatches: [buildLiveMatch()],
+    nextMatches: buildMatches(10, { status: 'scheduled' }),
+    recentResults: buildMatches(10, { status: 'completed', scoreA: 2 }),
+    news: [buildNewsItem()],
+    ...overrides,
+  });
+}
+
+function renderHome(home, options = {}) {
+  return renderApp('', { ...options, routes: { 'GET /home': home, ...options.routes } });
+}
+
+async function findHeadings() {
+  await screen.findByText(/next matches/i);
+  return screen.getAllByRole('heading').map(heading => heading.props.children);
+}
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: new Date('2027-01-23T17:00:00Z') });
+});
+
+describe('variants', () => {
+  it('gives a guest the lists first and the prompt last', async () => {
+    await renderHome(buildFullHome());
+
+    expect(await findHeadings()).toEqual([
+      'Laneside',
+      'Live now',
+      'Next matches',
+      'Latest news',
+      'Recent results',
+      PROMPT,
+    ]);
+  });
+
+  it('gives a fan without favourites the prompt before the lists', async () => {
+    await renderHome(buildFullHome(), { user: buildUser() });
+
+    expect(await findHeadings()).toEqual([
+      'Laneside',
+      'Live now',
+      PROMPT,
+      'Next matches',
+      'Latest news',
+      'Recent results',
+    ]);
+  });
+
+  it('gives a fan with favourites personal lists and no prompt', async () => {
+    await renderHome(buildFullHome({ isPersonalised: true }), { user: buildUser() });
+
+    expect(await findHeadings()).toEqual([
+      'Laneside',
+      'Live now',
+      'Your next matches',
+      'News for you',
+      'Recent results',
+    ]);
+  });
+
+  it('shows 5 next matches and 3 results', async () => {
+    await renderHome(buildFullHome());
+
+    expect(await screen.findAllByRole('button', { name: /LEC, Scheduled/ })).toHaveLength(5);
+    expect(screen.getAllByRole('button', { name: /LEC, Completed/ })).toHaveLength(3);
+  });
+
+  it("puts a favourite team's series first in the strip", async () => {
+    const otherMatch = buildLiveMatch({ id: 'other', teamA: buildTeam({ id: 'foxes', code: 'FOX' }) });
+    await renderHome(buildHome({ isPersonalised: true, liveMatches: [otherMatch, buildLiveMatch()] }), {
+      user: buildUser(),
+      account: { favourites: [buildFavourite()] },
+    });
+    await advanceTime(1_000);
+
+    expect(screen.getAllByRole('button', { name: /, Live, / })[0]).toHaveTextContent(/WLF/);
+  });
+
+  it('explains the off-season and has no live strip', async () => {
+    await renderHome(buildHome());
+
+    expect(await screen.findByText('No matches scheduled yet')).toBeOnTheScreen();
+    expect(screen.queryByText('Live now')).not.toBeOnTheScreen();
+  });
+
+  it('says when the favourites have no next match', async () => {
+    await renderHome(buildHome({ isPersonalised: true }), { user: buildUser() });
+
+    expect(await screen.findByText('Nothing scheduled for your favourites')).toBeOnTheScreen();
+  });
+});
+
+describe('states', () => {
+  it('shows a skeleton while loading', async () => {
+    await renderHome(neverRespond);
+
+    expect(await screen.findByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+  });
+
+  it('loads on Retry after an error', async () => {
+    const app = await renderHome(fail());
+    await screen.findByText("Couldn't load");
+    app.api.setRoute('GET /home', buildFullHome());
+
+    fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+
+    expect(await screen.findByText('Live now')).toBeOnTheScreen();
+  });
+
+  it('shows the cached lists under the offline banner after a restart', async () => {
+    const app = await renderHome(buildFullHome());
+    await screen.findByText('Live now');
+
+    await renderApp('', { ...(await app.kill()), isOnline: false });
+
+    expect(await screen.findByText('Offline – last updated 18:00')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: LIVE_CARD })).toBeOnTheScreen();
+  });
+
+  it('shows a new score at the next poll', async () => {
+    const app = await renderHome(buildHome({ liveMatches: [buildLiveMatch()] }));
+    await screen.findByText('Game 2');
+    app.api.setRoute('GET /home', buildHome({ liveMatches: [buildLiveMatch({ scoreB: 1 })] }));
+
+    await advanceTime(30_100);
+
+    expect(screen.getByText('1 – 1')).toBeOnTheScreen();
+  });
+
+  it('removes a finished series from the strip without waiting for the lists', async () => {
+    const app = await renderHome(buildHome({ liveMatches: [buildLiveMatch()] }));
+    await screen.findByText('Live now');
+    app.api.setRoute('GET /home', neverRespond);
+
+    await app.sendEvent('match', buildLiveMatch({ status: 'completed', scoreA: 2 }));
+    await advanceTime(100);
+
+    expect(screen.queryByText('Live now')).not.toBeOnTheScreen();
+  });
+});
+
+describe('navigation', () => {
+  it.each([
+    { control: LIVE_CARD, expected: 'Watch' },
+    { control: /Sample Wolves promote Kestrel/, expected: 'The academy mid laner joins the starting five.' },
+    { control: 'Calendar, Next matches', expected: 'All teams' },
+  ])('opens the screen behind $control', async ({ control, expected }) => {
+    const routes = {
+      'GET /matches/match-1': buildMatchDetail({ status: 'live' }),
+      'GET /news/news-1': buildNewsDetail(),
+    };
+    await renderHome(buildFullHome(), { routes });
+
+    fireEvent.press(await screen.findByLabelText(control));
+
+    expect(await screen.findByText(expected)).toBeOnTheScreen();
+  });
+
+  it('opens Browse from the prompt', async () => {
+    await renderHome(buildHome());
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Browse' }));
+
+    expect(await screen.findByRole('searchbox')).toBeOnTheScreen();
+  });
+});
+
+describe('spoiler protection', () => {
+  const final = { id: 'final', previousMatchIds: ['semifinal'] };
+
+  async function renderContent(home, options = {}) {
+    const app = await renderHome(home, { preferences: hiddenSpoilers, ...options });
+    await screen.findByText('Recent results');
+    const content = getScreenContent();
+    await app.kill();
+    return content;
+  }
+
+  function buildOutcome(scores, finalist, headline) {
+    return buildHome({
+      liveMatches: [buildLiveMatch({ bestOf: 5, ...scores })],
+      nextMatches: [buildMatch({ ...final, teamA: buildTeam(finalist) })],
+      recentResults: [buildMatch({ id: 'semifinal', status: 'completed', ...scores })],
+      news: [buildNewsItem({ category: 'result', title: headline })],
+    });
+  }
+
+  it('renders opposite results identically', async () => {
+    const win = await renderContent(buildOutcome({ scoreA: 2, scoreB: 0 }, {}, 'Wolves sweep'));
+    const loss = await renderContent(
+      buildOutcome(
+        { scoreA: 1, scoreB: 2 },
+        { id: 'foxes', name: 'Ember Foxes', code: 'FOX' },
+        'Wolves fall',
+      ),
+    );
+
+    expect(win).toBe(loss);
+  });
+
+  it('does not tell whether a favourite team advanced', async () => {
+    const options = { user: buildUser(), account: { favourites: [buildFavourite()] } };
+    const home = {
+      isPersonalised: true,
+      recentResults: [buildMatch({ id: 'semifinal', status: 'completed' })],
+    };
+
+    const advanced = await renderContent(buildHome({ ...home, nextMatches: [buildMatch(final)] }), options);
+    const eliminated = await renderContent(buildHome(home), options);
+
+    expect(advanced).toBe(eliminated);
+  });
+
+  it("keeps a favourite league's playoff match, with its teams hidden", async () => {
+    await renderHome(buildHome({ isPersonalised: true, nextMatches: [buildMatch(final)] }), {
+      preferences: hiddenSpoilers,
+      user: buildUser(),
+      account: { favourites: [buildFavourite({ kind: 'league', league: buildLeague() })] },
+    });
+
+    expect(await screen.findByRole('button', { name: /^Hidden vs Hidden/ })).toBeOnTheScreen();
+  });
+
+  it('reveals a live score on a tap', async () => {
+    await renderHome(buildHome({ liveMatches: [buildLiveMatch()] }), { preferences: hiddenSpoilers });
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Show Sample Wolves vs Lisbon Ravens' }));
+
+    expect(await screen.findByRole('button', { name: LIVE_CARD })).toBeOnTheScreen();
+  });
+});
