@@ -32,7 +32,6 @@ export type ScreenProps<Name extends keyof StackRoutes> = { route: RouteProp<Sta
 
 // React Navigation types useNavigation() through this global interface.
 declare global {
-  // eslint-disable-next-line @typescript-eslint/no-namespace
   namespace ReactNavigation {
     // eslint-disable-next-line @typescript-eslint/no-empty-object-type
     interface RootParamList extends StackRoutes {}
