@@ -1,4 +1,4 @@
-export interface DownloadOptions extends Pick<RequestInit, 'headers' | 'redirect'> {
+interface DownloadOptions extends Pick<RequestInit, 'headers' | 'redirect'> {
   signal: AbortSignal;
   /** Covers the whole exchange, the body included. */
   timeoutMs: number;
@@ -23,6 +23,14 @@ async function readBody(response: Response, maxByteCount: number): Promise<Buffe
   return Buffer.concat(chunks);
 }
 
+/** When fetch refuses its arguments, its error has no cause and quotes the URL's password or the header's token. */
+function rethrowWithoutSecrets(error: unknown): never {
+  const isArgumentError = error instanceof TypeError && error.cause === undefined;
+  throw isArgumentError
+    ? new Error('The URL contains credentials, or the token contains an invalid character')
+    : error;
+}
+
 /** Resolves for every HTTP status. Rejects on a network error, a timeout or an oversized body. */
 export async function downloadUrl(url: URL | string, options: DownloadOptions): Promise<Download> {
   const { signal, timeoutMs, maxByteCount, ...request } = options;
@@ -34,7 +42,7 @@ export async function downloadUrl(url: URL | string, options: DownloadOptions): 
   const timer = setTimeout(() => controller.abort(new Error(`Timeout after ${timeoutMs} ms`)), timeoutMs);
   signal.addEventListener('abort', abortRequest);
   try {
-    const response = await fetch(url, { ...request, signal: controller.signal });
+    const response = await fetch(url, { ...request, signal: controller.signal }).catch(rethrowWithoutSecrets);
     return {
       status: response.status,
       headers: response.headers,

@@ -26,7 +26,7 @@ export interface FeedJob {
 }
 
 /** Runs a job once, records the outcome and returns the delay before its next run. Never rejects. */
-export type JobRunner = () => Promise<number>;
+type JobRunner = () => Promise<number>;
 
 /** Resolves early when `signal` aborts. */
 export async function waitUnlessAborted(delayMs: number, signal: AbortSignal): Promise<void> {
@@ -63,7 +63,7 @@ export function createJobRunner(
       MAX_RETRY_DELAY_MS,
     );
     const reason = describeError(error);
-    logger.error({ reason, retryDelayMs }, 'Ingest job failed');
+    logger.error({ err: error, retryDelayMs }, 'Ingest job failed');
     await recordJobFailure(pool, job.name, startedAt, reason).catch((statusError: unknown) =>
       logger.debug({ err: statusError }, 'Could not record the failure'),
     );

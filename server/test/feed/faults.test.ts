@@ -86,6 +86,17 @@ describe('a failing provider', () => {
     );
   });
 
+  it('is reported without the token when the token cannot be sent', async () => {
+    const context = await createFeedContext({}, { FEED_TOKEN: 'secret\nvalue' });
+
+    await context.runJobs('live');
+
+    expect((await context.getHealth()).jobs.live.lastError).toContain(
+      'the token contains an invalid character',
+    );
+    expect(JSON.stringify([await context.getHealth(), context.logLines])).not.toContain('secret');
+  });
+
   it('is reported as healthy again after it recovers', async () => {
     interceptRequests(respondWith('{}', 500));
     await feed.runJobs('live');

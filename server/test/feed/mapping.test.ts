@@ -133,6 +133,7 @@ describe('team', () => {
     ['NORTH.W', 'North Wolves', 'NORTH'],
     [null, 'Sample Wolves', 'SAM'],
     ['W', '늑대 군단', '늑대군'],
+    [null, 'Team Owls', 'OWL'],
     [null, 'X', 'X?'],
   ])('derives a code from the acronym %s and the name %s', (acronym, name, expected) => {
     expect(mapTeamRecord({ acronym, name }).code).toBe(expected);

@@ -25,7 +25,10 @@ function deriveTeamCode(acronym: string, name: string): string {
   const acronymCharacters = listAlphanumerics(acronym).slice(0, MAX_CODE_LENGTH);
   if (acronymCharacters.length >= MIN_CODE_LENGTH) return acronymCharacters.join('');
 
-  const [first = '?', second = '?', ...rest] = listAlphanumerics(name).slice(0, DERIVED_CODE_LENGTH);
+  const [first = '?', second = '?', ...rest] = listAlphanumerics(name.replace(/^team /i, '')).slice(
+    0,
+    DERIVED_CODE_LENGTH,
+  );
   return [first, second, ...rest].join('');
 }
 
