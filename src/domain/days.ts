@@ -1,5 +1,6 @@
-import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
 import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
+import { toZonedTime } from 'date-fns-tz/toZonedTime';
+import { lightFormat } from 'date-fns/lightFormat';
 
 /** A calendar day without a time zone, as `yyyy-MM-dd`. Keys sort chronologically. */
 export type DayKey = string;
@@ -7,7 +8,7 @@ export type DayKey = string;
 const DAY_MS = 86_400_000;
 
 export function getDayKey(instant: string | number, timeZone: string): DayKey {
-  return formatInTimeZone(new Date(instant), timeZone, 'yyyy-MM-dd');
+  return lightFormat(toZonedTime(new Date(instant), timeZone), 'yyyy-MM-dd');
 }
 
 // A date-only string parses as UTC, where every day has 24 hours.

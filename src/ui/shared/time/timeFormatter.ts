@@ -1,4 +1,5 @@
-import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
+import { toZonedTime } from 'date-fns-tz/toZonedTime';
+import { format } from 'date-fns/format';
 import { enGB } from 'date-fns/locale/en-GB';
 import { es } from 'date-fns/locale/es';
 import { fr } from 'date-fns/locale/fr';
@@ -49,11 +50,11 @@ export function createTimeFormatter({
   const locale = DATE_LOCALES[language];
 
   function formatTime(instant: Instant): string {
-    return formatInTimeZone(new Date(instant), timeZone, is24HourClock ? 'HH:mm' : 'h:mm a', { locale });
+    return format(toZonedTime(new Date(instant), timeZone), is24HourClock ? 'HH:mm' : 'h:mm a', { locale });
   }
 
   function formatDayKey(day: DayKey, pattern: string): string {
-    return formatInTimeZone(new Date(`${day}T12:00:00Z`), 'UTC', pattern, { locale });
+    return format(new Date(`${day}T12:00:00`), pattern, { locale });
   }
 
   function getRelativeDayName(day: DayKey): string | null {
