@@ -67,6 +67,26 @@ module.exports = defineConfig([
         'error',
         { name: 'date-fns', message: 'Import by subpath: Metro bundles the whole index.' },
         { name: 'date-fns/locale', message: 'Import by subpath: Metro bundles every locale.' },
+        ...['date-fns-tz', 'date-fns-tz/format', 'date-fns-tz/formatInTimeZone'].map(name => ({
+          name,
+          message: 'It imports the whole of date-fns. Use date-fns/format with date-fns-tz/toZonedTime.',
+        })),
+      ],
+    },
+  },
+  {
+    // Jest and the preview have these, so only a phone would reveal that they cannot be relied on.
+    files: ['src/**'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-globals': ['error', 'crypto', 'document', 'localStorage', 'location', 'window'],
+      'no-restricted-properties': [
+        'error',
+        ...['DisplayNames', 'ListFormat', 'Locale', 'RelativeTimeFormat', 'Segmenter'].map(property => ({
+          object: 'Intl',
+          property,
+        })),
+        { property: 'toSorted' },
       ],
     },
   },

@@ -34,7 +34,7 @@ function listSources(bundlePath: string): string[] {
   return sourceMap.sources.map(source => source.replace(process.cwd(), '').replaceAll(path.sep, '/'));
 }
 
-/** Compiles with the flags of an Android release build, which keeps the debug information in a source map. */
+/** Compiles with the flags of the release builds, which keep the debug information in a source map. */
 function measureBytecode(bundlePath: string): number {
   const bytecodePath = `${bundlePath}.hbc`;
   execFileSync(HERMESC_PATH, [

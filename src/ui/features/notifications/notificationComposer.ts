@@ -88,10 +88,6 @@ export function createNotificationComposer({
       news: t('notifications.sections.news'),
     },
     composeMessage: message => ({ id: message.eventKey, ...composeContent(message) }),
-    // A match that is up next now may no longer be when its trigger fires.
-    composeStartAlert: ({ eventKey, match }) => ({
-      id: eventKey,
-      ...composeMatch('match-start', { ...match, isUpNext: false }),
-    }),
+    composeStartAlert: ({ eventKey, match }) => ({ id: eventKey, ...composeMatch('match-start', match) }),
   };
 }
