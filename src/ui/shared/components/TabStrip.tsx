@@ -1,5 +1,5 @@
-import { useState, type ReactElement } from 'react';
-import { ScrollView, View, type LayoutRectangle } from 'react-native';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { ScrollView, useWindowDimensions, View, type LayoutRectangle } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { createStylesHook } from '../theme/theme';
@@ -17,8 +17,16 @@ export function TabStrip<T extends string>({ tabs, value, onChange }: Props<T>):
   const styles = useStyles();
   const [layouts, setLayouts] = useState<Partial<Record<T, LayoutRectangle>>>({});
   const selectedLayout = layouts[value];
+  const scrollRef = useRef<ScrollView>(null);
+  const { width } = useWindowDimensions();
+
+  useEffect(() => {
+    if (selectedLayout === undefined) return;
+    scrollRef.current?.scrollTo({ x: Math.max(0, selectedLayout.x + (selectedLayout.width - width) / 2) });
+  }, [selectedLayout, width]);
+
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.strip}>
+    <ScrollView ref={scrollRef} horizontal showsHorizontalScrollIndicator={false} style={styles.strip}>
       <View role="tablist" style={styles.tabs}>
         {tabs.map(tab => (
           <Touchable
@@ -61,7 +69,7 @@ function TabIndicator({ left, width }: { left: number; width: number }): ReactEl
 
 const useStyles = createStylesHook(colors => ({
   strip: { flexGrow: 0, flexShrink: 0, borderBottomWidth: 1, borderBottomColor: colors.border },
-  tabs: { flexDirection: 'row', gap: spacing.xxl, paddingHorizontal: spacing.gutter },
+  tabs: { flexDirection: 'row', gap: spacing.xl, paddingHorizontal: spacing.gutter },
   tab: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.xs + 2 },
   count: {
     minWidth: 22,

@@ -82,7 +82,7 @@ function MatchRowSide({ match, side }: { match: ShownMatch; side: 'A' | 'B' }): 
 // The reveal button and the bell overlay the row, because a screen reader cannot reach nested controls.
 const styles = StyleSheet.create({
   row: { minHeight: 64, flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.sm },
-  centre: { width: 112, alignItems: 'center', paddingHorizontal: spacing.xs },
+  centre: { width: 116, alignItems: 'center' },
   side: { flex: 1, flexDirection: 'row' },
   mirrored: { flexDirection: 'row-reverse' },
   team: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm - 1 },

@@ -25,10 +25,12 @@ function getCaption(t: TFunction, { view: { match, phase }, detail }: Props, day
   switch (phase) {
     case 'live': {
       const game = t('common.match.game', { number: getCurrentGameNumber(match) });
-      return match.isScoreHidden ? joinDetails(phaseText, league) : joinDetails(league || phaseText, game);
+      const live = t('common.phase.liveShort');
+      return match.isScoreHidden ? joinDetails(live, league) : joinDetails(league || live, game);
     }
     case 'completed':
-      return joinDetails(detail === 'none' || match.isForfeit ? phaseText : day, league);
+      if (detail === 'none') return phaseText;
+      return joinDetails(day, match.isForfeit ? phaseText : league);
     case 'scheduled':
       return joinDetails(detail !== 'none' && day, league || bestOf);
     case 'postponed':

@@ -68,7 +68,7 @@ function SkeletonRow({ shape }: { shape: RowShape }): ReactElement {
 const useStyles = createStylesHook(colors => ({
   skeleton: { flex: 1, overflow: 'hidden' },
   content: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingTop: spacing.md },
-  block: { backgroundColor: colors.surfaceRaised },
+  block: { backgroundColor: colors.border },
   row: {
     minHeight: 64,
     flexDirection: 'row',

@@ -43,6 +43,7 @@ export const commonMessages = {
     phase: {
       scheduled: 'Scheduled',
       live: 'Live',
+      liveShort: 'Live',
       completed: 'Completed',
       postponed: 'Postponed',
       cancelled: 'Cancelled',
@@ -135,6 +136,7 @@ export const commonMessages = {
     phase: {
       scheduled: 'Programmé',
       live: 'En direct',
+      liveShort: 'Direct',
       completed: 'Terminé',
       postponed: 'Reporté',
       cancelled: 'Annulé',
@@ -225,6 +227,7 @@ export const commonMessages = {
     phase: {
       scheduled: 'Programado',
       live: 'En directo',
+      liveShort: 'Directo',
       completed: 'Finalizado',
       postponed: 'Aplazado',
       cancelled: 'Cancelado',
