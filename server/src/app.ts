@@ -3,6 +3,7 @@ import rateLimit from '@fastify/rate-limit';
 import Fastify, { LogController, type FastifyBaseLogger } from 'fastify';
 import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { Dependencies } from './dependencies.js';
+import { sendClientError } from './plugins/clientErrorHandler.js';
 import { rejectUnknownRoute, sendError } from './plugins/errorHandler.js';
 import { registerOpenApi } from './plugins/openApi.js';
 import { registerRequestLog } from './plugins/requestLog.js';
@@ -14,17 +15,23 @@ import { registerUserRoutes } from './routes/userRoutes.js';
 
 const MAX_BODY_BYTES = 16 * 1024;
 const REQUEST_TIMEOUT_MS = 15_000;
+const MAX_TRACKED_CLIENT_COUNT = 100_000;
 
 export async function createApp(dependencies: Dependencies): Promise<Api> {
   const { config } = dependencies;
   const loggerInstance: FastifyBaseLogger = dependencies.logger;
   const app = Fastify({
     loggerInstance,
+    // A request writes one self-contained line, so it needs no child logger to carry a request id.
+    childLoggerFactory: logger => logger,
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: config.trustProxy.length > 0 && config.trustProxy,
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     frameworkErrors: sendError,
+    clientErrorHandler: sendClientError,
+    // A request that arrives on an open connection during shutdown is served, and that connection closed.
+    return503OnClosing: false,
   }).withTypeProvider<ZodTypeProvider>();
 
   app.setValidatorCompiler(validatorCompiler);
@@ -43,9 +50,19 @@ export async function createApp(dependencies: Dependencies): Promise<Api> {
       maxAge: 7200,
     });
   }
-  await app.register(rateLimit, { max: config.rateLimitPerMinute, timeWindow: 60_000, cache: 100_000 });
+  await app.register(rateLimit, {
+    max: config.rateLimitPerMinute,
+    timeWindow: 60_000,
+    cache: MAX_TRACKED_CLIENT_COUNT,
+    // Counters belong to one client, so they are sent only with a 429, never with a cacheable response.
+    addHeadersOnExceeding: {
+      'x-ratelimit-limit': false,
+      'x-ratelimit-remaining': false,
+      'x-ratelimit-reset': false,
+    },
+  });
 
-  registerContentRoutes(app, dependencies);
+  await app.register(async scope => registerContentRoutes(scope.withTypeProvider(), dependencies));
   await registerHealthRoutes(app, dependencies);
   await registerUserRoutes(app, dependencies);
   return app;

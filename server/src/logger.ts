@@ -17,14 +17,24 @@ function serializeError(error: unknown): Record<string, unknown> {
   };
 }
 
-/** Writes JSON lines. The default stream is asynchronous, so lines are batched under load. */
+/** Writes JSON lines, by default to standard output in batches of about 4 KB or 100 ms. */
 export function createLogger(
   level: string,
-  stream: DestinationStream = destination({ sync: false }),
+  stream: DestinationStream = destination({ sync: false, minLength: 4096, periodicFlush: 100 }),
 ): Logger {
   return pino(
     {
       level,
+      hooks: {
+        // Given an error and no message, pino would copy the error's message past the serializer.
+        logMethod(parameters, write) {
+          const [fields, message] = parameters;
+          const hasError =
+            fields instanceof Error || (typeof fields === 'object' && fields !== null && 'err' in fields);
+          if (hasError && message === undefined) write.call(this, fields, 'Error');
+          else write.apply(this, parameters);
+        },
+      },
       serializers: {
         err: serializeError,
         // Fastify's default adds the client address and the query string.

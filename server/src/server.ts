@@ -1,8 +1,10 @@
 import { createApp } from './app.js';
 import type { Config } from './config.js';
+import { assertMigrated } from './db/migrate.js';
 import { createDependencies, type DependencyOverrides } from './dependencies.js';
 import { startFeedPolling } from './feed/polling.js';
 import { startWorker } from './jobs/worker.js';
+import type { Api } from './routes/api.js';
 
 export interface RunningServer {
   /** The origin that the server listens on, such as `http://127.0.0.1:3000`. */
@@ -11,7 +13,15 @@ export interface RunningServer {
   stop(): Promise<void>;
 }
 
-/** Starts the API, the job worker and the feed polling. The database must be migrated. */
+const IDLE_CONNECTION_SWEEP_MS = 100;
+
+/** `close()` ends only the connections that are idle at that moment, and waits for the others' keep-alive. */
+async function closeApp(app: Api): Promise<void> {
+  const timer = setInterval(() => app.server.closeIdleConnections(), IDLE_CONNECTION_SWEEP_MS);
+  await app.close().finally(() => clearInterval(timer));
+}
+
+/** Starts the API, the job worker and the feed polling. */
 export async function startServer(config: Config, overrides?: DependencyOverrides): Promise<RunningServer> {
   const dependencies = createDependencies(config, overrides);
   const { pool, changeFeed } = dependencies;
@@ -24,11 +34,12 @@ export async function startServer(config: Config, overrides?: DependencyOverride
   }
 
   try {
+    await assertMigrated(pool);
     await changeFeed.start();
     const app = await createApp(dependencies);
-    services.push({ stop: () => app.close() });
+    services.push({ stop: () => closeApp(app) });
     const address = await app.listen({ host: config.host, port: config.port });
-    services.push(await startWorker(dependencies));
+    services.push(startWorker(dependencies));
     services.push(await startFeedPolling(dependencies));
     return { address, stop };
   } catch (error) {

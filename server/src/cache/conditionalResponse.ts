@@ -4,6 +4,7 @@ import { constants, gzip } from 'node:zlib';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 
 export const JSON_CONTENT_TYPE = 'application/json; charset=utf-8';
+const VARY = 'Accept-Encoding, Authorization';
 /** Matches `gzip` unless its weight is zero. */
 const ACCEPTS_GZIP = /\bgzip\b(?!\s*;\s*q=0(?:\.0*)?\s*(?:,|$))/i;
 
@@ -18,15 +19,11 @@ export function acceptsGzip(request: FastifyRequest): boolean {
   return ACCEPTS_GZIP.test(request.headers['accept-encoding'] ?? '');
 }
 
-export function appendVary(reply: FastifyReply, headerName: string): void {
-  const vary = reply.getHeader('vary');
-  reply.header('vary', vary ? `${String(vary)}, ${headerName}` : headerName);
-}
-
 /** Sets the validator headers. Returns true, having answered 304, when the client holds this version. */
 export function answerIfUnchanged(reply: FastifyReply, etag: string): boolean {
   const isPrivate = reply.request.headers.authorization !== undefined;
-  appendVary(reply, 'Accept-Encoding');
+  const corsVary = reply.getHeader('vary');
+  reply.header('vary', corsVary ? `${String(corsVary)}, ${VARY}` : VARY);
   reply.header('etag', etag).header('cache-control', isPrivate ? 'private, no-cache' : 'no-cache');
   if (!reply.request.headers['if-none-match']?.includes(etag.slice('W/'.length))) return false;
 

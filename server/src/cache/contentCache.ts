@@ -5,6 +5,7 @@ import type { Dependencies } from '../dependencies.js';
 const ENTRY_TTL_MS = 30_000;
 
 export interface ContentCache<Value> {
+  find(key: string): Value | undefined;
   /** Returns a stored value synchronously. Concurrent misses on one key share one call of `load`. */
   get(key: string, load: () => Promise<Value>): Value | Promise<Value>;
 }
@@ -44,5 +45,8 @@ export function createContentCache<Value extends { byteCount: number }>(
   changeFeed.subscribe('content_changed', clearEntries);
   changeFeed.onReconnect(clearEntries);
 
-  return { get: (key, load) => entries.get(key) ?? pendingLoads.get(key) ?? loadEntry(key, load) };
+  return {
+    find: key => entries.get(key),
+    get: (key, load) => entries.get(key) ?? pendingLoads.get(key) ?? loadEntry(key, load),
+  };
 }

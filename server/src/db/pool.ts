@@ -7,12 +7,15 @@ export type Queryable = Pick<pg.Pool, 'query'>;
 const MAX_CONNECTION_COUNT = 20;
 /** Also bounds the wait for a free connection, so that an overloaded server answers 503 early. */
 export const CONNECTION_TIMEOUT_MS = 5000;
+/** Frees a connection that the network dropped without a reset. Longer than the largest fan-out. */
+const QUERY_TIMEOUT_MS = 60_000;
 
 export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: MAX_CONNECTION_COUNT,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    query_timeout: QUERY_TIMEOUT_MS,
     idleTimeoutMillis: 300_000,
     keepAlive: true,
     application_name: 'laneside',

@@ -27,7 +27,8 @@ function convertError(error: FastifyError): ApiError {
 
 export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const { statusCode, code, message } = convertError(error);
-  if (statusCode === 500) request.log.error({ err: error }, 'Request failed');
+  if (statusCode === 500)
+    request.log.error({ err: error, route: request.routeOptions.url }, 'Request failed');
   if (statusCode === 503) {
     request.log.warn({ reason: error.message }, 'Service unavailable');
     reply.header('retry-after', '1');

@@ -14,9 +14,11 @@ import { registerStandingsRoutes } from './standings/routes.js';
 import { registerStreamRoutes } from './streams/routes.js';
 import { registerTeamRoutes } from './teams/routes.js';
 
-/** Everything that a guest can read. */
+/** Everything that a guest can read. `app` is a scope of its own, so the cache's hook reaches no other route. */
 export function registerContentRoutes(app: Api, dependencies: Dependencies): void {
   const cache = createResponseCache(dependencies);
+  app.addHook('preValidation', cache.answerGuest);
+
   registerHomeRoutes(app, dependencies, cache);
   registerLeagueRoutes(app, dependencies, cache);
   registerMatchRoutes(app, dependencies, cache);

@@ -87,3 +87,21 @@ export async function insertNews(
     await insertRow(db, 'news_players', { news_id, player_id, published_at });
   return news_id;
 }
+
+/** Inserts one team per id, named after it. */
+export async function insertTeams(db: Queryable, ids: string[], overrides: Row = {}) {
+  for (const id of ids) await insertTeam(db, { id, name: id, ...overrides });
+}
+
+/** A completed best-of-3 that `winnerId`, as team A, won 2–1. */
+export function insertResult(db: Queryable, winnerId: string, loserId: string, overrides: Row = {}) {
+  const result = { status: 'completed', score_a: 2, score_b: 1, start_time: '2027-01-15T17:00:00Z' };
+  return insertMatch(db, { team_a_id: winnerId, team_b_id: loserId, ...result, ...overrides });
+}
+
+/** Calls `insert` for each index from 0, one at a time, and returns the ids. */
+export async function insertMany(rowCount: number, insert: (index: number) => Promise<string>) {
+  const ids: string[] = [];
+  for (let index = 0; index < rowCount; index += 1) ids.push(await insert(index));
+  return ids;
+}

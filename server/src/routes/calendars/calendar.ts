@@ -46,7 +46,8 @@ function createEvent(match: Match): ICalEventData {
 
 export function renderCalendar(name: string, matches: Match[]): string {
   return ical({
-    name: `${name} · Laneside`,
+    // ical-generator escapes the text of events, but writes the calendar's name as it is.
+    name: `${name.replace(/[\p{Cc}\\]/gu, ' ')} · Laneside`,
     prodId: { company: 'Laneside', product: 'Schedule' },
     ttl: REFRESH_INTERVAL_SECONDS,
     events: matches.map(createEvent),

@@ -9,7 +9,7 @@ import { describeContent, errorResponses, idParamsSchema } from '../schemas.js';
 import { findTeam } from '../teams/queries.js';
 import { renderCalendar } from './calendar.js';
 
-const CONTENT_TYPE = 'text/calendar; charset=utf-8';
+const HEADERS = { 'content-type': 'text/calendar; charset=utf-8' };
 const HISTORY_MS = 30 * 24 * 60 * 60 * 1000;
 const MAX_EVENT_COUNT = 500;
 
@@ -32,7 +32,7 @@ export function registerCalendarRoutes(app: Api, { pool, clock }: Dependencies, 
       },
     },
     ({ params }, reply) =>
-      cache.sendText(reply, CONTENT_TYPE, async () => {
+      cache.sendText(reply, HEADERS, async () => {
         const team = await findTeam(pool, params.id);
         if (!team) throw createNotFoundError('team', params.id);
         return loadCalendar(team.name, { teamIds: [team.id] });
@@ -50,7 +50,7 @@ export function registerCalendarRoutes(app: Api, { pool, clock }: Dependencies, 
       },
     },
     ({ params }, reply) =>
-      cache.sendText(reply, CONTENT_TYPE, async () => {
+      cache.sendText(reply, HEADERS, async () => {
         const league = await findLeague(pool, params.id);
         if (!league) throw createNotFoundError('league', params.id);
         return loadCalendar(league.name, { leagueIds: [league.id] });

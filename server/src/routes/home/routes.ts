@@ -1,6 +1,6 @@
 import type { FastifyReply } from 'fastify';
 import { authenticateRequest } from '../../auth/sessions.js';
-import { appendVary, sendPrivateJson } from '../../cache/conditionalResponse.js';
+import { sendPrivateJson } from '../../cache/conditionalResponse.js';
 import type { ResponseCache } from '../../cache/responseCache.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { Api } from '../api.js';
@@ -38,9 +38,7 @@ export function registerHomeRoutes(app: Api, dependencies: Dependencies, cache: 
         response: { 200: homeSchema, ...errorResponses },
       },
     },
-    (request, reply) => {
-      appendVary(reply, 'Authorization');
-      return request.headers.authorization === undefined ? sendGuestHome(reply) : sendUserHome(reply);
-    },
+    (request, reply) =>
+      request.headers.authorization === undefined ? sendGuestHome(reply) : sendUserHome(reply),
   );
 }

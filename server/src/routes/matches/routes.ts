@@ -1,6 +1,6 @@
 import type { FastifyReply } from 'fastify';
 import { authenticateRequest, createInvalidSessionError } from '../../auth/sessions.js';
-import { appendVary, computeEtag, sendPrivateJson } from '../../cache/conditionalResponse.js';
+import { computeEtag, sendPrivateJson } from '../../cache/conditionalResponse.js';
 import type { ResponseCache } from '../../cache/responseCache.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { Api } from '../api.js';
@@ -42,7 +42,6 @@ export function registerMatchRoutes(app: Api, dependencies: Dependencies, cache:
     ({ query, headers }, reply) => {
       const { league, team, status, favourites, ...rest } = query;
       const filter = { ...rest, leagueIds: league, opponentIds: team ? [team] : [], statuses: status };
-      appendVary(reply, 'Authorization');
       return favourites === 'true' || headers.authorization !== undefined
         ? sendUserMatches(reply, filter, favourites === 'true')
         : cache.sendJson(reply, () => listMatchPage(pool, filter));

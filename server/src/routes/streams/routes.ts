@@ -12,7 +12,12 @@ export function registerStreamRoutes(
   { config, twitchScriptUrl }: Dependencies,
   cache: ResponseCache,
 ): void {
-  const policy = buildPlayerPolicy(twitchScriptUrl, config.corsOrigins);
+  const headers = {
+    'content-type': 'text/html; charset=utf-8',
+    'content-security-policy': buildPlayerPolicy(twitchScriptUrl, config.corsOrigins),
+    // Twitch may check the embedding origin against `parent`; the path is never sent.
+    'referrer-policy': 'strict-origin',
+  };
   const parentUrls = [config.publicUrl, ...config.corsOrigins];
 
   app.get(
@@ -25,14 +30,9 @@ export function registerStreamRoutes(
         response: { 200: describeContent('text/html'), ...errorResponses },
       },
     },
-    ({ params }, reply) => {
-      reply
-        .header('content-security-policy', policy)
-        // Twitch may check the embedding origin against `parent`; the path is never sent.
-        .header('referrer-policy', 'strict-origin');
-      return cache.sendText(reply, 'text/html; charset=utf-8', async () =>
+    ({ params }, reply) =>
+      cache.sendText(reply, headers, async () =>
         renderPlayerPage(params.channel, twitchScriptUrl, parentUrls),
-      );
-    },
+      ),
   );
 }

@@ -19,10 +19,11 @@ export async function listTeamPage(
     db,
     `select ${buildTeamJson('teams')}
        from leagues
-      cross join unnest(coalesce(
+       join teams
+         on teams.league_id = leagues.id
+        and teams.id = any (coalesce(
               (select array_agg(team_id) from standings where split_id = leagues.current_split_id),
-              (select array_agg(id) from teams where league_id = leagues.id))) as member (team_id)
-       join teams on teams.id = member.team_id and teams.league_id = leagues.id
+              (select array_agg(id) from teams where league_id = leagues.id)))
       where ($1::text[] is null or leagues.id = any ($1))
         and ($2::text is null or (leagues.position, teams.search_name, teams.id) > (
               select leagues.position, teams.search_name, teams.id

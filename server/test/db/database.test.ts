@@ -1,0 +1,95 @@
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { defineBatchedQuery } from '../../src/db/batchedQuery.js';
+import { publishChange } from '../../src/db/changeFeed.js';
+import { migrateDatabase } from '../../src/db/migrate.js';
+import { selectValues } from '../../src/db/pool.js';
+import { withTransaction } from '../../src/db/transaction.js';
+import { createTemporaryDatabase } from '../support/databases.js';
+import { insertTeam } from '../support/rows.js';
+import { createTestDependencies } from '../support/testApp.js';
+
+describe('migrateDatabase', () => {
+  it('applies each migration once', async () => {
+    const database = await createTemporaryDatabase();
+    onTestFinished(database.drop);
+
+    const runs = [await migrateDatabase(database.url), await migrateDatabase(database.url)];
+
+    expect(runs).toEqual([expect.arrayContaining(['001_content']), []]);
+  });
+});
+
+describe('withTransaction', () => {
+  it('rolls back and rethrows when the work fails', async () => {
+    const { pool } = await createTestDependencies();
+
+    const transaction = withTransaction(pool, async client => {
+      await insertTeam(client);
+      throw new Error('Work failed');
+    });
+
+    await expect(transaction).rejects.toThrow('Work failed');
+    expect(await selectValues(pool, 'select id from teams')).toEqual([]);
+  });
+
+  it('leaves the pool usable when its connection is terminated', async () => {
+    const { pool } = await createTestDependencies();
+
+    const transaction = withTransaction(pool, client =>
+      client.query('select pg_terminate_backend(pg_backend_pid())'),
+    );
+
+    await expect(transaction).rejects.toMatchObject({ code: '57P01' });
+    expect(await selectValues(pool, 'select 1')).toEqual([1]);
+  });
+});
+
+describe('change feed', () => {
+  it("delivers only the committed messages of a listener's channel while it is subscribed", async () => {
+    const { dependencies, pool } = await createTestDependencies();
+    const payloads = [];
+    dependencies.changeFeed.subscribe('match', payload => payloads.push(payload));
+    dependencies.changeFeed.subscribe('match', () => payloads.push('unsubscribed'))();
+
+    await pool.query(`begin; select pg_notify('laneside_changes', 'match:rolled back'); rollback`);
+    await publishChange(pool, 'match_changed', 'other channel');
+    await publishChange(pool, 'match', '{"id":"1"}');
+
+    await expect.poll(() => payloads).toEqual(['{"id":"1"}']);
+  });
+
+  it('reconnects, reports it and delivers again after its connection is terminated', async () => {
+    const { dependencies, pool } = await createTestDependencies();
+    const listener = vi.fn();
+    dependencies.changeFeed.subscribe('match', listener);
+    const reconnection = new Promise(resolve => dependencies.changeFeed.onReconnect(resolve));
+
+    await pool.query(
+      `select pg_terminate_backend(pid)
+         from pg_stat_activity
+        where datname = current_database() and application_name = 'laneside-listener'`,
+    );
+    await reconnection;
+    await publishChange(pool, 'match', 'after');
+
+    await expect.poll(() => listener).toHaveBeenCalledExactlyOnceWith('after');
+  });
+});
+
+describe('defineBatchedQuery', () => {
+  it('answers concurrent calls, in order, with one round trip', async () => {
+    const { pool } = await createTestDependencies();
+    const query = vi.spyOn(pool, 'query');
+    const findCode = defineBatchedQuery(
+      'find-code',
+      `select (select code from leagues where leagues.id = keys.id)
+         from unnest($1::text[]) with ordinality as keys (id, position)
+        order by keys.position`,
+    );
+
+    const codes = await Promise.all(['lpl', 'unknown', 'lec', 'lpl'].map(id => findCode(pool, id)));
+
+    expect(codes).toEqual(['LPL', null, 'LEC', 'LPL']);
+    expect(query).toHaveBeenCalledOnce();
+  });
+});

@@ -1,0 +1,95 @@
+import { describe, expect, it, onTestFinished } from 'vitest';
+import { publishChange } from '../../src/db/changeFeed.js';
+import { insertFan } from '../support/requests.js';
+import { insertMatch } from '../support/rows.js';
+import { startServerProcess } from '../support/serverProcess.js';
+import { startTcpProxy } from '../support/tcpProxy.js';
+import { createTestDependencies } from '../support/testApp.js';
+
+/** Shorter than the lifetime of a cache entry, so that expiry cannot pass for invalidation. */
+const BEFORE_EXPIRY = { timeout: 20_000 };
+
+async function startServerBehindProxy() {
+  const { pool, databaseUrl } = await createTestDependencies();
+  await insertMatch(pool, { id: 'final', status: 'live' });
+  const proxy = await startTcpProxy(databaseUrl);
+  const server = await startServerProcess({ DATABASE_URL: proxy.url });
+  onTestFinished(() => server.stop('SIGKILL'));
+
+  const fanHeaders = await insertFan(pool, { league: ['lec'] });
+  await pool.query('update sessions set last_used_at = now()');
+
+  /** The live match's score as a guest and as a signed-in user see it. */
+  function readScores() {
+    return Promise.all(
+      [{}, fanHeaders].map(async headers => {
+        const home = await (await fetch(`${server.address}/home`, { headers })).json();
+        return home.liveMatches?.[0].scoreA;
+      }),
+    );
+  }
+
+  async function changeScore(score) {
+    await pool.query('update matches set score_a = $1', [score]);
+    await publishChange(pool, 'content_changed');
+  }
+
+  return { server, proxy, fanHeaders, readScores, changeScore };
+}
+
+/** Eight clients that send uncached and personal requests until `stop` is called. */
+function startLoad(address, fanHeaders) {
+  const outcomes = [];
+  let isRunning = true;
+  const clients = Array.from({ length: 8 }, async (_, index) => {
+    while (isRunning) {
+      const path = index % 2 === 0 ? `/matches/final?unique=${index}-${outcomes.length}` : '/favourites';
+      const response = await fetch(address + path, { headers: fanHeaders });
+      outcomes.push(`${response.status} ${(await response.json()).code ?? 'ok'}`);
+    }
+  });
+  return {
+    waitForOutcome: outcome => expect.poll(() => outcomes.slice(-20)).toEqual(Array(20).fill(outcome)),
+    async stop() {
+      isRunning = false;
+      await Promise.all(clients);
+      return new Set(outcomes);
+    },
+  };
+}
+
+describe('when PostgreSQL goes away and returns', () => {
+  it('answers every request under load, with 503 meanwhile', async () => {
+    const { server, proxy, fanHeaders } = await startServerBehindProxy();
+    const load = startLoad(server.address, fanHeaders);
+    await load.waitForOutcome('200 ok');
+
+    proxy.interrupt();
+    await load.waitForOutcome('503 unavailable');
+    proxy.resume();
+    await load.waitForOutcome('200 ok');
+
+    expect(await load.stop()).toEqual(new Set(['200 ok', '503 unavailable']));
+  });
+
+  it('drops what it cached before a change that it missed, and hears later changes', async () => {
+    const { proxy, readScores, changeScore } = await startServerBehindProxy();
+    expect(await readScores()).toEqual([0, 0]);
+
+    proxy.interrupt();
+    await changeScore(1);
+    proxy.resume();
+    await expect.poll(readScores, BEFORE_EXPIRY).toEqual([1, 1]);
+    await changeScore(2);
+
+    await expect.poll(readScores, BEFORE_EXPIRY).toEqual([2, 2]);
+  });
+
+  it('still stops cleanly during the outage', async () => {
+    const { server, proxy } = await startServerBehindProxy();
+    proxy.interrupt();
+    await expect.poll(server.readLog).toContain('LISTEN connection lost');
+
+    expect(await server.stop()).toBe(0);
+  });
+});

@@ -1,0 +1,50 @@
+import { describe, expect, it, onTestFinished } from 'vitest';
+import { selectValues } from '../../src/db/pool.js';
+import { createTemporaryDatabase } from '../support/databases.js';
+import { insertNews } from '../support/rows.js';
+import { startServerProcess } from '../support/serverProcess.js';
+import { createTestDependencies } from '../support/testApp.js';
+
+describe('start', () => {
+  it('fails with the name of an invalid variable', async () => {
+    const start = startServerProcess({ DATABASE_URL: 'postgres://database.invalid/unused', PORT: 'eighty' });
+
+    await expect(start).rejects.toThrow(/code 1: Cannot start the server: Invalid PORT "eighty"/);
+  });
+
+  it('fails on a database that lacks migrations, and says what to run', async () => {
+    const database = await createTemporaryDatabase();
+    onTestFinished(database.drop);
+
+    await expect(startServerProcess({ DATABASE_URL: database.url })).rejects.toThrow(
+      /001_content.*npm run migrate/,
+    );
+  });
+});
+
+describe('SIGTERM', () => {
+  it('finishes the request in flight, refuses new connections and exits with code 0', async () => {
+    const { pool, databaseUrl } = await createTestDependencies();
+    await insertNews(pool, { id: 'item' });
+    const server = await startServerProcess({ DATABASE_URL: databaseUrl });
+    onTestFinished(() => server.stop('SIGKILL'));
+    const lockHolder = await pool.connect();
+    onTestFinished(() => lockHolder.release());
+    await lockHolder.query('begin; lock table news_teams');
+    const pendingResponse = fetch(`${server.address}/news/item`);
+    await expect
+      .poll(() =>
+        selectValues(pool, `select wait_event_type from pg_stat_activity where datname = current_database()`),
+      )
+      .toContain('Lock');
+
+    const exit = server.stop('SIGTERM');
+    await expect
+      .poll(() => fetch(`${server.address}/about`).catch(error => error.cause.code))
+      .toBe('ECONNREFUSED');
+    await lockHolder.query('commit');
+
+    expect(await (await pendingResponse).json()).toMatchObject({ id: 'item' });
+    expect(await exit).toBe(0);
+  });
+});

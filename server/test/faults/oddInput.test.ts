@@ -1,0 +1,123 @@
+import { readFileSync } from 'node:fs';
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+import { insertFan } from '../support/requests.js';
+import { insertMatch, insertNews, insertPlayer, insertTeam } from '../support/rows.js';
+import { createTestApp } from '../support/testApp.js';
+
+const document = JSON.parse(readFileSync(new URL('../../openapi.json', import.meta.url), 'utf8'));
+
+const operations = Object.entries(document.paths).flatMap(([path, methods]) =>
+  Object.entries(methods).map(([method, operation]) => ({ method: method.toUpperCase(), path, operation })),
+);
+
+const ODD_TIMES = [
+  '0000-01-01T00:00:00Z',
+  '0001-01-01T00:00:00+23:59',
+  '1970-01-01T00:00:00+23:59',
+  '2027-02-30T00:00:00Z',
+  '9999-12-31T23:59:59.999999999-23:59',
+  '10000-01-01T00:00:00Z',
+  '+275760-09-13T00:00:00Z',
+];
+const BROKEN_CURSORS = [...ODD_TIMES.map(time => `${time} 1`), '2027-01-01T00:00:00Z \0', ' ', '{}'].map(
+  text => Buffer.from(text).toString('base64url'),
+);
+const ODD_TEXTS = [
+  '',
+  ' ',
+  '\0',
+  'a\0b',
+  'a\0@b.test',
+  'a'.repeat(5000),
+  '%',
+  '%%',
+  '_\\',
+  `'"`,
+  '{a,b}',
+  ',',
+  '페이커😀',
+];
+const ODD_NUMBERS = ['-1', '0', '1.5', '1e99', 'NaN', '99999999999999999999'];
+
+const oddText = fc.oneof(
+  fc.constantFrom(...ODD_TEXTS, ...ODD_NUMBERS, ...ODD_TIMES, ...BROKEN_CURSORS),
+  fc.string({ unit: 'binary' }),
+);
+const oddJson = fc.oneof(oddText, fc.constantFrom('\ud800', 1e308, -1, null), fc.jsonValue({ maxDepth: 2 }));
+
+function resolveSchema(schema) {
+  return schema.$ref ? document.components.schemas[schema.$ref.split('/').at(-1)] : schema;
+}
+
+/** Values that pass validation often, so that an odd value in another parameter reaches the handler. */
+function generatePlausible(reference, name = '') {
+  const schema = resolveSchema(reference);
+  if (schema.anyOf) return fc.oneof(...schema.anyOf.map(option => generatePlausible(option)));
+  if (schema.enum || 'const' in schema) return fc.constantFrom(...(schema.enum ?? [schema.const]));
+  if (schema.type === 'object')
+    return generateRecord(Object.entries(schema.properties), schema.required, oddJson);
+  if (schema.type === 'boolean') return fc.boolean();
+  if (schema.type === 'integer') return fc.integer({ min: schema.minimum, max: schema.maximum });
+  if (schema.format === 'date-time') return fc.date({ noInvalidDate: true }).map(date => date.toISOString());
+  if (name === 'email') return fc.emailAddress();
+  const matchingText = schema.pattern
+    ? fc.stringMatching(new RegExp(schema.pattern))
+    : fc.string({ minLength: 8 });
+  return fc.oneof(fc.constantFrom('lec', 'live'), matchingText);
+}
+
+function generateRecord(fields, requiredKeys = [], odd = oddText) {
+  const arbitraries = fields.map(([name, schema]) => [
+    name,
+    fc.oneof({ arbitrary: generatePlausible(schema, name), weight: 2 }, odd),
+  ]);
+  return fc.record(Object.fromEntries(arbitraries), { requiredKeys, noNullPrototype: true });
+}
+
+function generateParameters(operation, location) {
+  const parameters = (operation.parameters ?? []).filter(parameter => parameter.in === location);
+  return generateRecord(
+    parameters.map(({ name, schema }) => [name, schema]),
+    parameters.filter(parameter => parameter.required).map(parameter => parameter.name),
+  );
+}
+
+function generateRequest({ method, path, operation }, fanHeaders) {
+  const bodySchema = operation.requestBody?.content['application/json'].schema;
+  return fc
+    .record({
+      params: generateParameters(operation, 'path'),
+      query: generateParameters(operation, 'query'),
+      body: bodySchema
+        ? fc
+            .oneof({ arbitrary: generatePlausible(bodySchema), weight: 9 }, oddJson)
+            .map(body => JSON.stringify(body))
+        : fc.constant(undefined),
+      headers: fc.constantFrom(fanHeaders, fanHeaders, {}, { authorization: 'Bearer \xff%' }),
+    })
+    .map(({ params, query, body, headers }) => ({
+      method,
+      url: `${path.replace(/{(\w+)}/g, (_, name) => encodeURIComponent(params[name]))}?${new URLSearchParams(query)}`,
+      headers: body === undefined ? headers : { ...headers, 'content-type': 'application/json' },
+      body,
+      // Resolves with the headers, so that an event stream does not hold the test.
+      payloadAsStream: true,
+    }));
+}
+
+it.each(operations)('$method $path answers odd input without a server error', async route => {
+  const { app, pool } = await createTestApp();
+  // Each resource has a record with an id that the generator often picks.
+  await insertTeam(pool, { id: 'lec' });
+  await insertPlayer(pool, { id: 'lec', team_id: 'lec' });
+  await insertMatch(pool, { id: 'lec', split_id: 'lec', team_a_id: 'lec' });
+  await insertNews(pool, { id: 'lec', teamIds: ['lec'] });
+  const fanHeaders = await insertFan(pool, { team: ['lec'] });
+
+  const property = fc.asyncProperty(generateRequest(route, fanHeaders), async request => {
+    expect((await app.inject(request)).statusCode).toBeLessThan(500);
+  });
+
+  await fc.assert(property, { seed: 2027, numRuns: 100 });
+});

@@ -1,0 +1,110 @@
+import ICAL from 'ical.js';
+import { describe, expect, it } from 'vitest';
+import { publishChange } from '../../src/db/changeFeed.js';
+import { insertMatch, insertResult, insertTeam } from '../support/rows.js';
+import { createTestApp } from '../support/testApp.js';
+
+async function createTeams() {
+  const { app, pool } = await createTestApp();
+  await insertTeam(pool, { id: 'wolves' });
+  await insertTeam(pool, { id: 'owls', name: 'Night Owls' });
+  return { app, pool };
+}
+
+async function readEvents(app, url) {
+  const calendar = new ICAL.Component(ICAL.parse((await app.inject(url)).body));
+  return calendar.getAllSubcomponents('vevent').map(component => {
+    const event = new ICAL.Event(component);
+    return {
+      uid: event.uid,
+      sequence: event.sequence,
+      summary: event.summary,
+      description: event.description,
+      start: event.startDate.toString(),
+      end: event.endDate.toString(),
+      status: component.getFirstPropertyValue('status'),
+      url: component.getFirstPropertyValue('url'),
+    };
+  });
+}
+
+describe('calendar feeds', () => {
+  it('describes a match in UTC', async () => {
+    const { app, pool } = await createTeams();
+    await insertMatch(pool, { id: '7', team_a_id: 'wolves', round: 'Week 3', twitch_channel: 'lec' });
+
+    expect(await readEvents(app, '/calendars/teams/wolves.ics')).toMatchObject([
+      {
+        uid: 'laneside-match-7',
+        summary: 'Sample Wolves vs TBD (LEC)',
+        description: 'LEC Winter 2027 · Regular Season · Week 3 · Best of 3',
+        start: '2027-01-21T17:00:00Z',
+        end: '2027-01-21T20:00:00Z',
+        status: 'CONFIRMED',
+        url: 'https://www.twitch.tv/lec',
+      },
+    ]);
+  });
+
+  it.each([
+    ['/calendars/teams/wolves.ics', ['laneside-match-msi', 'laneside-match-wolves']],
+    ['/calendars/leagues/LEC.ics', ['laneside-match-owls', 'laneside-match-wolves']],
+  ])('limits %s to its own matches from the last 30 days on', async (url, expectedUids) => {
+    const { app, pool } = await createTeams();
+    await insertMatch(pool, { id: 'wolves', team_a_id: 'wolves' });
+    await insertMatch(pool, { id: 'owls', team_a_id: 'owls' });
+    await insertMatch(pool, { id: 'msi', league_id: 'msi', team_b_id: 'wolves' });
+    await insertResult(pool, 'wolves', 'owls', { start_time: '2026-12-01T17:00:00Z' });
+
+    expect((await readEvents(app, url)).map(event => event.uid)).toEqual(expectedUids);
+  });
+
+  it.each([
+    ['cancelled', 'CANCELLED', 'Cancelled: TBD vs TBD (LEC)'],
+    ['postponed', 'TENTATIVE', 'Postponed: TBD vs TBD (LEC)'],
+  ])('keeps the UID and raises the sequence of a %s match', async (matchStatus, status, summary) => {
+    const { app, pool } = await createTeams();
+    await insertMatch(pool);
+    const [before] = await readEvents(app, '/calendars/leagues/lec.ics');
+
+    await pool.query(`update matches set status = $1, updated_at = updated_at + interval '1 minute'`, [
+      matchStatus,
+    ]);
+    await publishChange(pool, 'content_changed');
+
+    await expect
+      .poll(() => readEvents(app, '/calendars/leagues/lec.ics'))
+      .toMatchObject([{ uid: before.uid, sequence: before.sequence + 60, status, summary }]);
+  });
+
+  it('shows two opposite results identically', async () => {
+    const { app, pool } = await createTeams();
+    await insertResult(pool, 'wolves', 'owls');
+    await insertResult(pool, 'wolves', 'owls', { score_a: 0, score_b: 2 });
+
+    const [win, loss] = await readEvents(app, '/calendars/teams/wolves.ics');
+
+    expect(loss).toEqual({ ...win, uid: loss.uid });
+  });
+
+  it('keeps punctuation, line breaks and long Hangul names as text', async () => {
+    const { app, pool } = await createTestApp();
+    const name = `A, B; C\\D\nBEGIN:VEVENT ${'한화생명'.repeat(12)}`;
+    await insertMatch(pool, { team_a_id: await insertTeam(pool, { id: 'odd', name }) });
+
+    expect(await readEvents(app, '/calendars/teams/odd.ics')).toMatchObject([
+      { summary: `${name} vs TBD (LEC)` },
+    ]);
+  });
+
+  it('serves a calendar without matches as text/calendar', async () => {
+    const { app } = await createTeams();
+
+    const response = await app.inject('/calendars/leagues/lcp.ics');
+
+    expect(response.headers['content-type']).toBe('text/calendar; charset=utf-8');
+    expect(new ICAL.Component(ICAL.parse(response.body)).getFirstPropertyValue('name')).toBe(
+      'LCP · Laneside',
+    );
+  });
+});

@@ -1,0 +1,201 @@
+import { describe, expect, it } from 'vitest';
+import { getJson, listIds } from '../support/requests.js';
+import {
+  insertCurrentSplit,
+  insertMany,
+  insertMatch,
+  insertSplit,
+  insertStage,
+  insertStanding,
+  insertTeams,
+} from '../support/rows.js';
+import { createTestApp } from '../support/testApp.js';
+
+async function createLeague() {
+  const { app, pool } = await createTestApp();
+  await insertCurrentSplit(pool, { id: 'lec-split' });
+  await insertTeams(pool, ['wolves', 'owls']);
+  return { app, pool };
+}
+
+describe('GET /leagues', () => {
+  it.each([
+    ['/leagues', ['lec', 'lck', 'lpl', 'lcs', 'lcp']],
+    ['/leagues?kind=international', ['worlds', 'msi', 'fst']],
+    ['/leagues?kind=all', ['lec', 'lck', 'lpl', 'lcs', 'lcp', 'worlds', 'msi', 'fst']],
+  ])('answers %s in display order', async (url, expectedIds) => {
+    const { app } = await createTestApp();
+
+    expect(listIds((await getJson(app, url)).items)).toEqual(expectedIds);
+  });
+
+  it('features the live match, else the next one, else none', async () => {
+    const { app, pool } = await createLeague();
+    await insertMatch(pool, { start_time: '2027-01-20T10:00:00Z' });
+    await insertMatch(pool, { id: 'live', status: 'live', start_time: '2027-01-20T11:00:00Z' });
+    await insertMatch(pool, { league_id: 'lck', start_time: '2027-01-01T10:00:00Z' });
+    await insertMatch(pool, { id: 'next', league_id: 'lck' });
+
+    const { items } = await getJson(app, '/leagues');
+
+    expect(items.slice(0, 3)).toMatchObject([
+      { currentSplit: { name: 'Winter 2027' }, featuredMatch: { id: 'live' } },
+      { featuredMatch: { id: 'next' } },
+      { currentSplit: null, featuredMatch: null },
+    ]);
+  });
+});
+
+describe('GET /leagues/:id', () => {
+  it('has empty lists for a league without a split, whose id may be in upper case', async () => {
+    const { app } = await createTestApp();
+
+    expect(await getJson(app, '/leagues/LCP')).toMatchObject({
+      id: 'lcp',
+      splits: [],
+      split: null,
+      standings: [],
+      results: { items: [], nextCursor: null },
+    });
+  });
+
+  it('offers the current split and those with matches, newest first', async () => {
+    const { app, pool } = await createLeague();
+    await insertSplit(pool, { id: 'previous', starts_at: '2026-06-01T00:00:00Z' });
+    await insertMatch(pool, { split_id: 'previous' });
+    await insertSplit(pool, { id: 'announced', starts_at: '2027-06-01T00:00:00Z' });
+
+    const { splits, split } = await getJson(app, '/leagues/lec');
+
+    expect([listIds(splits), split.id]).toEqual([['lec-split', 'previous'], 'lec-split']);
+  });
+
+  it('shows the table and results of the chosen split', async () => {
+    const { app, pool } = await createLeague();
+    await insertMatch(pool, { id: 'old', split_id: 'previous', status: 'completed' });
+    await insertMatch(pool, { status: 'completed' });
+    await insertStanding(pool, { split_id: 'previous', team_id: 'owls' });
+
+    expect(await getJson(app, '/leagues/lec?splitId=previous')).toMatchObject({
+      standings: [{ teamId: 'owls' }],
+      results: { items: [{ id: 'old' }] },
+    });
+  });
+
+  it("refuses another league's split", async () => {
+    const { app } = await createLeague();
+
+    expect((await app.inject('/leagues/lck?splitId=lec-split')).statusCode).toBe(404);
+  });
+
+  it('continues the results in /matches', async () => {
+    const { app, pool } = await createLeague();
+    const ids = await insertMany(22, () => insertMatch(pool, { status: 'completed' }));
+
+    const { results } = await getJson(app, '/leagues/lec');
+    const rest = await getJson(
+      app,
+      `/matches?splitId=lec-split&status=completed&order=desc&cursor=${results.nextCursor}`,
+    );
+
+    expect(listIds([...results.items, ...rest.items])).toEqual(ids.toReversed());
+  });
+
+  it('puts a live match before earlier upcoming ones, and leaves out cancelled ones', async () => {
+    const { app, pool } = await createLeague();
+    await insertMatch(pool, { id: 'postponed', status: 'postponed', start_time: '2027-01-10T17:00:00Z' });
+    await insertMatch(pool, { id: 'live', status: 'live', start_time: '2027-01-20T11:00:00Z' });
+    await insertMatch(pool, { id: 'scheduled' });
+    await insertMatch(pool, { status: 'cancelled' });
+
+    expect(listIds((await getJson(app, '/leagues/lec')).upcoming.items)).toEqual([
+      'live',
+      'postponed',
+      'scheduled',
+    ]);
+  });
+
+  it.each([
+    [['table'], []],
+    [['swiss'], ['Stage 0']],
+    [
+      ['table', 'table'],
+      ['Stage 0', 'Stage 1'],
+    ],
+  ])('lists the stage tables of a split with the stages %j', async (kinds, expectedNames) => {
+    const { app, pool } = await createLeague();
+    const stageIds = await insertMany(kinds.length, index =>
+      insertStage(pool, { split_id: 'lec-split', name: `Stage ${index}`, kind: kinds[index] }),
+    );
+    await Promise.all(stageIds.map(stage_id => insertStanding(pool, { stage_id, team_id: 'wolves' })));
+
+    const { stageTables } = await getJson(app, '/leagues/lec');
+
+    expect(stageTables).toMatchObject(
+      expectedNames.map(name => ({ name, rows: [{ splitId: 'lec-split', teamId: 'wolves' }] })),
+    );
+  });
+
+  it('has a bracket for each knockout stage with matches', async () => {
+    const { app, pool } = await createLeague();
+    const stage_id = await insertStage(pool, { split_id: 'lec-split', name: 'Playoffs', kind: 'knockout' });
+    await insertStage(pool, { split_id: 'lec-split', name: 'Play-in', kind: 'knockout' });
+    const sources = [{ matchId: 'semifinal', outcome: 'winner' }];
+    await insertMatch(pool, { id: 'final', stage_id, sources, start_time: '2027-02-02T17:00:00Z' });
+    await insertMatch(pool, { id: 'semifinal', stage_id });
+    await insertMatch(pool);
+
+    const { brackets } = await getJson(app, '/leagues/lec');
+
+    expect(brackets).toMatchObject([
+      {
+        name: 'Playoffs',
+        matches: [
+          { id: 'semifinal', sources: [] },
+          { id: 'final', sources },
+        ],
+      },
+    ]);
+  });
+});
+
+describe('GET /standings', () => {
+  it('orders rows by rank, then by team name in any case', async () => {
+    const { app, pool } = await createLeague();
+    await insertTeams(pool, ['Zebras']);
+    await insertStanding(pool, { split_id: 'lec-split', team_id: 'Zebras', rank: 2 });
+    await insertStanding(pool, { split_id: 'lec-split', team_id: 'owls', rank: 2 });
+    await insertStanding(pool, {
+      split_id: 'lec-split',
+      team_id: 'wolves',
+      wins: 5,
+      game_diff: 6,
+      form: ['loss', 'win'],
+    });
+
+    const { items } = await getJson(app, '/standings?splitId=lec-split');
+
+    expect(items).toMatchObject([
+      { rank: 1, wins: 5, losses: 0, gameDiff: 6, form: ['loss', 'win'], team: { id: 'wolves' } },
+      { rank: 2, teamId: 'owls' },
+      { rank: 2, teamId: 'Zebras' },
+    ]);
+  });
+
+  it("returns one stage's table", async () => {
+    const { app, pool } = await createLeague();
+    const stage_id = await insertStage(pool, { split_id: 'lec-split' });
+    await insertStanding(pool, { split_id: 'lec-split', team_id: 'wolves' });
+    await insertStanding(pool, { stage_id, team_id: 'owls' });
+
+    const { items } = await getJson(app, `/standings?splitId=lec-split&stageId=${stage_id}`);
+
+    expect(items).toMatchObject([{ teamId: 'owls' }]);
+  });
+
+  it('is empty for a split without a table', async () => {
+    const { app } = await createLeague();
+
+    expect(await getJson(app, '/standings?splitId=lec-split')).toEqual({ items: [], nextCursor: null });
+  });
+});

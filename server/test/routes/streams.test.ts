@@ -1,0 +1,97 @@
+import { hash } from 'node:crypto';
+import { runInNewContext } from 'node:vm';
+import { describe, expect, it } from 'vitest';
+import { createTestApp } from '../support/testApp.js';
+
+function extractScript(html) {
+  return /<script>(.*)<\/script>/s.exec(html)[1];
+}
+
+function createTwitchApi() {
+  const listeners = {};
+  const playerOptions = [];
+  class Player {
+    static READY = 'ready';
+    static ONLINE = 'online';
+    static OFFLINE = 'offline';
+    static ENDED = 'ended';
+
+    constructor(_elementId, options) {
+      playerOptions.push(options);
+    }
+
+    addEventListener(name, listener) {
+      listeners[name] = listener;
+    }
+  }
+  return { Twitch: { Player }, listeners, playerOptions };
+}
+
+/** Runs the page's script with the given globals, and returns the messages that it posts to the app. */
+function runPage(html, globals) {
+  const messages = [];
+  const [, channel, parents] = /data-channel="(.*?)" data-parents="(.*?)"/.exec(html);
+  runInNewContext(extractScript(html), {
+    ...globals,
+    document: { getElementById: () => ({ dataset: { channel, parents } }) },
+    window: { ReactNativeWebView: { postMessage: text => messages.push(JSON.parse(text)) } },
+  });
+  return messages;
+}
+
+describe('GET /streams/:channel', () => {
+  it('creates the player with the host of PUBLIC_URL as its parent, whatever the Host header says', async () => {
+    const { app } = await createTestApp();
+    const { Twitch, playerOptions } = createTwitchApi();
+
+    runPage((await app.inject({ url: '/streams/lec', headers: { host: 'other.test' } })).body, { Twitch });
+
+    expect(playerOptions).toMatchObject([{ channel: 'lec', parent: ['api.laneside.test'] }]);
+  });
+
+  it.each([
+    ['ready', 'ready'],
+    ['online', 'online'],
+    ['offline', 'offline'],
+    ['ended', 'offline'],
+  ])('forwards the player event %s as %s', async (eventName, type) => {
+    const { app } = await createTestApp();
+    const { Twitch, listeners } = createTwitchApi();
+    const messages = runPage((await app.inject('/streams/lec')).body, { Twitch });
+
+    listeners[eventName]();
+
+    expect(messages).toEqual([{ type }]);
+  });
+
+  it("posts an error when Twitch's script did not load", async () => {
+    const { app } = await createTestApp();
+
+    expect(runPage((await app.inject('/streams/lec')).body, {})).toEqual([{ type: 'error' }]);
+  });
+
+  it("allows only its own script and Twitch's, also when served from the cache", async () => {
+    const { app } = await createTestApp();
+    await app.inject('/streams/lec');
+
+    const { body, headers } = await app.inject('/streams/lec');
+
+    const scriptHash = hash('sha256', extractScript(body), 'base64');
+    expect(body).toContain('<script src="https://player.twitch.tv/js/embed/v1.js">');
+    expect(headers['content-security-policy'].split('; ')).toEqual(
+      expect.arrayContaining([
+        `script-src 'sha256-${scriptHash}' https://player.twitch.tv`,
+        `frame-ancestors 'none'`,
+      ]),
+    );
+  });
+
+  it('may be framed by CORS_ORIGINS, whose hosts become parents', async () => {
+    const { app } = await createTestApp({ environment: { CORS_ORIGINS: 'https://app.laneside.test' } });
+
+    const { body, headers } = await app.inject('/streams/lec');
+
+    expect(headers['content-security-policy']).toContain('frame-ancestors https://app.laneside.test');
+    expect(body).toContain('data-parents="api.laneside.test,app.laneside.test"');
+  });
+});

@@ -1,0 +1,50 @@
+import { once } from 'node:events';
+import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
+import { onTestFinished } from 'vitest';
+
+/**
+ * Stands between a server and the test's database, so that a test can take PostgreSQL away from that server
+ * without stopping the cluster that other tests use.
+ */
+export async function startTcpProxy(databaseUrl: string) {
+  const target = new URL(databaseUrl);
+  const sockets = new Set<Socket>();
+  let isAvailable = true;
+
+  const server = createServer(client => {
+    if (!isAvailable) return void client.resetAndDestroy();
+    const upstream = connect(Number(target.port || 5432), target.hostname);
+    for (const [socket, peer] of [
+      [client, upstream],
+      [upstream, client],
+    ] as const) {
+      sockets.add(socket);
+      socket.setNoDelay().pipe(peer);
+      socket.on('error', () => peer.destroy());
+      socket.on('close', () => {
+        sockets.delete(socket);
+        peer.destroy();
+      });
+    }
+  }).listen(0, '127.0.0.1');
+  await once(server, 'listening');
+
+  function interrupt(): void {
+    isAvailable = false;
+    for (const socket of sockets) socket.destroy();
+  }
+
+  onTestFinished(() => {
+    interrupt();
+    server.close();
+  });
+
+  const url = new URL(databaseUrl);
+  url.host = `127.0.0.1:${(server.address() as AddressInfo).port}`;
+  return {
+    url: url.href,
+    /** Closes every connection and resets new ones. */
+    interrupt,
+    resume: () => void (isAvailable = true),
+  };
+}
