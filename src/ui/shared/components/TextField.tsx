@@ -13,6 +13,8 @@ type Props = Omit<TextInputProps, 'style'> & {
   ref?: Ref<TextInput>;
   label: string;
   isLabelHidden?: boolean;
+  /** Set inside a card, whose colour the field would otherwise share. */
+  isOnSurface?: boolean;
   error?: string;
   icon?: IconName;
   trailing?: ReactNode;
@@ -21,6 +23,7 @@ type Props = Omit<TextInputProps, 'style'> & {
 export function TextField({
   label,
   isLabelHidden,
+  isOnSurface,
   error,
   icon,
   trailing,
@@ -43,7 +46,7 @@ export function TextField({
       <View
         style={[
           styles.box,
-          isInSheet && styles.inSheet,
+          (isInSheet || isOnSurface) && styles.onSurface,
           isFocused && styles.focused,
           error !== undefined && styles.invalid,
         ]}
@@ -82,7 +85,7 @@ const useStyles = createStylesHook(colors => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  inSheet: { backgroundColor: colors.background },
+  onSurface: { backgroundColor: colors.background },
   focused: { borderColor: colors.primary },
   invalid: { borderColor: colors.loss },
   // A line height on a single-line input misplaces its text on iOS.

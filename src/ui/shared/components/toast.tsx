@@ -67,7 +67,7 @@ const useStyles = createStylesHook(colors => ({
     paddingHorizontal: spacing.lg,
     borderRadius: radii.button,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.track,
     backgroundColor: colors.surfaceRaised,
     boxShadow: '0 6px 20px rgba(2, 6, 23, 0.25)',
   },
