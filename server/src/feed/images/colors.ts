@@ -11,7 +11,7 @@ const MIN_ALPHA = 128;
 const MIN_CHROMA = 48;
 const MIN_ACCENT_SHARE = 0.03;
 /** A pixel with a lower luma, on a scale of 255, disappears on a dark background. */
-const MIN_VISIBLE_LUMA = 56;
+const MIN_VISIBLE_LUMA = 72;
 const MIN_VISIBLE_SHARE = 0.35;
 
 function listOpaqueColors(rgbaPixels: Buffer): Color[] {

@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import { normalizeLine, parseHttpUrl, removeAccents } from '../text.js';
+import { parseNewsDate } from './dates.js';
 import type { DocumentItem } from './document.js';
 import { parseRichText } from './richText.js';
 
@@ -36,11 +37,6 @@ function truncateText(text: string, maxLength: number): string {
   return characters.length > maxLength ? `${characters.slice(0, maxLength - 1).join('')}…` : text;
 }
 
-function parseDate(text: string | undefined): Date | null {
-  const date = new Date(text ?? NaN);
-  return date.getTime() > 0 ? date : null;
-}
-
 /** Null for an item with neither a title nor a body. */
 export function mapNewsItem(item: DocumentItem, documentUrl: string): NewsEntry | null {
   const { paragraphs, imageUrls } = parseRichText(item.body);
@@ -58,7 +54,7 @@ export function mapNewsItem(item: DocumentItem, documentUrl: string): NewsEntry 
     category: tags.map(findCategory).find(category => category !== undefined) ?? 'announcement',
     sourceUrl,
     imageSourceUrl: parseHttpUrl(item.imageUrl ?? imageUrls[0], sourceUrl ?? documentUrl),
-    publishedAt: parseDate(item.date),
+    publishedAt: parseNewsDate(item.date),
     tags: tags.filter(tag => !findCategory(tag)),
   };
 }
