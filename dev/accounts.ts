@@ -29,12 +29,12 @@ export function getTeamTarget(code: string): FavouriteTarget {
   return { kind: 'team', targetId: String(getTeam(code).id) };
 }
 
-function sendJson(method: string, url: string, body: object, token?: string): Promise<Response> {
+export function sendJson(method: string, url: string, body: object, token?: string): Promise<Response> {
   const headers = { 'content-type': 'application/json', ...(token && { authorization: `Bearer ${token}` }) };
   return fetch(url, { method, headers, body: JSON.stringify(body) });
 }
 
-async function assertSuccess(response: Response): Promise<void> {
+export async function assertSuccess(response: Response): Promise<void> {
   if (!response.ok) throw new Error(`${response.url} answered ${response.status}: ${await response.text()}`);
 }
 

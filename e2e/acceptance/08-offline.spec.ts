@@ -1,0 +1,47 @@
+import { expect } from '@playwright/test';
+import { getPlayer } from '../../dev/feed/season/teams';
+import {
+  getButton,
+  getText,
+  goOffline,
+  OFFLINE_BANNER_PATTERN,
+  signIn,
+  waitForStoredText,
+} from '../support/phone';
+import { createFan, listFavouriteIds } from '../support/server';
+import { test } from '../support/test';
+
+const PLAYER_ID = String(getPlayer('Kestrel').id);
+
+test('offline, Standings shows the cached table under the banner', async ({ page, stack }) => {
+  await page.goto('/leagues/lec');
+  await waitForStoredText(page, '"standings"');
+  await goOffline(page, stack);
+
+  await page.reload();
+
+  await expect(getText(page, OFFLINE_BANNER_PATTERN)).toBeVisible();
+  await expect(getButton(page, /Sample Wolves, won \d+, lost \d+/)).toBeVisible();
+});
+
+test('a player starred offline shows at once, survives a restart and syncs after reconnecting', async ({
+  page,
+  context,
+  stack,
+}) => {
+  const fan = await createFan(stack);
+  await signIn(page, fan);
+  await page.goto(`/players/${PLAYER_ID}`);
+  await waitForStoredText(page, '"handle":"Kestrel"');
+  await goOffline(page, stack);
+
+  await getButton(page, 'Add Kestrel to favourites').click();
+  await expect(getButton(page, 'Remove Kestrel from favourites')).toBeVisible();
+  await page.reload();
+  await expect(getButton(page, 'Remove Kestrel from favourites')).toBeVisible();
+  expect(await listFavouriteIds(stack, fan)).toEqual([]);
+  await context.setOffline(false);
+
+  await expect.poll(() => listFavouriteIds(stack, fan)).toEqual([PLAYER_ID]);
+  await expect(getText(page, OFFLINE_BANNER_PATTERN)).toBeHidden();
+});

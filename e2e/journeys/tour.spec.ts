@@ -1,0 +1,85 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect, test as baseTest } from '@playwright/test';
+import { SCENES } from '../scenes/allScenes';
+import { createScenePage } from '../scenes/scene';
+import { prepareShowcase } from '../scenes/showcase';
+import { startStack } from '../support/stack';
+
+const MIN_TARGET_SIZE = 44;
+// The browser logs every failed request by itself, and several scenes fail some on purpose.
+const BROWSER_MESSAGE_PATTERN = /^Failed to load resource/;
+
+const test = baseTest.extend({
+  showcase: [
+    async ({ browser }, provide) => {
+      const stack = await startStack();
+      await prepareShowcase(browser, stack).then(provide).finally(stack.stop);
+    },
+    { scope: 'worker', timeout: 180_000 },
+  ],
+});
+
+test.describe.configure({ mode: 'parallel' });
+
+function recordActivity(page) {
+  const activity = { messages: [], origins: new Set() };
+  page.on('pageerror', error => activity.messages.push(error.message));
+  page.on('console', message => {
+    const isProblem = ['error', 'warning'].includes(message.type());
+    if (isProblem && !BROWSER_MESSAGE_PATTERN.test(message.text())) activity.messages.push(message.text());
+  });
+  page.on('request', request => {
+    // The stream page, in its own frame, is the one place that may contact Twitch.
+    if (request.frame() === page.mainFrame()) activity.origins.add(new URL(request.url()).origin);
+  });
+  return activity;
+}
+
+async function listSeriousViolations(page) {
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .exclude('iframe')
+    .options({ resultTypes: ['violations'] })
+    .analyze();
+  return violations
+    .filter(violation => ['serious', 'critical'].includes(violation.impact))
+    .flatMap(violation =>
+      violation.nodes.map(node => `${violation.id}: ${node.html.replace(/ (class|style)="[^"]*"/g, '')}`),
+    );
+}
+
+function listSmallTargets(page) {
+  return page
+    .locator(
+      ':is(input, [role=button], [role=link], [role=tab], [role=checkbox], [role=radio], [role=switch]):visible',
+    )
+    .evaluateAll(
+      (elements, minSize) =>
+        elements
+          .filter(element => Math.min(element.offsetWidth, element.offsetHeight) < minSize)
+          .map(element => `${element.ariaLabel}: ${element.offsetWidth}×${element.offsetHeight}`),
+      MIN_TARGET_SIZE,
+    );
+}
+
+for (const [index, scene] of SCENES.entries()) {
+  // Alternating the themes checks the contrast of both without running every scene twice.
+  const colorScheme = index % 2 === 0 ? 'dark' : 'light';
+
+  test(`${scene.name} (${colorScheme}) is accessible, logs nothing and contacts only the API`, async ({
+    browser,
+    showcase,
+  }) => {
+    const sceneContext = await createScenePage(browser, showcase, scene, 'en', { colorScheme });
+    const { page, stack } = sceneContext;
+    const activity = recordActivity(page);
+
+    await scene.show(sceneContext);
+
+    expect.soft(await listSeriousViolations(page), 'axe violations').toEqual([]);
+    expect.soft(await listSmallTargets(page), 'small targets').toEqual([]);
+    expect.soft(activity.messages, 'console messages').toEqual([]);
+    expect.soft([stack.previewUrl, stack.apiUrl]).toEqual(expect.arrayContaining([...activity.origins]));
+    await page.context().close();
+  });
+}

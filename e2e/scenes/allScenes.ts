@@ -1,0 +1,6 @@
+import { ACCOUNT_SCENES } from './accountScenes';
+import { CONTENT_SCENES } from './contentScenes';
+import type { Scene } from './scene';
+import { STATE_SCENES } from './stateScenes';
+
+export const SCENES: Scene[] = [...CONTENT_SCENES, ...ACCOUNT_SCENES, ...STATE_SCENES];

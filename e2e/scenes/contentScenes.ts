@@ -1,0 +1,109 @@
+import { getPlayer, getTeam } from '../../dev/feed/season/teams';
+import type { FeedState } from '../../dev/feed/state';
+import { createScene, type Scene, type SceneContext } from './scene';
+
+const MATCH_NAMES = [
+  'live',
+  'upNext',
+  'scheduled',
+  'completed',
+  'postponed',
+  'cancelled',
+  'forfeit',
+  'undecided',
+] as const;
+
+function getTeamPath(code: string): string {
+  return `/teams/${getTeam(code).id}`;
+}
+
+/** Opens a tab of the league's oldest split, which is always complete. */
+async function showPastSplit(
+  { page, t, open, tap }: SceneContext,
+  leagueId: string,
+  tab: 'standings' | 'playoffs',
+): Promise<void> {
+  await open(`/leagues/${leagueId}`);
+  await tap(t('leagues.split.label', { name: '' }));
+  await page
+    .getByRole('radiogroup', { name: t('leagues.split.title') })
+    .getByRole('radio')
+    .last()
+    .click();
+  await tap(t(`leagues.tabs.${tab}`));
+}
+
+async function showStream(
+  { stack, matches, open, tap, t }: SceneContext,
+  mode: FeedState['twitchMode'],
+): Promise<void> {
+  stack.feed.twitchMode = mode;
+  await open(`/matches/${matches.live.id}`);
+  await tap(t('match.watch'));
+}
+
+async function showSearch(
+  { page, open, waitForText }: SceneContext,
+  text: string,
+  expectedText: string,
+): Promise<void> {
+  await open('/search');
+  await page.getByRole('searchbox').fill(text);
+  await waitForText(expectedText);
+}
+
+export const CONTENT_SCENES: Scene[] = [
+  createScene('home-guest', 'guest', '/'),
+  createScene('home-fan', 'fan', '/'),
+  createScene('home-no-favourites', 'newFan', '/'),
+  createScene('home-spoilers', 'spoilerFreeFan', '/'),
+  createScene('calendar', 'fan', '/calendar'),
+  createScene('calendar-one-day', 'guest', '/calendar', t => [t('common.time.tomorrow'), 'LCK']),
+  createScene('calendar-date-picker', 'guest', '/calendar', t => [t('calendar.pickDate')]),
+  createScene('calendar-team-picker', 'guest', '/calendar', t => [t('calendar.allTeams')]),
+  createScene('calendar-empty', 'newFan', '/calendar', t => [t('calendar.favouritesOnly')]),
+  createScene('calendar-spoilers', 'spoilerFreeFan', '/calendar'),
+  ...MATCH_NAMES.map((name): Scene => ({
+    name: `match-${name}`,
+    viewer: 'fan',
+    show: ({ open, matches }) => open(`/matches/${matches[name].id}`),
+  })),
+  {
+    name: 'match-spoilers',
+    viewer: 'spoilerFreeFan',
+    show: ({ open, matches }) => open(`/matches/${matches.completed.id}`),
+  },
+  { name: 'stream-online', show: context => showStream(context, 'online') },
+  { name: 'stream-offline', show: context => showStream(context, 'offline') },
+  { name: 'stream-failed', show: context => showStream(context, 'broken') },
+  createScene('leagues', 'fan', '/leagues'),
+  createScene('league-standings', 'fan', '/leagues/lec'),
+  createScene('league-groups', 'guest', '/leagues/lpl', () => ['Group A']),
+  createScene('league-results', 'guest', '/leagues/lec', t => [t('leagues.tabs.results')]),
+  createScene('league-upcoming', 'guest', '/leagues/lck', t => [t('leagues.tabs.upcoming')]),
+  createScene('league-playoffs', 'guest', '/leagues/lcp', t => [t('leagues.tabs.playoffs')]),
+  createScene('league-split-picker', 'guest', '/leagues/lec', t => [t('leagues.split.label', { name: '' })]),
+  createScene('league-spoilers', 'spoilerFreeFan', '/leagues/lck'),
+  { name: 'league-double-elimination', show: context => showPastSplit(context, 'lec', 'playoffs') },
+  { name: 'league-single-elimination', show: context => showPastSplit(context, 'lpl', 'playoffs') },
+  {
+    name: 'league-playoffs-spoilers',
+    viewer: 'spoilerFreeFan',
+    show: context => showPastSplit(context, 'lec', 'playoffs'),
+  },
+  createScene('league-international', 'guest', '/leagues/worlds'),
+  createScene('team', 'fan', getTeamPath('WLF')),
+  createScene('team-long-name', 'guest', getTeamPath('SFE')),
+  createScene('team-other-region', 'guest', getTeamPath('TCN')),
+  createScene('team-results', 'guest', `${getTeamPath('WLF')}/results`),
+  createScene('team-calendar-feed', 'guest', getTeamPath('WLF'), t => [t('common.addToCalendar')]),
+  createScene('team-spoilers', 'spoilerFreeFan', getTeamPath('TGR')),
+  createScene('player', 'fan', `/players/${getPlayer('Kestrel').id}`),
+  createScene('player-free-agent', 'guest', `/players/${getPlayer('Nomad').id}`),
+  createScene('news', 'guest', '/news'),
+  createScene('news-detail', 'guest', '/news', () => ['Sample Wolves promote Kestrel']),
+  createScene('news-spoilers', 'spoilerFreeFan', '/news'),
+  createScene('search-browse', 'fan', '/search'),
+  { name: 'search-results', viewer: 'fan', show: context => showSearch(context, 'ra', 'Ráfaga') },
+  { name: 'search-empty', show: context => showSearch(context, 'zzz', context.t('search.noResultsHint')) },
+];

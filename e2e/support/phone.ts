@@ -1,0 +1,96 @@
+import { expect, type BrowserContext, type Locator, type Page } from '@playwright/test';
+import type { Credentials } from '../../dev/accounts';
+import { QUERY_CACHE_STORAGE_KEY } from '../../src/data/storageKeys';
+import type { Stack } from './stack';
+
+export const OFFLINE_BANNER_PATTERN = /^Offline – last updated \d\d:\d\d$/;
+
+/** Points the preview in `context` at the stack's API. */
+export async function installApp(context: BrowserContext, { apiUrl }: Stack): Promise<void> {
+  await context.addInitScript(
+    apiBaseUrl => Object.assign(window, { lanesidePreview: { apiBaseUrl } }),
+    apiUrl,
+  );
+}
+
+export async function setNotificationPermission(page: Page, permission: 'granted' | 'denied'): Promise<void> {
+  await page.addInitScript(value => (localStorage['preview:permission'] ??= value), permission);
+}
+
+/** Disconnects the phone. The app's own files still load, because a phone has them installed. */
+export async function goOffline(page: Page, { previewUrl }: Stack): Promise<void> {
+  await page.route(`${previewUrl}/**`, async route => route.fulfill({ response: await route.fetch() }));
+  await page.context().setOffline(true);
+}
+
+export function getButton(page: Page, name: string | RegExp): Locator {
+  return page.getByRole('button', { name, exact: true });
+}
+
+export function getTab(page: Page, name: string | RegExp): Locator {
+  return page.getByRole('tab', { name, exact: true });
+}
+
+/** Screens under the top one stay in the document, so only visible text counts. */
+export function getText(page: Page, text: string | RegExp): Locator {
+  return page.getByText(text, { exact: true }).filter({ visible: true });
+}
+
+/** Locates the match rows and cards, whose labels read "A vs B, league, status, score or time". */
+export function getMatchRows(page: Page): Locator {
+  return getButton(page, /^.+ vs .+, [A-Z]+, /);
+}
+
+/** Returns the labels of `locator` from the top of the screen down. Recycled rows are not in document order. */
+export function listLabels(locator: Locator): Promise<string[]> {
+  return locator.evaluateAll(elements =>
+    elements
+      .sort((first, second) => first.getBoundingClientRect().top - second.getBoundingClientRect().top)
+      .map(element => element.ariaLabel ?? ''),
+  );
+}
+
+export async function listMatchTitles(page: Page): Promise<string[]> {
+  return (await listLabels(getMatchRows(page))).map(label => label.replace(/, .*/, ''));
+}
+
+export async function waitForContent(page: Page): Promise<void> {
+  await page.getByRole('button').first().waitFor();
+  await expect(page.getByRole('progressbar').filter({ visible: true })).toHaveCount(0, { timeout: 25_000 });
+}
+
+/** The app writes its cache shortly after a response, so a restart has to wait for it. */
+export async function waitForStoredText(page: Page, text: string): Promise<void> {
+  await page.waitForFunction(({ key, expected }) => localStorage.getItem(key)?.includes(expected), {
+    key: QUERY_CACHE_STORAGE_KEY,
+    expected: text,
+  });
+}
+
+export async function submitCredentials(
+  page: Page,
+  action: 'Sign in' | 'Create account',
+  credentials: Credentials,
+): Promise<void> {
+  await page.getByRole('radio', { name: action }).click();
+  await page.getByRole('textbox', { name: 'Email' }).fill(credentials.email);
+  await page.getByLabel('Password', { exact: true }).fill(credentials.password);
+  await getButton(page, action).last().click();
+}
+
+/** Signs in on the Account screen, and waits until the phone is registered for notifications. */
+export async function signIn(page: Page, credentials: Credentials): Promise<void> {
+  await page.goto('/account');
+  await Promise.all([
+    page.waitForResponse(
+      response => response.url().endsWith('/devices') && response.request().method() === 'PUT',
+    ),
+    submitCredentials(page, 'Sign in', credentials),
+  ]);
+}
+
+export async function hideSpoilers(page: Page): Promise<void> {
+  await page.goto('/account/spoilers');
+  await page.getByRole('switch', { name: 'Hide spoilers' }).click();
+  await page.getByRole('switch', { name: 'Hide spoilers', checked: true }).waitFor();
+}
