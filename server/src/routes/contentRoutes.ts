@@ -9,7 +9,7 @@ import { registerMatchRoutes } from './matches/routes.js';
 import { registerMediaRoutes } from './media/routes.js';
 import { registerNewsRoutes } from './news/routes.js';
 import { registerPlayerRoutes } from './players/routes.js';
-import { registerSearchRoutes } from './search/routes.js';
+import { registerDirectorySearchRoutes } from './search/routes.js';
 import { registerStandingsRoutes } from './standings/routes.js';
 import { registerStreamRoutes } from './streams/routes.js';
 import { registerTeamRoutes } from './teams/routes.js';
@@ -26,7 +26,7 @@ export function registerContentRoutes(app: Api, dependencies: Dependencies): voi
   registerTeamRoutes(app, dependencies, cache);
   registerPlayerRoutes(app, dependencies, cache);
   registerNewsRoutes(app, dependencies, cache);
-  registerSearchRoutes(app, dependencies, cache);
+  registerDirectorySearchRoutes(app, dependencies, cache);
   registerStreamRoutes(app, dependencies, cache);
   registerCalendarRoutes(app, dependencies, cache);
   registerAboutRoutes(app, dependencies, cache);

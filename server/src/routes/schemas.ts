@@ -12,7 +12,7 @@ export const timestampInputSchema = z.iso
   .refine(text => text >= '1970' && text < '3000', 'expected a year from 1970 to 2999')
   .transform(text => new Date(text));
 
-const errorSchema = z.object({ code: z.string(), message: z.string() }).meta({ id: 'ApiError' });
+const errorSchema = z.object({ code: z.string(), message: z.string() }).meta({ id: 'ErrorBody' });
 
 /** Spread into every route's `response`. */
 export const errorResponses = { default: errorSchema };

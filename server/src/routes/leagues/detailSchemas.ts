@@ -4,12 +4,12 @@ import { createPageSchema } from '../schemas.js';
 import { stageTableSchema, standingRowSchema } from '../standings/schemas.js';
 import { leagueSchema, splitSchema } from './schemas.js';
 
-const bracketMatchSchema = matchSchema
+const knockoutMatchSchema = matchSchema
   .extend({ sources: z.array(z.object({ matchId: z.string(), outcome: z.enum(['winner', 'loser']) })) })
-  .meta({ id: 'BracketMatch' });
+  .meta({ id: 'KnockoutMatch' });
 
 const bracketSchema = z
-  .object({ stageId: z.string(), name: z.string(), matches: z.array(bracketMatchSchema) })
+  .object({ stageId: z.string(), name: z.string(), matches: z.array(knockoutMatchSchema) })
   .meta({ id: 'Bracket' });
 
 export const leagueOverviewSchema = leagueSchema

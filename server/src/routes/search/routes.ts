@@ -3,16 +3,16 @@ import type { Dependencies } from '../../dependencies.js';
 import type { Api } from '../api.js';
 import { errorResponses } from '../schemas.js';
 import { searchTeamsAndPlayers } from './queries.js';
-import { searchQuerySchema, searchResultsSchema } from './schemas.js';
+import { searchTextQuerySchema, searchResultsSchema } from './schemas.js';
 
-export function registerSearchRoutes(app: Api, { pool }: Dependencies, cache: ResponseCache): void {
+export function registerDirectorySearchRoutes(app: Api, { pool }: Dependencies, cache: ResponseCache): void {
   app.get(
     '/search',
     {
       schema: {
         operationId: 'search',
         summary: 'Up to 30 teams and players, without regard to case or accents',
-        querystring: searchQuerySchema,
+        querystring: searchTextQuerySchema,
         response: { 200: searchResultsSchema, ...errorResponses },
       },
     },

@@ -4,7 +4,7 @@ import { teamSchema } from '../teams/schemas.js';
 
 const LENGTH_ERROR = 'expected 2 to 100 characters';
 
-export const searchQuerySchema = z.object({
+export const searchTextQuerySchema = z.object({
   q: z
     .string()
     .trim()
