@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Queryable } from '../db/pool.js';
+import { selectValues, type Queryable } from '../db/pool.js';
 
 export const LINK_LIFETIME_MINUTES = 15;
 
@@ -47,14 +47,14 @@ export async function markLinkSent(db: Queryable, linkId: string): Promise<void>
   await db.query('update magic_links set is_sent = true where id = $1', [linkId]);
 }
 
-export async function listStalledLinkIds(db: Queryable, now: Date): Promise<string[]> {
-  const { rows } = await db.query<{ id: string }>(
+export function listStalledLinkIds(db: Queryable, now: Date): Promise<string[]> {
+  return selectValues(
+    db,
     `select id
        from magic_links
       where not is_sent and last_attempt_at <= $1::timestamptz - interval '2 minutes'`,
     [now],
   );
-  return rows.map(row => row.id);
 }
 
 export async function lockValidMagicLink(

@@ -1,5 +1,6 @@
 import type { FastifyRequest } from 'fastify';
 import type { Pool, PoolClient } from 'pg';
+import { defineBatchedQuery } from '../db/batchedQuery.js';
 import { publishChange } from '../db/changeFeed.js';
 import type { Queryable } from '../db/pool.js';
 import { withTransaction } from '../db/transaction.js';
@@ -20,6 +21,17 @@ const IDLE_TIMEOUT_MS = 90 * DAY_MS;
 /** `last_used_at` is written at most this often, so that reads cause no writes. */
 const RENEWAL_INTERVAL_MS = DAY_MS;
 const BEARER_HEADER = /^bearer +(\S+)$/i;
+
+const findSession = defineBatchedQuery<Buffer, (UserSession & { lastUsedAtMs: number }) | null>(
+  'find-session',
+  `select (select json_build_object('sessionId', id,
+                                    'userId', user_id,
+                                    'lastUsedAtMs', extract(epoch from last_used_at) * 1000)
+             from sessions
+            where token_hash = keys.token_hash)
+     from unnest($1::bytea[]) with ordinality as keys (token_hash, position)
+    order by position`,
+);
 
 export function createInvalidSessionError(): ApiError {
   return new ApiError(401, 'invalid_session', 'The session token is missing, expired or signed out');
@@ -51,18 +63,11 @@ export async function authenticateRequest(
   const token = BEARER_HEADER.exec(authorization)?.[1];
   if (token === undefined) throw createInvalidSessionError();
 
-  const { rows } = await pool.query<UserSession & { lastUsedAt: Date }>({
-    name: 'find-session',
-    text: `select id as "sessionId", user_id as "userId", last_used_at as "lastUsedAt"
-             from sessions
-            where token_hash = $1`,
-    values: [hashToken(token)],
-  });
-  const [row] = rows;
+  const row = await findSession(pool, hashToken(token));
   if (!row) throw createInvalidSessionError();
 
   const now = clock.now();
-  const idleMs = now.getTime() - row.lastUsedAt.getTime();
+  const idleMs = now.getTime() - row.lastUsedAtMs;
   if (idleMs >= IDLE_TIMEOUT_MS) throw createInvalidSessionError();
   if (idleMs >= RENEWAL_INTERVAL_MS) {
     await pool.query('update sessions set last_used_at = $2 where id = $1', [row.sessionId, now]);

@@ -1,4 +1,4 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { hash, randomBytes } from 'node:crypto';
 
 /** Matches the output of `generateToken`. */
 export const TOKEN_PATTERN = /^[\w-]{43}$/;
@@ -10,5 +10,5 @@ export function generateToken(): string {
 
 /** Returns the SHA-256 digest under which a token or key is stored. */
 export function hashToken(token: string): Buffer {
-  return createHash('sha256').update(token).digest();
+  return hash('sha256', token, 'buffer');
 }

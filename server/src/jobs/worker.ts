@@ -1,32 +1,28 @@
-import { Logger, run } from 'graphile-worker';
 import type { Dependencies } from '../dependencies.js';
-import { createMagicLinkTask, MAGIC_LINK_TASK } from '../mail/magicLinkJob.js';
-import { startDispatcher } from '../notifications/dispatcher.js';
-import { runMaintenance } from './maintenance.js';
+import { fanOutNext } from '../notifications/fanOut.js';
+import { pushNextBatch } from '../notifications/pushOutbox.js';
+import { startLoop, type BackgroundService } from './loop.js';
+import { runJobQueue } from './queue.js';
 
-const MAINTENANCE_TASK = 'run_maintenance';
-const JOB_CONCURRENCY = 4;
-const LOG_LEVELS = { error: 'error', warning: 'warn', info: 'debug', debug: 'trace' } as const;
+const QUEUE_RESTART_DELAY_MS = 1000;
 
 /** Starts the background work that every process shares: mail, maintenance and notifications. */
-export async function startWorker(dependencies: Dependencies): Promise<{ stop(): Promise<void> }> {
-  const { pool, logger } = dependencies;
-  const runner = await run({
-    pgPool: pool,
-    concurrency: JOB_CONCURRENCY,
-    noHandleSignals: true,
-    logger: new Logger(() => (level, message) => logger[LOG_LEVELS[level]](message)),
-    taskList: {
-      [MAGIC_LINK_TASK]: createMagicLinkTask(dependencies),
-      [MAINTENANCE_TASK]: () => runMaintenance(dependencies),
-    },
-    crontab: `* * * * * ${MAINTENANCE_TASK} ?jobKey=${MAINTENANCE_TASK}`,
-  });
-  const dispatcher = startDispatcher(dependencies);
+export function startWorker(dependencies: Dependencies): BackgroundService {
+  const { intervals, logger } = dependencies;
+  const loops = [
+    startLoop({ name: 'job queue', idleDelayMs: QUEUE_RESTART_DELAY_MS, logger }, async signal => {
+      await runJobQueue(dependencies, signal);
+      return false;
+    }),
+    // Notifications are not queue jobs: the queue keeps the job of a killed process locked for four hours,
+    // whereas the locks of a transaction end with its connection.
+    startLoop({ name: 'fan-out', idleDelayMs: intervals.dispatchMs, logger }, () => fanOutNext(dependencies)),
+    startLoop({ name: 'push', idleDelayMs: intervals.dispatchMs, logger }, () => pushNextBatch(dependencies)),
+  ];
 
   return {
     async stop() {
-      await Promise.all([runner.stop(), dispatcher.stop()]);
+      await Promise.all(loops.map(loop => loop.stop()));
     },
   };
 }

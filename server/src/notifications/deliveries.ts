@@ -18,38 +18,41 @@ async function blockFanOut(db: Queryable): Promise<void> {
   await db.query(`select pg_advisory_xact_lock_shared(${FAN_OUT_LOCK})`);
 }
 
-/** SQL: whether the user with the id expression `userId` has been notified of the row named `event`. */
-export function buildDeliveredCondition(userId: string): string {
-  return `exists (select from notification_deliveries where event_id = event.id and user_id = ${userId})`;
-}
-
 /**
  * Inserts a delivery for each recipient who is due and has none, and queues them in push batches.
- * Needs the fan-out lock. `userId` narrows the recipients to one user.
+ * Needs the fan-out lock. `userIds` narrows the recipients to those users.
  */
 export async function insertDeliveries(
   db: Queryable,
-  eventIds: string[],
+  eventId: string,
   now: Date,
-  userId: string | null = null,
+  userIds: string[] | null = null,
 ): Promise<void> {
+  // Statistics know nothing of a new event, so an anti-join can get a quadratic plan; `except` cannot.
+  // Rows in key order make the insert about twice as fast.
   await db.query(
-    `with delivery as (
+    `with pending as materialized (
+       select array(
+                select recipient.user_id
+                  from (${buildCurrentEventsSql('$2::timestamptz')}) event
+                 cross join lateral (${RECIPIENTS_SQL}) recipient
+                 where event.id = $1
+                   and recipient.lead_min >= event.due_lead_min
+                   and ($3::uuid[] is null or recipient.user_id = any($3))
+                except
+                select user_id
+                  from notification_deliveries
+                 where event_id = $1 and ($3 is null or user_id = any($3))
+                 order by 1
+              ) as user_ids
+     ), delivery as (
        insert into notification_deliveries (event_id, user_id, delivered_at)
-       select event.id, recipient.user_id, $2
-         from (${buildCurrentEventsSql('$2::timestamptz')}) event
-        cross join lateral (${RECIPIENTS_SQL}) recipient
-        where event.id = any($1)
-          and ($3::uuid is null or recipient.user_id = $3)
-          and recipient.lead_min >= event.due_lead_min
-          and not ${buildDeliveredCondition('recipient.user_id')}
-       returning event_id, user_id
+       select $1, unnest(user_ids), $2 from pending
      )
      insert into push_batches (event_id, user_ids)
-     select event_id, array_agg(user_id)
-       from (select *, (row_number() over () - 1) / ${PUSH_BATCH_SIZE} as batch_index from delivery) numbered
-      group by event_id, batch_index`,
-    [eventIds, now, userId],
+     select $1, user_ids[first_index : first_index + $4 - 1]
+       from pending, generate_series(1, cardinality(user_ids), $4) as first_index`,
+    [eventId, now, userIds, PUSH_BATCH_SIZE],
   );
 }
 

@@ -1,4 +1,4 @@
-import type { Queryable } from '../db/pool.js';
+import { selectValues, type Queryable } from '../db/pool.js';
 import { withTransaction } from '../db/transaction.js';
 import type { Dependencies } from '../dependencies.js';
 import { buildCurrentEventsSql, buildStartWindowCondition } from './currentEvents.js';
@@ -9,7 +9,6 @@ const MAX_CHECKS_PER_TRANSACTION = 200;
 
 interface CurrentEvent {
   id: string;
-  type: string;
   state: string;
   dispatchedState: string | null;
 }
@@ -40,7 +39,7 @@ async function recordStartEvents(db: Queryable, now: Date): Promise<void> {
 async function listOpenEvents(db: Queryable, now: Date): Promise<CurrentEvent[]> {
   const { rows } = await db.query<CurrentEvent>({
     name: 'list-open-events',
-    text: `select id, type, state, dispatched_state as "dispatchedState"
+    text: `select id, state, dispatched_state as "dispatchedState"
              from (${buildCurrentEventsSql('$1::timestamptz')}) event
             where type = 'match-start' or dispatched_state is null
             order by type <> 'match-start', id`,
@@ -49,18 +48,18 @@ async function listOpenEvents(db: Queryable, now: Date): Promise<CurrentEvent[]>
   return rows;
 }
 
-async function takeUsersToCheck(db: Queryable): Promise<string[]> {
-  const { rows } = await db.query<{ userId: string }>(
+function takeUsersToCheck(db: Queryable): Promise<string[]> {
+  return selectValues(
+    db,
     `delete from start_alert_checks
       where id in (select id from start_alert_checks order by id limit $1)
-     returning user_id as "userId"`,
+     returning user_id`,
     [MAX_CHECKS_PER_TRANSACTION],
   );
-  return [...new Set(rows.map(row => row.userId))];
 }
 
 async function fanOutEvent(db: Queryable, event: CurrentEvent, now: Date): Promise<void> {
-  await insertDeliveries(db, [event.id], now);
+  await insertDeliveries(db, event.id, now);
   await db.query('update notification_events set dispatched_state = $2 where id = $1', [
     event.id,
     event.state,
@@ -71,7 +70,7 @@ async function fanOutEvent(db: Queryable, event: CurrentEvent, now: Date): Promi
  * Fans out one due event, or else checks the users who changed what they follow. It is one transaction, so
  * the work of a killed process is redone by the next pass of any process. Returns false when idle.
  */
-export async function fanOutNext({ pool, clock }: Dependencies): Promise<boolean> {
+export async function fanOutNext({ pool, clock }: Pick<Dependencies, 'pool' | 'clock'>): Promise<boolean> {
   await recordStartEvents(pool, clock.now());
 
   return withTransaction(pool, async client => {
@@ -86,10 +85,9 @@ export async function fanOutNext({ pool, clock }: Dependencies): Promise<boolean
     }
 
     const userIds = await takeUsersToCheck(client);
-    const startEventIds = events.map(event => event.id);
-    if (startEventIds.length > 0) {
-      for (const userId of userIds) await insertDeliveries(client, startEventIds, now, userId);
-    }
-    return userIds.length > 0;
+    if (userIds.length === 0) return false;
+    // With no event due, the open ones are all start alerts.
+    for (const event of events) await insertDeliveries(client, event.id, now, userIds);
+    return true;
   });
 }

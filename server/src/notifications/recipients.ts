@@ -26,11 +26,11 @@ const TARGETS_SQL = `
    where event.type = 'player-team'`;
 
 /**
- * SQL: who gets a notification, as one row (user_id, lead_min) per user.
+ * SQL: who gets a notification, as rows (user_id, lead_min), one per matching favourite or reminder.
  * It is a lateral subquery over a row named `event` with the columns `type` and `subject_id`.
  */
 export const RECIPIENTS_SQL = `
-  select distinct follower.user_id,
+  select follower.user_id,
          coalesce(prefs.match_start_lead_min, ${DEFAULT_NOTIFICATION_PREFS.matchStartLeadMin}) as lead_min
     from (
            select favourites.user_id, target.toggle

@@ -90,14 +90,11 @@ describe('DELETE /account', () => {
     const { pool, clock, fan, follow, changeMatch } = await createNotificationScene();
     await follow('team', 'wolves');
     await changeMatch(RESULT);
+    const [eventId] = await selectValues<string>(pool, 'select id from notification_events');
     const fanOutClient = await pool.connect();
     await fanOutClient.query('begin');
     await tryLockFanOut(fanOutClient);
-    await insertDeliveries(
-      fanOutClient,
-      await selectValues(pool, 'select id from notification_events'),
-      clock.now(),
-    );
+    await insertDeliveries(fanOutClient, eventId, clock.now());
 
     const deletion = fan.delete('/account').then(response => response.statusCode);
     await expect

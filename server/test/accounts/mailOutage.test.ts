@@ -1,9 +1,13 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
 import { selectValues } from '../../src/db/pool.js';
 import { runMaintenance } from '../../src/jobs/maintenance.js';
 import { EMAIL } from '../support/accounts.js';
 import { countRows, listTablesContaining } from '../support/databaseSearch.js';
 import { createMailApp, extractToken } from '../support/magicLinks.js';
+import { startServerProcess } from '../support/serverProcess.js';
+import { startSmtpServer } from '../support/smtpServer.js';
+import { startTcpProxy } from '../support/tcpProxy.js';
+import { createTestDatabase } from '../support/testApp.js';
 
 function waitForFailedJob(pool) {
   return expect.poll(() => countRows(pool, 'graphile_worker.jobs where last_error is not null')).toBe(1);
@@ -56,5 +60,30 @@ describe('a failing mail server', () => {
     await postMagic({ intent: 'sign-up' });
 
     await expect.poll(() => countRows(pool, 'magic_links')).toBe(0);
+  });
+});
+
+describe('a database outage during a mail job', () => {
+  it('ends neither the process nor its job queue', async () => {
+    const { url: databaseUrl } = await createTestDatabase();
+    const proxy = await startTcpProxy(databaseUrl);
+    const smtp = await startSmtpServer();
+    const server = await startServerProcess({ DATABASE_URL: proxy.url, SMTP_URL: smtp.url });
+    onTestFinished(async () => void (await server.stop('SIGKILL')));
+    const requestLink = (email: string) =>
+      fetch(`${server.address}/auth/magic`, {
+        method: 'POST',
+        headers: { 'content-type': 'application/json' },
+        body: JSON.stringify({ email }),
+      }).then(response => response.status);
+    smtp.state.onMail = proxy.interrupt;
+    await requestLink(EMAIL);
+    await expect.poll(server.readLog).toContain('Failed to fail jobs');
+
+    smtp.state.onMail = undefined;
+    proxy.resume();
+
+    await expect.poll(() => requestLink('other@example.com')).toBe(202);
+    await expect.poll(() => smtp.mails.flatMap(mail => mail.recipients)).toContain('other@example.com');
   });
 });

@@ -1,4 +1,4 @@
-import type { Pool } from 'pg';
+import pg from 'pg';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { recordMatchEvents } from '../../src/notifications/events.js';
 import { NOTIFICATION_CHANNEL, type PushBatch } from '../../src/notifications/pushDelivery.js';
@@ -36,10 +36,12 @@ async function createPendingResult() {
 }
 
 /** Holds the locks of `statement` until the returned function is called. */
-async function holdLocks(pool: Pool, statement: string) {
-  const client = await pool.connect();
+async function holdLocks(databaseUrl: string, statement: string) {
+  const client = new pg.Client(databaseUrl);
+  await client.connect();
+  onTestFinished(() => client.end());
   await client.query(`begin; ${statement}`);
-  return () => client.query('rollback').finally(() => client.release());
+  return () => client.query('rollback');
 }
 
 async function startServer(databaseUrl: string) {
@@ -67,7 +69,7 @@ describe('the dispatcher', () => {
       `insert into notification_deliveries
        select event.id, (select id from users order by id offset 1250 limit 1), now()
          from notification_events event`,
-      '%insert into notification_deliveries%',
+      'with pending as%',
     ],
     [
       'between sending a batch and recording it',
@@ -79,7 +81,7 @@ describe('the dispatcher', () => {
     ],
   ])('notifies each follower once when a server is killed %s', async (_case, blocker, blockedQuery) => {
     const { pool, databaseUrl, followerIds, waitForNotifiedIds } = await createPendingResult();
-    const releaseLocks = await holdLocks(pool, blocker);
+    const releaseLocks = await holdLocks(databaseUrl, blocker);
     const killedServer = await startServer(databaseUrl);
     const blockedBackends = `pg_stat_activity where datname = current_database()
                              and wait_event_type = 'Lock' and query like '${blockedQuery}'`;

@@ -1,7 +1,7 @@
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { publishChange } from '../../src/db/changeFeed.js';
 import { DEFAULT_FEED_INTERVALS } from '../../src/feed/intervals.js';
-import { startDispatcher } from '../../src/notifications/dispatcher.js';
+import { startWorker } from '../../src/jobs/worker.js';
 import { logInClient, signUpClient } from '../support/accounts.js';
 import { openEventStream } from '../support/eventStream.js';
 import { createNotificationScene, getTimeAfter } from '../support/notificationScene.js';
@@ -57,7 +57,7 @@ describe('GET /events', () => {
       address,
       (await signUpClient(app, 'other@example.com')).headers,
     );
-    onTestFinished(startDispatcher(dependencies).stop);
+    onTestFinished(startWorker(dependencies).stop);
     await follow('team', 'wolves');
 
     await changeMatch({ start_time: getTimeAfter(15) });

@@ -12,8 +12,7 @@ export function extractToken(mail: { text: string }) {
 export async function createMailApp() {
   const smtp = await startSmtpServer();
   const context = await createTestApp({ environment: { SMTP_URL: smtp.url } });
-  const worker = await startWorker(context.dependencies);
-  onTestFinished(worker.stop);
+  onTestFinished(startWorker(context.dependencies).stop);
 
   function postMagic(body: object = {}) {
     const defaults = { email: EMAIL, intent: 'sign-in' };

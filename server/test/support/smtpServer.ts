@@ -13,7 +13,7 @@ interface ReceivedMail {
 /** A real SMTP server on loopback. `state` makes it drop connections or refuse recipients. */
 export async function startSmtpServer() {
   const mails: ReceivedMail[] = [];
-  const state: { isDown: boolean; recipientResponseCode?: number } = { isDown: false };
+  const state: { isDown: boolean; recipientResponseCode?: number; onMail?: () => void } = { isDown: false };
   const server = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
@@ -30,6 +30,7 @@ export async function startSmtpServer() {
         text,
         html: html || '',
       });
+      state.onMail?.();
       callback();
     },
   });

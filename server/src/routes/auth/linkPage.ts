@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import escapeHtml from 'escape-html';
 import { LINK_LIFETIME_MINUTES } from '../../auth/magicLinkQueries.js';
 import { BODY_FONT, COLOURS, DISPLAY_FONT } from '../../mail/brand.js';
@@ -39,7 +39,7 @@ addEventListener('hashchange', showState);
 `;
 
 function formatHashSource(source: string): string {
-  return `'sha256-${createHash('sha256').update(source).digest('base64')}'`;
+  return `'sha256-${hash('sha256', source, 'base64')}'`;
 }
 
 export const LINK_PAGE_POLICY = [
@@ -63,10 +63,10 @@ export function renderLinkPage(appLinkPrefix: string): string {
 </head>
 <body>
 <main>
-<svg width="72" height="72" viewBox="0 0 72 72" role="img" aria-label="Laneside">
-<rect width="72" height="72" rx="20" fill="${COLOURS.dark.background}"/>
-<path d="M21 51 51 21" stroke="${COLOURS.dark.primary}" stroke-width="9" stroke-linecap="round"/>
-<circle cx="50" cy="50" r="5.5" fill="${COLOURS.dark.text}"/>
+<svg width="72" height="72" viewBox="10 10 88 88" role="img" aria-label="Laneside">
+<rect x="10" y="10" width="88" height="88" rx="24" fill="${COLOURS.dark.background}"/>
+<path d="M32 58L62 28M46 80L76 50" stroke="${COLOURS.dark.primary}" stroke-width="8" stroke-linecap="round"/>
+<circle cx="54" cy="54" r="6" fill="${COLOURS.dark.text}"/>
 </svg>
 <section id="ready" hidden>
 <h1>Almost there</h1>

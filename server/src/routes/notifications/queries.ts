@@ -1,6 +1,5 @@
 import { buildMatchJson } from '../../db/contentJson.js';
 import type { Queryable } from '../../db/pool.js';
-import { buildDeliveredCondition } from '../../notifications/deliveries.js';
 import { RECIPIENTS_SQL } from '../../notifications/recipients.js';
 import type { ScheduledAlert } from './schemas.js';
 
@@ -18,16 +17,17 @@ export async function listScheduledAlerts(
     text: `select event.event_key as "eventKey", alert.fire_at as "fireAt", ${buildMatchJson('upcoming')} as match
              from matches upcoming,
                   lateral (select 'match-start' as type, upcoming.id as subject_id,
-                                  'match-start:' || upcoming.id as event_key,
-                                  (select id
-                                     from notification_events
-                                    where event_key = 'match-start:' || upcoming.id) as id) event,
-                  lateral (${RECIPIENTS_SQL}) recipient,
-                  lateral (select upcoming.start_time - make_interval(mins => recipient.lead_min) as fire_at) alert
+                                  'match-start:' || upcoming.id as event_key) event,
+                  lateral (select upcoming.start_time - make_interval(mins => recipient.lead_min) as fire_at
+                             from (${RECIPIENTS_SQL}) recipient
+                            where recipient.user_id = $1
+                            limit 1) alert
             where upcoming.status = 'scheduled' and upcoming.start_time > $2
-              and recipient.user_id = $1
               and alert.fire_at > $2
-              and not ${buildDeliveredCondition('$1')}
+              and not exists (select
+                                from notification_deliveries
+                               where user_id = $1
+                                 and event_id = (select id from notification_events where event_key = event.event_key))
             order by upcoming.start_time, upcoming.id
             limit ${MAX_SCHEDULED_ALERT_COUNT}`,
     values: [userId, now],

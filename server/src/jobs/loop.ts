@@ -1,0 +1,41 @@
+import { setTimeout } from 'node:timers/promises';
+import type { Logger } from 'pino';
+
+export interface BackgroundService {
+  /** Resolves when the work in progress has finished. */
+  stop(): Promise<void>;
+}
+
+interface LoopOptions {
+  name: string;
+  idleDelayMs: number;
+  logger: Logger;
+}
+
+/** Repeats `step` until stopped: at once when it returns true, otherwise after `idleDelayMs`. */
+export function startLoop(
+  { name, idleDelayMs, logger }: LoopOptions,
+  step: (signal: AbortSignal) => Promise<boolean>,
+): BackgroundService {
+  const controller = new AbortController();
+  const { signal } = controller;
+
+  async function repeatStep(): Promise<void> {
+    while (!signal.aborted) {
+      const hasMoreWork = await step(signal).catch((error: unknown) => {
+        logger.error({ err: error, loop: name }, 'Background work failed');
+        return false;
+      });
+      // The timer rejects only on abort, which ends the loop.
+      if (!hasMoreWork) await setTimeout(idleDelayMs, undefined, { signal }).catch(() => {});
+    }
+  }
+
+  const completion = repeatStep();
+  return {
+    async stop() {
+      controller.abort();
+      await completion;
+    },
+  };
+}
