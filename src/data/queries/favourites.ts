@@ -13,10 +13,14 @@ import { useResource, type Resource } from './resource';
 /** The signed-in user's favourites, queued changes included. */
 export function useFavourites(): Resource<FavouriteTarget[]> {
   const resource = useResource(getFavouritesQuery(useSessionApi(), useStoreSelector(selectUserId)));
-  const favourites = applyQueuedChanges(resource.data ?? [], useStoreSelector(selectQueue));
+  const queue = useStoreSelector(selectQueue);
+  const favourites = applyQueuedChanges(resource.data ?? [], queue);
+  if (resource.data) return { ...resource, data: favourites };
+
   // Queued additions are listed even when the confirmed list has never loaded.
-  const isKnown = resource.data !== undefined || (resource.failure !== null && favourites.length > 0);
-  return { ...resource, data: isKnown ? favourites : undefined };
+  const lastChange = queue.at(-1);
+  if (!resource.failure || !lastChange || favourites.length === 0) return resource;
+  return { ...resource, data: favourites, failure: { ...resource.failure, updatedAt: lastChange.changedAt } };
 }
 
 /** The ids of the favourites of one kind, queued changes included. Empty for a guest. */

@@ -13,6 +13,8 @@ interface ConnectionOptions {
   token: string | undefined;
   fetchStream: Services['fetchStream'];
   onOpen(): void;
+  /** Called whenever an attempt fails or a connection ends. */
+  onEnd(): void;
   onEvent(event: EventSourceMessage): void;
   onUnauthorized(): void;
 }
@@ -56,6 +58,7 @@ export function openConnection(options: ConnectionOptions): () => void {
     const startedAt = Date.now();
     // Polling keeps the screens current meanwhile, so a failure only schedules the next attempt.
     await readEvents(options, controller).catch(() => undefined);
+    options.onEnd();
     if (isClosed) return;
     // A connection that is cut soon after opening counts as a failure, so the delay keeps growing.
     if (Date.now() - startedAt > HEARTBEAT_INTERVAL_MS) failureCount = 0;

@@ -9,6 +9,8 @@ import {
   getTimeFromNow,
 } from '@testing/builders';
 import { getFakeToken } from '@testing/fakeAccount';
+import { createFakeApi } from '@testing/fakeApi';
+import { fail } from '@testing/fakeResponses';
 import { advanceTime } from '@testing/launchElement';
 import { renderDataHook } from '@testing/renderDataHook';
 
@@ -147,6 +149,18 @@ describe('the connection', () => {
     await advanceTime(3_000);
 
     expect(app.getValue().standings).toHaveLength(1);
+  });
+
+  it('recovers a failed screen when the first connection succeeds late', async () => {
+    const api = createFakeApi({ [LEAGUE_ROUTE]: fail() });
+    api.stream.state.status = 503;
+    const app = await renderLeague({ api });
+
+    api.setRoute(LEAGUE_ROUTE, league);
+    api.stream.state.status = 200;
+    await advanceTime(3_000);
+
+    expect(app.getValue()).toEqual(league);
   });
 
   it('backs off while the server refuses it', async () => {

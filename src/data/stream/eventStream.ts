@@ -4,7 +4,6 @@ import type { EventSourceMessage } from 'eventsource-parser';
 import type { Services } from '@platform/services';
 
 import { parseComponent } from '../api/validation';
-import { getBackoffDelayMs } from '../backoff';
 import type { DataLayer } from '../dataContext';
 import { subscribeToDeviceState } from '../deviceState';
 import { holdsMatches } from '../queries/queryClient';
@@ -12,6 +11,9 @@ import { expireSession, selectSession } from '../store/session';
 import { matchScheduleChanged, notificationReceived, streamOpened } from './actions';
 import { openConnection } from './connection';
 import { patchMatch } from './patchMatch';
+
+const MIN_REFRESH_DELAY_MS = 250;
+const REFRESH_JITTER_MS = 1_500;
 
 export type EventStreamServices = Pick<Services, 'apiBaseUrl' | 'fetchStream'>;
 
@@ -26,16 +28,18 @@ export function startEventStream(
 
   /** The delay merges a burst of events into one refetch, and spreads the refetches of all devices. */
   function scheduleListRefresh(): void {
-    refreshTimer ??= setTimeout(() => {
-      refreshTimer = undefined;
-      void queryClient.invalidateQueries({ predicate: holdsMatches });
-      store.dispatch(matchScheduleChanged());
-    }, getBackoffDelayMs(0));
+    refreshTimer ??= setTimeout(
+      () => {
+        refreshTimer = undefined;
+        void queryClient.invalidateQueries({ predicate: holdsMatches });
+        store.dispatch(matchScheduleChanged());
+      },
+      MIN_REFRESH_DELAY_MS + Math.random() * REFRESH_JITTER_MS,
+    );
   }
 
   function handleOpen(): void {
     if (mayHaveMissedEvents) scheduleListRefresh();
-    mayHaveMissedEvents = true;
     store.dispatch(streamOpened());
   }
 
@@ -60,6 +64,7 @@ export function startEventStream(
       token,
       fetchStream: services.fetchStream,
       onOpen: handleOpen,
+      onEnd: () => (mayHaveMissedEvents = true),
       onEvent: handleEvent,
       onUnauthorized: () => token && store.dispatch(expireSession(token)),
     });

@@ -28,7 +28,8 @@ export function AccountScreen(): ReactElement {
 
   return (
     <DetailScreen title={t('common.account')}>
-      <ScreenScroll>
+      {/* The key scrolls back to the top, where the profile and the form replace each other. */}
+      <ScreenScroll key={user?.userId}>
         {user ? (
           <ProfileCard user={user} />
         ) : (

@@ -119,7 +119,7 @@ export const accountMessages = {
     },
     deletion: {
       title: 'Supprimer le compte',
-      question: 'Supprimer votre compte ?',
+      question: 'Supprimer votre compte\u00a0?',
       warning:
         'Votre e-mail, vos favoris, vos rappels et vos réglages de notification sont supprimés aussitôt. Cette action est définitive.',
       field: 'Saisissez {{word}} pour confirmer',
@@ -158,7 +158,7 @@ export const accountMessages = {
     },
     about: {
       title: 'À propos de Laneside',
-      tagline: 'L’esport League of Legends : calendrier, classements, actus et directs.',
+      tagline: 'L’esport League of Legends\u00a0: calendrier, classements, actus et directs.',
       version: 'Version {{version}}',
       credits: 'Crédits',
       data: 'Données des matchs',

@@ -10,7 +10,7 @@ export const authMessages = {
     passwordRule: 'At least {{min}} characters',
     sendLink: { 'sign-in': 'Email me a sign-in link', 'sign-up': 'Email me a sign-up link' },
     prompt: {
-      title: 'Sign in to Laneside',
+      title: 'Your Laneside account',
       hint: 'Follow your teams and get their alerts.',
       followTitle: 'Follow {{name}}',
       followHint: 'Sign in and we will add them for you.',
@@ -75,7 +75,7 @@ export const authMessages = {
     passwordRule: 'Au moins {{min}} caractères',
     sendLink: { 'sign-in': 'Recevoir un lien de connexion', 'sign-up': 'Recevoir un lien d’inscription' },
     prompt: {
-      title: 'Connexion à Laneside',
+      title: 'Votre compte Laneside',
       hint: 'Suivez vos équipes et recevez leurs alertes.',
       followTitle: 'Suivre {{name}}',
       followHint: 'Connectez-vous, nous ajouterons ce favori.',
@@ -107,7 +107,7 @@ export const authMessages = {
       title: 'Définir un mot de passe',
       reset: 'Définir un nouveau mot de passe',
       change: 'Changer de mot de passe',
-      forgotten: 'Oublié ? Déconnectez-vous, puis demandez un lien de connexion.',
+      forgotten: 'Oublié\u00a0? Déconnectez-vous, puis demandez un lien de connexion.',
       save: 'Enregistrer',
       saved: 'Mot de passe enregistré',
       skip: 'Plus tard',
@@ -141,7 +141,7 @@ export const authMessages = {
     passwordRule: 'Al menos {{min}} caracteres',
     sendLink: { 'sign-in': 'Enviarme un enlace de acceso', 'sign-up': 'Enviarme un enlace de registro' },
     prompt: {
-      title: 'Entra en Laneside',
+      title: 'Tu cuenta de Laneside',
       hint: 'Sigue a tus equipos y recibe sus avisos.',
       followTitle: 'Seguir a {{name}}',
       followHint: 'Inicia sesión y lo añadiremos a tus favoritos.',

@@ -40,9 +40,9 @@ export const favouritesMessages = {
       unavailable: 'Impossible d’ajouter {{name}} à vos favoris',
     },
     limit: {
-      team: 'Impossible d’ajouter {{name}} : vous pouvez suivre {{limit}} équipes au plus',
-      league: 'Impossible d’ajouter {{name}} : vous pouvez suivre {{limit}} ligues au plus',
-      player: 'Impossible d’ajouter {{name}} : vous pouvez suivre {{limit}} joueurs au plus',
+      team: 'Impossible d’ajouter {{name}}\u00a0: vous pouvez suivre {{limit}} équipes au plus',
+      league: 'Impossible d’ajouter {{name}}\u00a0: vous pouvez suivre {{limit}} ligues au plus',
+      player: 'Impossible d’ajouter {{name}}\u00a0: vous pouvez suivre {{limit}} joueurs au plus',
     },
     bell: {
       add: 'Me rappeler {{match}}',
@@ -65,7 +65,7 @@ export const favouritesMessages = {
       'Connectez-vous pour suivre des équipes, des ligues et des joueurs, et recevoir leurs alertes.',
     nextMatch: '{{when}} vs {{opponent}}',
     remove: 'Retirer',
-    removed: 'Favori retiré : {{name}}',
+    removed: 'Favori retiré\u00a0: {{name}}',
     undo: 'Annuler',
   },
   es: {

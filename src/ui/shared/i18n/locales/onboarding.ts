@@ -10,7 +10,7 @@ export const onboardingMessages = {
     emptyHint: 'Try another league, or add teams later from Favourites.',
   },
   fr: {
-    title: 'Qui suivez-vous ?',
+    title: 'Qui suivez-vous\u00a0?',
     hint: 'Choisissez des équipes pour voir leurs matchs en premier.',
     skip: 'Passer',
     pick: 'Choisissez vos équipes',
