@@ -45,4 +45,5 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 120_000 };
+// With a cold cache, the first test of a run also waits for Babel to transform React Native.
+module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 240_000 };
