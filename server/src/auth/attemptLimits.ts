@@ -1,7 +1,7 @@
 import { normalizeIP } from '@fastify/rate-limit';
 import type { Queryable } from '../db/pool.js';
 import type { Dependencies } from '../dependencies.js';
-import { ApiError } from '../errors.js';
+import { HttpError } from '../errors.js';
 import { hashToken } from './tokens.js';
 
 const WINDOW_MS = 15 * 60_000;
@@ -51,7 +51,7 @@ async function decrementCounter(db: Queryable, keyHash: Buffer): Promise<void> {
 export async function countAttempt({ pool, clock }: LimitDependencies, attempt: Attempt): Promise<void> {
   for (const { keyHash, limit } of listCounters(attempt)) {
     if (!(await incrementCounter(pool, keyHash, limit, clock.now()))) {
-      throw new ApiError(429, 'too_many_attempts', 'Too many attempts. Try again in 15 minutes.');
+      throw new HttpError(429, 'too_many_attempts', 'Too many attempts. Try again in 15 minutes.');
     }
   }
 }

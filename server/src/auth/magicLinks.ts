@@ -1,7 +1,7 @@
 import type { Queryable } from '../db/pool.js';
 import { withTransaction } from '../db/transaction.js';
 import type { Dependencies } from '../dependencies.js';
-import { ApiError } from '../errors.js';
+import { HttpError } from '../errors.js';
 import { enqueueMagicLinkMail } from '../mail/magicLinkJob.js';
 import { countAttempt } from './attemptLimits.js';
 import {
@@ -22,8 +22,8 @@ interface Redemption extends SignInResult {
   wasPasswordCleared: boolean;
 }
 
-function createLinkExpiredError(): ApiError {
-  return new ApiError(410, 'link_expired', 'This link has expired or was already used. Request a new one.');
+function createLinkExpiredError(): HttpError {
+  return new HttpError(410, 'link_expired', 'This link has expired or was already used. Request a new one.');
 }
 
 /** Does the same work for every address, and returns the secret that the redemption must present. */
@@ -58,7 +58,7 @@ export function redeemMagicLink(
     const link = await lockValidMagicLink(client, hashToken(token), now);
     if (!link) throw createLinkExpiredError();
     if (!link.requestSecretHash.equals(hashToken(requestSecret))) {
-      throw new ApiError(403, 'link_other_device', 'Open this link on the phone that asked for it.');
+      throw new HttpError(403, 'link_other_device', 'Open this link on the phone that asked for it.');
     }
     await deleteLinksOfRequest(client, link);
 

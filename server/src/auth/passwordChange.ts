@@ -1,6 +1,6 @@
 import type { Queryable } from '../db/pool.js';
 import type { Dependencies } from '../dependencies.js';
-import { ApiError } from '../errors.js';
+import { HttpError } from '../errors.js';
 import { limitFailedAttempts } from './attemptLimits.js';
 import { hashPassword, verifyPassword } from './passwords.js';
 import { endUserSessions, withUserLock, type UserSession } from './sessions.js';
@@ -34,7 +34,7 @@ export async function changePassword(
       (await limitFailedAttempts(dependencies, { action: 'password', email, clientAddress }, () =>
         verifyPassword(passwordHash, currentPassword),
       )));
-  if (!isAllowed) throw new ApiError(403, 'wrong_password', 'The current password is missing or wrong.');
+  if (!isAllowed) throw new HttpError(403, 'wrong_password', 'The current password is missing or wrong.');
 
   const newPasswordHash = await hashPassword(password);
   await withUserLock(pool, session, async client => {

@@ -1,6 +1,6 @@
 import { withTransaction } from '../db/transaction.js';
 import type { Dependencies } from '../dependencies.js';
-import { ApiError } from '../errors.js';
+import { HttpError } from '../errors.js';
 import { countAttempt, limitFailedAttempts } from './attemptLimits.js';
 import { hashPassword, verifyPassword } from './passwords.js';
 import { createSession } from './sessions.js';
@@ -16,8 +16,8 @@ export interface SignInResult {
   user: User;
 }
 
-function createInvalidCredentialsError(): ApiError {
-  return new ApiError(401, 'invalid_credentials', 'No account matches this email and password.');
+function createInvalidCredentialsError(): HttpError {
+  return new HttpError(401, 'invalid_credentials', 'No account matches this email and password.');
 }
 
 export async function signUp(
@@ -31,7 +31,7 @@ export async function signUp(
 
   return withTransaction(dependencies.pool, async client => {
     const user = await insertUser(client, { email, passwordHash, isEmailVerified: false, createdAt: now });
-    if (!user) throw new ApiError(409, 'email_taken', 'An account with this email already exists.');
+    if (!user) throw new HttpError(409, 'email_taken', 'An account with this email already exists.');
     return { token: await createSession(client, user.id, now), user };
   });
 }

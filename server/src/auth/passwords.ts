@@ -1,6 +1,6 @@
 import { hash, verify } from '@node-rs/argon2';
 import pLimit from 'p-limit';
-import { ApiError } from '../errors.js';
+import { HttpError } from '../errors.js';
 
 /** OWASP's minimum for Argon2id, which is the library's default algorithm. */
 const ARGON2_OPTIONS = { memoryCost: 19_456, timeCost: 2, parallelism: 1 };
@@ -11,7 +11,7 @@ const limitConcurrency = pLimit(2);
 
 function enqueueHashing<Result>(work: () => Promise<Result>): Promise<Result> {
   if (limitConcurrency.pendingCount >= MAX_QUEUED_HASH_COUNT) {
-    throw new ApiError(503, 'unavailable', `More than ${MAX_QUEUED_HASH_COUNT} sign-ins are waiting`);
+    throw new HttpError(503, 'unavailable', `More than ${MAX_QUEUED_HASH_COUNT} sign-ins are waiting`);
   }
   return limitConcurrency(work);
 }

@@ -5,7 +5,7 @@ import { publishChange } from '../db/changeFeed.js';
 import type { Queryable } from '../db/pool.js';
 import { withTransaction } from '../db/transaction.js';
 import type { Dependencies } from '../dependencies.js';
-import { ApiError } from '../errors.js';
+import { HttpError } from '../errors.js';
 import { generateToken, hashToken } from './tokens.js';
 
 export interface UserSession {
@@ -33,8 +33,8 @@ const findSession = defineBatchedQuery<Buffer, (UserSession & { lastUsedAtMs: nu
     order by position`,
 );
 
-export function createInvalidSessionError(): ApiError {
-  return new ApiError(401, 'invalid_session', 'The session token is missing, expired or signed out');
+export function createInvalidSessionError(): HttpError {
+  return new HttpError(401, 'invalid_session', 'The session token is missing, expired or signed out');
 }
 
 /** Returns the token, of which only the hash is stored. */

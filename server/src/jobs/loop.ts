@@ -1,5 +1,5 @@
-import { setTimeout } from 'node:timers/promises';
 import type { Logger } from 'pino';
+import { waitUnlessAborted } from '../feed/scheduler.js';
 
 export interface BackgroundService {
   /** Resolves when the work in progress has finished. */
@@ -26,8 +26,7 @@ export function startLoop(
         logger.error({ err: error, loop: name }, 'Background work failed');
         return false;
       });
-      // The timer rejects only on abort, which ends the loop.
-      if (!hasMoreWork) await setTimeout(idleDelayMs, undefined, { signal }).catch(() => {});
+      if (!hasMoreWork) await waitUnlessAborted(idleDelayMs, signal);
     }
   }
 

@@ -1,12 +1,12 @@
 import { STATUS_CODES } from 'node:http';
 import type { Socket } from 'node:net';
 import type { ConnectionError } from 'fastify';
-import { ApiError } from '../errors.js';
+import { HttpError } from '../errors.js';
 
-const MALFORMED_REQUEST = new ApiError(400, 'invalid_request', 'The request is not valid HTTP');
-const ERRORS_BY_CODE: Record<string, ApiError> = {
-  ERR_HTTP_REQUEST_TIMEOUT: new ApiError(408, 'request_timeout', 'The request did not arrive in time'),
-  HPE_HEADER_OVERFLOW: new ApiError(431, 'headers_too_large', 'The URL and headers exceed 16 KB'),
+const MALFORMED_REQUEST = new HttpError(400, 'invalid_request', 'The request is not valid HTTP');
+const ERRORS_BY_CODE: Record<string, HttpError> = {
+  ERR_HTTP_REQUEST_TIMEOUT: new HttpError(408, 'request_timeout', 'The request did not arrive in time'),
+  HPE_HEADER_OVERFLOW: new HttpError(431, 'headers_too_large', 'The URL and headers exceed 16 KB'),
 };
 
 /** Answers in the API's error shape when the HTTP parser rejects a request before it reaches a route. */

@@ -1,6 +1,6 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { isDatabaseUnavailable } from '../db/unavailability.js';
-import { ApiError, createInvalidRequestError } from '../errors.js';
+import { HttpError, createInvalidRequestError } from '../errors.js';
 
 const CODE_BY_STATUS: Record<number, string> = {
   404: 'not_found',
@@ -9,8 +9,8 @@ const CODE_BY_STATUS: Record<number, string> = {
   429: 'rate_limited',
 };
 
-function convertError(error: FastifyError): ApiError {
-  if (error instanceof ApiError) return error;
+function convertError(error: FastifyError): HttpError {
+  if (error instanceof HttpError) return error;
 
   const [issue] = error.validation ?? [];
   if (issue) {
@@ -19,10 +19,10 @@ function convertError(error: FastifyError): ApiError {
   }
   const { statusCode = 500 } = error;
   if (statusCode < 500) {
-    return new ApiError(statusCode, CODE_BY_STATUS[statusCode] ?? 'invalid_request', error.message);
+    return new HttpError(statusCode, CODE_BY_STATUS[statusCode] ?? 'invalid_request', error.message);
   }
-  if (isDatabaseUnavailable(error)) return new ApiError(503, 'unavailable', 'The database is unavailable');
-  return new ApiError(500, 'internal', 'Internal server error');
+  if (isDatabaseUnavailable(error)) return new HttpError(503, 'unavailable', 'The database is unavailable');
+  return new HttpError(500, 'internal', 'Internal server error');
 }
 
 export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
@@ -41,5 +41,5 @@ export function sendError(error: FastifyError, request: FastifyRequest, reply: F
 }
 
 export function rejectUnknownRoute(request: FastifyRequest): never {
-  throw new ApiError(404, 'not_found', `No ${request.method} route at this path`);
+  throw new HttpError(404, 'not_found', `No ${request.method} route at this path`);
 }

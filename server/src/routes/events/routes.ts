@@ -2,7 +2,7 @@ import type { OutgoingHttpHeaders } from 'node:http';
 import { normalizeIP } from '@fastify/rate-limit';
 import { authenticateRequest, hasSession, type UserSession } from '../../auth/sessions.js';
 import type { Dependencies } from '../../dependencies.js';
-import { ApiError } from '../../errors.js';
+import { HttpError } from '../../errors.js';
 import type { Api } from '../api.js';
 import { describeContent, errorResponses } from '../schemas.js';
 import { startRelay } from './relay.js';
@@ -29,9 +29,9 @@ export function registerEventRoutes(app: Api, dependencies: Dependencies): void 
   });
 
   function assertCapacity(clientKey: string): void {
-    if (isClosing) throw new ApiError(503, 'unavailable', 'The server is shutting down');
+    if (isClosing) throw new HttpError(503, 'unavailable', 'The server is shutting down');
     if (streams.all.size >= config.maxEventStreams) {
-      throw new ApiError(
+      throw new HttpError(
         503,
         'unavailable',
         `The limit of ${config.maxEventStreams} open streams is reached`,
@@ -39,7 +39,7 @@ export function registerEventRoutes(app: Api, dependencies: Dependencies): void 
     }
     if (streams.listByClient(clientKey).size >= config.rateLimitPerMinute) {
       const message = `The limit of ${config.rateLimitPerMinute} open streams per client is reached`;
-      throw new ApiError(429, 'rate_limited', message);
+      throw new HttpError(429, 'rate_limited', message);
     }
   }
 

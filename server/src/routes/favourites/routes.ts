@@ -1,7 +1,7 @@
 import { withUserLock } from '../../auth/sessions.js';
 import type { Queryable } from '../../db/pool.js';
 import type { Dependencies } from '../../dependencies.js';
-import { ApiError } from '../../errors.js';
+import { HttpError } from '../../errors.js';
 import { requestStartAlertCheck } from '../../notifications/fanOut.js';
 import type { Api } from '../api.js';
 import { acceptFollowChange } from '../followChanges.js';
@@ -31,7 +31,7 @@ async function addFavourite(
 ): Promise<void> {
   if ((await countOtherFavourites(db, userId, change)) >= MAX_FAVOURITES_PER_KIND) {
     const message = `The limit of ${MAX_FAVOURITES_PER_KIND} favourites of kind "${change.kind}" is reached`;
-    throw new ApiError(409, 'favourite_limit', message);
+    throw new HttpError(409, 'favourite_limit', message);
   }
   await insertFavourite(db, userId, change, now);
   await requestStartAlertCheck(db, userId);
