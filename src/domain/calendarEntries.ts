@@ -1,4 +1,4 @@
-import { getDayKey, type DayKey } from './days';
+import { getDayKey, getDayStart, shiftDay, type DayKey } from './days';
 import type { Match } from './types';
 
 /** One row of the calendar's list. A `stage` row heads a card, and describes it by its first match. */
@@ -7,13 +7,30 @@ export type CalendarEntry =
   | { type: 'stage'; key: string; match: Match }
   | { type: 'match'; key: string; match: Match; isLast: boolean };
 
-function groupMatches(matches: Match[], getKey: (match: Match) => string): [string, Match[]][] {
+type MatchDay = { day: DayKey; endMs: number; matches: Match[] };
+
+// Time zone conversion is slow, so it runs once per day and not once per match.
+function groupByDay(sortedMatches: Match[], timeZone: string): MatchDay[] {
+  const days: MatchDay[] = [];
+  for (const match of sortedMatches) {
+    const lastDay = days.at(-1);
+    if (lastDay && Date.parse(match.startTime) < lastDay.endMs) {
+      lastDay.matches.push(match);
+    } else {
+      const day = getDayKey(match.startTime, timeZone);
+      days.push({ day, endMs: Date.parse(getDayStart(shiftDay(day, 1), timeZone)), matches: [match] });
+    }
+  }
+  return days;
+}
+
+function groupByStage(matches: Match[]): Match[][] {
   const groups = new Map<string, Match[]>();
   for (const match of matches) {
-    const key = getKey(match);
+    const key = `${match.leagueId}:${match.stageId}:${match.round}`;
     groups.set(key, [...(groups.get(key) ?? []), match]);
   }
-  return [...groups];
+  return [...groups.values()];
 }
 
 function listCardEntries(matches: Match[]): CalendarEntry[] {
@@ -29,10 +46,8 @@ export function listCalendarEntries(matches: Match[], timeZone: string): Calenda
   const sorted = [...matches].sort(
     (first, second) => Date.parse(first.startTime) - Date.parse(second.startTime),
   );
-  return groupMatches(sorted, match => getDayKey(match.startTime, timeZone)).flatMap(([day, dayMatches]) => [
+  return groupByDay(sorted, timeZone).flatMap(({ day, matches: dayMatches }) => [
     { type: 'day', key: day, day },
-    ...groupMatches(dayMatches, match => `${match.leagueId}:${match.stageId}:${match.round}`).flatMap(
-      ([, cardMatches]) => listCardEntries(cardMatches),
-    ),
+    ...groupByStage(dayMatches).flatMap(listCardEntries),
   ]);
 }

@@ -17,7 +17,7 @@ type CalendarSheet = 'date' | 'team';
 type CalendarScreenState = {
   resource: PagedResource<Match>;
   entries: CalendarEntry[];
-  /** Changes with the request, so that a new list starts at its top. */
+  /** Changes with the filters, so that a new list starts at its top. An extended list keeps its position. */
   listKey: string;
   filter: CalendarFilter;
   selectedDay: DayKey;
@@ -28,6 +28,7 @@ type CalendarScreenState = {
   setOpenedSheet: (sheet: CalendarSheet | null) => void;
   selectDay: (day: DayKey) => void;
   updateFilter: (changes: Partial<CalendarFilter>) => void;
+  showFollowingDays: () => void;
   clearFilters: () => void;
 };
 
@@ -47,15 +48,20 @@ export function useCalendarScreen(): CalendarScreenState {
   const isSignedIn = useStoreSelector(selectUserId) !== null;
   const [storedFilter, setStoredFilter] = useState(DEFAULT_CALENDAR_FILTER);
   const [openedSheet, setOpenedSheet] = useState<CalendarSheet | null>(null);
+  const [singleDayMatches, setSingleDayMatches] = useState<Match[]>();
 
   const filter = { ...storedFilter, favouritesOnly: isSignedIn && storedFilter.favouritesOnly };
   const { leagueIds, team, favouritesOnly } = filter;
   const selectedDay = filter.day ?? today;
   const isDefaultRange = selectedDay === today;
   const range = getCalendarRange(filter, today, timeZone);
-  const matchFilter = { ...range, leagueIds, teamId: team?.id, favouritesOnly, isDefaultRange };
+  const teamId = team?.id;
 
-  const resource = useMatches(matchFilter);
+  const requested = useMatches({ ...range, leagueIds, teamId, favouritesOnly, isDefaultRange });
+  // The single day stays on screen while the following days load.
+  const isExtending =
+    singleDayMatches !== undefined && requested.data === undefined && requested.failure === null;
+  const resource = isExtending ? { ...requested, data: singleDayMatches, isLoadingMore: true } : requested;
   const entries = listCalendarEntries(useListedMatches(resource.data ?? [], filter), timeZone);
 
   // Spoiler protection can remove a whole page, and an empty list has no end to scroll to.
@@ -67,13 +73,19 @@ export function useCalendarScreen(): CalendarScreenState {
 
   function updateFilter(changes: Partial<CalendarFilter>): void {
     setStoredFilter(current => ({ ...current, ...changes }));
+    setSingleDayMatches(undefined);
     setOpenedSheet(null);
+  }
+
+  function showFollowingDays(): void {
+    updateFilter({ includesFollowingDays: true });
+    setSingleDayMatches(resource.data);
   }
 
   return {
     resource,
     entries,
-    listKey: JSON.stringify(matchFilter),
+    listKey: JSON.stringify([range.from, leagueIds, teamId, favouritesOnly]),
     filter,
     selectedDay,
     isSignedIn,
@@ -83,6 +95,7 @@ export function useCalendarScreen(): CalendarScreenState {
     setOpenedSheet,
     selectDay: day => updateFilter({ day: day === today ? null : day, includesFollowingDays: false }),
     updateFilter,
+    showFollowingDays,
     clearFilters: () => updateFilter(DEFAULT_CALENDAR_FILTER),
   };
 }

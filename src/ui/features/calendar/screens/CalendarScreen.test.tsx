@@ -137,6 +137,17 @@ describe('filters', () => {
     expect(await findListedCodes()).toEqual(['TGR', 'FOX', 'OWL']);
   });
 
+  it('keeps the day on screen while the following days load', async () => {
+    const app = await renderCalendar(matches);
+    await pressControl('tab', 'Tomorrow, Sunday 24 January');
+    app.api.setRoute('GET /matches', neverRespond);
+
+    await pressControl('button', 'Show following days');
+
+    expect(await findListedCodes()).toEqual(['TGR', 'FOX']);
+    expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+  });
+
   it('restores the following days when Today is picked', async () => {
     await renderCalendar(matches);
     await pressControl('tab', 'Tomorrow, Sunday 24 January');

@@ -59,7 +59,7 @@ export function CalendarScreen(): ReactElement {
               entries={entries}
               paging={resource}
               isSingleDay={calendar.isSingleDay}
-              onShowFollowingDays={() => updateFilter({ includesFollowingDays: true })}
+              onShowFollowingDays={calendar.showFollowingDays}
             />
           )
         }

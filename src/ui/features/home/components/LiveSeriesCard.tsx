@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -19,7 +19,10 @@ import { useOpenScreen } from '@ui/shared/navigation/useOpenScreen';
 import { RevealButton } from '@ui/shared/spoilers/RevealButton';
 import { spacing } from '@ui/shared/theme/tokens';
 
-export function LiveSeriesCard({ match: fullMatch, width }: { match: Match; width: number }): ReactElement {
+type Props = { match: Match; width: number };
+
+// React Compiler caches a mapped list as a whole, so one changed score would render every card.
+export const LiveSeriesCard = memo(function LiveSeriesCard({ match: fullMatch, width }: Props): ReactElement {
   const { t } = useTranslation();
   const openScreen = useOpenScreen();
   const { match, title, description, reveal } = useMatchView(fullMatch);
@@ -64,20 +67,23 @@ export function LiveSeriesCard({ match: fullMatch, width }: { match: Match; widt
       )}
     </Card>
   );
-}
+});
 
 function LiveTeam({ match, team }: { match: ShownMatch; team: Team | null }): ReactElement {
   const { t } = useTranslation();
+  // A tile without a logo already shows the code.
+  const field = team?.logoUrl === null ? 'name' : 'code';
   return (
     <View style={styles.team}>
       <LogoTile owner={team} size={52} isHidden={match.areTeamsHidden} />
       <Text
-        variant="bodyStrong"
+        variant={field === 'name' ? 'caption' : 'bodyStrong'}
+        numberOfLines={2}
         color={team ? 'text' : 'textMuted'}
         align="center"
         maxFontSizeMultiplier={1.4}
       >
-        {getTeamText(t, match, team, 'code')}
+        {getTeamText(t, match, team, field)}
       </Text>
     </View>
   );
@@ -87,9 +93,9 @@ const styles = StyleSheet.create({
   body: { flex: 1, gap: spacing.md, padding: spacing.md },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   stage: { flex: 1 },
-  teams: { flexDirection: 'row', alignItems: 'center' },
+  teams: { flexDirection: 'row' },
   team: { flex: 1, alignItems: 'center', gap: spacing.xs + 2 },
-  score: { minWidth: 96, alignItems: 'center' },
+  score: { minWidth: 84, alignItems: 'center', paddingTop: spacing.xs + 2 },
   // The button overlays the card, because a screen reader cannot reach nested controls.
   reveal: {
     position: 'absolute',

@@ -59,7 +59,7 @@ function WinTally({ teamA, teamB, meetings }: { teamA: Team; teamB: Team; meetin
       aria-label={`${caption}, ${teamA.name} ${winsA}, ${teamB.name} ${winsB}`}
       style={styles.tally}
     >
-      <View style={styles.row}>
+      <View style={[styles.row, styles.baseline]}>
         <WinCount count={winsA} />
         <Text variant="caption" color="textMuted" align="center" style={styles.caption}>
           {caption}
@@ -127,6 +127,7 @@ const styles = StyleSheet.create({
   card: { gap: spacing.md, padding: spacing.md + 2 },
   tally: { gap: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  baseline: { alignItems: 'baseline' },
   caption: { flex: 1 },
   wins: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
   form: { flex: 1, flexDirection: 'row' },

@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getDayKey } from '@domain/days';
+import { isCalledOff } from '@domain/matchContext';
+import type { Match } from '@domain/types';
 import { Text } from '@ui/shared/components/Text';
 import { getPhaseText } from '@ui/shared/match/matchText';
 import { SeriesScore } from '@ui/shared/match/SeriesScore';
@@ -15,12 +17,14 @@ import { useTimeFormatter } from '@ui/shared/time/useTimeFormatter';
 
 import { Countdown } from './Countdown';
 
-const MAX_LARGE_TIME_LENGTH = '~20:30'.length;
+const MAX_LARGE_TIME_LENGTH = '20:30'.length;
+
+type Props = { view: MatchView };
 
 /** The centre of the hero: the score or the time, the status, and always the local start time. */
-export function HeroStatus({ view }: { view: MatchView }): ReactElement {
+export function HeroStatus({ view }: Props): ReactElement {
   const isCompact = useIsCompact();
-  const { match, title, description, reveal } = view;
+  const { match, phase, title, description, reveal } = view;
   return (
     <View style={[styles.column, isCompact ? styles.compact : styles.regular]}>
       {match.isScoreHidden && (
@@ -29,13 +33,15 @@ export function HeroStatus({ view }: { view: MatchView }): ReactElement {
         </View>
       )}
       <View accessible role="summary" aria-label={description} style={styles.column}>
-        {match.status === 'scheduled' ? <UpcomingStatus view={view} /> : <SettledStatus view={view} />}
+        {match.status === 'scheduled' ? <TimeSummary view={view} /> : <ScoreSummary view={view} />}
       </View>
+      {phase === 'scheduled' && <Countdown startTime={match.startTime} />}
+      {match.status !== 'scheduled' && <StartCaption match={match} />}
     </View>
   );
 }
 
-function UpcomingStatus({ view: { match, phase } }: { view: MatchView }): ReactElement {
+function TimeSummary({ view: { match, phase } }: Props): ReactElement {
   const { t } = useTranslation();
   const { formatTime, formatDay } = useTimeFormatter();
   const time = `${phase === 'upNext' ? '~' : ''}${formatTime(match.startTime)}`;
@@ -49,9 +55,7 @@ function UpcomingStatus({ view: { match, phase } }: { view: MatchView }): ReactE
       <Text variant="smallStrong" align="center">
         {formatDay(match.startTime)}
       </Text>
-      {phase === 'scheduled' ? (
-        <Countdown startTime={match.startTime} />
-      ) : (
+      {phase !== 'scheduled' && (
         <Text variant="caption" color={phase === 'awaitingUpdate' ? 'warning' : 'primary'} align="center">
           {getPhaseText(t, match, phase)}
         </Text>
@@ -60,20 +64,15 @@ function UpcomingStatus({ view: { match, phase } }: { view: MatchView }): ReactE
   );
 }
 
-function SettledStatus({ view: { match, phase } }: { view: MatchView }): ReactElement {
+function ScoreSummary({ view: { match, phase } }: Props): ReactElement {
   const { t } = useTranslation();
   const isCompact = useIsCompact();
-  const { formatTime, formatDay, timeZone, today } = useTimeFormatter();
-  const { status, startTime } = match;
-  const time = formatTime(startTime);
-  const dayAndTime = t('match.dayAndTime', { day: formatDay(startTime), time });
-  const isCalledOff = status === 'postponed' || status === 'cancelled';
-  const isLiveSinceToday = status === 'live' && getDayKey(startTime, timeZone) === today;
+  const { status } = match;
   return (
     <>
       {!match.isScoreHidden && (
         <View style={styles.headline}>
-          {isCalledOff ? (
+          {isCalledOff(status) ? (
             <Text variant="display" color="textMuted">
               {t('common.match.vs')}
             </Text>
@@ -82,17 +81,28 @@ function SettledStatus({ view: { match, phase } }: { view: MatchView }): ReactEl
           )}
         </View>
       )}
-      {isCalledOff || status === 'live' ? (
+      {isCalledOff(status) || status === 'live' ? (
         <StatusPill status={status} />
       ) : (
         <Text variant="smallStrong" align="center">
           {getPhaseText(t, match, phase)}
         </Text>
       )}
-      <Text variant="caption" color="textMuted" align="center" style={isCalledOff && styles.calledOff}>
-        {isLiveSinceToday ? t('match.started', { time }) : dayAndTime}
-      </Text>
     </>
+  );
+}
+
+function StartCaption({ match: { status, startTime } }: { match: Match }): ReactElement {
+  const { t } = useTranslation();
+  const { formatTime, formatDay, timeZone, today } = useTimeFormatter();
+  const time = formatTime(startTime);
+  const isLiveSinceToday = status === 'live' && getDayKey(startTime, timeZone) === today;
+  return (
+    <Text variant="caption" color="textMuted" align="center" style={isCalledOff(status) && styles.calledOff}>
+      {isLiveSinceToday
+        ? t('match.started', { time })
+        : t('match.dayAndTime', { day: formatDay(startTime), time })}
+    </Text>
   );
 }
 

@@ -105,7 +105,7 @@ function HeroTeam({ match, side, showsStanding }: TeamProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  hero: { gap: spacing.md, marginTop: -spacing.xs },
+  hero: { gap: spacing.md, marginTop: spacing.xs },
   league: { maxWidth: '100%', alignSelf: 'center', alignItems: 'center', gap: spacing.xs },
   leagueName: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   leagueText: { flexShrink: 1 },

@@ -27,7 +27,7 @@ export const matchMessages = {
       upNext: 'It starts when the current {{league}} series ends, so the time is an estimate.',
       awaitingUpdate: 'The start time has passed, and no result has been reported yet.',
       noStream: 'No stream is listed for this match.',
-      undecided: 'The line-up is still to be decided.',
+      undecided: 'The match-up is still to be decided.',
     },
   },
   fr: {
