@@ -40,7 +40,7 @@ create table notification_events (
 create index notification_events_expiry_index on notification_events (expires_at);
 
 -- One row per event and recipient. Foreign keys would double the cost of a fan-out, so account
--- deletion and event expiry delete these rows explicitly, under the fan-out lock.
+-- deletion and event expiry delete these rows explicitly.
 create table notification_deliveries (
   event_id bigint not null,
   user_id uuid not null,

@@ -1,4 +1,4 @@
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { publishChange } from '../../src/db/changeFeed.js';
 import { DEFAULT_FEED_INTERVALS } from '../../src/feed/intervals.js';
 import { startWorker } from '../../src/jobs/worker.js';
@@ -155,5 +155,16 @@ describe('the limit on open streams', () => {
     firstStream.response.destroy();
 
     await expect.poll(async () => (await openEventStream(address)).response.statusCode).toBe(200);
+  });
+
+  it('applies to each client, also in a later window of the rate limit', async () => {
+    const { address } = await startApp({ environment: { RATE_LIMIT_PER_MINUTE: '1' } });
+    await openEventStream(address);
+    vi.setSystemTime(Date.now() + 61_000);
+    onTestFinished(() => void vi.useRealTimers());
+
+    const refusedStream = await openEventStream(address);
+
+    await expect.poll(refusedStream.getText).toContain('The limit of 1 open streams per client is reached');
   });
 });
