@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -25,7 +25,12 @@ type Props = {
   onPress?: () => void;
 };
 
-export function MatchRow({ match: fullMatch, detail = 'none', onPress }: Props): ReactElement {
+// React Compiler caches a mapped list as a whole, so without memo one changed match renders every row.
+export const MatchRow = memo(function MatchRow({
+  match: fullMatch,
+  detail = 'none',
+  onPress,
+}: Props): ReactElement {
   const openScreen = useOpenScreen();
   const view = useMatchView(fullMatch);
   const { match } = view;
@@ -55,7 +60,7 @@ export function MatchRow({ match: fullMatch, detail = 'none', onPress }: Props):
       )}
     </View>
   );
-}
+});
 
 function MatchRowSide({ match, side }: { match: ShownMatch; side: 'A' | 'B' }): ReactElement {
   const { t } = useTranslation();

@@ -37,7 +37,7 @@ function getCaption(t: TFunction, { view: { match, phase }, detail }: Props, day
     case 'cancelled':
       return league || bestOf;
     default:
-      return phaseText;
+      return joinDetails(phaseText, league);
   }
 }
 

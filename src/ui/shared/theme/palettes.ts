@@ -8,7 +8,7 @@ const fixedColors = {
   onTileDark: '#CBD5E1',
   video: '#000000',
   scrim: '#020617',
-  neutralAccent: '#64748B',
+  neutralAccent: '#5B8DEF',
   transparent: 'transparent',
 };
 
