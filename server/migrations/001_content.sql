@@ -111,7 +111,7 @@ create table teams (
   foreign key (league_id, region) references leagues (id, region) on update cascade
 );
 
-create index teams_league_index on teams (league_id, name);
+create index teams_league_index on teams (league_id, id);
 create index teams_name_index on teams (search_name);
 create index teams_search_index on teams using gin (search_bigrams) with (fastupdate = off);
 
