@@ -29,15 +29,17 @@ export async function insertDeliveries(
   userIds: string[] | null = null,
 ): Promise<void> {
   // Statistics know nothing of a new event, so an anti-join can get a quadratic plan; `except` cannot.
-  // Rows in key order make the insert about twice as fast.
+  // One in-memory sort serves both `except` and the key order, which makes the insert about twice as fast.
+  await db.query("set local enable_hashagg = off; set local work_mem = '32MB'");
   await db.query(
-    `with pending as materialized (
+    `with event as materialized (
+       select * from (${buildCurrentEventsSql('$2::timestamptz')}) current_event where id = $1
+     ), pending as materialized (
        select array(
                 select recipient.user_id
-                  from (${buildCurrentEventsSql('$2::timestamptz')}) event
+                  from event
                  cross join lateral (${RECIPIENTS_SQL}) recipient
-                 where event.id = $1
-                   and recipient.lead_min >= event.due_lead_min
+                 where recipient.lead_min >= event.due_lead_min
                    and ($3::uuid[] is null or recipient.user_id = any($3))
                 except
                 select user_id

@@ -15,7 +15,7 @@ export interface PushBatch {
   devices: PushDevice[];
 }
 
-/** The place to attach APNs or FCM. */
+/** The extension point for APNs or FCM. */
 export interface PushDelivery {
   /**
    * `db` is the transaction that marks the batch as sent, so what is done through it happens exactly once.

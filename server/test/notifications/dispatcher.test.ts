@@ -69,7 +69,7 @@ describe('the dispatcher', () => {
       `insert into notification_deliveries
        select event.id, (select id from users order by id offset 1250 limit 1), now()
          from notification_events event`,
-      'with pending as%',
+      'with event as materialized%',
     ],
     [
       'between sending a batch and recording it',
