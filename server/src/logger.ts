@@ -1,5 +1,6 @@
 import { destination, pino, type DestinationStream, type Logger } from 'pino';
 
+const FLUSH_DELAY_MS = 50;
 const EMAIL_ADDRESS = /[^\s<>"'(),:;/]{1,64}@[^\s<>"'(),:;/]+/g;
 
 /**
@@ -17,11 +18,25 @@ function serializeError(error: unknown): Record<string, unknown> {
   };
 }
 
-/** Writes JSON lines, by default to standard output in batches of about 4 KB or 100 ms. */
-export function createLogger(
-  level: string,
-  stream: DestinationStream = destination({ sync: false, minLength: 4096, periodicFlush: 100 }),
-): Logger {
+/** Joins lines into one write to standard output. Pino's own buffer measures its whole content on every line. */
+function createBatchingStream(): DestinationStream {
+  const output = destination();
+  const lines: string[] = [];
+
+  function flushLines(): void {
+    if (lines.length > 0) output.write(lines.splice(0).join(''));
+  }
+
+  process.once('exit', flushLines);
+  return {
+    write(line) {
+      if (lines.push(line) === 1) setTimeout(flushLines, FLUSH_DELAY_MS).unref();
+    },
+  };
+}
+
+/** Writes JSON lines. */
+export function createLogger(level: string, stream = createBatchingStream()): Logger {
   return pino(
     {
       level,

@@ -19,12 +19,16 @@ export async function listTeamPage(
     db,
     `select ${buildTeamJson('teams')}
        from leagues
-       join teams
-         on teams.league_id = leagues.id
-        and teams.id = any (coalesce(
-              (select array_agg(team_id) from standings where split_id = leagues.current_split_id),
-              (select array_agg(id) from teams where league_id = leagues.id)))
-      where ($1::text[] is null or leagues.id = any ($1))
+      cross join lateral (
+              select *
+                from teams
+               where id = any (coalesce(
+                       (select array_agg(team_id) from standings where split_id = leagues.current_split_id),
+                       (select array_agg(id) from teams where league_id = leagues.id)))
+                 and league_id = leagues.id
+               order by search_name) teams
+      where leagues.kind = 'regional'
+        and ($1::text[] is null or leagues.id = any ($1))
         and ($2::text is null or (leagues.position, teams.search_name, teams.id) > (
               select leagues.position, teams.search_name, teams.id
                 from teams
