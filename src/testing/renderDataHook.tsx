@@ -10,7 +10,7 @@ import type { DeviceOptions } from './fakeDevice';
 import { advanceTime, launchElement } from './launchElement';
 
 /** Long enough for every request and notification that needs no timeout, backoff or debounce. */
-export const SETTLE_TIME_MS = 50;
+const SETTLE_TIME_MS = 50;
 
 /** Runs `useValue` under the real data layer, without the app's screens. */
 export async function renderDataHook<Value>(useValue: () => Value, options: DeviceOptions = {}) {

@@ -1,6 +1,7 @@
 import type { Session } from '@domain/types';
 
 import type { DataLayer } from '../dataContext';
+import { revocationQueued } from '../store/revocations';
 import { passwordSet, selectSession, sessionEnded } from '../store/session';
 
 function requireSession({ store }: DataLayer): Session {
@@ -17,14 +18,11 @@ export async function savePassword(
   dataLayer.store.dispatch(passwordSet());
 }
 
-/** Discards the session and its queue at once, with or without a connection. */
-export function signOut({ store, getApi }: DataLayer): void {
+/** Discards the session and its queue at once. The server is told as soon as it can be reached. */
+export function signOut({ store }: DataLayer): void {
   const session = selectSession(store.getState());
   if (!session) return;
-  // If this request fails, the server's session expires unused: no copy of its token remains.
-  getApi(session.token)
-    .POST('/auth/logout')
-    .catch(() => undefined);
+  store.dispatch(revocationQueued(session.token));
   store.dispatch(sessionEnded({ userId: session.user.userId, reason: 'signed-out' }));
 }
 

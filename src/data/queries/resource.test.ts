@@ -1,7 +1,9 @@
 import { buildHome, buildMatch, buildNewsItem, buildPage, buildTeamDetail } from '@testing/builders';
 import { fail, neverRespond } from '@testing/fakeResponses';
 import { advanceTime } from '@testing/launchElement';
+import { renderApp } from '@testing/renderApp';
 import { renderDataHook } from '@testing/renderDataHook';
+import { pressControl } from '@testing/userActions';
 
 import { useHome } from './home';
 import { useNewsList } from './news';
@@ -35,6 +37,16 @@ describe('polling', () => {
 
     expect(app.api.getRequests('GET /home').map(request => request.status)).toEqual([200, 304]);
     expect(app.getRenderCount()).toBe(renderCount);
+  });
+
+  it('does not poll while another screen covers Home', async () => {
+    const app = await renderApp();
+    await pressControl('Account');
+    const requestCount = app.api.getRequests('GET /home').length;
+
+    await advanceTime(65_000);
+
+    expect(app.api.getRequests('GET /home')).toHaveLength(requestCount);
   });
 
   it('does not poll in the background', async () => {

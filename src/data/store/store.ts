@@ -12,10 +12,18 @@ import {
 import { clockSlice } from './clock';
 import { preferencesSlice } from './preferences';
 import { queueSlice } from './queue';
+import { revocationsSlice } from './revocations';
 import { sessionSlice } from './session';
 import { signInSlice } from './signIn';
 
-const reducer = combineSlices(clockSlice, preferencesSlice, queueSlice, sessionSlice, signInSlice);
+const reducer = combineSlices(
+  clockSlice,
+  preferencesSlice,
+  queueSlice,
+  revocationsSlice,
+  sessionSlice,
+  signInSlice,
+);
 
 export type StoreState = ReturnType<typeof reducer>;
 export type StoreDispatch = ThunkDispatch<StoreState, undefined, UnknownAction>;

@@ -31,6 +31,7 @@ export const storedSliceSchemas: { [Name in keyof StoreState]: z.ZodType<StoreSt
     z.string(),
     z.array(z.object({ target: targetSchema, isActive: z.boolean(), changedAt: z.number() })),
   ),
+  revocations: z.array(z.string()),
   session: z.object({
     current: z
       .object({

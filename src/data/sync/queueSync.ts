@@ -4,11 +4,13 @@ import { getBackoffDelayMs } from '../backoff';
 import type { DataLayer } from '../dataContext';
 import { subscribeToDeviceState } from '../deviceState';
 import { changeQueued } from '../store/queue';
+import { revocationQueued } from '../store/revocations';
 import { sessionStarted } from '../store/session';
 import { subscribeToAction } from '../store/store';
 import { flushQueue } from './flushQueue';
+import { flushRevocations } from './flushRevocations';
 
-/** Flushes the queue at launch, after each change, sign-in or reconnection, and with backoff after a failure. */
+/** Sends queued changes and sign-outs at launch, when one is added, on reconnection and with backoff. */
 export function startQueueSync(dataLayer: DataLayer): () => void {
   let failureCount = 0;
   let timer: ReturnType<typeof setTimeout> | undefined;
@@ -20,13 +22,15 @@ export function startQueueSync(dataLayer: DataLayer): () => void {
   }
 
   async function runFlush(): Promise<void> {
-    if (await flushQueue(dataLayer)) failureCount = 0;
+    const results = await Promise.all([flushQueue(dataLayer), flushRevocations(dataLayer)]);
+    if (results.every(Boolean)) failureCount = 0;
     else scheduleFlush(getBackoffDelayMs(failureCount++));
   }
 
   const stopFunctions = [
     subscribeToAction(dataLayer.store, changeQueued, () => scheduleFlush()),
     subscribeToAction(dataLayer.store, sessionStarted, () => scheduleFlush()),
+    subscribeToAction(dataLayer.store, revocationQueued, () => scheduleFlush()),
     subscribeToDeviceState(() => scheduleFlush()),
   ];
   scheduleFlush();

@@ -39,6 +39,7 @@ export function SignInForm({ heading }: { heading: ReactNode }): ReactElement {
       <CredentialField
         control={control}
         name="email"
+        isOnSurface
         label={t('auth.email')}
         error={isEmailError ? errorText : undefined}
         inputMode="email"
@@ -53,6 +54,7 @@ export function SignInForm({ heading }: { heading: ReactNode }): ReactElement {
       <PasswordField
         control={control}
         name="password"
+        isOnSurface
         label={t('auth.password')}
         error={isPasswordError ? errorText : undefined}
         isNew={intent === 'sign-up'}

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildFavourite, buildNotificationPrefs, buildTeamDetail, buildUser } from '@testing/builders';
 import { fail } from '@testing/fakeResponses';
@@ -97,6 +97,16 @@ describe('signing out', () => {
 
     expect(screen.getByLabelText('Email')).toBeOnTheScreen();
     expect(app.api.getRequests('POST /auth/logout')).toMatchObject([{ token: expect.any(String) }]);
+  });
+
+  it('ends it at the next launch when the phone was offline', async () => {
+    const first = await renderApp('account', { user, isOnline: false });
+    await pressControl('Sign out');
+
+    const app = await renderApp('account', await first.kill());
+
+    await waitFor(() => expect(app.api.getRequests('POST /auth/logout')).toHaveLength(1));
+    expect(screen.getByLabelText('Email')).toBeOnTheScreen();
   });
 
   it('sends an unsent change first', async () => {

@@ -97,7 +97,7 @@ export const accountMessages = {
     options: { system: 'Système', light: 'Clair', dark: 'Sombre' },
     spoilers: {
       title: 'Masquer les spoilers',
-      hint: 'Touchez un score pour le voir',
+      hint: 'Touchez pour révéler',
       screenTitle: 'Spoilers',
       leagues: 'Ligues à masquer',
       all: 'Toutes',

@@ -73,7 +73,7 @@ export const authMessages = {
     newPassword: 'Nouveau mot de passe',
     currentPassword: 'Mot de passe actuel',
     passwordRule: 'Au moins {{min}} caractères',
-    sendLink: { 'sign-in': 'Recevoir un lien de connexion', 'sign-up': 'Recevoir un lien d’inscription' },
+    sendLink: { 'sign-in': 'Connexion par lien', 'sign-up': 'Inscription par lien' },
     prompt: {
       title: 'Votre compte Laneside',
       hint: 'Suivez vos équipes et recevez leurs alertes.',
@@ -139,7 +139,7 @@ export const authMessages = {
     newPassword: 'Nueva contraseña',
     currentPassword: 'Contraseña actual',
     passwordRule: 'Al menos {{min}} caracteres',
-    sendLink: { 'sign-in': 'Enviarme un enlace de acceso', 'sign-up': 'Enviarme un enlace de registro' },
+    sendLink: { 'sign-in': 'Entrar con un enlace', 'sign-up': 'Registro con un enlace' },
     prompt: {
       title: 'Tu cuenta de Laneside',
       hint: 'Sigue a tus equipos y recibe sus avisos.',
