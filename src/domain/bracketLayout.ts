@@ -23,7 +23,7 @@ type Side = 'upper' | 'lower';
 /** A match and, as children, the matches whose winners play it. */
 type Tree = { match: KnockoutMatch; side: Side; height: number; children: Tree[] };
 
-export const HEADING_ROW_SPAN = 0.4;
+const HEADING_ROW_SPAN = 0.4;
 
 function getSourceIds(match: KnockoutMatch, outcome: 'winner' | 'loser'): string[] {
   return match.sources.filter(source => source.outcome === outcome).map(source => source.matchId);

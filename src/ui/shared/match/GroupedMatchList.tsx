@@ -5,13 +5,15 @@ import type { MatchGroup } from '@domain/matchGroups';
 import type { Match } from '@domain/types';
 
 import { CardSegment } from '../components/Card';
+import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
+import { Touchable } from '../components/Touchable';
 import { PagedList } from '../layout/PagedList';
 import { spacing } from '../theme/tokens';
 import { MatchRow } from './MatchRow';
 import type { MatchRowDetail } from './MatchRowCentre';
 
-type Heading = { title: string; subtitle: string };
+type Heading = { title: string; subtitle: string; onPress?: () => void };
 type Row = { match: Match; heading: Heading | null; isLast: boolean };
 
 type Props = {
@@ -46,16 +48,7 @@ export function GroupedMatchList({ groups, getHeading, detail, paging, footer }:
 function GroupRow({ match, heading, isLast, detail }: Row & { detail: MatchRowDetail }): ReactElement {
   return (
     <View style={isLast && styles.lastRow}>
-      {heading && (
-        <View style={styles.heading}>
-          <Text variant="title" role="heading">
-            {heading.title}
-          </Text>
-          <Text variant="small" color="textMuted" style={styles.subtitle}>
-            {heading.subtitle}
-          </Text>
-        </View>
-      )}
+      {heading && <GroupHeading {...heading} />}
       <CardSegment isFirst={heading !== null} isLast={isLast}>
         <MatchRow match={match} detail={detail} />
       </CardSegment>
@@ -63,14 +56,36 @@ function GroupRow({ match, heading, isLast, detail }: Row & { detail: MatchRowDe
   );
 }
 
+function GroupHeading({ title, subtitle, onPress }: Heading): ReactElement {
+  const text = (
+    <View style={styles.heading}>
+      <Text variant="title" role="heading">
+        {title}
+      </Text>
+      <Text variant="small" color="textMuted" style={styles.subtitle}>
+        {subtitle}
+      </Text>
+    </View>
+  );
+  if (!onPress) return <View style={styles.headingRow}>{text}</View>;
+  return (
+    <Touchable role="link" label={`${title}, ${subtitle}`} onPress={onPress} style={styles.link}>
+      {text}
+      <Icon name="chevron-right" size={22} color="textMuted" />
+    </Touchable>
+  );
+}
+
 const styles = StyleSheet.create({
   heading: {
+    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
     columnGap: spacing.sm,
-    paddingBottom: spacing.sm,
   },
+  headingRow: { flexDirection: 'row', paddingBottom: spacing.sm },
+  link: { flexDirection: 'row', alignItems: 'center' },
   subtitle: { flexShrink: 1 },
   lastRow: { paddingBottom: spacing.xl },
 });

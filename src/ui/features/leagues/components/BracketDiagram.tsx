@@ -29,9 +29,10 @@ function getConnectorPath({ from, to }: BracketLayout['connectors'][number]): st
   ].join('');
 }
 
-// Under the headings of a double-elimination bracket, the provider's "Upper bracket final" is the "Final".
+// Under the headings of a double-elimination bracket, "Upper bracket semifinal 1" is shortened to fit.
+// The finals keep their side, since the headings have scrolled away by their column.
 function getRoundLabel(round: string | null, hasHeadings: boolean): string {
-  const label = (hasHeadings ? round?.replace(/^(upper|lower) bracket /i, '') : round) ?? '';
+  const label = (hasHeadings ? round?.replace(/^(upper|lower) bracket (?!final)/i, '') : round) ?? '';
   return label.charAt(0).toUpperCase() + label.slice(1);
 }
 

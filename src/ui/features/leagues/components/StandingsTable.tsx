@@ -149,7 +149,7 @@ const useStyles = createStylesHook(colors => ({
     backgroundColor: colors.primary,
   },
   fill: { flex: 1 },
-  name: { flex: 1, paddingLeft: spacing.sm },
+  name: { flex: 1, paddingLeft: spacing.sm, paddingRight: 2 },
   cell: { fontVariant: ['tabular-nums'] },
   form: { width: 74, alignItems: 'flex-end' },
 }));

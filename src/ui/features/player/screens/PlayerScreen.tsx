@@ -7,11 +7,10 @@ import { Text } from '@ui/shared/components/Text';
 import { FavouriteStar } from '@ui/shared/follow/FavouriteStar';
 import { HeroScreen } from '@ui/shared/layout/HeroScreen';
 import { ProfileBanner, ProfileBannerSkeleton } from '@ui/shared/layout/ProfileBanner';
-import { MatchListSection } from '@ui/shared/match/MatchListSection';
+import { TeamMatchSection } from '@ui/shared/match/TeamMatchSection';
 import type { ScreenProps } from '@ui/shared/navigation/routes';
 import { NewsListSection } from '@ui/shared/news/NewsListSection';
 import { OmittedMatchesNote } from '@ui/shared/spoilers/OmittedMatchesNote';
-import { EmptySection } from '@ui/shared/states/EmptySection';
 import { MessageState } from '@ui/shared/states/MessageState';
 import { SkeletonBlock, SkeletonRows } from '@ui/shared/states/Skeleton';
 import { radii } from '@ui/shared/theme/tokens';
@@ -48,14 +47,12 @@ export function PlayerScreen({ route }: ScreenProps<'Player'>): ReactElement {
           {team ? (
             <>
               <CurrentTeamCard team={team} standing={standing} />
-              {recentMatches.length === 0 && (
-                <EmptySection
-                  title={t('player.recentMatches')}
-                  icon="scoreboard-outline"
-                  message={t('player.noMatches', { team: team.name })}
-                />
-              )}
-              <MatchListSection title={t('player.recentMatches')} matches={recentMatches} detail="day" />
+              <TeamMatchSection
+                title={t('player.recentMatches')}
+                matches={recentMatches}
+                team={team}
+                emptyMessage={t('player.noMatches', { team: team.name })}
+              />
               <OmittedMatchesNote homeLeagueId={team.leagueId} />
             </>
           ) : (

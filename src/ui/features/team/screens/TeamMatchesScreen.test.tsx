@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildMatch, buildPage } from '@testing/builders';
+import { buildLeagueDetail, buildMatch, buildPage } from '@testing/builders';
 import { fail, neverRespond } from '@testing/fakeResponses';
 import { buildPlayoffs, foxes, ravens, wolves } from '@testing/knockoutBuilders';
 import { renderApp } from '@testing/renderApp';
@@ -60,6 +60,16 @@ it('loads the previous split at the end of the list', async () => {
   fireEvent(await screen.findByText('Winter 2027'), 'endReached');
 
   expect(await screen.findByText('Autumn 2026')).toBeOnTheScreen();
+});
+
+it('opens the league of a group of matches', async () => {
+  await renderApp('teams/wolves/results', {
+    routes: { 'GET /matches': page, 'GET /leagues/lec': buildLeagueDetail() },
+  });
+
+  fireEvent.press(await screen.findByRole('link', { name: 'LEC, Winter 2027' }));
+
+  expect(await screen.findByRole('tab', { name: 'Standings' })).toBeOnTheScreen();
 });
 
 it('says when the team has no upcoming match', async () => {

@@ -16,7 +16,7 @@ import { useTeamMatchesScreen } from '../hooks/useTeamMatchesScreen';
 export function TeamMatchesScreen({ route }: ScreenProps<'TeamMatches'>): ReactElement {
   const { t } = useTranslation();
   const { list } = route.params;
-  const { resource, team, splitGroups } = useTeamMatchesScreen(route.params);
+  const { resource, team, splitGroups, openLeague } = useTeamMatchesScreen(route.params);
   const note = <OmittedMatchesNote homeLeagueId={team?.leagueId ?? null} />;
   return (
     <DetailScreen title={joinDetails(team?.name, t(`team.${list}.title`))}>
@@ -34,7 +34,11 @@ export function TeamMatchesScreen({ route }: ScreenProps<'TeamMatches'>): ReactE
           ) : (
             <GroupedMatchList
               groups={splitGroups}
-              getHeading={({ matches: [match] }) => ({ title: match.league.code, subtitle: match.splitName })}
+              getHeading={({ matches: [match] }) => ({
+                title: match.league.code,
+                subtitle: match.splitName,
+                onPress: () => openLeague(match.leagueId),
+              })}
               detail="day"
               paging={resource}
               footer={note}

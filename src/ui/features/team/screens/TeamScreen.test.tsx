@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import {
+  buildLeague,
   buildLeagueDetail,
   buildMatch,
   buildNewsItem,
@@ -77,7 +78,7 @@ it.each([
 
 it.each([
   'The next match is not scheduled yet.',
-  'The roster has not been announced.',
+  'No players are listed yet.',
   'Finished matches appear here.',
 ])('says "%s" for a team without data', async message => {
   await renderApp('teams/wolves', { routes: { 'GET /teams/wolves': buildTeamDetail() } });
@@ -91,6 +92,15 @@ it('shows only the code of a team from another region', async () => {
 
   expect(await screen.findByText('WLF')).toBeOnTheScreen();
   expect(screen.queryByRole('link', { name: 'LEC' })).toBeNull();
+});
+
+it('names the event of a match outside the home league', async () => {
+  const match = buildMatch({ league: buildLeague({ code: 'MSI', kind: 'international' }), stage: 'Play-in' });
+  await renderApp('teams/wolves', {
+    routes: { 'GET /teams/wolves': buildTeamDetail({ upcomingMatches: [match] }) },
+  });
+
+  expect(await screen.findByRole('link', { name: 'MSI, Play-in' })).toBeOnTheScreen();
 });
 
 it('says when the team does not exist', async () => {

@@ -5,11 +5,10 @@ import { CalendarFeedButton } from '@ui/shared/calendarFeed/CalendarFeedButton';
 import { FavouriteStar } from '@ui/shared/follow/FavouriteStar';
 import { HeroScreen } from '@ui/shared/layout/HeroScreen';
 import { ProfileBannerSkeleton } from '@ui/shared/layout/ProfileBanner';
-import { MatchListSection } from '@ui/shared/match/MatchListSection';
+import { TeamMatchSection } from '@ui/shared/match/TeamMatchSection';
 import type { ScreenProps } from '@ui/shared/navigation/routes';
 import { NewsListSection } from '@ui/shared/news/NewsListSection';
 import { OmittedMatchesNote } from '@ui/shared/spoilers/OmittedMatchesNote';
-import { EmptySection } from '@ui/shared/states/EmptySection';
 import { SkeletonBlock, SkeletonRows } from '@ui/shared/states/Skeleton';
 import { radii } from '@ui/shared/theme/tokens';
 
@@ -42,32 +41,20 @@ export function TeamScreen({ route }: ScreenProps<'Team'>): ReactElement {
         <>
           <TeamBanner team={team} />
           <TeamRecordCard team={team} />
-          {upcomingMatches.length === 0 && (
-            <EmptySection
-              title={t('team.upcoming.title')}
-              icon="calendar-blank-outline"
-              message={t('team.upcoming.emptyHint')}
-            />
-          )}
-          <MatchListSection
+          <TeamMatchSection
             title={t('team.upcoming.title')}
             action={{ label: t('common.seeAll'), onPress: () => openMatchList('upcoming') }}
             matches={upcomingMatches}
-            detail="day"
+            team={team}
+            emptyMessage={t('team.upcoming.emptyHint')}
           />
           <RosterSection players={team.roster} accentColor={team.accentColor} />
-          {recentResults.length === 0 && (
-            <EmptySection
-              title={t('team.recentResults')}
-              icon="scoreboard-outline"
-              message={t('team.results.emptyHint')}
-            />
-          )}
-          <MatchListSection
+          <TeamMatchSection
             title={t('team.recentResults')}
             action={{ label: t('common.seeAll'), onPress: () => openMatchList('results') }}
             matches={recentResults}
-            detail="day"
+            team={team}
+            emptyMessage={t('team.results.emptyHint')}
           />
           <OmittedMatchesNote homeLeagueId={team.leagueId} />
           <NewsListSection title={t('team.news')} items={team.news} />

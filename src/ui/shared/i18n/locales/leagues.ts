@@ -66,10 +66,10 @@ export const leaguesMessages = {
       wins: 'V',
       losses: 'D',
       spokenRow:
-        '{{rank}}, {{team}}, victoires : {{wins}}, défaites : {{losses}}, différence de manches : {{gameDiff}}',
+        '{{rank}}, {{team}}, victoires : {{wins}}, défaites : {{losses}}, différence de parties : {{gameDiff}}',
       favourite: 'favori',
       footnote:
-        'Classement par séries gagnées, puis par différence de manches (+/−). Le départage officiel peut différer.',
+        'Classement par séries gagnées, puis par différence de parties (+/−). Le départage officiel peut différer.',
       emptyTitle: 'Pas de classement',
       emptyHint: 'Il apparaît quand ce segment compte des matchs de saison régulière.',
       hiddenTitle: 'Classement masqué',

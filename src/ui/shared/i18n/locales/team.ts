@@ -5,7 +5,7 @@ export const teamMessages = {
     summary: 'standing and form',
     summaryHidden: 'Standing and form hidden',
     roster: 'Roster',
-    noRoster: 'The roster has not been announced.',
+    noRoster: 'No players are listed yet.',
     news: 'In the news',
     recentResults: 'Recent results',
     omittedMatches: 'Playoff matches that would give away a result are left out. Find them in the bracket.',
@@ -22,7 +22,7 @@ export const teamMessages = {
     summary: 'le classement et la forme',
     summaryHidden: 'Classement et forme masqués',
     roster: 'Effectif',
-    noRoster: 'L’effectif n’a pas été annoncé.',
+    noRoster: 'Aucun joueur n’est encore indiqué.',
     news: 'Dans l’actualité',
     recentResults: 'Derniers résultats',
     omittedMatches:
@@ -44,7 +44,7 @@ export const teamMessages = {
     summary: 'la posición y la racha',
     summaryHidden: 'Posición y racha ocultas',
     roster: 'Plantilla',
-    noRoster: 'La plantilla no se ha anunciado.',
+    noRoster: 'Aún no figura ningún jugador.',
     news: 'En las noticias',
     recentResults: 'Últimos resultados',
     omittedMatches:
