@@ -92,13 +92,6 @@ const styles = StyleSheet.create({
   mirrored: { flexDirection: 'row-reverse' },
   team: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm - 1 },
   stackedTeam: { minWidth: 44, alignItems: 'center', gap: 2 },
-  reveal: {
-    position: 'absolute',
-    inset: 0,
-    bottom: spacing.lg + 2,
-    alignItems: 'center',
-    justifyContent: 'center',
-    pointerEvents: 'box-none',
-  },
+  reveal: { position: 'absolute', top: 0, alignSelf: 'center' },
   bell: { position: 'absolute', top: 0, right: 0, bottom: 0, justifyContent: 'center' },
 });
