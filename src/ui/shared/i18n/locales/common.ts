@@ -231,7 +231,7 @@ export const commonMessages = {
       completed: 'Finalizado',
       postponed: 'Aplazado',
       cancelled: 'Cancelado',
-      upNext: 'A continuación',
+      upNext: 'Siguiente',
       startingSoon: 'Empieza pronto',
       awaitingUpdate: 'Sin novedades',
     },
