@@ -42,6 +42,8 @@ module.exports = defineConfig([
   ]),
   expoConfig,
   {
+    // The compiler checks imports from packages, and parsing them here would take minutes.
+    settings: { 'import/ignore': ['node_modules'] },
     rules: {
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-named-as-default': 'off',
@@ -56,8 +58,6 @@ module.exports = defineConfig([
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
-      // The compiler reports these, without parsing every imported package a second time.
-      'import/namespace': 'off',
     },
   },
   {
@@ -101,6 +101,8 @@ module.exports = defineConfig([
     files: ['src/**/*.test.*', 'src/testing/**'],
     rules: { 'import/no-restricted-paths': ['error', { basePath: __dirname, zones: [toolingZone] }] },
   },
+  // Playwright requires a fixture's first parameter to be an object pattern, even an empty one.
+  { files: ['e2e/**'], rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] } },
   { files: ['*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   { files: ['jest.setup.js'], languageOptions: { globals: { jest: 'readonly' } } },
 ]);
