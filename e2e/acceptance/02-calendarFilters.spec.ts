@@ -4,7 +4,7 @@ import { addMatch } from '../../dev/feed/control/commands';
 import { DAY_MS, MINUTE_MS } from '../../dev/feed/season/time';
 import { listMatches } from '../../dev/feed/state';
 import { PHONE_OPTIONS } from '../support/browser';
-import { getTab, listMatchTitles } from '../support/phone';
+import { getTab, listMatchTitles, setAppTime } from '../support/phone';
 import { waitForIngest } from '../support/server';
 import { test } from '../support/test';
 
@@ -34,7 +34,7 @@ test("LCK and tomorrow list only LCK matches between tomorrow's local midnights"
     )
     .sort((first, second) => first.scheduledAt - second.scheduledAt)
     .map(({ teams }) => `${teams[0]?.name ?? 'TBD'} vs ${teams[1]?.name ?? 'TBD'}`);
-  await page.clock.setSystemTime(noon);
+  await setAppTime(page, stack, noon);
   await page.goto('/calendar');
 
   await page.getByRole('checkbox', { name: 'LCK' }).click();

@@ -4,6 +4,7 @@ import {
   getButton,
   getText,
   goOffline,
+  goOnline,
   OFFLINE_BANNER_PATTERN,
   signIn,
   waitForStoredText,
@@ -26,7 +27,6 @@ test('offline, Standings shows the cached table under the banner', async ({ page
 
 test('a player starred offline shows at once, survives a restart and syncs after reconnecting', async ({
   page,
-  context,
   stack,
 }) => {
   const fan = await createFan(stack);
@@ -40,7 +40,7 @@ test('a player starred offline shows at once, survives a restart and syncs after
   await page.reload();
   await expect(getButton(page, 'Remove Kestrel from favourites')).toBeVisible();
   expect(await listFavouriteIds(stack, fan)).toEqual([]);
-  await context.setOffline(false);
+  await goOnline(page, stack);
 
   await expect.poll(() => listFavouriteIds(stack, fan)).toEqual([PLAYER_ID]);
   await expect(getText(page, OFFLINE_BANNER_PATTERN)).toBeHidden();

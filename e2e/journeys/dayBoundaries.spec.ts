@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { addMatch } from '../../dev/feed/control/commands';
 import { HOUR_MS, MINUTE_MS } from '../../dev/feed/season/time';
-import { getTab, listMatchTitles } from '../support/phone';
+import { getTab, listMatchTitles, setAppTime } from '../support/phone';
 import { waitForIngest } from '../support/server';
 import { test } from '../support/test';
 
@@ -32,7 +32,7 @@ for (const { timezoneId, start, hourCount } of DAYS) {
         addMatchAt(['KRK', 'OWL'], dayEnd - MINUTE_MS),
         addMatchAt(['STG', 'VKG'], dayEnd),
       ]);
-      await page.clock.setSystemTime(dayStart - 12 * HOUR_MS);
+      await setAppTime(page, stack, dayStart - 12 * HOUR_MS);
       await page.goto('/calendar');
 
       await getTab(page, /^Tomorrow/).click();

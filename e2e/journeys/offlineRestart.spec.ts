@@ -20,7 +20,8 @@ for (const { name, parentPath, getLink, apiPathPattern, getContent } of CONTENT_
       ),
       getLink(page).click(),
     ]);
-    await waitForStoredText(page, JSON.stringify(await response.json()));
+    const body = await response.json();
+    await waitForStoredText(page, JSON.stringify(body.items ?? body));
     await goOffline(page, stack);
 
     await page.reload();

@@ -6,8 +6,14 @@ import { prepareShowcase } from '../scenes/showcase';
 import { startStack } from '../support/stack';
 
 const MIN_TARGET_SIZE = 44;
-// The browser logs every failed request by itself, and several scenes fail some on purpose.
-const BROWSER_MESSAGE_PATTERN = /^Failed to load resource/;
+const THIRD_PARTY_MESSAGE_PATTERNS = [
+  // The browser logs every failed request, and several scenes fail some on purpose.
+  /^Failed to load resource/,
+  // FlashList's sticky headers ask for the native driver, which react-native-web lacks.
+  /^Animated: `useNativeDriver` is not supported/,
+  // From findNodeHandle.web.ts in @gorhom/bottom-sheet, which phones do not run.
+  /^could not find scrollable ref!/,
+];
 
 const test = baseTest.extend({
   showcase: [
@@ -26,7 +32,8 @@ function recordActivity(page) {
   page.on('pageerror', error => activity.messages.push(error.message));
   page.on('console', message => {
     const isProblem = ['error', 'warning'].includes(message.type());
-    if (isProblem && !BROWSER_MESSAGE_PATTERN.test(message.text())) activity.messages.push(message.text());
+    const isOurs = !THIRD_PARTY_MESSAGE_PATTERNS.some(pattern => pattern.test(message.text()));
+    if (isProblem && isOurs) activity.messages.push(message.text());
   });
   page.on('request', request => {
     // The stream page, in its own frame, is the one place that may contact Twitch.

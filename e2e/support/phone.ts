@@ -17,10 +17,39 @@ export async function setNotificationPermission(page: Page, permission: 'granted
   await page.addInitScript(value => (localStorage['preview:permission'] ??= value), permission);
 }
 
-/** Disconnects the phone. The app's own files still load, because a phone has them installed. */
-export async function goOffline(page: Page, { previewUrl }: Stack): Promise<void> {
-  await page.route(`${previewUrl}/**`, async route => route.fulfill({ response: await route.fetch() }));
-  await page.context().setOffline(true);
+/** Runs in the page. It uses storage so that the state outlasts a reload. */
+function reportConnectivity(eventType?: 'online' | 'offline'): void {
+  Object.defineProperty(navigator, 'onLine', {
+    configurable: true,
+    get: () => sessionStorage.connectivity !== 'offline',
+  });
+  if (!eventType) return;
+  sessionStorage.connectivity = eventType;
+  window.dispatchEvent(new Event(eventType));
+}
+
+/** Playwright's own offline mode would also keep the app's files from loading, which a phone has installed. */
+export async function goOffline(page: Page, { apiUrl }: Stack): Promise<void> {
+  await page.route(`${apiUrl}/**`, route => route.abort('internetdisconnected'));
+  await page.addInitScript(reportConnectivity, undefined);
+  await page.evaluate(reportConnectivity, 'offline' as const);
+}
+
+export async function goOnline(page: Page, { apiUrl }: Stack): Promise<void> {
+  await page.unroute(`${apiUrl}/**`);
+  await page.evaluate(reportConnectivity, 'online' as const);
+}
+
+/** Sets the time that the app sees: the phone's clock, and the `Date` header by which the app corrects it. */
+export async function setAppTime(page: Page, { apiUrl }: Stack, time: number): Promise<void> {
+  await page.clock.setSystemTime(time);
+  await page.route(`${apiUrl}/**`, async route => {
+    // An endless response cannot be fetched and rewritten.
+    if (route.request().url().endsWith('/events')) return route.abort();
+    if (route.request().resourceType() === 'image') return route.continue();
+    const response = await route.fetch();
+    await route.fulfill({ response, headers: { ...response.headers(), date: new Date(time).toUTCString() } });
+  });
 }
 
 export function getButton(page: Page, name: string | RegExp): Locator {

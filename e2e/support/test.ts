@@ -34,6 +34,12 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
 
   baseURL: ({ stack }, provide) => provide(stack.previewUrl),
 
+  page: async ({ page }, provide) => {
+    await provide(page);
+    // A request that a route handler is still forwarding would fail the test while the page closes.
+    await page.unrouteAll({ behavior: 'ignoreErrors' });
+  },
+
   context: async ({ context, stack }, provide) => {
     await installApp(context, stack);
     await provide(context);
