@@ -27,6 +27,7 @@ export function HomeScreen(): ReactElement {
     openNews,
   } = useHomeScreen();
 
+  const newsAction = { label: t('home.allNews'), onPress: openNews };
   const prompt = (
     <Card>
       <MessageState
@@ -52,7 +53,7 @@ export function HomeScreen(): ReactElement {
             />
             <NewsListSection
               title={t(isPersonalised ? 'home.yourNews' : 'home.latestNews')}
-              action={{ label: t('home.allNews'), onPress: openNews }}
+              action={newsAction}
               items={news}
             />
             <MatchListSection title={t('home.recentResults')} matches={recentResults} detail="league" />

@@ -64,7 +64,8 @@ function HeroTeam({ match, side, showsStanding }: TeamProps): ReactElement {
   const isCompact = useIsCompact();
   const team = match[`team${side}`];
   const name = getTeamText(t, match, team, 'name');
-  const standing = showsStanding && match[`side${side}`]?.standing;
+  // At an international event, a group-stage rank would read as the team's final placing.
+  const standing = showsStanding && match.league.kind === 'regional' && match[`side${side}`]?.standing;
   const record =
     standing &&
     joinDetails(

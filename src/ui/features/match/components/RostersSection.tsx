@@ -18,8 +18,10 @@ export function RostersSection({ match }: { match: MatchDetail }): ReactElement 
   const { t } = useTranslation();
   const pairs = pairRosters(match.sideA?.roster ?? [], match.sideB?.roster ?? []);
   if (pairs.length === 0) return null;
+  // The feed has no line-ups, so a past match shows today's players.
+  const title = t(match.status === 'completed' ? 'match.currentRosters' : 'match.rosters');
   return (
-    <Section title={t('match.rosters')}>
+    <Section title={title}>
       <CardList>
         {pairs.map(({ role, playerA, playerB }) => {
           const roleName = t(role === null ? 'match.unknownRole' : `common.role.${role}`);

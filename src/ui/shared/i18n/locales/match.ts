@@ -18,6 +18,7 @@ export const matchMessages = {
     historyHidden: 'Head to head, form and table positions are hidden to avoid spoilers.',
     previousMeetings: 'Previous meetings',
     rosters: 'Rosters',
+    currentRosters: 'Current rosters',
     unknownRole: 'Player',
     notice: {
       teamsHidden: 'The teams are hidden, because they would give away an earlier result.',
@@ -49,6 +50,7 @@ export const matchMessages = {
     historyHidden: 'Le face-à-face, la forme et le classement sont masqués pour éviter les spoilers.',
     previousMeetings: 'Duels précédents',
     rosters: 'Effectifs',
+    currentRosters: 'Effectifs actuels',
     unknownRole: 'Joueur',
     notice: {
       teamsHidden: 'Les équipes sont masquées, car elles dévoileraient un résultat précédent.',
@@ -80,6 +82,7 @@ export const matchMessages = {
     historyHidden: 'El cara a cara, la racha y la clasificación están ocultos para evitar spoilers.',
     previousMeetings: 'Duelos anteriores',
     rosters: 'Plantillas',
+    currentRosters: 'Plantillas actuales',
     unknownRole: 'Jugador',
     notice: {
       teamsHidden: 'Los equipos están ocultos porque revelarían un resultado anterior.',

@@ -1,0 +1,68 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { buildTeam } from '@testing/builders';
+import { buildContext, buildSeries, renderMatch } from '@testing/matchDetail';
+import { getScreenContent } from '@testing/screenContent';
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: new Date('2027-01-23T17:00:00Z') });
+});
+
+const options = { preferences: { spoilers: { isEnabled: true } } };
+const won = buildContext();
+const lost = buildContext({ rank: 4, result: 'loss', winnerId: 'ravens' });
+const foxes = buildTeam({ id: 'foxes', name: 'Ember Foxes', code: 'FOX', accentColor: '#ff8800' });
+const previousMatchIds = ['semifinal'];
+
+async function renderContent(overrides) {
+  const app = await renderMatch(overrides, options);
+  const content = getScreenContent();
+  await app.kill();
+  return content;
+}
+
+it.each([
+  [
+    'results',
+    buildSeries('completed', ['wolves', 'wolves']),
+    buildSeries('completed', ['wolves', 'ravens', 'ravens']),
+  ],
+  ['forfeits', { status: 'completed', scoreA: 2, isForfeit: true }, { status: 'completed', scoreB: 2 }],
+  ['live scores', buildSeries('live', ['wolves']), buildSeries('live', ['ravens', 'wolves'])],
+  [
+    'finalists',
+    { previousMatchIds },
+    { previousMatchIds, teamA: foxes, ...buildContext({ handle: 'Brask' }) },
+  ],
+])('renders opposite %s identically', async (_name, first, second) => {
+  const win = await renderContent({ ...won, ...first });
+  const loss = await renderContent({ ...lost, ...second });
+
+  expect(win).toBe(loss);
+});
+
+it('reveals the score and the games on a tap', async () => {
+  await renderMatch(buildSeries('live', ['wolves', 'ravens']), options);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Show Sample Wolves vs Lisbon Ravens' }));
+
+  expect(await screen.findByText('1 – 1')).toBeOnTheScreen();
+  expect(screen.getByText('Games')).toBeOnTheScreen();
+});
+
+it('reveals the teams of a coming playoff match on a tap', async () => {
+  await renderMatch({ previousMatchIds }, options);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Show Hidden vs Hidden' }));
+
+  expect(await screen.findByRole('link', { name: 'Sample Wolves' })).toBeOnTheScreen();
+});
+
+it('reveals the history without the record that includes a hidden result', async () => {
+  await renderMatch({ ...buildSeries('completed', ['wolves', 'wolves']), ...won }, options);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Show Head to head' }));
+
+  expect(await screen.findByLabelText('Form: win, win')).toBeOnTheScreen();
+  expect(screen.queryByText('1st · 5–2')).not.toBeOnTheScreen();
+});
