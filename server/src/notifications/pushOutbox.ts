@@ -1,4 +1,4 @@
-import type { Queryable } from '../db/pool.js';
+import { selectValue, type Queryable } from '../db/pool.js';
 import { withTransaction } from '../db/transaction.js';
 import type { Dependencies } from '../dependencies.js';
 import { findMessage } from './messages.js';
@@ -10,28 +10,32 @@ interface QueuedBatch {
   userIds: string[];
 }
 
+// Lists are selected as JSON, which parses with far less garbage than pg's arrays and rows.
 async function lockNextBatch(db: Queryable, now: Date): Promise<QueuedBatch | undefined> {
   const { rows } = await db.query<QueuedBatch>(
-    `select batch.id, event.event_key as "eventKey", batch.user_ids as "userIds"
-       from push_batches batch
-       join notification_events event on event.id = batch.event_id
-      where batch.next_attempt_at <= $1
-      order by event.type <> 'match-start', batch.id
-      limit 1
-        for update of batch skip locked`,
+    `select id, event_key as "eventKey", to_json(user_ids) as "userIds"
+       from (select batch.id, event.event_key, batch.user_ids
+               from push_batches batch
+               join notification_events event on event.id = batch.event_id
+              where batch.next_attempt_at <= $1
+              order by event.type <> 'match-start', batch.id
+              limit 1
+                for update of batch skip locked) next_batch`,
     [now],
   );
   return rows[0];
 }
 
 async function listBatchDevices(db: Queryable, batchId: string): Promise<PushDevice[]> {
-  const { rows } = await db.query<PushDevice>(
-    `select user_id as "userId", channel_id as "channelId", platform
-       from device_registrations
-      where user_id = any((select user_ids from push_batches where id = $1)::uuid[])`,
+  const devices = await selectValue<PushDevice[]>(
+    db,
+    `select json_agg(device)
+       from (select user_id as "userId", channel_id as "channelId", platform
+               from device_registrations
+              where user_id = any((select user_ids from push_batches where id = $1)::uuid[])) device`,
     [batchId],
   );
-  return rows;
+  return devices ?? [];
 }
 
 /** The delay doubles from one second to about four minutes. */
