@@ -17,6 +17,8 @@ export function ScreenScroll({ onRefresh, children }: Props): ReactElement {
   return (
     <ScrollView
       ref={scrollRef}
+      // A hardware keyboard can then scroll a screen that has no control.
+      tabIndex={0}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

@@ -9,10 +9,14 @@ const PAIRS = [
   ['onTileDark', 'tileDark'],
 ];
 
+function parseChannels(hex) {
+  return [1, 3, 5].map(index => parseInt(hex.slice(index, index + 2), 16));
+}
+
 /** Relative luminance as WCAG 2 defines it. */
 function getLuminance(hex) {
-  const [red, green, blue] = [1, 3, 5]
-    .map(index => parseInt(hex.slice(index, index + 2), 16) / 255)
+  const [red, green, blue] = parseChannels(hex)
+    .map(value => value / 255)
     .map(value => (value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4));
   return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
 }
@@ -22,11 +26,29 @@ function getContrast(first, second) {
   return (lighter + 0.05) / (darker + 0.05);
 }
 
+/** The opaque colour of the `rgba()` value `tint` over `surface`. */
+function blendColors(tint, surface) {
+  const [red, green, blue, alpha] = tint.match(/[\d.]+/g).map(Number);
+  const channels = [red, green, blue].map((value, index) =>
+    Math.round(value * alpha + parseChannels(surface)[index] * (1 - alpha)),
+  );
+  return `#${channels.map(value => value.toString(16).padStart(2, '0')).join('')}`;
+}
+
 describe.each([
   ['dark', darkPalette],
   ['light', lightPalette],
 ])('the %s palette', (_, palette) => {
   it.each(PAIRS)('gives %s on %s a contrast of at least 4.5', (text, surface) => {
     expect(getContrast(palette[text], palette[surface])).toBeGreaterThanOrEqual(4.5);
+  });
+
+  it.each([
+    ['primary', 'primarySoft'],
+    ['warning', 'warningSoft'],
+  ])('gives %s on %s over the background a contrast of at least 4.5', (text, tint) => {
+    const surface = blendColors(palette[tint], palette.background);
+
+    expect(getContrast(palette[text], surface)).toBeGreaterThanOrEqual(4.5);
   });
 });

@@ -7,7 +7,7 @@ const fixedColors = {
   tileLight: '#F1F5F9',
   onTileDark: '#CBD5E1',
   video: '#000000',
-  scrim: '#020617',
+
   neutralAccent: '#5B8DEF',
   transparent: 'transparent',
 };
@@ -48,7 +48,7 @@ export const lightPalette: Palette = {
   textMuted: '#566379',
   primary: '#0F766E',
   onPrimary: '#FFFFFF',
-  primarySoft: 'rgba(15, 118, 110, 0.09)',
+  primarySoft: 'rgba(15, 118, 110, 0.06)',
   live: '#BE123C',
   loss: '#BE123C',
   lossSoft: '#FDE7EC',
