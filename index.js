@@ -2,14 +2,14 @@ import { registerRootComponent } from 'expo';
 
 import { registerBackgroundTask } from '@platform/backgroundFetch';
 import { createNativeServices } from '@platform/nativeServices';
-import { App } from '@ui/app/App';
+import { LanesideApp } from '@ui/app/LanesideApp';
 import { syncInBackground } from '@ui/features/notifications/syncInBackground';
 
 const services = createNativeServices(process.env.EXPO_PUBLIC_API_BASE_URL);
 
-function Laneside() {
-  return <App services={services} />;
+function Root() {
+  return <LanesideApp services={services} />;
 }
 
-registerRootComponent(Laneside);
+registerRootComponent(Root);
 registerBackgroundTask(() => syncInBackground(services));

@@ -1,4 +1,4 @@
-import { TextInput } from 'react-native';
+import { Appearance, TextInput } from 'react-native';
 
 // react-native-web reads the window's dimensions from visualViewport, when they are first requested.
 // On a wide window the root element is the phone-sized frame.
@@ -17,6 +17,9 @@ Object.defineProperty(window, 'visualViewport', { value: frameViewport });
 
 // @gorhom/bottom-sheet calls this React Native function, which react-native-web lacks.
 Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+
+// react-native-web has no native views to restyle, and lacks this function.
+Object.assign(Appearance, { setColorScheme: () => {} });
 
 // Where navigator.connection exists NetInfo listens only to it, and it can miss a connectivity change.
 const { connection } = navigator as { connection?: EventTarget };

@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 
 import { parseApiBaseUrl } from '@platform/apiBaseUrl';
 import type { Services } from '@platform/services';
-import { App } from '@ui/app/App';
+import { LanesideApp } from '@ui/app/LanesideApp';
 
 import { createFakePushChannel } from './fakePushChannel';
 import { IframeStreamView } from './IframeStreamView';
@@ -39,7 +39,7 @@ const services: Services = {
 
 function Preview(): ReactElement | null {
   const [areFontsLoaded, fontError] = useFonts(FONTS);
-  return areFontsLoaded || fontError ? <App services={services} /> : null;
+  return areFontsLoaded || fontError ? <LanesideApp services={services} /> : null;
 }
 
 drawSystemBars();

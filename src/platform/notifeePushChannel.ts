@@ -21,8 +21,8 @@ import type {
   Unsubscribe,
 } from './pushChannel';
 
-const CHANNEL_ID_KEY = 'push:channelId';
-const PERMISSION_REQUESTED_KEY = 'push:hasRequestedPermission';
+const CHANNEL_ID_KEY = 'laneside/push/channel-id';
+const PERMISSION_REQUESTED_KEY = 'laneside/push/permission-requested';
 const FIRST_ANDROID_VERSION_WITH_PROMPT = 33;
 
 function toNotifeeNotification({ id, category, title, body, path }: LocalNotification): Notification {

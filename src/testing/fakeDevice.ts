@@ -2,7 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { AppState, type AppStateStatus } from 'react-native';
 
-import { writeSlice } from '@data/store/persistence';
+import { getSliceStorageKey } from '@data/storage/keys';
+import { writeRow } from '@data/storage/rows';
 import { preferencesSlice, type Preferences } from '@data/store/preferences';
 import type { SpoilerSettings } from '@domain/spoilers';
 import type { UserProfile } from '@domain/types';
@@ -29,11 +30,11 @@ export interface DeviceOptions {
 async function seedStorage({ storage = {}, user, preferences }: DeviceOptions) {
   await AsyncStorage.clear();
   await Promise.all(Object.entries(storage).map(([key, value]) => AsyncStorage.setItem(key, value)));
-  if (user) await writeSlice('session', { current: { token: getFakeToken(user), user } });
+  if (user) await writeRow(getSliceStorageKey('session'), { current: { token: getFakeToken(user), user } });
   if (preferences) {
     const defaults = preferencesSlice.getInitialState();
     const spoilers = { ...defaults.spoilers, ...preferences.spoilers };
-    await writeSlice('preferences', { ...defaults, ...preferences, spoilers });
+    await writeRow(getSliceStorageKey('preferences'), { ...defaults, ...preferences, spoilers });
   }
 }
 

@@ -1,6 +1,6 @@
 import { Linking } from 'react-native';
 
-import { App } from '@ui/app/App';
+import { LanesideApp } from '@ui/app/LanesideApp';
 
 import type { DeviceOptions } from './fakeDevice';
 import { advanceTime, launchElement } from './launchElement';
@@ -8,7 +8,7 @@ import { advanceTime, launchElement } from './launchElement';
 /** Launches the real app at the deep link `path`, such as `teams/wolves`. */
 export async function renderApp(path = '', options: DeviceOptions = {}) {
   jest.mocked(Linking.getInitialURL).mockResolvedValue(`laneside://${path}`);
-  const app = await launchElement(services => <App services={services} />, options);
+  const app = await launchElement(services => <LanesideApp services={services} />, options);
   await advanceTime(0);
   return app;
 }

@@ -35,6 +35,17 @@ it('aborts a request after 10 seconds', async () => {
   expect(onFailure).toHaveBeenCalled();
 });
 
+it('rejects after 10 seconds when the body ignores the abort', async () => {
+  const { client } = await createClient();
+  globalThis.fetch = async () => ({ status: 200, headers: new Headers(), text: neverRespond });
+  const onFailure = jest.fn();
+  client.GET('/home').catch(onFailure);
+
+  await jest.advanceTimersByTimeAsync(10_000);
+
+  expect(onFailure).toHaveBeenCalled();
+});
+
 it('resolves a 304 to the body that it confirms', async () => {
   const home = buildHome({ isPersonalised: true });
   const { client, server } = await createClient({ 'GET /home': home });

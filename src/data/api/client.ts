@@ -57,8 +57,9 @@ export function createApiClient({ baseUrl, store, token }: ApiClientOptions): Ap
         if (token && error.code === 'invalid_session') store.dispatch(expireSession(token));
         throw error;
       }
-      validateResponseBody(operation, response.body);
-      return new Response(response.body || null, { status: response.status });
+      return new Response(validateResponseBody(operation, response.body) || null, {
+        status: response.status,
+      });
     },
   });
   return client;

@@ -7,17 +7,23 @@ export interface TextResponse {
   body: string;
 }
 
-/** The timeout covers the body too: a connection can stall after the headers. */
-async function fetchText(request: Request): Promise<TextResponse> {
-  // React Native has no AbortSignal.timeout.
+async function fetchText(request: Request, signal: AbortSignal): Promise<TextResponse> {
+  const response = await fetch(request, { signal });
+  return { status: response.status, headers: response.headers, body: await response.text() };
+}
+
+/** The timer rejects by itself: on Android, `text()` never settles once the connection fails or is aborted. */
+function fetchWithTimeout(request: Request): Promise<TextResponse> {
   const controller = new AbortController();
-  const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
-  try {
-    const response = await fetch(request, { signal: controller.signal });
-    return { status: response.status, headers: response.headers, body: await response.text() };
-  } finally {
-    clearTimeout(timer);
-  }
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => {
+      reject(new Error(`${request.method} ${request.url} timed out after ${REQUEST_TIMEOUT_MS} ms`));
+      controller.abort();
+    }, REQUEST_TIMEOUT_MS);
+    void fetchText(request, controller.signal)
+      .then(resolve, reject)
+      .finally(() => clearTimeout(timer));
+  });
 }
 
 /** Returns a function that sends conditional GET requests and resolves a 304 to the body that it confirms. */
@@ -32,11 +38,11 @@ export function createTransport(): (request: Request) => Promise<TextResponse> {
   }
 
   return async request => {
-    if (request.method !== 'GET') return fetchText(request);
+    if (request.method !== 'GET') return fetchWithTimeout(request);
 
     const entry = entriesByUrl.get(request.url);
     if (entry) request.headers.set('If-None-Match', entry.etag);
-    const response = await fetchText(request);
+    const response = await fetchWithTimeout(request);
     if (entry && response.status === 304) {
       storeEntry(request.url, entry);
       return { ...response, status: 200, body: entry.body };

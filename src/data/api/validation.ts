@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import generated from './responseSchemas.generated.json';
 import type { components } from './schema.generated';
+import { listUnknownValuePaths, omitItemsAtPaths } from './unknownValues';
 
 type Components = components['schemas'];
 type JsonSchema = z.core.JSONSchema.JSONSchema;
@@ -17,23 +18,38 @@ export const RESPONSE_SCHEMA_HASH = hash;
 
 const validators = new Map<object, z.ZodType>();
 
-function assertMatchesSchema(label: string, schema: object, value: unknown): void {
+function findError(schema: object, value: unknown): z.ZodError | undefined {
   const validator =
     validators.get(schema) ?? z.fromJSONSchema({ ...schema, $defs: definitions } as JsonSchema);
   validators.set(schema, validator);
-  const { error } = validator.safeParse(value);
-  if (error) throw new Error(`Invalid body of ${label}: ${z.prettifyError(error)}`);
+  return validator.safeParse(value, { reportInput: true }).error;
 }
 
-/** Throws unless `body` is the JSON that the OpenAPI file declares for `operation`, such as `GET /home`. */
-export function validateResponseBody(operation: string, body: string): void {
+/**
+ * Returns `body` without the list items that hold an enum value of a newer server.
+ * Throws unless the result is the JSON that the OpenAPI file declares for `operation`, such as `GET /home`.
+ */
+export function validateResponseBody(operation: string, body: string): string {
   const schema = responses[operation];
-  if (schema) assertMatchesSchema(operation, schema, JSON.parse(body));
+  if (!schema) return body;
+  const value: unknown = JSON.parse(body);
+  const error = findError(schema, value);
+  if (!error) return body;
+
+  const knownValue = omitItemsAtPaths(value, listUnknownValuePaths(error.issues));
+  const remainingError = findError(schema, knownValue);
+  if (remainingError) throw new Error(`Invalid body of ${operation}: ${z.prettifyError(remainingError)}`);
+  return JSON.stringify(knownValue);
 }
 
-/** Parses the data of a server-sent event, which is an instance of the named OpenAPI component. */
-export function parseComponent<Name extends keyof Components>(name: Name, json: string): Components[Name] {
+/** Parses an instance of the named OpenAPI component. Returns null when it holds an enum value of a newer server. */
+export function parseComponent<Name extends keyof Components>(
+  name: Name,
+  json: string,
+): Components[Name] | null {
   const value: unknown = JSON.parse(json);
-  assertMatchesSchema(name, definitions[name] ?? {}, value);
-  return value as Components[Name];
+  const error = findError(definitions[name] ?? {}, value);
+  if (!error) return value as Components[Name];
+  if (listUnknownValuePaths(error.issues).length > 0) return null;
+  throw new Error(`Invalid ${name}: ${z.prettifyError(error)}`);
 }

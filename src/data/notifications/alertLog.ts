@@ -1,7 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { z } from 'zod';
 
-const STORAGE_KEY = 'laneside/alert-log';
+import { ALERT_LOG_STORAGE_KEY } from '../storage/keys';
+import { readRow, writeRow } from '../storage/rows';
 
 // Longer than the server keeps a message for the device.
 const RETENTION_MS = 7 * 24 * 3_600_000;
@@ -14,18 +15,14 @@ export type AlertLog = Map<string, z.infer<typeof entrySchema>>;
 
 /** A missing or corrupt row reads as an empty log. */
 export async function readAlertLog(): Promise<AlertLog> {
-  try {
-    const entries = storedLogSchema.parse(JSON.parse((await AsyncStorage.getItem(STORAGE_KEY)) ?? '[]'));
-    return new Map(entries.filter(([, { alertAt }]) => alertAt > Date.now() - RETENTION_MS));
-  } catch {
-    return new Map();
-  }
+  const entries = (await readRow(ALERT_LOG_STORAGE_KEY, storedLogSchema)) ?? [];
+  return new Map(entries.filter(([, { alertAt }]) => alertAt > Date.now() - RETENTION_MS));
 }
 
 export async function writeAlertLog(log: AlertLog): Promise<void> {
-  await AsyncStorage.setItem(STORAGE_KEY, JSON.stringify([...log]));
+  await writeRow(ALERT_LOG_STORAGE_KEY, [...log]);
 }
 
 export async function clearAlertLog(): Promise<void> {
-  await AsyncStorage.removeItem(STORAGE_KEY);
+  await AsyncStorage.removeItem(ALERT_LOG_STORAGE_KEY);
 }

@@ -159,6 +159,14 @@ describe('displayOnce', () => {
     expect(notifee.displayNotification).not.toHaveBeenCalled();
   });
 
+  it('displays a message when storage is full', async () => {
+    jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('database or disk is full'));
+
+    await displayOnce(channel, [START_ALERT]);
+
+    expect(notifee.displayNotification).toHaveBeenCalledTimes(1);
+  });
+
   it('displays a message when the stored log is corrupt', async () => {
     await AsyncStorage.setItem('laneside/alert-log', '[["match-st');
 

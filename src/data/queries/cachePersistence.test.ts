@@ -8,7 +8,7 @@ import { advanceTime } from '@testing/launchElement';
 import { renderDataHook } from '@testing/renderDataHook';
 
 import { signOut } from '../account/sessionActions';
-import { getSliceStorageKey, QUERY_CACHE_STORAGE_KEY } from '../storageKeys';
+import { getSliceStorageKey, QUERY_CACHE_STORAGE_KEY } from '../storage/keys';
 import { useHome } from './home';
 import { createQueryKey } from './queryClient';
 

@@ -9,7 +9,7 @@ import {
 import { z } from 'zod';
 
 import { RESPONSE_SCHEMA_HASH } from '../api/validation';
-import { QUERY_CACHE_STORAGE_KEY } from '../storageKeys';
+import { QUERY_CACHE_STORAGE_KEY } from '../storage/keys';
 
 type StoredQuery = DehydratedState['queries'][number];
 
@@ -33,11 +33,12 @@ function truncatePages(data: unknown): unknown {
   };
 }
 
-function clearFetchState(query: StoredQuery): StoredQuery {
+function prepareForStorage(query: StoredQuery): StoredQuery {
   return {
     ...query,
     state: {
       ...query.state,
+      data: truncatePages(query.state.data),
       status: 'success',
       fetchStatus: 'idle',
       error: null,
@@ -84,7 +85,7 @@ export function persistQueryCache(queryClient: QueryClient): () => void {
 
   function serialize(client: PersistedClient): string {
     const queries = client.clientState.queries
-      .map(clearFetchState)
+      .map(prepareForStorage)
       .sort((first, second) => getPriority(first) - getPriority(second));
     return JSON.stringify({ ...client, clientState: { mutations: [], queries: limitSize(queries) } });
   }
@@ -105,7 +106,6 @@ export function persistQueryCache(queryClient: QueryClient): () => void {
     dehydrateOptions: {
       // The default drops a query whose refetch failed, which is when its data is needed.
       shouldDehydrateQuery: query => query.state.data !== undefined,
-      serializeData: truncatePages,
     },
   });
 

@@ -4,7 +4,7 @@ import { waitFor } from '@testing-library/react-native';
 import { buildTeam, buildUser } from '@testing/builders';
 import { readStorage, setUpDevice } from '@testing/fakeDevice';
 
-import { getSliceStorageKey, QUERY_CACHE_STORAGE_KEY } from '../storageKeys';
+import { getSliceStorageKey, QUERY_CACHE_STORAGE_KEY } from '../storage/keys';
 import { loadStore, persistStore } from './persistence';
 import { languageChosen, selectThemePreference, themeChosen } from './preferences';
 import { queueChange, selectQueue } from './queue';

@@ -191,6 +191,15 @@ describe('the connection', () => {
     expect(app.api.stream.connections).toHaveLength(1);
   });
 
+  it('stays open after an event with an enum value of a newer server', async () => {
+    const app = await renderLeague();
+
+    await app.sendEvent('match', { ...liveMatch, status: 'paused' });
+    await advanceTime(2_000);
+
+    expect(app.api.stream.connections).toMatchObject([{ isOpen: true }]);
+  });
+
   it('ends the session when the token is refused', async () => {
     const app = await renderLeague({ user: buildUser() });
     app.api.stream.state.status = 401;

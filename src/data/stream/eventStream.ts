@@ -45,9 +45,13 @@ export function startEventStream(
 
   // An event of the wrong shape throws, which ends the connection; the next one catches up.
   function handleEvent({ event, data }: EventSourceMessage): void {
-    if (event === 'notification') store.dispatch(notificationReceived(parseComponent('PushMessage', data)));
-    if (event === 'match' && patchMatch(queryClient, parseComponent('Match', data)).areListsOutdated) {
-      scheduleListRefresh();
+    if (event === 'notification') {
+      const message = parseComponent('PushMessage', data);
+      if (message) store.dispatch(notificationReceived(message));
+    }
+    if (event === 'match') {
+      const match = parseComponent('Match', data);
+      if (match && patchMatch(queryClient, match).areListsOutdated) scheduleListRefresh();
     }
   }
 

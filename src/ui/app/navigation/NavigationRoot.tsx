@@ -1,10 +1,11 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer, type Theme as NavigationTheme } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { Linking } from 'react-native';
 
 import { useServices } from '@platform/services';
 import { SignInSheet } from '@ui/features/auth/SignInSheet';
 import { NotificationSync } from '@ui/features/notifications/NotificationSync';
+import { SheetHost } from '@ui/shared/components/SheetHost';
 import { SyncNotices } from '@ui/shared/follow/SyncNotices';
 import { useTheme, type Theme } from '@ui/shared/theme/theme';
 
@@ -35,15 +36,16 @@ export function NavigationRoot({ ignoresLaunchLink }: { ignoresLaunchLink: boole
       linking={{
         prefixes: linkPrefixes,
         config: deepLinkConfig,
-        ...(ignoresLaunchLink && { getInitialURL: () => null }),
+        // The default discards the launch link after 150 ms, which a slow cold start exceeds.
+        getInitialURL: () => (ignoresLaunchLink ? null : Linking.getInitialURL()),
       }}
     >
-      <BottomSheetModalProvider>
+      <SheetHost>
         <ScreenStack />
         <SignInSheet />
         <SyncNotices />
         <NotificationSync />
-      </BottomSheetModalProvider>
+      </SheetHost>
     </NavigationContainer>
   );
 }

@@ -19,9 +19,14 @@ import { TeamScreen } from '@ui/features/team/screens/TeamScreen';
 import type { StackRoutes } from '@ui/shared/navigation/routes';
 
 import { BottomTabs } from './BottomTabs';
+import { KeyboardLayout } from './KeyboardLayout';
 import { NotFoundScreen } from './NotFoundScreen';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
+
+function renderKeyboardLayout({ children }: { children: ReactElement }): ReactElement {
+  return <KeyboardLayout>{children}</KeyboardLayout>;
+}
 
 export function ScreenStack(): ReactElement {
   return (
@@ -34,14 +39,14 @@ export function ScreenStack(): ReactElement {
       <Stack.Screen name="TeamMatches" component={TeamMatchesScreen} />
       <Stack.Screen name="Player" component={PlayerScreen} />
       <Stack.Screen name="NewsDetail" component={NewsDetailScreen} />
-      <Stack.Screen name="Search" component={BrowseScreen} />
-      <Stack.Screen name="Account" component={AccountScreen} />
+      <Stack.Screen name="Search" component={BrowseScreen} layout={renderKeyboardLayout} />
+      <Stack.Screen name="Account" component={AccountScreen} layout={renderKeyboardLayout} />
       <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
       <Stack.Screen name="Spoilers" component={SpoilersScreen} />
       <Stack.Screen name="Privacy" component={PrivacyScreen} />
       <Stack.Screen name="About" component={AboutScreen} />
       <Stack.Screen name="Onboarding" component={TeamPickerScreen} />
-      <Stack.Screen name="MagicLink" component={MagicLinkScreen} />
+      <Stack.Screen name="MagicLink" component={MagicLinkScreen} layout={renderKeyboardLayout} />
       <Stack.Screen name="NotFound" component={NotFoundScreen} />
     </Stack.Navigator>
   );

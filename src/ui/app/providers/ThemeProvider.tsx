@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StatusBar, useColorScheme } from 'react-native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { Appearance, StatusBar, useColorScheme } from 'react-native';
 
 import { useStoreSelector } from '@data/store/hooks';
 import { selectThemePreference } from '@data/store/preferences';
@@ -9,6 +9,12 @@ export function ThemeProvider({ children }: { children: ReactNode }): ReactEleme
   const preference = useStoreSelector(selectThemePreference);
   const systemScheme = useColorScheme() === 'light' ? 'light' : 'dark';
   const scheme = preference === 'system' ? systemScheme : preference;
+
+  // The share sheet, text selection menus and Android's navigation bar follow the native appearance.
+  useEffect(() => {
+    Appearance.setColorScheme(preference === 'system' ? 'unspecified' : preference);
+  }, [preference]);
+
   return (
     <ThemeContext value={themes[scheme]}>
       <StatusBar barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'} />

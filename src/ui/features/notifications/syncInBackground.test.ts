@@ -1,3 +1,5 @@
+import { getSliceStorageKey } from '@data/storage/keys';
+import { writeRow } from '@data/storage/rows';
 import { buildMatch, buildPage, buildUser } from '@testing/builders';
 import { setUpDevice } from '@testing/fakeDevice';
 import { fail } from '@testing/fakeResponses';
@@ -10,6 +12,10 @@ const routes = {
   'GET /notifications': buildPage([buildPushMessage({ match: buildMatch({ status: 'live' }) })]),
   'GET /notifications/scheduled': buildPage([buildScheduledAlert(buildMatch({ id: 'match-2' }))]),
 };
+
+function storeSignOut() {
+  return writeRow(getSliceStorageKey('session'), { current: null });
+}
 
 it('shows pending messages in the stored language', async () => {
   const { services } = await setUpDevice({ user, routes, preferences: { language: 'es' } });
@@ -49,6 +55,25 @@ it('cancels scheduled alerts when the account was deleted on another device', as
   const { services, api } = await setUpDevice({ user, routes });
   await syncInBackground(services);
   api.setRoute('GET /notifications', fail(401, 'invalid_session'));
+
+  await syncInBackground(services);
+
+  expect(services.pushChannel.scheduled.size).toBe(0);
+});
+
+it('leaves no alert when the user signs out during its requests', async () => {
+  const { services, api } = await setUpDevice({ user, routes });
+  api.setRoute('GET /notifications', () => storeSignOut().then(() => buildPage([])));
+
+  await syncInBackground(services);
+
+  expect(services.pushChannel.scheduled.size).toBe(0);
+});
+
+it('cancels the alerts of an interrupted sign-out', async () => {
+  const { services } = await setUpDevice({ user, routes });
+  await syncInBackground(services);
+  await storeSignOut();
 
   await syncInBackground(services);
 

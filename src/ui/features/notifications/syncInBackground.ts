@@ -1,4 +1,4 @@
-import { getTimeZone, uses24HourClock } from 'react-native-localize';
+import { uses24HourClock } from 'react-native-localize';
 
 import { createApiClient } from '@data/api/client';
 import { clearNotifications, createNotifier } from '@data/notifications/notifier';
@@ -8,6 +8,7 @@ import { selectSession } from '@data/store/session';
 import { getDayKey } from '@domain/days';
 import type { Services } from '@platform/services';
 import { createTranslator, resolveLanguage } from '@ui/shared/i18n/translator';
+import { getDeviceTimeZone } from '@ui/shared/time/deviceTimeZone';
 import { createTimeFormatter } from '@ui/shared/time/timeFormatter';
 
 import { createNotificationComposer } from './notificationComposer';
@@ -17,11 +18,12 @@ export async function syncInBackground({ apiBaseUrl, pushChannel }: Services): P
   const store = await loadStore();
   const state = store.getState();
   const session = selectSession(state);
-  if (!session) return;
+  // A guest has notifications only when a sign-out was interrupted.
+  if (!session) return clearNotifications(pushChannel);
 
   const language = resolveLanguage(selectLanguagePreference(state));
   const { t } = createTranslator(language);
-  const timeZone = getTimeZone();
+  const timeZone = getDeviceTimeZone();
   const today = getDayKey(Date.now(), timeZone);
   const formatter = createTimeFormatter({ t, language, timeZone, today, is24HourClock: uses24HourClock() });
 
@@ -32,6 +34,9 @@ export async function syncInBackground({ apiBaseUrl, pushChannel }: Services): P
     composer: createNotificationComposer({ t, formatter, spoilers: selectSpoilerSettings(state) }),
   }).syncAll();
 
-  // The server has refused the session, as it does after the account is deleted on another device.
-  if (!selectSession(store.getState())) await clearNotifications(pushChannel);
+  // The server refuses the session after a deletion on another device. The running app has its own store,
+  // so a sign-out during the requests shows only in storage.
+  const isRefused = !selectSession(store.getState());
+  const isSignedOut = !selectSession((await loadStore()).getState());
+  if (isRefused || isSignedOut) await clearNotifications(pushChannel);
 }

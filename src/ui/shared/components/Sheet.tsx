@@ -12,6 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStylesHook } from '../theme/theme';
 import { radii, spacing } from '../theme/tokens';
+import { useOpenSheetRegistration } from './SheetHost';
 import { Text } from './Text';
 
 export const IsInSheetContext = createContext(false);
@@ -33,6 +34,7 @@ export function Sheet({ isOpen, onClose, title, isTall = false, children }: Prop
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
+  useOpenSheetRegistration(isOpen);
 
   useEffect(() => {
     if (isOpen === isPresentedRef.current) return;
@@ -77,7 +79,6 @@ export function Sheet({ isOpen, onClose, title, isTall = false, children }: Prop
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View
-          accessibilityViewIsModal
           onAccessibilityEscape={onClose}
           style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
         >

@@ -1,6 +1,6 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { use, useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 
 import { createStylesHook, useTheme } from '../theme/theme';
 import { radii, spacing, textStyles, TOUCH_SIZE } from '../theme/tokens';
@@ -55,7 +55,8 @@ export function TextField({
         <Input
           aria-label={label}
           placeholderTextColor={colors.textMuted}
-          selectionColor={colors.primary}
+          // Android draws this colour opaque behind selected text, so it keeps its theme's accent.
+          selectionColor={Platform.OS === 'android' ? undefined : colors.primary}
           keyboardAppearance={scheme}
           maxFontSizeMultiplier={2}
           onFocus={() => setIsFocused(true)}

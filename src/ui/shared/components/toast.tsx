@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
@@ -13,6 +13,8 @@ type ToastContent = { message: string; action?: { label: string; onPress: () => 
 const TAB_BAR_CLEARANCE = 72;
 
 export function showToast(content: ToastContent): void {
+  // The library lifts a toast above the keyboard only on iOS.
+  if (Platform.OS === 'android') Keyboard.dismiss();
   AccessibilityInfo.announceForAccessibility(content.message);
   Toast.show({ type: 'message', props: content, visibilityTime: content.action ? 6000 : 4000 });
 }

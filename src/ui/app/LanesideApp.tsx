@@ -13,7 +13,7 @@ import { NavigationRoot } from './navigation/NavigationRoot';
 import { LocaleProvider } from './providers/LocaleProvider';
 import { ThemeProvider } from './providers/ThemeProvider';
 
-export function App({ services }: { services: Services }): ReactElement {
+export function LanesideApp({ services }: { services: Services }): ReactElement {
   // Opening the launch link again would repeat a crash of its screen.
   const [hasCrashed, setHasCrashed] = useState(false);
   return (

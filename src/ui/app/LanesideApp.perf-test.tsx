@@ -20,7 +20,7 @@ import { getScreenContent } from '@testing/screenContent';
 import { Touchable } from '@ui/shared/components/Touchable';
 import { useMatchView } from '@ui/shared/match/useMatchView';
 
-import { App } from './App';
+import { LanesideApp } from './LanesideApp';
 
 // Every match row calls `useMatchView` and every control is a `Touchable`, so their calls identify what rendered.
 jest.mock('@ui/shared/components/Touchable', () => ({
@@ -81,7 +81,7 @@ async function measureUpdate(path, update, prepare = () => {}) {
   jest.mocked(Linking.getInitialURL).mockResolvedValue(`laneside://${path}`);
   const MeasuredApp = () => (
     <Profiler id="app" onRender={onCommit}>
-      <App services={run.services} />
+      <LanesideApp services={run.services} />
     </Profiler>
   );
 

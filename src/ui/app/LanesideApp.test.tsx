@@ -1,6 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Appearance, Linking } from 'react-native';
+import { getTimeZone } from 'react-native-localize';
 
-import { buildMatchDetail } from '@testing/builders';
+import { buildHome, buildMatch, buildMatchDetail } from '@testing/builders';
+import { advanceTime } from '@testing/launchElement';
 import { renderApp } from '@testing/renderApp';
 
 it('opens a tab from the tab bar', async () => {
@@ -25,7 +28,42 @@ it.each(['no/such/page', 'news/unknown'])('explains that the link %s leads nowhe
   expect(await screen.findByText('Nothing here')).toBeOnTheScreen();
 });
 
-it('speaks the chosen language', async () => {
+it('opens a launch link that the system reports late', async () => {
+  jest
+    .mocked(Linking.getInitialURL)
+    .mockImplementationOnce(() => new Promise(resolve => setTimeout(resolve, 2_000, 'laneside://news')));
+  await renderApp();
+
+  await advanceTime(2_000);
+
+  expect(screen.getByRole('tab', { name: 'News', selected: true })).toBeOnTheScreen();
+});
+
+it.each([
+  ['light', 'light'],
+  ['system', 'unspecified'],
+])('sets the native appearance for the %s theme to %s', async (theme, expected) => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+
+  await renderApp('', { preferences: { theme } });
+
+  expect(setColorScheme).toHaveBeenLastCalledWith(expected);
+});
+
+it('shows local times when Intl rejects the name of the time zone', async () => {
+  jest.useFakeTimers({ now: new Date('2027-01-23T12:00:00Z') });
+  const getDefaultTimeZone = jest.mocked(getTimeZone).getMockImplementation();
+  jest.mocked(getTimeZone).mockImplementation(() => 'GMT+01:00');
+  const home = buildHome({ nextMatches: [buildMatch({ startTime: '2027-01-23T16:00:00Z' })] });
+
+  await renderApp('', { routes: { 'GET /home': home } });
+  const startTime = await screen.findByText('17:00');
+  jest.mocked(getTimeZone).mockImplementation(getDefaultTimeZone);
+
+  expect(startTime).toBeOnTheScreen();
+});
+
+it('uses the chosen language', async () => {
   await renderApp('', { preferences: { language: 'es' } });
 
   expect(screen.getByRole('tab', { name: 'Calendario' })).toBeOnTheScreen();

@@ -1,4 +1,5 @@
 export const QUERY_CACHE_STORAGE_KEY = 'laneside/query-cache';
+export const ALERT_LOG_STORAGE_KEY = 'laneside/alert-log';
 
 export function getSliceStorageKey(sliceName: string): string {
   return `laneside/state/${sliceName}`;
