@@ -3,7 +3,7 @@ import { TEST_LOGIN, TEST_LOGIN_FAVOURITES, createAccount, type Credentials } fr
 import { addMatch, changeMatch } from '../../dev/feed/control/commands';
 import { MINUTE_MS } from '../../dev/feed/season/time';
 import type { MatchState } from '../../dev/feed/season/types';
-import { QUERY_CACHE_STORAGE_KEY } from '../../src/data/storageKeys';
+import { QUERY_CACHE_STORAGE_KEY } from '../../src/data/storage/keys';
 import { PHONE_OPTIONS } from '../support/browser';
 import { hideSpoilers, installApp, setNotificationPermission, signIn } from '../support/phone';
 import { createFan, waitForIngest } from '../support/server';
@@ -30,7 +30,7 @@ function addMatches({ feed }: Stack): Showcase['matches'] {
     live: addAt(-90, { teams: ['WLF', 'RVN'], games: ['A', 'B'] }),
     upNext: addAt(60, { teams: ['FOX', 'BUL'] }),
     scheduled: addAt(1500, { teams: ['OWL', 'WLF'] }),
-    completed: addAt(-300, { league: 'LPL', teams: ['DRG', 'CBR'], games: ['A', 'B', 'A'] }),
+    completed: addAt(-300, { league: 'LPL', teams: ['DRG', 'PND'], games: ['A', 'B', 'A'] }),
     postponed: changeMatch(feed, addAt(1440, { league: 'LCK', teams: ['HYD', 'LIO'] }).id, {
       action: 'postpone',
     }),

@@ -1,6 +1,7 @@
 // Usage: npm run screenshots -- [PATTERN...]
 // Captures the scenes whose "<theme>-<width>-<language>/<scene>" matches every regular expression PATTERN.
 import { mkdirSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import type { Browser } from '@playwright/test';
 import { PROJECT_DIRECTORY } from '../../dev/metro';
@@ -30,12 +31,16 @@ const VARIANTS = (['dark', 'light'] as const).flatMap(colorScheme =>
 
 type Variant = (typeof VARIANTS)[number];
 
+function getScreenshotPath(variant: Variant, scene: Scene): string {
+  return path.join(OUTPUT_DIRECTORY, variant.name, `${scene.name}.png`);
+}
+
 async function captureScene(
   browser: Browser,
   showcase: Showcase,
   variant: Variant,
   scene: Scene,
-): Promise<string> {
+): Promise<void> {
   const { colorScheme, viewport, language } = variant;
   const sceneContext = await createScenePage(browser, showcase, scene, language, {
     colorScheme,
@@ -43,7 +48,6 @@ async function captureScene(
     deviceScaleFactor: 2,
   });
   const { page } = sceneContext;
-  const outputPath = path.join(OUTPUT_DIRECTORY, variant.name, `${scene.name}.png`);
   try {
     await scene.show(sceneContext);
     await page.waitForFunction(() =>
@@ -54,20 +58,12 @@ async function captureScene(
     console.error(`${variant.name}/${scene.name} failed; its screenshot shows where it stopped.\n${error}`);
     process.exitCode = 1;
   }
-  await page.screenshot({ path: outputPath });
+  await page.screenshot({ path: getScreenshotPath(variant, scene) });
   await page.context().close();
-  return outputPath;
 }
 
-async function captureVariant(
-  browser: Browser,
-  showcase: Showcase,
-  variant: Variant,
-  scenes: Scene[],
-): Promise<void> {
-  const screenshotPaths: string[] = [];
-  for (const scene of scenes) screenshotPaths.push(await captureScene(browser, showcase, variant, scene));
-
+async function writeContactSheets(variant: Variant, scenes: Scene[]): Promise<void> {
+  const screenshotPaths = scenes.map(scene => getScreenshotPath(variant, scene));
   mkdirSync(path.join(OUTPUT_DIRECTORY, 'sheets'), { recursive: true });
   for (let sheetNumber = 1; screenshotPaths.length > 0; sheetNumber += 1) {
     const sheetPath = path.join(OUTPUT_DIRECTORY, 'sheets', `${variant.name}-${sheetNumber}.png`);
@@ -76,15 +72,38 @@ async function captureVariant(
   }
 }
 
+const patterns = process.argv.slice(2).map(pattern => new RegExp(pattern));
+
+function isSelected(variant: Variant, scene: Scene): boolean {
+  return patterns.every(pattern => pattern.test(`${variant.name}/${scene.name}`));
+}
+
+const selectedScenes = SCENES.filter(scene => VARIANTS.some(variant => isSelected(variant, scene)));
+if (selectedScenes.length === 0) {
+  console.error(
+    `No scene matches ${patterns.join(' and ')}. The scenes are: ${SCENES.map(scene => scene.name).join(', ')}`,
+  );
+  process.exit(1);
+}
+
 runWithStack({}, async (browser, stack) => {
-  const patterns = process.argv.slice(2).map(pattern => new RegExp(pattern));
-  const listScenes = (variant: Variant): Scene[] =>
-    SCENES.filter(scene => patterns.every(pattern => pattern.test(`${variant.name}/${scene.name}`)));
-  if (VARIANTS.flatMap(listScenes).length === 0) {
-    throw new Error(
-      `No scene matches ${patterns.join(' and ')}. The scenes are: ${SCENES.map(scene => scene.name).join(', ')}`,
+  const showcase = await prepareShowcase(browser, stack);
+  // Only variants of one scene run together, because a scene may set a mode of the shared feed.
+  for (const [index, scene] of selectedScenes.entries()) {
+    console.log(`${index + 1}/${selectedScenes.length} ${scene.name}`);
+    const variants = VARIANTS.filter(variant => isSelected(variant, scene));
+    while (variants.length > 0) {
+      await Promise.all(
+        variants
+          .splice(0, availableParallelism())
+          .map(variant => captureScene(browser, showcase, variant, scene)),
+      );
+    }
+  }
+  for (const variant of VARIANTS) {
+    await writeContactSheets(
+      variant,
+      selectedScenes.filter(scene => isSelected(variant, scene)),
     );
   }
-  const showcase = await prepareShowcase(browser, stack);
-  for (const variant of VARIANTS) await captureVariant(browser, showcase, variant, listScenes(variant));
 });

@@ -1,6 +1,6 @@
 import { expect, type BrowserContext, type Locator, type Page } from '@playwright/test';
 import type { Credentials } from '../../dev/accounts';
-import { QUERY_CACHE_STORAGE_KEY } from '../../src/data/storageKeys';
+import { QUERY_CACHE_STORAGE_KEY } from '../../src/data/storage/keys';
 import type { Stack } from './stack';
 
 export const OFFLINE_BANNER_PATTERN = /^Offline – last updated \d\d:\d\d$/;

@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import {
   assertSuccess,
   createAccount,
@@ -15,7 +15,7 @@ import type { Stack } from './stack';
 export type Fan = Credentials & Session;
 
 export function createCredentials(): Credentials {
-  return { email: `fan-${randomUUID()}@laneside.test`, password: 'correct horse' };
+  return { email: `fan-${randomBytes(4).toString('hex')}@laneside.test`, password: 'correct horse' };
 }
 
 export async function createFan({ apiUrl }: Stack, favourites: FavouriteTarget[] = []): Promise<Fan> {
