@@ -59,11 +59,14 @@ export function createFakePushChannel(system: SystemInterface): PushChannel {
     display,
     async schedule(notification, fireAt) {
       cancelTimer(notification.id);
-      const fire = (): void => {
+      const fireAlarm = (): void => {
         timers.delete(notification.id);
         void display(notification);
       };
-      timers.set(notification.id, window.setTimeout(fire, Math.min(fireAt - Date.now(), MAX_TIMEOUT_MS)));
+      timers.set(
+        notification.id,
+        window.setTimeout(fireAlarm, Math.min(fireAt - Date.now(), MAX_TIMEOUT_MS)),
+      );
     },
     listScheduledIds: async () => [...timers.keys()],
     cancelScheduled: async id => cancelTimer(id),

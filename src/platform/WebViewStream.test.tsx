@@ -15,7 +15,7 @@ function renderStream() {
 
 beforeEach(() => jest.spyOn(Linking, 'openURL').mockReset().mockResolvedValue(true));
 
-it('passes on what the page posts', () => {
+it('forwards a message that the page posts', () => {
   const { webView, onMessage } = renderStream();
 
   fireEvent(webView, 'message', { nativeEvent: { data: '{"type":"offline"}' } });

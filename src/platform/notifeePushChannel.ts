@@ -27,11 +27,11 @@ const FIRST_ANDROID_VERSION_WITH_PROMPT = 33;
 
 function toNotifeeNotification({ id, category, title, body, path }: LocalNotification): Notification {
   // Android renders notification text as HTML.
-  const format = Platform.OS === 'android' ? escapeHtml : String;
+  const formatText = Platform.OS === 'android' ? escapeHtml : String;
   return {
     id,
-    title: format(title),
-    body: format(body),
+    title: formatText(title),
+    body: formatText(body),
     data: { path },
     android: {
       channelId: category,
@@ -40,7 +40,7 @@ function toNotifeeNotification({ id, category, title, body, path }: LocalNotific
       onlyAlertOnce: true,
       // Without a press action, a tap does not open the app.
       pressAction: { id: 'default' },
-      style: { type: AndroidStyle.BIGTEXT, text: format(body) },
+      style: { type: AndroidStyle.BIGTEXT, text: formatText(body) },
     },
     ios: { sound: 'default', threadId: category },
   };

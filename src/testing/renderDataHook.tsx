@@ -16,7 +16,7 @@ const SETTLE_TIME_MS = 50;
 export async function renderDataHook<Value>(useValue: () => Value, options: DeviceOptions = {}) {
   const onRender = jest.fn<void, [{ value: Value; dataLayer: DataLayer }]>();
 
-  function Probe() {
+  function HookHost() {
     const value = useValue();
     const dataLayer = useDataLayer();
     useEffect(() => {
@@ -30,7 +30,7 @@ export async function renderDataHook<Value>(useValue: () => Value, options: Devi
       <ServicesProvider value={services}>
         <DataProvider>
           <NavigationContainer>
-            <Probe />
+            <HookHost />
           </NavigationContainer>
         </DataProvider>
       </ServicesProvider>

@@ -150,7 +150,7 @@ describe('displayOnce', () => {
     expect(notifee.displayNotification).toHaveBeenCalledTimes(1);
   });
 
-  it('releases no backlog when notifications are unblocked', async () => {
+  it('does not display a blocked message once notifications are allowed', async () => {
     jest.spyOn(channel, 'permissionStatus').mockResolvedValueOnce('denied');
     await displayOnce(channel, [START_ALERT]);
 

@@ -33,7 +33,7 @@ export async function displayOnce(channel: PushChannel, notifications: LocalNoti
   for (const notification of notifications) {
     if (wasShown(notification.id, log, pendingIds)) continue;
     await channel.cancelScheduled(notification.id);
-    // A blocked notification is logged too, so that unblocking does not release a backlog.
+    // A blocked notification is logged too, so that it is not displayed once notifications are allowed.
     await writeAlertLog(log.set(notification.id, { state: 'shown', alertAt: Date.now() }));
     if (permission === 'granted') await channel.display(notification);
   }

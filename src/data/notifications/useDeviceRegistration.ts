@@ -1,29 +1,42 @@
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
 
 import { useServices } from '@platform/services';
 
+import { getBackoffDelayMs } from '../backoff';
 import { useSessionApi } from '../dataContext';
-import { useActionListener } from '../store/hooks';
-import { streamOpened } from '../stream/actions';
+import { useIsOnline } from '../useIsOnline';
 
-/** Registers this device for the signed-in user. A failed attempt is repeated when the server is reachable. */
+/** Registers this device for the signed-in user whenever it comes online, and retries with backoff. */
 export function useDeviceRegistration(): void {
   const { pushChannel } = useServices();
   const api = useSessionApi();
-  const isRegistered = useRef(false);
+  const isOnline = useIsOnline();
 
   useEffect(() => {
-    const unsubscribe = pushChannel.onToken(async token => {
-      isRegistered.current = await api.PUT('/devices', { body: token }).then(
-        () => true,
-        () => false,
-      );
-    });
-    void pushChannel.register();
-    return unsubscribe;
-  }, [pushChannel, api]);
+    if (!isOnline) return;
+    let failureCount = 0;
+    let retryTimer: ReturnType<typeof setTimeout> | undefined;
+    let isStopped = false;
 
-  useActionListener(streamOpened, () => {
-    if (!isRegistered.current) void pushChannel.register();
-  });
+    function scheduleRetry(): void {
+      if (isStopped) return;
+      retryTimer = setTimeout(registerChannel, getBackoffDelayMs(failureCount));
+      failureCount += 1;
+    }
+
+    function registerChannel(): void {
+      pushChannel.register().catch(scheduleRetry);
+    }
+
+    const unsubscribe = pushChannel.onToken(token => {
+      api.PUT('/devices', { body: token }).catch(scheduleRetry);
+    });
+    registerChannel();
+
+    return () => {
+      isStopped = true;
+      clearTimeout(retryTimer);
+      unsubscribe();
+    };
+  }, [pushChannel, api, isOnline]);
 }

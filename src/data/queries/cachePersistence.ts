@@ -68,7 +68,7 @@ export async function restoreQueryCache(queryClient: QueryClient): Promise<void>
   try {
     await persistQueryClientRestore({ queryClient, persister, buster: CACHE_VERSION, maxAge: Infinity });
   } catch {
-    // The library has discarded the unreadable row; whatever it restored before failing goes too.
+    // The library has discarded the unreadable row; queries restored before the failure are removed too.
     queryClient.clear();
   }
 }
@@ -83,7 +83,7 @@ export function persistQueryCache(queryClient: QueryClient): () => void {
     return meta?.isPinned ? Number.MAX_SAFE_INTEGER : (accessIndexByHash.get(queryHash) ?? 0);
   }
 
-  function serialize(client: PersistedClient): string {
+  function serializeClient(client: PersistedClient): string {
     const queries = client.clientState.queries
       .map(prepareForStorage)
       .sort((first, second) => getPriority(first) - getPriority(second));
@@ -101,7 +101,7 @@ export function persistQueryCache(queryClient: QueryClient): () => void {
     persister: createAsyncStoragePersister({
       storage: AsyncStorage,
       key: QUERY_CACHE_STORAGE_KEY,
-      serialize,
+      serialize: serializeClient,
     }),
     dehydrateOptions: {
       // The default drops a query whose refetch failed, which is when its data is needed.

@@ -40,9 +40,11 @@ export function useNotificationPrefs(): Resource<NotificationPrefs> {
   return { ...resource, data: resource.data && Object.assign({}, resource.data, ...pendingChanges) };
 }
 
-export function useUpdateNotificationPrefs(
-  callbacks: { onSuccess?(): void; onError?(): void } = {},
-): UseMutationResult<NotificationPrefs, Error, PrefsChange> {
+export function useUpdateNotificationPrefs({
+  onError,
+}: {
+  onError(): void;
+}): UseMutationResult<NotificationPrefs, Error, PrefsChange> {
   const api = useSessionApi();
   const queryClient = useQueryClient();
   const { queryKey } = getNotificationPrefsQuery(api, useStoreSelector(selectUserId));
@@ -54,8 +56,7 @@ export function useUpdateNotificationPrefs(
     async onSuccess(prefs) {
       await queryClient.cancelQueries({ queryKey });
       queryClient.setQueryData<NotificationPrefs>(queryKey, stored => stored && prefs);
-      callbacks.onSuccess?.();
     },
-    onError: callbacks.onError,
+    onError,
   });
 }

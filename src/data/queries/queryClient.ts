@@ -31,12 +31,12 @@ export function createQueryKey(userId: string | null, resource: ResourceName, ..
   return [userId, resource, ...parts];
 }
 
-export function holdsMatches({ queryKey }: { queryKey: QueryKey }): boolean {
+export function containsMatches({ queryKey }: { queryKey: QueryKey }): boolean {
   return MATCH_RESOURCES.some(resource => resource === queryKey[1]);
 }
 
-export function holdsPersonalMatches(query: { queryKey: QueryKey }): boolean {
-  return query.queryKey[0] !== null && holdsMatches(query);
+export function containsPersonalMatches(query: { queryKey: QueryKey }): boolean {
+  return query.queryKey[0] !== null && containsMatches(query);
 }
 
 export function getListStaleTime({ state }: { state: { dataUpdatedAt: number } }): number {

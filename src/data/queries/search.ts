@@ -25,7 +25,7 @@ export function useSearch(text: string): Resource<SearchResults> {
     return () => clearTimeout(timer);
   }, [enteredText]);
 
-  // Offline, a new search never completes, and the previous results would pass for its answer.
+  // Offline, a new search never completes, and the previous results would be mistaken for its results.
   const keepsPreviousResults = useIsOnline() && isSearchable;
   return useResource<SearchResults>({
     queryKey: createQueryKey(null, 'search', searchText.toLowerCase()),

@@ -58,7 +58,7 @@ it.each([
   expect(selectUser(store.getState())).toEqual(user);
 });
 
-it('gives up the query cache to store a change when storage is full', async () => {
+it('removes the query cache to store a change when storage is full', async () => {
   const store = await startStore({ [QUERY_CACHE_STORAGE_KEY]: 'cached pages' });
   jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(STORAGE_FULL);
 

@@ -7,7 +7,7 @@ import type { StoreState } from './store';
 
 const namedRecordSchema = z.object({ id: z.string(), name: z.string() });
 
-// Only the fields that send and name a change are required, so a queue outlives a change of the API's records.
+// Only the fields that send and name a change are required, so a stored queue stays valid when the API's records change.
 const requiredTargetFieldsSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('team'), team: namedRecordSchema }),
   z.object({ kind: z.literal('league'), league: namedRecordSchema }),

@@ -53,7 +53,7 @@ export function openConnection(options: ConnectionOptions): () => void {
   let failureCount = 0;
   let isClosed = false;
 
-  async function connect(): Promise<void> {
+  async function runConnectionAttempt(): Promise<void> {
     controller = new AbortController();
     const startedAt = Date.now();
     // Polling keeps the screens current meanwhile, so a failure only schedules the next attempt.
@@ -62,10 +62,10 @@ export function openConnection(options: ConnectionOptions): () => void {
     if (isClosed) return;
     // A connection that is cut soon after opening counts as a failure, so the delay keeps growing.
     if (Date.now() - startedAt > HEARTBEAT_INTERVAL_MS) failureCount = 0;
-    retryTimer = setTimeout(connect, getBackoffDelayMs(failureCount++));
+    retryTimer = setTimeout(runConnectionAttempt, getBackoffDelayMs(failureCount++));
   }
 
-  void connect();
+  void runConnectionAttempt();
   return () => {
     isClosed = true;
     clearTimeout(retryTimer);

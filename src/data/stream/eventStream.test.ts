@@ -121,12 +121,20 @@ it('hands a notification to its listeners', async () => {
 });
 
 describe('the connection', () => {
-  it('is closed in the background and reopened in the foreground', async () => {
+  it('is closed in the background', async () => {
     const app = await renderLeague();
 
     await app.setAppState('background');
+
     expect(app.api.stream.getOpenConnections()).toHaveLength(0);
+  });
+
+  it('is reopened in the foreground', async () => {
+    const app = await renderLeague();
+    await app.setAppState('background');
+
     await app.setAppState('active');
+
     expect(app.api.stream.getOpenConnections()).toHaveLength(1);
   });
 

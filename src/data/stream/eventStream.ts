@@ -6,7 +6,7 @@ import type { Services } from '@platform/services';
 import { parseComponent } from '../api/validation';
 import type { DataLayer } from '../dataContext';
 import { subscribeToDeviceState } from '../deviceState';
-import { holdsMatches } from '../queries/queryClient';
+import { containsMatches } from '../queries/queryClient';
 import { expireSession, selectSession } from '../store/session';
 import { matchScheduleChanged, notificationReceived, streamOpened } from './actions';
 import { openConnection } from './connection';
@@ -31,7 +31,7 @@ export function startEventStream(
     refreshTimer ??= setTimeout(
       () => {
         refreshTimer = undefined;
-        void queryClient.invalidateQueries({ predicate: holdsMatches });
+        void queryClient.invalidateQueries({ predicate: containsMatches });
         store.dispatch(matchScheduleChanged());
       },
       MIN_REFRESH_DELAY_MS + Math.random() * REFRESH_JITTER_MS,

@@ -2,7 +2,7 @@ import { replaceEqualDeep, type QueryClient } from '@tanstack/react-query';
 
 import type { Match } from '@domain/types';
 
-import { holdsMatches } from '../queries/queryClient';
+import { containsMatches } from '../queries/queryClient';
 
 function isCopyOf(value: object, match: Match): value is Match {
   return 'bestOf' in value && 'id' in value && value.id === match.id;
@@ -35,7 +35,7 @@ export function patchMatch(queryClient: QueryClient, match: Match): { areListsOu
     return isCopyNewer ? copy : replaceEqualDeep(copy, { ...copy, ...match });
   }
 
-  for (const query of queryClient.getQueryCache().findAll({ predicate: holdsMatches })) {
+  for (const query of queryClient.getQueryCache().findAll({ predicate: containsMatches })) {
     const data = mapCopies(query.state.data, match, updateCopy);
     if (data === query.state.data) continue;
     // Unlike setQueryData, this keeps the fetch time and the error, which describe the rest of the data.

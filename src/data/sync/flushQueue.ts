@@ -6,7 +6,7 @@ import type { Session } from '@domain/types';
 import { getErrorCode } from '../api/errors';
 import type { DataLayer } from '../dataContext';
 import { getFollowListQuery } from '../queries/follows';
-import { holdsPersonalMatches } from '../queries/queryClient';
+import { containsPersonalMatches } from '../queries/queryClient';
 import { additionRefused, changeSettled, queueSynced, selectQueue } from '../store/queue';
 import { selectSession } from '../store/session';
 import { sendChange } from './sendChange';
@@ -71,7 +71,7 @@ async function sendQueuedChanges(dataLayer: DataLayer): Promise<boolean> {
 
   if (settledCount > 0) {
     store.dispatch(queueSynced());
-    void queryClient.invalidateQueries({ predicate: holdsPersonalMatches });
+    void queryClient.invalidateQueries({ predicate: containsPersonalMatches });
   }
   return selectQueue(store.getState()).length === 0;
 }

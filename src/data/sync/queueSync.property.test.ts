@@ -43,7 +43,7 @@ function createServer() {
   return { api, network, listActiveIds };
 }
 
-const launch = options => renderDataHook(() => useFavouriteIds('team'), options);
+const launchApp = options => renderDataHook(() => useFavouriteIds('team'), options);
 
 function switchUser(app, user) {
   const { store } = app.dataLayer;
@@ -79,7 +79,7 @@ const stepArbitrary = fc.oneof(
 async function runScenario(steps) {
   const { api, network, listActiveIds } = createServer();
   const tappedIds = new Map(users.map(user => [user.userId, new Set()]));
-  let app = await launch({ api, user: users[0] });
+  let app = await launchApp({ api, user: users[0] });
 
   const handlers = {
     tap({ id, isActive }) {
@@ -90,7 +90,7 @@ async function runScenario(steps) {
     fault: ({ fault }) => (network.fault = fault),
     wait: ({ durationMs }) => advanceTime(durationMs),
     switch: ({ user }) => switchUser(app, user),
-    kill: async () => (app = await launch({ ...(await app.kill()), isOnline: api.state.isReachable })),
+    kill: async () => (app = await launchApp({ ...(await app.kill()), isOnline: api.state.isReachable })),
   };
   for (const step of steps) await handlers[step.type](step);
 

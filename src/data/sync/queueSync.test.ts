@@ -18,7 +18,7 @@ function buildTarget(id) {
   return { kind: 'team', team: buildTeam({ id }) };
 }
 
-async function launch(options = {}) {
+async function launchApp(options = {}) {
   const app = await renderDataHook(() => useFavouriteIds('team'), { user, ...options });
   const { store } = app.dataLayer;
   return {
@@ -33,7 +33,7 @@ async function launch(options = {}) {
 }
 
 it('shows a star before the server answers', async () => {
-  const app = await launch({ routes: { [PUT_ROUTE]: neverRespond } });
+  const app = await launchApp({ routes: { [PUT_ROUTE]: neverRespond } });
 
   await app.setStar('wolves');
 
@@ -41,7 +41,7 @@ it('shows a star before the server answers', async () => {
 });
 
 it('sends only the latest offline change of a target when the connection returns', async () => {
-  const app = await launch();
+  const app = await launchApp();
   await app.setOnline(false);
   await app.setStar('wolves');
   await app.setStar('wolves', false);
@@ -56,10 +56,10 @@ it('sends only the latest offline change of a target when the connection returns
 });
 
 it('sends a change that was queued before the app was killed', async () => {
-  const first = await launch({ isOnline: false });
+  const first = await launchApp({ isOnline: false });
   await first.setStar('wolves');
 
-  const app = await launch(await first.kill());
+  const app = await launchApp(await first.kill());
 
   expect(app.getServerIds()).toEqual(['wolves']);
   expect(app.getQueue()).toEqual([]);
@@ -72,7 +72,7 @@ it.each([
   ["a captive portal's page", new Response('<html></html>')],
   ["a proxy's 404", new Response('Not found', { status: 404 })],
 ])('retries with the same changedAt after %s', async (_description, responder) => {
-  const app = await launch({ routes: { [PUT_ROUTE]: responder } });
+  const app = await launchApp({ routes: { [PUT_ROUTE]: responder } });
   await app.setStar('wolves');
   app.api.resetRoute(PUT_ROUTE);
 
@@ -86,7 +86,7 @@ it.each([
 it.each([fail(404, 'not_found'), fail(409, 'favourite_limit')])(
   'rolls a star back on a $status',
   async failure => {
-    const app = await launch({ routes: { [PUT_ROUTE]: failure } });
+    const app = await launchApp({ routes: { [PUT_ROUTE]: failure } });
 
     await app.setStar('wolves');
 
@@ -98,7 +98,7 @@ it.each([fail(404, 'not_found'), fail(409, 'favourite_limit')])(
 it('keeps a newer change when the response to an older one arrives', async () => {
   const favourite = buildFavourite(buildTarget('wolves'));
   const respondLate = () => new Promise(resolve => setTimeout(resolve, 5_000, { favourite }));
-  const app = await launch({ routes: { [PUT_ROUTE]: respondLate } });
+  const app = await launchApp({ routes: { [PUT_ROUTE]: respondLate } });
   await app.setStar('wolves');
 
   await app.setStar('wolves', false);
@@ -109,7 +109,7 @@ it('keeps a newer change when the response to an older one arrives', async () =>
 });
 
 it('adopts the later change of another device', async () => {
-  const app = await launch({ routes: { [PUT_ROUTE]: { favourite: null } } });
+  const app = await launchApp({ routes: { [PUT_ROUTE]: { favourite: null } } });
 
   await app.setStar('wolves');
 
@@ -117,7 +117,7 @@ it('adopts the later change of another device', async () => {
 });
 
 it('sends removals before additions', async () => {
-  const app = await launch({ account: { favourites: [buildFavourite(buildTarget('ravens'))] } });
+  const app = await launchApp({ account: { favourites: [buildFavourite(buildTarget('ravens'))] } });
   await app.setOnline(false);
   await app.setStar('wolves');
   await app.setStar('ravens', false);
@@ -131,10 +131,10 @@ it('sends removals before additions', async () => {
 
 describe('after the session expires', () => {
   async function expireWithQueuedStar() {
-    const first = await launch({ routes: { [PUT_ROUTE]: fail(401, 'invalid_session') } });
+    const first = await launchApp({ routes: { [PUT_ROUTE]: fail(401, 'invalid_session') } });
     await first.setStar('wolves');
     first.api.resetRoute(PUT_ROUTE);
-    return launch({ ...(await first.kill()), user: undefined });
+    return launchApp({ ...(await first.kill()), user: undefined });
   }
 
   it('is signed out', async () => {
@@ -167,7 +167,7 @@ describe('with a wrong device clock', () => {
   const getChangeTimes = app => app.api.getRequests(PUT_ROUTE).map(({ body }) => Date.parse(body.changedAt));
 
   it("dates a change by the server's clock", async () => {
-    const app = await launch();
+    const app = await launchApp();
     app.api.state.clockOffsetMs = -DAY_MS;
     await app.setStar('wolves');
 
@@ -177,7 +177,7 @@ describe('with a wrong device clock', () => {
   });
 
   it('dates a change after the previous one when the clock is set back offline', async () => {
-    const app = await launch({ isOnline: false });
+    const app = await launchApp({ isOnline: false });
     await app.setStar('wolves');
     jest.setSystemTime(Date.now() - DAY_MS);
 

@@ -26,11 +26,28 @@ async function starTeam() {
   fireEvent.press(await screen.findByLabelText(/Sample Wolves.*favourites/));
 }
 
+it.each(['PUT /devices', 'GET /notifications', SCHEDULED_ROUTE])('sends %s once at launch', async route => {
+  const { api } = await renderApp('', { user });
+
+  await advanceTime(5_000);
+
+  expect(api.getRequests(route)).toHaveLength(1);
+});
+
 describe('registration', () => {
   it('registers the device of a signed-in user', async () => {
     const { api } = await renderApp('', { user });
 
     await waitFor(() => expect(api.getRequests('PUT /devices')[0]?.body).toEqual(FAKE_CHANNEL_TOKEN));
+  });
+
+  it('registers again after a failure', async () => {
+    const { api } = await renderApp('', { user, routes: { 'PUT /devices': fail() } });
+    api.resetRoute('PUT /devices');
+
+    await advanceTime(60_000);
+
+    expect(api.getRequests('PUT /devices').map(request => request.status)).toEqual([503, 204]);
   });
 
   it('registers once the device is online', async () => {

@@ -35,7 +35,7 @@ function Banner({ kind, icon, onPress }: BannerProps): ReactElement {
   );
 }
 
-/** Names the system setting that holds notifications back, if there is one, and leads to it. */
+/** Names the system setting that blocks or delays notifications, if there is one, and links to it. */
 export function PermissionBanner({ usesStartAlerts }: { usesStartAlerts: boolean }): ReactElement | null {
   const { pushChannel } = useServices();
   const dispatch = useStoreDispatch();

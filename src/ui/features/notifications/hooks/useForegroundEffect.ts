@@ -2,8 +2,8 @@ import { useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
 
 /** Runs `effect` on mount and whenever the app becomes active, such as on return from the system settings. */
-export function useForegroundEffect(effect: () => Promise<void>): void {
-  const runEffect = useEffectEvent(() => void effect());
+export function useForegroundEffect(effect: () => void): void {
+  const runEffect = useEffectEvent(effect);
   useEffect(() => {
     runEffect();
     const subscription = AppState.addEventListener('change', state => {

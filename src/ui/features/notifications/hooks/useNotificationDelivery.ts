@@ -14,6 +14,7 @@ import { useTimeFormatter } from '@ui/shared/time/useTimeFormatter';
 
 import { createNotificationComposer } from '../notificationComposer';
 import { useForegroundEffect } from './useForegroundEffect';
+import { useMergedSync } from './useMergedSync';
 
 // Covers a blocked event stream, a failed request and changes made on another device.
 const SYNC_INTERVAL_MS = 5 * 60_000;
@@ -35,17 +36,19 @@ export function useNotificationDelivery(): void {
 
   useActionListener(notificationReceived, ({ payload }) => void notifier.receiveMessage(payload));
 
-  const syncAll = useEffectEvent(notifier.syncAll);
-  useForegroundEffect(notifier.syncAll);
-  useActionListener(streamOpened, notifier.syncAll);
+  // These follow a tap, after which the user may leave the app, and a background app runs no timer.
   useActionListener(permissionAnswered, notifier.syncAll);
+  useActionListener(queueSynced, notifier.syncScheduledAlerts);
+
+  const requestSync = useMergedSync(notifier);
+  useForegroundEffect(() => requestSync('syncAll'));
+  useActionListener(streamOpened, () => requestSync('syncAll'));
+  useActionListener(matchScheduleChanged, () => requestSync('syncScheduledAlerts'));
+
+  const requestSyncInEffect = useEffectEvent(requestSync);
+  useEffect(() => requestSyncInEffect('syncScheduledAlerts'), [prefs, formatter, spoilers]);
   useEffect(() => {
-    const timer = setInterval(() => syncAll(), SYNC_INTERVAL_MS);
+    const timer = setInterval(() => requestSyncInEffect('syncAll'), SYNC_INTERVAL_MS);
     return () => clearInterval(timer);
   }, []);
-
-  const syncScheduledAlerts = useEffectEvent(notifier.syncScheduledAlerts);
-  useActionListener(queueSynced, notifier.syncScheduledAlerts);
-  useActionListener(matchScheduleChanged, notifier.syncScheduledAlerts);
-  useEffect(() => void syncScheduledAlerts(), [prefs, formatter, spoilers]);
 }
