@@ -1,11 +1,19 @@
 -- Up Migration
 
+do $$ begin
+  if current_setting('server_encoding') <> 'UTF8' then
+    raise 'Invalid database encoding "%": create the database with "createdb --encoding=UTF8 --template=template0"',
+      current_setting('server_encoding');
+  end if;
+end $$;
+
 create extension if not exists unaccent with schema public;
 
 -- unaccent(text) is only stable, so indexes and generated columns need this immutable form.
+-- The collation makes lower() independent of the database's locale: locale C folds only ASCII letters.
 create function normalize_search_text(input text) returns text
   language sql immutable strict parallel safe
-  return lower(public.unaccent('public.unaccent'::regdictionary, normalize(input, nfkc)));
+  return lower(public.unaccent('public.unaccent'::regdictionary, normalize(input, nfkc)) collate "und-x-icu");
 
 -- Search matches substrings of two characters, which a trigram index cannot serve.
 create function list_bigrams(input text) returns text[]

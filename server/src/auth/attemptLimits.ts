@@ -2,9 +2,10 @@ import { normalizeIP } from '@fastify/rate-limit';
 import type { Queryable } from '../db/pool.js';
 import type { Dependencies } from '../dependencies.js';
 import { HttpError } from '../errors.js';
+import { addMilliseconds, MINUTE_MS } from '../time.js';
 import { hashToken } from './tokens.js';
 
-const WINDOW_MS = 15 * 60_000;
+const WINDOW_MS = 15 * MINUTE_MS;
 /** Many phones can share a carrier's address. */
 const MAX_ATTEMPTS_PER_CLIENT = 200;
 const MAX_ATTEMPTS_PER_EMAIL = { password: 10, 'sign-up': 10, 'magic-link': 5 };
@@ -33,7 +34,7 @@ async function incrementCounter(db: Queryable, keyHash: Buffer, limit: number, n
         set attempt_count = case when counter.window_ends_at <= $3 then 1 else counter.attempt_count + 1 end,
             window_ends_at = case when counter.window_ends_at <= $3 then $4 else counter.window_ends_at end
       where counter.attempt_count < $2 or counter.window_ends_at <= $3`,
-    [keyHash, limit, now, new Date(now.getTime() + WINDOW_MS)],
+    [keyHash, limit, now, addMilliseconds(now, WINDOW_MS)],
   );
   return rowCount === 1;
 }
@@ -57,7 +58,7 @@ export async function countAttempt({ pool, clock }: LimitDependencies, attempt: 
 }
 
 /**
- * Counts the attempt only when `check` resolves to false. It is counted first and refunded afterwards,
+ * Counts the attempt only when `check` resolves to false. It is counted first and decremented on success,
  * so concurrent guesses cannot exceed the limit.
  */
 export async function limitFailedAttempts(

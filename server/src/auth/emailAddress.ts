@@ -8,7 +8,7 @@ const DOMAIN_CHARACTERS = /^[\p{L}\p{M}\p{N}.-]+$/u;
 const ASCII_DOMAIN = /^(?:[a-z0-9](?:[a-z0-9-]{0,61}[a-z0-9])?\.)+[a-z][a-z0-9-]{0,61}[a-z0-9]$/;
 
 /** Undoes what keyboards and clipboards add: full-width forms, invisible characters, curly apostrophes. */
-function normaliseText(input: string): string {
+function normalizeAddress(input: string): string {
   return input
     .normalize('NFKC')
     .replace(/\p{Cf}/gu, '')
@@ -19,7 +19,7 @@ function normaliseText(input: string): string {
 }
 
 /** Returns why the address is unusable, or null. */
-function findProblem(address: string): string | null {
+function findValidationError(address: string): string | null {
   const [localPart = '', domain, ...extraParts] = address.split('@');
   if (address === '') return 'the address is empty';
   if (/[<>]|^mailto:/.test(address)) return 'expected the address alone, such as name@example.com';
@@ -46,10 +46,10 @@ export const emailAddressSchema = z
   .string()
   .max(320, 'the address is too long')
   .transform((input, context) => {
-    const address = normaliseText(input);
-    const problem = findProblem(address);
-    if (problem !== null) {
-      context.addIssue({ code: 'custom', message: problem });
+    const address = normalizeAddress(input);
+    const message = findValidationError(address);
+    if (message !== null) {
+      context.addIssue({ code: 'custom', message });
       return z.NEVER;
     }
     return address.replace(/(?<=@).+/, domain => domainToUnicode(domain));

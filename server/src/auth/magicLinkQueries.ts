@@ -11,6 +11,8 @@ interface MagicLink {
   requestSecretHash: Buffer;
 }
 
+/** An attempt to send that has recorded no outcome after this long has died with its process or connection. */
+const SEND_LEASE = "interval '2 minutes'";
 const LINK_COLUMNS = 'email, intent, request_secret_hash as "requestSecretHash"';
 
 /** Returns the id of the new link, which has no token yet. */
@@ -24,7 +26,10 @@ export async function insertMagicLink(db: Queryable, link: MagicLink, now: Date)
   return linkId;
 }
 
-/** Starts the link's lifetime. Returns undefined when the link is already sent, redeemed or deleted. */
+/**
+ * Takes the lease on sending the link, and starts its lifetime. Returns undefined when another attempt holds
+ * the lease, or the link is already sent, redeemed or deleted.
+ */
 export async function assignLinkToken(
   db: Queryable,
   linkId: string,
@@ -36,23 +41,28 @@ export async function assignLinkToken(
         set token_hash = $2,
             token_expires_at = $3::timestamptz + make_interval(mins => $4),
             last_attempt_at = $3
-      where id = $1 and not is_sent
+      where id = $1 and not is_sent and (token_hash is null or last_attempt_at <= $3::timestamptz - ${SEND_LEASE})
      returning ${LINK_COLUMNS}`,
     [linkId, tokenHash, now, LINK_LIFETIME_MINUTES],
   );
   return rows[0];
 }
 
+/** Releases the lease after a failed attempt, so that a retry need not wait for it. */
+export async function clearLinkToken(db: Queryable, tokenHash: Buffer): Promise<void> {
+  await db.query('update magic_links set token_hash = null where token_hash = $1', [tokenHash]);
+}
+
 export async function markLinkSent(db: Queryable, linkId: string): Promise<void> {
   await db.query('update magic_links set is_sent = true where id = $1', [linkId]);
 }
 
-export function listStalledLinkIds(db: Queryable, now: Date): Promise<string[]> {
+export function listUnsentLinkIds(db: Queryable, now: Date): Promise<string[]> {
   return selectValues(
     db,
     `select id
        from magic_links
-      where not is_sent and last_attempt_at <= $1::timestamptz - interval '2 minutes'`,
+      where not is_sent and last_attempt_at <= $1::timestamptz - ${SEND_LEASE}`,
     [now],
   );
 }

@@ -3,6 +3,7 @@ import { withTransaction } from '../db/transaction.js';
 import type { Dependencies } from '../dependencies.js';
 import { HttpError } from '../errors.js';
 import { enqueueMagicLinkMail } from '../mail/magicLinkJob.js';
+import { addMilliseconds, HOUR_MS } from '../time.js';
 import { countAttempt } from './attemptLimits.js';
 import {
   deleteLinksOfRequest,
@@ -15,7 +16,7 @@ import { createSession, endUserSessions } from './sessions.js';
 import { generateToken, hashToken } from './tokens.js';
 import { insertUser, lockUserByEmail, updateCredentials, type User } from './users.js';
 
-const PASSWORD_RESET_WINDOW_MS = 60 * 60_000;
+const PASSWORD_RESET_WINDOW_MS = HOUR_MS;
 
 interface Redemption extends SignInResult {
   isNewAccount: boolean;
@@ -71,7 +72,7 @@ export function redeemMagicLink(
     if (!storedUser) throw createLinkExpiredError();
 
     const user = storedUser.isEmailVerified ? storedUser : await verifyAddress(client, storedUser);
-    const passwordResetExpiresAt = new Date(now.getTime() + PASSWORD_RESET_WINDOW_MS);
+    const passwordResetExpiresAt = addMilliseconds(now, PASSWORD_RESET_WINDOW_MS);
     return {
       token: await createSession(client, user.id, now, passwordResetExpiresAt),
       user,

@@ -6,6 +6,7 @@ import type { Queryable } from '../db/pool.js';
 import { withTransaction } from '../db/transaction.js';
 import type { Dependencies } from '../dependencies.js';
 import { HttpError } from '../errors.js';
+import { addMilliseconds, DAY_MS } from '../time.js';
 import { generateToken, hashToken } from './tokens.js';
 
 export interface UserSession {
@@ -16,7 +17,6 @@ export interface UserSession {
 /** The payload is the session id. */
 export const SESSION_ENDED_CHANNEL = 'session_ended';
 
-const DAY_MS = 86_400_000;
 const IDLE_TIMEOUT_MS = 90 * DAY_MS;
 /** `last_used_at` is written at most this often, so that reads cause no writes. */
 const RENEWAL_INTERVAL_MS = DAY_MS;
@@ -114,5 +114,5 @@ export function endUserSessions(db: Queryable, userId: string, keptSessionId?: s
 }
 
 export function endExpiredSessions(db: Queryable, now: Date): Promise<void> {
-  return endSessionsWhere(db, 'last_used_at <= $1', [new Date(now.getTime() - IDLE_TIMEOUT_MS)]);
+  return endSessionsWhere(db, 'last_used_at <= $1', [addMilliseconds(now, -IDLE_TIMEOUT_MS)]);
 }

@@ -1,14 +1,11 @@
 import { hash } from 'node:crypto';
-import { promisify } from 'node:util';
-import { constants, gzip } from 'node:zlib';
+import { constants, gzipSync } from 'node:zlib';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 
 export const JSON_CONTENT_TYPE = 'application/json; charset=utf-8';
 const VARY = 'Accept-Encoding, Authorization';
 /** Matches `gzip` unless its weight is zero. */
 const ACCEPTS_GZIP = /\bgzip\b(?!\s*;\s*q=0(?:\.0*)?\s*(?:,|$))/i;
-
-export const compressWithGzip = promisify(gzip);
 
 /** The tag is weak because the gzip and identity encodings share it. */
 export function computeEtag(content: string | Buffer): string {
@@ -32,18 +29,14 @@ export function answerIfUnchanged(reply: FastifyReply, etag: string): boolean {
 }
 
 /** Sends one user's JSON. `serialize` is not called when the client holds the version that `etag` names. */
-export async function sendPrivateJson(
-  reply: FastifyReply,
-  etag: string,
-  serialize: () => Buffer,
-): Promise<void> {
+export function sendPrivateJson(reply: FastifyReply, etag: string, serialize: () => Buffer): void {
   if (answerIfUnchanged(reply, etag)) return;
 
   let body = serialize();
   if (acceptsGzip(reply.request)) {
-    // This body is compressed for one request, so speed matters more than size.
-    body = await compressWithGzip(body, { level: constants.Z_BEST_SPEED });
+    // At this size and level, handing the work to the thread pool costs more than doing it.
+    body = gzipSync(body, { level: constants.Z_BEST_SPEED });
     reply.header('content-encoding', 'gzip');
   }
-  await reply.type(JSON_CONTENT_TYPE).send(body);
+  reply.type(JSON_CONTENT_TYPE).send(body);
 }

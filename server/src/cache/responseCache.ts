@@ -1,17 +1,15 @@
+import { promisify } from 'node:util';
+import { gzip } from 'node:zlib';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { Dependencies } from '../dependencies.js';
-import {
-  acceptsGzip,
-  answerIfUnchanged,
-  compressWithGzip,
-  computeEtag,
-  JSON_CONTENT_TYPE,
-} from './conditionalResponse.js';
+import { acceptsGzip, answerIfUnchanged, computeEtag, JSON_CONTENT_TYPE } from './conditionalResponse.js';
 import { createContentCache } from './contentCache.js';
 
 const MAX_CACHE_BYTES = 64 * 1024 * 1024;
 /** An estimate of the objects around an entry's buffers, so that many small entries are bounded too. */
 const ENTRY_OVERHEAD_BYTES = 1024;
+
+const compressWithGzip = promisify(gzip);
 
 type Headers = Record<string, string>;
 

@@ -1,17 +1,16 @@
 import pg from 'pg';
-import { CONNECTION_TIMEOUT_MS } from '../db/pool.js';
-import { waitUnlessAborted, type FeedDependencies } from './scheduler.js';
+import { CONNECTION_TIMEOUT_MS, selectValue } from '../db/pool.js';
+import { waitUnlessAborted } from '../time.js';
+import type { FeedDependencies } from './scheduler.js';
 
 /** PostgreSQL ends a session that is silent for this long, which frees the lock of a frozen or unreachable process. */
 const SESSION_TIMEOUT_MS = 10_000;
 
 type LockedWork = (signal: AbortSignal) => Promise<void>;
 
-async function tryLock(connection: pg.Client): Promise<boolean> {
-  const { rows } = await connection.query<{ isLocked: boolean }>(
-    `select pg_try_advisory_lock(hashtext('laneside:polling')) as "isLocked"`,
-  );
-  return rows[0]?.isLocked === true;
+async function tryAcquireLock(connection: pg.Client): Promise<boolean> {
+  const sql = `select pg_try_advisory_lock(hashtext('laneside:polling'))`;
+  return (await selectValue<boolean>(connection, sql, [])) === true;
 }
 
 /** Waits for the lock on one connection, then runs `work` until `stopSignal` aborts or the connection fails. */
@@ -36,7 +35,7 @@ async function runLockSession(
     while (!stopSignal.aborted) {
       if (workCompletion) {
         await connection.query('select 1');
-      } else if (await tryLock(connection)) {
+      } else if (await tryAcquireLock(connection)) {
         logger.info('Polling lock acquired');
         workCompletion = work(workController.signal);
       }

@@ -1,10 +1,9 @@
-import { setTimeout as delay } from 'node:timers/promises';
 import type { Dependencies } from '../dependencies.js';
+import { MINUTE_MS, waitUnlessAborted } from '../time.js';
 import { describeError } from './errors.js';
-import { HOUR_MS } from './intervals.js';
 import { recordJobFailure, recordJobSuccess, type JobName } from './status.js';
 
-const MAX_RETRY_DELAY_MS = HOUR_MS / 4;
+const MAX_RETRY_DELAY_MS = 15 * MINUTE_MS;
 
 export type FeedDependencies = Pick<Dependencies, 'config' | 'pool' | 'logger' | 'clock' | 'intervals'>;
 
@@ -27,11 +26,6 @@ export interface FeedJob {
 
 /** Runs a job once, records the outcome and returns the delay before its next run. Never rejects. */
 type JobRunner = () => Promise<number>;
-
-/** Resolves early when `signal` aborts. */
-export async function waitUnlessAborted(delayMs: number, signal: AbortSignal): Promise<void> {
-  await delay(delayMs, undefined, { signal }).catch(() => undefined);
-}
 
 export function createJobRunner(
   job: FeedJob,

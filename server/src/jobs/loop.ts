@@ -1,5 +1,5 @@
 import type { Logger } from 'pino';
-import { waitUnlessAborted } from '../feed/scheduler.js';
+import { waitUnlessAborted } from '../time.js';
 
 export interface BackgroundService {
   /** Resolves when the work in progress has finished. */

@@ -2,14 +2,14 @@ import { deleteExpiredAttemptCounters } from '../auth/attemptLimits.js';
 import { deleteExpiredMagicLinks } from '../auth/magicLinkQueries.js';
 import { endExpiredSessions } from '../auth/sessions.js';
 import type { Dependencies } from '../dependencies.js';
-import { requeueStalledMail } from '../mail/magicLinkJob.js';
+import { requeueUnsentMail } from '../mail/magicLinkJob.js';
 import { deleteOldEvents } from '../notifications/deliveries.js';
 
 /** Deletes expired rows and queues unsent mail again. */
 export async function runMaintenance({ pool, clock }: Dependencies): Promise<void> {
   const now = clock.now();
   await deleteExpiredMagicLinks(pool, now);
-  await requeueStalledMail(pool, now);
+  await requeueUnsentMail(pool, now);
   await deleteExpiredAttemptCounters(pool, now);
   await endExpiredSessions(pool, now);
   await deleteOldEvents(pool, now);

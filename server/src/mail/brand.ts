@@ -1,5 +1,5 @@
 /** The brand's colours, shared by the mails and the link's page. */
-export const COLOURS = {
+export const COLORS = {
   light: {
     background: '#F4F6FA',
     surface: '#FFFFFF',

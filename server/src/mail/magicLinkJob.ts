@@ -3,8 +3,9 @@ import { createTransport } from 'nodemailer';
 import { z } from 'zod';
 import {
   assignLinkToken,
+  clearLinkToken,
   deleteMagicLink,
-  listStalledLinkIds,
+  listUnsentLinkIds,
   markLinkSent,
 } from '../auth/magicLinkQueries.js';
 import { generateToken, hashToken } from '../auth/tokens.js';
@@ -20,7 +21,7 @@ import {
 
 export const MAGIC_LINK_TASK = 'send_magic_link';
 
-const SMTP_TIMEOUT_MS = 20_000;
+const SMTP_TIMEOUT_MS = 15_000;
 
 const payloadSchema = z.object({ linkId: z.uuid() });
 const smtpErrorSchema = z.object({
@@ -39,8 +40,8 @@ export async function enqueueMagicLinkMail(db: Queryable, linkId: string): Promi
 }
 
 /** The queue's own backoff grows to hours, and it keeps the job of a killed process locked for four. */
-export async function requeueStalledMail(db: Queryable, now: Date): Promise<void> {
-  for (const linkId of await listStalledLinkIds(db, now)) await enqueueMagicLinkMail(db, linkId);
+export async function requeueUnsentMail(db: Queryable, now: Date): Promise<void> {
+  for (const linkId of await listUnsentLinkIds(db, now)) await enqueueMagicLinkMail(db, linkId);
 }
 
 export function createMagicLinkTask({ config, pool, clock, logger }: Dependencies): Task {
@@ -51,7 +52,7 @@ export function createMagicLinkTask({ config, pool, clock, logger }: Dependencie
     socketTimeout: SMTP_TIMEOUT_MS,
   });
 
-  /** Returns false when the recipient is refused for good, and throws when a retry can succeed. */
+  /** Returns false when the recipient is refused permanently, and throws when a retry can succeed. */
   async function sendMail(address: string, mail: RenderedMail): Promise<boolean> {
     try {
       await transport.sendMail({
@@ -73,19 +74,21 @@ export function createMagicLinkTask({ config, pool, clock, logger }: Dependencie
   return async payload => {
     const { linkId } = payloadSchema.parse(payload);
     const token = generateToken();
-    const link = await assignLinkToken(pool, linkId, hashToken(token), clock.now());
+    const tokenHash = hashToken(token);
+    const link = await assignLinkToken(pool, linkId, tokenHash, clock.now());
     if (!link) return;
 
     const hasAccount = (await findUserByEmail(pool, link.email)) !== undefined;
-    if (!hasAccount && link.intent === 'sign-in') {
-      await sendMail(link.email, renderUnknownAddressMail());
-      await deleteMagicLink(pool, linkId);
-      return;
-    }
-
+    const hasLink = hasAccount || link.intent === 'sign-up';
     // A fragment is never sent to a server, so no proxy log holds the token.
     const url = `${config.publicUrl}/auth/magic#token=${token}`;
-    const isAccepted = await sendMail(link.email, hasAccount ? renderSignInMail(url) : renderSignUpMail(url));
-    await (isAccepted ? markLinkSent(pool, linkId) : deleteMagicLink(pool, linkId));
+    const renderLinkMail = hasAccount ? renderSignInMail : renderSignUpMail;
+    const mail = hasLink ? renderLinkMail(url) : renderUnknownAddressMail();
+
+    const isAccepted = await sendMail(link.email, mail).catch(async (error: unknown) => {
+      await clearLinkToken(pool, tokenHash);
+      throw error;
+    });
+    await (isAccepted && hasLink ? markLinkSent(pool, linkId) : deleteMagicLink(pool, linkId));
   };
 }

@@ -1,6 +1,6 @@
 import escapeHtml from 'escape-html';
 import { LINK_LIFETIME_MINUTES } from '../auth/magicLinkQueries.js';
-import { BODY_FONT, COLOURS, DISPLAY_FONT } from './brand.js';
+import { BODY_FONT, COLORS, DISPLAY_FONT } from './brand.js';
 
 interface MailContent {
   subject: string;
@@ -16,7 +16,7 @@ export interface RenderedMail {
   html: string;
 }
 
-const { light, dark } = COLOURS;
+const { light, dark } = COLORS;
 const TAGLINE = 'Laneside · League of Legends esports';
 
 function renderText({ heading, introduction, action, note }: MailContent): string {

@@ -8,8 +8,8 @@ export function buildStartWindowCondition(match: string, now: string): string {
 }
 
 /**
- * SQL: the events that are unexpired and still true at the timestamp expression `now`. A retracted result
- * or a postponed start is absent until it is true again.
+ * SQL: the events that are unexpired and still true at the timestamp expression `now`. A retracted result,
+ * a postponed start or a deleted news item is absent until it is true again.
  *
  * `due_lead_min` is the shortest lead time that has been reached. `state` changes whenever a start alert
  * can gain recipients because of its match, and is constant for other events.
@@ -38,6 +38,6 @@ export function buildCurrentEventsSql(now: string): string {
              when 'match-result' then match.status = 'completed'
              when 'match-cancelled' then match.status = 'cancelled'
              when 'player-team' then player.team_id is not distinct from event.team_id
-             else true
+             when 'news' then exists (select from news where id = event.subject_id)
            end`;
 }

@@ -1,4 +1,4 @@
-import type { Queryable } from '../db/pool.js';
+import { selectValue, type Queryable } from '../db/pool.js';
 import { buildCurrentEventsSql } from './currentEvents.js';
 import { RECIPIENTS_SQL } from './recipients.js';
 
@@ -7,13 +7,10 @@ const PUSH_BATCH_SIZE = 1000;
 
 /** One transaction at a time inserts deliveries. The lock ends with the transaction or its process. */
 export async function tryLockFanOut(db: Queryable): Promise<boolean> {
-  const { rows } = await db.query<{ isLocked: boolean }>(
-    `select pg_try_advisory_xact_lock(${FAN_OUT_LOCK}) as "isLocked"`,
-  );
-  return rows[0]?.isLocked === true;
+  return (await selectValue<boolean>(db, `select pg_try_advisory_xact_lock(${FAN_OUT_LOCK})`, [])) === true;
 }
 
-/** Waits for the fan-out in progress, and holds off the next one until the transaction ends. */
+/** Waits for the fan-out in progress, and blocks the next one until the transaction ends. */
 async function blockFanOut(db: Queryable): Promise<void> {
   await db.query(`select pg_advisory_xact_lock_shared(${FAN_OUT_LOCK})`);
 }
@@ -28,7 +25,7 @@ export async function insertDeliveries(
   now: Date,
   userIds: string[] | null = null,
 ): Promise<void> {
-  // Statistics know nothing of a new event, so an anti-join can get a quadratic plan; `except` cannot.
+  // The planner has no statistics for a new event, so an anti-join can get a quadratic plan; `except` cannot.
   // One in-memory sort serves both `except` and the key order, which makes the insert about twice as fast.
   await db.query("set local enable_hashagg = off; set local work_mem = '32MB'");
   await db.query(

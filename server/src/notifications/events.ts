@@ -1,13 +1,14 @@
 import type { Queryable } from '../db/pool.js';
+import { addMilliseconds, HOUR_MS, MINUTE_MS } from '../time.js';
 
-export interface MatchState {
+interface MatchState {
   id: string;
   status: 'scheduled' | 'live' | 'completed' | 'postponed' | 'cancelled';
   startTime: Date;
   endedAt: Date | null;
 }
 
-export interface MatchChange {
+interface MatchChange {
   /** Null for a match that is stored for the first time. */
   previous: MatchState | null;
   current: MatchState & { scoreA: number; scoreB: number };
@@ -15,16 +16,11 @@ export interface MatchChange {
 
 type MatchEventType = 'match-start' | 'match-result' | 'match-cancelled';
 
-const HOUR_MS = 3_600_000;
-/** Anything older is history rather than news, as after a backfill or an outage. */
+/** An older change, as after a backfill or an outage, records no event. */
 const MAX_EVENT_AGE_MS = 6 * HOUR_MS;
 const MESSAGE_LIFETIME_MS = 48 * HOUR_MS;
 export const START_ALERT_LIFETIME_MINUTES = 30;
-const START_ALERT_LIFETIME_MS = START_ALERT_LIFETIME_MINUTES * 60_000;
-
-function addMilliseconds(date: Date, durationMs: number): Date {
-  return new Date(date.getTime() + durationMs);
-}
+const START_ALERT_LIFETIME_MS = START_ALERT_LIFETIME_MINUTES * MINUTE_MS;
 
 function findEventType({ previous, current }: MatchChange, now: Date): MatchEventType | null {
   if (previous === null || previous.status === current.status) return null;

@@ -1,3 +1,4 @@
+import { splitIntoChunks } from '../collections.js';
 import { publishChange } from '../db/changeFeed.js';
 import type { Queryable } from '../db/pool.js';
 import type { PushMessage } from '../routes/notifications/schemas.js';
@@ -38,11 +39,8 @@ const USER_IDS_PER_SIGNAL = 180;
 /** The first-party delivery: every process writes the message to the recipients' open event streams. */
 export const streamPushDelivery: PushDelivery = {
   async send({ message, userIds }, db) {
-    for (let index = 0; index < userIds.length; index += USER_IDS_PER_SIGNAL) {
-      const signal: NotificationSignal = {
-        eventKey: message.eventKey,
-        userIds: userIds.slice(index, index + USER_IDS_PER_SIGNAL),
-      };
+    for (const chunk of splitIntoChunks(userIds, USER_IDS_PER_SIGNAL)) {
+      const signal: NotificationSignal = { eventKey: message.eventKey, userIds: chunk };
       await publishChange(db, NOTIFICATION_CHANNEL, JSON.stringify(signal));
     }
   },

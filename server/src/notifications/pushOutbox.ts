@@ -11,9 +11,10 @@ interface QueuedBatch {
 }
 
 // Lists are selected as JSON, which parses with far less garbage than pg's arrays and rows.
-async function lockNextBatch(db: Queryable, now: Date): Promise<QueuedBatch | undefined> {
-  const { rows } = await db.query<QueuedBatch>(
-    `select id, event_key as "eventKey", to_json(user_ids) as "userIds"
+function lockNextBatch(db: Queryable, now: Date): Promise<QueuedBatch | null> {
+  return selectValue(
+    db,
+    `select json_build_object('id', id::text, 'eventKey', event_key, 'userIds', user_ids)
        from (select batch.id, event.event_key, batch.user_ids
                from push_batches batch
                join notification_events event on event.id = batch.event_id
@@ -23,7 +24,6 @@ async function lockNextBatch(db: Queryable, now: Date): Promise<QueuedBatch | un
                 for update of batch skip locked) next_batch`,
     [now],
   );
-  return rows[0];
 }
 
 async function listBatchDevices(db: Queryable, batchId: string): Promise<PushDevice[]> {
@@ -49,7 +49,7 @@ async function postponeBatch(db: Queryable, batchId: string, now: Date): Promise
   );
 }
 
-/** Hands one queued batch to the delivery adapter, or drops it if its event is over. Returns false when idle. */
+/** Hands one queued batch to the delivery adapter, or drops it if its event is not current. Returns false when idle. */
 export function pushNextBatch({ pool, clock, logger, pushDelivery }: Dependencies): Promise<boolean> {
   return withTransaction(pool, async client => {
     const batch = await lockNextBatch(client, clock.now());

@@ -1,4 +1,5 @@
 import type { Dependencies } from '../dependencies.js';
+import { registerBodyParsing } from '../plugins/bodyParsing.js';
 import { registerAccountRoutes } from './account/routes.js';
 import type { Api } from './api.js';
 import { registerAuthRoutes } from './auth/routes.js';
@@ -14,6 +15,7 @@ export async function registerUserRoutes(app: Api, dependencies: Dependencies): 
   registerEventRoutes(app, dependencies);
 
   await app.register(async (privateScope: Api) => {
+    registerBodyParsing(privateScope);
     privateScope.addHook('onRequest', (_request, reply, done) => {
       reply.header('cache-control', 'private, no-store');
       done();

@@ -57,6 +57,12 @@ describe('/favourites', () => {
     expect((await follow('team', 'wolves')).json().favourite.nextMatch.id).toBe('live');
   });
 
+  it("accepts a league's code for its id", async () => {
+    const { follow } = await createNotificationScene();
+
+    expect((await follow('league', 'LEC')).json().favourite.targetId).toBe('lec');
+  });
+
   it('removes a favourite', async () => {
     const { fan } = await createNotificationScene();
     await fan.put('/favourites', WOLVES);

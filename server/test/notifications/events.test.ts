@@ -141,6 +141,16 @@ describe('GET /notifications', () => {
     expect(await fan.listItems('/notifications')).toMatchObject([{ eventKey: 'match-result:m1' }]);
   });
 
+  it('drops a news item that the operator has deleted', async () => {
+    const { pool, clock, fan, dispatch } = await createFollowerScene();
+    await recordNewsEvents(pool, [await insertNews(pool, { teamIds: ['wolves'] })], clock.now());
+    await dispatch();
+
+    await pool.query('delete from news');
+
+    expect(await fan.listItems('/notifications')).toEqual([]);
+  });
+
   it('does not replay earlier messages to a new session', async () => {
     const { app, clock, changeMatch, dispatch } = await createFollowerScene();
     await changeMatch(RESULT);

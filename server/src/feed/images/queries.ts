@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import type { Queryable } from '../../db/pool.js';
 import type { EncodedImage, ImageKind } from './encode.js';
 
@@ -44,13 +44,13 @@ export async function listDueImages(db: Queryable, now: Date, limit: number): Pr
 }
 
 export async function storeImage(db: Queryable, source: ImageSource, image: EncodedImage): Promise<void> {
-  const hash = createHash('sha256').update(image.content).digest('hex').slice(0, 32);
+  const contentHash = hash('sha256', image.content).slice(0, 32);
   await db.query(
     `with inserted as (insert into media (hash, content) values ($3, $4) on conflict do nothing)
      update images
         set status = 'ready', media_hash = $3, accent_color = $5, logo_background = $6
       where source_url = $1 and kind = $2`,
-    [source.sourceUrl, source.kind, hash, image.content, image.accentColor, image.logoBackground],
+    [source.sourceUrl, source.kind, contentHash, image.content, image.accentColor, image.logoBackground],
   );
 }
 

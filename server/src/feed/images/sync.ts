@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
+import { addMilliseconds, DAY_MS, HOUR_MS, MINUTE_MS } from '../../time.js';
 import { downloadUrl } from '../download.js';
 import { describeError } from '../errors.js';
-import { HOUR_MS } from '../intervals.js';
 import type { JobContext, JobResult } from '../scheduler.js';
 import { withContentTransaction } from '../store/transaction.js';
 import { encodeImage, type EncodedImage } from './encode.js';
@@ -20,8 +20,8 @@ const BATCH_SIZE = 64;
 const CONCURRENCY = 2;
 const MAX_IMAGE_BYTE_COUNT = 10_000_000;
 const MAX_REDIRECT_COUNT = 3;
-const FIRST_RETRY_DELAY_MS = HOUR_MS / 60;
-const MAX_RETRY_DELAYS_MS = { failed: 24 * HOUR_MS, refused: HOUR_MS };
+const FIRST_RETRY_DELAY_MS = MINUTE_MS;
+const MAX_RETRY_DELAYS_MS = { failed: DAY_MS, refused: HOUR_MS };
 
 class RefusedHostError extends Error {}
 
@@ -51,12 +51,7 @@ async function handleImageFailure(context: JobContext, source: ImageSource, erro
     { url: source.sourceUrl, reason: describeError(error) },
     'Could not copy an image',
   );
-  await storeImageFailure(
-    context.pool,
-    source,
-    status,
-    new Date(context.clock.now().getTime() + retryDelayMs),
-  );
+  await storeImageFailure(context.pool, source, status, addMilliseconds(context.clock.now(), retryDelayMs));
 }
 
 async function copyImage(context: JobContext, source: ImageSource): Promise<void> {

@@ -17,11 +17,14 @@ const OFFSET_BY_ZONE_NAME: Record<string, string> = {
   BRT: '-0300',
 };
 
-/** Returns null for a missing or unreadable date. */
-export function parseNewsDate(text: string | undefined): Date | null {
-  const withOffset = text
-    ?.trim()
+/** A time of day followed by an offset or a zone name of RFC 822. */
+const ZONED_TIME = /:\d\d(\.\d+)?\s*([ap]m\s*)?([+-]\d|z|gmt|ut|[ecmp][sd]t)/i;
+
+/** Returns null for a missing or unreadable date. A date without a zone is UTC, whatever the server's zone is. */
+export function parseNewsDate(input = ''): Date | null {
+  const text = input
+    .trim()
     .replace(/(?<=\s)[a-z]+$/i, name => OFFSET_BY_ZONE_NAME[name.toUpperCase()] ?? name);
-  const date = new Date(withOffset ?? NaN);
+  const date = new Date(ZONED_TIME.test(text) ? text : `${text.replace(/(?<=\d)T(?=\d)/, ' ')} GMT`);
   return date.getTime() > 0 ? date : null;
 }

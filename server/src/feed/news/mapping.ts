@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { normalizeLine, parseHttpUrl, removeAccents } from '../text.js';
 import { parseNewsDate } from './dates.js';
 import type { DocumentItem } from './document.js';
@@ -22,7 +22,7 @@ export interface NewsEntry {
 }
 
 export function hashIdentifier(identifier: string): string {
-  return createHash('sha256').update(identifier).digest('hex').slice(0, 20);
+  return hash('sha256', identifier).slice(0, 20);
 }
 
 function findCategory(tag: string): NewsEntry['category'] | undefined {

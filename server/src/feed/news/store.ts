@@ -1,6 +1,6 @@
 import type { Queryable } from '../../db/pool.js';
 import { recordNewsEvents } from '../../notifications/events.js';
-import { deduplicateById, indexById } from '../collections.js';
+import { deduplicateById, indexById } from '../../collections.js';
 import { replaceChildRows, upsertRows } from '../store/rows.js';
 import { hashIdentifier, type NewsEntry } from './mapping.js';
 

@@ -1,7 +1,7 @@
 import { publishChange } from '../../db/changeFeed.js';
 import type { Queryable } from '../../db/pool.js';
 import { recordMatchEvents } from '../../notifications/events.js';
-import { deduplicateById, indexById, splitIntoChunks } from '../collections.js';
+import { deduplicateById, indexById, splitIntoChunks } from '../../collections.js';
 import type { MatchBundle, MatchRecord, MatchSource } from '../records.js';
 import { refreshCurrentSplits, refreshHomeLeagues, refreshSplit } from './derivedData.js';
 import { insertMissingRows, updateRows, upsertRows } from './rows.js';
@@ -83,7 +83,7 @@ export async function storeMatches(
   await refreshCurrentSplits(db, now);
 
   const changes = changed.map(current => ({ previous: storedById.get(current.id) ?? null, current }));
-  if (changes.length > 0) await recordMatchEvents(db, changes, now);
+  await recordMatchEvents(db, changes, now);
   return { untimedMatchIds };
 }
 

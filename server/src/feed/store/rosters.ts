@@ -1,6 +1,6 @@
 import type { Queryable } from '../../db/pool.js';
 import { recordTransferEvents } from '../../notifications/events.js';
-import { deduplicateById, indexById } from '../collections.js';
+import { deduplicateById, indexById } from '../../collections.js';
 import type { PlayerRecord, TeamRecord } from '../records.js';
 import { updateRows, upsertRows } from './rows.js';
 
@@ -41,5 +41,5 @@ export async function storeRosters(db: Queryable, rosters: Roster[], now: Date):
   await upsertRows(db, 'players', players);
   await updateRows(db, 'players', transfers);
   const events = transfers.map(({ id, teamId }) => ({ playerId: id, teamId }));
-  if (events.length > 0) await recordTransferEvents(db, events, now);
+  await recordTransferEvents(db, events, now);
 }

@@ -1,6 +1,6 @@
 import type { Pool } from 'pg';
 import { publishChange } from '../../db/changeFeed.js';
-import type { Queryable } from '../../db/pool.js';
+import { selectValue, type Queryable } from '../../db/pool.js';
 import { withTransaction } from '../../db/transaction.js';
 
 /** Runs `work` after every other content transaction, and publishes `content_changed` if it wrote a row. */
@@ -12,10 +12,8 @@ export async function withContentTransaction<Result>(
     await db.query(`select pg_advisory_xact_lock(hashtext('laneside:content'))`);
     const result = await work(db);
     // PostgreSQL assigns a transaction id at the first write.
-    const { rows } = await db.query<{ hasWritten: boolean }>(
-      `select pg_current_xact_id_if_assigned() is not null as "hasWritten"`,
-    );
-    if (rows[0]?.hasWritten) await publishChange(db, 'content_changed');
+    const transactionId = await selectValue(db, 'select pg_current_xact_id_if_assigned()', []);
+    if (transactionId !== null) await publishChange(db, 'content_changed');
     return result;
   });
 }

@@ -1,5 +1,5 @@
-import { splitIntoChunks } from '../collections.js';
-import { HOUR_MS } from '../intervals.js';
+import { splitIntoChunks } from '../../collections.js';
+import { addMilliseconds, HOUR_MS, MINUTE_MS } from '../../time.js';
 import { mapMatch } from '../mapping/matches.js';
 import { PAGE_SIZE, type ProviderQuery } from '../provider/client.js';
 import { findLeagueId, PROVIDER_LEAGUE_IDS } from '../provider/leagues.js';
@@ -15,13 +15,9 @@ const LIVE_WINDOW_MS = 12 * HOUR_MS;
 const DUE_BEFORE_START_MS = 3 * HOUR_MS;
 const DUE_AFTER_START_MS = 6 * HOUR_MS;
 /** Covers the provider's indexing delay and a difference between its clock and ours. */
-const CHANGES_OVERLAP_MS = HOUR_MS / 6;
+const CHANGES_OVERLAP_MS = 10 * MINUTE_MS;
 
 const LEAGUE_FILTER = { 'filter[league_id]': PROVIDER_LEAGUE_IDS.join(',') };
-
-function shiftTime(time: Date, offsetMs: number): Date {
-  return new Date(time.getTime() + offsetMs);
-}
 
 function formatRange(from: Date, to: Date): string {
   return [from, to].map(time => time.toISOString().replace(/\.\d+Z$/, 'Z')).join(',');
@@ -52,14 +48,17 @@ export async function syncLiveMatches(context: SyncContext): Promise<JobResult> 
   const now = clock.now();
   const windowIds = await syncMatches(context, {
     ...LEAGUE_FILTER,
-    'range[scheduled_at]': formatRange(shiftTime(now, -LIVE_WINDOW_MS), shiftTime(now, LIVE_WINDOW_MS)),
+    'range[scheduled_at]': formatRange(
+      addMilliseconds(now, -LIVE_WINDOW_MS),
+      addMilliseconds(now, LIVE_WINDOW_MS),
+    ),
   });
 
   // An active match is missing from the window when it runs very late or has been moved to another day.
   const activeIds = await listActiveMatchIds(
     pool,
-    shiftTime(now, -DUE_AFTER_START_MS),
-    shiftTime(now, DUE_BEFORE_START_MS),
+    addMilliseconds(now, -DUE_AFTER_START_MS),
+    addMilliseconds(now, DUE_BEFORE_START_MS),
   );
   const missingIds = activeIds.filter(matchId => !windowIds.has(matchId));
   const missingIdChunks = splitIntoChunks(missingIds, PAGE_SIZE);
@@ -77,8 +76,8 @@ export async function syncChangedMatches(context: SyncContext): Promise<void> {
   await syncMatches(context, {
     ...LEAGUE_FILTER,
     'range[modified_at]': formatRange(
-      shiftTime(since, -CHANGES_OVERLAP_MS),
-      shiftTime(now, CHANGES_OVERLAP_MS),
+      addMilliseconds(since, -CHANGES_OVERLAP_MS),
+      addMilliseconds(now, CHANGES_OVERLAP_MS),
     ),
   });
 }

@@ -1,14 +1,8 @@
-import type { QueryConfig } from 'pg';
-import type { Queryable } from '../../db/pool.js';
-
-async function listIds(db: Queryable, text: string, values: QueryConfig['values'] = []): Promise<string[]> {
-  const { rows } = await db.query<{ id: string }>(text, values);
-  return rows.map(row => row.id);
-}
+import { selectValues, type Queryable } from '../../db/pool.js';
 
 /** Live matches of any date, and scheduled matches that start between `from` and `to`. */
 export function listActiveMatchIds(db: Queryable, from: Date, to: Date): Promise<string[]> {
-  return listIds(
+  return selectValues(
     db,
     `select id from matches where status = 'live'
      union all
@@ -18,18 +12,18 @@ export function listActiveMatchIds(db: Queryable, from: Date, to: Date): Promise
 }
 
 export function listSplitMatchIds(db: Queryable, splitId: string): Promise<string[]> {
-  return listIds(db, 'select id from matches where split_id = $1', [splitId]);
+  return selectValues(db, 'select id from matches where split_id = $1', [splitId]);
 }
 
 export function listKnockoutStageIds(db: Queryable, splitId: string): Promise<string[]> {
-  return listIds(db, `select id from stages where split_id = $1 and kind = 'knockout' order by id`, [
+  return selectValues(db, `select id from stages where split_id = $1 and kind = 'knockout' order by id`, [
     splitId,
   ]);
 }
 
 /** Current splits come first, then the newest. */
 export function listPendingSplitIds(db: Queryable): Promise<string[]> {
-  return listIds(
+  return selectValues(
     db,
     `select splits.id
        from splits
@@ -41,7 +35,7 @@ export function listPendingSplitIds(db: Queryable): Promise<string[]> {
 
 /** Each regional league's current split, and every split that has not ended. */
 export function listOpenSplitIds(db: Queryable, now: Date): Promise<string[]> {
-  return listIds(
+  return selectValues(
     db,
     `select splits.id
        from splits
@@ -59,7 +53,7 @@ export async function markSplitBackfilled(db: Queryable, splitId: string): Promi
 
 /** Ordered by the start of each team's latest split, oldest first. */
 export function listTeamIdsByRecency(db: Queryable): Promise<string[]> {
-  return listIds(
+  return selectValues(
     db,
     `select teams.id
        from teams

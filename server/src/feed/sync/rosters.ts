@@ -1,4 +1,4 @@
-import { indexById, splitIntoChunks } from '../collections.js';
+import { indexById, splitIntoChunks } from '../../collections.js';
 import { mapPlayer, mapTeam } from '../mapping/teams.js';
 import { PAGE_SIZE } from '../provider/client.js';
 import { playerSchema, rosterSchema } from '../provider/schemas.js';

@@ -1,4 +1,4 @@
-import { deduplicateById, splitIntoChunks } from '../collections.js';
+import { deduplicateById, splitIntoChunks } from '../../collections.js';
 import { mapSplit } from '../mapping/competitions.js';
 import { PAGE_SIZE, ProviderStatusError } from '../provider/client.js';
 import { findLeagueId, isPrimaryLeague, PROVIDER_LEAGUE_IDS } from '../provider/leagues.js';

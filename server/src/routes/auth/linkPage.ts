@@ -1,17 +1,17 @@
 import { hash } from 'node:crypto';
 import escapeHtml from 'escape-html';
 import { LINK_LIFETIME_MINUTES } from '../../auth/magicLinkQueries.js';
-import { BODY_FONT, COLOURS, DISPLAY_FONT } from '../../mail/brand.js';
+import { BODY_FONT, COLORS, DISPLAY_FONT } from '../../mail/brand.js';
 
-function renderColourProperties(colours: Record<string, string>): string {
-  return Object.entries(colours)
+function renderColorProperties(colors: Record<string, string>): string {
+  return Object.entries(colors)
     .map(([name, value]) => `--${name}: ${value};`)
     .join(' ');
 }
 
 const STYLE = `
-:root { color-scheme: light dark; ${renderColourProperties(COLOURS.light)} }
-@media (prefers-color-scheme: dark) { :root { ${renderColourProperties(COLOURS.dark)} } }
+:root { color-scheme: light dark; ${renderColorProperties(COLORS.light)} }
+@media (prefers-color-scheme: dark) { :root { ${renderColorProperties(COLORS.dark)} } }
 * { box-sizing: border-box; }
 body { display: grid; place-items: center; min-height: 100dvh; margin: 0; padding: 16px;
   background: var(--background); color: var(--text); font: 1rem/1.55 ${BODY_FONT}; }
@@ -64,9 +64,9 @@ export function renderLinkPage(appLinkPrefix: string): string {
 <body>
 <main>
 <svg width="72" height="72" viewBox="10 10 88 88" role="img" aria-label="Laneside">
-<rect x="10" y="10" width="88" height="88" rx="24" fill="${COLOURS.dark.background}"/>
-<path d="M32 58L62 28M46 80L76 50" stroke="${COLOURS.dark.primary}" stroke-width="8" stroke-linecap="round"/>
-<circle cx="54" cy="54" r="6" fill="${COLOURS.dark.text}"/>
+<rect x="10" y="10" width="88" height="88" rx="24" fill="${COLORS.dark.background}"/>
+<path d="M32 58L62 28M46 80L76 50" stroke="${COLORS.dark.primary}" stroke-width="8" stroke-linecap="round"/>
+<circle cx="54" cy="54" r="6" fill="${COLORS.dark.text}"/>
 </svg>
 <section id="ready" hidden>
 <h1>Almost there</h1>

@@ -43,7 +43,7 @@ export function registerEventRoutes(app: Api, dependencies: Dependencies): void 
     }
   }
 
-  /** A phone that changes network leaves dead streams behind, so the oldest give way to the new one. */
+  /** A phone that changes network leaves half-open streams, so the oldest are closed instead of refusing the new one. */
   function closeOldestStreams({ sessionId }: UserSession): void {
     closeStreams([...streams.listBySession(sessionId)].slice(0, -MAX_STREAMS_PER_SESSION));
   }

@@ -4,7 +4,7 @@ import {
   buildPlayerWithTeamJson,
   buildTeamJson,
 } from '../../db/contentJson.js';
-import type { Queryable } from '../../db/pool.js';
+import { selectValue, type Queryable } from '../../db/pool.js';
 import { getOverdueThreshold } from '../matches/queries.js';
 import type { Favourite, FavouriteChange } from './schemas.js';
 
@@ -21,7 +21,7 @@ const NEXT_MATCH_SQL = `
     from (select *
             from matches
            where (team_a_id = item.id or team_b_id = item.id)
-             and (status = 'live' or status = 'scheduled' and start_time > $2)
+             and (status = 'live' or status = 'scheduled' and start_time >= $2)
            order by status <> 'live', start_time, id
            limit 1) next_match`;
 
@@ -74,13 +74,14 @@ export async function countOtherFavourites(
   userId: string,
   { kind, targetId }: FavouriteTarget,
 ): Promise<number> {
-  const { rows } = await db.query<{ count: number }>(
+  const count = await selectValue<number>(
+    db,
     `select count(*)::integer
        from favourites
       where user_id = $1 and kind = $2 and target_id <> $3`,
     [userId, kind, targetId],
   );
-  return rows[0]?.count ?? 0;
+  return count ?? 0;
 }
 
 export async function insertFavourite(

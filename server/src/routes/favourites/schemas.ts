@@ -5,11 +5,15 @@ import { playerWithTeamSchema } from '../players/schemas.js';
 import { idSchema, timestampInputSchema, timestampSchema } from '../schemas.js';
 import { teamSchema } from '../teams/schemas.js';
 
-export const favouriteChangeSchema = z.object({
-  kind: z.enum(['team', 'league', 'player']),
-  targetId: idSchema,
-  changedAt: timestampInputSchema.optional(),
-});
+export const favouriteChangeSchema = z
+  .object({
+    kind: z.enum(['team', 'league', 'player']),
+    targetId: idSchema,
+    changedAt: timestampInputSchema.optional(),
+  })
+  .overwrite(change =>
+    change.kind === 'league' ? { ...change, targetId: change.targetId.toLowerCase() } : change,
+  );
 
 const recordShape = { userId: z.string(), targetId: z.string(), createdAt: timestampSchema };
 

@@ -1,12 +1,13 @@
 import type { Dependencies } from '../../dependencies.js';
 import { listJobIntervals } from '../../feed/jobs.js';
+import { MINUTE_MS } from '../../time.js';
 import type { Api } from '../api.js';
 import { errorResponses } from '../schemas.js';
 import { countMissingImages, listJobStatuses, listLeagueHealth, type JobStatusRow } from './queries.js';
 import { healthSchema, type Health, type JobHealth } from './schemas.js';
 
 /** Added to a job's interval before the job counts as stale, to cover the duration of a run. */
-const STALE_MARGIN_MS = 5 * 60_000;
+const STALE_MARGIN_MS = 5 * MINUTE_MS;
 
 function describeJob(row: JobStatusRow | undefined, intervalMs: number, now: Date): JobHealth {
   if (!row) {

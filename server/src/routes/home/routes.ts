@@ -25,7 +25,7 @@ export function registerHomeRoutes(app: Api, dependencies: Dependencies, cache: 
     if (!favourites || Object.values(favourites).every(ids => ids.length === 0)) return sendGuestHome(reply);
 
     const sections = await loadPersonalHome(favourites);
-    await sendPrivateJson(reply, computeSectionsEtag(sections), () => serializeSections(sections));
+    sendPrivateJson(reply, computeSectionsEtag(sections), () => serializeSections(sections));
   }
 
   app.get(

@@ -25,7 +25,7 @@ export function registerMatchRoutes(app: Api, dependencies: Dependencies, cache:
     const { teamIds, playerTeamIds, leagueIds } = await findFavouriteIds(pool, session.userId);
     const scope = { teamIds: [...teamIds, ...playerTeamIds], leagueIds };
     const body = Buffer.from(JSON.stringify(await listMatchPage(pool, { ...filter, scope })));
-    await sendPrivateJson(reply, computeEtag(body), () => body);
+    sendPrivateJson(reply, computeEtag(body), () => body);
   }
 
   app.get(
