@@ -84,7 +84,7 @@ describe('double elimination', () => {
     });
   });
 
-  it('heads each bracket', () => {
+  it('gives each bracket a heading', () => {
     expect(layOutBracket(doubleElimination).headings).toEqual([
       { side: 'upper', row: 0 },
       { side: 'lower', row: 2.4 },

@@ -35,6 +35,16 @@ it.each([{ stageId: 'playoffs' }, { round: 'Week 4' }])('starts a new card for %
   expect(listKeys(matches)).toEqual(['2027-01-23', 'stage:a', 'a', 'stage:b', 'b']);
 });
 
+it('keeps the numbered matches of a round in one card', () => {
+  const startTime = '2027-01-23T10:00:00Z';
+  const matches = [
+    buildMatch({ id: 'a', startTime, round: 'Semifinal 1' }),
+    buildMatch({ id: 'b', startTime, round: 'Semifinal 2' }),
+  ];
+
+  expect(listKeys(matches)).toEqual(['2027-01-23', 'stage:a', 'a', 'b']);
+});
+
 it('moves a rescheduled match to its new day', () => {
   const matches = [
     buildMatch({ id: 'a', startTime: '2027-01-25T10:00:00Z' }),

@@ -1,7 +1,8 @@
 import { getDayKey, getDayStart, shiftDay, type DayKey } from './days';
+import { getRoundName } from './matchGroups';
 import type { Match } from './types';
 
-/** One row of the calendar's list. A `stage` row heads a card, and describes it by its first match. */
+/** One row of the calendar's list. A `stage` row is the header of a card, and holds its first match. */
 export type CalendarEntry =
   | { type: 'day'; key: string; day: DayKey }
   | { type: 'stage'; key: string; match: Match }
@@ -27,7 +28,7 @@ function groupByDay(sortedMatches: Match[], timeZone: string): MatchDay[] {
 function groupByStage(matches: Match[]): Match[][] {
   const groups = new Map<string, Match[]>();
   for (const match of matches) {
-    const key = `${match.leagueId}:${match.stageId}:${match.round}`;
+    const key = `${match.leagueId}:${match.stageId}:${getRoundName(match)}`;
     groups.set(key, [...(groups.get(key) ?? []), match]);
   }
   return [...groups.values()];

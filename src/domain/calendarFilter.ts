@@ -29,12 +29,3 @@ export function getCalendarRange(filter: CalendarFilter, today: DayKey, timeZone
   if (day === today || filter.includesFollowingDays) return { from };
   return { from, to: getDayStart(shiftDay(day, 1), timeZone) };
 }
-
-export function includesLeagues(selectedIds: string[], leagueIds: readonly string[]): boolean {
-  return leagueIds.every(leagueId => selectedIds.includes(leagueId));
-}
-
-export function toggleLeagues(selectedIds: string[], leagueIds: readonly string[]): string[] {
-  const otherIds = selectedIds.filter(leagueId => !leagueIds.includes(leagueId));
-  return includesLeagues(selectedIds, leagueIds) ? otherIds : [...otherIds, ...leagueIds];
-}

@@ -21,7 +21,7 @@ describe('applyQueuedChanges', () => {
     ['lists a repeated addition once', buildChange(wolves, true), [wolves]],
     ['ignores a reminder', buildChange({ kind: 'reminder', matchId: 'wolves' }, true), [wolves]],
     [
-      'tells kinds with equal ids apart',
+      'distinguishes kinds with equal ids',
       buildChange({ kind: 'player', player: { id: 'wolves' } }, false),
       [wolves],
     ],

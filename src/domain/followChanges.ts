@@ -68,7 +68,7 @@ export function isSameTarget(first: FollowTarget, second: FollowTarget): boolean
   return first.kind === second.kind && getTargetId(first) === getTargetId(second);
 }
 
-/** Removals go first, because they make room under the limit for the additions. */
+/** Removals go first, because they lower the count that the additions are checked against. */
 export function findNextChange(queue: FollowChange[]): FollowChange | undefined {
   return queue.find(change => !change.isActive) ?? queue[0];
 }

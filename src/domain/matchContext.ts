@@ -1,10 +1,6 @@
 import { getLosingSide } from './matchPhase';
 import type { Match, Player, Team } from './types';
 
-export function isCalledOff(status: Match['status']): status is 'postponed' | 'cancelled' {
-  return status === 'postponed' || status === 'cancelled';
-}
-
 export type SeriesGame = { number: number; winner: Team | null; isInProgress: boolean };
 
 /** Lists the games played so far and the one in progress. The feed also lists games that may never be played. */

@@ -19,7 +19,7 @@ it.each([
   ['Semifinals 1', 'Semifinals'],
   ['Lower bracket round 1 match 2', 'Lower bracket round 1'],
   ['Round 2', 'Round 2'],
-  [null, ''],
+  [null, null],
 ])('names the round of "%s" "%s"', (round, expected) => {
   expect(getRoundName(buildMatch({ round }))).toBe(expected);
 });

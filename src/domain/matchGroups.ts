@@ -15,6 +15,6 @@ export function groupAdjacentMatches(matches: Match[], getKey: (match: Match) =>
 }
 
 /** "Semifinal 2" and "Round 1 match 2" number a match of a round, whereas "Round 2" names a round. */
-export function getRoundName({ round }: Match): string {
-  return round?.replace(/(finals?) \d+$/i, '$1').replace(/ match \d+$/i, '') ?? '';
+export function getRoundName({ round }: Match): string | null {
+  return round?.replace(/(finals?) \d+$/i, '$1').replace(/ match \d+$/i, '') ?? null;
 }

@@ -13,6 +13,10 @@ export function getMatchPhase(match: Match, now: number): MatchPhase {
   return overdueMs < OVERDUE_LIMIT_MS ? 'startingSoon' : 'awaitingUpdate';
 }
 
+export function isPostponedOrCancelled(phase: MatchPhase): phase is 'postponed' | 'cancelled' {
+  return phase === 'postponed' || phase === 'cancelled';
+}
+
 export function getCurrentGameNumber(match: Match): number {
   return Math.min(match.scoreA + match.scoreB + 1, match.bestOf);
 }

@@ -68,6 +68,10 @@ it('omits a match with hidden teams from a list selected by team', () => {
   expect(omitRevealingMatches(enabled, [result, final])).toEqual([result]);
 });
 
+it('keeps a match with hidden teams in a list that selects its league', () => {
+  expect(omitRevealingMatches(enabled, [final], ['lec'])).toEqual([final]);
+});
+
 describe('isNewsHidden', () => {
   it.each([
     ['result', true],

@@ -22,7 +22,7 @@ export function isLeagueProtected(settings: SpoilerSettings, leagueId: string): 
 }
 
 /**
- * Decides for content that sums up several matches of teams from `homeLeagueIds`: form, head-to-head, news.
+ * Decides for content that aggregates several matches of teams from `homeLeagueIds`: form, head-to-head, news.
  * Any team can have played an international event, and an empty list can mean any league.
  */
 export function isTeamHistoryProtected(settings: SpoilerSettings, homeLeagueIds: (string | null)[]): boolean {
@@ -69,9 +69,18 @@ export function concealMatch<T extends Match>(settings: SpoilerSettings, match: 
   };
 }
 
-/** For lists selected by team, where the presence of a playoff match tells who won the round before. */
-export function omitRevealingMatches<T extends Match>(settings: SpoilerSettings, matches: T[]): T[] {
-  return matches.filter(match => !areTeamsHidden(settings, match));
+/**
+ * For lists selected by team, where the presence of a playoff match tells who won the round before.
+ * The list has every match of `selectedLeagueIds` whoever plays, so those matches stay.
+ */
+export function omitRevealingMatches<T extends Match>(
+  settings: SpoilerSettings,
+  matches: T[],
+  selectedLeagueIds: string[] = [],
+): T[] {
+  return matches.filter(
+    match => selectedLeagueIds.includes(match.leagueId) || !areTeamsHidden(settings, match),
+  );
 }
 
 export function isNewsHidden(settings: SpoilerSettings, item: NewsItem): boolean {

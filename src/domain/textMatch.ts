@@ -13,12 +13,12 @@ function foldCharacter(character: string): string {
 export function splitAtMatch(text: string, query: string): TextParts {
   const characters = [...text.normalize('NFC')];
   const folded = characters.map(foldCharacter);
-  const needle = [...query.trim().normalize('NFC')].map(foldCharacter);
+  const foldedQuery = [...query.trim().normalize('NFC')].map(foldCharacter);
   const start = folded.findIndex((_, index) =>
-    needle.every((character, offset) => folded[index + offset] === character),
+    foldedQuery.every((character, offset) => folded[index + offset] === character),
   );
   if (start === -1) return { before: text, match: '', after: '' };
-  const end = start + needle.length;
+  const end = start + foldedQuery.length;
   return {
     before: characters.slice(0, start).join(''),
     match: characters.slice(start, end).join(''),

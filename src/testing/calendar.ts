@@ -1,11 +1,10 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import type { Match } from '@domain/types';
 
 import { buildPage } from './builders';
 import type { DeviceOptions } from './fakeDevice';
 import type { FakeRequest } from './fakeResponses';
-import { advanceTime } from './launchElement';
 import { renderApp } from './renderApp';
 
 function isRequested(match: Match, { league, team, from, to }: FakeRequest['query']) {
@@ -23,12 +22,6 @@ export function renderCalendar(matches: Match[], options: DeviceOptions = {}) {
   const listMatches = ({ query }: FakeRequest) =>
     buildPage(matches.filter(match => isRequested(match, query)));
   return renderApp('calendar', { ...options, routes: { 'GET /matches': listMatches, ...options.routes } });
-}
-
-/** Presses a control, then lets its request and any sheet animation finish. */
-export async function pressControl(role: string, name: string | RegExp) {
-  fireEvent.press(await screen.findByRole(role, { name }));
-  await advanceTime(1_000);
 }
 
 /** The code of each listed match's first team. */

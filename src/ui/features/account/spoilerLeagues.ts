@@ -1,29 +1,24 @@
 import type { TFunction } from 'i18next';
 
-import { getLeagueCode, INTERNATIONAL_LEAGUE_IDS, REGIONAL_LEAGUE_IDS } from '@domain/leagues';
+import {
+  includesLeagues,
+  INTERNATIONAL_LEAGUE_IDS,
+  REGIONAL_LEAGUE_IDS,
+  toggleLeagues,
+} from '@domain/leagues';
+import { type LeagueGroup, listLeagueGroups } from '@ui/shared/directory/leagueGroups';
 
 /** The protected leagues, or null for all of them. */
 type Selection = string[] | null;
 
-export type LeagueGroup = { label: string; leagueIds: readonly string[] };
-
 const ALL_LEAGUE_IDS = [...REGIONAL_LEAGUE_IDS, ...INTERNATIONAL_LEAGUE_IDS];
 
-/** Each regional league is one choice, and the international events together are another. */
-export function listLeagueGroups(t: TFunction): LeagueGroup[] {
-  return [
-    ...REGIONAL_LEAGUE_IDS.map(id => ({ label: getLeagueCode(id), leagueIds: [id] })),
-    { label: t('common.international'), leagueIds: INTERNATIONAL_LEAGUE_IDS },
-  ];
-}
-
 export function isGroupSelected(selection: Selection, group: LeagueGroup): boolean {
-  return selection === null || group.leagueIds.every(id => selection.includes(id));
+  return selection === null || includesLeagues(selection, group.leagueIds);
 }
 
 export function toggleGroup(selection: Selection, group: LeagueGroup): Selection {
-  const others = (selection ?? ALL_LEAGUE_IDS).filter(id => !group.leagueIds.includes(id));
-  const leagueIds = isGroupSelected(selection, group) ? others : [...others, ...group.leagueIds];
+  const leagueIds = toggleLeagues(selection ?? ALL_LEAGUE_IDS, group.leagueIds);
   return leagueIds.length === ALL_LEAGUE_IDS.length ? null : leagueIds;
 }
 

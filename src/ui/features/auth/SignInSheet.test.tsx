@@ -1,7 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildFavourite, buildHome, buildMatch, buildTeamDetail } from '@testing/builders';
 import { fail, neverRespond } from '@testing/fakeResponses';
+import { advanceTime } from '@testing/launchElement';
 import { renderApp } from '@testing/renderApp';
 import { enterCredentials, fillField, pressControl } from '@testing/userActions';
 
@@ -80,6 +81,29 @@ it('trims the email and leaves the password as typed', async () => {
   });
 });
 
+describe('reopening a dismissed sheet', () => {
+  async function reopenSheet() {
+    await openByStar();
+    await enterCredentials();
+    // The sheet reports the end of a swipe down with this event.
+    fireEvent(screen.getByLabelText('Email'), 'close');
+    await advanceTime(500);
+    await pressControl('Add Sample Wolves to favourites');
+  }
+
+  it('restores the typed email', async () => {
+    await reopenSheet();
+
+    expect(screen.getByLabelText('Email')).toHaveDisplayValue('fan@example.com');
+  });
+
+  it('clears the typed password', async () => {
+    await reopenSheet();
+
+    expect(screen.getByLabelText('Password')).toHaveDisplayValue('');
+  });
+});
+
 it('shows a spinner while signing in', async () => {
   await openByStar({ routes: { 'POST /auth/login': neverRespond } });
 
@@ -105,7 +129,7 @@ it.each([
   [fail(429, 'too_many_attempts'), 'Too many attempts. Try again in a few minutes.'],
   [fail(400, 'invalid_request'), "This email address isn't valid. Check it for spaces or typos."],
   [fail(503), "Couldn't reach Laneside. Try again."],
-])('words the failure %j and keeps the typed text', async (failure, message) => {
+])('shows a message for the failure %j and keeps the typed text', async (failure, message) => {
   await openByStar({ routes: { 'POST /auth/login': failure } });
 
   await signIn();
@@ -114,14 +138,21 @@ it.each([
   expect(screen.getByLabelText('Password')).toHaveDisplayValue('sample-wolves');
 });
 
-it('says that an email is taken, until it is edited', async () => {
-  await openByStar({ routes: { 'POST /auth/signup': fail(409, 'email_taken') } });
-  await signUp();
-  expect(screen.getByText(/already has an account/)).toBeOnTheScreen();
+describe('a taken email', () => {
+  beforeEach(async () => {
+    await openByStar({ routes: { 'POST /auth/signup': fail(409, 'email_taken') } });
+    await signUp();
+  });
 
-  await fillField('Email', 'other@example.com');
+  it('shows an error', () => {
+    expect(screen.getByText(/already has an account/)).toBeOnTheScreen();
+  });
 
-  expect(screen.queryByText(/already has an account/)).toBeNull();
+  it('loses its error when it is edited', async () => {
+    await fillField('Email', 'other@example.com');
+
+    expect(screen.queryByText(/already has an account/)).toBeNull();
+  });
 });
 
 it('says that the phone is offline', async () => {
@@ -133,16 +164,28 @@ it('says that the phone is offline', async () => {
   expect(screen.getByText("You're offline. Connect and try again.")).toBeOnTheScreen();
 });
 
-it('requests a link without a password, and resends it with the same secret', async () => {
-  const app = await openByStar();
-  await fillField('Email', 'fan@example.com');
-  await pressControl('Email me a sign-in link');
+describe('a sign-in link', () => {
+  async function requestLink() {
+    const app = await openByStar();
+    await fillField('Email', 'fan@example.com');
+    await pressControl('Email me a sign-in link');
+    return app;
+  }
 
-  await pressControl('Send it again');
+  it('is requested without a password', async () => {
+    await requestLink();
 
-  expect(screen.getByText(/We sent a message to fan@example.com/)).toBeOnTheScreen();
-  expect(app.api.getRequests('POST /auth/magic').map(request => request.body)).toEqual([
-    { email: 'fan@example.com', intent: 'sign-in' },
-    { email: 'fan@example.com', intent: 'sign-in', requestSecret: 'request-secret' },
-  ]);
+    expect(screen.getByText(/We sent a message to fan@example.com/)).toBeOnTheScreen();
+  });
+
+  it('is resent with the same secret', async () => {
+    const app = await requestLink();
+
+    await pressControl('Send it again');
+
+    expect(app.api.getRequests('POST /auth/magic').map(request => request.body)).toEqual([
+      { email: 'fan@example.com', intent: 'sign-in' },
+      { email: 'fan@example.com', intent: 'sign-in', requestSecret: 'request-secret' },
+    ]);
+  });
 });

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
-import { useStoreDispatch, useStoreSelector } from '@data/store/hooks';
+import { useActionListener, useStoreDispatch, useStoreSelector } from '@data/store/hooks';
+import { sessionStarted } from '@data/store/session';
 import { selectSignInPrompt, signInDismissed } from '@data/store/signIn';
 import { Sheet } from '@ui/shared/components/Sheet';
 import { SignInForm } from '@ui/shared/signIn/SignInForm';
@@ -12,10 +13,17 @@ export function SignInSheet(): ReactElement {
   // The heading keeps its text while the sheet slides out.
   const [lastPrompt, setLastPrompt] = useState(prompt);
   if (prompt && prompt !== lastPrompt) setLastPrompt(prompt);
+  // A dismissed sheet unmounts its form. The password is not kept.
+  const [emailDraft, setEmailDraft] = useState('');
+  useActionListener(sessionStarted, () => setEmailDraft(''));
 
   return (
     <Sheet isOpen={prompt !== null} onClose={() => dispatch(signInDismissed())}>
-      <SignInForm heading={<SignInHeading pendingTarget={lastPrompt?.pendingTarget ?? null} />} />
+      <SignInForm
+        heading={<SignInHeading pendingTarget={lastPrompt?.pendingTarget ?? null} />}
+        defaultEmail={emailDraft}
+        onEmailChange={setEmailDraft}
+      />
     </Sheet>
   );
 }

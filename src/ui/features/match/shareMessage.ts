@@ -3,8 +3,9 @@ import { toZonedTime } from 'date-fns-tz/toZonedTime';
 import type { TFunction } from 'i18next';
 
 import { getDayKey } from '@domain/days';
-import { isCalledOff } from '@domain/matchContext';
+import { isPostponedOrCancelled } from '@domain/matchPhase';
 import type { ShownMatch } from '@domain/spoilers';
+import { getTwitchUrls } from '@domain/twitch';
 import { joinDetails } from '@ui/shared/i18n/joinDetails';
 import { getMatchTitle } from '@ui/shared/match/matchText';
 import type { TimeFormatter } from '@ui/shared/time/timeFormatter';
@@ -28,9 +29,9 @@ export function getShareMessage(t: TFunction, formatter: TimeFormatter, match: S
     joinDetails(
       match.league.code,
       t('match.dayAndTime', { day, time }),
-      isCalledOff(status) && t(`common.phase.${status}`),
+      isPostponedOrCancelled(status) && t(`common.phase.${status}`),
     ),
-    twitchChannel && `https://www.twitch.tv/${twitchChannel}`,
+    twitchChannel && getTwitchUrls(twitchChannel).websiteUrl,
   ]
     .filter(Boolean)
     .join('\n');

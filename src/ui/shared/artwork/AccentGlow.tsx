@@ -16,7 +16,7 @@ export function AccentGlow({ accentColors, shape }: Props): ReactElement {
   const { colors, scheme } = useTheme();
   const idPrefix = useId().replace(/\W/g, '');
   const opacity = (scheme === 'dark' ? 0.34 : 0.28) * (shape === 'card' ? 0.75 : 1);
-  const reach = accentColors.length === 1 ? 0.95 : 0.6;
+  const fadeEndOffset = accentColors.length === 1 ? 0.95 : 0.6;
   return (
     <View aria-hidden style={styles.glow}>
       {accentColors.map((accentColor, side) => {
@@ -24,7 +24,7 @@ export function AccentGlow({ accentColors, shape }: Props): ReactElement {
         const color = accentColor ?? colors.neutralAccent;
         const stops = [
           <Stop key="edge" offset={0} stopColor={color} stopOpacity={opacity} />,
-          <Stop key="centre" offset={reach} stopColor={color} stopOpacity={0} />,
+          <Stop key="centre" offset={fadeEndOffset} stopColor={color} stopOpacity={0} />,
         ];
         return (
           <Svg
@@ -46,7 +46,7 @@ export function AccentGlow({ accentColors, shape }: Props): ReactElement {
                   cx={0}
                   cy={0}
                   r={1}
-                  gradientTransform={`translate(${side} 0.1) scale(1.1 ${0.9 / reach})`}
+                  gradientTransform={`translate(${side} 0.1) scale(1.1 ${0.9 / fadeEndOffset})`}
                   gradientUnits="userSpaceOnUse"
                 >
                   {stops}

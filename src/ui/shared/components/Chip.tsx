@@ -63,7 +63,7 @@ export function ChipRow({ children }: { children: ReactNode }): ReactElement {
 }
 
 const useStyles = createStylesHook(colors => ({
-  target: { justifyContent: 'center', flexShrink: 1 },
+  target: { justifyContent: 'center', flexShrink: 1, paddingVertical: spacing.xs },
   chip: {
     minHeight: 36,
     flexDirection: 'row',
@@ -71,6 +71,7 @@ const useStyles = createStylesHook(colors => ({
     justifyContent: 'center',
     gap: spacing.xs + 2,
     paddingHorizontal: spacing.md,
+    paddingVertical: 2,
     borderRadius: radii.pill,
     borderWidth: 1,
     borderColor: colors.border,

@@ -4,8 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../theme/tokens';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 export function InlineError({ message }: { message: string }): ReactElement {
+  useAnnouncement(message);
   return (
     <View accessible role="alert" aria-live="polite" style={styles.error}>
       <Icon name="alert-circle-outline" size={17} color="loss" />

@@ -15,7 +15,7 @@ type Props = Pick<AccessibilityProps, 'accessibilityActions' | 'onAccessibilityA
   subtitle?: string;
   subtitleColor?: ColorName;
   onPress: () => void;
-  /** A control beside the row, in place of the chevron. */
+  /** A control beside the row, instead of the chevron. */
   accessory?: ReactNode;
 };
 

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../theme/tokens';
+import { useIsTextLarge } from '../theme/useIsTextLarge';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Toggle } from './Toggle';
@@ -21,6 +22,9 @@ export function PreferenceRow(props: Props): ReactElement {
   const { icon, title, subtitle, onPress, isDisabled } = props;
   const isDestructive = props.kind === 'destructive';
   const value = props.kind === 'link' ? props.value : undefined;
+
+  const isValueBelow = useIsTextLarge() && subtitle === undefined;
+  const secondLine = isValueBelow ? value : subtitle;
   return (
     <Touchable
       role={props.kind === 'switch' ? 'switch' : 'button'}
@@ -36,9 +40,9 @@ export function PreferenceRow(props: Props): ReactElement {
         <Text variant="bodyStrong" color={isDestructive ? 'loss' : 'text'}>
           {title}
         </Text>
-        {subtitle !== undefined && (
+        {secondLine !== undefined && (
           <Text variant="small" color="textMuted">
-            {subtitle}
+            {secondLine}
           </Text>
         )}
       </View>
@@ -46,7 +50,7 @@ export function PreferenceRow(props: Props): ReactElement {
       {props.kind === 'link' && (
         <View style={styles.value}>
           <Text variant="small" color="textMuted" align="right" style={styles.valueText}>
-            {value}
+            {!isValueBelow && value}
           </Text>
           <Icon name="chevron-right" size={20} color="textMuted" />
         </View>

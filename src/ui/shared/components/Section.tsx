@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../theme/tokens';
+import { maxFontScales, spacing } from '../theme/tokens';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -32,7 +32,12 @@ export function Section({ title, variant = 'title', action, children }: Props): 
             onPress={action.onPress}
             style={styles.action}
           >
-            <Text variant="smallStrong" color="primary" align="right">
+            <Text
+              variant="smallStrong"
+              color="primary"
+              align="right"
+              maxFontSizeMultiplier={maxFontScales.dense}
+            >
               {action.label}
             </Text>
           </Touchable>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { createStylesHook } from '../theme/theme';
-import { radii, spacing } from '../theme/tokens';
+import { maxFontScales, radii, spacing } from '../theme/tokens';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -31,7 +31,12 @@ export function SegmentedControl<T>({ label, options, value, onChange, isDisable
             style={styles.target}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
-              <Text variant="smallStrong" color={isSelected ? 'text' : 'textMuted'} align="center">
+              <Text
+                variant="smallStrong"
+                color={isSelected ? 'text' : 'textMuted'}
+                align="center"
+                maxFontSizeMultiplier={maxFontScales.dense}
+              >
                 {option.label}
               </Text>
             </View>

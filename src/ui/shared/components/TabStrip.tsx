@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, useWindowDimensions, View, type LayoutRectangle } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useReducedMotion, withTiming } from 'react-native-reanimated';
 
 import { createStylesHook } from '../theme/theme';
 import { MOTION_DURATION_MS, radii, spacing } from '../theme/tokens';
@@ -19,11 +19,15 @@ export function TabStrip<T extends string>({ tabs, value, onChange }: Props<T>):
   const selectedLayout = layouts[value];
   const scrollRef = useRef<ScrollView>(null);
   const { width } = useWindowDimensions();
+  const isMotionReduced = useReducedMotion();
 
   useEffect(() => {
     if (selectedLayout === undefined) return;
-    scrollRef.current?.scrollTo({ x: Math.max(0, selectedLayout.x + (selectedLayout.width - width) / 2) });
-  }, [selectedLayout, width]);
+    scrollRef.current?.scrollTo({
+      x: Math.max(0, selectedLayout.x + (selectedLayout.width - width) / 2),
+      animated: !isMotionReduced,
+    });
+  }, [selectedLayout, width, isMotionReduced]);
 
   return (
     <ScrollView ref={scrollRef} horizontal showsHorizontalScrollIndicator={false} style={styles.strip}>

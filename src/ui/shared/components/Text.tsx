@@ -3,7 +3,7 @@ import { Text as NativeText, type TextProps } from 'react-native';
 
 import type { ColorName } from '../theme/palettes';
 import { useTheme } from '../theme/theme';
-import { fonts, textStyles, type TextVariant } from '../theme/tokens';
+import { fonts, maxFontScales, textStyles, type TextVariant } from '../theme/tokens';
 
 type Props = TextProps & {
   variant?: TextVariant;
@@ -14,8 +14,8 @@ type Props = TextProps & {
 export function Text({ variant = 'body', color = 'text', align, style, ...props }: Props): ReactElement {
   const { colors } = useTheme();
   const textStyle = textStyles[variant];
-  // Titles and scores start large, so they grow less than reading text.
-  const maxScale = textStyle.fontFamily === fonts.condensed ? 1.4 : 2;
+
+  const maxScale = textStyle.fontFamily === fonts.condensed ? maxFontScales.dense : maxFontScales.reading;
   return (
     <NativeText
       maxFontSizeMultiplier={maxScale}

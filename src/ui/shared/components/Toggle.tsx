@@ -7,7 +7,7 @@ import { MOTION_DURATION_MS, radii } from '../theme/tokens';
 
 const THUMB_TRAVEL = 20;
 
-/** The picture of a switch. Its row is the control, so the whole row is the touch target. */
+/** Draws a switch. Its row is the control, so the whole row is the touch target. */
 export function Toggle({ isOn }: { isOn: boolean }): ReactElement {
   const styles = useStyles();
   const thumbPosition = useAnimatedStyle(() => ({

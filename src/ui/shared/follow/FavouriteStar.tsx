@@ -5,14 +5,20 @@ import { getTargetName, type FavouriteTarget } from '@domain/followChanges';
 
 import { FollowButton } from './FollowButton';
 
-export function FavouriteStar({ target }: { target: FavouriteTarget }): ReactElement {
+type Props = { target: FavouriteTarget; isInHeader?: boolean };
+
+export function FavouriteStar({ target, isInHeader = false }: Props): ReactElement {
   const { t } = useTranslation();
   const name = getTargetName(target);
   return (
     <FollowButton
       target={target}
       on={{ icon: 'star', color: 'star', label: t('favourites.star.remove', { name }) }}
-      off={{ icon: 'star-outline', color: 'textMuted', label: t('favourites.star.add', { name }) }}
+      off={{
+        icon: 'star-outline',
+        color: isInHeader ? 'text' : 'textMuted',
+        label: t('favourites.star.add', { name }),
+      }}
     />
   );
 }

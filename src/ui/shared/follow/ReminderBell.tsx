@@ -9,16 +9,21 @@ type Props = {
   match: Pick<Match, 'id'>;
   /** The match's title for screen readers, with spoiler protection applied. */
   label: string;
+  isInHeader?: boolean;
 };
 
-export function ReminderBell({ match, label }: Props): ReactElement {
+export function ReminderBell({ match, label, isInHeader = false }: Props): ReactElement {
   const { t } = useTranslation();
   return (
     <FollowButton
       target={{ kind: 'reminder', matchId: match.id }}
-      size={22}
+      size={isInHeader ? 24 : 22}
       on={{ icon: 'bell-ring', color: 'primary', label: t('favourites.bell.remove', { match: label }) }}
-      off={{ icon: 'bell-outline', color: 'textMuted', label: t('favourites.bell.add', { match: label }) }}
+      off={{
+        icon: 'bell-outline',
+        color: isInHeader ? 'text' : 'textMuted',
+        label: t('favourites.bell.add', { match: label }),
+      }}
     />
   );
 }

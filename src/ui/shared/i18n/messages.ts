@@ -1,3 +1,4 @@
+import { aboutMessages } from './locales/about';
 import { accountMessages } from './locales/account';
 import { authMessages } from './locales/auth';
 import { calendarMessages } from './locales/calendar';
@@ -10,14 +11,18 @@ import { newsMessages } from './locales/news';
 import { notificationsMessages } from './locales/notifications';
 import { onboardingMessages } from './locales/onboarding';
 import { playerMessages } from './locales/player';
+import { privacyMessages } from './locales/privacy';
 import { searchMessages } from './locales/search';
+import { stagesMessages } from './locales/stages';
 import { streamMessages } from './locales/stream';
 import { teamMessages } from './locales/team';
+import { timeMessages } from './locales/time';
 
 export const LANGUAGES = ['en', 'fr', 'es'] as const;
 export type Language = (typeof LANGUAGES)[number];
 
 const messagesByFeature = {
+  about: aboutMessages,
   account: accountMessages,
   auth: authMessages,
   calendar: calendarMessages,
@@ -30,9 +35,12 @@ const messagesByFeature = {
   notifications: notificationsMessages,
   onboarding: onboardingMessages,
   player: playerMessages,
+  privacy: privacyMessages,
   search: searchMessages,
+  stages: stagesMessages,
   stream: streamMessages,
   team: teamMessages,
+  time: timeMessages,
 };
 
 type EnglishMessages = {

@@ -37,5 +37,6 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.gutter,
     paddingRight: spacing.xs + 2,
   },
-  title: { flex: 1 },
+  // A single line is clipped to its box, which the font's descenders exceed.
+  title: { flex: 1, paddingVertical: spacing.xs },
 });

@@ -4,7 +4,7 @@ import { spacing } from '../theme/tokens';
 
 type ContentPadding = { paddingTop: number; paddingHorizontal: number; paddingBottom: number };
 
-/** The padding of a screen's scrolling content: the gutter, and room above the home indicator. */
+/** The padding of a screen's scrolling content: the gutter, and the bottom safe-area inset. */
 export function useContentPadding(): ContentPadding {
   const insets = useSafeAreaInsets();
   return {

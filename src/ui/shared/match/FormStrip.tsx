@@ -7,6 +7,7 @@ import type { FormResult } from '@domain/types';
 import { Text } from '../components/Text';
 import { createStylesHook } from '../theme/theme';
 import { spacing } from '../theme/tokens';
+import { describeForm } from './standingText';
 
 /** Recent series results, oldest first. */
 export function FormStrip({ form }: { form: FormResult[] }): ReactElement {
@@ -14,11 +15,8 @@ export function FormStrip({ form }: { form: FormResult[] }): ReactElement {
   const styles = useStyles();
   if (form.length === 0) return <Text color="textMuted">–</Text>;
 
-  const results = form
-    .map(result => t(result === 'win' ? 'common.form.spokenWin' : 'common.form.spokenLoss'))
-    .join(', ');
   return (
-    <View accessible role="img" aria-label={t('common.form.spoken', { results })} style={styles.strip}>
+    <View accessible role="img" aria-label={describeForm(t, form)} style={styles.strip}>
       {form.map((result, index) => (
         <View key={index} style={[styles.result, styles[result]]}>
           <Text variant="overline" color={result} allowFontScaling={false} style={styles.letter}>

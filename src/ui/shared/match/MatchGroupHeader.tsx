@@ -1,19 +1,22 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { getRoundName } from '@domain/matchGroups';
 import type { Match } from '@domain/types';
 
 import { LogoTile } from '../artwork/LogoTile';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { useOpenScreen } from '../navigation/useOpenScreen';
-import { spacing } from '../theme/tokens';
-import { getStageText } from './matchText';
+import { maxFontScales, spacing } from '../theme/tokens';
+import { describeStage } from './matchText';
 
 /** The first row of a card of matches: their league and stage. It opens the league. */
 export function MatchGroupHeader({ match }: { match: Match }): ReactElement {
+  const { t } = useTranslation();
   const openScreen = useOpenScreen();
-  const stage = getStageText(match);
+  const stage = describeStage(t, match.stage, getRoundName(match));
   return (
     <Touchable
       role="link"
@@ -22,8 +25,16 @@ export function MatchGroupHeader({ match }: { match: Match }): ReactElement {
       style={styles.header}
     >
       <LogoTile owner={match.league} size={24} />
-      <Text variant="smallStrong">{match.league.code}</Text>
-      <Text variant="small" color="textMuted" numberOfLines={1} style={styles.stage}>
+      <Text maxFontSizeMultiplier={maxFontScales.dense} variant="smallStrong">
+        {match.league.code}
+      </Text>
+      <Text
+        maxFontSizeMultiplier={maxFontScales.dense}
+        variant="small"
+        color="textMuted"
+        numberOfLines={2}
+        style={styles.stage}
+      >
         {stage}
       </Text>
     </Touchable>
@@ -31,6 +42,12 @@ export function MatchGroupHeader({ match }: { match: Match }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.md },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+  },
   stage: { flex: 1 },
 });

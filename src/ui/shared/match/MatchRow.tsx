@@ -12,7 +12,7 @@ import { Touchable } from '../components/Touchable';
 import { ReminderBell } from '../follow/ReminderBell';
 import { useOpenScreen } from '../navigation/useOpenScreen';
 import { RevealButton } from '../spoilers/RevealButton';
-import { spacing } from '../theme/tokens';
+import { maxFontScales, spacing } from '../theme/tokens';
 import { useIsCompact } from '../theme/useIsCompact';
 import { MatchRowCentre, type MatchRowDetail } from './MatchRowCentre';
 import { getTeamText } from './matchText';
@@ -33,6 +33,7 @@ export const MatchRow = memo(function MatchRow({
 }: Props): ReactElement {
   const openScreen = useOpenScreen();
   const view = useMatchView(fullMatch);
+  const isCompact = useIsCompact();
   const { match } = view;
   const hasBell = match.status === 'scheduled' || match.status === 'postponed';
   return (
@@ -43,7 +44,7 @@ export const MatchRow = memo(function MatchRow({
         style={styles.row}
       >
         <MatchRowSide match={match} side="A" />
-        <View style={styles.centre}>
+        <View style={isCompact ? styles.flexibleCentre : styles.centre}>
           <MatchRowCentre view={view} detail={detail} />
         </View>
         <MatchRowSide match={match} side="B" />
@@ -69,13 +70,13 @@ function MatchRowSide({ match, side }: { match: ShownMatch; side: 'A' | 'B' }): 
   const code = getTeamText(t, match, team, 'code');
   const isMuted = team === null || getLosingSide(match) === side;
   return (
-    <View style={[styles.side, side === 'A' && styles.mirrored]}>
+    <View style={[isCompact ? styles.fixedSide : styles.side, side === 'A' && styles.mirrored]}>
       <View style={isCompact ? styles.stackedTeam : [styles.team, side === 'A' && styles.mirrored]}>
         <LogoTile owner={team} size={32} isHidden={match.areTeamsHidden} />
         <Text
           variant={isCompact || code.length > 4 ? 'caption' : 'bodyStrong'}
           color={isMuted ? 'textMuted' : 'text'}
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={maxFontScales.dense}
         >
           {code}
         </Text>
@@ -89,6 +90,9 @@ const styles = StyleSheet.create({
   row: { minHeight: 64, flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.sm },
   centre: { width: 116, alignItems: 'center' },
   side: { flex: 1, flexDirection: 'row' },
+  // A compact side fits a stacked team and the bell, which leaves the remaining width to large text.
+  fixedSide: { width: 84, flexDirection: 'row' },
+  flexibleCentre: { flex: 1, alignItems: 'center' },
   mirrored: { flexDirection: 'row-reverse' },
   team: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm - 1 },
   stackedTeam: { minWidth: 44, alignItems: 'center', gap: 2 },

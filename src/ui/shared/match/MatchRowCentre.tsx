@@ -3,12 +3,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getCurrentGameNumber } from '@domain/matchPhase';
+import { getCurrentGameNumber, isPostponedOrCancelled } from '@domain/matchPhase';
 
 import { Text } from '../components/Text';
 import { joinDetails } from '../i18n/joinDetails';
+import { maxFontScales, textStyles } from '../theme/tokens';
+import { useFontScale } from '../theme/useFontScale';
 import { useTimeFormatter } from '../time/useTimeFormatter';
-import { getPhaseText } from './matchText';
+import { formatStartTime, getPhaseText } from './matchText';
 import { SeriesScore } from './SeriesScore';
 import { StatusPill } from './StatusPill';
 import type { MatchView } from './useMatchView';
@@ -44,14 +46,21 @@ function getCaption(t: TFunction, { view: { match, phase }, detail }: Props, day
 export function MatchRowCentre({ view, detail }: Props): ReactElement {
   const { t } = useTranslation();
   const { formatDay } = useTimeFormatter();
+  const headlineHeight = textStyles.score.lineHeight * useFontScale(maxFontScales.dense);
   const { match, phase } = view;
   const accentColor = phase === 'upNext' || phase === 'startingSoon' ? 'primary' : 'textMuted';
   return (
     <>
-      <View style={styles.headline}>
+      {/* The height is kept for a hidden score, whose reveal button covers this area. */}
+      <View style={[styles.headline, { minHeight: headlineHeight }]}>
         <Headline view={view} />
       </View>
-      <Text variant="caption" color={phase === 'live' ? 'live' : accentColor} align="center">
+      <Text
+        variant="caption"
+        color={phase === 'live' ? 'live' : accentColor}
+        align="center"
+        maxFontSizeMultiplier={maxFontScales.dense}
+      >
         {getCaption(t, { view, detail }, formatDay(match.startTime))}
       </Text>
     </>
@@ -59,17 +68,17 @@ export function MatchRowCentre({ view, detail }: Props): ReactElement {
 }
 
 function Headline({ view: { match, phase } }: { view: MatchView }): ReactElement | null {
-  const { formatTime } = useTimeFormatter();
+  const formatter = useTimeFormatter();
   if (match.isScoreHidden) return null;
   if (phase === 'live' || phase === 'completed') {
     return <SeriesScore match={match} variant="score" color={phase === 'live' ? 'live' : 'text'} />;
   }
-  if (phase === 'postponed' || phase === 'cancelled') return <StatusPill status={phase} />;
+  if (isPostponedOrCancelled(phase)) return <StatusPill status={phase} />;
   return (
     <Text variant="score" numberOfLines={1}>
-      {phase === 'upNext' ? `~${formatTime(match.startTime)}` : formatTime(match.startTime)}
+      {formatStartTime(formatter, match, phase)}
     </Text>
   );
 }
 
-const styles = StyleSheet.create({ headline: { minHeight: 26, justifyContent: 'center' } });
+const styles = StyleSheet.create({ headline: { justifyContent: 'center' } });

@@ -5,23 +5,29 @@ import { View } from 'react-native';
 import { Pulse } from '../components/Pulse';
 import { Text } from '../components/Text';
 import { createStylesHook } from '../theme/theme';
-import { radii, spacing } from '../theme/tokens';
+import { maxFontScales, radii, spacing } from '../theme/tokens';
+import { useIsCompact } from '../theme/useIsCompact';
 
 export function StatusPill({ status }: { status: 'live' | 'postponed' | 'cancelled' }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const label = t(`common.phase.${status}`);
+  const isCompact = useIsCompact();
+  const label = t(`common.phase.${status === 'live' && isCompact ? 'liveShort' : status}`);
   return (
     <View style={[styles.pill, styles[status]]}>
       {status === 'live' ? (
         <>
           <Pulse style={styles.dot} />
-          <Text variant="overline" color="onFill">
+          <Text variant="overline" color="onFill" maxFontSizeMultiplier={maxFontScales.dense}>
             {label}
           </Text>
         </>
       ) : (
-        <Text variant="caption" color={status === 'postponed' ? 'warning' : 'textMuted'}>
+        <Text
+          variant="caption"
+          color={status === 'postponed' ? 'warning' : 'textMuted'}
+          maxFontSizeMultiplier={maxFontScales.dense}
+        >
           {label}
         </Text>
       )}

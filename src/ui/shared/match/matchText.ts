@@ -5,6 +5,7 @@ import type { ShownMatch } from '@domain/spoilers';
 import type { Match, Team } from '@domain/types';
 
 import { joinDetails } from '../i18n/joinDetails';
+import { translateStageName } from '../i18n/stageName';
 import type { TimeFormatter } from '../time/timeFormatter';
 
 /** Returns the team's name or code, or the word for a team that is undecided or hidden. */
@@ -24,8 +25,14 @@ export function getMatchTitle(t: TFunction, match: ShownMatch, field: 'name' | '
   });
 }
 
-export function getStageText(match: Match): string {
-  return joinDetails(match.stage, match.round !== match.stage && match.round);
+/** "Regular Season · Week 3". `round` is null where the text covers several rounds. */
+export function describeStage(t: TFunction, stage: string, round: string | null): string {
+  return joinDetails(translateStageName(t, stage), round !== stage && round && translateStageName(t, round));
+}
+
+/** The start time, with a tilde when it is an estimate. */
+export function formatStartTime(formatter: TimeFormatter, match: Match, phase: MatchPhase): string {
+  return `${phase === 'upNext' ? '~' : ''}${formatter.formatTime(match.startTime)}`;
 }
 
 export function getPhaseText(t: TFunction, match: ShownMatch, phase: MatchPhase): string {
@@ -42,9 +49,8 @@ function describeProgress(
   if (phase === 'live' || phase === 'completed') {
     return t('common.match.spokenScore', { scoreA: match.scoreA, scoreB: match.scoreB });
   }
-  const time = formatter.formatTime(match.startTime);
-  if (phase === 'upNext') return t('common.match.estimatedTime', { time });
-  return `${formatter.formatDay(match.startTime)} ${time}`;
+  if (phase !== 'upNext') return formatter.formatDayAndTime(match.startTime);
+  return t('common.match.estimatedTime', { time: formatter.formatTime(match.startTime) });
 }
 
 /** The one sentence that a screen reader says for a match. */

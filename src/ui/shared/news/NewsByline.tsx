@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { NewsItem } from '@domain/types';
 
 import { Text } from '../components/Text';
-import { spacing } from '../theme/tokens';
+import { maxFontScales, spacing } from '../theme/tokens';
 
 export function NewsByline({
   category,
@@ -17,10 +17,14 @@ export function NewsByline({
   const { t } = useTranslation();
   return (
     <View style={styles.byline}>
-      <Text variant="overline" color="primary">
+      <Text variant="overline" color="primary" maxFontSizeMultiplier={maxFontScales.dense}>
         {t(`common.category.${category}`)}
       </Text>
-      <Text variant="caption" color="textMuted">{`· ${time}`}</Text>
+      <Text
+        variant="caption"
+        color="textMuted"
+        maxFontSizeMultiplier={maxFontScales.dense}
+      >{`· ${time}`}</Text>
     </View>
   );
 }

@@ -8,11 +8,14 @@ import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { useOpenScreen } from '../navigation/useOpenScreen';
 import { useNewsConcealment } from '../spoilers/useSpoilers';
-import { radii, spacing } from '../theme/tokens';
+import { maxFontScales, radii, spacing } from '../theme/tokens';
+import { useFontScale } from '../theme/useFontScale';
 import { useClock } from '../time/useClock';
 import { useTimeFormatter } from '../time/useTimeFormatter';
 import { NewsByline } from './NewsByline';
 import { NewsImage } from './NewsImage';
+
+const HEADLINE_LINE_COUNT = 3;
 
 type Props = {
   item: NewsItem;
@@ -26,6 +29,7 @@ export function NewsRow({ item, isFeatured = false }: Props): ReactElement {
   const { formatAge } = useTimeFormatter();
   const age = useClock(now => formatAge(item.publishedAt, now));
   const { isHidden } = useNewsConcealment(item);
+  const lineCount = Math.round(HEADLINE_LINE_COUNT * useFontScale(maxFontScales.reading));
   const headline = isHidden ? t('common.spoilers.hiddenHeadline') : item.title;
   return (
     <Touchable
@@ -39,7 +43,7 @@ export function NewsRow({ item, isFeatured = false }: Props): ReactElement {
         <Text
           variant={isFeatured ? 'title' : 'bodyStrong'}
           color={isHidden ? 'textMuted' : 'text'}
-          numberOfLines={3}
+          numberOfLines={lineCount}
         >
           {headline}
         </Text>

@@ -7,6 +7,7 @@ import { selectMagicLinkRequest } from '@data/store/signIn';
 
 import { Button } from '../components/Button';
 import { Text } from '../components/Text';
+import { useAnnouncement } from '../components/useAnnouncement';
 import { MessageState } from '../states/MessageState';
 import { spacing } from '../theme/tokens';
 import { RequestError } from './RequestError';
@@ -16,6 +17,7 @@ export function CheckEmailNotice({ onBack }: { onBack: () => void }): ReactEleme
   const { t } = useTranslation();
   const request = useStoreSelector(selectMagicLinkRequest);
   const resend = useMagicLinkResend();
+  useAnnouncement(resend.isSuccess ? t('auth.checkEmail.resent') : null);
   if (!request) return null;
 
   return (

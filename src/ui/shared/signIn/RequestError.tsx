@@ -6,7 +6,7 @@ import { useIsOnline } from '@data/useIsOnline';
 
 import { InlineError } from '../components/InlineError';
 
-const WORDED_CODES = [
+const TRANSLATED_CODES = [
   'invalid_credentials',
   'email_taken',
   'wrong_password',
@@ -14,14 +14,14 @@ const WORDED_CODES = [
   'invalid_request',
 ] as const;
 
-/** Words the failure of an account request. */
+/** Returns the message for a failed account request. */
 export function useRequestErrorText(error: Error | null): string | undefined {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   if (!error) return undefined;
   const code = getErrorCode(error) === 'rate_limited' ? 'too_many_attempts' : getErrorCode(error);
-  const wordedCode = WORDED_CODES.find(candidate => candidate === code);
-  return t(`auth.errors.${wordedCode ?? (isOnline ? 'unreachable' : 'offline')}`);
+  const translatedCode = TRANSLATED_CODES.find(candidate => candidate === code);
+  return t(`auth.errors.${translatedCode ?? (isOnline ? 'unreachable' : 'offline')}`);
 }
 
 export function RequestError({ error }: { error: Error | null }): ReactElement | null {

@@ -46,7 +46,7 @@ export function SetPasswordForm({ needsCurrentPassword, onSaved }: Props): React
     onSaved();
   }
 
-  function submit(): void {
+  function submitPasswords(): void {
     if (!request.isPending)
       void handleSubmit(passwords => request.mutate(passwords, { onSuccess: handleSaved }))();
   }
@@ -75,10 +75,10 @@ export function SetPasswordForm({ needsCurrentPassword, onSaved }: Props): React
         name="password"
         label={t('auth.newPassword')}
         isNew
-        onSubmitEditing={submit}
+        onSubmitEditing={submitPasswords}
       />
       <RequestError error={isPasswordWrong ? null : request.error} />
-      <Button label={t('auth.setPassword.save')} onPress={submit} isLoading={request.isPending} />
+      <Button label={t('auth.setPassword.save')} onPress={submitPasswords} isLoading={request.isPending} />
     </View>
   );
 }

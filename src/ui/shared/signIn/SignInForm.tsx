@@ -12,10 +12,12 @@ import { CredentialField, PasswordField } from './CredentialFields';
 import { RequestError, useRequestErrorText } from './RequestError';
 import { useSignInForm } from './useSignInForm';
 
+type Props = { heading: ReactNode; defaultEmail?: string; onEmailChange?: (email: string) => void };
+
 /** Sign-in and sign-up, by password or by link. `heading` is shown above the fields. */
-export function SignInForm({ heading }: { heading: ReactNode }): ReactElement {
+export function SignInForm({ heading, defaultEmail = '', onEmailChange }: Props): ReactElement {
   const { t } = useTranslation();
-  const { control, intent, pendingRequest, error, ...form } = useSignInForm();
+  const { control, intent, pendingRequest, error, ...form } = useSignInForm(defaultEmail);
   const errorText = useRequestErrorText(error);
   const errorCode = getErrorCode(error);
   // The form has checked the password, so an invalid request concerns the email.
@@ -48,7 +50,10 @@ export function SignInForm({ heading }: { heading: ReactNode }): ReactElement {
         textContentType="username"
         enterKeyHint="next"
         submitBehavior="submit"
-        onChangeText={() => form.clearErrors('email')}
+        onChangeText={email => {
+          form.clearErrors('email');
+          onEmailChange?.(email);
+        }}
         onSubmitEditing={form.focusPassword}
       />
       <PasswordField

@@ -32,12 +32,12 @@ type SignInFormState = {
   returnToForm: () => void;
 };
 
-export function useSignInForm(): SignInFormState {
+export function useSignInForm(defaultEmail: string): SignInFormState {
   const dataLayer = useDataLayer();
   const navigation = useNavigation();
   const [intent, setIntent] = useState<SignInIntent>('sign-in');
   const form = useForm<Credentials>({
-    defaultValues: { email: '', password: '' },
+    defaultValues: { email: defaultEmail, password: '' },
     resolver: zodResolver(SCHEMAS[intent]),
     reValidateMode: 'onSubmit',
   });

@@ -6,7 +6,7 @@ import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { createStylesHook } from '../theme/theme';
-import { radii, spacing } from '../theme/tokens';
+import { maxFontScales, radii, spacing } from '../theme/tokens';
 
 type Props = {
   /** Names what is revealed, for screen readers. */
@@ -21,7 +21,9 @@ export function RevealButton({ subject, onPress }: Props): ReactElement {
     <Touchable label={t('common.spoilers.showLabel', { subject })} onPress={onPress} style={styles.target}>
       <View style={styles.pill}>
         <Icon name="eye-outline" size={15} />
-        <Text variant="caption">{t('common.spoilers.show')}</Text>
+        <Text variant="caption" maxFontSizeMultiplier={maxFontScales.dense}>
+          {t('common.spoilers.show')}
+        </Text>
       </View>
     </Touchable>
   );

@@ -26,9 +26,9 @@ export function useShownMatch<T extends Match>(match: T): { match: ShownMatch<T>
 }
 
 /** Filters a list that was selected by team or by favourite. */
-export function useSpoilerFreeMatches<T extends Match>(matches: T[]): T[] {
+export function useSpoilerFreeMatches<T extends Match>(matches: T[], selectedLeagueIds?: string[]): T[] {
   const settings = useStoreSelector(selectSpoilerSettings);
-  return omitRevealingMatches(settings, matches);
+  return omitRevealingMatches(settings, matches, selectedLeagueIds);
 }
 
 export function useNewsConcealment(item: NewsItem): Concealment {

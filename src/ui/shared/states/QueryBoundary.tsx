@@ -1,10 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Resource } from '@data/queries/resource';
 
 import { ScreenScroll } from '../layout/ScreenScroll';
-import { MessageState } from './MessageState';
+import { LoadFailedState } from './LoadFailedState';
 import { NotFoundState } from './NotFoundState';
 import { Skeleton } from './Skeleton';
 import { StaleDataBanner } from './StaleDataBanner';
@@ -18,7 +17,6 @@ type Props<T> = {
 
 /** Renders the loading, not-found, error and offline states of a resource around its content. */
 export function QueryBoundary<T>({ resource, skeleton, children }: Props<T>): ReactElement {
-  const { t } = useTranslation();
   const { data, failure, retry } = resource;
 
   if (failure?.kind === 'not-found') {
@@ -43,15 +41,9 @@ export function QueryBoundary<T>({ resource, skeleton, children }: Props<T>): Re
   }
   if (failure === null) return <Skeleton>{skeleton}</Skeleton>;
 
-  const isOffline = failure.kind === 'offline';
   return (
     <ScreenScroll>
-      <MessageState
-        icon={isOffline ? 'cloud-off-outline' : 'cloud-alert-outline'}
-        title={t('common.states.loadFailed')}
-        hint={t(isOffline ? 'common.states.offlineHint' : 'common.states.loadFailedHint')}
-        action={{ label: t('common.states.retry'), onPress: retry }}
-      />
+      <LoadFailedState isOffline={failure.kind === 'offline'} onRetry={retry} />
     </ScreenScroll>
   );
 }

@@ -8,6 +8,9 @@ export const TOUCH_SIZE = 44;
 
 export const MOTION_DURATION_MS = 200;
 
+/** Reading text follows the system's text size up to 200%. Titles, scores and text in columns grow less. */
+export const maxFontScales = { reading: 2, dense: 1.4 } as const;
+
 export const fonts = {
   regular: 'Inter-Regular',
   medium: 'Inter-Medium',

@@ -26,6 +26,8 @@ export type TimeFormatter = {
   formatTime: (instant: Instant) => string;
   /** "Today", "Tomorrow", "Yesterday", "Sun 17 Jan", or "17 Jan 2025" for a distant day. */
   formatDay: (instant: Instant) => string;
+  /** "Tomorrow 20:30". */
+  formatDayAndTime: (instant: Instant) => string;
   /** "Today", "Tomorrow", "Yesterday", or null for any other day. */
   getRelativeDayName: (day: DayKey) => string | null;
   /** "Saturday 23 January", with the year for a distant day. */
@@ -59,9 +61,9 @@ export function createTimeFormatter({
 
   function getRelativeDayName(day: DayKey): string | null {
     const dayCount = countDaysBetween(today, day);
-    if (dayCount === 0) return t('common.time.today');
-    if (dayCount === 1) return t('common.time.tomorrow');
-    return dayCount === -1 ? t('common.time.yesterday') : null;
+    if (dayCount === 0) return t('time.today');
+    if (dayCount === 1) return t('time.tomorrow');
+    return dayCount === -1 ? t('time.yesterday') : null;
   }
 
   function isDistant(day: DayKey): boolean {
@@ -71,27 +73,30 @@ export function createTimeFormatter({
   function formatDayWithPattern(instant: Instant, nearPattern: string): string {
     const day = getDayKey(instant, timeZone);
     return (
-      getRelativeDayName(day) ??
-      formatDayKey(day, isDistant(day) ? t('common.time.dayMonthYear') : nearPattern)
+      getRelativeDayName(day) ?? formatDayKey(day, isDistant(day) ? t('time.dayMonthYear') : nearPattern)
     );
+  }
+
+  function formatDay(instant: Instant): string {
+    return formatDayWithPattern(instant, t('time.shortDay'));
   }
 
   function formatAge(instant: Instant, now: number): string {
     const minutes = Math.floor((now - new Date(instant).getTime()) / MINUTE_MS);
-    if (minutes < 1) return t('common.time.justNow');
-    if (minutes < 60) return t('common.time.minutesAgo', { minutes });
-    if (minutes < 24 * 60) return t('common.time.hoursAgo', { hours: Math.floor(minutes / 60) });
-    return formatDayWithPattern(instant, t('common.time.dayMonth'));
+    if (minutes < 1) return t('time.justNow');
+    if (minutes < 60) return t('time.minutesAgo', { minutes });
+    if (minutes < 24 * 60) return t('time.hoursAgo', { hours: Math.floor(minutes / 60) });
+    return formatDayWithPattern(instant, t('time.dayMonth'));
   }
 
   return {
     timeZone,
     today,
     formatTime,
-    formatDay: instant => formatDayWithPattern(instant, t('common.time.shortDay')),
+    formatDay,
+    formatDayAndTime: instant => `${formatDay(instant)} ${formatTime(instant)}`,
     getRelativeDayName,
-    formatLongDay: day =>
-      formatDayKey(day, t(isDistant(day) ? 'common.time.longDayWithYear' : 'common.time.longDay')),
+    formatLongDay: day => formatDayKey(day, t(isDistant(day) ? 'time.longDayWithYear' : 'time.longDay')),
     formatDayKey,
     formatAge,
   };

@@ -6,7 +6,7 @@ import { darkPalette } from '@ui/shared/theme/palettes';
 /** The app's icon, which is the same in both themes. */
 export function AppMark({ size }: { size: number }): ReactElement {
   return (
-    <Svg width={size} height={size} viewBox="10 10 88 88" aria-hidden>
+    <Svg width={size} height={size} viewBox="10 10 88 88">
       <Rect
         x={11}
         y={11}

@@ -6,9 +6,8 @@ import { LogoTile } from '@ui/shared/artwork/LogoTile';
 import { Icon } from '@ui/shared/components/Icon';
 import { Text } from '@ui/shared/components/Text';
 import { Touchable } from '@ui/shared/components/Touchable';
+import type { LeagueGroup } from '@ui/shared/directory/leagueGroups';
 import { spacing } from '@ui/shared/theme/tokens';
-
-import type { LeagueGroup } from '../spoilerLeagues';
 
 type Props = {
   group: LeagueGroup;

@@ -15,7 +15,7 @@ export function ProfileCard({ user }: { user: UserProfile }): ReactElement {
   const styles = useStyles();
   const { timeZone, formatDayKey } = useTimeFormatter();
   const [initial] = user.email.toUpperCase();
-  const month = formatDayKey(getDayKey(user.createdAt, timeZone), t('common.time.monthYear'));
+  const month = formatDayKey(getDayKey(user.createdAt, timeZone), t('time.monthYear'));
 
   return (
     <Card style={styles.card}>

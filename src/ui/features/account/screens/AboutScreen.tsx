@@ -19,37 +19,29 @@ export function AboutScreen(): ReactElement {
   const feedAttribution = useAbout().data?.feedAttribution;
 
   return (
-    <DetailScreen title={t('account.about.title')}>
+    <DetailScreen title={t('about.title')}>
       <ScreenScroll>
         <View style={styles.identity}>
           <AppMark size={72} />
           <Text variant="display">Laneside</Text>
           <Text color="textMuted" align="center">
-            {t('account.about.tagline')}
+            {t('about.tagline')}
           </Text>
           <Text variant="caption" color="textMuted">
-            {t('account.about.version', { version: APP_VERSION })}
+            {t('about.version', { version: APP_VERSION })}
           </Text>
         </View>
-        <Section variant="overline" title={t('account.about.credits')}>
+        <Section variant="overline" title={t('about.credits')}>
           <CardList>
             {feedAttribution ? (
-              <TopicRow icon="database-outline" title={t('account.about.data')} body={feedAttribution} />
+              <TopicRow icon="database-outline" title={t('about.data')} body={feedAttribution} />
             ) : null}
-            <TopicRow
-              icon="format-font"
-              title={t('account.about.fonts')}
-              body={t('account.about.fontsCredit')}
-            />
-            <TopicRow
-              icon="shape-outline"
-              title={t('account.about.icons')}
-              body={t('account.about.iconsCredit')}
-            />
+            <TopicRow icon="format-font" title={t('about.fonts')} body={t('about.fontsCredit')} />
+            <TopicRow icon="shape-outline" title={t('about.icons')} body={t('about.iconsCredit')} />
           </CardList>
         </Section>
         <Text variant="small" color="textMuted" align="center">
-          {t('account.about.disclaimer')}
+          {t('about.disclaimer')}
         </Text>
       </ScreenScroll>
     </DetailScreen>

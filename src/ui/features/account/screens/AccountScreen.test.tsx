@@ -154,10 +154,15 @@ describe('deleting the account', () => {
     expect(app.api.getRequests('DELETE /account')).toEqual([]);
   });
 
-  it('signs out and leaves nothing of the user on the phone', async () => {
-    const app = await confirmDeletion('DELETE');
+  it('is confirmed by "DELETE"', async () => {
+    await confirmDeletion('DELETE');
 
     expect(screen.getByText('Your account has been deleted')).toBeOnTheScreen();
+  });
+
+  it("removes the user's data from storage", async () => {
+    const app = await confirmDeletion('DELETE');
+
     expect(JSON.stringify((await app.kill()).storage)).not.toMatch(
       new RegExp(`${user.userId}|${user.email}`),
     );
@@ -170,7 +175,7 @@ describe('deleting the account', () => {
       { routes: { 'DELETE /account': fail() } },
       "We couldn't confirm the deletion. Try again.",
     ],
-  ])('claims nothing %s', async (_description, options, message) => {
+  ])('reports no deletion %s', async (_description, options, message) => {
     await confirmDeletion('DELETE', options);
 
     expect(screen.getByText(message)).toBeOnTheScreen();

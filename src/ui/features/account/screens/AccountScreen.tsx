@@ -45,13 +45,13 @@ export function AccountScreen(): ReactElement {
             <PreferenceRow
               kind="link"
               icon="shield-check-outline"
-              title={t('account.privacy.title')}
+              title={t('privacy.title')}
               onPress={() => navigation.navigate('Privacy')}
             />
             <PreferenceRow
               kind="link"
               icon="information-outline"
-              title={t('account.about.title')}
+              title={t('about.title')}
               value={APP_VERSION}
               onPress={() => navigation.navigate('About')}
             />

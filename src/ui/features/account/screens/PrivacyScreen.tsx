@@ -20,16 +20,16 @@ const TOPICS = [
 export function PrivacyScreen(): ReactElement {
   const { t } = useTranslation();
   return (
-    <DetailScreen title={t('account.privacy.title')}>
+    <DetailScreen title={t('privacy.title')}>
       <ScreenScroll>
-        <Text variant="article">{t('account.privacy.summary')}</Text>
+        <Text variant="article">{t('privacy.summary')}</Text>
         <CardList>
           {TOPICS.map(({ name, icon }) => (
             <TopicRow
               key={name}
               icon={icon}
-              title={t(`account.privacy.${name}.title`)}
-              body={t(`account.privacy.${name}.body`)}
+              title={t(`privacy.${name}.title`)}
+              body={t(`privacy.${name}.body`)}
             />
           ))}
         </CardList>

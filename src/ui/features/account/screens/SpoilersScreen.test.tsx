@@ -31,7 +31,7 @@ it.each([
   [[], 'None'],
   [['lck', 'lpl'], 'LCK, LPL'],
   [['lec', 'lck', 'lpl'], '3 of 6'],
-])('sums up the selection %j on Account', async (leagueIds, summary) => {
+])('summarises the selection %j on Account', async (leagueIds, summary) => {
   await renderApp('account', { preferences: { spoilers: { isEnabled: true, leagueIds } } });
 
   expect(await screen.findByRole('button', { name: `Leagues to hide, ${summary}` })).toBeOnTheScreen();

@@ -7,12 +7,13 @@ import { selectSpoilerSettings, spoilerLeaguesChosen } from '@data/store/prefere
 import { CardList } from '@ui/shared/components/Card';
 import { Section } from '@ui/shared/components/Section';
 import { Text } from '@ui/shared/components/Text';
+import { listLeagueGroups } from '@ui/shared/directory/leagueGroups';
 import { DetailScreen } from '@ui/shared/layout/DetailScreen';
 import { ScreenScroll } from '@ui/shared/layout/ScreenScroll';
 
 import { LeagueGroupRow } from '../components/LeagueGroupRow';
 import { SpoilerSwitchRow } from '../components/SpoilerSwitchRow';
-import { isGroupSelected, listLeagueGroups, toggleGroup } from '../spoilerLeagues';
+import { isGroupSelected, toggleGroup } from '../spoilerLeagues';
 
 export function SpoilersScreen(): ReactElement {
   const { t } = useTranslation();

@@ -25,26 +25,26 @@ export function LinkRedemption({ token }: { token: string }): ReactElement {
   const user = useStoreSelector(selectUser);
   const redemption = useMutation({ mutationFn: () => redeemMagicLink(dataLayer, token) });
 
-  function leaveIfNewAccount({ shouldPickTeams, isNewAccount }: SignInOutcome): void {
+  function navigateIfNewAccount({ shouldPickTeams, isNewAccount }: SignInOutcome): void {
     if (shouldPickTeams) navigation.dispatch(StackActions.replace('Onboarding'));
     else if (isNewAccount) navigation.goBack();
   }
 
-  function redeem(): void {
-    redemption.mutate(undefined, { onSuccess: leaveIfNewAccount });
+  function redeemToken(): void {
+    redemption.mutate(undefined, { onSuccess: navigateIfNewAccount });
   }
 
   const handleOpen = useEffectEvent(() => {
     dispatch(magicLinkOpened());
     // A link that is tapped again after it signed the user in needs no second redemption.
-    if (!user) redeem();
+    if (!user) redeemToken();
   });
   useEffect(() => handleOpen(), []);
 
   if (user && !redemption.isPending && !redemption.data?.isNewAccount) {
     return <SignedInNotice user={user} outcome={redemption.data} />;
   }
-  if (redemption.error) return <LinkFailure error={redemption.error} onRetry={redeem} />;
+  if (redemption.error) return <LinkFailure error={redemption.error} onRetry={redeemToken} />;
   return (
     <View accessible role="progressbar" aria-label={t('auth.link.signingIn')} style={styles.progress}>
       <ActivityIndicator size="large" color={colors.primary} aria-hidden />

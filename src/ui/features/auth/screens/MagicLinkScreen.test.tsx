@@ -8,6 +8,8 @@ import { fillField, pressControl } from '@testing/userActions';
 const LINK_PATH = 'auth/magic?token=link-token';
 const REDEEM_ROUTE = 'POST /auth/magic/redeem';
 
+const clearedPassword = { wasPasswordCleared: true, user: buildUser({ hasPassword: false }) };
+
 function buildRedemption(overrides = {}) {
   return {
     token: 'session-token',
@@ -66,11 +68,14 @@ it('opens the team picker for a new account', async () => {
   expect(await screen.findByText('Who do you follow?')).toBeOnTheScreen();
 });
 
-it('explains a cleared password and sets a new one', async () => {
-  const app = await openLink(
-    buildRedemption({ wasPasswordCleared: true, user: buildUser({ hasPassword: false }) }),
-  );
+it('explains a cleared password', async () => {
+  await openLink(buildRedemption(clearedPassword));
+
   expect(await screen.findByText(/we removed the old password/)).toBeOnTheScreen();
+});
+
+it('replaces a cleared password', async () => {
+  const app = await openLink(buildRedemption(clearedPassword));
 
   await fillField('New password', 'a-new-password');
   await pressControl('Save password');
@@ -100,9 +105,14 @@ it('sends a new link when this one has expired', async () => {
   expect(app.api.getRequests('POST /auth/magic')).toHaveLength(2);
 });
 
-it('points to the phone that asked, and offers to sign in here', async () => {
+it('explains a link that another device requested', async () => {
   await openLink(fail(403, 'link_other_device'));
+
   expect(await screen.findByText('Use the phone that asked for this link')).toBeOnTheScreen();
+});
+
+it('offers to sign in after a link that another device requested', async () => {
+  await openLink(fail(403, 'link_other_device'));
 
   await pressControl('Sign in');
 
@@ -119,7 +129,7 @@ it('retries a link that was opened offline', async () => {
   expect(screen.getByText("You're signed in")).toBeOnTheScreen();
 });
 
-it('leaves the session of a signed-in user alone', async () => {
+it('does not redeem the token for a signed-in user', async () => {
   const app = await openLink(buildRedemption(), { user: buildUser() });
 
   expect(await screen.findByText("You're signed in")).toBeOnTheScreen();

@@ -3,11 +3,10 @@ import { View } from 'react-native';
 
 import type { DayKey } from '@domain/days';
 import { Text } from '@ui/shared/components/Text';
+import { capitalise } from '@ui/shared/i18n/capitalise';
 import { createStylesHook } from '@ui/shared/theme/theme';
 import { spacing } from '@ui/shared/theme/tokens';
 import { useTimeFormatter } from '@ui/shared/time/useTimeFormatter';
-
-import { capitalise } from '../capitalise';
 
 type Props = {
   day: DayKey;

@@ -1,23 +1,23 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { countDaysBetween, shiftDay, type DayKey } from '@domain/days';
 import { Icon } from '@ui/shared/components/Icon';
 import { Text } from '@ui/shared/components/Text';
 import { Touchable } from '@ui/shared/components/Touchable';
+import { capitalise } from '@ui/shared/i18n/capitalise';
 import { createStylesHook } from '@ui/shared/theme/theme';
-import { radii, spacing } from '@ui/shared/theme/tokens';
+import { maxFontScales, radii, spacing } from '@ui/shared/theme/tokens';
+import { useFontScale } from '@ui/shared/theme/useFontScale';
 import { useTimeFormatter } from '@ui/shared/time/useTimeFormatter';
 
-import { capitalise } from '../capitalise';
 import { useDayLabel } from '../hooks/useDayLabel';
 
 const DAYS_EACH_SIDE = 14;
 const CELL_WIDTH = 48;
 const CELL_GAP = 6;
-const MAX_FONT_SCALE = 1.4;
 
 type Props = { selectedDay: DayKey; onSelectDay: (day: DayKey) => void; onOpenPicker: () => void };
 
@@ -29,7 +29,7 @@ export function DayStrip({ selectedDay, onSelectDay, onOpenPicker }: Props): Rea
   const scrollRef = useRef<ScrollView>(null);
   const isMeasuredRef = useRef(false);
   const isMotionReduced = useReducedMotion();
-  const cellWidth = CELL_WIDTH * Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_FONT_SCALE);
+  const cellWidth = CELL_WIDTH * useFontScale(maxFontScales.dense);
 
   const centreDay = Math.abs(countDaysBetween(today, selectedDay)) < DAYS_EACH_SIDE ? today : selectedDay;
   const days = Array.from({ length: 2 * DAYS_EACH_SIDE + 1 }, (_, index) =>
@@ -90,7 +90,7 @@ function DayCell({ day, width, isSelected, onSelect }: CellProps): ReactElement 
       <Text
         variant="tabLabel"
         color={isSelected ? 'onPrimary' : nameColor}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={maxFontScales.dense}
       >
         {day === today ? t('calendar.todayShort') : capitalise(formatDayKey(day, 'EEE'))}
       </Text>

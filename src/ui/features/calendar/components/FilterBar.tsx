@@ -2,13 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { includesLeagues, toggleLeagues, type CalendarFilter } from '@domain/calendarFilter';
-import { getLeagueCode, INTERNATIONAL_LEAGUE_IDS, REGIONAL_LEAGUE_IDS } from '@domain/leagues';
+import type { CalendarFilter } from '@domain/calendarFilter';
+import { includesLeagues, toggleLeagues } from '@domain/leagues';
 import { LogoTile } from '@ui/shared/artwork/LogoTile';
 import { Chip, ChipRow } from '@ui/shared/components/Chip';
 import { Text } from '@ui/shared/components/Text';
 import { Toggle } from '@ui/shared/components/Toggle';
 import { Touchable } from '@ui/shared/components/Touchable';
+import { listLeagueGroups } from '@ui/shared/directory/leagueGroups';
 import { spacing } from '@ui/shared/theme/tokens';
 
 type Props = {
@@ -21,18 +22,14 @@ type Props = {
 export function FilterBar({ filter, isSignedIn, onChange, onOpenTeamPicker }: Props): ReactElement {
   const { t } = useTranslation();
   const { team, favouritesOnly } = filter;
-  const leagueOptions = [
-    ...REGIONAL_LEAGUE_IDS.map(leagueId => ({ text: getLeagueCode(leagueId), leagueIds: [leagueId] })),
-    { text: t('common.international'), leagueIds: INTERNATIONAL_LEAGUE_IDS },
-  ];
   return (
     <View style={styles.bar}>
       <ChipRow>
-        {leagueOptions.map(({ text, leagueIds }) => (
+        {listLeagueGroups(t).map(({ label, leagueIds }) => (
           <Chip
-            key={text}
+            key={label}
             role="checkbox"
-            text={text}
+            text={label}
             isSelected={includesLeagues(filter.leagueIds, leagueIds)}
             onPress={() => onChange({ leagueIds: toggleLeagues(filter.leagueIds, leagueIds) })}
           />
@@ -59,7 +56,7 @@ export function FilterBar({ filter, isSignedIn, onChange, onOpenTeamPicker }: Pr
             onPress={() => onChange({ favouritesOnly: !favouritesOnly })}
             style={styles.switch}
           >
-            <Text variant="smallStrong" align="right" style={styles.switchLabel}>
+            <Text variant="smallStrong" style={styles.switchLabel}>
               {t('calendar.favouritesOnly')}
             </Text>
             <Toggle isOn={favouritesOnly} />
@@ -74,10 +71,11 @@ const styles = StyleSheet.create({
   bar: { paddingVertical: spacing.xs },
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     justifyContent: 'space-between',
-    gap: spacing.md,
+    columnGap: spacing.md,
     paddingHorizontal: spacing.gutter,
   },
-  switch: { maxWidth: '60%', flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  switch: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   switchLabel: { flexShrink: 1 },
 });

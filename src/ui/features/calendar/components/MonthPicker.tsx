@@ -2,21 +2,22 @@ import { useState, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Calendar } from 'react-native-calendars';
+import { getCountry } from 'react-native-localize';
 
 import { shiftDay, type DayKey } from '@domain/days';
+import { getFirstWeekday } from '@domain/firstWeekday';
 import { Button } from '@ui/shared/components/Button';
 import { IconButton } from '@ui/shared/components/IconButton';
 import { Text } from '@ui/shared/components/Text';
 import { Touchable } from '@ui/shared/components/Touchable';
+import { capitalise } from '@ui/shared/i18n/capitalise';
 import { createStylesHook, useTheme } from '@ui/shared/theme/theme';
-import { radii, spacing, TOUCH_SIZE } from '@ui/shared/theme/tokens';
+import { maxFontScales, radii, spacing, TOUCH_SIZE } from '@ui/shared/theme/tokens';
 import { useTimeFormatter } from '@ui/shared/time/useTimeFormatter';
 
-import { capitalise } from '../capitalise';
 import { useDayLabel } from '../hooks/useDayLabel';
 
-const MONDAY_INDEX = 1;
-const SAMPLE_MONDAY = '2024-01-01';
+const SAMPLE_SUNDAY = '2024-01-07';
 const MAX_WEEK_COUNT = 6;
 const WEEKDAY_ROW_HEIGHT = 28;
 
@@ -37,7 +38,7 @@ export function MonthPicker({ selectedDay, onSelectDay }: Props): ReactElement {
     <>
       <View style={styles.header}>
         <Text variant="title" role="heading" aria-live="polite" style={styles.title}>
-          {capitalise(formatDayKey(month, t('common.time.monthYear')))}
+          {capitalise(formatDayKey(month, t('time.monthYear')))}
         </Text>
         <IconButton
           icon="chevron-left"
@@ -53,7 +54,7 @@ export function MonthPicker({ selectedDay, onSelectDay }: Props): ReactElement {
       <Calendar
         key={month}
         current={month}
-        firstDay={MONDAY_INDEX}
+        firstDay={getFirstWeekday(getCountry())}
         hideExtraDays
         markedDates={{ [selectedDay]: { selected: true } }}
         onDayPress={date => onSelectDay(date.dateString)}
@@ -67,7 +68,7 @@ export function MonthPicker({ selectedDay, onSelectDay }: Props): ReactElement {
   );
 }
 
-function WeekdayRow(): ReactElement {
+function WeekdayRow({ firstDay }: { firstDay: number }): ReactElement {
   const styles = useStyles();
   const { formatDayKey } = useTimeFormatter();
   return (
@@ -81,7 +82,7 @@ function WeekdayRow(): ReactElement {
           allowFontScaling={false}
           style={styles.weekday}
         >
-          {capitalise(formatDayKey(shiftDay(SAMPLE_MONDAY, index), 'EEE'))}
+          {capitalise(formatDayKey(shiftDay(SAMPLE_SUNDAY, firstDay + index), 'EEE'))}
         </Text>
       ))}
     </View>
@@ -107,7 +108,7 @@ function MonthDay({ date, marking, onPress }: DayProps): ReactElement {
       <Text
         variant="bodyStrong"
         color={isSelected ? 'onPrimary' : unselectedColor}
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={maxFontScales.dense}
       >
         {date?.day}
       </Text>

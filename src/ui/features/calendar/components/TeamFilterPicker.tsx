@@ -7,6 +7,7 @@ import type { Team } from '@domain/types';
 import { SearchField } from '@ui/shared/components/SearchField';
 import { TeamDirectory } from '@ui/shared/directory/TeamDirectory';
 import { TeamRow } from '@ui/shared/directory/TeamRow';
+import { LoadFailedState } from '@ui/shared/states/LoadFailedState';
 import { MessageState } from '@ui/shared/states/MessageState';
 import { Skeleton, SkeletonRows } from '@ui/shared/states/Skeleton';
 
@@ -39,12 +40,7 @@ function TeamResults({ query, onSelectTeam }: Props & { query: string }): ReactE
         <SkeletonRows shape="list" count={6} />
       </Skeleton>
     ) : (
-      <MessageState
-        icon="cloud-alert-outline"
-        title={t('common.states.loadFailed')}
-        hint={t('common.states.loadFailedHint')}
-        action={{ label: t('common.states.retry'), onPress: retry }}
-      />
+      <LoadFailedState isOffline={failure.kind === 'offline'} onRetry={retry} />
     );
   }
   if (teams.length === 0) {

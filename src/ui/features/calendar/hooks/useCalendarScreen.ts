@@ -34,13 +34,9 @@ type CalendarScreenState = {
 
 /** A match that is listed because of one of its teams would reveal that the team advanced. */
 function useListedMatches(matches: Match[], { team, favouritesOnly }: CalendarFilter): Match[] {
-  const spoilerFreeMatches = useSpoilerFreeMatches(matches);
   const favouriteLeagueIds = useFavouriteIds('league');
-  if (team !== null) return spoilerFreeMatches;
-  if (!favouritesOnly) return matches;
-  return matches.filter(
-    match => favouriteLeagueIds.includes(match.leagueId) || spoilerFreeMatches.includes(match),
-  );
+  const spoilerFreeMatches = useSpoilerFreeMatches(matches, team === null ? favouriteLeagueIds : []);
+  return team !== null || favouritesOnly ? spoilerFreeMatches : matches;
 }
 
 export function useCalendarScreen(): CalendarScreenState {

@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildFavourite, buildMatch, buildPage, buildTeam, buildUser } from '@testing/builders';
-import { findListedCodes, pressControl, renderCalendar } from '@testing/calendar';
+import { findListedCodes, renderCalendar } from '@testing/calendar';
 import { renderApp } from '@testing/renderApp';
 import { getScreenContent } from '@testing/screenContent';
+import { pressControl } from '@testing/userActions';
 
 const tigers = buildTeam({ id: 'tigers', name: 'Seoul Tigers', code: 'TGR' });
 
@@ -32,8 +33,8 @@ async function renderContent(scores, finalist, applyFilter = async () => {}) {
 }
 
 async function filterByWolves() {
-  await pressControl('button', 'All teams');
-  await pressControl('button', 'Sample Wolves, WLF · LEC');
+  await pressControl('All teams');
+  await pressControl('Sample Wolves, WLF · LEC');
 }
 
 it.each([
@@ -60,7 +61,7 @@ it("pages past a favourite team's hidden playoff matches", async () => {
     routes: { 'GET /matches': ({ query }) => pages[query.cursor ?? 'first'] },
   });
 
-  await pressControl('switch', 'Favourites only');
+  await pressControl('Favourites only', 'switch');
 
   expect(await findListedCodes()).toEqual(['TGR']);
   expect(screen.queryByText('Hidden')).not.toBeOnTheScreen();

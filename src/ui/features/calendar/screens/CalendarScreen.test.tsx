@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { getCountry } from 'react-native-localize';
 
 import {
   buildLeague,
@@ -9,9 +10,11 @@ import {
   buildTeam,
   buildUser,
 } from '@testing/builders';
-import { findListedCodes, pressControl, renderCalendar } from '@testing/calendar';
+import { findListedCodes, renderCalendar } from '@testing/calendar';
 import { fail, neverRespond } from '@testing/fakeResponses';
+import { advanceTime } from '@testing/launchElement';
 import { renderApp } from '@testing/renderApp';
+import { pressControl } from '@testing/userActions';
 
 const tigers = buildTeam({ id: 'tigers', name: 'Séoul Tigers', code: 'TGR', leagueId: 'lck' });
 
@@ -67,7 +70,7 @@ describe('states', () => {
     await screen.findByText("Couldn't load");
     app.api.setRoute('GET /matches', buildPage([matches[0]]));
 
-    await pressControl('button', 'Retry');
+    await pressControl('Retry');
 
     expect(await findListedCodes()).toEqual(['WLF']);
   });
@@ -111,8 +114,8 @@ describe('filters', () => {
   it('combines a league and a day', async () => {
     await renderCalendar(matches);
 
-    await pressControl('checkbox', 'LCK');
-    await pressControl('tab', 'Tomorrow, Sunday 24 January');
+    await pressControl('LCK', 'checkbox');
+    await pressControl('Tomorrow, Sunday 24 January', 'tab');
 
     expect(await findListedCodes()).toEqual(['TGR']);
   });
@@ -120,27 +123,27 @@ describe('filters', () => {
   it('combines several leagues, with one chip for international events', async () => {
     await renderCalendar(matches);
 
-    await pressControl('checkbox', 'LCK');
-    await pressControl('checkbox', 'International');
+    await pressControl('LCK', 'checkbox');
+    await pressControl('International', 'checkbox');
 
     expect(await findListedCodes()).toEqual(['TGR', 'OWL']);
   });
 
   it('extends one day with "Show following days"', async () => {
     await renderCalendar(matches);
-    await pressControl('tab', 'Tomorrow, Sunday 24 January');
+    await pressControl('Tomorrow, Sunday 24 January', 'tab');
 
-    await pressControl('button', 'Show following days');
+    await pressControl('Show following days');
 
     expect(await findListedCodes()).toEqual(['TGR', 'FOX', 'OWL']);
   });
 
   it('keeps the day on screen while the following days load', async () => {
     const app = await renderCalendar(matches);
-    await pressControl('tab', 'Tomorrow, Sunday 24 January');
+    await pressControl('Tomorrow, Sunday 24 January', 'tab');
     app.api.setRoute('GET /matches', neverRespond);
 
-    await pressControl('button', 'Show following days');
+    await pressControl('Show following days');
 
     expect(await findListedCodes()).toEqual(['TGR', 'FOX']);
     expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
@@ -148,19 +151,19 @@ describe('filters', () => {
 
   it('restores the following days when Today is picked', async () => {
     await renderCalendar(matches);
-    await pressControl('tab', 'Tomorrow, Sunday 24 January');
+    await pressControl('Tomorrow, Sunday 24 January', 'tab');
 
-    await pressControl('tab', 'Today, Saturday 23 January');
+    await pressControl('Today, Saturday 23 January', 'tab');
 
     expect(await findListedCodes()).toEqual(['WLF', 'TGR', 'FOX', 'OWL']);
   });
 
   it('picks a day of another month', async () => {
     await renderCalendar(matches);
-    await pressControl('button', 'Pick a date');
-    await pressControl('button', 'Next month');
+    await pressControl('Pick a date');
+    await pressControl('Next month');
 
-    await pressControl('radio', 'Tuesday 2 February');
+    await pressControl('Tuesday 2 February', 'radio');
 
     expect(await findListedCodes()).toEqual(['OWL']);
   });
@@ -168,18 +171,41 @@ describe('filters', () => {
   it("names the picker's months and days in the app's language", async () => {
     await renderCalendar(matches, { preferences: { language: 'fr' } });
 
-    await pressControl('button', 'Choisir une date');
+    await pressControl('Choisir une date');
 
     expect(await screen.findByText('Janvier 2027')).toBeOnTheScreen();
     expect(screen.getByRole('radio', { name: 'Aujourd’hui, samedi 23 janvier' })).toBeChecked();
   });
 
+  it.each([
+    ['FR', ['Mon', 'Sun']],
+    ['US', ['Sun', 'Sat']],
+    ['EG', ['Sat', 'Fri']],
+  ])("spans the picker's week in %s over %j", async (countryCode, expected) => {
+    jest.mocked(getCountry).mockReturnValue(countryCode);
+    await renderCalendar(matches);
+
+    await pressControl('Pick a date');
+
+    const weekdays = screen
+      .getAllByText(/^(Mon|Tue|Wed|Thu|Fri|Sat|Sun)$/, { includeHiddenElements: true })
+      .slice(-7);
+    expect([weekdays[0].props.children, weekdays[6].props.children]).toEqual(expected);
+  });
+
+  it("names stages and rounds in the app's language", async () => {
+    await renderCalendar([matches[0]], { preferences: { language: 'fr' } });
+
+    expect(await screen.findByText('Saison régulière · Semaine 3')).toBeOnTheScreen();
+  });
+
   it.each(['seoul', ' TIGERS ', 'tgr'])('picks a team found by "%s"', async query => {
     await renderCalendar(matches, { routes: teamRoutes });
-    await pressControl('button', 'All teams');
+    await pressControl('All teams');
     fireEvent.changeText(await screen.findByRole('searchbox'), query);
 
-    await pressControl('button', /^[^,]+, \w+ · L\w+$/);
+    fireEvent.press(await screen.findByRole('button', { name: /^[^,]+, \w+ · L\w+$/ }));
+    await advanceTime(1_000);
 
     expect(await findListedCodes()).toEqual(['TGR']);
     expect(screen.getByRole('button', { name: 'Remove the Séoul Tigers filter' })).toBeOnTheScreen();
@@ -190,7 +216,7 @@ describe('filters', () => {
     { teams: fail(), expected: "Couldn't load" },
   ])('says "$expected" in the team picker', async ({ teams, expected }) => {
     await renderCalendar(matches, { routes: { 'GET /teams': teams } });
-    await pressControl('button', 'All teams');
+    await pressControl('All teams');
 
     fireEvent.changeText(await screen.findByRole('searchbox'), 'zebra');
 
@@ -200,7 +226,7 @@ describe('filters', () => {
   it('requests favourites only for a signed-in fan', async () => {
     const app = await renderCalendar(matches, { user: buildUser() });
 
-    await pressControl('switch', 'Favourites only');
+    await pressControl('Favourites only', 'switch');
 
     expect(app.api.getRequests('GET /matches').at(-1).query.favourites).toBe('true');
   });
@@ -214,11 +240,11 @@ describe('filters', () => {
 
   it('restores the list with Clear filters when nothing matches', async () => {
     await renderCalendar(matches);
-    await pressControl('checkbox', 'LCP');
-    await pressControl('tab', 'Monday 25 January');
+    await pressControl('LCP', 'checkbox');
+    await pressControl('Monday 25 January', 'tab');
     await screen.findByText('No matches for these filters');
 
-    await pressControl('button', 'Clear filters');
+    await pressControl('Clear filters');
 
     expect(await findListedCodes()).toEqual(['WLF', 'TGR', 'FOX', 'OWL']);
   });

@@ -2,8 +2,9 @@ import { screen } from '@testing-library/react-native';
 import { getTimeZone } from 'react-native-localize';
 
 import { buildMatch, buildTeam } from '@testing/builders';
-import { findListedCodes, pressControl, renderCalendar } from '@testing/calendar';
+import { findListedCodes, renderCalendar } from '@testing/calendar';
 import { advanceTime } from '@testing/launchElement';
+import { pressControl } from '@testing/userActions';
 
 const MINUTE_MS = 60_000;
 
@@ -31,9 +32,9 @@ it.each([
     buildMatchAt('CCC', end, -MINUTE_MS),
     buildMatchAt('DDD', end),
   ]);
-  await pressControl('button', 'Pick a date');
+  await pressControl('Pick a date');
 
-  await pressControl('radio', `Tomorrow, ${day}`);
+  await pressControl(`Tomorrow, ${day}`, 'radio');
 
   expect(await findListedCodes()).toEqual(['BBB', 'CCC']);
 });
@@ -59,7 +60,7 @@ describe('when midnight passes', () => {
 
   it('keeps a picked day', async () => {
     await renderCalendar(matches);
-    await pressControl('tab', 'Monday 25 January');
+    await pressControl('Monday 25 January', 'tab');
 
     await advanceTime(MINUTE_MS);
 

@@ -2,22 +2,25 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { getRoundName } from '@domain/matchGroups';
 import { getCurrentGameNumber } from '@domain/matchPhase';
 import type { ShownMatch } from '@domain/spoilers';
 import type { Match, Team } from '@domain/types';
+import { getAccentColors } from '@ui/shared/artwork/accentColors';
 import { AccentGlow } from '@ui/shared/artwork/AccentGlow';
 import { LogoTile } from '@ui/shared/artwork/LogoTile';
 import { Card } from '@ui/shared/components/Card';
 import { Text } from '@ui/shared/components/Text';
 import { Touchable } from '@ui/shared/components/Touchable';
 import { joinDetails } from '@ui/shared/i18n/joinDetails';
+import { translateStageName } from '@ui/shared/i18n/stageName';
 import { getTeamText } from '@ui/shared/match/matchText';
 import { SeriesScore } from '@ui/shared/match/SeriesScore';
 import { StatusPill } from '@ui/shared/match/StatusPill';
 import { useMatchView } from '@ui/shared/match/useMatchView';
 import { useOpenScreen } from '@ui/shared/navigation/useOpenScreen';
 import { RevealButton } from '@ui/shared/spoilers/RevealButton';
-import { spacing } from '@ui/shared/theme/tokens';
+import { maxFontScales, spacing } from '@ui/shared/theme/tokens';
 
 type Props = { match: Match; width: number };
 
@@ -29,19 +32,23 @@ export const LiveSeriesCard = memo(function LiveSeriesCard({ match: fullMatch, w
   const bestOf = t('common.match.bestOfShort', { bestOf: match.bestOf });
   return (
     <Card style={{ width }}>
-      <AccentGlow
-        accentColors={[match.teamA?.accentColor ?? null, match.teamB?.accentColor ?? null]}
-        shape="card"
-      />
+      <AccentGlow accentColors={getAccentColors(match)} shape="card" />
       <Touchable
         label={description}
         onPress={() => openScreen('Match', { matchId: match.id })}
         style={styles.body}
       >
         <View style={styles.header}>
-          <Text variant="caption" numberOfLines={1} style={styles.stage}>
-            <Text variant="smallStrong">{match.league.code}</Text>
-            {` · ${joinDetails(match.round ?? match.stage, bestOf)}`}
+          <Text
+            variant="caption"
+            numberOfLines={2}
+            maxFontSizeMultiplier={maxFontScales.dense}
+            style={styles.stage}
+          >
+            <Text variant="smallStrong" maxFontSizeMultiplier={maxFontScales.dense}>
+              {match.league.code}
+            </Text>
+            {` · ${joinDetails(translateStageName(t, getRoundName(match) ?? match.stage), bestOf)}`}
           </Text>
           <StatusPill status="live" />
         </View>
@@ -51,7 +58,12 @@ export const LiveSeriesCard = memo(function LiveSeriesCard({ match: fullMatch, w
             {!match.isScoreHidden && (
               <>
                 <SeriesScore match={match} variant="scoreLarge" />
-                <Text variant="caption" color="textMuted" align="center">
+                <Text
+                  variant="caption"
+                  color="textMuted"
+                  align="center"
+                  maxFontSizeMultiplier={maxFontScales.dense}
+                >
                   {t('common.match.game', { number: getCurrentGameNumber(match) })}
                 </Text>
               </>
@@ -77,11 +89,11 @@ function LiveTeam({ match, team }: { match: ShownMatch; team: Team | null }): Re
     <View style={styles.team}>
       <LogoTile owner={team} size={52} isHidden={match.areTeamsHidden} />
       <Text
-        variant={field === 'name' ? 'caption' : 'bodyStrong'}
+        variant={field === 'name' || team === null ? 'caption' : 'bodyStrong'}
         numberOfLines={2}
         color={team ? 'text' : 'textMuted'}
         align="center"
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={maxFontScales.dense}
       >
         {getTeamText(t, match, team, field)}
       </Text>

@@ -25,14 +25,11 @@ type HomeScreenState = {
 
 /** A match that is listed because of one of its teams would reveal that the team advanced. */
 function useListedMatches(matches: Match[], isPersonalised: boolean): Match[] {
-  const spoilerFreeMatches = useSpoilerFreeMatches(matches);
   const favouriteLeagueIds = useFavouriteIds('league');
   // Favourite leagues select matches only for a user with no favourite team.
   const listedLeagueIds = useFavouriteIds('team').length === 0 ? favouriteLeagueIds : [];
-  if (!isPersonalised) return matches;
-  return matches.filter(
-    match => listedLeagueIds.includes(match.leagueId) || spoilerFreeMatches.includes(match),
-  );
+  const spoilerFreeMatches = useSpoilerFreeMatches(matches, listedLeagueIds);
+  return isPersonalised ? spoilerFreeMatches : matches;
 }
 
 /** Puts the series of favourite teams first, unless that position would tell who is playing. */

@@ -107,10 +107,16 @@ describe('variants', () => {
     expect(screen.getAllByRole('button', { name: /, Live, / })[0]).toHaveTextContent(/WLF/);
   });
 
-  it('explains the off-season and has no live strip', async () => {
+  it('explains the off-season', async () => {
     await renderHome(buildHome());
 
     expect(await screen.findByText('No matches scheduled yet')).toBeOnTheScreen();
+  });
+
+  it('has no live strip while nothing is live', async () => {
+    await renderHome(buildFullHome({ liveMatches: [] }));
+    await screen.findByText('Next matches');
+
     expect(screen.queryByText('Live now')).not.toBeOnTheScreen();
   });
 

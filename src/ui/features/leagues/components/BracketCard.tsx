@@ -5,8 +5,10 @@ import { View } from 'react-native';
 import { getLosingSide } from '@domain/matchPhase';
 import type { Match } from '@domain/types';
 import { LogoTile } from '@ui/shared/artwork/LogoTile';
+import { PopOnChange } from '@ui/shared/components/PopOnChange';
 import { Text } from '@ui/shared/components/Text';
 import { Touchable } from '@ui/shared/components/Touchable';
+import { translateStageName } from '@ui/shared/i18n/stageName';
 import { getTeamText } from '@ui/shared/match/matchText';
 import { useMatchView, type MatchView } from '@ui/shared/match/useMatchView';
 import { useOpenScreen } from '@ui/shared/navigation/useOpenScreen';
@@ -19,14 +21,16 @@ export const BRACKET_MAX_FONT_SCALE = 1.6;
 
 /** One match of a bracket. It fills its parent. */
 export function BracketCard({ match: fullMatch }: { match: Match }): ReactElement {
+  const { t } = useTranslation();
   const styles = useStyles();
   const openScreen = useOpenScreen();
   const view = useMatchView(fullMatch);
+  const round = fullMatch.round && translateStageName(t, fullMatch.round);
   const hasScore = !view.isHidden && (view.phase === 'live' || view.phase === 'completed');
   return (
     <View style={[styles.card, view.phase === 'live' && styles.liveCard]}>
       <Touchable
-        label={[view.match.round, view.description].filter(Boolean).join(', ')}
+        label={[round, view.description].filter(Boolean).join(', ')}
         onPress={() => openScreen('Match', { matchId: fullMatch.id })}
         style={styles.target}
       >
@@ -39,10 +43,7 @@ export function BracketCard({ match: fullMatch }: { match: Match }): ReactElemen
       </Touchable>
       {view.isHidden && (
         <View style={styles.reveal}>
-          <RevealButton
-            subject={[view.match.round, view.title].filter(Boolean).join(', ')}
-            onPress={view.reveal}
-          />
+          <RevealButton subject={[round, view.title].filter(Boolean).join(', ')} onPress={view.reveal} />
         </View>
       )}
     </View>
@@ -69,9 +70,11 @@ function TeamLine({ view: { match, phase }, side, hasScore }: TeamLineProps): Re
         {match.areTeamsHidden ? '' : getTeamText(t, match, team, 'code')}
       </Text>
       {hasScore && (
-        <Text variant="score" color={phase === 'live' ? 'live' : color} style={styles.score}>
-          {score}
-        </Text>
+        <PopOnChange recordId={match.id} value={String(score)}>
+          <Text variant="score" color={phase === 'live' ? 'live' : color} style={styles.score}>
+            {score}
+          </Text>
+        </PopOnChange>
       )}
     </View>
   );

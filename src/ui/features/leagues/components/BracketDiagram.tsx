@@ -1,12 +1,16 @@
+import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import type { BracketLayout } from '@domain/bracketLayout';
 import { Text } from '@ui/shared/components/Text';
+import { capitalise } from '@ui/shared/i18n/capitalise';
+import { translateStageName } from '@ui/shared/i18n/stageName';
 import { useTheme } from '@ui/shared/theme/theme';
 import { spacing } from '@ui/shared/theme/tokens';
+import { useFontScale } from '@ui/shared/theme/useFontScale';
 
 import { BRACKET_MAX_FONT_SCALE, BracketCard } from './BracketCard';
 
@@ -31,15 +35,15 @@ function getConnectorPath({ from, to }: BracketLayout['connectors'][number]): st
 
 // Under the headings of a double-elimination bracket, "Upper bracket semifinal 1" is shortened to fit.
 // The finals keep their side, since the headings have scrolled away by their column.
-function getRoundLabel(round: string | null, hasHeadings: boolean): string {
+function getRoundLabel(t: TFunction, round: string | null, hasHeadings: boolean): string {
   const label = (hasHeadings ? round?.replace(/^(upper|lower) bracket (?!final)/i, '') : round) ?? '';
-  return label.charAt(0).toUpperCase() + label.slice(1);
+  return capitalise(translateStageName(t, label));
 }
 
 export function BracketDiagram({ layout }: { layout: BracketLayout }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const scale = Math.min(Math.max(useWindowDimensions().fontScale, 1), BRACKET_MAX_FONT_SCALE);
+  const scale = useFontScale(BRACKET_MAX_FONT_SCALE);
   const width = layout.columnCount * COLUMN_PITCH - COLUMN_GAP;
   const height = layout.rowCount * ROW_PITCH;
   const caption = {
@@ -50,7 +54,7 @@ export function BracketDiagram({ layout }: { layout: BracketLayout }): ReactElem
   return (
     <ScrollView horizontal style={styles.scroll} contentContainerStyle={styles.content}>
       <View>
-        <Svg aria-hidden width={width * scale} height={height * scale} viewBox={`0 0 ${width} ${height}`}>
+        <Svg width={width * scale} height={height * scale} viewBox={`0 0 ${width} ${height}`}>
           <Path
             d={layout.connectors.map(getConnectorPath).join('')}
             fill="none"
@@ -84,7 +88,7 @@ export function BracketDiagram({ layout }: { layout: BracketLayout }): ReactElem
           >
             <View aria-hidden style={[styles.label, { height: LABEL_HEIGHT * scale }]}>
               <Text {...caption} color="textMuted" style={styles.round}>
-                {getRoundLabel(match.round, layout.headings.length > 0)}
+                {getRoundLabel(t, match.round, layout.headings.length > 0)}
               </Text>
               {match.status === 'live' && (
                 <Text {...caption} color="live">

@@ -17,12 +17,12 @@ const LOGO_SIZE = 22;
 /** The live or next match on a league's card. */
 export function FeaturedMatchRow({ match: fullMatch }: { match: Match }): ReactElement {
   const { t } = useTranslation();
-  const { formatDay, formatTime } = useTimeFormatter();
+  const { formatDayAndTime } = useTimeFormatter();
   const openScreen = useOpenScreen();
   const { match, phase, description } = useMatchView(fullMatch);
 
   function getTimeText(): string {
-    if (phase === 'scheduled') return `${formatDay(match.startTime)} ${formatTime(match.startTime)}`;
+    if (phase === 'scheduled') return formatDayAndTime(match.startTime);
     return t(phase === 'live' ? 'leagues.now' : `common.phase.${phase}`);
   }
 

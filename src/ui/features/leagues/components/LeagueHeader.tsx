@@ -33,7 +33,7 @@ export function LeagueHeader({ league, split, onSelectSplit }: Props): ReactElem
         name={league.code}
         hasSpoilerWarning={isHidden}
       />
-      <FavouriteStar target={{ kind: 'league', league }} />
+      <FavouriteStar target={{ kind: 'league', league }} isInHeader />
     </>
   );
   return (

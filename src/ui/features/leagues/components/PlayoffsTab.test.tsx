@@ -29,7 +29,7 @@ it('opens a match', async () => {
   await waitFor(() => expect(app.api.getRequests('GET /matches/semifinal')).toHaveLength(1));
 });
 
-it('heads the two sides of a double-elimination bracket', async () => {
+it('has a heading for each side of a double-elimination bracket', async () => {
   await renderPlayoffs([
     buildKnockoutMatch('upper'),
     buildKnockoutMatch('lower', { losersOf: ['upper'] }),

@@ -5,6 +5,7 @@ import { layOutBracket } from '@domain/bracketLayout';
 import { getRoundName, groupAdjacentMatches } from '@domain/matchGroups';
 import type { Bracket } from '@domain/types';
 import { Text } from '@ui/shared/components/Text';
+import { translateStageName } from '@ui/shared/i18n/stageName';
 import { ScreenScroll } from '@ui/shared/layout/ScreenScroll';
 import { MatchListSection } from '@ui/shared/match/MatchListSection';
 
@@ -35,18 +36,26 @@ export function PlayoffsTab({ brackets, onRefresh }: Props): ReactElement {
 }
 
 function KnockoutStage({ bracket, hasTitle }: { bracket: Bracket; hasTitle: boolean }): ReactElement {
+  const { t } = useTranslation();
   const layout = layOutBracket(bracket.matches);
   return (
     <>
       {hasTitle && (
         <Text variant="display" role="heading">
-          {bracket.name}
+          {translateStageName(t, bracket.name)}
         </Text>
       )}
       {layout.nodes.length > 0 && <BracketDiagram layout={layout} />}
-      {groupAdjacentMatches(layout.unlinkedMatches, getRoundName).map(({ key, matches }) => (
-        <MatchListSection key={matches[0].id} title={key || bracket.name} matches={matches} detail="day" />
-      ))}
+      {groupAdjacentMatches(layout.unlinkedMatches, match => getRoundName(match) ?? bracket.name).map(
+        ({ key, matches }) => (
+          <MatchListSection
+            key={matches[0].id}
+            title={translateStageName(t, key)}
+            matches={matches}
+            detail="day"
+          />
+        ),
+      )}
     </>
   );
 }

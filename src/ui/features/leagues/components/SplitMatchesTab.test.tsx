@@ -21,7 +21,7 @@ async function renderUpcoming(matchesResponder) {
 
 beforeEach(() => jest.useFakeTimers({ now: Date.parse('2027-01-23T12:00:00Z') }));
 
-it('heads the matches of a day with its name and their round', async () => {
+it('shows the day and the round above a group of matches', async () => {
   await renderUpcoming(buildPage([]));
 
   expect(await screen.findByRole('heading', { name: 'Tomorrow' })).toBeOnTheScreen();

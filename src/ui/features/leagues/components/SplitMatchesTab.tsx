@@ -1,14 +1,16 @@
+import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSplitMatches } from '@data/queries/matches';
 import { getDayKey } from '@domain/days';
-import { groupAdjacentMatches } from '@domain/matchGroups';
+import { getRoundName, groupAdjacentMatches } from '@domain/matchGroups';
 import type { Match, Page } from '@domain/types';
 import { Button } from '@ui/shared/components/Button';
 import { joinDetails } from '@ui/shared/i18n/joinDetails';
+import { translateStageName } from '@ui/shared/i18n/stageName';
 import { GroupedMatchList } from '@ui/shared/match/GroupedMatchList';
-import { getStageText } from '@ui/shared/match/matchText';
+import { describeStage } from '@ui/shared/match/matchText';
 import { useTimeFormatter } from '@ui/shared/time/useTimeFormatter';
 
 import { EmptyTab } from './EmptyTab';
@@ -21,9 +23,10 @@ type Props = {
 };
 
 /** The stage and round that `matches` share, or else their stages. */
-function describeStages(matches: Match[]): string {
-  const stageTexts = new Set(matches.map(getStageText));
-  return joinDetails(...(stageTexts.size === 1 ? stageTexts : new Set(matches.map(match => match.stage))));
+function describeStages(t: TFunction, matches: Match[]): string {
+  const stageTexts = new Set(matches.map(match => describeStage(t, match.stage, getRoundName(match))));
+  const stageNames = new Set(matches.map(match => translateStageName(t, match.stage)));
+  return joinDetails(...(stageTexts.size === 1 ? stageTexts : [...stageNames].sort()));
 }
 
 export function SplitMatchesTab({ splitId, list, firstPage, onRefresh }: Props): ReactElement {
@@ -49,7 +52,7 @@ export function SplitMatchesTab({ splitId, list, firstPage, onRefresh }: Props):
       groups={groups}
       getHeading={({ matches }) => ({
         title: formatDay(matches[0].startTime),
-        subtitle: describeStages(matches),
+        subtitle: describeStages(t, matches),
       })}
       detail="none"
       paging={{ ...pages, refresh: onRefresh }}

@@ -2,9 +2,12 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { listSplitTables } from '@domain/standingsTables';
 import type { LeagueDetail, StandingRow } from '@domain/types';
 import { Chip, ChipRow } from '@ui/shared/components/Chip';
 import { Footnote } from '@ui/shared/components/Footnote';
+import { Text } from '@ui/shared/components/Text';
+import { translateStageName } from '@ui/shared/i18n/stageName';
 import { ScreenScroll } from '@ui/shared/layout/ScreenScroll';
 import { useTableConcealment } from '@ui/shared/spoilers/useSpoilers';
 import { MessageState } from '@ui/shared/states/MessageState';
@@ -18,8 +21,8 @@ type Props = { league: LeagueDetail; onRefresh: () => Promise<void> };
 export function StandingsTab({ league, onRefresh }: Props): ReactElement {
   const { t } = useTranslation();
   const [stageId, setStageId] = useState<string | null>(null);
-  const overallTable = { stageId: null, name: t('leagues.standings.overall'), rows: league.standings };
-  const table = league.stageTables.find(stageTable => stageTable.stageId === stageId) ?? overallTable;
+  const tables = listSplitTables(league);
+  const table = tables.find(option => option.stageId === stageId) ?? tables[0];
 
   if (league.standings.length === 0) {
     return (
@@ -33,20 +36,27 @@ export function StandingsTab({ league, onRefresh }: Props): ReactElement {
   }
   return (
     <ScreenScroll onRefresh={onRefresh}>
-      {league.stageTables.length > 0 && (
+      {tables.length > 1 && (
         <View role="radiogroup" aria-label={t('leagues.tabs.standings')} style={styles.stages}>
           <ChipRow>
-            {[overallTable, ...league.stageTables].map(option => (
+            {tables.map(option => (
               <Chip
                 key={option.stageId}
                 role="radio"
-                text={option.name}
+                text={
+                  option.name === null ? t('leagues.standings.overall') : translateStageName(t, option.name)
+                }
                 isSelected={option === table}
                 onPress={() => setStageId(option.stageId)}
               />
             ))}
           </ChipRow>
         </View>
+      )}
+      {tables.length === 1 && table.name !== null && (
+        <Text variant="title" role="heading" style={styles.stageName}>
+          {translateStageName(t, table.name)}
+        </Text>
       )}
       <ProtectedTable key={table.stageId} leagueId={league.id} rows={table.rows} />
     </ScreenScroll>
@@ -76,5 +86,6 @@ function ProtectedTable({ leagueId, rows }: { leagueId: string; rows: StandingRo
 
 const styles = StyleSheet.create({
   stages: { marginHorizontal: -spacing.gutter, marginTop: -spacing.xs, marginBottom: -spacing.md },
+  stageName: { marginBottom: -spacing.md },
   table: { gap: spacing.md },
 });

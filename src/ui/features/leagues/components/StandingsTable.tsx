@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useFavouriteIds } from '@data/queries/favourites';
 import type { StandingRow } from '@domain/types';
@@ -10,13 +10,15 @@ import { CardList } from '@ui/shared/components/Card';
 import { Text } from '@ui/shared/components/Text';
 import { Touchable } from '@ui/shared/components/Touchable';
 import { FormStrip } from '@ui/shared/match/FormStrip';
+import { describeForm, formatRank } from '@ui/shared/match/standingText';
 import { useOpenScreen } from '@ui/shared/navigation/useOpenScreen';
 import { createStylesHook } from '@ui/shared/theme/theme';
-import { spacing } from '@ui/shared/theme/tokens';
+import { maxFontScales, spacing } from '@ui/shared/theme/tokens';
+import { useFontScale } from '@ui/shared/theme/useFontScale';
 import { useIsCompact } from '@ui/shared/theme/useIsCompact';
 
 const FORM_LENGTH = 3;
-const MAX_FONT_SCALE = 1.4;
+
 const COLUMN_WIDTHS = { rank: 24, wins: 24, losses: 24, gameDiff: 34 };
 
 export function StandingsTable({ rows }: { rows: StandingRow[] }): ReactElement {
@@ -24,7 +26,11 @@ export function StandingsTable({ rows }: { rows: StandingRow[] }): ReactElement 
   const styles = useStyles();
   const hasForm = !useIsCompact();
   const favouriteIds = useFavouriteIds('team');
-  const heading = { variant: 'caption', color: 'textMuted' } as const;
+  const heading = {
+    variant: 'caption',
+    color: 'textMuted',
+    maxFontSizeMultiplier: maxFontScales.dense,
+  } as const;
   return (
     <CardList>
       {/* Each row's label names its columns. */}
@@ -69,13 +75,19 @@ function formatGameDiff(gameDiff: number): string {
 
 function describeRow(t: TFunction, row: StandingRow, isFavourite: boolean): string {
   const record = t('leagues.standings.spokenRow', {
-    rank: t('common.rank', { count: row.rank, ordinal: true }),
+    rank: formatRank(t, row),
     team: row.team.name,
     wins: row.wins,
     losses: row.losses,
     gameDiff: formatGameDiff(row.gameDiff),
   });
-  return isFavourite ? `${record}, ${t('leagues.standings.favourite')}` : record;
+  return [
+    record,
+    isFavourite && t('leagues.standings.favourite'),
+    row.form.length > 0 && describeForm(t, row.form.slice(-FORM_LENGTH)),
+  ]
+    .filter(Boolean)
+    .join(', ');
 }
 
 type RowProps = { row: StandingRow; hasForm: boolean; isFavourite: boolean };
@@ -92,11 +104,11 @@ function TableRow({ row, hasForm, isFavourite }: RowProps): ReactElement {
       style={[styles.row, isFavourite && styles.favourite]}
     >
       {isFavourite && <View style={styles.favouriteBar} />}
-      <Cell column="rank" color="textMuted">
+      <Cell column="rank" variant="small" color="textMuted">
         {row.rank}
       </Cell>
       <LogoTile owner={row.team} size={26} />
-      <Text variant="smallStrong" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.name}>
+      <Text variant="smallStrong" maxFontSizeMultiplier={maxFontScales.dense} style={styles.name}>
         {row.team.name}
       </Text>
       <Cell column="wins" variant="bodyStrong">
@@ -119,11 +131,11 @@ type CellProps = ComponentProps<typeof Text> & { column: keyof typeof COLUMN_WID
 
 function Cell({ column, ...textProps }: CellProps): ReactElement {
   const styles = useStyles();
-  const scale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const scale = useFontScale(maxFontScales.dense);
   return (
     <Text
       align={column === 'rank' ? 'left' : 'center'}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScales.dense}
       style={[styles.cell, { width: COLUMN_WIDTHS[column] * scale }]}
       {...textProps}
     />

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Text } from '@ui/shared/components/Text';
+import { maxFontScales } from '@ui/shared/theme/tokens';
 import { useClock } from '@ui/shared/time/useClock';
 
 const MINUTE_MS = 60_000;
@@ -25,7 +26,7 @@ export function Countdown({ startTime }: { startTime: string }): ReactElement {
   const { t } = useTranslation();
   const countdown = useClock(now => formatCountdown(t, Date.parse(startTime) - now));
   return (
-    <Text variant="caption" color="textMuted" align="center">
+    <Text variant="caption" color="textMuted" align="center" maxFontSizeMultiplier={maxFontScales.dense}>
       {countdown}
     </Text>
   );

@@ -10,7 +10,7 @@ import { Text } from '@ui/shared/components/Text';
 import { FormStrip } from '@ui/shared/match/FormStrip';
 import { RevealButton } from '@ui/shared/spoilers/RevealButton';
 import { useTheme } from '@ui/shared/theme/theme';
-import { radii, spacing } from '@ui/shared/theme/tokens';
+import { maxFontScales, radii, spacing } from '@ui/shared/theme/tokens';
 import { useIsCompact } from '@ui/shared/theme/useIsCompact';
 
 import { NoticeCard } from './NoticeCard';
@@ -61,7 +61,13 @@ function WinTally({ teamA, teamB, meetings }: { teamA: Team; teamB: Team; meetin
     >
       <View style={[styles.row, styles.baseline]}>
         <WinCount count={winsA} />
-        <Text variant="caption" color="textMuted" align="center" style={styles.caption}>
+        <Text
+          variant="caption"
+          color="textMuted"
+          align="center"
+          maxFontSizeMultiplier={maxFontScales.dense}
+          style={styles.caption}
+        >
           {caption}
         </Text>
         <WinCount count={winsB} isMirrored />
@@ -90,7 +96,7 @@ function WinCount({ count, isMirrored = false }: { count: number; isMirrored?: b
   return (
     <View style={[styles.wins, isMirrored && styles.mirrored]}>
       <Text variant="score">{count}</Text>
-      <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.4}>
+      <Text variant="caption" color="textMuted" maxFontSizeMultiplier={maxFontScales.dense}>
         {t('match.wins', { count })}
       </Text>
     </View>
@@ -103,7 +109,7 @@ function FormComparison({ formA, formB }: { formA: FormResult[]; formB: FormResu
   if (formA.length === 0 && formB.length === 0) return null;
 
   const caption = (
-    <Text variant="caption" color="textMuted" align="center">
+    <Text variant="caption" color="textMuted" align="center" maxFontSizeMultiplier={maxFontScales.dense}>
       {t('common.form.title')}
     </Text>
   );

@@ -3,15 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getDayKey } from '@domain/days';
-import { isCalledOff } from '@domain/matchContext';
+import { isPostponedOrCancelled } from '@domain/matchPhase';
 import type { Match } from '@domain/types';
 import { Text } from '@ui/shared/components/Text';
-import { getPhaseText } from '@ui/shared/match/matchText';
+import { formatStartTime, getPhaseText } from '@ui/shared/match/matchText';
 import { SeriesScore } from '@ui/shared/match/SeriesScore';
 import { StatusPill } from '@ui/shared/match/StatusPill';
 import type { MatchView } from '@ui/shared/match/useMatchView';
 import { RevealButton } from '@ui/shared/spoilers/RevealButton';
-import { spacing } from '@ui/shared/theme/tokens';
+import { maxFontScales, spacing } from '@ui/shared/theme/tokens';
 import { useIsCompact } from '@ui/shared/theme/useIsCompact';
 import { useTimeFormatter } from '@ui/shared/time/useTimeFormatter';
 
@@ -43,8 +43,8 @@ export function HeroStatus({ view }: Props): ReactElement {
 
 function TimeSummary({ view: { match, phase } }: Props): ReactElement {
   const { t } = useTranslation();
-  const { formatTime, formatDay } = useTimeFormatter();
-  const time = `${phase === 'upNext' ? '~' : ''}${formatTime(match.startTime)}`;
+  const formatter = useTimeFormatter();
+  const time = formatStartTime(formatter, match, phase);
   return (
     <>
       <View style={styles.headline}>
@@ -52,11 +52,16 @@ function TimeSummary({ view: { match, phase } }: Props): ReactElement {
           {time}
         </Text>
       </View>
-      <Text variant="smallStrong" align="center">
-        {formatDay(match.startTime)}
+      <Text variant="smallStrong" maxFontSizeMultiplier={maxFontScales.dense} align="center">
+        {formatter.formatDay(match.startTime)}
       </Text>
       {phase !== 'scheduled' && (
-        <Text variant="caption" color={phase === 'awaitingUpdate' ? 'warning' : 'primary'} align="center">
+        <Text
+          variant="caption"
+          maxFontSizeMultiplier={maxFontScales.dense}
+          color={phase === 'awaitingUpdate' ? 'warning' : 'primary'}
+          align="center"
+        >
           {getPhaseText(t, match, phase)}
         </Text>
       )}
@@ -72,7 +77,7 @@ function ScoreSummary({ view: { match, phase } }: Props): ReactElement {
     <>
       {!match.isScoreHidden && (
         <View style={styles.headline}>
-          {isCalledOff(status) ? (
+          {isPostponedOrCancelled(status) ? (
             <Text variant="display" color="textMuted">
               {t('common.match.vs')}
             </Text>
@@ -81,10 +86,10 @@ function ScoreSummary({ view: { match, phase } }: Props): ReactElement {
           )}
         </View>
       )}
-      {isCalledOff(status) || status === 'live' ? (
+      {isPostponedOrCancelled(status) || status === 'live' ? (
         <StatusPill status={status} />
       ) : (
-        <Text variant="smallStrong" align="center">
+        <Text variant="smallStrong" maxFontSizeMultiplier={maxFontScales.dense} align="center">
           {getPhaseText(t, match, phase)}
         </Text>
       )}
@@ -98,7 +103,12 @@ function StartCaption({ match: { status, startTime } }: { match: Match }): React
   const time = formatTime(startTime);
   const isLiveSinceToday = status === 'live' && getDayKey(startTime, timeZone) === today;
   return (
-    <Text variant="caption" color="textMuted" align="center" style={isCalledOff(status) && styles.calledOff}>
+    <Text
+      variant="caption"
+      color="textMuted"
+      align="center"
+      style={isPostponedOrCancelled(status) && styles.obsoleteTime}
+    >
       {isLiveSinceToday
         ? t('match.started', { time })
         : t('match.dayAndTime', { day: formatDay(startTime), time })}
@@ -111,5 +121,5 @@ const styles = StyleSheet.create({
   regular: { width: 120 },
   compact: { width: '38%' },
   headline: { minHeight: 60, justifyContent: 'center', marginBottom: -spacing.xs },
-  calledOff: { textDecorationLine: 'line-through' },
+  obsoleteTime: { textDecorationLine: 'line-through' },
 });

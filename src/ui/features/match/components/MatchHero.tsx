@@ -9,10 +9,12 @@ import { LogoTile } from '@ui/shared/artwork/LogoTile';
 import { Text } from '@ui/shared/components/Text';
 import { Touchable } from '@ui/shared/components/Touchable';
 import { joinDetails } from '@ui/shared/i18n/joinDetails';
-import { getStageText, getTeamText } from '@ui/shared/match/matchText';
+import { translateStageName } from '@ui/shared/i18n/stageName';
+import { describeStage, getTeamText } from '@ui/shared/match/matchText';
+import { describeStanding } from '@ui/shared/match/standingText';
 import type { MatchView } from '@ui/shared/match/useMatchView';
 import { useOpenScreen } from '@ui/shared/navigation/useOpenScreen';
-import { spacing } from '@ui/shared/theme/tokens';
+import { maxFontScales, spacing } from '@ui/shared/theme/tokens';
 import { useIsCompact } from '@ui/shared/theme/useIsCompact';
 
 import { HeroStatus } from './HeroStatus';
@@ -39,18 +41,21 @@ function LeagueLink({ match }: { match: Match }): ReactElement {
   return (
     <Touchable
       role="link"
-      label={`${match.league.code}, ${joinDetails(getStageText(match), bestOf)}`}
+      label={`${match.league.code}, ${joinDetails(describeStage(t, match.stage, match.round), bestOf)}`}
       onPress={() => openScreen('League', { leagueId: match.leagueId })}
       style={styles.league}
     >
       <View style={styles.leagueName}>
         <LogoTile owner={match.league} size={22} />
-        <Text variant="smallStrong" style={styles.leagueText}>
-          {joinDetails(match.league.code, match.stage)}
+        <Text variant="smallStrong" maxFontSizeMultiplier={maxFontScales.dense} style={styles.leagueText}>
+          {joinDetails(match.league.code, translateStageName(t, match.stage))}
         </Text>
       </View>
-      <Text variant="caption" color="textMuted" align="center">
-        {joinDetails(match.round !== match.stage && match.round, bestOf)}
+      <Text variant="caption" color="textMuted" align="center" maxFontSizeMultiplier={maxFontScales.dense}>
+        {joinDetails(
+          match.round !== match.stage && match.round && translateStageName(t, match.round),
+          bestOf,
+        )}
       </Text>
     </Touchable>
   );
@@ -64,14 +69,9 @@ function HeroTeam({ match, side, showsStanding }: TeamProps): ReactElement {
   const isCompact = useIsCompact();
   const team = match[`team${side}`];
   const name = getTeamText(t, match, team, 'name');
-  // At an international event, a group-stage rank would read as the team's final placing.
+  // At an international event, a group-stage rank would read as the team's final rank.
   const standing = showsStanding && match.league.kind === 'regional' && match[`side${side}`]?.standing;
-  const record =
-    standing &&
-    joinDetails(
-      t('common.rank', { count: standing.rank, ordinal: true }),
-      `${standing.wins}–${standing.losses}`,
-    );
+  const record = standing && describeStanding(t, standing);
 
   const content = (
     <>
@@ -80,13 +80,13 @@ function HeroTeam({ match, side, showsStanding }: TeamProps): ReactElement {
         variant={isCompact ? 'smallStrong' : 'bodyStrong'}
         color={team === null || getLosingSide(match) === side ? 'textMuted' : 'text'}
         align="center"
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={maxFontScales.dense}
         style={styles.name}
       >
         {name}
       </Text>
       {record && (
-        <Text variant="caption" color="textMuted" align="center">
+        <Text variant="caption" color="textMuted" align="center" maxFontSizeMultiplier={maxFontScales.dense}>
           {record}
         </Text>
       )}

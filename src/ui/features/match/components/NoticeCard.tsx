@@ -5,14 +5,16 @@ import { Card } from '@ui/shared/components/Card';
 import { Icon, type IconName } from '@ui/shared/components/Icon';
 import { Text } from '@ui/shared/components/Text';
 import { spacing } from '@ui/shared/theme/tokens';
+import { useIsTextLarge } from '@ui/shared/theme/useIsTextLarge';
 
 type Props = { icon: IconName; text: string; children?: ReactNode };
 
 export function NoticeCard({ icon, text, children }: Props): ReactElement {
+  const isStacked = useIsTextLarge();
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isStacked ? styles.column : styles.row]}>
       <Icon name={icon} size={20} color="textMuted" />
-      <Text variant="small" style={styles.text}>
+      <Text variant="small" style={!isStacked && styles.text}>
         {text}
       </Text>
       {children}
@@ -21,6 +23,8 @@ export function NoticeCard({ icon, text, children }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md + 2 },
+  card: { gap: spacing.md, padding: spacing.md + 2 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  column: { alignItems: 'flex-start' },
   text: { flex: 1 },
 });

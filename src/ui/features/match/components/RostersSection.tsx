@@ -10,7 +10,7 @@ import { Section } from '@ui/shared/components/Section';
 import { Text } from '@ui/shared/components/Text';
 import { Touchable } from '@ui/shared/components/Touchable';
 import { useOpenScreen } from '@ui/shared/navigation/useOpenScreen';
-import { spacing } from '@ui/shared/theme/tokens';
+import { maxFontScales, spacing } from '@ui/shared/theme/tokens';
 import { useIsCompact } from '@ui/shared/theme/useIsCompact';
 
 /** Renders nothing when neither team has a known player. */
@@ -64,7 +64,7 @@ function RosterPlayer({ player, team, roleName, isMirrored = false }: PlayerProp
       <Text
         variant="bodyStrong"
         align={isMirrored ? 'right' : 'left'}
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={maxFontScales.dense}
         style={styles.handle}
       >
         {player.handle}

@@ -7,6 +7,7 @@ import { useStoreSelector } from '@data/store/hooks';
 import { selectSpoilerSettings } from '@data/store/preferences';
 import { concealMatch } from '@domain/spoilers';
 import type { MatchDetail } from '@domain/types';
+import { getAccentColors } from '@ui/shared/artwork/accentColors';
 import { getMatchTitle } from '@ui/shared/match/matchText';
 import { useTimeFormatter } from '@ui/shared/time/useTimeFormatter';
 
@@ -41,7 +42,7 @@ export function useMatchScreen(matchId: string): MatchScreenState {
     header: match && {
       title: getMatchTitle(t, match, 'code'),
       fullTitle: getMatchTitle(t, match),
-      accentColors: [match.teamA?.accentColor ?? null, match.teamB?.accentColor ?? null],
+      accentColors: getAccentColors(match),
       shareMessage: match.areTeamsHidden ? null : getShareMessage(t, formatter, match),
       hasBell: match.status !== 'completed' && match.status !== 'cancelled',
     },

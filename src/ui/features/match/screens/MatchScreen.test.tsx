@@ -42,6 +42,7 @@ describe('statuses', () => {
     [26, 'Starts in 25 min'],
     [109, 'Starts in 1 h 48 min'],
     [3 * 24 * 60 + 250, 'Starts in 3 d 4 h'],
+    [24 * 60 + 30, 'Starts in 1 d'],
     [1, 'Starting soon'],
   ])('counts down from %i minutes', async (minuteCount, expected) => {
     await renderMatch({ startTime: getTimeFromNow(minuteCount) });
@@ -123,10 +124,15 @@ describe('context', () => {
     expect(screen.getByText('Current rosters')).toBeOnTheScreen();
   });
 
-  it('says when the teams have not met, and omits empty sections', async () => {
+  it('says when the teams have not met', async () => {
     await renderMatch({});
 
     expect(screen.getByText('No previous meetings')).toBeOnTheScreen();
+  });
+
+  it('omits empty sections', async () => {
+    await renderMatch({});
+
     expect(screen.queryByText(/^(Games|Rosters|Previous meetings)$/)).not.toBeOnTheScreen();
   });
 

@@ -20,7 +20,7 @@ export function MatchScreen({ route }: ScreenProps<'Match'>): ReactElement {
         <>
           {header?.shareMessage && <ShareButton message={header.shareMessage} />}
           {header?.hasBell && resource.data && (
-            <ReminderBell match={resource.data} label={header.fullTitle} />
+            <ReminderBell match={resource.data} label={header.fullTitle} isInHeader />
           )}
         </>
       }

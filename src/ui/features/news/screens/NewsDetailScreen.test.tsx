@@ -95,6 +95,13 @@ describe('with spoilers hidden', () => {
     expect(getScreenContent()).not.toMatch(/Wolves|Kestrel|paragraph/);
   });
 
+  it('has no Share button for a result', async () => {
+    await renderItem({ ...item, category: 'result' }, { preferences });
+    await screen.findByText('This story gives a result away');
+
+    expect(screen.queryByRole('button', { name: 'Share' })).toBeNull();
+  });
+
   it('reveals a result on request', async () => {
     await renderItem({ ...item, category: 'result' }, { preferences });
 

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 
 import { useNewsItem } from '@data/queries/news';
+import type { NewsItem } from '@domain/types';
 import { ShareButton } from '@ui/shared/components/ShareButton';
 import { DetailScreen } from '@ui/shared/layout/DetailScreen';
 import { ScreenScroll } from '@ui/shared/layout/ScreenScroll';
 import type { ScreenProps } from '@ui/shared/navigation/routes';
+import { useNewsConcealment } from '@ui/shared/spoilers/useSpoilers';
 import { QueryBoundary } from '@ui/shared/states/QueryBoundary';
 import { SkeletonBlock } from '@ui/shared/states/Skeleton';
 import { radii } from '@ui/shared/theme/tokens';
@@ -24,9 +26,9 @@ const skeleton = (
 
 export function NewsDetailScreen({ route }: ScreenProps<'NewsDetail'>): ReactElement {
   const newsItem = useNewsItem(route.params.newsId);
-  const sourceUrl = newsItem.data?.sourceUrl;
+
   return (
-    <DetailScreen actions={sourceUrl ? <ShareButton message={sourceUrl} /> : undefined}>
+    <DetailScreen actions={newsItem.data && <SourceShareButton item={newsItem.data} />}>
       <QueryBoundary resource={newsItem} skeleton={skeleton}>
         {item => (
           <ScreenScroll onRefresh={newsItem.refresh}>
@@ -36,4 +38,10 @@ export function NewsDetailScreen({ route }: ScreenProps<'NewsDetail'>): ReactEle
       </QueryBoundary>
     </DetailScreen>
   );
+}
+
+/** Absent for a hidden story, because the share sheet previews the link and its headline. */
+function SourceShareButton({ item }: { item: NewsItem }): ReactElement | null {
+  const { isHidden } = useNewsConcealment(item);
+  return isHidden || item.sourceUrl === null ? null : <ShareButton message={item.sourceUrl} />;
 }

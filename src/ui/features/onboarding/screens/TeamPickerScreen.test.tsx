@@ -29,7 +29,7 @@ it('follows the teams picked in several leagues, then opens Home', async () => {
   expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
 });
 
-it('unpicks a team on a second tap', async () => {
+it('deselects a team on a second tap', async () => {
   await renderPicker();
   await pressControl('Sample Wolves', 'checkbox');
 
@@ -38,7 +38,7 @@ it('unpicks a team on a second tap', async () => {
   expect(screen.getByRole('button', { name: 'Pick your teams' })).toBeDisabled();
 });
 
-it('words a league without teams', async () => {
+it('shows the empty state for a league without teams', async () => {
   await renderPicker();
 
   await pressControl('LCP', 'radio');

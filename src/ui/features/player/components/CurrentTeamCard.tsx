@@ -8,6 +8,7 @@ import { LogoTile } from '@ui/shared/artwork/LogoTile';
 import { Card } from '@ui/shared/components/Card';
 import { ListRow } from '@ui/shared/components/ListRow';
 import { joinDetails } from '@ui/shared/i18n/joinDetails';
+import { describeStanding } from '@ui/shared/match/standingText';
 import { useOpenScreen } from '@ui/shared/navigation/useOpenScreen';
 import { RevealButton } from '@ui/shared/spoilers/RevealButton';
 import { useTableConcealment } from '@ui/shared/spoilers/useSpoilers';
@@ -23,12 +24,7 @@ export function CurrentTeamCard({
   const { t } = useTranslation();
   const openScreen = useOpenScreen();
   const { isHidden, reveal } = useTableConcealment(team.leagueId ?? '');
-  const record =
-    standing &&
-    joinDetails(
-      t('common.rank', { count: standing.rank, ordinal: true }),
-      `${standing.wins}–${standing.losses}`,
-    );
+  const record = standing && describeStanding(t, standing);
   const revealButton = (
     <View style={styles.reveal}>
       <RevealButton subject={t('player.standing', { team: team.name })} onPress={reveal} />

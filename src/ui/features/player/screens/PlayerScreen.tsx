@@ -29,7 +29,7 @@ export function PlayerScreen({ route }: ScreenProps<'Player'>): ReactElement {
       resource={resource}
       title={data?.handle}
       accentColors={data ? [data.team?.accentColor ?? null] : []}
-      actions={data && <FavouriteStar target={{ kind: 'player', player: data }} />}
+      actions={data && <FavouriteStar target={{ kind: 'player', player: data }} isInHeader />}
       skeleton={<PlayerSkeleton />}
     >
       {({ handle, photoUrl, team, standing, news }) => (

@@ -5,8 +5,8 @@ import type { PlayerWithTeam } from '@domain/types';
 import { PlayerPortrait } from '@ui/shared/artwork/PlayerPortrait';
 import { ListRow } from '@ui/shared/components/ListRow';
 import { HighlightedText } from '@ui/shared/directory/HighlightedText';
+import { getPlayerSubtitle } from '@ui/shared/directory/subtitles';
 import { FavouriteStar } from '@ui/shared/follow/FavouriteStar';
-import { joinDetails } from '@ui/shared/i18n/joinDetails';
 import { useOpenScreen } from '@ui/shared/navigation/useOpenScreen';
 
 export function StarredPlayerRow({ player, query }: { player: PlayerWithTeam; query: string }): ReactElement {
@@ -17,10 +17,7 @@ export function StarredPlayerRow({ player, query }: { player: PlayerWithTeam; qu
       leading={<PlayerPortrait photoUrl={player.photoUrl} accentColor={player.team?.accentColor} size={40} />}
       title={player.handle}
       styledTitle={<HighlightedText text={player.handle} query={query} />}
-      subtitle={joinDetails(
-        player.role && t(`common.role.${player.role}`),
-        player.team?.name ?? t('common.freeAgent'),
-      )}
+      subtitle={getPlayerSubtitle(t, player)}
       onPress={() => openScreen('Player', { playerId: player.id })}
       accessory={<FavouriteStar target={{ kind: 'player', player }} />}
     />

@@ -68,10 +68,10 @@ it('keeps the previous results while the next ones load', async () => {
   expect(screen.getByText('Ráfaga')).toBeOnTheScreen();
 });
 
-it('ignores a late answer to an earlier text', async () => {
-  const answerLate = () =>
+it('ignores a delayed response to an earlier query', async () => {
+  const respondAfterDelay = () =>
     new Promise(resolve => setTimeout(resolve, 3000, { teams: [], players: [freeAgent] }));
-  const app = await renderBrowse({ 'GET /search': answerLate });
+  const app = await renderBrowse({ 'GET /search': respondAfterDelay });
   await typeQuery('ra');
   app.api.setRoute('GET /search', { teams: [tigers], players: [] });
   await typeQuery('seoul');

@@ -25,8 +25,8 @@ export function BrowseScreen(): ReactElement {
   const teams = useTeams();
   const results = useSearch(text);
   // The teams stay until the first results arrive, so that no skeleton flashes between them.
-  const hasAnswer = results.data !== undefined || results.failure !== null;
-  const showsResults = text.trim().length >= MIN_SEARCH_LENGTH && hasAnswer;
+  const hasResponse = results.data !== undefined || results.failure !== null;
+  const showsResults = text.trim().length >= MIN_SEARCH_LENGTH && hasResponse;
   return (
     <Screen>
       <BackHeader>

@@ -16,7 +16,7 @@ const ICONS = {
 
 type Props = { status: keyof typeof ICONS | 'loading'; onReload?: () => void; children?: ReactNode };
 
-/** Takes the player's place while nothing plays. */
+/** Covers the player in every status but `playing`. */
 export function StreamNotice({ status, onReload, children }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();

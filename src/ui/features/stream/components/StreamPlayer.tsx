@@ -9,7 +9,7 @@ import { ThemeContext, themes } from '@ui/shared/theme/theme';
 import { OpenInTwitchButton } from './OpenInTwitchButton';
 import { StreamNotice } from './StreamNotice';
 
-// Twitch documents no error event, so silence is the only sign of a broken embed.
+// Twitch documents no error event, so a failed embed is detected by a timeout.
 const PLAYER_TIMEOUT_MS = 15_000;
 
 type Props = { channel: string | null; isFullScreen: boolean };

@@ -6,6 +6,7 @@ import type { TeamDetail } from '@domain/types';
 import { Card } from '@ui/shared/components/Card';
 import { Text } from '@ui/shared/components/Text';
 import { FormStrip } from '@ui/shared/match/FormStrip';
+import { formatRank, formatRecord } from '@ui/shared/match/standingText';
 import { RevealButton } from '@ui/shared/spoilers/RevealButton';
 import { useTableConcealment, useTeamHistoryConcealment } from '@ui/shared/spoilers/useSpoilers';
 import { createStylesHook } from '@ui/shared/theme/theme';
@@ -40,11 +41,11 @@ export function TeamRecordCard({ team }: { team: TeamDetail }): ReactElement | n
       {standing && (
         <>
           <Statistic label={t('team.standing')}>
-            <Text variant="score">{t('common.rank', { count: standing.rank, ordinal: true })}</Text>
+            <Text variant="score">{formatRank(t, standing)}</Text>
           </Statistic>
           <View style={styles.divider} />
           <Statistic label={t('team.series')}>
-            <Text variant="score">{`${standing.wins}–${standing.losses}`}</Text>
+            <Text variant="score">{formatRecord(standing)}</Text>
           </Statistic>
           <View style={styles.divider} />
         </>

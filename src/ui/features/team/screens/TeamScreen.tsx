@@ -26,7 +26,7 @@ export function TeamScreen({ route }: ScreenProps<'Team'>): ReactElement {
   const actions = data && (
     <>
       <CalendarFeedButton collection="teams" id={data.id} name={data.name} hasSpoilerWarning={isProtected} />
-      <FavouriteStar target={{ kind: 'team', team: data }} />
+      <FavouriteStar target={{ kind: 'team', team: data }} isInHeader />
     </>
   );
   return (

@@ -1,4 +1,4 @@
-/** French and Spanish day and month names are lower case, except at the start of a title. */
+/** For text that starts a title, such as a French or Spanish day name, which is otherwise lower case. */
 export function capitalise(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
