@@ -16,7 +16,14 @@ const frameViewport = {
 Object.defineProperty(window, 'visualViewport', { value: frameViewport });
 
 // @gorhom/bottom-sheet calls this React Native function, which react-native-web lacks.
-Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+Object.assign(TextInput.State, { currentlyFocusedInput: () => TextInput.State.currentlyFocusedField() });
+
+// On the web the same library finds a node's handle only through this method, and warns for a text input.
+Object.assign(HTMLInputElement.prototype, {
+  getNativeScrollRef(this: HTMLInputElement) {
+    return this;
+  },
+});
 
 // react-native-web has no native views to restyle, and lacks this function.
 Object.assign(Appearance, { setColorScheme: () => {} });

@@ -24,7 +24,7 @@ it('sends its token as the bearer', async () => {
   expect(server.requests[0].token).toBe('current-token');
 });
 
-it('aborts a request after 10 seconds', async () => {
+it('rejects a request after 10 seconds', async () => {
   const { client } = await createClient({ 'GET /home': neverRespond });
   const onFailure = jest.fn();
   client.GET('/home').catch(onFailure);
@@ -33,6 +33,16 @@ it('aborts a request after 10 seconds', async () => {
   expect(onFailure).not.toHaveBeenCalled();
   await jest.advanceTimersByTimeAsync(1);
   expect(onFailure).toHaveBeenCalled();
+});
+
+it('aborts the connection of a request that times out', async () => {
+  const { client } = await createClient();
+  globalThis.fetch = jest.fn(neverRespond);
+  client.GET('/home').catch(jest.fn());
+
+  await jest.advanceTimersByTimeAsync(10_000);
+
+  expect(fetch.mock.lastCall[1].signal.aborted).toBe(true);
 });
 
 it('rejects after 10 seconds when the body ignores the abort', async () => {

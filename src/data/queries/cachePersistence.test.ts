@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { QueryObserver } from '@tanstack/react-query';
 
-import { buildHome, buildMatch, buildUser } from '@testing/builders';
+import { buildHome, buildMatch, buildNewsItem, buildPage, buildUser } from '@testing/builders';
 import { readStorage } from '@testing/fakeDevice';
 import { fail, neverRespond } from '@testing/fakeResponses';
 import { advanceTime } from '@testing/launchElement';
@@ -10,6 +10,7 @@ import { renderDataHook } from '@testing/renderDataHook';
 import { signOut } from '../account/sessionActions';
 import { getSliceStorageKey, QUERY_CACHE_STORAGE_KEY } from '../storage/keys';
 import { useHome } from './home';
+import { useNewsList } from './news';
 import { createQueryKey } from './queryClient';
 
 const home = buildHome({ nextMatches: [buildMatch()] });
@@ -104,6 +105,19 @@ it('stays under 1 MB in bytes, and keeps Home', async () => {
 
   expect(Buffer.byteLength(device.storage[QUERY_CACHE_STORAGE_KEY])).toBeLessThan(1_000_000);
   expect(app.getValue().data).toEqual(home);
+});
+
+it('stores only the first three pages of a list', async () => {
+  const getPage = ({ query: { cursor = '1' } }) =>
+    buildPage([buildNewsItem({ id: cursor })], `${Number(cursor) + 1}`);
+  const first = await renderDataHook(useNewsList, { routes: { 'GET /news': getPage } });
+  await first.perform(first.getValue().loadMore);
+  await first.perform(first.getValue().loadMore);
+  await first.perform(first.getValue().loadMore);
+
+  const app = await renderDataHook(useNewsList, { ...(await first.kill()), isOnline: false });
+
+  expect(app.getValue().data.map(item => item.id)).toEqual(['1', '2', '3']);
 });
 
 it('drops the least recently used query, where reading without a request is a use', async () => {

@@ -1,10 +1,12 @@
-import { buildFavourite, buildTeam, buildUser } from '@testing/builders';
+import { buildFavourite, buildHome, buildPage, buildTeam, buildUser } from '@testing/builders';
 import { getFakeToken } from '@testing/fakeAccount';
 import { fail, neverRespond } from '@testing/fakeResponses';
 import { advanceTime } from '@testing/launchElement';
 import { renderDataHook } from '@testing/renderDataHook';
 
+import { deleteAccount } from '../account/sessionActions';
 import { useFavouriteIds } from '../queries/favourites';
+import { useHome } from '../queries/home';
 import { selectQueue } from '../store/queue';
 import { selectUser, sessionStarted } from '../store/session';
 import { setFollowed } from './setFollowed';
@@ -127,6 +129,44 @@ it('sends removals before additions', async () => {
 
   const changes = app.api.requests.filter(({ route }) => /^(PUT|DELETE)/.test(route));
   expect(changes.map(({ route }) => route)).toEqual(['DELETE /favourites', PUT_ROUTE]);
+});
+
+it('keeps a star when a list that was requested before it arrives late', async () => {
+  const app = await launchApp();
+  app.api.setRoute(
+    'GET /favourites',
+    () => new Promise(resolve => setTimeout(resolve, 2_000, buildPage([]))),
+  );
+  await app.perform(() => app.dataLayer.queryClient.refetchQueries());
+  // The second change stays in flight, which defers the refetch that follows the last one.
+  app.api.setRoute(PUT_ROUTE, ({ body }) =>
+    body.targetId === 'wolves' ? { favourite: buildFavourite(buildTarget('wolves')) } : neverRespond(),
+  );
+
+  await app.perform(() =>
+    ['wolves', 'ravens'].forEach(id => setFollowed(app.dataLayer, buildTarget(id), true)),
+  );
+  await advanceTime(3_000);
+
+  expect(app.getValue()).toEqual(['wolves', 'ravens']);
+});
+
+it('refetches Home once a change is stored', async () => {
+  const app = await renderDataHook(useHome, { user });
+  app.api.setRoute('GET /home', buildHome({ isPersonalised: true }));
+
+  await app.perform(() => setFollowed(app.dataLayer, buildTarget('wolves'), true));
+
+  expect(app.getValue().data.isPersonalised).toBe(true);
+});
+
+it("stores nothing of a deleted account's user, unsent changes included", async () => {
+  const app = await launchApp({ routes: { [PUT_ROUTE]: fail() } });
+  await app.setStar('wolves');
+
+  await app.perform(() => deleteAccount(app.dataLayer));
+
+  expect(JSON.stringify((await app.kill()).storage)).not.toMatch(new RegExp(`${user.userId}|${user.email}`));
 });
 
 describe('after the session expires', () => {

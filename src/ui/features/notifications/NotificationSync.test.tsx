@@ -99,6 +99,7 @@ describe('messages', () => {
 
   it('shows a message that was sent while the app was in the background', async () => {
     const app = await renderApp('', { user });
+    await advanceTime(1_000);
     await app.setAppState('background');
     app.api.setRoute('GET /notifications', buildPage([buildPushMessage()]));
 
@@ -136,6 +137,7 @@ describe('start alerts', () => {
 
   it('follow a new favourite', async () => {
     const { api, services } = await renderApp('teams/wolves', { user, routes: TEAM_ROUTES });
+    await advanceTime(1_000);
     api.setRoute(SCHEDULED_ROUTE, buildPage([ALERT]));
 
     await starTeam();
@@ -151,6 +153,28 @@ describe('start alerts', () => {
     await app.sendEvent('match', buildMatch({ status: 'postponed', updatedAt: getTimeFromNow(1) }));
 
     await waitFor(() => expect(app.services.pushChannel.scheduled.size).toBe(0));
+  });
+
+  it('are not restored by an older response that arrives late', async () => {
+    const respondLate = () => new Promise(resolve => setTimeout(resolve, 5_000, buildPage([ALERT])));
+    const app = await renderApp('', { user, routes: { [SCHEDULED_ROUTE]: respondLate } });
+    await advanceTime(1_000);
+    app.api.setRoute(SCHEDULED_ROUTE, buildPage([]));
+
+    await app.setAppState('active');
+    await advanceTime(6_000);
+
+    expect(app.services.pushChannel.scheduled.size).toBe(0);
+  });
+
+  it('follow a change from another device within 5 minutes', async () => {
+    const { api, services } = await renderApp('', { user });
+    await advanceTime(1_000);
+    api.setRoute(SCHEDULED_ROUTE, buildPage([ALERT]));
+
+    await advanceTime(5 * 60_000);
+
+    expect(services.pushChannel.scheduled.size).toBe(1);
   });
 
   it('are cancelled when the session ends', async () => {
