@@ -12,6 +12,7 @@ import type { Api } from './routes/api.js';
 import { registerContentRoutes } from './routes/contentRoutes.js';
 import { registerHealthRoutes } from './routes/health/routes.js';
 import { registerUserRoutes } from './routes/userRoutes.js';
+import { MINUTE_MS } from './time.js';
 
 const MAX_BODY_BYTES = 16 * 1024;
 const REQUEST_TIMEOUT_MS = 15_000;
@@ -52,7 +53,7 @@ export async function createApp(dependencies: Dependencies): Promise<Api> {
   }
   await app.register(rateLimit, {
     max: config.rateLimitPerMinute,
-    timeWindow: 60_000,
+    timeWindow: MINUTE_MS,
     cache: MAX_TRACKED_CLIENT_COUNT,
     // Counters belong to one client, so they are sent only with a 429, never with a cacheable response.
     addHeadersOnExceeding: {
@@ -63,7 +64,7 @@ export async function createApp(dependencies: Dependencies): Promise<Api> {
   });
 
   await app.register(async scope => registerContentRoutes(scope.withTypeProvider(), dependencies));
-  await registerHealthRoutes(app, dependencies);
+  registerHealthRoutes(app, dependencies);
   await registerUserRoutes(app, dependencies);
   return app;
 }

@@ -39,8 +39,7 @@ export async function startServer(config: Config, overrides?: DependencyOverride
     const app = await createApp(dependencies);
     services.push({ stop: () => closeApp(app) });
     const address = await app.listen({ host: config.host, port: config.port });
-    services.push(startWorker(dependencies));
-    services.push(await startFeedPolling(dependencies));
+    services.push(startWorker(dependencies), startFeedPolling(dependencies));
     return { address, stop };
   } catch (error) {
     await stop();

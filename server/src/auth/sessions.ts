@@ -14,15 +14,12 @@ export interface UserSession {
   userId: string;
 }
 
-/** The payload is the session id. */
-export const SESSION_ENDED_CHANNEL = 'session_ended';
-
 const IDLE_TIMEOUT_MS = 90 * DAY_MS;
 /** `last_used_at` is written at most this often, so that reads cause no writes. */
 const RENEWAL_INTERVAL_MS = DAY_MS;
 const BEARER_HEADER = /^bearer +(\S+)$/i;
 
-const findSession = defineBatchedQuery<Buffer, (UserSession & { lastUsedAtMs: number }) | null>(
+const findSessionByTokenHash = defineBatchedQuery<Buffer, (UserSession & { lastUsedAtMs: number }) | null>(
   'find-session',
   `select (select json_build_object('sessionId', id,
                                     'userId', user_id,
@@ -63,7 +60,7 @@ export async function authenticateRequest(
   const token = BEARER_HEADER.exec(authorization)?.[1];
   if (token === undefined) throw createInvalidSessionError();
 
-  const row = await findSession(pool, hashToken(token));
+  const row = await findSessionByTokenHash(pool, hashToken(token));
   if (!row) throw createInvalidSessionError();
 
   const now = clock.now();
@@ -102,7 +99,7 @@ async function endSessionsWhere(db: Queryable, condition: string, values: unknow
     `delete from sessions where ${condition} returning id`,
     values,
   );
-  for (const { id } of rows) await publishChange(db, SESSION_ENDED_CHANNEL, id);
+  for (const { id } of rows) await publishChange(db, 'session_ended', id);
 }
 
 export function endSession(db: Queryable, sessionId: string): Promise<void> {

@@ -17,11 +17,12 @@ export function acceptsGzip(request: FastifyRequest): boolean {
 }
 
 /** Sets the validator headers. Returns true, having answered 304, when the client holds this version. */
-export function answerIfUnchanged(reply: FastifyReply, etag: string): boolean {
+export function sendIfNotModified(reply: FastifyReply, etag: string): boolean {
+  // A phone's HTTP cache would keep a personal response, with its token, after sign-out.
   const isPrivate = reply.request.headers.authorization !== undefined;
   const corsVary = reply.getHeader('vary');
   reply.header('vary', corsVary ? `${String(corsVary)}, ${VARY}` : VARY);
-  reply.header('etag', etag).header('cache-control', isPrivate ? 'private, no-cache' : 'no-cache');
+  reply.header('etag', etag).header('cache-control', isPrivate ? 'private, no-store' : 'no-cache');
   if (!reply.request.headers['if-none-match']?.includes(etag.slice('W/'.length))) return false;
 
   reply.code(304).send();
@@ -30,7 +31,7 @@ export function answerIfUnchanged(reply: FastifyReply, etag: string): boolean {
 
 /** Sends one user's JSON. `serialize` is not called when the client holds the version that `etag` names. */
 export function sendPrivateJson(reply: FastifyReply, etag: string, serialize: () => Buffer): void {
-  if (answerIfUnchanged(reply, etag)) return;
+  if (sendIfNotModified(reply, etag)) return;
 
   let body = serialize();
   if (acceptsGzip(reply.request)) {

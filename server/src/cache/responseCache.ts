@@ -2,7 +2,7 @@ import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { Dependencies } from '../dependencies.js';
-import { acceptsGzip, answerIfUnchanged, computeEtag, JSON_CONTENT_TYPE } from './conditionalResponse.js';
+import { acceptsGzip, sendIfNotModified, computeEtag, JSON_CONTENT_TYPE } from './conditionalResponse.js';
 import { createContentCache } from './contentCache.js';
 
 const MAX_CACHE_BYTES = 64 * 1024 * 1024;
@@ -24,7 +24,7 @@ interface StoredResponse {
 /** Public responses by URL. `load` must depend on nothing else of the request. */
 export interface ResponseCache {
   /** A `preValidation` hook. A stored URL has passed validation before, so its response is sent at once. */
-  answerGuest(request: FastifyRequest, reply: FastifyReply, done: () => void): void;
+  sendCachedToGuest(request: FastifyRequest, reply: FastifyReply, done: () => void): void;
   /** Serialises the loaded value with the route's response schema. */
   sendJson(reply: FastifyReply, load: () => Promise<unknown>): void | Promise<void>;
   sendText(reply: FastifyReply, headers: Headers, load: () => Promise<string>): void | Promise<void>;
@@ -44,7 +44,7 @@ async function encodeResponse(headers: Headers, text: string): Promise<StoredRes
 
 function sendStoredResponse(reply: FastifyReply, response: StoredResponse): void {
   reply.headers(response.headers);
-  if (answerIfUnchanged(reply, response.etag)) return;
+  if (sendIfNotModified(reply, response.etag)) return;
 
   if (acceptsGzip(reply.request)) reply.header('content-encoding', 'gzip').send(response.gzipBody);
   else reply.send(response.body);
@@ -61,7 +61,7 @@ export function createResponseCache(dependencies: Dependencies): ResponseCache {
   };
 
   return {
-    answerGuest(request, reply, done) {
+    sendCachedToGuest(request, reply, done) {
       const response = request.headers.authorization === undefined && cache.find(request.url);
       if (response) sendStoredResponse(reply, response);
       else done();

@@ -7,11 +7,21 @@ const HEARTBEAT_INTERVAL_MS = 10_000;
 /** Every message travels on one PostgreSQL channel, so a subscription needs no round trip. */
 const POSTGRES_CHANNEL = 'laneside_changes';
 
+export type ChangeChannel =
+  /** No payload. Any content row has changed. */
+  | 'content_changed'
+  /** The payload is a JSON array of match ids. */
+  | 'match_changed'
+  /** The payload is a `NotificationSignal` as JSON. */
+  | 'notification'
+  /** The payload is the session id. */
+  | 'session_ended';
+
 type Unsubscribe = () => void;
 
 /** Messages between server processes, over one LISTEN connection that reconnects by itself. */
 export interface ChangeFeed {
-  subscribe(channel: string, listener: (payload: string) => void): Unsubscribe;
+  subscribe(channel: ChangeChannel, listener: (payload: string) => void): Unsubscribe;
   /** Messages published while the connection was down are lost, so listeners reload their state. */
   onReconnect(listener: () => void): Unsubscribe;
   /** Rejects when the first connection fails. */
@@ -21,14 +31,14 @@ export interface ChangeFeed {
 
 /**
  * Inside a transaction, the message is delivered on commit and identical messages are merged.
- * `channel` has no colon, and `payload` stays under 7,900 bytes.
+ * `payload` stays under 7,900 bytes.
  */
-export async function publishChange(db: Queryable, channel: string, payload = ''): Promise<void> {
+export async function publishChange(db: Queryable, channel: ChangeChannel, payload = ''): Promise<void> {
   await db.query('select pg_notify($1, $2)', [POSTGRES_CHANNEL, `${channel}:${payload}`]);
 }
 
 export function createChangeFeed(databaseUrl: string, logger: Logger): ChangeFeed {
-  const subscriptions = new Set<{ channel: string; listener: (payload: string) => void }>();
+  const subscriptions = new Set<{ channel: ChangeChannel; listener: (payload: string) => void }>();
   const reconnectListeners = new Set<() => void>();
   let client: pg.Client | undefined;
   let timer: NodeJS.Timeout | undefined;
@@ -76,10 +86,13 @@ export function createChangeFeed(databaseUrl: string, logger: Logger): ChangeFee
 
   function scheduleReconnect(): void {
     if (isStopped) return;
-    timer = setTimeout(() => void connect().then(announceReconnect, scheduleReconnect), RECONNECT_DELAY_MS);
+    timer = setTimeout(
+      () => void connect().then(notifyReconnectListeners, scheduleReconnect),
+      RECONNECT_DELAY_MS,
+    );
   }
 
-  function announceReconnect(): void {
+  function notifyReconnectListeners(): void {
     if (isStopped) return;
     logger.info('LISTEN connection restored');
     for (const listener of reconnectListeners) listener();

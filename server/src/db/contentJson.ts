@@ -41,7 +41,7 @@ export function buildTeamJson(team: string): string {
     ${listArtworkFields(team)})`;
 }
 
-function lookUpTeamJson(idColumn: string): string {
+function buildTeamJsonById(idColumn: string): string {
   return `(select ${buildTeamJson('json_team')} from teams json_team where json_team.id = ${idColumn})`;
 }
 
@@ -59,7 +59,7 @@ export function buildPlayerJson(player: string): string {
 }
 
 export function buildPlayerWithTeamJson(player: string): string {
-  return `json_build_object(${listPlayerFields(player)}, 'team', ${lookUpTeamJson(`${player}.team_id`)})`;
+  return `json_build_object(${listPlayerFields(player)}, 'team', ${buildTeamJsonById(`${player}.team_id`)})`;
 }
 
 /** `standing` is a row of `standings` or `stage_standings`. */
@@ -72,7 +72,7 @@ export function buildStandingJson(standing: string, splitIdColumn = `${standing}
     'losses', ${standing}.losses,
     'gameDiff', ${standing}.game_diff,
     'form', ${standing}.form,
-    'team', ${lookUpTeamJson(`${standing}.team_id`)})`;
+    'team', ${buildTeamJsonById(`${standing}.team_id`)})`;
 }
 
 /** True for the first scheduled match after a live series of its league, within 6 hours of that series. */
@@ -122,8 +122,8 @@ export function buildMatchJson(match: string): string {
                         ${listArtworkFields('json_league')})
                  from leagues json_league
                 where json_league.id = ${match}.league_id),
-    'teamA', ${lookUpTeamJson(`${match}.team_a_id`)},
-    'teamB', ${lookUpTeamJson(`${match}.team_b_id`)})`;
+    'teamA', ${buildTeamJsonById(`${match}.team_a_id`)},
+    'teamB', ${buildTeamJsonById(`${match}.team_b_id`)})`;
 }
 
 export function buildNewsJson(news: string): string {

@@ -37,14 +37,15 @@ export async function selectValues<Value>(
   values: unknown[] = [],
 ): Promise<Value[]> {
   const { rows } = await db.query<[Value]>({ text, values, rowMode: 'array' });
-  return rows.map(([value]) => value);
+  // pg's `rows` array can outlive a minor garbage collection, and would carry its values into the old heap.
+  return rows.splice(0).map(([value]) => value);
 }
 
 /** Runs a query that selects one column of at most one row. */
 export async function selectValue<Value>(
   db: Queryable,
   text: string,
-  values: unknown[],
+  values: unknown[] = [],
 ): Promise<Value | null> {
   const [value = null] = await selectValues<Value>(db, text, values);
   return value;

@@ -10,7 +10,7 @@ type LockedWork = (signal: AbortSignal) => Promise<void>;
 
 async function tryAcquireLock(connection: pg.Client): Promise<boolean> {
   const sql = `select pg_try_advisory_lock(hashtext('laneside:polling'))`;
-  return (await selectValue<boolean>(connection, sql, [])) === true;
+  return (await selectValue<boolean>(connection, sql)) === true;
 }
 
 /** Waits for the lock on one connection, then runs `work` until `stopSignal` aborts or the connection fails. */

@@ -7,7 +7,7 @@ const PUSH_BATCH_SIZE = 1000;
 
 /** One transaction at a time inserts deliveries. The lock ends with the transaction or its process. */
 export async function tryLockFanOut(db: Queryable): Promise<boolean> {
-  return (await selectValue<boolean>(db, `select pg_try_advisory_xact_lock(${FAN_OUT_LOCK})`, [])) === true;
+  return (await selectValue<boolean>(db, `select pg_try_advisory_xact_lock(${FAN_OUT_LOCK})`)) === true;
 }
 
 /** Waits for the fan-out in progress, and blocks the next one until the transaction ends. */

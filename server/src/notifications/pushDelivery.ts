@@ -25,9 +25,6 @@ export interface PushDelivery {
   send(batch: PushBatch, db: Queryable): Promise<void>;
 }
 
-/** The payload is a `NotificationSignal` as JSON. */
-export const NOTIFICATION_CHANNEL = 'notification';
-
 export interface NotificationSignal {
   eventKey: string;
   userIds: string[];
@@ -41,7 +38,7 @@ export const streamPushDelivery: PushDelivery = {
   async send({ message, userIds }, db) {
     for (const chunk of splitIntoChunks(userIds, USER_IDS_PER_SIGNAL)) {
       const signal: NotificationSignal = { eventKey: message.eventKey, userIds: chunk };
-      await publishChange(db, NOTIFICATION_CHANNEL, JSON.stringify(signal));
+      await publishChange(db, 'notification', JSON.stringify(signal));
     }
   },
 };

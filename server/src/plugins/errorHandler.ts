@@ -5,9 +5,10 @@ import { HttpError, createInvalidRequestError } from '../errors.js';
 const CODE_BY_STATUS: Record<number, string> = {
   404: 'not_found',
   413: 'body_too_large',
-  415: 'unsupported_media_type',
   429: 'rate_limited',
 };
+
+const ZOD_PREFIX = /^Invalid (input|option): /;
 
 function convertError(error: FastifyError): HttpError {
   if (error instanceof HttpError) return error;
@@ -15,9 +16,12 @@ function convertError(error: FastifyError): HttpError {
   const [issue] = error.validation ?? [];
   if (issue) {
     const parameter = issue.instancePath.split('/')[1] || (error.validationContext ?? 'request');
-    return createInvalidRequestError(parameter, issue.message ?? 'unexpected value');
+    return createInvalidRequestError(parameter, issue.message?.replace(ZOD_PREFIX, '') ?? 'unexpected value');
   }
   const { statusCode = 500 } = error;
+  if (statusCode === 415) {
+    return new HttpError(415, 'unsupported_media_type', 'Invalid Content-Type: expected application/json');
+  }
   if (statusCode < 500) {
     return new HttpError(statusCode, CODE_BY_STATUS[statusCode] ?? 'invalid_request', error.message);
   }

@@ -1,5 +1,6 @@
 import { createResponseCache } from '../cache/responseCache.js';
 import type { Dependencies } from '../dependencies.js';
+import { registerQueryNormalization } from '../plugins/queryNormalization.js';
 import type { Api } from './api.js';
 import { registerAboutRoutes } from './about/routes.js';
 import { registerCalendarRoutes } from './calendars/routes.js';
@@ -10,6 +11,7 @@ import { registerMediaRoutes } from './media/routes.js';
 import { registerNewsRoutes } from './news/routes.js';
 import { registerPlayerRoutes } from './players/routes.js';
 import { registerDirectorySearchRoutes } from './search/routes.js';
+import { acceptSession } from './sessionHooks.js';
 import { registerStandingsRoutes } from './standings/routes.js';
 import { registerStreamRoutes } from './streams/routes.js';
 import { registerTeamRoutes } from './teams/routes.js';
@@ -17,7 +19,10 @@ import { registerTeamRoutes } from './teams/routes.js';
 /** Everything that a guest can read. `app` is a scope of its own, so the cache's hook reaches no other route. */
 export function registerContentRoutes(app: Api, dependencies: Dependencies): void {
   const cache = createResponseCache(dependencies);
-  app.addHook('preValidation', cache.answerGuest);
+  app.addHook('preValidation', cache.sendCachedToGuest);
+  // A guest's cached response ends the request, so it runs neither of these hooks.
+  registerQueryNormalization(app);
+  acceptSession(app, dependencies);
 
   registerHomeRoutes(app, dependencies, cache);
   registerLeagueRoutes(app, dependencies, cache);

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { idSchema, timestampInputSchema } from './schemas.js';
+import { idSchema } from './schemas.js';
+import { timestampInputSchema } from './timestampInput.js';
 
 const MAX_PAGE_SIZE = 100;
 const CURSOR_ERROR = 'expected the nextCursor of a previous page';

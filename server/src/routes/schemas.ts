@@ -6,16 +6,12 @@ export const idParamsSchema = z.object({ id: idSchema });
 /** A timestamp in a response: UTC, with milliseconds. */
 export const timestampSchema = z.string().meta({ format: 'date-time' });
 
-/** A timestamp in a request. The year range keeps it valid in PostgreSQL at any UTC offset. */
-export const timestampInputSchema = z.iso
-  .datetime({ offset: true, error: 'expected an ISO 8601 date-time such as 2027-01-31T17:00:00Z' })
-  .refine(text => text >= '1970' && text < '3000', 'expected a year from 1970 to 2999')
-  .transform(text => new Date(text));
-
 const errorSchema = z.object({ code: z.string(), message: z.string() }).meta({ id: 'ErrorBody' });
 
 /** Spread into every route's `response`. */
 export const errorResponses = { default: errorSchema };
+
+export const noContentResponses = { 204: z.null().describe('Done'), ...errorResponses };
 
 export function createPageSchema<Item extends z.ZodType>(
   item: Item,

@@ -8,7 +8,7 @@ import { registerEventRoutes } from './events/routes.js';
 import { registerFavouriteRoutes } from './favourites/routes.js';
 import { registerNotificationPrefsRoutes } from './notificationPrefs/routes.js';
 import { registerNotificationRoutes } from './notifications/routes.js';
-import { requireSession } from './personalScope.js';
+import { requireSession } from './sessionHooks.js';
 import { registerReminderRoutes } from './reminders/routes.js';
 
 export async function registerUserRoutes(app: Api, dependencies: Dependencies): Promise<void> {

@@ -1,7 +1,8 @@
 import { describe, expect, it } from 'vitest';
+import { DAY_MS } from '../../src/time.js';
 import { logInClient, signUpClient, type Client } from '../support/accounts.js';
 import { countRows } from '../support/databaseSearch.js';
-import { createNotificationScene, getTimeAfter } from '../support/notificationScene.js';
+import { createNotificationFixture, getTimeAfter } from '../support/notificationFixture.js';
 import { insertMatch } from '../support/rows.js';
 import { createTestApp } from '../support/testApp.js';
 
@@ -72,7 +73,7 @@ describe('personal routes', () => {
     const { app, clock } = await createTestApp();
     const fan = await signUpClient(app);
 
-    clock.advance(90 * 86_400_000);
+    clock.advance(90 * DAY_MS);
 
     expect(await listAcceptingRoutes(app, allRoutes, fan.headers)).toEqual([]);
   });
@@ -91,14 +92,14 @@ describe('isolation of users', () => {
   const LISTS = ['/favourites', '/reminders', '/notifications', '/notifications/scheduled'];
 
   async function createTwoUsers() {
-    const scene = await createNotificationScene();
-    const other = await signUpClient(scene.app, 'other@example.com');
-    await insertMatch(scene.pool, { team_a_id: 'wolves' });
-    await scene.follow('team', 'wolves');
-    await scene.fan.put('/reminders', { matchId: 'm1' });
-    await scene.changeMatch({ status: 'completed', ended_at: getTimeAfter(0) });
-    await scene.dispatch();
-    return { ...scene, other };
+    const fixture = await createNotificationFixture();
+    const other = await signUpClient(fixture.app, 'other@example.com');
+    await insertMatch(fixture.pool, { team_a_id: 'wolves' });
+    await fixture.follow('team', 'wolves');
+    await fixture.fan.put('/reminders', { matchId: 'm1' });
+    await fixture.changeMatch({ status: 'completed', ended_at: getTimeAfter(0) });
+    await fixture.dispatch();
+    return { ...fixture, other };
   }
 
   function readRecords(client: Client) {

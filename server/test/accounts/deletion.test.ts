@@ -4,22 +4,22 @@ import { insertDeliveries, tryLockFanOut } from '../../src/notifications/deliver
 import { selectValues } from '../../src/db/pool.js';
 import { EMAIL, logInClient, postLogin, postSignUp, signUpClient } from '../support/accounts.js';
 import { countRows, listTablesContaining } from '../support/databaseSearch.js';
-import { createNotificationScene, getTimeAfter } from '../support/notificationScene.js';
+import { createNotificationFixture, getTimeAfter } from '../support/notificationFixture.js';
 
 const RESULT = { status: 'completed', ended_at: getTimeAfter(0) };
 
 /** The fan has a row in every personal table, an unsent push and an unsent mail. */
 async function createActiveAccount() {
-  const scene = await createNotificationScene();
-  const { app, fan, dependencies } = scene;
-  await scene.follow('team', 'wolves');
+  const fixture = await createNotificationFixture();
+  const { app, fan, dependencies } = fixture;
+  await fixture.follow('team', 'wolves');
   await fan.delete('/favourites', { kind: 'team', targetId: 'ravens' });
   await fan.put('/reminders', { matchId: 'm1' });
   await fan.put('/notification-prefs', { news: false });
   await app.inject({ method: 'POST', url: '/auth/magic', body: { email: EMAIL } });
-  await scene.changeMatch(RESULT);
+  await fixture.changeMatch(RESULT);
   await fanOutNext(dependencies);
-  return scene;
+  return fixture;
 }
 
 describe('DELETE /account', () => {
@@ -53,17 +53,24 @@ describe('DELETE /account', () => {
     expect(await dispatch()).toEqual([]);
   });
 
-  it('ends every session, and login fails as for an unknown account', async () => {
+  it('ends every session', async () => {
     const { app, fan } = await createActiveAccount();
     const tablet = await logInClient(app);
 
     await fan.delete('/account');
 
     expect((await tablet.get('/account')).statusCode).toBe(401);
+  });
+
+  it('makes a login fail as for an unknown account', async () => {
+    const { app, fan } = await createActiveAccount();
+
+    await fan.delete('/account');
+
     expect((await postLogin(app)).json().code).toBe('invalid_credentials');
   });
 
-  it('frees the address for a new, empty account', async () => {
+  it('releases the address for a new, empty account', async () => {
     const { app, fan } = await createActiveAccount();
     await fan.delete('/account');
 
@@ -73,7 +80,7 @@ describe('DELETE /account', () => {
   });
 
   it('keeps the queued push of another user', async () => {
-    const { app, fan, dependencies, follow, changeMatch, dispatch } = await createNotificationScene();
+    const { app, fan, dependencies, follow, changeMatch, dispatch } = await createNotificationFixture();
     const other = await signUpClient(app, 'other@example.com');
     await other.put('/favourites', { kind: 'team', targetId: 'wolves' });
     await follow('team', 'wolves');
@@ -87,7 +94,7 @@ describe('DELETE /account', () => {
   });
 
   it('also removes the deliveries of a fan-out that is in progress', async () => {
-    const { pool, clock, fan, follow, changeMatch } = await createNotificationScene();
+    const { pool, clock, fan, follow, changeMatch } = await createNotificationFixture();
     await follow('team', 'wolves');
     await changeMatch(RESULT);
     const [eventId] = await selectValues<string>(pool, 'select id from notification_events');

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { countStatuses, type Client } from '../support/accounts.js';
-import { createNotificationScene, getTimeAfter } from '../support/notificationScene.js';
+import { createNotificationFixture, getTimeAfter } from '../support/notificationFixture.js';
 import { insertMatch, insertTeam } from '../support/rows.js';
 
 const WOLVES = { kind: 'team', targetId: 'wolves' };
@@ -9,18 +9,18 @@ function starTeam(fan: Client, index: number) {
   return fan.put('/favourites', { kind: 'team', targetId: `team-${index}` });
 }
 
-async function createSceneWithTeams() {
-  const scene = await createNotificationScene();
+async function createFixtureWithTeams() {
+  const fixture = await createNotificationFixture();
   await Promise.all(
-    Array.from({ length: 52 }, (_, index) => insertTeam(scene.pool, { id: `team-${index}` })),
+    Array.from({ length: 52 }, (_, index) => insertTeam(fixture.pool, { id: `team-${index}` })),
   );
-  return scene;
+  return fixture;
 }
 
-async function createSceneAtCap() {
-  const scene = await createSceneWithTeams();
-  await countStatuses(50, index => starTeam(scene.fan, index));
-  return scene;
+async function createFixtureAtCap() {
+  const fixture = await createFixtureWithTeams();
+  await countStatuses(50, index => starTeam(fixture.fan, index));
+  return fixture;
 }
 
 describe('/favourites', () => {
@@ -30,7 +30,7 @@ describe('/favourites', () => {
     ['league', 'lck', { league: { code: 'LCK' } }],
     ['player', 'fenrir', { player: { handle: 'Fenrir', team: { code: 'WLF' } } }],
   ])('returns and lists the %s "%s" with its record', async (kind, targetId, record) => {
-    const { fan, follow } = await createNotificationScene();
+    const { fan, follow } = await createNotificationFixture();
 
     const { favourite } = (await follow(kind, targetId)).json();
 
@@ -45,7 +45,7 @@ describe('/favourites', () => {
   });
 
   it('prefers a live match to an overdue one as the next match', async () => {
-    const { pool, follow } = await createNotificationScene();
+    const { pool, follow } = await createNotificationFixture();
     await insertMatch(pool, { team_a_id: 'wolves', start_time: getTimeAfter(-120) });
     await insertMatch(pool, {
       id: 'live',
@@ -58,13 +58,13 @@ describe('/favourites', () => {
   });
 
   it("accepts a league's code for its id", async () => {
-    const { follow } = await createNotificationScene();
+    const { follow } = await createNotificationFixture();
 
     expect((await follow('league', 'LEC')).json().favourite.targetId).toBe('lec');
   });
 
   it('removes a favourite', async () => {
-    const { fan } = await createNotificationScene();
+    const { fan } = await createNotificationFixture();
     await fan.put('/favourites', WOLVES);
 
     const response = await fan.delete('/favourites', WOLVES);
@@ -74,7 +74,7 @@ describe('/favourites', () => {
   });
 
   it.each(['team', 'league', 'player'])('answers 404 for an unknown %s', async kind => {
-    const { follow } = await createNotificationScene();
+    const { follow } = await createNotificationFixture();
 
     const response = await follow(kind, 'unknown');
 
@@ -84,7 +84,7 @@ describe('/favourites', () => {
 
 describe('the cap of 50 per kind', () => {
   it('leaves exactly 50 of 52 concurrent stars', async () => {
-    const { fan } = await createSceneWithTeams();
+    const { fan } = await createFixtureWithTeams();
 
     const counts = await countStatuses(52, index => starTeam(fan, index));
 
@@ -92,45 +92,24 @@ describe('the cap of 50 per kind', () => {
     expect(await fan.listItems('/favourites')).toHaveLength(50);
   });
 
-  it('accepts an existing favourite and another kind at the cap', async () => {
-    const { fan, follow } = await createSceneAtCap();
+  it('accepts an existing favourite at the cap', async () => {
+    const { fan } = await createFixtureAtCap();
 
     expect((await starTeam(fan, 0)).statusCode).toBe(200);
+  });
+
+  it('accepts another kind at the cap', async () => {
+    const { follow } = await createFixtureAtCap();
+
     expect((await follow('player', 'fenrir')).statusCode).toBe(200);
   });
 
   it('accepts a refused star after a removal', async () => {
-    const { fan } = await createSceneAtCap();
+    const { fan } = await createFixtureAtCap();
     expect((await starTeam(fan, 50)).json().code).toBe('favourite_limit');
 
     await fan.delete('/favourites', { kind: 'team', targetId: 'team-0' });
 
     expect((await starTeam(fan, 50)).statusCode).toBe(200);
-  });
-});
-
-describe('/reminders', () => {
-  it('sets and lists a reminder', async () => {
-    const { fan } = await createNotificationScene();
-
-    const response = await fan.put('/reminders', { matchId: 'm1' });
-
-    expect(response.json()).toEqual({ isSet: true });
-    expect(await fan.listItems('/reminders')).toEqual([{ userId: fan.userId, matchId: 'm1' }]);
-  });
-
-  it('ignores a change that is older than the removal', async () => {
-    const { fan } = await createNotificationScene();
-    await fan.delete('/reminders', { matchId: 'm1', changedAt: getTimeAfter(-1) });
-
-    const response = await fan.put('/reminders', { matchId: 'm1', changedAt: getTimeAfter(-2) });
-
-    expect(response.json()).toEqual({ isSet: false });
-  });
-
-  it('answers 404 for an unknown match', async () => {
-    const { fan } = await createNotificationScene();
-
-    expect((await fan.put('/reminders', { matchId: 'unknown' })).statusCode).toBe(404);
   });
 });

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { logInClient, type Client } from '../support/accounts.js';
-import { createNotificationScene, getTimeAfter } from '../support/notificationScene.js';
+import { createNotificationFixture, getTimeAfter } from '../support/notificationFixture.js';
 
 const WOLVES = { kind: 'team', targetId: 'wolves' };
 
@@ -48,7 +48,7 @@ function listLastStarredIds(taps: Tap[]) {
 
 describe('the latest change wins', () => {
   it('across two devices, with offline delays, retries and reordering', async () => {
-    const { app, pool, clock, fan } = await createNotificationScene();
+    const { app, pool, clock, fan } = await createNotificationFixture();
     const devices = [fan, await logInClient(app)];
 
     const property = fc.asyncProperty(fc.array(tapArbitrary, { minLength: 2, maxLength: 10 }), async taps => {
@@ -63,7 +63,7 @@ describe('the latest change wins', () => {
   });
 
   it('answers an outdated removal with the favourite that stays', async () => {
-    const { fan } = await createNotificationScene();
+    const { fan } = await createNotificationFixture();
     await fan.put('/favourites', { ...WOLVES, changedAt: getTimeAfter(-1) });
 
     const response = await fan.delete('/favourites', { ...WOLVES, changedAt: getTimeAfter(-2) });
@@ -71,8 +71,8 @@ describe('the latest change wins', () => {
     expect(response.json().favourite).toMatchObject(WOLVES);
   });
 
-  it('does not let a clock that is ahead outrank later changes', async () => {
-    const { fan, clock } = await createNotificationScene();
+  it('does not let a future changedAt override later changes', async () => {
+    const { fan, clock } = await createNotificationFixture();
     await fan.put('/favourites', { ...WOLVES, changedAt: '2099-01-01T00:00:00Z' });
     clock.set(getTimeAfter(1));
 

@@ -128,7 +128,7 @@ describe('POST /auth/magic/redeem', () => {
     expect((await redeemLink(link)).statusCode).toBe(200);
   });
 
-  it('accepts the first mail after a resend, and then voids the second', async () => {
+  it('accepts the first mail after a resend, and then refuses the second', async () => {
     const { requestLink, redeemLink } = await createMailApp();
     const first = await requestLink({ intent: 'sign-up' });
     const second = await requestLink({ intent: 'sign-up', requestSecret: first.requestSecret });

@@ -12,7 +12,7 @@ async function createPendingMail(intent = 'sign-up') {
   const smtp = await startSmtpServer();
   const { app, pool, clock, dependencies } = await createTestApp({ environment: { SMTP_URL: smtp.url } });
   const receipt = await app.inject({ method: 'POST', url: '/auth/magic', body: { email: EMAIL, intent } });
-  const linkId = await selectValue(pool, 'select id from magic_links', []);
+  const linkId = await selectValue(pool, 'select id from magic_links');
   const task = createMagicLinkTask(dependencies);
 
   async function redeemMail(mail) {

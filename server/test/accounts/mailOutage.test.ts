@@ -1,13 +1,12 @@
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { selectValues } from '../../src/db/pool.js';
 import { runMaintenance } from '../../src/jobs/maintenance.js';
 import { EMAIL } from '../support/accounts.js';
 import { countRows, listTablesContaining } from '../support/databaseSearch.js';
 import { createMailApp, extractToken } from '../support/magicLinks.js';
-import { startServerProcess } from '../support/serverProcess.js';
 import { startSmtpServer } from '../support/smtpServer.js';
 import { startTcpProxy } from '../support/tcpProxy.js';
-import { createTestDatabase } from '../support/testApp.js';
+import { createTestDatabase, startTestServer } from '../support/testApp.js';
 
 function waitForFailedJob(pool) {
   return expect.poll(() => countRows(pool, 'graphile_worker.jobs where last_error is not null')).toBe(1);
@@ -53,7 +52,7 @@ describe('a failing mail server', () => {
     expect(logLines.join('')).not.toContain(EMAIL);
   });
 
-  it('gives up on a recipient that is refused permanently', async () => {
+  it('drops the request of a permanently refused recipient', async () => {
     const { pool, smtp, postMagic } = await createMailApp();
     smtp.state.recipientResponseCode = 550;
 
@@ -68,8 +67,7 @@ describe('a database outage during a mail job', () => {
     const { url: databaseUrl } = await createTestDatabase();
     const proxy = await startTcpProxy(databaseUrl);
     const smtp = await startSmtpServer();
-    const server = await startServerProcess({ DATABASE_URL: proxy.url, SMTP_URL: smtp.url });
-    onTestFinished(async () => void (await server.stop('SIGKILL')));
+    const server = await startTestServer({ DATABASE_URL: proxy.url, SMTP_URL: smtp.url });
     const requestLink = (email: string) =>
       fetch(`${server.address}/auth/magic`, {
         method: 'POST',

@@ -1,10 +1,9 @@
 import { describe, expect, it } from 'vitest';
 import { runMaintenance } from '../../src/jobs/maintenance.js';
+import { DAY_MS, MINUTE_MS } from '../../src/time.js';
 import { countRows } from '../support/databaseSearch.js';
 import { createMailApp } from '../support/magicLinks.js';
-import { createNotificationScene, getTimeAfter, MINUTE_MS } from '../support/notificationScene.js';
-
-const DAY_MS = 86_400_000;
+import { createNotificationFixture, getTimeAfter } from '../support/notificationFixture.js';
 
 describe('runMaintenance', () => {
   it.each([
@@ -14,7 +13,7 @@ describe('runMaintenance', () => {
     ['sessions', 90 * DAY_MS],
     ['device_registrations', 90 * DAY_MS],
   ])('deletes %s after %i ms and not before', async (table, lifetimeMs) => {
-    const { pool, clock, dependencies, follow, changeMatch, dispatch } = await createNotificationScene();
+    const { pool, clock, dependencies, follow, changeMatch, dispatch } = await createNotificationFixture();
     await follow('team', 'wolves');
     await changeMatch({ status: 'completed', ended_at: getTimeAfter(0) });
     await dispatch();

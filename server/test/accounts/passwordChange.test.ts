@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { HOUR_MS } from '../../src/time.js';
 import {
   countStatuses,
   createClient,
@@ -12,7 +13,6 @@ import { createMailApp } from '../support/magicLinks.js';
 import { createTestApp } from '../support/testApp.js';
 
 const password = 'a new password';
-const HOUR_MS = 3_600_000;
 
 async function createLinkSession() {
   const context = await createMailApp();

@@ -68,7 +68,7 @@ describe('content cache', () => {
     expect(cache.find('key')).toBeUndefined();
   });
 
-  it('answers the caller of a load that a change overtook, without storing its value', async () => {
+  it('answers the caller of a load that a change invalidated, without storing its value', async () => {
     const { cache, changeContent } = await createCache();
     const { load, finish } = createPendingLoad('old');
     const pendingValue = cache.get('key', load);
@@ -79,7 +79,7 @@ describe('content cache', () => {
     expect([await pendingValue, cache.find('key')]).toMatchObject([{ text: 'old' }, undefined]);
   });
 
-  it('keeps the newer value when an overtaken load finishes last', async () => {
+  it('keeps the newer value when an invalidated load finishes last', async () => {
     const { cache, changeContent } = await createCache();
     const { load, finish } = createPendingLoad('old');
     const pendingValue = cache.get('key', load);

@@ -17,6 +17,13 @@ describe('migrateDatabase', () => {
 
     expect(runs).toEqual([expect.arrayContaining(['001_content']), []]);
   });
+
+  it('refuses a database that is not UTF-8, and says how to create one', async () => {
+    const database = await createTemporaryDatabase(`template template0 encoding 'SQL_ASCII' locale 'C'`);
+    onTestFinished(database.drop);
+
+    await expect(migrateDatabase(database.url)).rejects.toThrow(/"SQL_ASCII".*--encoding=UTF8/);
+  });
 });
 
 describe('withTransaction', () => {

@@ -1,10 +1,9 @@
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { publishChange } from '../../src/db/changeFeed.js';
 import { insertFan } from '../support/requests.js';
 import { insertMatch } from '../support/rows.js';
-import { startServerProcess } from '../support/serverProcess.js';
 import { startTcpProxy } from '../support/tcpProxy.js';
-import { createTestDependencies } from '../support/testApp.js';
+import { createTestDependencies, startTestServer } from '../support/testApp.js';
 
 /** Shorter than the lifetime of a cache entry, so that expiry cannot pass for invalidation. */
 const BEFORE_EXPIRY = { timeout: 20_000 };
@@ -13,8 +12,7 @@ async function startServerBehindProxy() {
   const { pool, databaseUrl } = await createTestDependencies();
   await insertMatch(pool, { id: 'final', status: 'live' });
   const proxy = await startTcpProxy(databaseUrl);
-  const server = await startServerProcess({ DATABASE_URL: proxy.url });
-  onTestFinished(() => server.stop('SIGKILL'));
+  const server = await startTestServer({ DATABASE_URL: proxy.url });
 
   const fanHeaders = await insertFan(pool, { league: ['lec'] });
   await pool.query('update sessions set last_used_at = now()');
@@ -58,7 +56,7 @@ function startLoad(address, fanHeaders) {
   };
 }
 
-describe('when PostgreSQL goes away and returns', () => {
+describe('when PostgreSQL becomes unreachable and recovers', () => {
   it('answers every request under load, with 503 meanwhile', async () => {
     const { server, proxy, fanHeaders } = await startServerBehindProxy();
     const load = startLoad(server.address, fanHeaders);
@@ -72,7 +70,7 @@ describe('when PostgreSQL goes away and returns', () => {
     expect(await load.stop()).toEqual(new Set(['200 ok', '503 unavailable']));
   });
 
-  it('drops what it cached before a change that it missed, and hears later changes', async () => {
+  it('drops what it cached before a change that it missed, and receives later changes', async () => {
     const { proxy, readScores, changeScore } = await startServerBehindProxy();
     expect(await readScores()).toEqual([0, 0]);
 

@@ -2,12 +2,11 @@ import { describe, expect, it, onTestFinished } from 'vitest';
 import { selectValues } from '../../src/db/pool.js';
 import { createTemporaryDatabase } from '../support/databases.js';
 import { insertNews } from '../support/rows.js';
-import { startServerProcess } from '../support/serverProcess.js';
-import { createTestDependencies } from '../support/testApp.js';
+import { createTestDependencies, startTestServer } from '../support/testApp.js';
 
 describe('start', () => {
   it('fails with the name of an invalid variable', async () => {
-    const start = startServerProcess({ DATABASE_URL: 'postgres://database.invalid/unused', PORT: 'eighty' });
+    const start = startTestServer({ DATABASE_URL: 'postgres://database.invalid/unused', PORT: 'eighty' });
 
     await expect(start).rejects.toThrow(/code 1: Cannot start the server: Invalid PORT "eighty"/);
   });
@@ -16,7 +15,7 @@ describe('start', () => {
     const database = await createTemporaryDatabase();
     onTestFinished(database.drop);
 
-    await expect(startServerProcess({ DATABASE_URL: database.url })).rejects.toThrow(
+    await expect(startTestServer({ DATABASE_URL: database.url })).rejects.toThrow(
       /001_content.*npm run migrate/,
     );
   });
@@ -26,8 +25,7 @@ describe('SIGTERM', () => {
   it('finishes the request in flight, refuses new connections and exits with code 0', async () => {
     const { pool, databaseUrl } = await createTestDependencies();
     await insertNews(pool, { id: 'item' });
-    const server = await startServerProcess({ DATABASE_URL: databaseUrl });
-    onTestFinished(() => server.stop('SIGKILL'));
+    const server = await startTestServer({ DATABASE_URL: databaseUrl });
     const lockHolder = await pool.connect();
     onTestFinished(() => lockHolder.release());
     await lockHolder.query('begin; lock table news_teams');

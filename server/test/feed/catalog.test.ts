@@ -1,6 +1,5 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createFeedContext, type FeedContext } from './support/feedContext.js';
-import { respondWith } from './support/provider.js';
 import {
   buildLeague,
   buildMatch,
@@ -8,11 +7,8 @@ import {
   buildResult,
   buildSerie,
   buildTeam,
-  buildTournament,
-  LCK_ID,
   LEC_ID,
   PLAYOFFS,
-  WORLDS_ID,
 } from './support/records.js';
 
 let feed: FeedContext;
@@ -21,20 +17,23 @@ beforeEach(async () => {
   feed = await createFeedContext();
 });
 
-const listStandings = () =>
-  feed.queryValues(
-    `select concat_ws(' ', rank, team_id, wins || '-' || losses, game_diff) from standings order by rank, team_id`,
-  );
 const getCurrentSplitId = async () =>
   (await feed.queryValues(`select current_split_id from leagues where id = 'lec'`))[0];
 
 describe('first import', () => {
-  it('reads every page with the bearer token', async () => {
+  it('reads every page', async () => {
     feed.provider.matches = Array.from({ length: 250 }, (_, index) => buildMatch(index + 1));
 
     await feed.runJobs('catalog');
 
     expect(await feed.queryValues('select count(*)::int from matches')).toEqual([250]);
+  });
+
+  it('sends the bearer token with every request', async () => {
+    feed.provider.matches = [buildMatch(1)];
+
+    await feed.runJobs('catalog');
+
     expect(new Set(feed.provider.requests.map(request => request.authorization))).toEqual(
       new Set(['Bearer test-token']),
     );
@@ -136,112 +135,5 @@ describe('current split', () => {
     await feed.runJobs('live');
 
     expect(await getCurrentSplitId()).toBe('12');
-  });
-});
-
-describe('standings', () => {
-  it('count forfeits and leave out playoffs', async () => {
-    feed.provider.matches = [
-      buildMatch(1, { status: 'canceled', forfeit: true, winner_id: 2 }),
-      buildResult(2, 1, 2, { tournament: PLAYOFFS }),
-    ];
-
-    await feed.runJobs('catalog');
-
-    expect(await listStandings()).toEqual(['1 2 1-0 2', '2 1 0-1 -2']);
-  });
-
-  it('merge the groups, and keep a table for each', async () => {
-    feed.provider.matches = [
-      buildResult(1, 1, 2, { tournament: buildTournament(101, 'Group A') }),
-      buildResult(2, 3, 4, { tournament: buildTournament(102, 'Group B'), gameWinnerIds: [3, 4, 3] }),
-    ];
-
-    await feed.runJobs('catalog');
-
-    expect(await listStandings()).toEqual(['1 1 1-0 2', '2 3 1-0 1', '3 4 0-1 -1', '4 2 0-1 -2']);
-    expect(
-      await feed.queryValues(`select team_id from stage_standings where stage_id = '102' order by rank`),
-    ).toEqual(['3', '4']);
-  });
-
-  it('follow a corrected result and opponent', async () => {
-    feed.provider.matches = [buildResult(1, 1, 2)];
-    await feed.runJobs('catalog');
-    feed.provider.matches = [buildResult(1, 3, 1)];
-
-    await feed.runJobs('reconciliation');
-
-    expect(await listStandings()).toEqual(['1 3 1-0 2', '2 1 0-1 -2']);
-  });
-
-  it('drop a stage that is renamed to playoffs', async () => {
-    feed.provider.matches = [buildResult(1, 1, 2)];
-    await feed.runJobs('catalog');
-    feed.provider.matches = [buildResult(1, 1, 2, { tournament: buildTournament(100, 'Playoffs') })];
-
-    await feed.runJobs('reconciliation');
-
-    expect(await listStandings()).toEqual([]);
-  });
-});
-
-describe('home league', () => {
-  const laterSerie = buildSerie(20, { begin_at: '2027-01-18T00:00:00Z' });
-
-  it.each([
-    ['an international event', WORLDS_ID, 'Swiss Stage', ['lec', 'EMEA', null, null]],
-    ['a promotion', LCK_ID, 'Promotion', ['lec', 'EMEA', null, null]],
-    ["another league's regular season", LCK_ID, 'Regular Season', ['lck', 'Korea', 'lck', 'Korea']],
-  ])('after a match in %s', async (_description, leagueId, stageName, expected) => {
-    feed.provider.leagues.push(buildLeague(leagueId, [laterSerie]));
-    feed.provider.matches = [
-      buildResult(1, 1, 2),
-      buildMatch(2, {
-        teamIds: [1, 3],
-        league_id: leagueId,
-        serie: laterSerie,
-        tournament: buildTournament(300, stageName),
-      }),
-    ];
-
-    await feed.runJobs('catalog');
-
-    expect(
-      await feed.queryValues(`select league_id, region from teams where id in ('1', '3') order by id`),
-    ).toEqual(expected);
-  });
-});
-
-describe('bracket', () => {
-  const getFinal = async () =>
-    (await feed.queryRows(`select sources, previous_match_ids from matches where id = '3'`))[0];
-
-  beforeEach(() => {
-    feed.provider.matches = [
-      buildResult(1, 1, 2, { tournament: PLAYOFFS }),
-      buildResult(2, 3, 4, { tournament: PLAYOFFS }),
-      buildMatch(3, { teamIds: [1, 3], tournament: PLAYOFFS }),
-    ];
-  });
-
-  it("stores the provider's links", async () => {
-    feed.provider.brackets = { 200: [{ id: 3, previous_matches: [{ match_id: 2, type: 'loser' }] }] };
-
-    await feed.runJobs('catalog');
-
-    expect(await getFinal()).toEqual({
-      sources: [{ matchId: '2', outcome: 'loser' }],
-      previous_match_ids: ['2'],
-    });
-  });
-
-  it('derives the previous matches when the plan excludes brackets', async () => {
-    feed.provider.files['/tournaments/200/brackets'] = respondWith('{"error":"Access Denied"}', 403);
-
-    await feed.runJobs('catalog');
-
-    expect(await getFinal()).toEqual({ sources: [], previous_match_ids: ['1', '2'] });
-    expect((await feed.getHealth()).jobs.catalog.status).toBe('ok');
   });
 });

@@ -21,6 +21,7 @@ describe('encodeImage', () => {
   it.each([
     ['#e02020', expect.stringMatching(/^#[de].[12].[12].$/), 'dark'],
     ['#001070', expect.stringMatching(/^#0.[01].[67].$/), 'light'],
+    ['#334155', null, 'light'],
     ['white', null, 'dark'],
     ['black', null, 'light'],
   ])('derives the colours of a %s logo', async (color, accentColor, logoBackground) => {

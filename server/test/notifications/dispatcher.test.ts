@@ -1,12 +1,11 @@
 import pg from 'pg';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { recordMatchEvents } from '../../src/notifications/events.js';
-import { NOTIFICATION_CHANNEL, type PushBatch } from '../../src/notifications/pushDelivery.js';
+import type { PushBatch } from '../../src/notifications/pushDelivery.js';
 import { countRows } from '../support/databaseSearch.js';
-import { insertFollowers, runDispatcher } from '../support/notificationScene.js';
+import { insertFollowers, runDispatcher } from '../support/notificationFixture.js';
 import { insertMatch, insertTeam } from '../support/rows.js';
-import { startServerProcess } from '../support/serverProcess.js';
-import { createTestDependencies } from '../support/testApp.js';
+import { createTestDependencies, startTestServer } from '../support/testApp.js';
 
 const FOLLOWER_COUNT = 2500;
 
@@ -22,7 +21,7 @@ async function createPendingResult() {
   await recordMatchEvents(pool, [{ previous: { ...current, status: 'live' }, current }], now);
 
   const notifiedIds: string[] = [];
-  dependencies.changeFeed.subscribe(NOTIFICATION_CHANNEL, payload =>
+  dependencies.changeFeed.subscribe('notification', payload =>
     notifiedIds.push(...JSON.parse(payload).userIds),
   );
 
@@ -42,12 +41,6 @@ async function holdLocks(databaseUrl: string, statement: string) {
   onTestFinished(() => client.end());
   await client.query(`begin; ${statement}`);
   return () => client.query('rollback');
-}
-
-async function startServer(databaseUrl: string) {
-  const server = await startServerProcess({ DATABASE_URL: databaseUrl });
-  onTestFinished(async () => void (await server.stop('SIGKILL')));
-  return server;
 }
 
 describe('the dispatcher', () => {
@@ -82,14 +75,14 @@ describe('the dispatcher', () => {
   ])('notifies each follower once when a server is killed %s', async (_case, blocker, blockedQuery) => {
     const { pool, databaseUrl, followerIds, waitForNotifiedIds } = await createPendingResult();
     const releaseLocks = await holdLocks(databaseUrl, blocker);
-    const killedServer = await startServer(databaseUrl);
+    const killedServer = await startTestServer({ DATABASE_URL: databaseUrl });
     const blockedBackends = `pg_stat_activity where datname = current_database()
                              and wait_event_type = 'Lock' and query like '${blockedQuery}'`;
     await expect.poll(() => countRows(pool, blockedBackends)).toBe(1);
 
     await killedServer.stop('SIGKILL');
     await releaseLocks();
-    await startServer(databaseUrl);
+    await startTestServer({ DATABASE_URL: databaseUrl });
 
     expect(await waitForNotifiedIds()).toEqual(followerIds);
     expect(await countRows(pool, 'notification_deliveries')).toBe(FOLLOWER_COUNT);

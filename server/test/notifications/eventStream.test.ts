@@ -4,7 +4,7 @@ import { DEFAULT_FEED_INTERVALS } from '../../src/feed/intervals.js';
 import { startWorker } from '../../src/jobs/worker.js';
 import { logInClient, signUpClient } from '../support/accounts.js';
 import { openEventStream } from '../support/eventStream.js';
-import { createNotificationScene, getTimeAfter } from '../support/notificationScene.js';
+import { createNotificationFixture, getTimeAfter } from '../support/notificationFixture.js';
 import { insertMatch } from '../support/rows.js';
 import { createTestApp } from '../support/testApp.js';
 
@@ -15,13 +15,13 @@ async function startApp(options?: Parameters<typeof createTestApp>[0]) {
 
 /** The streams are held by a second server, so everything reaches them through PostgreSQL. */
 async function startTwoServers() {
-  const scene = await createNotificationScene();
+  const fixture = await createNotificationFixture();
   const { address } = await startApp({
-    environment: { DATABASE_URL: scene.databaseUrl },
-    clock: scene.clock,
+    environment: { DATABASE_URL: fixture.databaseUrl },
+    clock: fixture.clock,
   });
-  const publishMatch = () => publishChange(scene.pool, 'match_changed', '["m1"]');
-  return { ...scene, address, publishMatch };
+  const publishMatch = () => publishChange(fixture.pool, 'match_changed', '["m1"]');
+  return { ...fixture, address, publishMatch };
 }
 
 describe('GET /events', () => {

@@ -1,23 +1,23 @@
 import { describe, expect, it } from 'vitest';
 import { recordMatchEvents, recordNewsEvents, recordTransferEvents } from '../../src/notifications/events.js';
 import { logInClient } from '../support/accounts.js';
-import { createNotificationScene, getTimeAfter } from '../support/notificationScene.js';
+import { createNotificationFixture, getTimeAfter } from '../support/notificationFixture.js';
 import { insertNews } from '../support/rows.js';
 
 const RESULT = { status: 'completed', score_a: 2, score_b: 1, ended_at: getTimeAfter(0) };
 const RETRACTION = { status: 'live', score_a: 1, ended_at: null };
 
-async function createFollowerScene() {
-  const scene = await createNotificationScene();
-  await scene.follow('team', 'wolves');
-  await scene.follow('player', 'fenrir');
-  await scene.fan.put('/reminders', { matchId: 'm1' });
-  return scene;
+async function createFollowerFixture() {
+  const fixture = await createNotificationFixture();
+  await fixture.follow('team', 'wolves');
+  await fixture.follow('player', 'fenrir');
+  await fixture.fan.put('/reminders', { matchId: 'm1' });
+  return fixture;
 }
 
 describe('a result', () => {
   it('is not repeated when the same data is read again', async () => {
-    const { changeMatch, dispatch } = await createFollowerScene();
+    const { changeMatch, dispatch } = await createFollowerFixture();
     await changeMatch(RESULT);
     await dispatch();
 
@@ -27,7 +27,7 @@ describe('a result', () => {
   });
 
   it('is not repeated by a correction, and is listed with the corrected score', async () => {
-    const { fan, changeMatch, dispatch } = await createFollowerScene();
+    const { fan, changeMatch, dispatch } = await createFollowerFixture();
     await changeMatch(RESULT);
     await dispatch();
     await changeMatch(RETRACTION);
@@ -40,7 +40,7 @@ describe('a result', () => {
   });
 
   it('that is retracted before the fan-out is sent when the series really ends', async () => {
-    const { changeMatch, dispatch } = await createFollowerScene();
+    const { changeMatch, dispatch } = await createFollowerFixture();
     await changeMatch(RESULT);
     await changeMatch(RETRACTION);
     expect(await dispatch()).toEqual([]);
@@ -54,7 +54,7 @@ describe('a result', () => {
     [-359, ['match-result:m1']],
     [-360, []],
   ])('of a match that ended at minute %i gives %j', async (minute, expected) => {
-    const { changeMatch, dispatch } = await createFollowerScene();
+    const { changeMatch, dispatch } = await createFollowerFixture();
 
     await changeMatch({ ...RESULT, ended_at: getTimeAfter(minute) });
 
@@ -62,7 +62,7 @@ describe('a result', () => {
   });
 
   it('does not reach a user who follows the team afterwards', async () => {
-    const { follow, changeMatch, dispatch } = await createNotificationScene();
+    const { follow, changeMatch, dispatch } = await createNotificationFixture();
     await changeMatch(RESULT);
     await dispatch();
 
@@ -74,7 +74,7 @@ describe('a result', () => {
 
 describe('a first import', () => {
   it.each(['live', 'completed', 'cancelled'] as const)('of a %s match notifies nobody', async status => {
-    const { pool, clock, dispatch } = await createFollowerScene();
+    const { pool, clock, dispatch } = await createFollowerFixture();
     const current = { id: 'm1', status, startTime: clock.now(), endedAt: clock.now(), scoreA: 0, scoreB: 0 };
     await pool.query('update matches set status = $1', [status]);
 
@@ -84,7 +84,7 @@ describe('a first import', () => {
   });
 
   it('of a news item that is six hours old notifies nobody', async () => {
-    const { pool, clock, dispatch } = await createFollowerScene();
+    const { pool, clock, dispatch } = await createFollowerFixture();
     const newsId = await insertNews(pool, { teamIds: ['wolves'], published_at: getTimeAfter(-360) });
 
     await recordNewsEvents(pool, [newsId], clock.now());
@@ -95,7 +95,7 @@ describe('a first import', () => {
 
 describe('a transfer', () => {
   it('to free agency is announced', async () => {
-    const { pool, clock, dispatch } = await createFollowerScene();
+    const { pool, clock, dispatch } = await createFollowerFixture();
     await pool.query("update players set team_id = null where id = 'fenrir'");
 
     await recordTransferEvents(pool, [{ playerId: 'fenrir', teamId: null }], clock.now());
@@ -104,7 +104,7 @@ describe('a transfer', () => {
   });
 
   it('that a later one has replaced is not announced', async () => {
-    const { pool, clock, dispatch } = await createFollowerScene();
+    const { pool, clock, dispatch } = await createFollowerFixture();
     await recordTransferEvents(pool, [{ playerId: 'fenrir', teamId: null }], clock.now());
 
     await pool.query("update players set team_id = 'tigers' where id = 'fenrir'");
@@ -120,7 +120,7 @@ describe('GET /notifications', () => {
     ['a start alert after going live', { status: 'live' }, 30],
     ['a start alert before going live', { start_time: getTimeAfter(10) }, 40],
   ])('lists %s until it expires', async (_case, change, expiryMinute) => {
-    const { clock, fan, changeMatch, dispatch } = await createFollowerScene();
+    const { clock, fan, changeMatch, dispatch } = await createFollowerFixture();
     await changeMatch(change);
     await dispatch();
 
@@ -132,7 +132,7 @@ describe('GET /notifications', () => {
   });
 
   it('drops the start alert of a match that has ended', async () => {
-    const { fan, changeMatch, dispatch } = await createFollowerScene();
+    const { fan, changeMatch, dispatch } = await createFollowerFixture();
     await dispatch(105);
 
     await changeMatch(RESULT);
@@ -142,7 +142,7 @@ describe('GET /notifications', () => {
   });
 
   it('drops a news item that the operator has deleted', async () => {
-    const { pool, clock, fan, dispatch } = await createFollowerScene();
+    const { pool, clock, fan, dispatch } = await createFollowerFixture();
     await recordNewsEvents(pool, [await insertNews(pool, { teamIds: ['wolves'] })], clock.now());
     await dispatch();
 
@@ -152,7 +152,7 @@ describe('GET /notifications', () => {
   });
 
   it('does not replay earlier messages to a new session', async () => {
-    const { app, clock, changeMatch, dispatch } = await createFollowerScene();
+    const { app, clock, changeMatch, dispatch } = await createFollowerFixture();
     await changeMatch(RESULT);
     await dispatch();
     clock.advance(1);

@@ -4,10 +4,10 @@ import { insertUser } from '../../src/auth/users.js';
 import { recordNewsEvents, recordTransferEvents } from '../../src/notifications/events.js';
 import { createClient, logInClient } from '../support/accounts.js';
 import {
-  createNotificationScene,
+  createNotificationFixture,
   getTimeAfter,
-  type NotificationScene,
-} from '../support/notificationScene.js';
+  type NotificationFixture,
+} from '../support/notificationFixture.js';
 import { insertMatch, insertNews } from '../support/rows.js';
 
 const FOLLOWS = {
@@ -23,7 +23,7 @@ const FOLLOWS = {
 const TOGGLES = ['enabled', 'matchStart', 'results', 'highlights', 'news', 'players'];
 
 function publishNews(category: string) {
-  return async ({ pool, clock }: NotificationScene) => {
+  return async ({ pool, clock }: NotificationFixture) => {
     await insertNews(pool, { id: 'n1', category, teamIds: ['wolves'], playerIds: ['fenrir'] });
     await recordNewsEvents(pool, ['n1'], clock.now());
   };
@@ -42,10 +42,10 @@ const EVENTS = {
     await pool.query("update players set team_id = 'ravens' where id = 'fenrir'");
     await recordTransferEvents(pool, [{ playerId: 'fenrir', teamId: 'ravens' }], clock.now());
   },
-} satisfies Record<string, (scene: NotificationScene) => Promise<void>>;
+} satisfies Record<string, (fixture: NotificationFixture) => Promise<void>>;
 
 /** One user per kind of follow and per toggle switched off, with a channel id that names both. */
-async function createAudience({ app, pool, clock }: NotificationScene) {
+async function insertFollowerMatrix({ app, pool, clock }: NotificationFixture) {
   for (const [follow, [url, body]] of Object.entries(FOLLOWS)) {
     for (const toggle of [...TOGGLES, 'none']) {
       const email = `${follow}.${toggle}@example.com`;
@@ -77,7 +77,7 @@ function mapMatchFollows(toggle: string) {
   return { teamA: toggle, teamB: toggle, league: toggle, player: toggle, reminder: toggle };
 }
 
-async function followEverything({ fan }: NotificationScene) {
+async function followEverything({ fan }: NotificationFixture) {
   for (const [url, body] of Object.values(FOLLOWS)) await fan.put(url, body);
 }
 
@@ -93,13 +93,13 @@ describe('recipients', () => {
     ['result news', {}],
     ['transfer', { player: 'players' }],
   ])('of %s, for every toggle and kind of favourite', async (eventName, toggleByFollow) => {
-    const scene = await createNotificationScene();
-    await createAudience(scene);
+    const fixture = await createNotificationFixture();
+    await insertFollowerMatrix(fixture);
 
-    await EVENTS[eventName](scene);
-    await scene.dispatch();
+    await EVENTS[eventName](fixture);
+    await fixture.dispatch();
 
-    const channelIds = scene.batches.flatMap(batch => batch.devices.map(device => device.channelId));
+    const channelIds = fixture.batches.flatMap(batch => batch.devices.map(device => device.channelId));
     expect(channelIds.sort()).toEqual(listExpectedChannels(toggleByFollow).sort());
   });
 
@@ -111,17 +111,17 @@ describe('recipients', () => {
     ['roster news', 'news:n1', { type: 'news', news: { teamIds: ['wolves'] } }],
     ['transfer', 'player-team:fenrir:ravens', { type: 'player-team', player: { team: { code: 'RVN' } } }],
   ])('get one notification of %s however many favourites match', async (eventName, eventKey, message) => {
-    const scene = await createNotificationScene();
-    await followEverything(scene);
+    const fixture = await createNotificationFixture();
+    await followEverything(fixture);
 
-    await EVENTS[eventName](scene);
+    await EVENTS[eventName](fixture);
 
-    expect(await scene.dispatch()).toEqual([eventKey]);
-    expect(await scene.fan.listItems('/notifications')).toMatchObject([{ eventKey, ...message }]);
+    expect(await fixture.dispatch()).toEqual([eventKey]);
+    expect(await fixture.fan.listItems('/notifications')).toMatchObject([{ eventKey, ...message }]);
   });
 
   it('include the followers of a team that plays at an international event', async () => {
-    const { pool, follow, dispatch } = await createNotificationScene();
+    const { pool, follow, dispatch } = await createNotificationFixture();
     await follow('team', 'tigers');
 
     await insertMatch(pool, {
@@ -135,15 +135,15 @@ describe('recipients', () => {
   });
 
   it('are reached on each registered device', async () => {
-    const scene = await createNotificationScene();
-    const tablet = await logInClient(scene.app);
+    const fixture = await createNotificationFixture();
+    const tablet = await logInClient(fixture.app);
     await tablet.put('/devices', { channelId: 'fan-tablet', platform: 'android' });
-    await scene.follow('team', 'wolves');
+    await fixture.follow('team', 'wolves');
 
-    await EVENTS.result(scene);
-    await scene.dispatch();
+    await EVENTS.result(fixture);
+    await fixture.dispatch();
 
-    expect(scene.batches[0].devices.map(device => device.channelId).sort()).toEqual([
+    expect(fixture.batches[0].devices.map(device => device.channelId).sort()).toEqual([
       'fan-phone',
       'fan-tablet',
     ]);

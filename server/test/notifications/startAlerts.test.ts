@@ -1,19 +1,19 @@
 import { describe, expect, it } from 'vitest';
-import { createNotificationScene, getTimeAfter } from '../support/notificationScene.js';
+import { createNotificationFixture, getTimeAfter } from '../support/notificationFixture.js';
 import { insertMatch } from '../support/rows.js';
 
 const ALERT = ['match-start:m1'];
 
 /** The fan follows a team whose match starts at minute 120. */
-async function createFollowerScene() {
-  const scene = await createNotificationScene();
-  await scene.follow('team', 'wolves');
-  return scene;
+async function createFollowerFixture() {
+  const fixture = await createNotificationFixture();
+  await fixture.follow('team', 'wolves');
+  return fixture;
 }
 
 describe('a start alert', () => {
   it.each([0, 15, 60])('is sent once, %i minutes before the start', async matchStartLeadMin => {
-    const { fan, dispatch } = await createFollowerScene();
+    const { fan, dispatch } = await createFollowerFixture();
     await fan.put('/notification-prefs', { matchStartLeadMin });
 
     expect(await dispatch(120 - matchStartLeadMin - 0.01)).toEqual([]);
@@ -22,7 +22,7 @@ describe('a start alert', () => {
   });
 
   it('is not repeated when the match goes live', async () => {
-    const { changeMatch, dispatch } = await createFollowerScene();
+    const { changeMatch, dispatch } = await createFollowerFixture();
     await dispatch(105);
 
     await changeMatch({ status: 'live' });
@@ -31,7 +31,7 @@ describe('a start alert', () => {
   });
 
   it('follows a start time that moves later', async () => {
-    const { changeMatch, dispatch } = await createFollowerScene();
+    const { changeMatch, dispatch } = await createFollowerFixture();
     await dispatch(100);
 
     await changeMatch({ start_time: getTimeAfter(300) });
@@ -42,7 +42,7 @@ describe('a start alert', () => {
   });
 
   it('follows a start time that moves earlier', async () => {
-    const { changeMatch, dispatch } = await createFollowerScene();
+    const { changeMatch, dispatch } = await createFollowerFixture();
     await dispatch(70);
 
     await changeMatch({ start_time: getTimeAfter(80) });
@@ -51,7 +51,7 @@ describe('a start alert', () => {
   });
 
   it('waits for the new time of a postponed match', async () => {
-    const { changeMatch, dispatch } = await createFollowerScene();
+    const { changeMatch, dispatch } = await createFollowerFixture();
     await dispatch(100);
     await changeMatch({ status: 'postponed' });
     expect(await dispatch(120)).toEqual([]);
@@ -62,7 +62,7 @@ describe('a start alert', () => {
   });
 
   it('reaches a follower whose team replaces TBD after the lead time', async () => {
-    const { changeMatch, dispatch } = await createFollowerScene();
+    const { changeMatch, dispatch } = await createFollowerFixture();
     await changeMatch({ team_a_id: null });
     await dispatch(110);
 
@@ -75,7 +75,7 @@ describe('a start alert', () => {
     ['/favourites', { kind: 'team', targetId: 'wolves' }],
     ['/reminders', { matchId: 'm1' }],
   ])('reaches a user who adds to %s after the lead time', async (url, body) => {
-    const { fan, dispatch } = await createNotificationScene();
+    const { fan, dispatch } = await createNotificationFixture();
     await dispatch(110);
 
     await fan.put(url, body);
@@ -84,7 +84,7 @@ describe('a start alert', () => {
   });
 
   it('is sent at once when a longer lead time has already passed', async () => {
-    const { fan, dispatch } = await createFollowerScene();
+    const { fan, dispatch } = await createFollowerFixture();
     await dispatch(90);
 
     await fan.put('/notification-prefs', { matchStartLeadMin: 60 });
@@ -97,7 +97,7 @@ describe('a start alert', () => {
     ['removes the favourite', fan => fan.delete('/favourites', { kind: 'team', targetId: 'wolves' })],
     ['signs out', fan => fan.post('/auth/logout')],
   ])('is not sent to a user who %s just before', async (_case, act) => {
-    const { fan, dispatch } = await createFollowerScene();
+    const { fan, dispatch } = await createFollowerFixture();
     await dispatch(104);
 
     await act(fan);
@@ -109,7 +109,7 @@ describe('a start alert', () => {
     [149, ALERT],
     [150, []],
   ])('after an outage until minute %i is %j', async (minute, expected) => {
-    const { dispatch } = await createFollowerScene();
+    const { dispatch } = await createFollowerFixture();
 
     expect(await dispatch(minute)).toEqual(expected);
   });
@@ -118,7 +118,7 @@ describe('a start alert', () => {
     [{ score_a: 0 }, ALERT],
     [{ score_a: 1 }, []],
   ])('for a match first seen live an hour late at %j is %j', async (score, expected) => {
-    const { clock, changeMatch, dispatch } = await createFollowerScene();
+    const { clock, changeMatch, dispatch } = await createFollowerFixture();
     clock.set(getTimeAfter(180));
 
     await changeMatch({ status: 'live', ...score });
@@ -129,7 +129,7 @@ describe('a start alert', () => {
 
 describe('GET /notifications/scheduled', () => {
   it('lists an alert at the lead time', async () => {
-    const { fan } = await createFollowerScene();
+    const { fan } = await createFollowerFixture();
     await fan.put('/notification-prefs', { matchStartLeadMin: 60 });
 
     expect(await fan.listItems('/notifications/scheduled')).toMatchObject([
@@ -142,15 +142,15 @@ describe('GET /notifications/scheduled', () => {
     ['postponed', ({ changeMatch }) => changeMatch({ status: 'postponed' })],
     ['due', ({ clock }) => clock.set(getTimeAfter(105))],
   ])('omits an alert that is %s', async (_case, arrange) => {
-    const scene = await createFollowerScene();
+    const fixture = await createFollowerFixture();
 
-    await arrange(scene);
+    await arrange(fixture);
 
-    expect(await scene.fan.listItems('/notifications/scheduled')).toEqual([]);
+    expect(await fixture.fan.listItems('/notifications/scheduled')).toEqual([]);
   });
 
   it('omits an alert that was sent before the match was delayed', async () => {
-    const { fan, changeMatch, dispatch } = await createFollowerScene();
+    const { fan, changeMatch, dispatch } = await createFollowerFixture();
     await dispatch(105);
 
     await changeMatch({ start_time: getTimeAfter(300) });
@@ -159,7 +159,7 @@ describe('GET /notifications/scheduled', () => {
   });
 
   it('lists the nearest 40', async () => {
-    const { pool, fan } = await createFollowerScene();
+    const { pool, fan } = await createFollowerFixture();
     const startTimes = Array.from({ length: 45 }, (_, index) => getTimeAfter(200 + index));
     await Promise.all(startTimes.map(start_time => insertMatch(pool, { team_b_id: 'wolves', start_time })));
 

@@ -73,14 +73,19 @@ describe('GET /home as a guest', () => {
     });
   });
 
-  it('counts a scheduled match as next until it is 6 hours overdue, and a postponed or cancelled one never', async () => {
+  it('counts a scheduled match as next until it is 6 hours overdue', async () => {
     const { app, pool } = await createTestApp();
     await insertMatch(pool, { id: 'late', start_time: '2027-01-20T06:01:00Z' });
     await insertMatch(pool, { start_time: '2027-01-20T05:59:00Z' });
-    await insertMatch(pool, { status: 'postponed' });
-    await insertMatch(pool, { status: 'cancelled' });
 
     expect(listIds((await getJson(app, '/home')).nextMatches)).toEqual(['late']);
+  });
+
+  it.each(['postponed', 'cancelled'])('does not count a %s match as next', async status => {
+    const { app, pool } = await createTestApp();
+    await insertMatch(pool, { status });
+
+    expect((await getJson(app, '/home')).nextMatches).toEqual([]);
   });
 
   it("is unaffected by a user's earlier request", async () => {
@@ -155,14 +160,14 @@ describe('GET /home with a bearer', () => {
     expect(homes.map(home => listIds(home.nextMatches))).toEqual([['lck-next'], ['lec-next']]);
   });
 
-  it('answers an unchanged poll with a private 304', async () => {
+  it('answers an unchanged poll with a 304 that no cache may store', async () => {
     const { app, pool } = await createContent();
     const headers = await insertFan(pool, { team: ['wolves'] });
     const { etag } = (await app.inject({ url: '/home', headers })).headers;
 
     const response = await app.inject({ url: '/home', headers: { ...headers, 'if-none-match': etag } });
 
-    expect([response.statusCode, response.headers['cache-control']]).toEqual([304, 'private, no-cache']);
+    expect([response.statusCode, response.headers['cache-control']]).toEqual([304, 'private, no-store']);
   });
 
   it('changes its ETag when a score changes', async () => {
@@ -197,7 +202,7 @@ describe('GET /home with a bearer', () => {
   });
 });
 
-it.each(['/home', '/matches'])(
+it.each(['/home', '/matches', '/leagues', '/news'])(
   "refuses an invalid bearer on %s although the guest's response is cached",
   async url => {
     const { app } = await createTestApp();

@@ -3,7 +3,7 @@ import { createTestApp } from '../support/testApp.js';
 
 it.each([
   ['/matches?league=nba', 'league'],
-  ['/matches?league=lec&league=lck', 'league'],
+  ['/matches?team=1&team=2', 'team'],
   ['/matches?status=finished', 'status'],
   ['/matches?team=a%00b', 'team'],
   ['/matches?from=tomorrow', 'from'],
@@ -33,7 +33,7 @@ it.each([
   expect(response.statusCode).toBe(400);
   expect(response.json()).toEqual({
     code: 'invalid_request',
-    message: expect.stringContaining(`Invalid ${parameter}: `),
+    message: expect.stringContaining(`Invalid ${parameter}: expected `),
   });
 });
 

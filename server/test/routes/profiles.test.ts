@@ -74,14 +74,23 @@ describe('GET /teams/:id', () => {
     expect(listIds((await getJson(app, '/teams/Wolves')).upcomingMatches)).toEqual(['live', 'tbd']);
   });
 
-  it('keeps the latest 12 results, and the latest 5 as form', async () => {
+  it('keeps the latest 12 results', async () => {
     const { app, pool } = await createTeams();
     const winIds = await insertMany(12, () => insertResult(pool, 'Wolves', 'owls'));
     const lossId = await insertResult(pool, 'owls', 'Wolves', { start_time: '2027-01-16T17:00:00Z' });
 
-    const { recentResults, form } = await getJson(app, '/teams/Wolves');
+    const { recentResults } = await getJson(app, '/teams/Wolves');
 
     expect(listIds(recentResults)).toEqual([lossId, ...winIds.slice(1).toReversed()]);
+  });
+
+  it('has the latest 5 results as form, oldest first', async () => {
+    const { app, pool } = await createTeams();
+    await insertMany(5, () => insertResult(pool, 'Wolves', 'owls'));
+    await insertResult(pool, 'owls', 'Wolves', { start_time: '2027-01-16T17:00:00Z' });
+
+    const { form } = await getJson(app, '/teams/Wolves');
+
     expect(form).toEqual(['win', 'win', 'win', 'win', 'loss']);
   });
 

@@ -1,4 +1,6 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
+import { migrateDatabase } from '../../src/db/migrate.js';
+import { createTemporaryDatabase } from '../support/databases.js';
 import { getJson } from '../support/requests.js';
 import { insertMany, insertPlayer, insertTeam } from '../support/rows.js';
 import { createTestApp } from '../support/testApp.js';
@@ -35,6 +37,16 @@ describe('GET /search', () => {
     await insertMany(handles.length, index => insertPlayer(pool, { handle: handles[index] }));
 
     expect(await searchNames(app, text)).toEqual(expectedNames);
+  });
+
+  it.each(['фнатик', 'ωμεγ', 'ely'])('finds %j in any case in a database whose locale is C', async text => {
+    const database = await createTemporaryDatabase(`template template0 encoding 'UTF8' locale 'C'`);
+    onTestFinished(database.drop);
+    await migrateDatabase(database.url);
+    const { app, pool } = await createTestApp({ environment: { DATABASE_URL: database.url } });
+    await insertPlayer(pool, { handle: 'ФНАТИК ΩΜΕΓΑ ÉLY' });
+
+    expect(await searchNames(app, text)).toEqual(['ФНАТИК ΩΜΕΓΑ ÉLY']);
   });
 
   it('ranks an exact match, a prefix, a later word and a substring in that order', async () => {

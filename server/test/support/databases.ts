@@ -26,10 +26,12 @@ function getDatabaseUrl(name: string): string {
   return url.href;
 }
 
-/** Creates a uniquely named database on the DATABASE_URL server: empty, or a clone of `templateName`. */
-export async function createTemporaryDatabase(templateName?: string): Promise<TemporaryDatabase> {
+/** Creates a uniquely named database on the DATABASE_URL server. `options` are those of `create database`. */
+export async function createTemporaryDatabase(
+  options = `template template0 encoding 'UTF8'`,
+): Promise<TemporaryDatabase> {
   const name = `laneside_test_${randomBytes(8).toString('hex')}`;
-  await runAdminStatement(`create database ${name} ${templateName ? `template ${templateName}` : ''}`);
+  await runAdminStatement(`create database ${name} ${options}`);
   return {
     name,
     url: getDatabaseUrl(name),

@@ -3,7 +3,7 @@ import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
 import { onTestFinished } from 'vitest';
 
 /**
- * Stands between a server and the test's database, so that a test can take PostgreSQL away from that server
+ * Forwards a server's connections to the test's database, so that a test can make PostgreSQL unreachable
  * without stopping the cluster that other tests use.
  */
 export async function startTcpProxy(databaseUrl: string) {

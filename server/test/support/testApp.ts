@@ -5,6 +5,7 @@ import { createDependencies, type DependencyOverrides } from '../../src/dependen
 import { createLogger } from '../../src/logger.js';
 import { createTemporaryDatabase } from './databases.js';
 import { TEST_ENVIRONMENT } from './environment.js';
+import { startServerProcess } from './serverProcess.js';
 
 export const TEST_NOW = new Date('2027-01-20T12:00:00.000Z');
 
@@ -13,7 +14,7 @@ interface TestOptions extends DependencyOverrides {
   environment?: Record<string, string>;
 }
 
-/** A clock that stands still at TEST_NOW until the test moves it. */
+/** A clock that is fixed at TEST_NOW until the test moves it. */
 function createTestClock() {
   let time = TEST_NOW.getTime();
   return {
@@ -25,7 +26,7 @@ function createTestClock() {
 
 /** Clones the migrated template, and drops the clone when the current test ends. */
 export async function createTestDatabase() {
-  const database = await createTemporaryDatabase(inject('templateDatabaseName'));
+  const database = await createTemporaryDatabase(`template ${inject('templateDatabaseName')}`);
   onTestFinished(database.drop);
   return database;
 }
@@ -52,4 +53,11 @@ export async function createTestApp(options?: TestOptions) {
   const app = await createApp(context.dependencies);
   onTestFinished(() => app.close());
   return { ...context, app };
+}
+
+/** The real server as a child process, which is killed when the current test ends. */
+export async function startTestServer(environment: Parameters<typeof startServerProcess>[0]) {
+  const server = await startServerProcess(environment);
+  onTestFinished(async () => void (await server.stop('SIGKILL')));
+  return server;
 }

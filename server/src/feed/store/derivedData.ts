@@ -74,6 +74,7 @@ export async function refreshSplit(db: Queryable, splitId: string): Promise<stri
 
 /** A team's league is that of the latest regular split in whose table it appears, international events aside. */
 export async function refreshHomeLeagues(db: Queryable, teamIds: string[]): Promise<void> {
+  // The inner limit keeps a primary key lookup, where a join would scan splits once per team.
   await db.query(
     `update teams
         set league_id = home.league_id, region = home.region
@@ -81,7 +82,7 @@ export async function refreshHomeLeagues(db: Queryable, teamIds: string[]): Prom
        left join lateral (
               select leagues.id as league_id, leagues.region
                 from standings
-                join splits on splits.id = standings.split_id
+               cross join lateral (select * from splits where id = standings.split_id limit 1) as splits
                 join leagues on leagues.id = splits.league_id
                where standings.team_id = affected.id and splits.is_regular and leagues.kind = 'regional'
                order by splits.starts_at desc nulls last, splits.id desc

@@ -12,7 +12,7 @@ export async function withContentTransaction<Result>(
     await db.query(`select pg_advisory_xact_lock(hashtext('laneside:content'))`);
     const result = await work(db);
     // PostgreSQL assigns a transaction id at the first write.
-    const transactionId = await selectValue(db, 'select pg_current_xact_id_if_assigned()', []);
+    const transactionId = await selectValue(db, 'select pg_current_xact_id_if_assigned()');
     if (transactionId !== null) await publishChange(db, 'content_changed');
     return result;
   });

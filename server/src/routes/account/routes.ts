@@ -4,8 +4,8 @@ import { endSession, withUserLock } from '../../auth/sessions.js';
 import { getSessionUser } from '../../auth/users.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { Api } from '../api.js';
-import { getSession, noContentResponses } from '../personalScope.js';
-import { errorResponses } from '../schemas.js';
+import { getSession } from '../sessionHooks.js';
+import { errorResponses, noContentResponses } from '../schemas.js';
 import { passwordChangeBodySchema, toUserProfile, userProfileSchema } from './schemas.js';
 
 export function registerAccountRoutes(app: Api, dependencies: Dependencies): void {

@@ -1,7 +1,8 @@
 import ical, { ICalEventStatus, type ICalEventData } from 'ical-generator';
+import { addMilliseconds, HOUR_MS } from '../../time.js';
 import type { Match } from '../matches/schemas.js';
 
-const GAME_DURATION_MS = 60 * 60 * 1000;
+const GAME_DURATION_MS = HOUR_MS;
 const REFRESH_INTERVAL_SECONDS = 60 * 60;
 /** SEQUENCE is a 32-bit integer that grows with each revision: here, seconds from this time to `updatedAt`. */
 const SEQUENCE_EPOCH_MS = Date.UTC(2020, 0, 1);
@@ -36,7 +37,7 @@ function createEvent(match: Match): ICalEventData {
     sequence: Math.max(0, Math.floor((updatedAt.getTime() - SEQUENCE_EPOCH_MS) / 1000)),
     stamp: updatedAt,
     start,
-    end: new Date(start.getTime() + match.bestOf * GAME_DURATION_MS),
+    end: addMilliseconds(start, match.bestOf * GAME_DURATION_MS),
     status: EVENT_STATUSES[match.status],
     summary: `${TITLE_PREFIXES[match.status] ?? ''}${teams} (${match.league.code})`,
     description: context.filter(Boolean).join(' · '),

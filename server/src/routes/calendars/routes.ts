@@ -1,6 +1,7 @@
 import type { ResponseCache } from '../../cache/responseCache.js';
 import type { Dependencies } from '../../dependencies.js';
 import { createNotFoundError } from '../../errors.js';
+import { addMilliseconds, DAY_MS } from '../../time.js';
 import type { Api } from '../api.js';
 import { findLeague } from '../leagues/queries.js';
 import { leagueParamsSchema } from '../leagues/schemas.js';
@@ -10,14 +11,14 @@ import { findTeam } from '../teams/queries.js';
 import { renderCalendar } from './calendar.js';
 
 const HEADERS = { 'content-type': 'text/calendar; charset=utf-8' };
-const HISTORY_MS = 30 * 24 * 60 * 60 * 1000;
+const HISTORY_MS = 30 * DAY_MS;
 const MAX_EVENT_COUNT = 500;
 
 export function registerCalendarRoutes(app: Api, { pool, clock }: Dependencies, cache: ResponseCache): void {
   const response = { 200: describeContent('text/calendar'), ...errorResponses };
 
   async function loadCalendar(name: string, scope: MatchScope): Promise<string> {
-    const from = new Date(clock.now().getTime() - HISTORY_MS);
+    const from = addMilliseconds(clock.now(), -HISTORY_MS);
     return renderCalendar(name, await listMatches(pool, { scope, from, limit: MAX_EVENT_COUNT }));
   }
 

@@ -1,7 +1,8 @@
 import { withUserLock } from '../../auth/sessions.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { Api } from '../api.js';
-import { getSession, noContentResponses } from '../personalScope.js';
+import { noContentResponses } from '../schemas.js';
+import { getSession } from '../sessionHooks.js';
 import { deleteSessionDevice, upsertDevice } from './queries.js';
 import { deviceSchema } from './schemas.js';
 

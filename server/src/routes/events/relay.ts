@@ -1,8 +1,8 @@
 import pLimit from 'p-limit';
-import { SESSION_ENDED_CHANNEL } from '../../auth/sessions.js';
+import type { ChangeChannel } from '../../db/changeFeed.js';
 import type { Dependencies } from '../../dependencies.js';
 import { findMessage } from '../../notifications/messages.js';
-import { NOTIFICATION_CHANNEL, type NotificationSignal } from '../../notifications/pushDelivery.js';
+import type { NotificationSignal } from '../../notifications/pushDelivery.js';
 import { listMatchesByIds } from '../matches/queries.js';
 import { closeStreams, formatEvent, writeToStreams, type StreamRegistry } from './streamRegistry.js';
 
@@ -27,7 +27,7 @@ export function startRelay(dependencies: Dependencies, streams: StreamRegistry):
   }
 
   /** Each channel has its own queue: scores stay in order, and never wait behind a fan-out. */
-  function subscribeInOrder(channel: string, relay: (payload: string) => Promise<void>): () => void {
+  function subscribeInOrder(channel: ChangeChannel, relay: (payload: string) => Promise<void>): () => void {
     const enqueue = pLimit(1);
     return changeFeed.subscribe(channel, payload => {
       enqueue(relay, payload).catch((error: unknown) => {
@@ -40,8 +40,8 @@ export function startRelay(dependencies: Dependencies, streams: StreamRegistry):
   const heartbeatTimer = setInterval(() => writeToStreams(streams.all, HEARTBEAT), intervals.heartbeatMs);
   const subscriptions = [
     subscribeInOrder('match_changed', relayMatches),
-    subscribeInOrder(NOTIFICATION_CHANNEL, relayNotification),
-    changeFeed.subscribe(SESSION_ENDED_CHANNEL, sessionId => closeStreams(streams.listBySession(sessionId))),
+    subscribeInOrder('notification', relayNotification),
+    changeFeed.subscribe('session_ended', sessionId => closeStreams(streams.listBySession(sessionId))),
     changeFeed.onReconnect(() => closeStreams(streams.all)),
   ];
 

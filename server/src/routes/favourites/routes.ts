@@ -5,7 +5,7 @@ import { HttpError } from '../../errors.js';
 import { requestStartAlertCheck } from '../../notifications/fanOut.js';
 import type { Api } from '../api.js';
 import { acceptFollowChange } from '../followChanges.js';
-import { getSession } from '../personalScope.js';
+import { getSession } from '../sessionHooks.js';
 import { createPageSchema, errorResponses } from '../schemas.js';
 import {
   countOtherFavourites,

@@ -2,8 +2,9 @@ import { z } from 'zod';
 import { leagueSchema } from '../leagues/schemas.js';
 import { matchSchema } from '../matches/schemas.js';
 import { playerWithTeamSchema } from '../players/schemas.js';
-import { idSchema, timestampInputSchema, timestampSchema } from '../schemas.js';
+import { idSchema, timestampSchema } from '../schemas.js';
 import { teamSchema } from '../teams/schemas.js';
+import { timestampInputSchema } from '../timestampInput.js';
 
 export const favouriteChangeSchema = z
   .object({

@@ -1,10 +1,10 @@
 import { createContentCache } from '../../cache/contentCache.js';
 import type { Dependencies } from '../../dependencies.js';
+import type { FavouriteIds } from '../favourites/favouriteIds.js';
 import { listLiveMatches, listNextMatches, listResults, type MatchScope } from '../matches/queries.js';
 import type { Match } from '../matches/schemas.js';
 import { listRelatedNews, RELATED_NEWS_COUNT } from '../news/queries.js';
 import type { NewsItem } from '../news/schemas.js';
-import type { FavouriteIds } from './favouriteIds.js';
 import { createFragmentList, mergeFragments, type Fragment, type FragmentList } from './fragments.js';
 import { HOME_MATCH_COUNT, type Home } from './schemas.js';
 

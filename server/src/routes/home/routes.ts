@@ -1,11 +1,11 @@
 import type { FastifyReply } from 'fastify';
-import { authenticateRequest } from '../../auth/sessions.js';
 import { sendPrivateJson } from '../../cache/conditionalResponse.js';
 import type { ResponseCache } from '../../cache/responseCache.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { Api } from '../api.js';
+import { findFavouriteIds } from '../favourites/favouriteIds.js';
 import { errorResponses } from '../schemas.js';
-import { findFavouriteIds } from './favouriteIds.js';
+import { findSession } from '../sessionHooks.js';
 import { computeSectionsEtag, serializeSections } from './fragments.js';
 import { loadGuestHome } from './guestHome.js';
 import { createPersonalHomeLoader } from './personalHome.js';
@@ -19,10 +19,9 @@ export function registerHomeRoutes(app: Api, dependencies: Dependencies, cache: 
     return cache.sendJson(reply, () => loadGuestHome(pool, clock.now()));
   }
 
-  async function sendUserHome(reply: FastifyReply): Promise<void> {
-    const session = await authenticateRequest(dependencies, reply.request);
-    const favourites = session && (await findFavouriteIds(pool, session.userId));
-    if (!favourites || Object.values(favourites).every(ids => ids.length === 0)) return sendGuestHome(reply);
+  async function sendUserHome(reply: FastifyReply, userId: string): Promise<void> {
+    const favourites = await findFavouriteIds(pool, userId);
+    if (Object.values(favourites).every(ids => ids.length === 0)) return sendGuestHome(reply);
 
     const sections = await loadPersonalHome(favourites);
     sendPrivateJson(reply, computeSectionsEtag(sections), () => serializeSections(sections));
@@ -38,7 +37,9 @@ export function registerHomeRoutes(app: Api, dependencies: Dependencies, cache: 
         response: { 200: homeSchema, ...errorResponses },
       },
     },
-    (request, reply) =>
-      request.headers.authorization === undefined ? sendGuestHome(reply) : sendUserHome(reply),
+    (request, reply) => {
+      const session = findSession(request);
+      return session ? sendUserHome(reply, session.userId) : sendGuestHome(reply);
+    },
   );
 }

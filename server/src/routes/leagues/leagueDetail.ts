@@ -1,6 +1,6 @@
 import type { Queryable } from '../../db/pool.js';
 import { createNotFoundError } from '../../errors.js';
-import { listLiveMatches, listMatchPage } from '../matches/queries.js';
+import { getOverdueThreshold, listLiveMatches, listMatches, listMatchPage } from '../matches/queries.js';
 import type { Match } from '../matches/schemas.js';
 import type { Page } from '../paging.js';
 import { findSplitStandings, listStageTables } from '../standings/queries.js';
@@ -8,6 +8,7 @@ import type { LeagueDetail } from './detailSchemas.js';
 import { findLeague, listBrackets, listSplits } from './queries.js';
 
 const PAGE_SIZE = 20;
+const MAX_POSTPONED_COUNT = 100;
 
 type SplitContent = Pick<LeagueDetail, 'standings' | 'stageTables' | 'results' | 'upcoming' | 'brackets'>;
 
@@ -19,27 +20,42 @@ const EMPTY_SPLIT_CONTENT: SplitContent = {
   brackets: [],
 };
 
-/** A live match leads the page even when postponed or overdue matches fill it, and a later page may repeat it. */
-async function listUpcomingPage(db: Queryable, splitId: string): Promise<Page<Match>> {
-  const [liveMatches, page] = await Promise.all([
+/**
+ * Live matches, then postponed ones whatever their date, then scheduled ones that are not overdue.
+ * The cursor lies after the overdue matches, so later pages have none; they may repeat a live match.
+ */
+async function listUpcomingPage(db: Queryable, splitId: string, now: Date): Promise<Page<Match>> {
+  const overdueThreshold = getOverdueThreshold(now);
+  const [liveMatches, postponedMatches, page] = await Promise.all([
     listLiveMatches(db, { splitId }),
-    listMatchPage(db, { splitId, statuses: ['scheduled', 'postponed'], limit: PAGE_SIZE }),
+    listMatches(db, { splitId, statuses: ['postponed'], to: overdueThreshold, limit: MAX_POSTPONED_COUNT }),
+    listMatchPage(db, {
+      splitId,
+      statuses: ['scheduled', 'postponed'],
+      from: overdueThreshold,
+      limit: PAGE_SIZE,
+    }),
   ]);
-  return { ...page, items: [...liveMatches, ...page.items] };
+  return { ...page, items: [...liveMatches, ...postponedMatches, ...page.items] };
 }
 
-async function loadSplitContent(db: Queryable, splitId: string): Promise<SplitContent> {
+async function loadSplitContent(db: Queryable, splitId: string, now: Date): Promise<SplitContent> {
   const [standings, stageTables, results, upcoming, brackets] = await Promise.all([
     findSplitStandings(db, splitId),
     listStageTables(db, splitId),
     listMatchPage(db, { splitId, statuses: ['completed'], order: 'desc', limit: PAGE_SIZE }),
-    listUpcomingPage(db, splitId),
+    listUpcomingPage(db, splitId, now),
     listBrackets(db, splitId),
   ]);
   return { standings: standings ?? [], stageTables, results, upcoming, brackets };
 }
 
-export async function loadLeagueDetail(db: Queryable, id: string, splitId?: string): Promise<LeagueDetail> {
+export async function loadLeagueDetail(
+  db: Queryable,
+  id: string,
+  splitId: string | undefined,
+  now: Date,
+): Promise<LeagueDetail> {
   const league = await findLeague(db, id);
   if (!league) throw createNotFoundError('league', id);
 
@@ -52,6 +68,6 @@ export async function loadLeagueDetail(db: Queryable, id: string, splitId?: stri
     ...league,
     splits,
     split,
-    ...(split ? await loadSplitContent(db, split.id) : EMPTY_SPLIT_CONTENT),
+    ...(split ? await loadSplitContent(db, split.id, now) : EMPTY_SPLIT_CONTENT),
   };
 }

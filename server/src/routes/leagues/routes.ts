@@ -38,6 +38,6 @@ export function registerLeagueRoutes(app: Api, { pool, clock }: Dependencies, ca
       },
     },
     ({ params, query }, reply) =>
-      cache.sendJson(reply, () => loadLeagueDetail(pool, params.id, query.splitId)),
+      cache.sendJson(reply, () => loadLeagueDetail(pool, params.id, query.splitId, clock.now())),
   );
 }

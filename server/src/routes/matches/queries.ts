@@ -1,12 +1,13 @@
 import { createConditions } from '../../db/conditions.js';
 import { buildMatchJson } from '../../db/contentJson.js';
 import { selectValues, type Queryable } from '../../db/pool.js';
+import { addMilliseconds, HOUR_MS } from '../../time.js';
 import { createPage, encodeTimeCursor, type Page, type TimeCursor } from '../paging.js';
 import type { FormResult } from '../standings/schemas.js';
 import type { Match } from './schemas.js';
 
 /** A scheduled match stops counting as a next match this long after its start time. */
-const OVERDUE_AFTER_MS = 6 * 60 * 60 * 1000;
+const OVERDUE_AFTER_MS = 6 * HOUR_MS;
 const MAX_LIVE_MATCH_COUNT = 50;
 
 /** The matches of any of these teams, TBD opponents included, or of any of these leagues. */
@@ -70,7 +71,7 @@ export function listLiveMatches(db: Queryable, filter?: Partial<MatchFilter>): P
 }
 
 export function getOverdueThreshold(now: Date): Date {
-  return new Date(now.getTime() - OVERDUE_AFTER_MS);
+  return addMilliseconds(now, -OVERDUE_AFTER_MS);
 }
 
 export function listNextMatches(db: Queryable, now: Date, filter: MatchFilter): Promise<Match[]> {

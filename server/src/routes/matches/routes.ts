@@ -1,26 +1,20 @@
 import type { FastifyReply } from 'fastify';
-import { authenticateRequest, createInvalidSessionError } from '../../auth/sessions.js';
+import { createInvalidSessionError } from '../../auth/sessions.js';
 import { computeEtag, sendPrivateJson } from '../../cache/conditionalResponse.js';
 import type { ResponseCache } from '../../cache/responseCache.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { Api } from '../api.js';
-import { findFavouriteIds } from '../home/favouriteIds.js';
+import { findFavouriteIds } from '../favourites/favouriteIds.js';
 import { createPageSchema, errorResponses, idParamsSchema } from '../schemas.js';
+import { findSession } from '../sessionHooks.js';
 import { loadMatchDetail } from './matchDetail.js';
 import { listMatchPage, type MatchFilter } from './queries.js';
 import { matchDetailSchema, matchListQuerySchema, matchSchema } from './schemas.js';
 
-export function registerMatchRoutes(app: Api, dependencies: Dependencies, cache: ResponseCache): void {
-  const { pool } = dependencies;
-
-  async function sendUserMatches(
-    reply: FastifyReply,
-    filter: MatchFilter,
-    isFavouritesOnly: boolean,
-  ): Promise<void> {
-    const session = await authenticateRequest(dependencies, reply.request);
+export function registerMatchRoutes(app: Api, { pool }: Dependencies, cache: ResponseCache): void {
+  async function sendFavouriteMatches(reply: FastifyReply, filter: MatchFilter): Promise<void> {
+    const session = findSession(reply.request);
     if (!session) throw createInvalidSessionError();
-    if (!isFavouritesOnly) return cache.sendJson(reply, () => listMatchPage(pool, filter));
 
     const { teamIds, playerTeamIds, leagueIds } = await findFavouriteIds(pool, session.userId);
     const scope = { teamIds: [...teamIds, ...playerTeamIds], leagueIds };
@@ -39,11 +33,11 @@ export function registerMatchRoutes(app: Api, dependencies: Dependencies, cache:
         response: { 200: createPageSchema(matchSchema), ...errorResponses },
       },
     },
-    ({ query, headers }, reply) => {
+    ({ query }, reply) => {
       const { league, team, status, favourites, ...rest } = query;
       const filter = { ...rest, leagueIds: league, opponentIds: team ? [team] : [], statuses: status };
-      return favourites === 'true' || headers.authorization !== undefined
-        ? sendUserMatches(reply, filter, favourites === 'true')
+      return favourites === 'true'
+        ? sendFavouriteMatches(reply, filter)
         : cache.sendJson(reply, () => listMatchPage(pool, filter));
     },
   );

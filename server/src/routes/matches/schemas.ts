@@ -2,9 +2,10 @@ import { z } from 'zod';
 import { leagueIdListSchema, leagueSummarySchema } from '../leagues/schemas.js';
 import { createLimitSchema, timeCursorSchema } from '../paging.js';
 import { playerSchema } from '../players/schemas.js';
-import { createEnumListSchema, idSchema, timestampInputSchema, timestampSchema } from '../schemas.js';
+import { createEnumListSchema, idSchema, timestampSchema } from '../schemas.js';
 import { formSchema, standingRowSchema } from '../standings/schemas.js';
 import { teamSchema } from '../teams/schemas.js';
+import { timestampInputSchema } from '../timestampInput.js';
 
 const MATCH_STATUSES = ['scheduled', 'live', 'completed', 'postponed', 'cancelled'] as const;
 

@@ -2,7 +2,7 @@ import { withUserLock } from '../../auth/sessions.js';
 import type { Dependencies } from '../../dependencies.js';
 import { requestStartAlertCheck } from '../../notifications/fanOut.js';
 import type { Api } from '../api.js';
-import { getSession } from '../personalScope.js';
+import { getSession } from '../sessionHooks.js';
 import { errorResponses } from '../schemas.js';
 import { getNotificationPrefs, upsertNotificationPrefs } from './queries.js';
 import { notificationPrefsSchema, prefsChangeSchema } from './schemas.js';

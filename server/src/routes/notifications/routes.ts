@@ -1,7 +1,7 @@
 import type { Dependencies } from '../../dependencies.js';
 import { listSessionMessages } from '../../notifications/messages.js';
 import type { Api } from '../api.js';
-import { getSession } from '../personalScope.js';
+import { getSession } from '../sessionHooks.js';
 import { createPageSchema, errorResponses } from '../schemas.js';
 import { listScheduledAlerts } from './queries.js';
 import { pushMessageSchema, scheduledAlertSchema } from './schemas.js';

@@ -1,24 +1,13 @@
-import { z } from 'zod';
 import type { Queryable } from '../../db/pool.js';
 import { createNotFoundError } from '../../errors.js';
 import { listLiveMatches, listResults } from '../matches/queries.js';
-import { matchSchema, type Match } from '../matches/schemas.js';
+import type { Match } from '../matches/schemas.js';
 import { listRelatedNews } from '../news/queries.js';
-import { newsItemSchema } from '../news/schemas.js';
 import { findCurrentStandingRow } from '../standings/queries.js';
-import { standingRowSchema } from '../standings/schemas.js';
+import type { PlayerDetail } from './detailSchemas.js';
 import { findPlayer } from './queries.js';
-import { playerWithTeamSchema } from './schemas.js';
 
 const RECENT_MATCH_COUNT = 12;
-
-export const playerDetailSchema = playerWithTeamSchema
-  .extend({
-    standing: standingRowSchema.nullable(),
-    recentMatches: z.array(matchSchema).describe("The team's live match, then its latest results"),
-    news: z.array(newsItemSchema),
-  })
-  .meta({ id: 'PlayerDetail' });
 
 async function listRecentMatches(db: Queryable, teamId: string): Promise<Match[]> {
   const filter = { scope: { teamIds: [teamId] }, limit: RECENT_MATCH_COUNT };
@@ -26,10 +15,7 @@ async function listRecentMatches(db: Queryable, teamId: string): Promise<Match[]
   return lists.flat().slice(0, RECENT_MATCH_COUNT);
 }
 
-export async function loadPlayerDetail(
-  db: Queryable,
-  id: string,
-): Promise<z.infer<typeof playerDetailSchema>> {
+export async function loadPlayerDetail(db: Queryable, id: string): Promise<PlayerDetail> {
   const player = await findPlayer(db, id);
   if (!player) throw createNotFoundError('player', id);
 

@@ -2,7 +2,8 @@ import type { ResponseCache } from '../../cache/responseCache.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { Api } from '../api.js';
 import { errorResponses, idParamsSchema } from '../schemas.js';
-import { loadPlayerDetail, playerDetailSchema } from './playerDetail.js';
+import { playerDetailSchema } from './detailSchemas.js';
+import { loadPlayerDetail } from './playerDetail.js';
 
 export function registerPlayerRoutes(app: Api, { pool }: Dependencies, cache: ResponseCache): void {
   app.get(

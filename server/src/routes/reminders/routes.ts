@@ -4,7 +4,7 @@ import type { Dependencies } from '../../dependencies.js';
 import { requestStartAlertCheck } from '../../notifications/fanOut.js';
 import type { Api } from '../api.js';
 import { acceptFollowChange } from '../followChanges.js';
-import { getSession } from '../personalScope.js';
+import { getSession } from '../sessionHooks.js';
 import { createPageSchema, errorResponses } from '../schemas.js';
 import { deleteReminder, hasReminder, insertReminder, listReminders } from './queries.js';
 import { reminderChangeSchema, reminderSchema, reminderStateSchema, type ReminderChange } from './schemas.js';

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { idSchema, timestampInputSchema } from '../schemas.js';
+import { idSchema } from '../schemas.js';
+import { timestampInputSchema } from '../timestampInput.js';
 
 export const reminderSchema = z
   .object({ userId: z.string(), matchId: z.string() })

@@ -5,9 +5,10 @@ import type { Api } from '../api.js';
 import { leagueIdListSchema } from '../leagues/schemas.js';
 import { createLimitSchema } from '../paging.js';
 import { createPageSchema, errorResponses, idParamsSchema, idSchema } from '../schemas.js';
+import { teamDetailSchema } from './detailSchemas.js';
 import { listTeamPage } from './queries.js';
 import { teamSchema } from './schemas.js';
-import { loadTeamDetail, teamDetailSchema } from './teamDetail.js';
+import { loadTeamDetail } from './teamDetail.js';
 
 export function registerTeamRoutes(app: Api, { pool, clock }: Dependencies, cache: ResponseCache): void {
   app.get(

@@ -1,13 +1,9 @@
 import type { FastifyRequest } from 'fastify';
-import { z } from 'zod';
 import { authenticateRequest, createInvalidSessionError, type UserSession } from '../auth/sessions.js';
 import type { Dependencies } from '../dependencies.js';
 import type { Api } from './api.js';
-import { errorResponses } from './schemas.js';
 
 const SESSION_DECORATOR = 'userSession';
-
-export const noContentResponses = { 204: z.null().describe('Done'), ...errorResponses };
 
 /** Makes every route of `scope` answer 401 without a valid session, before its input is read. */
 export function requireSession(scope: Api, dependencies: Dependencies): void {
@@ -20,6 +16,19 @@ export function requireSession(scope: Api, dependencies: Dependencies): void {
     if (!session) throw createInvalidSessionError();
     request.setDecorator(SESSION_DECORATOR, session);
   });
+}
+
+/** Lets guests use the routes of `scope`, and answers 401 to an invalid token. */
+export function acceptSession(scope: Api, dependencies: Dependencies): void {
+  scope.decorateRequest(SESSION_DECORATOR, null);
+  scope.addHook('preValidation', async request => {
+    request.setDecorator(SESSION_DECORATOR, await authenticateRequest(dependencies, request));
+  });
+}
+
+/** For the routes under `acceptSession`. Null for a guest. */
+export function findSession(request: FastifyRequest): UserSession | null {
+  return request.getDecorator<UserSession | null>(SESSION_DECORATOR);
 }
 
 /** Throws for a route outside the scope of `requireSession`. */

@@ -4,11 +4,10 @@ import { recordMatchEvents } from '../../src/notifications/events.js';
 import { fanOutNext } from '../../src/notifications/fanOut.js';
 import { streamPushDelivery, type PushBatch } from '../../src/notifications/pushDelivery.js';
 import { pushNextBatch } from '../../src/notifications/pushOutbox.js';
+import { MINUTE_MS } from '../../src/time.js';
 import { signUpClient } from './accounts.js';
 import { insertMatch, insertPlayer, insertTeam } from './rows.js';
 import { createTestApp, TEST_NOW } from './testApp.js';
-
-export const MINUTE_MS = 60_000;
 
 export function getTimeAfter(minutes: number) {
   return new Date(TEST_NOW.getTime() + minutes * MINUTE_MS).toISOString();
@@ -55,7 +54,7 @@ async function updateMatch(db: Queryable, id: string, columns: object, now: Date
  * The LEC match "m1" of "wolves" (with the player "fenrir") against "ravens" starts in two hours.
  * The LCK team "tigers" (with "stripe") is not involved. `fan` has a device and follows nothing.
  */
-export async function createNotificationScene() {
+export async function createNotificationFixture() {
   const batches: PushBatch[] = [];
   const pushDelivery = {
     async send(batch: PushBatch, db: Queryable) {
@@ -96,4 +95,4 @@ export async function createNotificationScene() {
   };
 }
 
-export type NotificationScene = Awaited<ReturnType<typeof createNotificationScene>>;
+export type NotificationFixture = Awaited<ReturnType<typeof createNotificationFixture>>;

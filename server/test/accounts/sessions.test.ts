@@ -1,0 +1,41 @@
+import { describe, expect, it } from 'vitest';
+import { DAY_MS } from '../../src/time.js';
+import { logInClient, signUpClient } from '../support/accounts.js';
+import { createTestApp, TEST_NOW } from '../support/testApp.js';
+
+describe('sessions', () => {
+  it('ends only the calling session on logout', async () => {
+    const { app } = await createTestApp();
+    const phone = await signUpClient(app);
+    const tablet = await logInClient(app);
+
+    const response = await phone.post('/auth/logout');
+
+    expect([response.statusCode, response.body]).toEqual([204, '']);
+    expect((await phone.get('/account')).statusCode).toBe(401);
+    expect((await tablet.get('/account')).statusCode).toBe(200);
+  });
+
+  it('stays valid for more than 90 days while it is used', async () => {
+    const { app, clock } = await createTestApp();
+    const fan = await signUpClient(app);
+    clock.advance(89 * DAY_MS);
+    await fan.get('/account');
+
+    clock.advance(89 * DAY_MS);
+
+    expect((await fan.get('/account')).statusCode).toBe(200);
+  });
+
+  it('writes nothing for a request on the day of the last use', async () => {
+    const { app, pool, clock } = await createTestApp();
+    const fan = await signUpClient(app);
+
+    clock.advance(DAY_MS - 1);
+    await fan.get('/account');
+
+    expect((await pool.query('select last_used_at from sessions')).rows).toEqual([
+      { last_used_at: TEST_NOW },
+    ]);
+  });
+});
