@@ -58,7 +58,7 @@ export const CONTENT_SCENES: Scene[] = [
   createScene('home-no-favourites', 'newFan', '/'),
   createScene('home-spoilers', 'spoilerFreeFan', '/'),
   createScene('calendar', 'fan', '/calendar'),
-  createScene('calendar-one-day', 'guest', '/calendar', t => [t('common.time.tomorrow')]),
+  createScene('calendar-one-day', 'guest', '/calendar', t => [t('time.tomorrow')]),
   createScene('calendar-date-picker', 'guest', '/calendar', t => [t('calendar.pickDate')]),
   createScene('calendar-team-picker', 'guest', '/calendar', t => [t('calendar.allTeams')]),
   createScene('calendar-empty', 'newFan', '/calendar', t => [t('calendar.favouritesOnly')]),
