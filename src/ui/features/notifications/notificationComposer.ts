@@ -6,7 +6,7 @@ import { concealMatch, isNewsHidden, type ShownMatch, type SpoilerSettings } fro
 import type { Match, NewsItem, PlayerWithTeam, PushMessage } from '@domain/types';
 import type { LocalNotification } from '@platform/pushChannel';
 import { joinDetails } from '@ui/shared/i18n/joinDetails';
-import { getMatchTitle, getStageText, getTeamText } from '@ui/shared/match/matchText';
+import { describeStage, getMatchTitle, getTeamText } from '@ui/shared/match/matchText';
 import type { TimeFormatter } from '@ui/shared/time/timeFormatter';
 
 type Content = Omit<LocalNotification, 'id'>;
@@ -46,7 +46,7 @@ export function createNotificationComposer({
       'match-result': describeResult(match),
       'match-cancelled': t('notifications.text.cancelled'),
     };
-    const competition = joinDetails(match.league.code, getStageText(match));
+    const competition = joinDetails(match.league.code, describeStage(t, match.stage, match.round));
     return {
       category: event === 'match-result' ? 'match-result' : 'match-start',
       title: match.areTeamsHidden ? competition : getMatchTitle(t, match),

@@ -3,7 +3,7 @@ import { use, useState, type ReactElement, type ReactNode, type Ref } from 'reac
 import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 
 import { createStylesHook, useTheme } from '../theme/theme';
-import { radii, spacing, textStyles, TOUCH_SIZE } from '../theme/tokens';
+import { maxFontScales, radii, spacing, textStyles, TOUCH_SIZE } from '../theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { InlineError } from './InlineError';
 import { IsInSheetContext } from './Sheet';
@@ -58,7 +58,7 @@ export function TextField({
           // Android draws this colour opaque behind selected text, so it keeps its theme's accent.
           selectionColor={Platform.OS === 'android' ? undefined : colors.primary}
           keyboardAppearance={scheme}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={maxFontScales.reading}
           onFocus={() => setIsFocused(true)}
           onBlur={event => {
             setIsFocused(false);
