@@ -49,6 +49,19 @@ describe('match', () => {
     expect(match.games).toHaveLength(2);
   });
 
+  it.each([
+    [1, [1], 'completed'],
+    [3, [1], 'live'],
+    [3, [2, 1, 2], 'completed'],
+    [5, [1, 1], 'live'],
+    [5, [1, 1, 1], 'completed'],
+  ])(
+    'maps a running best-of-%i with the game winners %j to %s',
+    (number_of_games, gameWinnerIds, expected) => {
+      expect(mapMatchRecord({ status: 'running', number_of_games, gameWinnerIds }).status).toBe(expected);
+    },
+  );
+
   it.each(['canceled', 'finished'])('maps a %s forfeit to a result without games', status => {
     const match = mapMatchRecord({ status, forfeit: true, winner_id: 2, number_of_games: 5 });
 

@@ -151,6 +151,22 @@ describe('GET /home with a bearer', () => {
     expect(listIds(home.nextMatches)).toEqual(ids.slice(0, 10));
   });
 
+  it.each([{}, { team: ['wolves', 'owls'] }])(
+    'keeps the latest 5 news items for the favourites %j',
+    async favourites => {
+      const { app, pool } = await createTestApp();
+      const teams = ['wolves', 'owls'];
+      await insertTeams(pool, teams);
+      const ids = await insertMany(7, index =>
+        insertNews(pool, { teamIds: [teams[index % 2]], published_at: `2027-01-1${index}T00:00:00Z` }),
+      );
+
+      const home = await getJson(app, '/home', await insertFan(pool, favourites));
+
+      expect(listIds(home.news)).toEqual(ids.slice(-5).toReversed());
+    },
+  );
+
   it('gives concurrent users each their own lists', async () => {
     const { app, pool } = await createContent();
     const fans = [await insertFan(pool, { team: ['tigers'] }), await insertFan(pool, { team: ['owls'] })];

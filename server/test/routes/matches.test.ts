@@ -115,6 +115,13 @@ describe('GET /matches', () => {
     expect(listIds(items)).toEqual(expectedIds);
   });
 
+  it.each(['team_a_id', 'team_b_id'])('leaves a TBD match out of the filter for its %s', async column => {
+    const { app, pool } = await createTestApp();
+    await insertMatch(pool, { [column]: await insertTeam(pool, { id: 'wolves' }) });
+
+    expect((await getJson(app, '/matches?team=wolves')).items).toEqual([]);
+  });
+
   it.each([
     ['asc', ['m0', 'm1'], ['m2', 'm3']],
     ['desc', ['m3', 'm2'], ['m1', 'm0']],
