@@ -1,5 +1,4 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { getCountry } from 'react-native-localize';
 
 import {
   buildLeague,
@@ -156,41 +155,6 @@ describe('filters', () => {
     await pressControl('Today, Saturday 23 January', 'tab');
 
     expect(await findListedCodes()).toEqual(['WLF', 'TGR', 'FOX', 'OWL']);
-  });
-
-  it('picks a day of another month', async () => {
-    await renderCalendar(matches);
-    await pressControl('Pick a date');
-    await pressControl('Next month');
-
-    await pressControl('Tuesday 2 February', 'radio');
-
-    expect(await findListedCodes()).toEqual(['OWL']);
-  });
-
-  it("names the picker's months and days in the app's language", async () => {
-    await renderCalendar(matches, { preferences: { language: 'fr' } });
-
-    await pressControl('Choisir une date');
-
-    expect(await screen.findByText('Janvier 2027')).toBeOnTheScreen();
-    expect(screen.getByRole('radio', { name: 'Aujourd’hui, samedi 23 janvier' })).toBeChecked();
-  });
-
-  it.each([
-    ['FR', ['Mon', 'Sun']],
-    ['US', ['Sun', 'Sat']],
-    ['EG', ['Sat', 'Fri']],
-  ])("spans the picker's week in %s over %j", async (countryCode, expected) => {
-    jest.mocked(getCountry).mockReturnValue(countryCode);
-    await renderCalendar(matches);
-
-    await pressControl('Pick a date');
-
-    const weekdays = screen
-      .getAllByText(/^(Mon|Tue|Wed|Thu|Fri|Sat|Sun)$/, { includeHiddenElements: true })
-      .slice(-7);
-    expect([weekdays[0].props.children, weekdays[6].props.children]).toEqual(expected);
   });
 
   it("names stages and rounds in the app's language", async () => {

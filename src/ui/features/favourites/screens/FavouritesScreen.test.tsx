@@ -99,10 +99,17 @@ it('opens a profile', async () => {
   expect(app.api.getRequests('GET /teams/wolves')).toHaveLength(1);
 });
 
+it('shows the empty state of a tab', async () => {
+  await renderFavourites([]);
+
+  await pressControl('Leagues, 0', 'tab');
+
+  expect(screen.getByText('No leagues yet')).toBeOnTheScreen();
+});
+
 it('leads from an empty tab to where favourites are added', async () => {
   await renderFavourites([]);
   await pressControl('Leagues, 0', 'tab');
-  expect(screen.getByText('No leagues yet')).toBeOnTheScreen();
 
   await pressControl('Add leagues');
 

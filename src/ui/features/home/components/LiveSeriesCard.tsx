@@ -102,7 +102,7 @@ function LiveTeam({ match, team }: { match: ShownMatch; team: Team | null }): Re
 }
 
 const styles = StyleSheet.create({
-  body: { flex: 1, gap: spacing.md, padding: spacing.md },
+  body: { flex: 1, justifyContent: 'space-between', gap: spacing.md, padding: spacing.md },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   stage: { flex: 1 },
   teams: { flexDirection: 'row' },

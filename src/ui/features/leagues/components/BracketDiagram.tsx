@@ -92,7 +92,7 @@ export function BracketDiagram({ layout }: { layout: BracketLayout }): ReactElem
               </Text>
               {match.status === 'live' && (
                 <Text {...caption} color="live">
-                  {t('common.phase.live')}
+                  {t('common.phase.liveShort')}
                 </Text>
               )}
             </View>

@@ -28,6 +28,7 @@ it.each([
     buildSeries('completed', ['wolves', 'ravens', 'ravens']),
   ],
   ['forfeits', { status: 'completed', scoreA: 2, isForfeit: true }, { status: 'completed', scoreB: 2 }],
+  ['table positions', {}, {}],
   ['live scores', buildSeries('live', ['wolves']), buildSeries('live', ['ravens', 'wolves'])],
   [
     'finalists',
@@ -39,6 +40,12 @@ it.each([
   const loss = await renderContent({ ...lost, ...second });
 
   expect(win).toBe(loss);
+});
+
+it('has no Share button while the teams are hidden', async () => {
+  await renderMatch({ previousMatchIds }, options);
+
+  expect(screen.queryByRole('button', { name: 'Share' })).not.toBeOnTheScreen();
 });
 
 it('reveals the score and the games on a tap', async () => {
