@@ -78,7 +78,13 @@ export const CONTENT_SCENES: Scene[] = [
   { name: 'stream-failed', show: context => showStream(context, 'broken') },
   createScene('leagues', 'fan', '/leagues'),
   createScene('league-standings', 'fan', '/leagues/lec'),
-  createScene('league-groups', 'guest', '/leagues/lpl', () => ['Group A']),
+  {
+    name: 'league-groups',
+    async show({ page, open }) {
+      await open('/leagues/lpl');
+      await page.getByRole('radio').last().click();
+    },
+  },
   createScene('league-results', 'guest', '/leagues/lec', t => [t('leagues.tabs.results')]),
   createScene('league-upcoming', 'guest', '/leagues/lck', t => [t('leagues.tabs.upcoming')]),
   createScene('league-playoffs', 'guest', '/leagues/lcp', t => [t('leagues.tabs.playoffs')]),

@@ -37,7 +37,7 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   page: async ({ page }, provide) => {
     await provide(page);
     // A request that a route handler is still forwarding would fail the test while the page closes.
-    await page.unrouteAll({ behavior: 'ignoreErrors' });
+    if (!page.isClosed()) await page.unrouteAll({ behavior: 'ignoreErrors' });
   },
 
   context: async ({ context, stack }, provide) => {
