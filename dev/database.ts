@@ -30,7 +30,10 @@ export async function createDatabaseIfMissing(databaseUrl: string): Promise<void
   await runStatement(databaseUrl, 'select')
     .catch((error: pg.DatabaseError) => {
       if (error.code !== MISSING_DATABASE_CODE) throw error;
-      return runStatement(replaceDatabaseName(databaseUrl, 'postgres'), `create database ${name}`);
+      return runStatement(
+        replaceDatabaseName(databaseUrl, 'postgres'),
+        `create database ${name} template template0 encoding 'UTF8'`,
+      );
     })
     .catch((error: pg.DatabaseError) => {
       const reason = error.message || error.code;

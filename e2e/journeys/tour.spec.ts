@@ -11,8 +11,6 @@ const THIRD_PARTY_MESSAGE_PATTERNS = [
   /^Failed to load resource/,
   // FlashList's sticky headers ask for the native driver, which react-native-web lacks.
   /^Animated: `useNativeDriver` is not supported/,
-  // From findNodeHandle.web.ts in @gorhom/bottom-sheet, which phones do not run.
-  /^could not find scrollable ref!/,
 ];
 
 const test = baseTest.extend({
