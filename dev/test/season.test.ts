@@ -1,10 +1,13 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import fc from 'fast-check';
+import { listEditorialArticles } from '../feed/news/editorial';
+import { listMatchReports } from '../feed/news/matchReports';
 import { REGIONAL_LEAGUES } from '../feed/season/leagues';
 import { planRegionalSplit } from '../feed/season/regionalSplit';
 import { listLeagueTeams, PLAYERS, TEAMS } from '../feed/season/teams';
 import { DAY_MS, HOUR_MS } from '../feed/season/time';
+import { getMatchState } from '../feed/season/timeline';
 import { createFeedState, getMatch, listMatches } from '../feed/state';
 
 const anyTime = fc.integer({ min: Date.UTC(2026, 0), max: Date.UTC(2033, 0) });
@@ -105,6 +108,32 @@ describe('the generated season', () => {
           match => match.status === 'not_started' && ['WORLDS', 'MSI', 'FST'].includes(getLeagueCode(match)),
         ),
       ),
+    );
+  });
+
+  it('ends every LCK and LPL match within its split', () => {
+    const matches = ['LCK', 'LPL'].flatMap(code => {
+      const league = REGIONAL_LEAGUES.find(candidate => candidate.code === code);
+      return Array.from({ length: 42 }, (_, index) => planRegionalSplit(league, 36 + index).matches).flat();
+    });
+
+    const lateMatches = matches.filter(match =>
+      ['not_started', 'running', 'postponed'].includes(getMatchState(match, match.stage.split.endsAt).status),
+    );
+
+    assert.deepEqual(
+      lateMatches.map(match => match.id),
+      [],
+    );
+  });
+
+  it('lists the first editorial story among the six newest news items at any time', () => {
+    assertProperty(
+      fc.property(anyTime, time => {
+        const [story] = listEditorialArticles(time);
+        const reports = listMatchReports(listMatchesAt(time));
+        return reports.filter(report => report.publishedAt >= story.publishedAt).length < 6;
+      }),
     );
   });
 

@@ -1,18 +1,23 @@
 import { expect } from '@playwright/test';
-import { getButton, getTab, signIn, submitCredentials } from '../support/phone';
+import {
+  getButton,
+  getTab,
+  reinstallApp,
+  signIn,
+  submitCredentials,
+  waitForPutResponse,
+} from '../support/phone';
 import { createCredentials } from '../support/server';
 import { test } from '../support/test';
 
-test('a team starred at sign-up is still a favourite after a reinstall', async ({ page, context }) => {
+test('a team starred at sign-up is still a favourite after a reinstall', async ({ page }) => {
   const credentials = createCredentials();
   await page.goto('/');
   await getButton(page, 'Search').click();
   await page.getByRole('searchbox').fill('wolves');
   await getButton(page, 'Add Sample Wolves to favourites').click();
   await Promise.all([
-    page.waitForResponse(
-      response => response.url().endsWith('/favourites') && response.request().method() === 'PUT',
-    ),
+    waitForPutResponse(page, '/favourites'),
     submitCredentials(page, 'Create account', credentials),
   ]);
   await getButton(page, 'Back').click();
@@ -20,9 +25,7 @@ test('a team starred at sign-up is still a favourite after a reinstall', async (
   await expect(getTab(page, 'Teams, 1')).toBeVisible();
   await expect(getButton(page, /^Sample Wolves, /)).toBeVisible();
 
-  await page.close();
-  await context.setStorageState({ cookies: [], origins: [] });
-  const reinstalledPage = await context.newPage();
+  const reinstalledPage = await reinstallApp(page);
   await signIn(reinstalledPage, credentials);
   await reinstalledPage.goto('/favourites');
 

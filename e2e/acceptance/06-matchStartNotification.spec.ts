@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import { getTeamTarget } from '../../dev/accounts';
 import { addMatch } from '../../dev/feed/control/commands';
 import { MINUTE_MS } from '../../dev/feed/season/time';
-import { setNotificationPermission, signIn } from '../support/phone';
+import { setNotificationPermission, signIn, waitForPutResponse } from '../support/phone';
 import { createFan, createReferenceFan, listPushes, waitForIngest } from '../support/server';
 import { test } from '../support/test';
 
@@ -58,9 +58,7 @@ test('no push arrives with Match start switched off', async ({ page, stack }) =>
   const { eventKey, alertTime } = await addFavouriteMatch(stack);
   await openSettings(page, fan);
   await Promise.all([
-    page.waitForResponse(
-      response => response.url().endsWith('/notification-prefs') && response.request().method() === 'PUT',
-    ),
+    waitForPutResponse(page, '/notification-prefs'),
     page.getByRole('switch', { name: 'Match start' }).click(),
   ]);
 

@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { getPlayer } from '../../dev/feed/season/teams';
+import { getMiddayTimeZone } from '../support/browser';
 import {
   getButton,
   getText,
@@ -14,6 +15,9 @@ import { test } from '../support/test';
 
 const PLAYER_ID = String(getPlayer('Kestrel').id);
 
+// After local midnight, the offline banner also names the day of the last update.
+test.use({ timezoneId: getMiddayTimeZone() });
+
 test('offline, Standings shows the cached table under the banner', async ({ page, stack }) => {
   await page.goto('/leagues/lec');
   await waitForStoredText(page, '"standings"');
@@ -25,21 +29,31 @@ test('offline, Standings shows the cached table under the banner', async ({ page
   await expect(getButton(page, /Sample Wolves, won \d+, lost \d+/)).toBeVisible();
 });
 
-test('a player starred offline shows at once, survives a restart and syncs after reconnecting', async ({
-  page,
-  stack,
-}) => {
+async function starPlayerOffline(page, stack) {
   const fan = await createFan(stack);
   await signIn(page, fan);
   await page.goto(`/players/${PLAYER_ID}`);
   await waitForStoredText(page, '"handle":"Kestrel"');
   await goOffline(page, stack);
-
   await getButton(page, 'Add Kestrel to favourites').click();
   await expect(getButton(page, 'Remove Kestrel from favourites')).toBeVisible();
+  return fan;
+}
+
+test('a player starred offline is still starred after a restart', async ({ page, stack }) => {
+  await starPlayerOffline(page, stack);
+
   await page.reload();
+
   await expect(getButton(page, 'Remove Kestrel from favourites')).toBeVisible();
+});
+
+test('a star queued before a restart syncs after reconnecting', async ({ page, stack }) => {
+  const fan = await starPlayerOffline(page, stack);
+  await page.reload();
+  await expect(getText(page, OFFLINE_BANNER_PATTERN)).toBeVisible();
   expect(await listFavouriteIds(stack, fan)).toEqual([]);
+
   await goOnline(page, stack);
 
   await expect.poll(() => listFavouriteIds(stack, fan)).toEqual([PLAYER_ID]);

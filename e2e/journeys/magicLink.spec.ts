@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { getTeamTarget } from '../../dev/accounts';
-import { getButton, getText } from '../support/phone';
+import { getButton, getText, reinstallApp, waitForPutResponse } from '../support/phone';
 import { createCredentials } from '../support/server';
 import { test } from '../support/test';
 
@@ -26,22 +26,15 @@ async function openLink(page, link) {
 test('a sign-up link creates the account and completes the star that began it', async ({ page, stack }) => {
   const link = await requestSignUpLink(page, stack);
 
-  await Promise.all([
-    page.waitForResponse(
-      response => response.url().endsWith('/favourites') && response.request().method() === 'PUT',
-    ),
-    openLink(page, link),
-  ]);
+  await Promise.all([waitForPutResponse(page, '/favourites'), openLink(page, link)]);
 
   await page.goto('/favourites');
   await expect(getButton(page, /^Sample Wolves, /)).toBeVisible();
 });
 
-test('a link opened on another phone says to use the phone that asked', async ({ page, context, stack }) => {
+test('a link opened on another phone says to use the phone that asked', async ({ page, stack }) => {
   const link = await requestSignUpLink(page, stack);
-  await page.close();
-  await context.setStorageState({ cookies: [], origins: [] });
-  const otherPage = await context.newPage();
+  const otherPage = await reinstallApp(page);
 
   await openLink(otherPage, link);
 

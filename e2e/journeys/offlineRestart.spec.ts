@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { getMiddayTimeZone } from '../support/browser';
 import {
   getButton,
   getMatchRows,
@@ -9,6 +10,9 @@ import {
 } from '../support/phone';
 import { test } from '../support/test';
 import { CONTENT_SCREENS } from './contentScreens';
+
+// After local midnight, the offline banner also names the day of the last update.
+test.use({ timezoneId: getMiddayTimeZone() });
 
 for (const { name, parentPath, getLink, apiPathPattern, getContent } of CONTENT_SCREENS) {
   test(`${name} is readable after a restart with no connection`, async ({ page, stack }) => {

@@ -1,7 +1,11 @@
 import { expect } from '@playwright/test';
+import { getMiddayTimeZone } from '../support/browser';
 import { waitForContent } from '../support/phone';
 import { test } from '../support/test';
 import { CONTENT_SCREENS } from './contentScreens';
+
+// At local midnight, Calendar requests the new day.
+test.use({ timezoneId: getMiddayTimeZone() });
 
 for (const { name, parentPath, getLink, apiPathPattern, getContent } of CONTENT_SCREENS) {
   test(`${name} opens with one API request, images aside`, async ({ page, stack }) => {

@@ -43,13 +43,13 @@ test('a table is hidden until it is revealed', async ({ page }) => {
 });
 
 test('a finished bracket does not tell who reached the final', async ({ page }) => {
-  await page.goto('/leagues/lec');
+  await page.goto('/leagues/lck');
   await getButton(page, /^Split: /).click();
   await page.getByRole('radio').last().click();
 
   await getTab(page, 'Playoffs').click();
 
-  await expect(getButton(page, /^Grand final, Hidden vs Hidden, LEC, Completed, score hidden/)).toBeVisible();
+  await expect(getButton(page, /^Grand final, Hidden vs Hidden, LCK, Completed, score hidden/)).toBeVisible();
 });
 
 test('result and highlight headlines are hidden', async ({ page }) => {

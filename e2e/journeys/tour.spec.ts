@@ -2,7 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 import { expect, test as baseTest } from '@playwright/test';
 import { SCENES } from '../scenes/allScenes';
 import { createScenePage } from '../scenes/scene';
-import { prepareShowcase } from '../scenes/showcase';
+import { prepareSceneFixtures } from '../scenes/fixtures';
 import { startStack } from '../support/stack';
 
 const MIN_TARGET_SIZE = 44;
@@ -14,10 +14,10 @@ const THIRD_PARTY_MESSAGE_PATTERNS = [
 ];
 
 const test = baseTest.extend({
-  showcase: [
+  sceneFixtures: [
     async ({ browser }, provide) => {
       const stack = await startStack();
-      await prepareShowcase(browser, stack).then(provide).finally(stack.stop);
+      await prepareSceneFixtures(browser, stack).then(provide).finally(stack.stop);
     },
     { scope: 'worker', timeout: 180_000 },
   ],
@@ -29,9 +29,9 @@ function recordActivity(page) {
   const activity = { messages: [], origins: new Set() };
   page.on('pageerror', error => activity.messages.push(error.message));
   page.on('console', message => {
-    const isProblem = ['error', 'warning'].includes(message.type());
-    const isOurs = !THIRD_PARTY_MESSAGE_PATTERNS.some(pattern => pattern.test(message.text()));
-    if (isProblem && isOurs) activity.messages.push(message.text());
+    const isWarningOrError = ['error', 'warning'].includes(message.type());
+    const isThirdParty = THIRD_PARTY_MESSAGE_PATTERNS.some(pattern => pattern.test(message.text()));
+    if (isWarningOrError && !isThirdParty) activity.messages.push(message.text());
   });
   page.on('request', request => {
     // The stream page, in its own frame, is the one place that may contact Twitch.
@@ -73,9 +73,9 @@ for (const [index, scene] of SCENES.entries()) {
 
   test(`${scene.name} (${colorScheme}) is accessible, logs nothing and contacts only the API`, async ({
     browser,
-    showcase,
+    sceneFixtures,
   }) => {
-    const sceneContext = await createScenePage(browser, showcase, scene, 'en', { colorScheme });
+    const sceneContext = await createScenePage(browser, sceneFixtures, scene, 'en', { colorScheme });
     const { page, stack } = sceneContext;
     const activity = recordActivity(page);
 

@@ -3,8 +3,8 @@ import { getButton } from '../support/phone';
 import { createCredentials } from '../support/server';
 import { createScene, type Scene, type SceneContext } from './scene';
 
-async function submitEmail({ page, open, t }: SceneContext, buttonLabel: string): Promise<void> {
-  await open('/account');
+async function submitEmail({ page, openPath, t }: SceneContext, buttonLabel: string): Promise<void> {
+  await openPath('/account');
   await page.getByRole('textbox', { name: t('auth.email'), exact: true }).fill(createCredentials().email);
   await page.getByLabel(t('auth.password'), { exact: true }).fill(TEST_LOGIN.password);
   await getButton(page, buttonLabel).click();
@@ -47,9 +47,9 @@ export const ACCOUNT_SCENES: Scene[] = [
   {
     name: 'notifications-blocked',
     viewer: 'fan',
-    async show({ page, open }) {
+    async show({ page, openPath }) {
       await page.addInitScript(() => localStorage.setItem('preview:permission', 'denied'));
-      await open('/account/notifications');
+      await openPath('/account/notifications');
     },
   },
 ];

@@ -1,53 +1,42 @@
 import { getPlayer, getTeam } from '../../dev/feed/season/teams';
 import type { FeedState } from '../../dev/feed/state';
+import { MATCH_NAMES } from './fixtures';
 import { createScene, type Scene, type SceneContext } from './scene';
-
-const MATCH_NAMES = [
-  'live',
-  'upNext',
-  'scheduled',
-  'completed',
-  'postponed',
-  'cancelled',
-  'forfeit',
-  'undecided',
-] as const;
 
 function getTeamPath(code: string): string {
   return `/teams/${getTeam(code).id}`;
 }
 
-/** Opens a tab of the league's oldest split, which is always complete. */
-async function showPastSplit(
-  { page, t, open, tap }: SceneContext,
+/** Opens the bracket of the league's oldest split. In LCK and LPL, that split is complete at any time. */
+async function showPastBracket(
+  { page, t, openPath, tapControl }: SceneContext,
   leagueId: string,
-  tab: 'standings' | 'playoffs',
 ): Promise<void> {
-  await open(`/leagues/${leagueId}`);
-  await tap(t('leagues.split.label', { name: '' }));
+  await openPath(`/leagues/${leagueId}`);
+  await tapControl(t('leagues.split.label', { name: '' }));
   await page
     .getByRole('radiogroup', { name: t('leagues.split.title') })
     .getByRole('radio')
     .last()
     .click();
-  await tap(t(`leagues.tabs.${tab}`));
+  await tapControl(t('leagues.tabs.playoffs'));
 }
 
 async function showStream(
-  { stack, matches, open, tap, t }: SceneContext,
+  { stack, matches, openPath, tapControl, t }: SceneContext,
   mode: FeedState['twitchMode'],
 ): Promise<void> {
   stack.feed.twitchMode = mode;
-  await open(`/matches/${matches.live.id}`);
-  await tap(t('match.watch'));
+  await openPath(`/matches/${matches.live.id}`);
+  await tapControl(t('match.watch'));
 }
 
 async function showSearch(
-  { page, open, waitForText }: SceneContext,
+  { page, openPath, waitForText }: SceneContext,
   text: string,
   expectedText: string,
 ): Promise<void> {
-  await open('/search');
+  await openPath('/search');
   await page.getByRole('searchbox').fill(text);
   await waitForText(expectedText);
 }
@@ -66,12 +55,12 @@ export const CONTENT_SCENES: Scene[] = [
   ...MATCH_NAMES.map((name): Scene => ({
     name: `match-${name}`,
     viewer: 'fan',
-    show: ({ open, matches }) => open(`/matches/${matches[name].id}`),
+    show: ({ openPath, matches }) => openPath(`/matches/${matches[name].id}`),
   })),
   {
     name: 'match-spoilers',
     viewer: 'spoilerFreeFan',
-    show: ({ open, matches }) => open(`/matches/${matches.completed.id}`),
+    show: ({ openPath, matches }) => openPath(`/matches/${matches.completed.id}`),
   },
   { name: 'stream-online', show: context => showStream(context, 'online') },
   { name: 'stream-offline', show: context => showStream(context, 'offline') },
@@ -80,8 +69,8 @@ export const CONTENT_SCENES: Scene[] = [
   createScene('league-standings', 'fan', '/leagues/lec'),
   {
     name: 'league-groups',
-    async show({ page, open }) {
-      await open('/leagues/lpl');
+    async show({ page, openPath }) {
+      await openPath('/leagues/lpl');
       await page.getByRole('radio').last().click();
     },
   },
@@ -90,12 +79,12 @@ export const CONTENT_SCENES: Scene[] = [
   createScene('league-playoffs', 'guest', '/leagues/lcp', t => [t('leagues.tabs.playoffs')]),
   createScene('league-split-picker', 'guest', '/leagues/lec', t => [t('leagues.split.label', { name: '' })]),
   createScene('league-spoilers', 'spoilerFreeFan', '/leagues/lck'),
-  { name: 'league-double-elimination', show: context => showPastSplit(context, 'lec', 'playoffs') },
-  { name: 'league-single-elimination', show: context => showPastSplit(context, 'lpl', 'playoffs') },
+  { name: 'league-double-elimination', show: context => showPastBracket(context, 'lck') },
+  { name: 'league-single-elimination', show: context => showPastBracket(context, 'lpl') },
   {
     name: 'league-playoffs-spoilers',
     viewer: 'spoilerFreeFan',
-    show: context => showPastSplit(context, 'lec', 'playoffs'),
+    show: context => showPastBracket(context, 'lck'),
   },
   createScene('league-international', 'guest', '/leagues/worlds'),
   createScene('team', 'fan', getTeamPath('WLF')),

@@ -3,18 +3,18 @@ import { createInstance, type TFunction } from 'i18next';
 import { getMessages, type Language } from '../../src/ui/shared/i18n/messages';
 import { PHONE_OPTIONS } from '../support/browser';
 import { installApp, waitForContent } from '../support/phone';
-import type { Showcase, Viewer } from './showcase';
+import type { SceneFixtures, Viewer } from './fixtures';
 
 const LOCALES: Record<Language, string> = { en: 'en-GB', fr: 'fr-FR', es: 'es-ES' };
 
-export interface SceneContext extends Showcase {
+export interface SceneContext extends SceneFixtures {
   page: Page;
   /** The app's own text in the scene's language, to find controls by. */
   t: TFunction;
   /** Opens a path and waits for its content. */
-  open: (path: string) => Promise<void>;
+  openPath: (path: string) => Promise<void>;
   /** Taps the topmost control whose label starts with `label`, and waits for the resulting content. */
-  tap: (label: string) => Promise<void>;
+  tapControl: (label: string) => Promise<void>;
   waitForText: (text: string) => Promise<void>;
 }
 
@@ -35,43 +35,43 @@ export function createScene(
   return {
     name,
     viewer,
-    async show({ open, tap, t }) {
-      await open(path);
-      for (const label of listLabels?.(t) ?? []) await tap(label);
+    async show({ openPath, tapControl, t }) {
+      await openPath(path);
+      for (const label of listLabels?.(t) ?? []) await tapControl(label);
     },
   };
 }
 
 export async function createScenePage(
   browser: Browser,
-  showcase: Showcase,
+  sceneFixtures: SceneFixtures,
   scene: Scene,
   language: Language,
   options: BrowserContextOptions = {},
 ): Promise<SceneContext> {
   const context = await browser.newContext({
     ...PHONE_OPTIONS,
-    baseURL: showcase.stack.previewUrl,
+    baseURL: sceneFixtures.stack.previewUrl,
     locale: LOCALES[language],
     reducedMotion: 'reduce',
-    storageState: showcase.storageStates[scene.viewer ?? 'guest'],
+    storageState: sceneFixtures.storageStates[scene.viewer ?? 'guest'],
     ...options,
   });
-  await installApp(context, showcase.stack);
+  await installApp(context, sceneFixtures.stack);
   const page = await context.newPage();
   return {
-    ...showcase,
+    ...sceneFixtures,
     page,
     t: await createInstance().init({
       lng: language,
       resources: { [language]: { translation: getMessages(language) } },
       interpolation: { escapeValue: false },
     }),
-    async open(path) {
+    async openPath(path) {
       await page.goto(path);
       await waitForContent(page);
     },
-    async tap(label) {
+    async tapControl(label) {
       await page
         .locator(`[tabindex][aria-label^=${JSON.stringify(label)}]:visible`)
         .last()

@@ -34,7 +34,7 @@ function createOfflineScene(name: string, getPath: (context: SceneContext) => st
     name: `offline-${name}`,
     viewer: 'fan',
     async show(context) {
-      await context.open(getPath(context));
+      await context.openPath(getPath(context));
       await context.page.waitForFunction(() => [...document.images].every(image => image.complete));
       await context.page.context().setOffline(true);
       await context.waitForText(context.t('common.states.offlineSince', { time: '' }));
@@ -50,14 +50,14 @@ export const STATE_SCENES: Scene[] = [
     name: 'error-without-cache',
     async show(context) {
       await failRequests(context);
-      await context.open(PATHS.news);
+      await context.openPath(PATHS.news);
     },
   },
   {
     name: 'error-over-cache',
     async show(context) {
       await context.page.clock.install();
-      await context.open(PATHS.home);
+      await context.openPath(PATHS.home);
       await failRequests(context);
       await context.page.clock.fastForward(MINUTE_MS);
       await context.waitForText(context.t('common.states.loadFailed'));

@@ -7,7 +7,7 @@ import type { Browser } from '@playwright/test';
 import { PROJECT_DIRECTORY } from '../../dev/metro';
 import { SCENES } from '../scenes/allScenes';
 import { createScenePage, type Scene } from '../scenes/scene';
-import { prepareShowcase, type Showcase } from '../scenes/showcase';
+import { prepareSceneFixtures, type SceneFixtures } from '../scenes/fixtures';
 import { runWithStack } from '../support/command';
 import { SCREENSHOTS_PER_SHEET, writeContactSheet } from './contactSheet';
 
@@ -37,12 +37,12 @@ function getScreenshotPath(variant: Variant, scene: Scene): string {
 
 async function captureScene(
   browser: Browser,
-  showcase: Showcase,
+  sceneFixtures: SceneFixtures,
   variant: Variant,
   scene: Scene,
 ): Promise<void> {
   const { colorScheme, viewport, language } = variant;
-  const sceneContext = await createScenePage(browser, showcase, scene, language, {
+  const sceneContext = await createScenePage(browser, sceneFixtures, scene, language, {
     colorScheme,
     viewport,
     deviceScaleFactor: 2,
@@ -87,7 +87,7 @@ if (selectedScenes.length === 0) {
 }
 
 runWithStack({}, async (browser, stack) => {
-  const showcase = await prepareShowcase(browser, stack);
+  const sceneFixtures = await prepareSceneFixtures(browser, stack);
   // Only variants of one scene run together, because a scene may set a mode of the shared feed.
   for (const [index, scene] of selectedScenes.entries()) {
     console.log(`${index + 1}/${selectedScenes.length} ${scene.name}`);
@@ -96,7 +96,7 @@ runWithStack({}, async (browser, stack) => {
       await Promise.all(
         variants
           .splice(0, availableParallelism())
-          .map(variant => captureScene(browser, showcase, variant, scene)),
+          .map(variant => captureScene(browser, sceneFixtures, variant, scene)),
       );
     }
   }

@@ -11,6 +11,13 @@ export const PHONE_OPTIONS = {
   colorScheme: 'dark',
 } satisfies BrowserContextOptions;
 
+/** Returns a time zone whose local time is between 12:00 and 13:00, for tests that local midnight would break. */
+export function getMiddayTimeZone(): string {
+  // The sign in an Etc/GMT name is that of the hours behind UTC.
+  const hoursBehindUtc = new Date().getUTCHours() - 12;
+  return `Etc/GMT${hoursBehindUtc < 0 ? '' : '+'}${hoursBehindUtc}`;
+}
+
 function findChromium(): string {
   const directories = (process.env.PATH ?? '').split(path.delimiter);
   const candidates = CHROMIUM_COMMANDS.flatMap(command =>

@@ -8,7 +8,7 @@ export function runWithStack(
   options: Parameters<typeof startStack>[0],
   runCommand: (browser: Browser, stack: Stack) => Promise<void>,
 ): void {
-  async function run(): Promise<void> {
+  async function runAndStop(): Promise<void> {
     await prepareTests();
     const browser = await chromium.launch({ ...getLaunchOptions(), handleSIGINT: false });
     const stack = await startStack(options);
@@ -20,7 +20,7 @@ export function runWithStack(
     );
   }
 
-  run().then(
+  runAndStop().then(
     () => process.exit(),
     (error: Error) => {
       console.error(error.message);

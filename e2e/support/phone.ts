@@ -1,4 +1,4 @@
-import { expect, type BrowserContext, type Locator, type Page } from '@playwright/test';
+import { expect, type BrowserContext, type Locator, type Page, type Response } from '@playwright/test';
 import type { Credentials } from '../../dev/accounts';
 import { QUERY_CACHE_STORAGE_KEY } from '../../src/data/storage/keys';
 import type { Stack } from './stack';
@@ -11,6 +11,13 @@ export async function installApp(context: BrowserContext, { apiUrl }: Stack): Pr
     apiBaseUrl => Object.assign(window, { lanesidePreview: { apiBaseUrl } }),
     apiUrl,
   );
+}
+
+/** Closes `page`, clears the app's storage and returns a new page. */
+export async function reinstallApp(page: Page): Promise<Page> {
+  await page.close();
+  await page.context().setStorageState({ cookies: [], origins: [] });
+  return page.context().newPage();
 }
 
 export async function setNotificationPermission(page: Page, permission: 'granted' | 'denied'): Promise<void> {
@@ -96,6 +103,12 @@ export async function waitForStoredText(page: Page, text: string): Promise<void>
   });
 }
 
+export function waitForPutResponse(page: Page, path: string): Promise<Response> {
+  return page.waitForResponse(
+    response => response.url().endsWith(path) && response.request().method() === 'PUT',
+  );
+}
+
 export async function submitCredentials(
   page: Page,
   action: 'Sign in' | 'Create account',
@@ -110,12 +123,7 @@ export async function submitCredentials(
 /** Signs in on the Account screen, and waits until the phone is registered for notifications. */
 export async function signIn(page: Page, credentials: Credentials): Promise<void> {
   await page.goto('/account');
-  await Promise.all([
-    page.waitForResponse(
-      response => response.url().endsWith('/devices') && response.request().method() === 'PUT',
-    ),
-    submitCredentials(page, 'Sign in', credentials),
-  ]);
+  await Promise.all([waitForPutResponse(page, '/devices'), submitCredentials(page, 'Sign in', credentials)]);
 }
 
 export async function hideSpoilers(page: Page): Promise<void> {

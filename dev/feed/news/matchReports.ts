@@ -52,19 +52,19 @@ const CONTESTED_TEMPLATES: ReportTemplate[] = [
     `${winner} ended the game from that fight and took the series ${score}.`] }),
 ];
 
-function writeReport(match: MatchState, winner: Team, loser: Team): Article {
+function buildReport(match: MatchState, winner: Team, loser: Team): Article {
   const loserWins = countWins(match.gameWinners, loser);
   const players = PLAYERS.filter(
     player => player.teamId === winner.id && player.isActive && player.role !== 'coach',
   );
   const player = pickItem(players, `report-player:${match.id}`).handle;
-  const writeText = getCyclicItem(
+  const formatText = getCyclicItem(
     loserWins === 0 ? SWEEP_TEMPLATES : CONTESTED_TEMPLATES,
     match.id / MATCHES_PER_REPORT,
   );
   const score = `${countWins(match.gameWinners, winner)}–${loserWins}`;
   return {
-    ...writeText({
+    ...formatText({
       winner: winner.name,
       loser: loser.name,
       score,
@@ -78,7 +78,7 @@ function writeReport(match: MatchState, winner: Team, loser: Team): Article {
   };
 }
 
-/** Writes a report on every fifth of the latest finished series. */
+/** Builds a report on every fifth of the latest finished series. */
 export function listMatchReports(matches: MatchState[]): Article[] {
   return matches
     .filter(match => match.status === 'finished' && match.bestOf > 1 && match.id % MATCHES_PER_REPORT === 0)
@@ -86,6 +86,6 @@ export function listMatchReports(matches: MatchState[]): Article[] {
     .slice(0, REPORT_COUNT)
     .flatMap(match => {
       const loser = match.teams.find(team => team !== match.winner);
-      return match.winner && loser ? [writeReport(match, match.winner, loser)] : [];
+      return match.winner && loser ? [buildReport(match, match.winner, loser)] : [];
     });
 }

@@ -68,7 +68,7 @@ export function planInternationalSplit(event: InternationalEvent, splitIndex: nu
   };
   const swissStage = buildStage(split, 0, 'Swiss Stage');
   const playoffs = buildStage(split, 1, 'Playoffs');
-  const teams = Object.entries(event.berths).flatMap(([code, count]) =>
+  const teams = Object.entries(event.teamCountsByLeague).flatMap(([code, count]) =>
     listLeagueTeams(code).slice(0, count),
   );
 

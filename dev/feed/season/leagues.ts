@@ -22,7 +22,7 @@ export interface InternationalEvent extends League {
   monthIndex: number;
   dayOfMonth: number;
   /** The number of teams that each region sends. */
-  berths: Record<string, number>;
+  teamCountsByLeague: Record<string, number>;
   /** The number of Swiss-stage wins that qualifies a team, and of losses that eliminates it. */
   swissWinCount: number;
   playoffs: BracketFormat;
@@ -30,7 +30,7 @@ export interface InternationalEvent extends League {
 
 const NUMBERED_SPLITS = ['Split 1', 'Split 2', 'Split 3', 'Split 4', 'Split 5', 'Split 6'];
 const SINGLE_TABLE = ['Regular Season'];
-const EIGHT_BERTHS = { LEC: 2, LCK: 2, LPL: 1, LCS: 1, LCP: 1, GUEST: 1 };
+const EIGHT_TEAM_COUNTS = { LEC: 2, LCK: 2, LPL: 1, LCS: 1, LCP: 1, GUEST: 1 };
 
 export const REGIONAL_LEAGUES: RegionalLeague[] = [
   {
@@ -110,7 +110,7 @@ export const INTERNATIONAL_EVENTS: InternationalEvent[] = [
     colour: '#facc15',
     monthIndex: 9,
     dayOfMonth: 14,
-    berths: { LEC: 3, LCK: 4, LPL: 3, LCS: 3, LCP: 2, GUEST: 1 },
+    teamCountsByLeague: { LEC: 3, LCK: 4, LPL: 3, LCS: 3, LCP: 2, GUEST: 1 },
     swissWinCount: 3,
     playoffs: SINGLE_ELIMINATION_8,
   },
@@ -123,7 +123,7 @@ export const INTERNATIONAL_EVENTS: InternationalEvent[] = [
     colour: '#f87171',
     monthIndex: 5,
     dayOfMonth: 3,
-    berths: EIGHT_BERTHS,
+    teamCountsByLeague: EIGHT_TEAM_COUNTS,
     swissWinCount: 2,
     playoffs: DOUBLE_ELIMINATION_4,
   },
@@ -136,7 +136,7 @@ export const INTERNATIONAL_EVENTS: InternationalEvent[] = [
     colour: '#fb923c',
     monthIndex: 0,
     dayOfMonth: 13,
-    berths: EIGHT_BERTHS,
+    teamCountsByLeague: EIGHT_TEAM_COUNTS,
     swissWinCount: 2,
     playoffs: SINGLE_ELIMINATION_4,
   },

@@ -11,52 +11,62 @@ import type { Stack } from '../support/stack';
 
 const QUARTER_HOUR_MS = 15 * MINUTE_MS;
 
-type MatchName =
-  'live' | 'upNext' | 'scheduled' | 'completed' | 'postponed' | 'cancelled' | 'forfeit' | 'undecided';
+export const MATCH_NAMES = [
+  'live',
+  'upNext',
+  'scheduled',
+  'completed',
+  'postponed',
+  'cancelled',
+  'forfeit',
+  'undecided',
+] as const;
+
+type MatchName = (typeof MATCH_NAMES)[number];
 export type Viewer = 'guest' | 'fan' | 'newFan' | 'spoilerFreeFan';
 
 /** What the scenes need beyond the generated season: a match in every state, and a phone per viewer. */
-export interface Showcase {
+export interface SceneFixtures {
   stack: Stack;
   matches: Record<MatchName, MatchState>;
   storageStates: Record<Viewer, Awaited<ReturnType<BrowserContext['storageState']>>>;
 }
 
-function addMatches({ feed }: Stack): Showcase['matches'] {
+function addMatches({ feed }: Stack): SceneFixtures['matches'] {
   const baseTime = Math.floor(Date.now() / QUARTER_HOUR_MS) * QUARTER_HOUR_MS;
-  const addAt = (minutes: number, match: Parameters<typeof addMatch>[1]): MatchState =>
-    addMatch(feed, { ...match, startTime: new Date(baseTime + minutes * MINUTE_MS).toISOString() });
+  const addMatchAt = (offsetMinutes: number, match: Parameters<typeof addMatch>[1]): MatchState =>
+    addMatch(feed, { ...match, startTime: new Date(baseTime + offsetMinutes * MINUTE_MS).toISOString() });
   return {
-    live: addAt(-90, { teams: ['WLF', 'RVN'], games: ['A', 'B'] }),
-    upNext: addAt(60, { teams: ['FOX', 'BUL'] }),
-    scheduled: addAt(1500, { teams: ['OWL', 'WLF'] }),
-    completed: addAt(-300, { league: 'LPL', teams: ['DRG', 'PND'], games: ['A', 'B', 'A'] }),
-    postponed: changeMatch(feed, addAt(1440, { league: 'LCK', teams: ['HYD', 'LIO'] }).id, {
+    live: addMatchAt(-90, { teams: ['WLF', 'RVN'], games: ['A', 'B'] }),
+    upNext: addMatchAt(60, { teams: ['FOX', 'BUL'] }),
+    scheduled: addMatchAt(1500, { teams: ['OWL', 'WLF'] }),
+    completed: addMatchAt(-300, { league: 'LPL', teams: ['DRG', 'PND'], games: ['A', 'B', 'A'] }),
+    postponed: changeMatch(feed, addMatchAt(1440, { league: 'LCK', teams: ['HYD', 'LIO'] }).id, {
       action: 'postpone',
     }),
-    cancelled: changeMatch(feed, addAt(600, { league: 'LCS', teams: ['BAT', 'GTR'] }).id, {
+    cancelled: changeMatch(feed, addMatchAt(600, { league: 'LCS', teams: ['BAT', 'GTR'] }).id, {
       action: 'cancel',
     }),
-    forfeit: changeMatch(feed, addAt(-180, { league: 'LCK', teams: ['SFE', 'ANV'] }).id, {
+    forfeit: changeMatch(feed, addMatchAt(-180, { league: 'LCK', teams: ['SFE', 'ANV'] }).id, {
       action: 'forfeit',
       winner: 'A',
     }),
-    undecided: addAt(3000, { teams: ['WLF'], bestOf: 5 }),
+    undecided: addMatchAt(3000, { teams: ['WLF'], bestOf: 5 }),
   };
 }
 
-export async function prepareShowcase(browser: Browser, stack: Stack): Promise<Showcase> {
+export async function prepareSceneFixtures(browser: Browser, stack: Stack): Promise<SceneFixtures> {
   /** Signs in through the app and returns its storage without the cached responses. */
   async function recordStorage(
     credentials: Credentials,
-    configure?: (page: Page) => Promise<void>,
-  ): Promise<Showcase['storageStates'][Viewer]> {
+    configureApp?: (page: Page) => Promise<void>,
+  ): Promise<SceneFixtures['storageStates'][Viewer]> {
     const context = await browser.newContext({ ...PHONE_OPTIONS, baseURL: stack.previewUrl });
     await installApp(context, stack);
     const page = await context.newPage();
     await setNotificationPermission(page, 'granted');
     await signIn(page, credentials);
-    await configure?.(page);
+    await configureApp?.(page);
     const { origins } = await context.storageState();
     await context.close();
     return {
