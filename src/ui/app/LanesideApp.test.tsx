@@ -75,10 +75,11 @@ it('recovers from a render error with Retry', async () => {
     throw new Error('Render failed');
   });
   const match = buildMatchDetail({ status: 'live', twitchChannel: 'lec' });
-  await renderApp('matches/match-1/stream', {
+  await renderApp('matches/match-1', {
     routes: { 'GET /matches/match-1': match },
     services: { StreamView },
   });
+  fireEvent.press(await screen.findByRole('button', { name: 'Watch' }));
   await screen.findByText('Something went wrong');
   consoleError.mockRestore();
 

@@ -2,6 +2,7 @@ import type { LinkingOptions } from '@react-navigation/native';
 
 import type { StackRoutes } from '@ui/shared/navigation/routes';
 
+// Stream has no link, because only a tap on Watch may contact Twitch.
 export const deepLinkConfig: LinkingOptions<StackRoutes>['config'] = {
   // Back from a linked screen leads to the tabs.
   initialRouteName: 'Tabs',
@@ -10,7 +11,6 @@ export const deepLinkConfig: LinkingOptions<StackRoutes>['config'] = {
       screens: { Home: '', Calendar: 'calendar', Leagues: 'leagues', News: 'news', Favourites: 'favourites' },
     },
     Match: 'matches/:matchId',
-    Stream: 'matches/:matchId/stream',
     League: 'leagues/:leagueId',
     Team: 'teams/:teamId',
     TeamMatches: 'teams/:teamId/:list(upcoming|results)',

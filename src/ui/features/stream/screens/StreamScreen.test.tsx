@@ -8,20 +8,43 @@ import { renderApp } from '@testing/renderApp';
 import { getScreenContent } from '@testing/screenContent';
 
 const match = buildMatchDetail({ status: 'live', twitchChannel: 'lec' });
+const otherMatch = { id: 'match-2', status: 'live', twitchChannel: 'lck', scoreA: 1 };
 const portraitWindow = Dimensions.get('window');
 
 afterEach(() => act(() => Dimensions.set({ window: portraitWindow })));
 
-function renderStream(responder = match, routes = {}) {
-  return renderApp('matches/match-1/stream', { routes: { 'GET /matches/match-1': responder, ...routes } });
+async function renderStream(matchDetail = match, { routes, preferences } = {}) {
+  const app = await renderApp('matches/match-1', {
+    routes: { 'GET /matches/match-1': matchDetail, ...routes },
+    preferences,
+  });
+  fireEvent.press(await screen.findByRole('button', { name: 'Watch' }));
+  await advanceTime(0);
+  return app;
+}
+
+async function switchToOtherMatch(responder) {
+  const otherLiveMatches = [buildMatch(otherMatch)];
+  await renderStream({ ...match, otherLiveMatches }, { routes: { 'GET /matches/match-2': responder } });
+  fireEvent.press(await screen.findByRole('button', { name: /1 to 0/ }));
+  await advanceTime(0);
 }
 
 async function postPlayerEvent(type) {
   fireEvent(await screen.findByTestId('stream-view'), 'message', JSON.stringify({ type }));
 }
 
-it('shows a skeleton while the match loads', async () => {
-  await renderStream(neverRespond);
+it.each(['matches/match-1/stream', 'Stream?matchId=match-1'])(
+  'does not open from the link %s',
+  async path => {
+    await renderApp(path, { routes: { 'GET /matches/match-1': match } });
+
+    expect(await screen.findByText('Nothing here')).toBeOnTheScreen();
+  },
+);
+
+it('shows a skeleton while another match loads', async () => {
+  await switchToOtherMatch(neverRespond);
 
   expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
 });
@@ -121,27 +144,23 @@ it('fills the screen in landscape without reloading the player', async () => {
 });
 
 it('switches to another live match', async () => {
-  const other = { id: 'match-2', status: 'live', twitchChannel: 'lck', scoreA: 1 };
-  await renderStream(
-    { ...match, otherLiveMatches: [buildMatch(other)] },
-    { 'GET /matches/match-2': buildMatchDetail(other) },
-  );
-
-  fireEvent.press(await screen.findByRole('button', { name: /1 to 0/ }));
+  await switchToOtherMatch(buildMatchDetail(otherMatch));
 
   await waitFor(() =>
     expect(screen.getByTestId('stream-view')).toHaveProp('url', expect.stringMatching(/lck$/)),
   );
 });
 
-it('explains a match without a channel', async () => {
-  await renderStream({ ...match, twitchChannel: null });
+it('explains that a match has lost its channel', async () => {
+  const app = await renderStream();
+
+  await app.sendEvent('match', buildMatch({ status: 'live', twitchChannel: null }));
 
   expect(await screen.findByText('No stream for this match')).toBeOnTheScreen();
 });
 
 it('reports a failed request', async () => {
-  await renderStream(fail());
+  await switchToOtherMatch(fail());
 
   expect(await screen.findByText("Couldn't load")).toBeOnTheScreen();
 });
@@ -157,10 +176,10 @@ it('shows the banner when the connection drops', async () => {
 
 it('renders opposite scores identically while spoilers are hidden', async () => {
   async function renderScore(score) {
-    const app = await renderApp('matches/match-1/stream', {
-      routes: { 'GET /matches/match-1': { ...match, ...score } },
-      preferences: { spoilers: { isEnabled: true } },
-    });
+    const app = await renderStream(
+      { ...match, ...score },
+      { preferences: { spoilers: { isEnabled: true } } },
+    );
     await screen.findByText('Show');
     const content = getScreenContent();
     await app.kill();
