@@ -3,7 +3,7 @@ import { parseArgs } from 'node:util';
 import { exitWithError } from '../../server/src/commands/exit.js';
 import { parseConfig } from '../../server/src/config.js';
 import { migrateDatabase } from '../../server/src/db/migrate.js';
-import { DEFAULT_FEED_INTERVALS } from '../../server/src/feed/intervals.js';
+import { DEFAULT_FEED_INTERVALS } from '../../server/src/ingest/intervals.js';
 import { DEFAULT_NOTIFICATION_INTERVALS } from '../../server/src/notifications/intervals.js';
 import { startServer } from '../../server/src/server.js';
 import { createRecordingPushDelivery } from './recordingPushDelivery.js';

@@ -10,7 +10,7 @@ import { registerRequestLog } from './plugins/requestLog.js';
 import { registerSecurityHeaders } from './plugins/securityHeaders.js';
 import type { Api } from './routes/api.js';
 import { registerContentRoutes } from './routes/contentRoutes.js';
-import { registerHealthRoutes } from './routes/health/routes.js';
+import { registerHealthRoutes } from './routes/health.js';
 import { registerUserRoutes } from './routes/userRoutes.js';
 import { MINUTE_MS } from './time.js';
 

@@ -1,9 +1,9 @@
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 import type { Config } from './config.js';
-import { createChangeFeed, type ChangeFeed } from './db/changeFeed.js';
+import { createPubSub, type PubSub } from './db/pubSub.js';
 import { createPool } from './db/pool.js';
-import { DEFAULT_FEED_INTERVALS, type FeedIntervals } from './feed/intervals.js';
+import { DEFAULT_FEED_INTERVALS, type FeedIntervals } from './ingest/intervals.js';
 import { createLogger } from './logger.js';
 import { DEFAULT_NOTIFICATION_INTERVALS, type NotificationIntervals } from './notifications/intervals.js';
 import { streamPushDelivery, type PushDelivery } from './notifications/pushDelivery.js';
@@ -19,16 +19,16 @@ export interface Dependencies {
   clock: Clock;
   intervals: FeedIntervals & NotificationIntervals;
   pushDelivery: PushDelivery;
-  changeFeed: ChangeFeed;
+  pubSub: PubSub;
   /** The script that defines `Twitch.Player` on the stream page. */
   twitchScriptUrl: string;
   /** What precedes a path in a link that opens the app. */
   appLinkPrefix: string;
 }
 
-export type DependencyOverrides = Partial<Omit<Dependencies, 'config' | 'pool' | 'changeFeed'>>;
+export type DependencyOverrides = Partial<Omit<Dependencies, 'config' | 'pool' | 'pubSub'>>;
 
-/** Opens no connection: the pool connects on first use, and the change feed on `start()`. */
+/** Opens no connection: the pool connects on first use, and the listener on `start()`. */
 export function createDependencies(config: Config, overrides: DependencyOverrides = {}): Dependencies {
   const logger = overrides.logger ?? createLogger(config.logLevel);
   const pool = createPool(config.databaseUrl, logger);
@@ -39,7 +39,7 @@ export function createDependencies(config: Config, overrides: DependencyOverride
     clock: { now: () => new Date() },
     intervals: { ...DEFAULT_FEED_INTERVALS, ...DEFAULT_NOTIFICATION_INTERVALS },
     pushDelivery: streamPushDelivery,
-    changeFeed: createChangeFeed(config.databaseUrl, logger),
+    pubSub: createPubSub(config.databaseUrl, logger),
     twitchScriptUrl: 'https://player.twitch.tv/js/embed/v1.js',
     appLinkPrefix: 'laneside://',
     ...overrides,

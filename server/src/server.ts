@@ -2,7 +2,7 @@ import { createApp } from './app.js';
 import type { Config } from './config.js';
 import { assertMigrated } from './db/migrate.js';
 import { createDependencies, type DependencyOverrides } from './dependencies.js';
-import { startFeedPolling } from './feed/polling.js';
+import { startFeedPolling } from './ingest/polling.js';
 import { startWorker } from './jobs/worker.js';
 import type { Api } from './routes/api.js';
 
@@ -24,18 +24,18 @@ async function closeApp(app: Api): Promise<void> {
 /** Starts the API, the job worker and the feed polling. */
 export async function startServer(config: Config, overrides?: DependencyOverrides): Promise<RunningServer> {
   const dependencies = createDependencies(config, overrides);
-  const { pool, changeFeed } = dependencies;
+  const { pool, pubSub } = dependencies;
   const services: { stop(): Promise<void> }[] = [];
 
   async function stop(): Promise<void> {
     await Promise.all(services.splice(0).map(service => service.stop()));
-    await changeFeed.stop();
+    await pubSub.stop();
     await pool.end();
   }
 
   try {
     await assertMigrated(pool);
-    await changeFeed.start();
+    await pubSub.start();
     const app = await createApp(dependencies);
     services.push({ stop: () => closeApp(app) });
     const address = await app.listen({ host: config.host, port: config.port });

@@ -1,8 +1,8 @@
-import { deleteExpiredAttemptCounters } from '../auth/attemptLimits.js';
-import { deleteExpiredMagicLinks } from '../auth/magicLinkQueries.js';
-import { endExpiredSessions } from '../auth/sessions.js';
+import { deleteExpiredAttemptCounters } from '../accounts/attemptLimits.js';
+import { deleteExpiredMagicLinks } from '../accounts/magicLinkQueries.js';
+import { endExpiredSessions } from '../accounts/sessions.js';
 import type { Dependencies } from '../dependencies.js';
-import { requeueUnsentMail } from '../mail/magicLinkJob.js';
+import { requeueUnsentMail } from '../accounts/mail/magicLinkJob.js';
 import { deleteOldEvents } from '../notifications/deliveries.js';
 
 /** Deletes expired rows and queues unsent mail again. */

@@ -1,6 +1,6 @@
 import { Logger, run } from 'graphile-worker';
 import type { Dependencies } from '../dependencies.js';
-import { createMagicLinkTask, MAGIC_LINK_TASK } from '../mail/magicLinkJob.js';
+import { createMagicLinkTask, MAGIC_LINK_TASK } from '../accounts/mail/magicLinkJob.js';
 import { runMaintenance } from './maintenance.js';
 
 const MAINTENANCE_TASK = 'run_maintenance';

@@ -1,6 +1,6 @@
-import { buildMatchJson, buildNewsJson, buildPlayerWithTeamJson } from '../db/contentJson.js';
+import { buildMatchJson, buildNewsJson, buildPlayerWithTeamJson } from '../content/contentJson.js';
 import type { Queryable } from '../db/pool.js';
-import type { PushMessage } from '../routes/notifications/schemas.js';
+import type { PushMessage } from './schemas.js';
 import { buildCurrentEventsSql } from './currentEvents.js';
 
 const MAX_PENDING_MESSAGE_COUNT = 100;

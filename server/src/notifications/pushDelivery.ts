@@ -1,7 +1,7 @@
 import { splitIntoChunks } from '../collections.js';
-import { publishChange } from '../db/changeFeed.js';
+import { publishMessage } from '../db/pubSub.js';
 import type { Queryable } from '../db/pool.js';
-import type { PushMessage } from '../routes/notifications/schemas.js';
+import type { PushMessage } from './schemas.js';
 
 export interface PushDevice {
   userId: string;
@@ -38,7 +38,7 @@ export const streamPushDelivery: PushDelivery = {
   async send({ message, userIds }, db) {
     for (const chunk of splitIntoChunks(userIds, USER_IDS_PER_SIGNAL)) {
       const signal: NotificationSignal = { eventKey: message.eventKey, userIds: chunk };
-      await publishChange(db, 'notification', JSON.stringify(signal));
+      await publishMessage(db, 'notification', JSON.stringify(signal));
     }
   },
 };

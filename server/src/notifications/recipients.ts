@@ -1,4 +1,4 @@
-import { DEFAULT_NOTIFICATION_PREFS } from '../routes/notificationPrefs/schemas.js';
+import { DEFAULT_NOTIFICATION_PREFS } from '../follows/preferences/schemas.js';
 
 /** The favourites that an event involves, each with the toggle that governs it. */
 const TARGETS_SQL = `

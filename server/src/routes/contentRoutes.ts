@@ -1,20 +1,20 @@
-import { createResponseCache } from '../cache/responseCache.js';
+import { createResponseCache } from '../plugins/responseCache.js';
 import type { Dependencies } from '../dependencies.js';
 import { registerQueryNormalization } from '../plugins/queryNormalization.js';
 import type { Api } from './api.js';
-import { registerAboutRoutes } from './about/routes.js';
-import { registerCalendarRoutes } from './calendars/routes.js';
-import { registerHomeRoutes } from './home/routes.js';
-import { registerLeagueRoutes } from './leagues/routes.js';
-import { registerMatchRoutes } from './matches/routes.js';
-import { registerMediaRoutes } from './media/routes.js';
-import { registerNewsRoutes } from './news/routes.js';
-import { registerPlayerRoutes } from './players/routes.js';
-import { registerDirectorySearchRoutes } from './search/routes.js';
+import { registerAboutRoutes } from './about.js';
+import { registerCalendarRoutes } from './calendars.js';
+import { registerHomeRoutes } from './home.js';
+import { registerLeagueRoutes } from './leagues.js';
+import { registerMatchRoutes } from './matches.js';
+import { registerMediaRoutes } from './media.js';
+import { registerNewsRoutes } from './news.js';
+import { registerPlayerRoutes } from './players.js';
+import { registerDirectorySearchRoutes } from './search.js';
 import { acceptSession } from './sessionHooks.js';
-import { registerStandingsRoutes } from './standings/routes.js';
-import { registerStreamRoutes } from './streams/routes.js';
-import { registerTeamRoutes } from './teams/routes.js';
+import { registerStandingsRoutes } from './standings.js';
+import { registerStreamRoutes } from './streams.js';
+import { registerTeamRoutes } from './teams.js';
 
 /** Everything that a guest can read. `app` is a scope of its own, so the cache's hook reaches no other route. */
 export function registerContentRoutes(app: Api, dependencies: Dependencies): void {

@@ -1,5 +1,5 @@
 import type { FastifyRequest } from 'fastify';
-import { authenticateRequest, createInvalidSessionError, type UserSession } from '../auth/sessions.js';
+import { authenticateRequest, createInvalidSessionError, type UserSession } from '../accounts/sessions.js';
 import type { Dependencies } from '../dependencies.js';
 import type { Api } from './api.js';
 

@@ -1,15 +1,15 @@
 import type { Dependencies } from '../dependencies.js';
 import { registerBodyParsing } from '../plugins/bodyParsing.js';
-import { registerAccountRoutes } from './account/routes.js';
+import { registerAccountRoutes } from './account.js';
 import type { Api } from './api.js';
-import { registerAuthRoutes } from './auth/routes.js';
-import { registerDeviceRoutes } from './devices/routes.js';
-import { registerEventRoutes } from './events/routes.js';
-import { registerFavouriteRoutes } from './favourites/routes.js';
-import { registerNotificationPrefsRoutes } from './notificationPrefs/routes.js';
-import { registerNotificationRoutes } from './notifications/routes.js';
+import { registerAuthRoutes } from './auth.js';
+import { registerDeviceRoutes } from './devices.js';
+import { registerEventRoutes } from './events.js';
+import { registerFavouriteRoutes } from './favourites.js';
+import { registerNotificationPrefsRoutes } from './notificationPrefs.js';
+import { registerNotificationRoutes } from './notifications.js';
 import { requireSession } from './sessionHooks.js';
-import { registerReminderRoutes } from './reminders/routes.js';
+import { registerReminderRoutes } from './reminders.js';
 
 export async function registerUserRoutes(app: Api, dependencies: Dependencies): Promise<void> {
   registerEventRoutes(app, dependencies);

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { emailAddressSchema } from '../../src/auth/emailAddress.js';
+import { emailAddressSchema } from '../../src/accounts/emailAddress.js';
 
 describe('emailAddressSchema', () => {
   it.each([

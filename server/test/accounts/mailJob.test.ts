@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { selectValue } from '../../src/db/pool.js';
-import { createMagicLinkTask } from '../../src/mail/magicLinkJob.js';
+import { createMagicLinkTask } from '../../src/accounts/mail/magicLinkJob.js';
 import { MINUTE_MS } from '../../src/time.js';
 import { EMAIL } from '../support/accounts.js';
 import { extractToken } from '../support/magicLinks.js';

@@ -1,6 +1,6 @@
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { defineBatchedQuery } from '../../src/db/batchedQuery.js';
-import { publishChange } from '../../src/db/changeFeed.js';
+import { publishMessage } from '../../src/db/pubSub.js';
 import { migrateDatabase } from '../../src/db/migrate.js';
 import { selectValues } from '../../src/db/pool.js';
 import { withTransaction } from '../../src/db/transaction.js';
@@ -55,12 +55,12 @@ describe('change feed', () => {
   it("delivers only the committed messages of a listener's channel while it is subscribed", async () => {
     const { dependencies, pool } = await createTestDependencies();
     const payloads = [];
-    dependencies.changeFeed.subscribe('match', payload => payloads.push(payload));
-    dependencies.changeFeed.subscribe('match', () => payloads.push('unsubscribed'))();
+    dependencies.pubSub.subscribe('match', payload => payloads.push(payload));
+    dependencies.pubSub.subscribe('match', () => payloads.push('unsubscribed'))();
 
     await pool.query(`begin; select pg_notify('laneside_changes', 'match:rolled back'); rollback`);
-    await publishChange(pool, 'match_changed', 'other channel');
-    await publishChange(pool, 'match', '{"id":"1"}');
+    await publishMessage(pool, 'match_changed', 'other channel');
+    await publishMessage(pool, 'match', '{"id":"1"}');
 
     await expect.poll(() => payloads).toEqual(['{"id":"1"}']);
   });
@@ -68,8 +68,8 @@ describe('change feed', () => {
   it('reconnects, reports it and delivers again after its connection is terminated', async () => {
     const { dependencies, pool } = await createTestDependencies();
     const listener = vi.fn();
-    dependencies.changeFeed.subscribe('match', listener);
-    const reconnection = new Promise(resolve => dependencies.changeFeed.onReconnect(resolve));
+    dependencies.pubSub.subscribe('match', listener);
+    const reconnection = new Promise(resolve => dependencies.pubSub.onReconnect(resolve));
 
     await pool.query(
       `select pg_terminate_backend(pid)
@@ -77,7 +77,7 @@ describe('change feed', () => {
         where datname = current_database() and application_name = 'laneside-listener'`,
     );
     await reconnection;
-    await publishChange(pool, 'match', 'after');
+    await publishMessage(pool, 'match', 'after');
 
     await expect.poll(() => listener).toHaveBeenCalledExactlyOnceWith('after');
   });

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { publishChange } from '../../src/db/changeFeed.js';
+import { publishMessage } from '../../src/db/pubSub.js';
 import { insertFan } from '../support/requests.js';
 import { insertMatch } from '../support/rows.js';
 import { startTcpProxy } from '../support/tcpProxy.js';
@@ -29,7 +29,7 @@ async function startServerBehindProxy() {
 
   async function changeScore(score) {
     await pool.query('update matches set score_a = $1', [score]);
-    await publishChange(pool, 'content_changed');
+    await publishMessage(pool, 'content_changed');
   }
 
   return { server, proxy, fanHeaders, readScores, changeScore };

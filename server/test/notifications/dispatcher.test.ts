@@ -21,9 +21,7 @@ async function createPendingResult() {
   await recordMatchEvents(pool, [{ previous: { ...current, status: 'live' }, current }], now);
 
   const notifiedIds: string[] = [];
-  dependencies.changeFeed.subscribe('notification', payload =>
-    notifiedIds.push(...JSON.parse(payload).userIds),
-  );
+  dependencies.pubSub.subscribe('notification', payload => notifiedIds.push(...JSON.parse(payload).userIds));
 
   async function waitForNotifiedIds() {
     await expect.poll(() => notifiedIds.length).toBeGreaterThanOrEqual(FOLLOWER_COUNT);

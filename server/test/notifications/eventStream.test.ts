@@ -1,6 +1,6 @@
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
-import { publishChange } from '../../src/db/changeFeed.js';
-import { DEFAULT_FEED_INTERVALS } from '../../src/feed/intervals.js';
+import { publishMessage } from '../../src/db/pubSub.js';
+import { DEFAULT_FEED_INTERVALS } from '../../src/ingest/intervals.js';
 import { startWorker } from '../../src/jobs/worker.js';
 import { logInClient, signUpClient } from '../support/accounts.js';
 import { openEventStream } from '../support/eventStream.js';
@@ -20,7 +20,7 @@ async function startTwoServers() {
     environment: { DATABASE_URL: fixture.databaseUrl },
     clock: fixture.clock,
   });
-  const publishMatch = () => publishChange(fixture.pool, 'match_changed', '["m1"]');
+  const publishMatch = () => publishMessage(fixture.pool, 'match_changed', '["m1"]');
   return { ...fixture, address, publishMatch };
 }
 
@@ -86,7 +86,9 @@ describe('GET /events', () => {
 
     (await openEventStream(address)).response.pause();
 
-    await expect.poll(() => publishChange(pool, 'match_changed', '["large"]').then(countConnections)).toBe(0);
+    await expect
+      .poll(() => publishMessage(pool, 'match_changed', '["large"]').then(countConnections))
+      .toBe(0);
   });
 });
 

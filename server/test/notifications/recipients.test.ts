@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { createSession } from '../../src/auth/sessions.js';
-import { insertUser } from '../../src/auth/users.js';
+import { createSession } from '../../src/accounts/sessions.js';
+import { insertUser } from '../../src/accounts/users.js';
 import { recordNewsEvents, recordTransferEvents } from '../../src/notifications/events.js';
 import { createClient, logInClient } from '../support/accounts.js';
 import {

@@ -1,6 +1,6 @@
 import ICAL from 'ical.js';
 import { describe, expect, it } from 'vitest';
-import { publishChange } from '../../src/db/changeFeed.js';
+import { publishMessage } from '../../src/db/pubSub.js';
 import { insertMatch, insertResult, insertTeam } from '../support/rows.js';
 import { createTestApp } from '../support/testApp.js';
 
@@ -70,7 +70,7 @@ describe('calendar feeds', () => {
     await pool.query(`update matches set status = $1, updated_at = updated_at + interval '1 minute'`, [
       matchStatus,
     ]);
-    await publishChange(pool, 'content_changed');
+    await publishMessage(pool, 'content_changed');
 
     await expect
       .poll(() => readEvents(app, '/calendars/leagues/lec.ics'))

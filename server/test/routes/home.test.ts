@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { publishChange } from '../../src/db/changeFeed.js';
-import { homeSchema } from '../../src/routes/home/schemas.js';
+import { publishMessage } from '../../src/db/pubSub.js';
+import { homeSchema } from '../../src/content/home/schemas.js';
 import { getJson, insertFan, listIds } from '../support/requests.js';
 import {
   insertMany,
@@ -192,7 +192,7 @@ describe('GET /home with a bearer', () => {
     const { etag } = (await app.inject({ url: '/home', headers })).headers;
 
     await pool.query(`update matches set score_a = 1 where id = 'live'`);
-    await publishChange(pool, 'content_changed');
+    await publishMessage(pool, 'content_changed');
 
     await expect
       .poll(

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { timestampInputSchema } from '../../src/routes/timestampInput.js';
+import { timestampInputSchema } from '../../src/timestampInput.js';
 
 it.each([
   '2027-01-21',

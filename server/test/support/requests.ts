@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { FastifyInstance } from 'fastify';
 import { expect } from 'vitest';
-import { createSession } from '../../src/auth/sessions.js';
+import { createSession } from '../../src/accounts/sessions.js';
 import type { Queryable } from '../../src/db/pool.js';
 import { insertRow } from './rows.js';
 import { TEST_NOW } from './testApp.js';

@@ -39,9 +39,9 @@ export async function createTestDependencies({ environment, ...overrides }: Test
   const logger = createLogger('info', { write: line => logLines.push(line) });
   const clock = createTestClock();
   const dependencies = createDependencies(config, { logger, clock, ...overrides });
-  await dependencies.changeFeed.start();
+  await dependencies.pubSub.start();
   onTestFinished(async () => {
-    await dependencies.changeFeed.stop();
+    await dependencies.pubSub.stop();
     await dependencies.pool.end();
   });
   return { dependencies, pool: dependencies.pool, databaseUrl, clock, logLines };

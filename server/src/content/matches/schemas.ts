@@ -1,0 +1,73 @@
+import { z } from 'zod';
+import { leagueIdListSchema, leagueSummarySchema } from '../leagues/schemas.js';
+import { createLimitSchema, timeCursorSchema } from '../paging.js';
+import { playerSchema } from '../players/schemas.js';
+import { createEnumListSchema, idSchema, timestampSchema } from '../../schemas.js';
+import { formSchema, standingRowSchema } from '../standings/schemas.js';
+import { teamSchema } from '../teams/schemas.js';
+import { timestampInputSchema } from '../../timestampInput.js';
+
+const MATCH_STATUSES = ['scheduled', 'live', 'completed', 'postponed', 'cancelled'] as const;
+
+export const matchSchema = z
+  .object({
+    id: z.string(),
+    leagueId: z.string(),
+    splitId: z.string(),
+    splitName: z.string(),
+    stageId: z.string(),
+    stage: z.string(),
+    round: z.string().nullable(),
+    teamAId: z.string().nullable(),
+    teamBId: z.string().nullable(),
+    startTime: timestampSchema,
+    bestOf: z.literal([1, 3, 5]),
+    status: z.enum(MATCH_STATUSES),
+    scoreA: z.int(),
+    scoreB: z.int(),
+    games: z.array(z.object({ number: z.int(), winnerTeamId: z.string().nullable() })),
+    twitchChannel: z.string().nullable(),
+    isForfeit: z.boolean(),
+    isUpNext: z.boolean().describe('Follows a live series of its league, so startTime is an estimate'),
+    previousMatchIds: z.array(z.string()).describe("The knockout matches that decide this one's teams"),
+    updatedAt: timestampSchema,
+    league: leagueSummarySchema,
+    teamA: teamSchema.nullable(),
+    teamB: teamSchema.nullable(),
+  })
+  .meta({ id: 'Match' });
+
+const matchSideSchema = z
+  .object({ standing: standingRowSchema.nullable(), form: formSchema, roster: z.array(playerSchema) })
+  .meta({ id: 'MatchSide' });
+
+export const matchDetailSchema = matchSchema
+  .extend({
+    headToHead: z.array(matchSchema),
+    sideA: matchSideSchema.nullable(),
+    sideB: matchSideSchema.nullable(),
+    otherLiveMatches: z.array(matchSchema),
+  })
+  .meta({ id: 'MatchDetail' });
+
+export const matchListQuerySchema = z
+  .object({
+    league: leagueIdListSchema.optional(),
+    team: idSchema.optional().describe('Leaves out matches whose other team is not decided'),
+    from: timestampInputSchema.optional().describe('Inclusive'),
+    to: timestampInputSchema.optional().describe('Exclusive'),
+    splitId: idSchema.optional(),
+    status: createEnumListSchema(MATCH_STATUSES).optional(),
+    order: z.enum(['asc', 'desc']).default('asc'),
+    favourites: z.enum(['true', 'false']).optional().describe('true needs a bearer token'),
+    cursor: timeCursorSchema.optional(),
+    limit: createLimitSchema(50),
+  })
+  .refine(({ from, to }) => !from || !to || from <= to, {
+    path: ['to'],
+    error: 'expected a time at or after from',
+  });
+
+export type Match = z.infer<typeof matchSchema>;
+export type MatchSide = z.infer<typeof matchSideSchema>;
+export type MatchDetail = z.infer<typeof matchDetailSchema>;

@@ -1,0 +1,37 @@
+import { z } from 'zod';
+import { leagueSchema } from '../../content/leagues/schemas.js';
+import { matchSchema } from '../../content/matches/schemas.js';
+import { playerWithTeamSchema } from '../../content/players/schemas.js';
+import { idSchema, timestampSchema } from '../../schemas.js';
+import { teamSchema } from '../../content/teams/schemas.js';
+import { timestampInputSchema } from '../../timestampInput.js';
+
+export const favouriteChangeSchema = z
+  .object({
+    kind: z.enum(['team', 'league', 'player']),
+    targetId: idSchema,
+    changedAt: timestampInputSchema.optional(),
+  })
+  .overwrite(change =>
+    change.kind === 'league' ? { ...change, targetId: change.targetId.toLowerCase() } : change,
+  );
+
+const recordShape = { userId: z.string(), targetId: z.string(), createdAt: timestampSchema };
+
+export const favouriteSchema = z
+  .discriminatedUnion('kind', [
+    z.object({
+      ...recordShape,
+      kind: z.literal('team'),
+      team: teamSchema,
+      nextMatch: matchSchema.nullable(),
+    }),
+    z.object({ ...recordShape, kind: z.literal('league'), league: leagueSchema }),
+    z.object({ ...recordShape, kind: z.literal('player'), player: playerWithTeamSchema }),
+  ])
+  .meta({ id: 'Favourite' });
+
+export const favouriteStateSchema = z.object({ favourite: favouriteSchema.nullable() });
+
+export type FavouriteChange = z.infer<typeof favouriteChangeSchema>;
+export type Favourite = z.infer<typeof favouriteSchema>;

@@ -1,0 +1,55 @@
+import type { Queryable } from '../db/pool.js';
+import type { Health } from './schemas.js';
+
+export interface JobStatusRow {
+  job: string;
+  lastAttemptAt: Date;
+  lastSuccessAt: Date | null;
+  lastError: string | null;
+  skippedRecordCount: number;
+}
+
+export async function listJobStatuses(db: Queryable): Promise<JobStatusRow[]> {
+  const { rows } = await db.query<JobStatusRow>(
+    `select job, last_attempt_at as "lastAttemptAt", last_success_at as "lastSuccessAt",
+            last_error as "lastError", skipped_record_count as "skippedRecordCount"
+       from ingest_status`,
+  );
+  return rows;
+}
+
+/** Describes each current split. Overdue matches show a league that the provider has stopped updating. */
+export async function listLeagueHealth(db: Queryable, now: Date): Promise<Health['leagues']> {
+  const { rows } = await db.query<{ id: string; updatedAt: Date | null; overdueMatchCount: number }>(
+    `select leagues.id, split.*
+       from leagues
+      cross join lateral (
+              select max(updated_at) as "updatedAt",
+                     count(*) filter (
+                       where status in ('scheduled', 'live') and start_time < $1::timestamptz - interval '12 hours'
+                     )::int as "overdueMatchCount"
+                from matches
+               where split_id = leagues.current_split_id) as split
+      order by position`,
+    [now],
+  );
+  return rows.map(({ updatedAt, ...league }) => ({
+    ...league,
+    lastMatchUpdateAt: updatedAt?.toISOString() ?? null,
+  }));
+}
+
+export async function countMissingImages(db: Queryable): Promise<Health['images']> {
+  const { rows } = await db.query<{ status: string; imageCount: number }>(
+    `select status, count(*)::int as "imageCount"
+       from images
+      where status <> 'ready'
+      group by status`,
+  );
+  const getCount = (status: string): number => rows.find(row => row.status === status)?.imageCount ?? 0;
+  return {
+    pendingCount: getCount('pending'),
+    failedCount: getCount('failed'),
+    refusedCount: getCount('refused'),
+  };
+}

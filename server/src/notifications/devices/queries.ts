@@ -1,0 +1,23 @@
+import type { UserSession } from '../../accounts/sessions.js';
+import type { Queryable } from '../../db/pool.js';
+import type { Device } from './schemas.js';
+
+/** Takes the channel over from whichever session held it. */
+export async function upsertDevice(
+  db: Queryable,
+  session: UserSession,
+  device: Device,
+  now: Date,
+): Promise<void> {
+  await db.query(
+    `insert into device_registrations (channel_id, session_id, user_id, platform, updated_at)
+     values ($1, $2, $3, $4, $5)
+         on conflict (channel_id) do update
+        set (session_id, user_id, platform, updated_at) = ($2, $3, $4, $5)`,
+    [device.channelId, session.sessionId, session.userId, device.platform, now],
+  );
+}
+
+export async function deleteSessionDevice(db: Queryable, sessionId: string): Promise<void> {
+  await db.query('delete from device_registrations where session_id = $1', [sessionId]);
+}

@@ -1,0 +1,28 @@
+import { withUserLock } from '../accounts/sessions.js';
+import type { Dependencies } from '../dependencies.js';
+import { requestStartAlertCheck } from '../notifications/fanOut.js';
+import type { Api } from './api.js';
+import { getSession } from './sessionHooks.js';
+import { errorResponses } from '../schemas.js';
+import { getNotificationPrefs, upsertNotificationPrefs } from '../follows/preferences/queries.js';
+import { notificationPrefsSchema, prefsChangeSchema } from '../follows/preferences/schemas.js';
+
+export function registerNotificationPrefsRoutes(app: Api, { pool }: Dependencies): void {
+  const response = { 200: notificationPrefsSchema, ...errorResponses };
+
+  app.get('/notification-prefs', { schema: { operationId: 'getNotificationPrefs', response } }, request =>
+    getNotificationPrefs(pool, getSession(request).userId),
+  );
+
+  app.put(
+    '/notification-prefs',
+    { schema: { operationId: 'updateNotificationPrefs', body: prefsChangeSchema, response } },
+    request =>
+      withUserLock(pool, getSession(request), async (client, userId) => {
+        const prefs = { ...(await getNotificationPrefs(client, userId)), ...request.body };
+        await upsertNotificationPrefs(client, prefs);
+        await requestStartAlertCheck(client, userId);
+        return prefs;
+      }),
+  );
+}

@@ -1,0 +1,43 @@
+import { z } from 'zod';
+import type { ResponseCache } from '../plugins/responseCache.js';
+import type { Dependencies } from '../dependencies.js';
+import type { Api } from './api.js';
+import { leagueIdListSchema } from '../content/leagues/schemas.js';
+import { createLimitSchema } from '../content/paging.js';
+import { createPageSchema, errorResponses, idParamsSchema, idSchema } from '../schemas.js';
+import { teamDetailSchema } from '../content/teams/detailSchemas.js';
+import { listTeamPage } from '../content/teams/queries.js';
+import { teamSchema } from '../content/teams/schemas.js';
+import { loadTeamDetail } from '../content/teams/teamDetail.js';
+
+export function registerTeamRoutes(app: Api, { pool, clock }: Dependencies, cache: ResponseCache): void {
+  app.get(
+    '/teams',
+    {
+      schema: {
+        operationId: 'listTeams',
+        summary: "The teams of each regional league's current split, by league and name",
+        querystring: z.object({
+          league: leagueIdListSchema.optional(),
+          cursor: idSchema.optional(),
+          limit: createLimitSchema(100),
+        }),
+        response: { 200: createPageSchema(teamSchema), ...errorResponses },
+      },
+    },
+    ({ query }, reply) => cache.sendJson(reply, () => listTeamPage(pool, query)),
+  );
+
+  app.get(
+    '/teams/:id',
+    {
+      schema: {
+        operationId: 'getTeam',
+        summary: 'A team with its roster, standing, matches and related news',
+        params: idParamsSchema,
+        response: { 200: teamDetailSchema, ...errorResponses },
+      },
+    },
+    ({ params }, reply) => cache.sendJson(reply, () => loadTeamDetail(pool, params.id, clock.now())),
+  );
+}

@@ -1,0 +1,146 @@
+import sharp from 'sharp';
+import { beforeEach, describe, expect, it } from 'vitest';
+import { encodeImage } from '../../src/ingest/images/encode.js';
+import { createFeedContext, type FeedContext } from './support/feedContext.js';
+import { respondWith, type Responder } from './support/provider.js';
+import { buildMatch, buildPlayer, buildTeam } from './support/records.js';
+
+/** A PNG of a disc on a transparent background. */
+function drawLogo(color: string, size = 64) {
+  const svg = `<svg width="${size}" height="${size}" viewBox="0 0 2 2"><circle cx="1" cy="1" r="0.8" fill="${color}"/></svg>`;
+  return sharp(Buffer.from(svg)).png().toBuffer();
+}
+
+describe('encodeImage', () => {
+  it('re-encodes to WebP of a bounded size', async () => {
+    const { content } = await encodeImage(await drawLogo('red', 1000), 'logo');
+
+    expect(await sharp(content).metadata()).toMatchObject({ format: 'webp', width: 288, hasAlpha: true });
+  });
+
+  it.each([
+    ['#e02020', expect.stringMatching(/^#[de].[12].[12].$/), 'dark'],
+    ['#001070', expect.stringMatching(/^#0.[01].[67].$/), 'light'],
+    ['#334155', null, 'light'],
+    ['white', null, 'dark'],
+    ['black', null, 'light'],
+  ])('derives the colours of a %s logo', async (color, accentColor, logoBackground) => {
+    expect(await encodeImage(await drawLogo(color), 'logo')).toMatchObject({ accentColor, logoBackground });
+  });
+});
+
+describe('images job', () => {
+  let feed: FeedContext;
+
+  beforeEach(async () => {
+    feed = await createFeedContext();
+    feed.provider.matches = [buildMatch(1)];
+    await feed.runJobs('catalog');
+  });
+
+  const getTeam = async () => (await feed.queryRows(`select * from teams where id = '1'`))[0];
+
+  async function importLogo(responder: Responder, path = '/logo-png') {
+    feed.provider.files[path] = responder;
+    feed.provider.teams = [buildTeam(1, { image_url: feed.provider.url + path })];
+    await feed.runJobs('rosters', 'images');
+  }
+
+  it('stores a logo that the API serves', async () => {
+    await importLogo(respondWith(await drawLogo('black')));
+    const team = await getTeam();
+
+    const response = await feed.app.inject(`/media/${team.logo_hash}`);
+
+    expect(team.logo_background).toBe('light');
+    expect(await sharp(response.rawPayload).metadata()).toMatchObject({ format: 'webp', width: 64 });
+  });
+
+  it("stores a player's photo", async () => {
+    feed.provider.files['/photo'] = respondWith(await drawLogo('tan'));
+    feed.provider.teams = [
+      buildTeam(1, { players: [buildPlayer(11, { image_url: `${feed.provider.url}/photo` })] }),
+    ];
+
+    await feed.runJobs('rosters', 'images');
+
+    expect(await feed.queryValues('select photo_hash from players')).toEqual([expect.any(String)]);
+  });
+
+  it('requests an image once, without the feed token', async () => {
+    await importLogo(respondWith(await drawLogo('red')));
+
+    await feed.runJobs('rosters', 'images');
+
+    const requests = feed.provider.requests.filter(request => request.url.pathname === '/logo-png');
+    expect(requests.map(request => request.authorization)).toEqual([undefined]);
+  });
+
+  it('follows a redirect to an allowed host', async () => {
+    feed.provider.files['/moved'] = respondWith(await drawLogo('red'));
+
+    await importLogo(respondWith('', 302, { location: '/moved' }));
+
+    expect((await getTeam()).logo_hash).toEqual(expect.any(String));
+  });
+
+  it('refuses a redirect to a host outside MEDIA_HOSTS', async () => {
+    // The same test server, under a name that MEDIA_HOSTS does not list.
+    const location = `${feed.provider.url.replace('127.0.0.1', 'localhost')}/moved`;
+
+    await importLogo(respondWith('', 302, { location }));
+
+    expect(feed.provider.requests.map(request => request.url.pathname)).not.toContain('/moved');
+    expect((await feed.getHealth()).images).toEqual({ pendingCount: 0, failedCount: 0, refusedCount: 1 });
+  });
+
+  it.each([
+    ['missing', respondWith('', 404)],
+    ['not an image', respondWith('<html></html>', 200, { 'content-type': 'image/png' })],
+    ['oversized', respondWith(Buffer.alloc(10_000_001))],
+    [
+      'too many pixels',
+      respondWith('<svg xmlns="http://www.w3.org/2000/svg" width="20000" height="20000"/>'),
+    ],
+    ['a redirect loop', respondWith('', 302, { location: '/logo-png' })],
+  ])('leaves the record without an image when the file is %s', async (_description, responder) => {
+    await importLogo(responder);
+
+    expect((await getTeam()).logo_hash).toBeNull();
+    expect(await feed.getHealth()).toMatchObject({
+      images: { failedCount: 1 },
+      jobs: { images: { status: 'ok' } },
+    });
+  });
+
+  it.each([
+    [30_000, null],
+    [60_000, expect.any(String)],
+  ])('retries a failed image only after a minute (%i ms)', async (elapsedMs, expectedHash) => {
+    await importLogo(respondWith('', 500));
+    feed.clock.advance(elapsedMs);
+
+    await importLogo(respondWith(await drawLogo('red')));
+
+    expect((await getTeam()).logo_hash).toEqual(expectedHash);
+  });
+
+  it('replaces a logo and deletes the previous file', async () => {
+    await importLogo(respondWith(await drawLogo('black')));
+
+    await importLogo(respondWith(await drawLogo('white')), '/new-logo');
+
+    const team = await getTeam();
+    expect(team.logo_background).toBe('dark');
+    expect(await feed.queryValues('select hash from media')).toEqual([team.logo_hash]);
+  });
+
+  it('removes a logo that the provider has dropped', async () => {
+    await importLogo(respondWith(await drawLogo('red')));
+    feed.provider.teams = [buildTeam(1)];
+
+    await feed.runJobs('rosters', 'images');
+
+    expect(await getTeam()).toMatchObject({ logo_hash: null, accent_color: null });
+  });
+});

@@ -1,0 +1,152 @@
+import { beforeEach, describe, expect, it } from 'vitest';
+import { publishMessage } from '../../src/db/pubSub.js';
+import { createFeedContext, type FeedContext } from './support/feedContext.js';
+import { buildMatch } from './support/records.js';
+
+let feed: FeedContext;
+
+beforeEach(async () => {
+  feed = await createFeedContext();
+});
+
+const getMatch = async () => (await feed.queryRows(`select * from matches where id = '1'`))[0];
+
+async function importMatch(overrides = {}) {
+  feed.provider.matches = [buildMatch(1, overrides)];
+  await feed.runJobs('catalog');
+}
+
+async function pollMatch(overrides = {}) {
+  feed.provider.matches = [buildMatch(1, overrides)];
+  return feed.runJobs('live');
+}
+
+describe('live poll', () => {
+  it('completes a series and its standings at the deciding game', async () => {
+    await importMatch({ status: 'running', gameWinnerIds: [1, 2] });
+
+    await pollMatch({ status: 'running', gameWinnerIds: [1, 2, 1] });
+
+    expect(await getMatch()).toMatchObject({ status: 'completed', score_a: 2, score_b: 1 });
+    expect(await feed.queryValues(`select wins from standings where team_id = '1'`)).toEqual([1]);
+  });
+
+  it('publishes a change once', async () => {
+    await importMatch({ status: 'running' });
+    const messages = await collectMessages(async () => {
+      await pollMatch({ status: 'running', gameWinnerIds: [1] });
+      await feed.runJobs('live');
+    });
+
+    expect(messages).toEqual(['match_changed ["1"]', 'content_changed']);
+  });
+
+  it.each([
+    [{ status: 'running' }, 'match-start:1'],
+    [{ status: 'finished', gameWinnerIds: [1, 1] }, 'match-result:1'],
+    [{ status: 'canceled' }, 'match-cancelled:1'],
+  ])('records an event when a scheduled match becomes %j', async (overrides, eventKey) => {
+    await importMatch();
+
+    await pollMatch(overrides);
+
+    expect(await feed.queryValues('select event_key from notification_events')).toEqual([eventKey]);
+  });
+
+  it('ignores a record older than the stored one', async () => {
+    await importMatch({ status: 'running', gameWinnerIds: [1] });
+
+    await pollMatch({ modified_at: '2027-01-20T10:00:00Z' });
+
+    expect(await getMatch()).toMatchObject({ status: 'live', score_a: 1 });
+  });
+
+  it('accepts a correction from completed back to live', async () => {
+    await importMatch({ status: 'finished', gameWinnerIds: [1, 1] });
+
+    await pollMatch({ status: 'running', gameWinnerIds: [1] });
+
+    expect(await getMatch()).toMatchObject({ status: 'live', score_a: 1, ended_at: null });
+  });
+
+  it('refreshes a live match that has left the time window', async () => {
+    await importMatch({ status: 'running', scheduled_at: '2027-01-18T13:00:00Z' });
+
+    await pollMatch({ status: 'finished', scheduled_at: '2027-01-18T13:00:00Z', gameWinnerIds: [2, 2] });
+
+    expect(await getMatch()).toMatchObject({ status: 'completed', score_b: 2 });
+  });
+
+  it('follows a due match that moves to another week and changes sides', async () => {
+    await importMatch();
+
+    await pollMatch({ scheduled_at: '2027-01-27T13:00:00Z', teamIds: [3, 1] });
+
+    expect(await getMatch()).toMatchObject({
+      start_time: new Date('2027-01-27T13:00:00Z'),
+      team_a_id: '3',
+      team_b_id: '1',
+    });
+  });
+
+  it('keeps the stored start time when the provider drops it', async () => {
+    await importMatch();
+
+    await pollMatch({ status: 'postponed', scheduled_at: null });
+
+    expect(await getMatch()).toMatchObject({
+      status: 'postponed',
+      start_time: new Date('2027-01-20T13:00:00Z'),
+    });
+  });
+
+  it.each([
+    ['is live', { status: 'running' }, 5000],
+    ['starts within 3 hours', {}, 5000],
+    ['starts later', { scheduled_at: '2027-01-20T16:00:00Z' }, 60_000],
+    ['is more than 6 hours overdue', { scheduled_at: '2027-01-20T05:00:00Z' }, 60_000],
+    ['needs a second request', { status: 'running', scheduled_at: '2027-01-18T13:00:00Z' }, 10_000],
+  ])('sets its delay when the only match %s', async (_description, overrides, expectedDelayMs) => {
+    await importMatch(overrides);
+
+    expect(await feed.runJobs('live')).toBe(expectedDelayMs);
+  });
+
+  it('logs an invalid record once over several polls', async () => {
+    await pollMatch({ number_of_games: 2 });
+    await feed.runJobs('live');
+
+    expect(feed.logLines.filter(line => line.includes('Skipped an invalid record'))).toHaveLength(1);
+  });
+});
+
+describe('changes poll', () => {
+  it('reads the changes of a whole outage', async () => {
+    await feed.runJobs('changes');
+    feed.provider.matches = [
+      buildMatch(1, { scheduled_at: '2027-03-01T13:00:00Z', modified_at: '2027-01-21T00:00:00Z' }),
+    ];
+    feed.clock.set('2027-01-25T00:00:00Z');
+
+    await feed.runJobs('changes');
+
+    expect(await getMatch()).toMatchObject({ start_time: new Date('2027-03-01T13:00:00Z') });
+  });
+});
+
+/** The messages published during `action`. PostgreSQL delivers in commit order, so markers delimit them. */
+async function collectMessages(action) {
+  const { pubSub } = feed.dependencies;
+  const waitForMarker = () =>
+    new Promise(resolve => {
+      pubSub.subscribe('marker', resolve);
+      publishMessage(feed.pool, 'marker');
+    });
+  const messages: string[] = [];
+  await waitForMarker();
+  pubSub.subscribe('match_changed', payload => messages.push(`match_changed ${payload}`));
+  pubSub.subscribe('content_changed', () => messages.push('content_changed'));
+  await action();
+  await waitForMarker();
+  return messages;
+}
