@@ -1,0 +1,193 @@
+-- Up Migration
+
+-- Each build_*_json function turns a table row into the API record of the same name, for example:
+--   select jsonb_pretty(build_match_json(matches)) from matches where status = 'live';
+-- A record's fields are those of its schema in src/content.
+
+create function format_timestamp(input timestamptz) returns text
+  language sql stable parallel safe
+  return to_char(input at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"');
+
+-- Leagues
+
+create function build_league_summary_json(league leagues) returns jsonb
+  language sql stable parallel safe
+  return jsonb_build_object(
+    'id', league.id,
+    'code', league.code,
+    'kind', league.kind,
+    'logoUrl', '/media/' || league.logo_hash,
+    'accentColor', league.accent_color,
+    'logoBackground', league.logo_background);
+
+create function build_league_json(league leagues) returns jsonb
+  language sql stable parallel safe
+  return build_league_summary_json(league) || jsonb_build_object(
+    'name', league.name,
+    'region', league.region,
+    'currentSplitId', league.current_split_id);
+
+create function build_split_json(split splits) returns jsonb
+  language sql stable parallel safe
+  return jsonb_build_object(
+    'id', split.id,
+    'leagueId', split.league_id,
+    'name', split.name,
+    'startsAt', format_timestamp(split.starts_at),
+    'endsAt', format_timestamp(split.ends_at));
+
+-- Teams and players
+
+create function build_team_json(team teams) returns jsonb
+  language sql stable parallel safe
+  return jsonb_build_object(
+    'id', team.id,
+    'name', team.name,
+    'code', team.code,
+    'leagueId', team.league_id,
+    'region', team.region,
+    'logoUrl', '/media/' || team.logo_hash,
+    'accentColor', team.accent_color,
+    'logoBackground', team.logo_background);
+
+create function build_player_json(player players) returns jsonb
+  language sql stable parallel safe
+  return jsonb_build_object(
+    'id', player.id,
+    'handle', player.handle,
+    'role', player.role,
+    'teamId', player.team_id,
+    'nationality', player.nationality,
+    'photoUrl', '/media/' || player.photo_hash);
+
+create function build_player_with_team_json(player players) returns jsonb
+  language sql stable parallel safe
+  return build_player_json(player) || jsonb_build_object(
+    'team', (select build_team_json(teams) from teams where teams.id = player.team_id));
+
+-- Standings
+
+-- The rows of every table. stage_id is null in a split's overall table.
+create view standing_rows as
+  select split_id, null as stage_id, team_id, rank, wins, losses, game_diff, form
+    from standings
+   union all
+  select stages.split_id, stage_id, team_id, rank, wins, losses, game_diff, form
+    from stage_standings
+    join stages on stages.id = stage_standings.stage_id;
+
+create function build_standing_json(standing standing_rows) returns jsonb
+  language sql stable parallel safe
+  return jsonb_build_object(
+    'splitId', standing.split_id,
+    'teamId', standing.team_id,
+    'rank', standing.rank,
+    'wins', standing.wins,
+    'losses', standing.losses,
+    'gameDiff', standing.game_diff,
+    'form', standing.form,
+    'team', (select build_team_json(teams) from teams where teams.id = standing.team_id));
+
+-- Matches
+
+-- A scheduled match stops counting as a next match this long after its start time.
+create function get_overdue_interval() returns interval
+  language sql immutable parallel safe
+  return interval '6 hours';
+
+-- True for the first scheduled match after a live series of its league, within 6 hours of that series.
+create function is_up_next(match matches) returns boolean
+  language sql stable parallel safe
+  return match.status = 'scheduled' and exists (
+    select
+      from matches live
+     where live.league_id = match.league_id
+       and live.status = 'live'
+       and live.start_time < match.start_time
+       and live.start_time >= match.start_time - interval '6 hours'
+       and match.id = (select scheduled.id
+                         from matches scheduled
+                        where scheduled.league_id = live.league_id
+                          and scheduled.status = 'scheduled'
+                          and scheduled.start_time > live.start_time
+                        order by scheduled.start_time, scheduled.id
+                        limit 1));
+
+create function build_match_json(match matches) returns jsonb
+  language sql stable parallel safe
+  return jsonb_build_object(
+    'id', match.id,
+    'leagueId', match.league_id,
+    'splitId', match.split_id,
+    'splitName', (select name from splits where splits.id = match.split_id),
+    'stageId', match.stage_id,
+    'stage', (select name from stages where stages.id = match.stage_id),
+    'round', match.round,
+    'teamAId', match.team_a_id,
+    'teamBId', match.team_b_id,
+    'startTime', format_timestamp(match.start_time),
+    'overdueAt', format_timestamp(match.start_time + get_overdue_interval()),
+    'bestOf', match.best_of,
+    'status', match.status,
+    'scoreA', match.score_a,
+    'scoreB', match.score_b,
+    'games', match.games,
+    'twitchChannel', match.twitch_channel,
+    'isForfeit', match.is_forfeit,
+    'isUpNext', is_up_next(match),
+    'previousMatchIds', match.previous_match_ids,
+    'updatedAt', format_timestamp(match.updated_at),
+    'league', (select build_league_summary_json(leagues) from leagues where leagues.id = match.league_id),
+    'teamA', (select build_team_json(teams) from teams where teams.id = match.team_a_id),
+    'teamB', (select build_team_json(teams) from teams where teams.id = match.team_b_id));
+
+-- News
+
+-- The leagues of an item's tagged teams, and of its tagged players' teams.
+create function list_news_league_ids(item news) returns text[]
+  language sql stable parallel safe
+  return array(
+    select distinct league_id
+      from teams
+     where league_id is not null
+       and id in (select team_id
+                    from news_teams
+                   where news_id = item.id
+                   union
+                  select team_id
+                    from news_players
+                    join players on players.id = news_players.player_id
+                   where news_id = item.id)
+     order by league_id);
+
+create function build_news_json(item news) returns jsonb
+  language sql stable parallel safe
+  return jsonb_build_object(
+    'id', item.id,
+    'title', item.title,
+    'body', item.body,
+    'imageUrl', '/media/' || item.image_hash,
+    'category', item.category,
+    'sourceUrl', item.source_url,
+    'publishedAt', format_timestamp(item.published_at),
+    'teamIds', array(select team_id from news_teams where news_id = item.id order by team_id),
+    'playerIds', array(select player_id from news_players where news_id = item.id order by player_id),
+    'leagueIds', list_news_league_ids(item));
+
+-- Search
+
+-- Lower is better: equal, prefix, prefix of a later word, substring. Null when name lacks the term.
+create function rank_search_hit(name text, term text) returns integer
+  language sql immutable parallel safe
+  return case when name = term then 0
+              when starts_with(name, term) then 1
+              when strpos(name, ' ' || term) > 0 then 2
+              when strpos(name, term) > 0 then 3
+         end;
+
+-- Down Migration
+
+drop function rank_search_hit, build_news_json, list_news_league_ids, build_match_json, is_up_next,
+  get_overdue_interval, build_standing_json, build_player_with_team_json, build_player_json,
+  build_team_json, build_split_json, build_league_json, build_league_summary_json, format_timestamp;
+drop view standing_rows;
