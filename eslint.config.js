@@ -9,6 +9,7 @@ const features = readdirSync(path.join(__dirname, 'src/ui/features'));
 
 /** Each zone forbids the files in `target` to import from `from`. Imports run ui → data → domain. */
 const importZones = [
+  { target: './src/locales', from: './src', except: ['./locales'] },
   { target: './src/domain', from: './src', except: ['./domain', './data/api/schema.generated.ts'] },
   { target: './src/platform', from: ['./src/data', './src/ui'] },
   { target: './src/data', from: './src/ui' },

@@ -1,11 +1,9 @@
 import type { Browser, BrowserContextOptions, Page } from '@playwright/test';
 import { createInstance, type TFunction } from 'i18next';
-import { getMessages, type Language } from '../../src/ui/shared/i18n/messages';
+import { LOCALES, type Language } from '../../src/locales/registry';
 import { PHONE_OPTIONS } from '../support/browser';
 import { installApp, waitForContent } from '../support/phone';
 import type { SceneFixtures, Viewer } from './fixtures';
-
-const LOCALES: Record<Language, string> = { en: 'en-GB', fr: 'fr-FR', es: 'es-ES' };
 
 export interface SceneContext extends SceneFixtures {
   page: Page;
@@ -52,7 +50,7 @@ export async function createScenePage(
   const context = await browser.newContext({
     ...PHONE_OPTIONS,
     baseURL: sceneFixtures.stack.previewUrl,
-    locale: LOCALES[language],
+    locale: LOCALES[language].dateLocale.code,
     reducedMotion: 'reduce',
     storageState: sceneFixtures.storageStates[scene.viewer ?? 'guest'],
     ...options,
@@ -64,7 +62,7 @@ export async function createScenePage(
     page,
     t: await createInstance().init({
       lng: language,
-      resources: { [language]: { translation: getMessages(language) } },
+      resources: { [language]: { translation: LOCALES[language].messages } },
       interpolation: { escapeValue: false },
     }),
     async openPath(path) {

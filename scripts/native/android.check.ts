@@ -5,7 +5,8 @@ import { test } from 'node:test';
 
 import { AndroidConfig, XML } from 'expo/config-plugins';
 
-import { APPLICATION_ID, LANGUAGES, LINK_SCHEME, listFiles, packageJson } from './project';
+import { LANGUAGES } from '../../src/locales/registry';
+import { APPLICATION_ID, LINK_SCHEME, listFiles, packageJson } from './project';
 
 const MANIFEST_PATH = 'android/app/src/main/AndroidManifest.xml';
 const RESOURCE_FILES = listFiles('android/app/src/main/res');

@@ -6,7 +6,8 @@ import plist from '@expo/plist';
 import { IOSConfig } from 'expo/config-plugins';
 import sharp from 'sharp';
 
-import { APPLICATION_ID, FONT_FILES, LANGUAGES, LINK_SCHEME, packageJson } from './project';
+import { LANGUAGES } from '../../src/locales/registry';
+import { APPLICATION_ID, FONT_FILES, LINK_SCHEME, packageJson } from './project';
 
 const info = plist.parse(readFileSync('ios/Laneside/Info.plist', 'utf8'));
 const privacyManifest = plist.parse(readFileSync('ios/Laneside/PrivacyInfo.xcprivacy', 'utf8'));
@@ -58,6 +59,12 @@ test('iOS allows landscape for the stream', () => {
 
 test("iOS lists the app's languages", () => {
   assert.deepEqual(info.CFBundleLocalizations, LANGUAGES);
+});
+
+test("iOS project knows a region for each of the app's languages", () => {
+  const { knownRegions } = project.getFirstProject().firstProject;
+
+  assert.deepEqual([...knownRegions].sort(), [...LANGUAGES, 'Base'].sort());
 });
 
 test('iOS refuses cleartext traffic to the internet', () => {

@@ -2,7 +2,6 @@ import { readdirSync, readFileSync } from 'node:fs';
 
 export const APPLICATION_ID = 'app.laneside';
 export const LINK_SCHEME = 'laneside';
-export const LANGUAGES = ['en', 'fr', 'es'];
 
 export const FONT_FILES = readdirSync('assets/fonts').filter(file => file.endsWith('.ttf'));
 

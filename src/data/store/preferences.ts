@@ -1,9 +1,10 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { DEFAULT_SPOILER_SETTINGS, type SpoilerSettings } from '@domain/spoilers';
+import { LANGUAGES } from '@locales/registry';
 
 export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
-export const LANGUAGE_PREFERENCES = ['system', 'en', 'fr', 'es'] as const;
+export const LANGUAGE_PREFERENCES = ['system', ...LANGUAGES] as const;
 
 // More than two seasons of matches in every league, and about 100 kB in storage.
 const MAX_REVEALED_KEY_COUNT = 5_000;

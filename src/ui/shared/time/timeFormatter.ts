@@ -1,13 +1,9 @@
 import { toZonedTime } from 'date-fns-tz/toZonedTime';
 import { format } from 'date-fns/format';
-import { enGB } from 'date-fns/locale/en-GB';
-import { es } from 'date-fns/locale/es';
-import { fr } from 'date-fns/locale/fr';
 import type { TFunction } from 'i18next';
 
 import { countDaysBetween, getDayKey, type DayKey } from '@domain/days';
-
-import type { Language } from '../i18n/messages';
+import { LOCALES, type Language } from '@locales/registry';
 
 type Instant = string | number;
 
@@ -38,7 +34,6 @@ export type TimeFormatter = {
   formatAge: (instant: Instant, now: number) => string;
 };
 
-const DATE_LOCALES = { en: enGB, fr, es };
 const MINUTE_MS = 60_000;
 const MAX_DAYS_WITHOUT_YEAR = 180;
 
@@ -49,7 +44,7 @@ export function createTimeFormatter({
   is24HourClock,
   today,
 }: TimeSettings): TimeFormatter {
-  const locale = DATE_LOCALES[language];
+  const locale = LOCALES[language].dateLocale;
 
   function formatTime(instant: Instant): string {
     return format(toZonedTime(new Date(instant), timeZone), is24HourClock ? 'HH:mm' : 'h:mm a', { locale });

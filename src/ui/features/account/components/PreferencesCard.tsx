@@ -13,15 +13,13 @@ import {
   THEME_PREFERENCES,
   themeChosen,
 } from '@data/store/preferences';
+import { LOCALES } from '@locales/registry';
 import { CardList } from '@ui/shared/components/Card';
 import { PreferenceRow } from '@ui/shared/components/PreferenceRow';
 
 import { describeSelection } from '../spoilerLeagues';
 import { ChoiceRow } from './ChoiceRow';
 import { SpoilerSwitchRow } from './SpoilerSwitchRow';
-
-// Each language is named in itself, so that it can be found from any other.
-const LANGUAGE_NAMES = { en: 'English', fr: 'Français', es: 'Español' };
 
 export function PreferencesCard({ isSignedIn }: { isSignedIn: boolean }): ReactElement {
   const { t } = useTranslation();
@@ -66,7 +64,7 @@ export function PreferencesCard({ isSignedIn }: { isSignedIn: boolean }): ReactE
         title={t('account.language')}
         values={LANGUAGE_PREFERENCES}
         value={language}
-        getLabel={option => (option === 'system' ? t('account.options.system') : LANGUAGE_NAMES[option])}
+        getLabel={option => (option === 'system' ? t('account.options.system') : LOCALES[option].name)}
         onChange={option => dispatch(languageChosen(option))}
       />
     </CardList>

@@ -4,6 +4,7 @@ import { usePlayer } from '@data/queries/players';
 import type { Resource } from '@data/queries/resource';
 import type { Match, PlayerDetail } from '@domain/types';
 import { joinDetails } from '@ui/shared/i18n/joinDetails';
+import { useLanguage } from '@ui/shared/i18n/useLanguage';
 import { useSpoilerFreeMatches } from '@ui/shared/spoilers/useSpoilers';
 
 import { getCountryName } from '../countryName';
@@ -13,14 +14,15 @@ const MATCH_COUNT = 5;
 type PlayerScreenState = { resource: Resource<PlayerDetail>; subtitle: string; recentMatches: Match[] };
 
 export function usePlayerScreen(playerId: string): PlayerScreenState {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const language = useLanguage();
   const resource = usePlayer(playerId);
   const player = resource.data;
   return {
     resource,
     subtitle: joinDetails(
       player?.role && t(`common.role.${player.role}`),
-      player?.nationality && getCountryName(player.nationality, i18n.language),
+      player?.nationality && getCountryName(player.nationality, language),
     ),
     recentMatches: useSpoilerFreeMatches(player?.recentMatches ?? []).slice(0, MATCH_COUNT),
   };

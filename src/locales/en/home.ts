@@ -1,0 +1,17 @@
+export const home = {
+  title: 'Laneside',
+  liveNow: 'Live now',
+  nextMatches: 'Next matches',
+  yourNextMatches: 'Your next matches',
+  latestNews: 'Latest news',
+  yourNews: 'News for you',
+  allNews: 'All news',
+  recentResults: 'Recent results',
+  personalise: 'Add favourites to personalise',
+  personaliseHint: 'Star teams, leagues and players to see their matches and news here.',
+  browse: 'Browse',
+  offSeason: 'No matches scheduled yet',
+  offSeasonHint: 'The dates of the next split appear here as soon as they are announced.',
+  noFavouriteMatches: 'Nothing scheduled for your favourites',
+  noFavouriteMatchesHint: 'Their next matches appear here as soon as they are announced.',
+};

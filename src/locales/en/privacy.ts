@@ -1,0 +1,29 @@
+export const privacy = {
+  title: 'Privacy',
+  summary:
+    'Laneside has no ads and no analytics, and shares your data with nobody. You can browse without an account.',
+  account: {
+    title: 'In your account',
+    body: 'Your email, the date you joined, your favourites, reminders and notification settings, and an identifier for each phone that gets your notifications.',
+  },
+  technical: {
+    title: 'To make it work',
+    body: 'Hashes of your password, sessions and sign-in links. A note of each favourite or reminder you removed, so your phones agree. The notifications sent to you in the last 7 days.',
+  },
+  logs: {
+    title: 'Logs and sign-in attempts',
+    body: 'Logs hold no email, token or IP address. Sign-in attempts are counted under a hash, which is deleted when its time limit ends.',
+  },
+  phone: {
+    title: 'On this phone',
+    body: 'Your session, changes waiting for a connection, pages saved for offline use, and your appearance, language and spoiler settings.',
+  },
+  twitch: {
+    title: 'Twitch',
+    body: 'Twitch is contacted only after you tap Watch. Its own privacy notice applies to the stream.',
+  },
+  deletion: {
+    title: 'Deleting your data',
+    body: 'Delete account, on the Account screen, removes your account and everything stored with it straight away.',
+  },
+};

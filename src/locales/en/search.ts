@@ -1,0 +1,10 @@
+export const search = {
+  placeholder: 'Search teams and players',
+  teams: 'Teams',
+  players: 'Players',
+  noResults: 'No results for “{{text}}”',
+  noResultsHint: 'Try a team name, a team code or an in-game name.',
+  browse: 'Browse teams',
+  noTeams: 'No teams yet',
+  noTeamsHint: 'Teams appear when a league publishes its schedule.',
+};

@@ -1,0 +1,17 @@
+export const team = {
+  standing: 'Standing',
+  series: 'Series',
+  summary: 'standing and form',
+  summaryHidden: 'Standing and form hidden',
+  roster: 'Roster',
+  noRoster: 'No players are listed yet.',
+  news: 'In the news',
+  recentResults: 'Recent results',
+  omittedMatches: 'Playoff matches that would give away a result are left out. Find them in the bracket.',
+  upcoming: {
+    title: 'Upcoming',
+    emptyTitle: 'No upcoming matches',
+    emptyHint: 'The next match is not scheduled yet.',
+  },
+  results: { title: 'Results', emptyTitle: 'No results yet', emptyHint: 'Finished matches appear here.' },
+};

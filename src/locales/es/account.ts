@@ -1,0 +1,45 @@
+import type { Translation } from '../translation';
+
+export const account: Translation<'account'> = {
+  memberSince: 'Miembro desde {{month}}',
+  preferences: 'Preferencias',
+  aboutSection: 'Información',
+  notifications: 'Notificaciones',
+  on: 'Activadas',
+  off: 'Desactivadas',
+  appearance: 'Apariencia',
+  language: 'Idioma',
+  options: { system: 'Sistema', light: 'Claro', dark: 'Oscuro' },
+  spoilers: {
+    title: 'Ocultar spoilers',
+    hint: 'Toca un resultado para verlo',
+    screenTitle: 'Spoilers',
+    leagues: 'Ligas ocultas',
+    all: 'Todas',
+    none: 'Ninguna',
+    some: '{{selected}} de {{total}}',
+    explanation:
+      'En estas ligas, Laneside oculta los resultados, las clasificaciones, las rachas, quién pasa de ronda y los titulares de resultados, también en las notificaciones. Este ajuste se queda en este teléfono.',
+  },
+  signOut: {
+    title: 'Cerrar sesión',
+    pending: 'Cerrando sesión…',
+    unsentTitle: 'Hay cambios sin guardar',
+    unsent_one:
+      '{{count}} cambio en tus favoritos o recordatorios no ha llegado a tu cuenta. Si cierras la sesión ahora, se perderá.',
+    unsent_other:
+      '{{count}} cambios en tus favoritos o recordatorios no han llegado a tu cuenta. Si cierras la sesión ahora, se perderán.',
+    stay: 'Mantener la sesión',
+    discard: 'Cerrar sesión de todos modos',
+  },
+  deletion: {
+    title: 'Eliminar la cuenta',
+    question: '¿Eliminar tu cuenta?',
+    warning:
+      'Tu correo, tus favoritos, tus recordatorios y tus ajustes de notificaciones se borran al instante. No se puede deshacer.',
+    field: 'Escribe {{word}} para confirmar',
+    cancel: 'Conservar mi cuenta',
+    offline: 'No tienes conexión. Hace falta para eliminar tu cuenta.',
+    failed: 'No hemos podido confirmar la eliminación. Vuelve a intentarlo.',
+  },
+};

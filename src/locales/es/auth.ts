@@ -1,0 +1,68 @@
+import type { Translation } from '../translation';
+
+export const auth: Translation<'auth'> = {
+  signIn: 'Iniciar sesión',
+  createAccount: 'Crear cuenta',
+  intentLabel: 'Iniciar sesión o crear una cuenta',
+  email: 'Correo',
+  password: 'Contraseña',
+  newPassword: 'Nueva contraseña',
+  currentPassword: 'Contraseña actual',
+  passwordRule: 'Al menos {{min}} caracteres',
+  sendLink: { 'sign-in': 'Entrar con un enlace', 'sign-up': 'Registro con un enlace' },
+  prompt: {
+    title: 'Tu cuenta de Laneside',
+    hint: 'Sigue a tus equipos y recibe sus avisos.',
+    followTitle: 'Seguir a {{name}}',
+    followHint: 'Inicia sesión y lo añadiremos a tus favoritos.',
+    reminderTitle: 'Recibir un recordatorio',
+    reminderHint: 'Inicia sesión y lo activaremos por ti.',
+  },
+  checkEmail: {
+    title: 'Revisa tu correo',
+    hint: 'Hemos escrito a {{email}}. Abre el enlace en este teléfono antes de 15 minutos.',
+    resend: 'Volver a enviarlo',
+    resent: 'Enviado de nuevo. Mira también en la carpeta de spam.',
+    back: 'Usar otro correo o una contraseña',
+  },
+  link: {
+    signingIn: 'Iniciando sesión…',
+    signedInTitle: 'Has iniciado sesión',
+    continue: 'Continuar',
+    expiredTitle: 'Este enlace ha caducado',
+    expiredHint: 'Un enlace sirve una sola vez, durante 15 minutos.',
+    sendNew: 'Enviar otro enlace',
+    otherPhoneTitle: 'Usa el teléfono que pidió este enlace',
+    otherPhoneHint:
+      'Por seguridad, el enlace solo funciona allí. También puedes iniciar sesión en este teléfono.',
+    failedTitle: 'No se pudo iniciar sesión',
+    passwordCleared:
+      'Al confirmar tu correo, hemos borrado la contraseña anterior y cerrado la sesión en tus otros teléfonos, por si la hubiera elegido otra persona.',
+  },
+  setPassword: {
+    title: 'Crear una contraseña',
+    reset: 'Crear una contraseña nueva',
+    change: 'Cambiar la contraseña',
+    forgotten: '¿La has olvidado? Cierra la sesión y pide un enlace de acceso.',
+    save: 'Guardar la contraseña',
+    saved: 'Contraseña guardada',
+    skip: 'Ahora no',
+  },
+  errors: {
+    emailInvalid: 'Escribe un correo, como nombre@example.com.',
+    passwordMissing: 'Escribe tu contraseña.',
+    passwordLength: 'Usa entre {{min}} y {{max}} caracteres.',
+    invalid_credentials: 'Ninguna cuenta coincide con este correo y esta contraseña.',
+    email_taken: 'Este correo ya tiene una cuenta. Inicia sesión.',
+    wrong_password: 'Esta no es tu contraseña actual.',
+    too_many_attempts: 'Demasiados intentos. Prueba de nuevo en unos minutos.',
+    invalid_request: 'Este correo no es válido. Comprueba que no tenga espacios ni erratas.',
+    offline: 'No tienes conexión. Conéctate y vuelve a intentarlo.',
+    unreachable: 'No se pudo conectar con Laneside. Vuelve a intentarlo.',
+  },
+  sessionEnded: {
+    'signed-out': 'Has cerrado la sesión',
+    deleted: 'Tu cuenta se ha eliminado',
+    expired: 'Tu sesión ha finalizado',
+  },
+};

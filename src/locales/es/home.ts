@@ -1,0 +1,19 @@
+import type { Translation } from '../translation';
+
+export const home: Translation<'home'> = {
+  title: 'Laneside',
+  liveNow: 'En directo',
+  nextMatches: 'Próximos partidos',
+  yourNextMatches: 'Tus próximos partidos',
+  latestNews: 'Últimas noticias',
+  yourNews: 'Noticias para ti',
+  allNews: 'Ver todas',
+  recentResults: 'Últimos resultados',
+  personalise: 'Añade favoritos para personalizar',
+  personaliseHint: 'Sigue a equipos, ligas y jugadores para ver aquí sus partidos y noticias.',
+  browse: 'Explorar',
+  offSeason: 'Aún no hay partidos programados',
+  offSeasonHint: 'Las fechas del próximo split aparecerán aquí en cuanto se anuncien.',
+  noFavouriteMatches: 'Nada programado para tus favoritos',
+  noFavouriteMatchesHint: 'Sus próximos partidos aparecerán aquí en cuanto se anuncien.',
+};

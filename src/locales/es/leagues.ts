@@ -1,0 +1,54 @@
+import type { Translation } from '../translation';
+
+export const leagues: Translation<'leagues'> = {
+  internationalEvents: 'Torneos internacionales',
+  now: 'Ahora',
+  noNextMatch: 'Sin partidos programados',
+  empty: { title: 'Aún no hay ligas', hint: 'Desliza hacia abajo para actualizar.' },
+  regions: { korea: 'Corea', china: 'China', northAmerica: 'Norteamérica', asiaPacific: 'Asia-Pacífico' },
+  split: { title: 'Elige un split', label: 'Split: {{name}}' },
+  noSplit: {
+    title: 'Aún no hay temporada',
+    hint: 'La clasificación y los partidos de {{league}} aparecerán cuando salga su calendario.',
+  },
+  tabs: { standings: 'Clasificación', results: 'Resultados', upcoming: 'Próximos', playoffs: 'Playoffs' },
+  standings: {
+    overall: 'General',
+    team: 'Equipo',
+    wins: 'V',
+    losses: 'D',
+    spokenRow:
+      '{{rank}}, {{team}}, victorias: {{wins}}, derrotas: {{losses}}, diferencia de partidas: {{gameDiff}}',
+    favourite: 'favorito',
+    footnote:
+      'Orden por series ganadas y luego por diferencia de partidas (+/−). El desempate oficial puede variar.',
+    emptyTitle: 'Sin clasificación',
+    emptyHint: 'Aparece cuando este split tiene partidos de fase regular.',
+    hiddenTitle: 'Clasificación oculta',
+    hiddenHint: 'Desvelaría los últimos resultados.',
+    reveal: 'Mostrar clasificación',
+  },
+  results: {
+    emptyTitle: 'Aún no hay resultados',
+    emptyHint: 'Los partidos terminados de este split aparecerán aquí.',
+  },
+  upcoming: {
+    emptyTitle: 'No hay próximos partidos',
+    emptyHint: 'No queda nada programado en este split.',
+  },
+  playoffs: {
+    upper: 'Cuadro superior',
+    lower: 'Cuadro inferior',
+    emptyTitle: 'Aún no hay playoffs',
+    emptyHint: 'El cuadro aparecerá cuando se programen sus partidos.',
+  },
+  calendarFeed: {
+    description:
+      'Los partidos de {{name}} aparecen en tu calendario y siguen los cambios de horario, sin marcadores.',
+    spoilerWarning: 'Tu calendario mostrará quién juega cada ronda de los playoffs.',
+    subscribe: 'Suscribirse',
+    shareLink: 'Compartir enlace',
+    noCalendarApp:
+      'Ninguna aplicación de este teléfono puede suscribirse. Comparte el enlace y añádelo a tu calendario por URL.',
+  },
+};

@@ -1,0 +1,51 @@
+import type { Translation } from '../translation';
+
+export const notifications: Translation<'notifications'> = {
+  title: 'Ajustes de notificaciones',
+  sections: { matches: 'Partidos', news: 'Noticias' },
+  prefs: {
+    enabled: 'Permitir notificaciones',
+    matchStart: 'Inicio del partido',
+    results: 'Resultados',
+    highlights: 'Mejores jugadas',
+    news: 'Plantillas y noticias',
+    players: 'Novedades de jugadores',
+  },
+  leadTime: { label: 'Cuándo avisarte', atStart: 'Al empezar', before: '{{minutes}} min antes' },
+  footnote:
+    'Para tus favoritos y los partidos con campana. Con Laneside cerrada, los resultados y las noticias pueden llegar tarde.',
+  saveFailed: 'No se ha podido guardar el ajuste. Inténtalo de nuevo.',
+  saveOffline: 'No tienes conexión, así que el ajuste no se ha guardado.',
+  blocked: {
+    title: 'Notificaciones bloqueadas',
+    hint: 'Tu teléfono no permite que Laneside envíe avisos.',
+    action: 'Abrir ajustes del sistema',
+  },
+  notAsked: {
+    title: 'Falta tu permiso',
+    hint: 'Tu teléfono te preguntará antes de que Laneside pueda enviar avisos.',
+    action: 'Activar avisos',
+  },
+  inexact: {
+    title: 'Los avisos pueden llegar tarde',
+    hint: 'Permite las alarmas y los recordatorios para recibirlos a tiempo.',
+    action: 'Permitir alarmas',
+  },
+  guest: {
+    title: 'No te pierdas ningún partido',
+    hint: 'Inicia sesión para recibir avisos de los equipos, ligas y jugadores que sigues.',
+    action: 'Iniciar sesión',
+  },
+  text: {
+    startsAt: 'Hora de inicio: {{time}}',
+    upNext: 'A continuación, aprox. {{time}}',
+    live: 'En directo',
+    won: 'Victoria de {{team}} por {{score}}',
+    wonByForfeit: 'Victoria de {{team}} por incomparecencia',
+    finished: 'La serie ha terminado',
+    cancelled: 'Partido cancelado',
+    playerUpdate: 'Fichaje',
+    joinedTeam: '{{handle}} ficha por {{team}}',
+    leftTeam: '{{handle}} ya es agente libre',
+  },
+};

@@ -1,0 +1,12 @@
+import type { Translation } from '../translation';
+
+export const onboarding: Translation<'onboarding'> = {
+  title: '¿A quién sigues?',
+  hint: 'Elige equipos para ver antes sus partidos.',
+  skip: 'Omitir',
+  pick: 'Elige tus equipos',
+  follow_one: 'Seguir a {{count}} equipo',
+  follow_other: 'Seguir a {{count}} equipos',
+  emptyTitle: 'Aún no hay equipos anunciados',
+  emptyHint: 'Prueba con otra liga o añade equipos más tarde desde Favoritos.',
+};

@@ -1,0 +1,12 @@
+import type { Translation } from '../translation';
+
+export const search: Translation<'search'> = {
+  placeholder: 'Equipos y jugadores',
+  teams: 'Equipos',
+  players: 'Jugadores',
+  noResults: 'Sin resultados para «{{text}}»',
+  noResultsHint: 'Prueba con el nombre de un equipo, sus siglas o un apodo.',
+  browse: 'Ver los equipos',
+  noTeams: 'Aún no hay equipos',
+  noTeamsHint: 'Los equipos aparecen cuando una liga publica su calendario.',
+};

@@ -1,0 +1,23 @@
+import type { Translation } from '../translation';
+
+export const team: Translation<'team'> = {
+  standing: 'Posición',
+  series: 'Series',
+  summary: 'la posición y la racha',
+  summaryHidden: 'Posición y racha ocultas',
+  roster: 'Plantilla',
+  noRoster: 'Aún no figura ningún jugador.',
+  news: 'En las noticias',
+  recentResults: 'Últimos resultados',
+  omittedMatches: 'Se omiten los partidos de playoffs que desvelarían un resultado. Los tienes en el cuadro.',
+  upcoming: {
+    title: 'Próximos',
+    emptyTitle: 'No hay próximos partidos',
+    emptyHint: 'El próximo partido aún no está programado.',
+  },
+  results: {
+    title: 'Resultados',
+    emptyTitle: 'Aún no hay resultados',
+    emptyHint: 'Los partidos terminados aparecerán aquí.',
+  },
+};

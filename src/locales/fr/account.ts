@@ -1,0 +1,45 @@
+import type { Translation } from '../translation';
+
+export const account: Translation<'account'> = {
+  memberSince: 'Membre depuis {{month}}',
+  preferences: 'Préférences',
+  aboutSection: 'À propos',
+  notifications: 'Notifications',
+  on: 'Activées',
+  off: 'Désactivées',
+  appearance: 'Apparence',
+  language: 'Langue',
+  options: { system: 'Système', light: 'Clair', dark: 'Sombre' },
+  spoilers: {
+    title: 'Masquer les spoilers',
+    hint: 'Touchez pour révéler',
+    screenTitle: 'Spoilers',
+    leagues: 'Ligues à masquer',
+    all: 'Toutes',
+    none: 'Aucune',
+    some: '{{selected}} sur {{total}}',
+    explanation:
+      'Pour ces ligues, Laneside masque les scores, les classements, la forme, les qualifiés de chaque tour et les titres de résultats, y compris dans les notifications. Ce réglage reste sur ce téléphone.',
+  },
+  signOut: {
+    title: 'Se déconnecter',
+    pending: 'Déconnexion…',
+    unsentTitle: 'Modifications non enregistrées',
+    unsent_one:
+      '{{count}} modification de vos favoris ou rappels n’a pas été envoyée. Elle sera perdue si vous vous déconnectez.',
+    unsent_other:
+      '{{count}} modifications de vos favoris ou rappels n’ont pas été envoyées. Elles seront perdues si vous vous déconnectez.',
+    stay: 'Rester connecté',
+    discard: 'Se déconnecter quand même',
+  },
+  deletion: {
+    title: 'Supprimer le compte',
+    question: 'Supprimer votre compte\u00a0?',
+    warning:
+      'Votre e-mail, vos favoris, vos rappels et vos réglages de notification sont supprimés aussitôt. Cette action est définitive.',
+    field: 'Saisissez {{word}} pour confirmer',
+    cancel: 'Garder mon compte',
+    offline: 'Vous êtes hors ligne. La suppression du compte nécessite une connexion.',
+    failed: 'Nous n’avons pas pu confirmer la suppression. Réessayez.',
+  },
+};

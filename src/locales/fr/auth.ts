@@ -1,0 +1,68 @@
+import type { Translation } from '../translation';
+
+export const auth: Translation<'auth'> = {
+  signIn: 'Se connecter',
+  createAccount: 'Créer un compte',
+  intentLabel: 'Se connecter ou créer un compte',
+  email: 'E-mail',
+  password: 'Mot de passe',
+  newPassword: 'Nouveau mot de passe',
+  currentPassword: 'Mot de passe actuel',
+  passwordRule: 'Au moins {{min}} caractères',
+  sendLink: { 'sign-in': 'Connexion par lien', 'sign-up': 'Inscription par lien' },
+  prompt: {
+    title: 'Votre compte Laneside',
+    hint: 'Suivez vos équipes et recevez leurs alertes.',
+    followTitle: 'Suivre {{name}}',
+    followHint: 'Connectez-vous, nous ajouterons ce favori.',
+    reminderTitle: 'Recevoir un rappel',
+    reminderHint: 'Connectez-vous, nous l’activerons pour vous.',
+  },
+  checkEmail: {
+    title: 'Consultez vos e-mails',
+    hint: 'Nous avons écrit à {{email}}. Ouvrez le lien sur ce téléphone dans les 15 minutes.',
+    resend: 'Renvoyer l’e-mail',
+    resent: 'E-mail renvoyé. Vérifiez aussi vos indésirables.',
+    back: 'Utiliser un autre e-mail ou un mot de passe',
+  },
+  link: {
+    signingIn: 'Connexion en cours…',
+    signedInTitle: 'Connexion réussie',
+    continue: 'Continuer',
+    expiredTitle: 'Ce lien a expiré',
+    expiredHint: 'Un lien sert une seule fois, pendant 15 minutes.',
+    sendNew: 'Envoyer un nouveau lien',
+    otherPhoneTitle: 'Utilisez le téléphone qui a demandé ce lien',
+    otherPhoneHint:
+      'Par sécurité, le lien ne fonctionne que sur celui-là. Vous pouvez aussi vous connecter ici.',
+    failedTitle: 'Connexion impossible',
+    passwordCleared:
+      'Votre e-mail étant confirmé, nous avons supprimé l’ancien mot de passe et déconnecté vos autres téléphones, au cas où quelqu’un d’autre l’aurait choisi.',
+  },
+  setPassword: {
+    title: 'Définir un mot de passe',
+    reset: 'Définir un nouveau mot de passe',
+    change: 'Changer de mot de passe',
+    forgotten: 'Oublié\u00a0? Déconnectez-vous, puis demandez un lien de connexion.',
+    save: 'Enregistrer',
+    saved: 'Mot de passe enregistré',
+    skip: 'Plus tard',
+  },
+  errors: {
+    emailInvalid: 'Saisissez une adresse e-mail, comme nom@example.com.',
+    passwordMissing: 'Saisissez votre mot de passe.',
+    passwordLength: 'Utilisez de {{min}} à {{max}} caractères.',
+    invalid_credentials: 'Aucun compte ne correspond à cet e-mail et à ce mot de passe.',
+    email_taken: 'Un compte existe déjà pour cet e-mail. Connectez-vous.',
+    wrong_password: 'Ce n’est pas votre mot de passe actuel.',
+    too_many_attempts: 'Trop de tentatives. Réessayez dans quelques minutes.',
+    invalid_request: 'Cette adresse n’est pas valide. Cherchez une espace ou une faute de frappe.',
+    offline: 'Vous êtes hors ligne. Reconnectez-vous à Internet, puis réessayez.',
+    unreachable: 'Laneside est injoignable. Réessayez.',
+  },
+  sessionEnded: {
+    'signed-out': 'Déconnexion effectuée',
+    deleted: 'Votre compte a été supprimé',
+    expired: 'Votre session a pris fin',
+  },
+};

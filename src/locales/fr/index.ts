@@ -1,0 +1,50 @@
+import { fr as dateLocale } from 'date-fns/locale/fr';
+import countryData from 'i18n-iso-countries/langs/fr.json';
+
+import type { Locale } from '../translation';
+import { about } from './about';
+import { account } from './account';
+import { auth } from './auth';
+import { calendar } from './calendar';
+import { common } from './common';
+import { favourites } from './favourites';
+import { home } from './home';
+import { leagues } from './leagues';
+import { match } from './match';
+import { news } from './news';
+import { notifications } from './notifications';
+import { onboarding } from './onboarding';
+import { player } from './player';
+import { privacy } from './privacy';
+import { search } from './search';
+import { stages } from './stages';
+import { stream } from './stream';
+import { team } from './team';
+import { time } from './time';
+
+export const fr: Locale = {
+  name: 'Français',
+  dateLocale,
+  countryNames: countryData.countries,
+  messages: {
+    about,
+    account,
+    auth,
+    calendar,
+    common,
+    favourites,
+    home,
+    leagues,
+    match,
+    news,
+    notifications,
+    onboarding,
+    player,
+    privacy,
+    search,
+    stages,
+    stream,
+    team,
+    time,
+  },
+};

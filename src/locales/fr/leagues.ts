@@ -1,0 +1,56 @@
+import type { Translation } from '../translation';
+
+export const leagues: Translation<'leagues'> = {
+  internationalEvents: 'Tournois internationaux',
+  now: 'En ce moment',
+  noNextMatch: 'Aucun match programmé',
+  empty: { title: 'Aucune ligue', hint: 'Tirez vers le bas pour actualiser.' },
+  regions: {
+    korea: 'Corée',
+    china: 'Chine',
+    northAmerica: 'Amérique du Nord',
+    asiaPacific: 'Asie-Pacifique',
+  },
+  split: { title: 'Choisir un segment', label: 'Segment : {{name}}' },
+  noSplit: {
+    title: 'Pas encore de saison',
+    hint: 'Le classement et les matchs {{league}} apparaîtront dès la sortie du calendrier.',
+  },
+  tabs: { standings: 'Classement', results: 'Résultats', upcoming: 'À venir', playoffs: 'Playoffs' },
+  standings: {
+    overall: 'Général',
+    team: 'Équipe',
+    wins: 'V',
+    losses: 'D',
+    spokenRow:
+      '{{rank}}, {{team}}, victoires : {{wins}}, défaites : {{losses}}, différence de parties : {{gameDiff}}',
+    favourite: 'favori',
+    footnote:
+      'Classement par séries gagnées, puis par différence de parties (+/−). Le départage officiel peut différer.',
+    emptyTitle: 'Pas de classement',
+    emptyHint: 'Il apparaît quand ce segment compte des matchs de saison régulière.',
+    hiddenTitle: 'Classement masqué',
+    hiddenHint: 'Il dévoilerait les derniers résultats.',
+    reveal: 'Afficher le classement',
+  },
+  results: {
+    emptyTitle: 'Pas encore de résultat',
+    emptyHint: 'Les matchs terminés de ce segment apparaîtront ici.',
+  },
+  upcoming: { emptyTitle: 'Aucun match à venir', emptyHint: 'Plus rien n’est programmé dans ce segment.' },
+  playoffs: {
+    upper: 'Tableau supérieur',
+    lower: 'Tableau inférieur',
+    emptyTitle: 'Pas encore de playoffs',
+    emptyHint: 'Le tableau apparaîtra dès que ses matchs seront programmés.',
+  },
+  calendarFeed: {
+    description:
+      '{{name}} : les matchs s’affichent dans votre agenda et suivent les changements d’horaire, sans les scores.',
+    spoilerWarning: 'Votre agenda indiquera qui joue chaque tour des playoffs.',
+    subscribe: 'S’abonner',
+    shareLink: 'Partager le lien',
+    noCalendarApp:
+      'Aucune application de ce téléphone ne peut s’abonner. Partagez le lien, puis ajoutez-le à votre agenda par URL.',
+  },
+};

@@ -1,0 +1,12 @@
+import type { Translation } from '../translation';
+
+export const onboarding: Translation<'onboarding'> = {
+  title: 'Qui suivez-vous\u00a0?',
+  hint: 'Choisissez des équipes pour voir leurs matchs en premier.',
+  skip: 'Passer',
+  pick: 'Choisissez vos équipes',
+  follow_one: 'Suivre {{count}} équipe',
+  follow_other: 'Suivre {{count}} équipes',
+  emptyTitle: 'Aucune équipe annoncée',
+  emptyHint: 'Essayez une autre ligue, ou ajoutez des équipes plus tard depuis Favoris.',
+};

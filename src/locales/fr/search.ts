@@ -1,0 +1,12 @@
+import type { Translation } from '../translation';
+
+export const search: Translation<'search'> = {
+  placeholder: 'Équipes et joueurs',
+  teams: 'Équipes',
+  players: 'Joueurs',
+  noResults: 'Aucun résultat pour « {{text}} »',
+  noResultsHint: 'Essayez un nom d’équipe, son sigle ou un pseudo.',
+  browse: 'Parcourir les équipes',
+  noTeams: 'Pas encore d’équipes',
+  noTeamsHint: 'Les équipes apparaissent dès qu’une ligue publie son calendrier.',
+};
