@@ -1,3 +1,4 @@
+import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import rateLimit from '@fastify/rate-limit';
 import Fastify, { LogController, type FastifyBaseLogger } from 'fastify';
@@ -11,6 +12,7 @@ import { registerSecurityHeaders } from './plugins/securityHeaders.js';
 import type { Api } from './routes/api.js';
 import { registerContentRoutes } from './routes/contentRoutes.js';
 import { registerHealthRoutes } from './routes/health.js';
+import { registerMediaRoutes } from './routes/media.js';
 import { registerUserRoutes } from './routes/userRoutes.js';
 import { MINUTE_MS } from './time.js';
 
@@ -51,6 +53,7 @@ export async function createApp(dependencies: Dependencies): Promise<Api> {
       maxAge: 7200,
     });
   }
+  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
   await app.register(rateLimit, {
     max: config.rateLimitPerMinute,
     timeWindow: MINUTE_MS,
@@ -63,7 +66,8 @@ export async function createApp(dependencies: Dependencies): Promise<Api> {
     },
   });
 
-  await app.register(async scope => registerContentRoutes(scope.withTypeProvider(), dependencies));
+  await app.register(scope => registerContentRoutes(scope.withTypeProvider(), dependencies));
+  registerMediaRoutes(app, dependencies);
   registerHealthRoutes(app, dependencies);
   await registerUserRoutes(app, dependencies);
   return app;

@@ -7,10 +7,7 @@ import { DEFAULT_FEED_INTERVALS, type FeedIntervals } from './ingest/intervals.j
 import { createLogger } from './logger.js';
 import { DEFAULT_NOTIFICATION_INTERVALS, type NotificationIntervals } from './notifications/intervals.js';
 import { streamPushDelivery, type PushDelivery } from './notifications/pushDelivery.js';
-
-export interface Clock {
-  now(): Date;
-}
+import type { Clock } from './time.js';
 
 export interface Dependencies {
   config: Config;

@@ -5,6 +5,10 @@ export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
+export interface Clock {
+  now(): Date;
+}
+
 export function addMilliseconds(time: Date, offsetMs: number): Date {
   return new Date(time.getTime() + offsetMs);
 }

@@ -1,75 +1,76 @@
-import { promisify } from 'node:util';
-import { gzip } from 'node:zlib';
-import type { FastifyReply, FastifyRequest } from 'fastify';
-import type { Dependencies } from '../dependencies.js';
-import { acceptsGzip, sendIfNotModified, computeEtag, JSON_CONTENT_TYPE } from './conditionalResponse.js';
-import { createContentCache } from './contentCache.js';
+import type { FastifyInstance, FastifyReply, FastifyRequest, RouteHandlerMethod } from 'fastify';
+import { LRUCache } from 'lru-cache';
+import type { PubSub } from '../db/pubSub.js';
+import type { Clock } from '../time.js';
+import { encodeResponse, sendEncodedResponse, type EncodedResponse } from './encodedResponse.js';
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    /** The handler's result depends only on content and on the validated parameters, so clients share it. */
+    isCacheable?: boolean;
+    /** Selects the requests to a cacheable route whose result depends on the user. They bypass the cache. */
+    isPersonal?(request: FastifyRequest): boolean;
+  }
+}
+
+type ResponseStore = LRUCache<string, EncodedResponse, () => Promise<EncodedResponse>>;
 
 const MAX_CACHE_BYTES = 64 * 1024 * 1024;
 /** An estimate of the objects around an entry's buffers, so that many small entries are bounded too. */
 const ENTRY_OVERHEAD_BYTES = 1024;
+/** Some content follows the clock (an overdue match stops being a next match), so entries also expire. */
+const ENTRY_TTL_MS = 30_000;
 
-const compressWithGzip = promisify(gzip);
-
-type Headers = Record<string, string>;
-
-interface StoredResponse {
-  etag: string;
-  headers: Headers;
-  body: Buffer;
-  gzipBody: Buffer;
-  byteCount: number;
+/** Concurrent misses on one key share one load, and a failure is not stored. */
+function createResponseStore(clock: Clock): ResponseStore {
+  return new LRUCache({
+    maxSize: MAX_CACHE_BYTES,
+    sizeCalculation: ({ body, gzipBody }) => body.length + gzipBody.length + ENTRY_OVERHEAD_BYTES,
+    ttl: ENTRY_TTL_MS,
+    ttlResolution: 0,
+    perf: { now: () => clock.now().getTime() },
+    fetchMethod: (_key, _staleResponse, { context: loadResponse }) => loadResponse(),
+    // A load whose entry is evicted still answers its requests.
+    ignoreFetchAbort: true,
+  });
 }
 
-/** Public responses by URL. `load` must depend on nothing else of the request. */
-export interface ResponseCache {
-  /** A `preValidation` hook. A stored URL has passed validation before, so its response is sent at once. */
-  sendCachedToGuest(request: FastifyRequest, reply: FastifyReply, done: () => void): void;
-  /** Serialises the loaded value with the route's response schema. */
-  sendJson(reply: FastifyReply, load: () => Promise<unknown>): void | Promise<void>;
-  sendText(reply: FastifyReply, headers: Headers, load: () => Promise<string>): void | Promise<void>;
+/** Validation removes unknown query parameters, so they do not create entries. */
+function buildCacheKey({ routeOptions, params, query }: FastifyRequest): string {
+  return JSON.stringify([routeOptions.url, params, routeOptions.schema?.querystring && query]);
 }
 
-/** Small buffers are slices of a shared allocation, which a stored slice would keep in memory whole. */
-function copyToOwnAllocation(source: Buffer): Buffer {
-  return Buffer.alloc(source.length, source);
+function setCacheHeaders(request: FastifyRequest, reply: FastifyReply): void {
+  // A phone's HTTP cache would keep a personal response, with its token, after sign-out.
+  reply.header('cache-control', request.headers.authorization ? 'private, no-store' : 'no-cache');
+  const corsVary = reply.getHeader('vary');
+  reply.header('vary', [corsVary, 'Accept-Encoding, Authorization'].filter(Boolean).join(', '));
 }
 
-async function encodeResponse(headers: Headers, text: string): Promise<StoredResponse> {
-  const body = copyToOwnAllocation(Buffer.from(text));
-  const gzipBody = copyToOwnAllocation(await compressWithGzip(body));
-  const byteCount = body.length + gzipBody.length + ENTRY_OVERHEAD_BYTES;
-  return { etag: computeEtag(body), headers, body, gzipBody, byteCount };
-}
+/** Caches the responses of the routes in `scope` that set `isCacheable`, until any process changes content. */
+export function registerResponseCache(scope: FastifyInstance, pubSub: PubSub, clock: Clock): void {
+  let store = createResponseStore(clock);
 
-function sendStoredResponse(reply: FastifyReply, response: StoredResponse): void {
-  reply.headers(response.headers);
-  if (sendIfNotModified(reply, response.etag)) return;
+  // A load that began before the change may have read the old rows, and finishes in the discarded store.
+  function replaceStore(): void {
+    store = createResponseStore(clock);
+  }
+  pubSub.subscribe('content_changed', replaceStore);
+  pubSub.onReconnect(replaceStore);
 
-  if (acceptsGzip(reply.request)) reply.header('content-encoding', 'gzip').send(response.gzipBody);
-  else reply.send(response.body);
-}
+  function wrapHandler(handler: RouteHandlerMethod): RouteHandlerMethod {
+    return async (request, reply) => {
+      setCacheHeaders(request, reply);
+      if (request.routeOptions.config.isPersonal?.(request)) return handler.call(scope, request, reply);
 
-export function createResponseCache(dependencies: Dependencies): ResponseCache {
-  const cache = createContentCache<StoredResponse>(dependencies, MAX_CACHE_BYTES);
+      const response = await store.forceFetch(buildCacheKey(request), {
+        context: async () => encodeResponse(reply, await handler.call(scope, request, reply)),
+      });
+      return sendEncodedResponse(reply, response);
+    };
+  }
 
-  const sendText: ResponseCache['sendText'] = (reply, headers, load) => {
-    const response = cache.get(reply.request.url, async () => encodeResponse(headers, await load()));
-    return response instanceof Promise
-      ? response.then(loaded => sendStoredResponse(reply, loaded))
-      : sendStoredResponse(reply, response);
-  };
-
-  return {
-    sendCachedToGuest(request, reply, done) {
-      const response = request.headers.authorization === undefined && cache.find(request.url);
-      if (response) sendStoredResponse(reply, response);
-      else done();
-    },
-    sendText,
-    sendJson: (reply, load) =>
-      sendText(reply, { 'content-type': JSON_CONTENT_TYPE }, async () =>
-        String(reply.serialize(await load())),
-      ),
-  };
+  scope.addHook('onRoute', route => {
+    if (route.config?.isCacheable) route.handler = wrapHandler(route.handler);
+  });
 }

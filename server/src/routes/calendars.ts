@@ -1,4 +1,3 @@
-import type { ResponseCache } from '../plugins/responseCache.js';
 import type { Dependencies } from '../dependencies.js';
 import { createNotFoundError } from '../errors.js';
 import { addMilliseconds, DAY_MS } from '../time.js';
@@ -10,11 +9,11 @@ import { describeContent, errorResponses, idParamsSchema } from '../schemas.js';
 import { findTeam } from '../content/teams/queries.js';
 import { renderCalendar } from '../content/calendars/calendar.js';
 
-const HEADERS = { 'content-type': 'text/calendar; charset=utf-8' };
+const CONTENT_TYPE = 'text/calendar; charset=utf-8';
 const HISTORY_MS = 30 * DAY_MS;
 const MAX_EVENT_COUNT = 500;
 
-export function registerCalendarRoutes(app: Api, { pool, clock }: Dependencies, cache: ResponseCache): void {
+export function registerCalendarRoutes(app: Api, { pool, clock }: Dependencies): void {
   const response = { 200: describeContent('text/calendar'), ...errorResponses };
 
   async function loadCalendar(name: string, scope: MatchScope): Promise<string> {
@@ -25,6 +24,7 @@ export function registerCalendarRoutes(app: Api, { pool, clock }: Dependencies, 
   app.get(
     '/calendars/teams/:id.ics',
     {
+      config: { isCacheable: true },
       schema: {
         operationId: 'getTeamCalendar',
         summary: "A team's matches as an iCalendar feed",
@@ -32,17 +32,18 @@ export function registerCalendarRoutes(app: Api, { pool, clock }: Dependencies, 
         response,
       },
     },
-    ({ params }, reply) =>
-      cache.sendText(reply, HEADERS, async () => {
-        const team = await findTeam(pool, params.id);
-        if (!team) throw createNotFoundError('team', params.id);
-        return loadCalendar(team.name, { teamIds: [team.id] });
-      }),
+    async ({ params }, reply) => {
+      const team = await findTeam(pool, params.id);
+      if (!team) throw createNotFoundError('team', params.id);
+      reply.type(CONTENT_TYPE);
+      return loadCalendar(team.name, { teamIds: [team.id] });
+    },
   );
 
   app.get(
     '/calendars/leagues/:id.ics',
     {
+      config: { isCacheable: true },
       schema: {
         operationId: 'getLeagueCalendar',
         summary: "A league's matches as an iCalendar feed",
@@ -50,11 +51,11 @@ export function registerCalendarRoutes(app: Api, { pool, clock }: Dependencies, 
         response,
       },
     },
-    ({ params }, reply) =>
-      cache.sendText(reply, HEADERS, async () => {
-        const league = await findLeague(pool, params.id);
-        if (!league) throw createNotFoundError('league', params.id);
-        return loadCalendar(league.name, { leagueIds: [league.id] });
-      }),
+    async ({ params }, reply) => {
+      const league = await findLeague(pool, params.id);
+      if (!league) throw createNotFoundError('league', params.id);
+      reply.type(CONTENT_TYPE);
+      return loadCalendar(league.name, { leagueIds: [league.id] });
+    },
   );
 }

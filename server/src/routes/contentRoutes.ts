@@ -1,4 +1,5 @@
-import { createResponseCache } from '../plugins/responseCache.js';
+import etag from '@fastify/etag';
+import { registerResponseCache } from '../plugins/responseCache.js';
 import type { Dependencies } from '../dependencies.js';
 import { registerQueryNormalization } from '../plugins/queryNormalization.js';
 import type { Api } from './api.js';
@@ -7,7 +8,6 @@ import { registerCalendarRoutes } from './calendars.js';
 import { registerHomeRoutes } from './home.js';
 import { registerLeagueRoutes } from './leagues.js';
 import { registerMatchRoutes } from './matches.js';
-import { registerMediaRoutes } from './media.js';
 import { registerNewsRoutes } from './news.js';
 import { registerPlayerRoutes } from './players.js';
 import { registerDirectorySearchRoutes } from './search.js';
@@ -16,24 +16,22 @@ import { registerStandingsRoutes } from './standings.js';
 import { registerStreamRoutes } from './streams.js';
 import { registerTeamRoutes } from './teams.js';
 
-/** Everything that a guest can read. `app` is a scope of its own, so the cache's hook reaches no other route. */
-export function registerContentRoutes(app: Api, dependencies: Dependencies): void {
-  const cache = createResponseCache(dependencies);
-  app.addHook('preValidation', cache.sendCachedToGuest);
-  // A guest's cached response ends the request, so it runs neither of these hooks.
+/** Everything that a guest can read. `app` is a scope of its own, so these hooks reach no other route. */
+export async function registerContentRoutes(app: Api, dependencies: Dependencies): Promise<void> {
+  await app.register(etag, { weak: true });
+  registerResponseCache(app, dependencies.pubSub, dependencies.clock);
   registerQueryNormalization(app);
   acceptSession(app, dependencies);
 
-  registerHomeRoutes(app, dependencies, cache);
-  registerLeagueRoutes(app, dependencies, cache);
-  registerMatchRoutes(app, dependencies, cache);
-  registerStandingsRoutes(app, dependencies, cache);
-  registerTeamRoutes(app, dependencies, cache);
-  registerPlayerRoutes(app, dependencies, cache);
-  registerNewsRoutes(app, dependencies, cache);
-  registerDirectorySearchRoutes(app, dependencies, cache);
-  registerStreamRoutes(app, dependencies, cache);
-  registerCalendarRoutes(app, dependencies, cache);
-  registerAboutRoutes(app, dependencies, cache);
-  registerMediaRoutes(app, dependencies);
+  registerHomeRoutes(app, dependencies);
+  registerLeagueRoutes(app, dependencies);
+  registerMatchRoutes(app, dependencies);
+  registerStandingsRoutes(app, dependencies);
+  registerTeamRoutes(app, dependencies);
+  registerPlayerRoutes(app, dependencies);
+  registerNewsRoutes(app, dependencies);
+  registerDirectorySearchRoutes(app, dependencies);
+  registerStreamRoutes(app, dependencies);
+  registerCalendarRoutes(app, dependencies);
+  registerAboutRoutes(app, dependencies);
 }

@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import type { ResponseCache } from '../plugins/responseCache.js';
 import type { Dependencies } from '../dependencies.js';
 import type { Api } from './api.js';
 import { createPageSchema, errorResponses, idSchema } from '../schemas.js';
@@ -8,10 +7,11 @@ import { loadLeagueDetail } from '../content/leagues/leagueDetail.js';
 import { listLeagueOverviews } from '../content/leagues/queries.js';
 import { leagueParamsSchema } from '../content/leagues/schemas.js';
 
-export function registerLeagueRoutes(app: Api, { pool, clock }: Dependencies, cache: ResponseCache): void {
+export function registerLeagueRoutes(app: Api, { pool, clock }: Dependencies): void {
   app.get(
     '/leagues',
     {
+      config: { isCacheable: true },
       schema: {
         operationId: 'listLeagues',
         summary: 'Leagues, each with its live or next match',
@@ -19,16 +19,16 @@ export function registerLeagueRoutes(app: Api, { pool, clock }: Dependencies, ca
         response: { 200: createPageSchema(leagueOverviewSchema), ...errorResponses },
       },
     },
-    ({ query }, reply) =>
-      cache.sendJson(reply, async () => ({
-        items: await listLeagueOverviews(pool, query.kind, clock.now()),
-        nextCursor: null,
-      })),
+    async ({ query }) => ({
+      items: await listLeagueOverviews(pool, query.kind, clock.now()),
+      nextCursor: null,
+    }),
   );
 
   app.get(
     '/leagues/:id',
     {
+      config: { isCacheable: true },
       schema: {
         operationId: 'getLeague',
         summary: "A league with one split's tables, matches and brackets",
@@ -37,7 +37,6 @@ export function registerLeagueRoutes(app: Api, { pool, clock }: Dependencies, ca
         response: { 200: leagueDetailSchema, ...errorResponses },
       },
     },
-    ({ params, query }, reply) =>
-      cache.sendJson(reply, () => loadLeagueDetail(pool, params.id, query.splitId, clock.now())),
+    ({ params, query }) => loadLeagueDetail(pool, params.id, query.splitId, clock.now()),
   );
 }

@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import type { ResponseCache } from '../plugins/responseCache.js';
 import type { Dependencies } from '../dependencies.js';
 import { createNotFoundError } from '../errors.js';
 import type { Api } from './api.js';
@@ -8,10 +7,11 @@ import { createPageSchema, errorResponses, idParamsSchema } from '../schemas.js'
 import { findNewsDetail, listNewsPage } from '../content/news/queries.js';
 import { newsCategorySchema, newsDetailSchema, newsItemSchema } from '../content/news/schemas.js';
 
-export function registerNewsRoutes(app: Api, { pool }: Dependencies, cache: ResponseCache): void {
+export function registerNewsRoutes(app: Api, { pool }: Dependencies): void {
   app.get(
     '/news',
     {
+      config: { isCacheable: true },
       schema: {
         operationId: 'listNews',
         summary: 'News, newest first',
@@ -23,12 +23,13 @@ export function registerNewsRoutes(app: Api, { pool }: Dependencies, cache: Resp
         response: { 200: createPageSchema(newsItemSchema), ...errorResponses },
       },
     },
-    ({ query }, reply) => cache.sendJson(reply, () => listNewsPage(pool, query)),
+    ({ query }) => listNewsPage(pool, query),
   );
 
   app.get(
     '/news/:id',
     {
+      config: { isCacheable: true },
       schema: {
         operationId: 'getNewsItem',
         summary: 'A news item with its tagged teams and players',
@@ -36,11 +37,10 @@ export function registerNewsRoutes(app: Api, { pool }: Dependencies, cache: Resp
         response: { 200: newsDetailSchema, ...errorResponses },
       },
     },
-    ({ params }, reply) =>
-      cache.sendJson(reply, async () => {
-        const item = await findNewsDetail(pool, params.id);
-        if (!item) throw createNotFoundError('news item', params.id);
-        return item;
-      }),
+    async ({ params }) => {
+      const item = await findNewsDetail(pool, params.id);
+      if (!item) throw createNotFoundError('news item', params.id);
+      return item;
+    },
   );
 }

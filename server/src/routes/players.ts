@@ -1,14 +1,14 @@
-import type { ResponseCache } from '../plugins/responseCache.js';
 import type { Dependencies } from '../dependencies.js';
 import type { Api } from './api.js';
 import { errorResponses, idParamsSchema } from '../schemas.js';
 import { playerDetailSchema } from '../content/players/detailSchemas.js';
 import { loadPlayerDetail } from '../content/players/playerDetail.js';
 
-export function registerPlayerRoutes(app: Api, { pool }: Dependencies, cache: ResponseCache): void {
+export function registerPlayerRoutes(app: Api, { pool }: Dependencies): void {
   app.get(
     '/players/:id',
     {
+      config: { isCacheable: true },
       schema: {
         operationId: 'getPlayer',
         summary: "A player with the team's recent matches and related news",
@@ -16,6 +16,6 @@ export function registerPlayerRoutes(app: Api, { pool }: Dependencies, cache: Re
         response: { 200: playerDetailSchema, ...errorResponses },
       },
     },
-    ({ params }, reply) => cache.sendJson(reply, () => loadPlayerDetail(pool, params.id)),
+    ({ params }) => loadPlayerDetail(pool, params.id),
   );
 }

@@ -1,14 +1,14 @@
-import type { ResponseCache } from '../plugins/responseCache.js';
 import type { Dependencies } from '../dependencies.js';
 import type { Api } from './api.js';
 import { errorResponses } from '../schemas.js';
 import { searchTeamsAndPlayers } from '../content/search/queries.js';
 import { searchTextQuerySchema, searchResultsSchema } from '../content/search/schemas.js';
 
-export function registerDirectorySearchRoutes(app: Api, { pool }: Dependencies, cache: ResponseCache): void {
+export function registerDirectorySearchRoutes(app: Api, { pool }: Dependencies): void {
   app.get(
     '/search',
     {
+      config: { isCacheable: true },
       schema: {
         operationId: 'search',
         summary: 'Up to 30 teams and players, without regard to case or accents',
@@ -16,6 +16,6 @@ export function registerDirectorySearchRoutes(app: Api, { pool }: Dependencies, 
         response: { 200: searchResultsSchema, ...errorResponses },
       },
     },
-    ({ query }, reply) => cache.sendJson(reply, () => searchTeamsAndPlayers(pool, query.q)),
+    ({ query }) => searchTeamsAndPlayers(pool, query.q),
   );
 }

@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import type { ResponseCache } from '../plugins/responseCache.js';
 import type { Dependencies } from '../dependencies.js';
 import { createNotFoundError } from '../errors.js';
 import type { Api } from './api.js';
@@ -7,10 +6,11 @@ import { createPageSchema, errorResponses, idSchema } from '../schemas.js';
 import { findSplitStandings, findStageStandings } from '../content/standings/queries.js';
 import { standingRowSchema } from '../content/standings/schemas.js';
 
-export function registerStandingsRoutes(app: Api, { pool }: Dependencies, cache: ResponseCache): void {
+export function registerStandingsRoutes(app: Api, { pool }: Dependencies): void {
   app.get(
     '/standings',
     {
+      config: { isCacheable: true },
       schema: {
         operationId: 'listStandings',
         summary: 'The table of a split, or of one of its stages',
@@ -18,14 +18,13 @@ export function registerStandingsRoutes(app: Api, { pool }: Dependencies, cache:
         response: { 200: createPageSchema(standingRowSchema), ...errorResponses },
       },
     },
-    ({ query: { splitId, stageId } }, reply) =>
-      cache.sendJson(reply, async () => {
-        const items = await (stageId
-          ? findStageStandings(pool, splitId, stageId)
-          : findSplitStandings(pool, splitId));
-        if (!items)
-          throw createNotFoundError(stageId ? `stage of split "${splitId}"` : 'split', stageId ?? splitId);
-        return { items, nextCursor: null };
-      }),
+    async ({ query: { splitId, stageId } }) => {
+      const items = await (stageId
+        ? findStageStandings(pool, splitId, stageId)
+        : findSplitStandings(pool, splitId));
+      if (!items)
+        throw createNotFoundError(stageId ? `stage of split "${splitId}"` : 'split', stageId ?? splitId);
+      return { items, nextCursor: null };
+    },
   );
 }

@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import type { ResponseCache } from '../plugins/responseCache.js';
 import type { Dependencies } from '../dependencies.js';
 import type { Api } from './api.js';
 import { describeContent, errorResponses } from '../schemas.js';
@@ -7,13 +6,10 @@ import { buildPlayerPolicy, renderPlayerPage } from '../content/streams/playerPa
 
 const channelSchema = z.string().regex(/^\w{1,25}$/, 'expected a Twitch channel name');
 
-export function registerStreamRoutes(
-  app: Api,
-  { config, twitchScriptUrl }: Dependencies,
-  cache: ResponseCache,
-): void {
+export function registerStreamRoutes(app: Api, { config, twitchScriptUrl }: Dependencies): void {
   const headers = {
     'content-type': 'text/html; charset=utf-8',
+    'cache-control': 'no-cache',
     'content-security-policy': buildPlayerPolicy(twitchScriptUrl, config.corsOrigins),
     // Twitch may check the embedding origin against `parent`; the path is never sent.
     'referrer-policy': 'strict-origin',
@@ -30,9 +26,9 @@ export function registerStreamRoutes(
         response: { 200: describeContent('text/html'), ...errorResponses },
       },
     },
-    ({ params }, reply) =>
-      cache.sendText(reply, headers, async () =>
-        renderPlayerPage(params.channel, twitchScriptUrl, parentUrls),
-      ),
+    async ({ params }, reply) => {
+      reply.headers(headers);
+      return renderPlayerPage(params.channel, twitchScriptUrl, parentUrls);
+    },
   );
 }

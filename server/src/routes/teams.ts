@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import type { ResponseCache } from '../plugins/responseCache.js';
 import type { Dependencies } from '../dependencies.js';
 import type { Api } from './api.js';
 import { leagueIdListSchema } from '../content/leagues/schemas.js';
@@ -10,10 +9,11 @@ import { listTeamPage } from '../content/teams/queries.js';
 import { teamSchema } from '../content/teams/schemas.js';
 import { loadTeamDetail } from '../content/teams/teamDetail.js';
 
-export function registerTeamRoutes(app: Api, { pool, clock }: Dependencies, cache: ResponseCache): void {
+export function registerTeamRoutes(app: Api, { pool, clock }: Dependencies): void {
   app.get(
     '/teams',
     {
+      config: { isCacheable: true },
       schema: {
         operationId: 'listTeams',
         summary: "The teams of each regional league's current split, by league and name",
@@ -25,12 +25,13 @@ export function registerTeamRoutes(app: Api, { pool, clock }: Dependencies, cach
         response: { 200: createPageSchema(teamSchema), ...errorResponses },
       },
     },
-    ({ query }, reply) => cache.sendJson(reply, () => listTeamPage(pool, query)),
+    ({ query }) => listTeamPage(pool, query),
   );
 
   app.get(
     '/teams/:id',
     {
+      config: { isCacheable: true },
       schema: {
         operationId: 'getTeam',
         summary: 'A team with its roster, standing, matches and related news',
@@ -38,6 +39,6 @@ export function registerTeamRoutes(app: Api, { pool, clock }: Dependencies, cach
         response: { 200: teamDetailSchema, ...errorResponses },
       },
     },
-    ({ params }, reply) => cache.sendJson(reply, () => loadTeamDetail(pool, params.id, clock.now())),
+    ({ params }) => loadTeamDetail(pool, params.id, clock.now()),
   );
 }

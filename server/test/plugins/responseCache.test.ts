@@ -77,6 +77,7 @@ describe('response cache', () => {
   it.each(['/leagues', '/home', '/matches?favourites=true'])('compresses %s to the same JSON', async url => {
     const { app, pool } = await createTestApp();
     await insertMatch(pool);
+    await insertMatch(pool, { id: 'second' });
     const headers = await insertFan(pool, { league: ['lec'] });
 
     const { rawPayload } = await app.inject({ url, headers: { ...headers, 'accept-encoding': 'gzip' } });
