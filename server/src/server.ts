@@ -3,8 +3,9 @@ import type { Config } from './config.js';
 import { assertMigrated } from './db/migrate.js';
 import { createDependencies, type DependencyOverrides } from './dependencies.js';
 import { startFeedPolling } from './ingest/polling.js';
-import { startWorker } from './jobs/worker.js';
+import type { BackgroundService } from './jobs/service.js';
 import type { Api } from './routes/api.js';
+import { startWorker } from './worker.js';
 
 export interface RunningServer {
   /** The origin that the server listens on, such as `http://127.0.0.1:3000`. */
@@ -25,7 +26,7 @@ async function closeApp(app: Api): Promise<void> {
 export async function startServer(config: Config, overrides?: DependencyOverrides): Promise<RunningServer> {
   const dependencies = createDependencies(config, overrides);
   const { pool, pubSub } = dependencies;
-  const services: { stop(): Promise<void> }[] = [];
+  const services: BackgroundService[] = [];
 
   async function stop(): Promise<void> {
     await Promise.all(services.splice(0).map(service => service.stop()));

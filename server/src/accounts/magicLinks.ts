@@ -2,7 +2,6 @@ import type { Queryable } from '../db/pool.js';
 import { withTransaction } from '../db/transaction.js';
 import type { Dependencies } from '../dependencies.js';
 import { HttpError } from '../errors.js';
-import { enqueueMagicLinkMail } from './mail/magicLinkJob.js';
 import { addMilliseconds, HOUR_MS } from '../time.js';
 import { countAttempt } from './attemptLimits.js';
 import {
@@ -35,10 +34,8 @@ export async function requestMagicLink(
 ): Promise<string> {
   const { email, intent, requestSecret = generateToken() } = request;
   await countAttempt(dependencies, { action: 'magic-link', email, clientAddress });
-  await withTransaction(dependencies.pool, async client => {
-    const link = { email, intent, requestSecretHash: hashToken(requestSecret) };
-    await enqueueMagicLinkMail(client, await insertMagicLink(client, link, dependencies.clock.now()));
-  });
+  const link = { email, intent, requestSecretHash: hashToken(requestSecret) };
+  await insertMagicLink(dependencies.pool, link, dependencies.clock.now());
   return requestSecret;
 }
 

@@ -1,23 +1,20 @@
 import { readdir } from 'node:fs/promises';
 import { basename } from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { Logger, runMigrations } from 'graphile-worker';
 import { runner } from 'node-pg-migrate';
-import { selectValues, type Queryable } from './pool.js';
+import type { Queryable } from './pool.js';
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
-const MIGRATIONS_TABLE = 'schema_migrations';
 
 function discardMessage(): void {}
 
-/** Applies pending migrations, the job queue's included, and returns the names of the project's own. */
+/** Applies pending migrations and returns their names. */
 export async function migrateDatabase(databaseUrl: string): Promise<string[]> {
-  await runMigrations({ connectionString: databaseUrl, logger: new Logger(() => discardMessage) });
   const migrations = await runner({
     databaseUrl,
     dir: MIGRATIONS_DIRECTORY,
     direction: 'up',
-    migrationsTable: MIGRATIONS_TABLE,
+    migrationsTable: 'schema_migrations',
     singleTransaction: true,
     advisoryLockMode: 'wait',
     log: discardMessage,
@@ -25,11 +22,15 @@ export async function migrateDatabase(databaseUrl: string): Promise<string[]> {
   return migrations.map(migration => migration.name);
 }
 
+async function listAppliedMigrations(db: Queryable): Promise<string[]> {
+  const table = await db.query(`select where to_regclass('schema_migrations') is not null`);
+  if (table.rowCount === 0) return [];
+  const { rows } = await db.query<{ name: string }>('select name from schema_migrations');
+  return rows.map(row => row.name);
+}
+
 export async function assertMigrated(db: Queryable): Promise<void> {
-  const [hasTable] = await selectValues<boolean>(db, 'select to_regclass($1) is not null', [
-    MIGRATIONS_TABLE,
-  ]);
-  const appliedNames = hasTable ? await selectValues<string>(db, `select name from ${MIGRATIONS_TABLE}`) : [];
+  const appliedNames = await listAppliedMigrations(db);
   const pendingNames = (await readdir(MIGRATIONS_DIRECTORY))
     .filter(fileName => fileName.endsWith('.sql'))
     .map(fileName => basename(fileName, '.sql'))

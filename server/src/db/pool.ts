@@ -9,6 +9,8 @@ const MAX_CONNECTION_COUNT = 20;
 export const CONNECTION_TIMEOUT_MS = 5000;
 /** Frees a connection that the network dropped without a reset. Longer than the largest fan-out. */
 const QUERY_TIMEOUT_MS = 60_000;
+/** PostgreSQL ends a transaction that is silent for this long, which frees the locks of a frozen process. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 10_000;
 
 export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
   const pool = new pg.Pool({
@@ -16,6 +18,7 @@ export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
     max: MAX_CONNECTION_COUNT,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     query_timeout: QUERY_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     idleTimeoutMillis: 300_000,
     keepAlive: true,
     application_name: 'laneside',

@@ -1,8 +1,9 @@
 import pLimit from 'p-limit';
+import type { Job } from '../jobs/runner.js';
 import { syncImages } from './images/sync.js';
 import { syncNews } from './news/sync.js';
 import { createProviderClients } from './provider/client.js';
-import type { FeedDependencies, FeedJob, JobContext } from './scheduler.js';
+import { createMonitoredJob, type FeedDependencies, type FeedJob, type JobContext } from './scheduler.js';
 import type { JobName } from './status.js';
 import type { SyncContext } from './sync/context.js';
 import { syncChangedMatches, syncLiveMatches } from './sync/matches.js';
@@ -28,7 +29,7 @@ export function listJobIntervals({
   return jobs.filter(job => job.name !== 'news' || config.newsFeedUrl);
 }
 
-export function createFeedJobs(dependencies: FeedDependencies, signal: AbortSignal): FeedJob[] {
+export function createFeedJobs(dependencies: FeedDependencies, signal: AbortSignal): Job[] {
   const clients = createProviderClients(dependencies, signal);
   const runExclusively = pLimit(1);
   const addClient = (context: JobContext, client = clients.background): SyncContext => ({
@@ -45,5 +46,7 @@ export function createFeedJobs(dependencies: FeedDependencies, signal: AbortSign
     images: syncImages,
     reconciliation: context => reconcileOpenSplits(addClient(context)),
   };
-  return listJobIntervals(dependencies).map(job => ({ ...job, run: implementations[job.name] }));
+  return listJobIntervals(dependencies).map(job =>
+    createMonitoredJob({ ...job, run: implementations[job.name] }, dependencies),
+  );
 }

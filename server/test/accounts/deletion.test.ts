@@ -32,7 +32,7 @@ describe('DELETE /account', () => {
     );
 
     expect(await listTablesContaining(pool, fan.userId)).toEqual(expect.arrayContaining(personalTables));
-    expect(await countRows(pool, 'graphile_worker.jobs')).toBe(1);
+    expect(await countRows(pool, 'magic_links where not is_sent')).toBe(1);
   });
 
   it('leaves the id and the email in no table, queued jobs included', async () => {

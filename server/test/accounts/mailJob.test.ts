@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { selectValue } from '../../src/db/pool.js';
-import { createMagicLinkTask } from '../../src/accounts/mail/magicLinkJob.js';
+import { createMailSender } from '../../src/accounts/mail/magicLinkJob.js';
+import { claimNextMail } from '../../src/accounts/mail/mailQueries.js';
 import { MINUTE_MS } from '../../src/time.js';
 import { EMAIL } from '../support/accounts.js';
 import { extractToken } from '../support/magicLinks.js';
@@ -12,15 +12,13 @@ async function createPendingMail(intent = 'sign-up') {
   const smtp = await startSmtpServer();
   const { app, pool, clock, dependencies } = await createTestApp({ environment: { SMTP_URL: smtp.url } });
   const receipt = await app.inject({ method: 'POST', url: '/auth/magic', body: { email: EMAIL, intent } });
-  const linkId = await selectValue(pool, 'select id from magic_links');
-  const task = createMagicLinkTask(dependencies);
 
   async function redeemMail(mail) {
     const body = { ...receipt.json(), token: extractToken(mail) };
     return (await app.inject({ method: 'POST', url: '/auth/magic/redeem', body })).statusCode;
   }
 
-  return { pool, clock, smtp, redeemMail, runJob: () => task({ linkId }) };
+  return { pool, clock, smtp, redeemMail, runJob: createMailSender(dependencies) };
 }
 
 describe('the mail job', () => {
@@ -54,7 +52,7 @@ describe('the mail job', () => {
 
   it('sends the mail of an attempt that died, once its lease has expired', async () => {
     const { pool, clock, smtp, runJob, redeemMail } = await createPendingMail();
-    await pool.query(`update magic_links set token_hash = 'of the attempt that died'`);
+    await claimNextMail(pool, Buffer.from('of the attempt that died'), clock.now());
     clock.advance(2 * MINUTE_MS);
 
     await runJob();

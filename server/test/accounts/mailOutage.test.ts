@@ -1,6 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { selectValues } from '../../src/db/pool.js';
-import { runMaintenance } from '../../src/jobs/maintenance.js';
+import { MINUTE_MS } from '../../src/time.js';
 import { EMAIL } from '../support/accounts.js';
 import { countRows, listTablesContaining } from '../support/databaseSearch.js';
 import { createMailApp, extractToken } from '../support/magicLinks.js';
@@ -9,7 +8,9 @@ import { startTcpProxy } from '../support/tcpProxy.js';
 import { createTestDatabase, startTestServer } from '../support/testApp.js';
 
 function waitForFailedJob(pool) {
-  return expect.poll(() => countRows(pool, 'graphile_worker.jobs where last_error is not null')).toBe(1);
+  return expect
+    .poll(() => countRows(pool, 'magic_links where attempt_count > 0 and token_hash is null'))
+    .toBe(1);
 }
 
 describe('a failing mail server', () => {
@@ -19,29 +20,29 @@ describe('a failing mail server', () => {
     const { requestSecret } = (await postMagic({ intent: 'sign-up' })).json();
     await waitForFailedJob(pool);
 
-    clock.advance(60 * 60_000);
+    clock.advance(60 * MINUTE_MS);
     smtp.state.isDown = false;
     const token = extractToken(await smtp.waitForMail());
 
     expect((await redeemLink({ token, requestSecret })).statusCode).toBe(200);
   });
 
-  it('sends a mail whose job is hours away at the next maintenance', async () => {
-    const { pool, clock, dependencies, smtp, postMagic } = await createMailApp();
+  it('is tried again within two minutes, however often it has failed', async () => {
+    const { pool, clock, smtp, postMagic } = await createMailApp();
     smtp.state.isDown = true;
     await postMagic({ intent: 'sign-up' });
     await waitForFailedJob(pool);
-    const jobIds = await selectValues(pool, 'select id from graphile_worker.jobs');
-    await pool.query("select graphile_worker.reschedule_jobs($1, run_at => now() + '6 hours')", [jobIds]);
+    await pool.query('update magic_links set attempt_count = 50, next_attempt_at = $1', [clock.now()]);
+    await expect.poll(() => countRows(pool, 'magic_links where attempt_count = 51')).toBe(1);
+    await waitForFailedJob(pool);
 
     smtp.state.isDown = false;
-    clock.advance(2 * 60_000);
-    await runMaintenance(dependencies);
+    clock.advance(2 * MINUTE_MS);
 
     expect((await smtp.waitForMail()).recipients).toEqual([EMAIL]);
   });
 
-  it('keeps the address that an SMTP reply quotes out of the queue and the log', async () => {
+  it('keeps the address that an SMTP reply quotes out of other tables and the log', async () => {
     const { pool, smtp, logLines, postMagic } = await createMailApp();
     smtp.state.recipientResponseCode = 451;
 
@@ -63,7 +64,7 @@ describe('a failing mail server', () => {
 });
 
 describe('a database outage during a mail job', () => {
-  it('ends neither the process nor its job queue', async () => {
+  it('ends neither the process nor its mail job', async () => {
     const { url: databaseUrl } = await createTestDatabase();
     const proxy = await startTcpProxy(databaseUrl);
     const smtp = await startSmtpServer();
@@ -76,7 +77,7 @@ describe('a database outage during a mail job', () => {
       }).then(response => response.status);
     smtp.state.onMail = proxy.interrupt;
     await requestLink(EMAIL);
-    await expect.poll(server.readLog).toContain('Failed to fail jobs');
+    await expect.poll(server.readLog).toContain('"job":"mail"');
 
     smtp.state.onMail = undefined;
     proxy.resume();

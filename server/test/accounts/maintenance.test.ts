@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { runMaintenance } from '../../src/jobs/maintenance.js';
+import { runMaintenance } from '../../src/maintenance.js';
 import { DAY_MS, MINUTE_MS } from '../../src/time.js';
 import { countRows } from '../support/databaseSearch.js';
 import { createMailApp } from '../support/magicLinks.js';

@@ -1,7 +1,7 @@
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { publishMessage } from '../../src/db/pubSub.js';
 import { DEFAULT_FEED_INTERVALS } from '../../src/ingest/intervals.js';
-import { startWorker } from '../../src/jobs/worker.js';
+import { startWorker } from '../../src/worker.js';
 import { logInClient, signUpClient } from '../support/accounts.js';
 import { openEventStream } from '../support/eventStream.js';
 import { createNotificationFixture, getTimeAfter } from '../support/notificationFixture.js';

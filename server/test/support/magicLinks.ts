@@ -1,5 +1,5 @@
 import { onTestFinished } from 'vitest';
-import { startWorker } from '../../src/jobs/worker.js';
+import { startWorker } from '../../src/worker.js';
 import { EMAIL } from './accounts.js';
 import { startSmtpServer } from './smtpServer.js';
 import { createTestApp } from './testApp.js';

@@ -1,17 +1,12 @@
-import type { Task } from 'graphile-worker';
 import { createTransport } from 'nodemailer';
 import { z } from 'zod';
-import {
-  assignLinkToken,
-  clearLinkToken,
-  deleteMagicLink,
-  listUnsentLinkIds,
-  markLinkSent,
-} from '../magicLinkQueries.js';
+import type { Dependencies } from '../../dependencies.js';
+import { computeRetryDelayMs } from '../../jobs/backoff.js';
+import { addMilliseconds, MINUTE_MS, SECOND_MS } from '../../time.js';
+import { deleteMagicLink } from '../magicLinkQueries.js';
 import { generateToken, hashToken } from '../tokens.js';
 import { findUserByEmail } from '../users.js';
-import type { Queryable } from '../../db/pool.js';
-import type { Dependencies } from '../../dependencies.js';
+import { claimNextMail, markLinkSent, postponeMail } from './mailQueries.js';
 import {
   renderSignInMail,
   renderSignUpMail,
@@ -19,32 +14,15 @@ import {
   type RenderedMail,
 } from './messages.js';
 
-export const MAGIC_LINK_TASK = 'send_magic_link';
+const SMTP_TIMEOUT_MS = 15 * SECOND_MS;
+const MAIL_BACKOFF = { firstDelayMs: 2 * SECOND_MS, maxDelayMs: 2 * MINUTE_MS };
 
-const SMTP_TIMEOUT_MS = 15_000;
+const refusedRecipientSchema = z.object({ command: z.literal('RCPT TO'), responseCode: z.number().min(500) });
 
-const payloadSchema = z.object({ linkId: z.uuid() });
-const smtpErrorSchema = z.object({
-  code: z.string().optional(),
-  command: z.string().optional(),
-  responseCode: z.number().optional(),
-});
+type SendOutcome = 'accepted' | 'refused' | 'deferred';
 
-/** The payload holds only the link's id, so the job queue stores no address and no token. */
-export async function enqueueMagicLinkMail(db: Queryable, linkId: string): Promise<void> {
-  await db.query('select graphile_worker.add_job($1, $2, job_key => $3)', [
-    MAGIC_LINK_TASK,
-    { linkId },
-    `${MAGIC_LINK_TASK}:${linkId}`,
-  ]);
-}
-
-/** The queue's own backoff grows to hours, and it keeps the job of a killed process locked for four. */
-export async function requeueUnsentMail(db: Queryable, now: Date): Promise<void> {
-  for (const linkId of await listUnsentLinkIds(db, now)) await enqueueMagicLinkMail(db, linkId);
-}
-
-export function createMagicLinkTask({ config, pool, clock, logger }: Dependencies): Task {
+/** Returns a function that sends one pending mail, and resolves with false when none is due. */
+export function createMailSender({ config, pool, clock, logger }: Dependencies): () => Promise<boolean> {
   const transport = createTransport({
     url: config.smtpUrl,
     connectionTimeout: SMTP_TIMEOUT_MS,
@@ -52,8 +30,7 @@ export function createMagicLinkTask({ config, pool, clock, logger }: Dependencie
     socketTimeout: SMTP_TIMEOUT_MS,
   });
 
-  /** Returns false when the recipient is refused permanently, and throws when a retry can succeed. */
-  async function sendMail(address: string, mail: RenderedMail): Promise<boolean> {
+  async function sendMail(address: string, mail: RenderedMail): Promise<SendOutcome> {
     try {
       await transport.sendMail({
         ...mail,
@@ -61,34 +38,35 @@ export function createMagicLinkTask({ config, pool, clock, logger }: Dependencie
         to: { name: '', address },
         headers: { 'Auto-Submitted': 'auto-generated' },
       });
-      return true;
+      return 'accepted';
     } catch (error) {
       logger.warn({ err: error }, 'SMTP delivery failed');
-      const { code = 'unknown', command, responseCode = 0 } = smtpErrorSchema.parse(error);
-      if (command === 'RCPT TO' && responseCode >= 500) return false;
-      // The queue stores this message, and the SMTP reply can quote the address.
-      throw new Error(`SMTP delivery failed with code ${code}`, { cause: error });
+      return refusedRecipientSchema.safeParse(error).success ? 'refused' : 'deferred';
     }
   }
 
-  return async payload => {
-    const { linkId } = payloadSchema.parse(payload);
+  return async function sendNextMail() {
     const token = generateToken();
     const tokenHash = hashToken(token);
-    const link = await assignLinkToken(pool, linkId, tokenHash, clock.now());
-    if (!link) return;
+    const pendingMail = await claimNextMail(pool, tokenHash, clock.now());
+    if (!pendingMail) return false;
 
-    const hasAccount = (await findUserByEmail(pool, link.email)) !== undefined;
-    const hasLink = hasAccount || link.intent === 'sign-up';
+    const { linkId, email, intent, earlierAttemptCount } = pendingMail;
+    const hasAccount = (await findUserByEmail(pool, email)) !== undefined;
+    const hasLink = hasAccount || intent === 'sign-up';
     // A fragment is never sent to a server, so no proxy log holds the token.
     const url = `${config.publicUrl}/auth/magic#token=${token}`;
     const renderLinkMail = hasAccount ? renderSignInMail : renderSignUpMail;
-    const mail = hasLink ? renderLinkMail(url) : renderUnknownAddressMail();
+    const outcome = await sendMail(email, hasLink ? renderLinkMail(url) : renderUnknownAddressMail());
 
-    const isAccepted = await sendMail(link.email, mail).catch(async (error: unknown) => {
-      await clearLinkToken(pool, tokenHash);
-      throw error;
-    });
-    await (isAccepted && hasLink ? markLinkSent(pool, linkId) : deleteMagicLink(pool, linkId));
+    if (outcome === 'deferred') {
+      const retryDelayMs = computeRetryDelayMs(earlierAttemptCount, MAIL_BACKOFF);
+      await postponeMail(pool, tokenHash, addMilliseconds(clock.now(), retryDelayMs));
+    } else if (outcome === 'accepted' && hasLink) {
+      await markLinkSent(pool, linkId);
+    } else {
+      await deleteMagicLink(pool, linkId);
+    }
+    return true;
   };
 }

@@ -1,7 +1,7 @@
 import { onTestFinished } from 'vitest';
 import { DEFAULT_FEED_INTERVALS, type FeedIntervals } from '../../../src/ingest/intervals.js';
 import { createFeedJobs } from '../../../src/ingest/jobs.js';
-import { createJobRunner } from '../../../src/ingest/scheduler.js';
+import { createJobRunner } from '../../../src/jobs/runner.js';
 import type { JobName } from '../../../src/ingest/status.js';
 import { createTestApp } from '../../support/testApp.js';
 import { startFakeProvider } from './provider.js';
@@ -36,8 +36,9 @@ export async function createFeedContext(intervals: Partial<FeedIntervals> = {}, 
   });
   const { dependencies, pool, app } = context;
   const { signal } = new AbortController();
+  const runnerOptions = { logger: dependencies.logger, retryMs: dependencies.intervals.retryMs, signal };
   const runners = new Map(
-    createFeedJobs(dependencies, signal).map(job => [job.name, createJobRunner(job, dependencies, signal)]),
+    createFeedJobs(dependencies, signal).map(job => [job.name, createJobRunner(job, runnerOptions)]),
   );
   const queryRows = async (sql: string) => (await pool.query(sql)).rows;
 

@@ -1,27 +1,35 @@
 import pg from 'pg';
-import { CONNECTION_TIMEOUT_MS, selectValue } from '../db/pool.js';
+import type { Logger } from 'pino';
+import { CONNECTION_TIMEOUT_MS } from '../db/pool.js';
 import { waitUnlessAborted } from '../time.js';
-import type { FeedDependencies } from './scheduler.js';
 
 /** PostgreSQL ends a session that is silent for this long, which frees the lock of a frozen or unreachable process. */
 const SESSION_TIMEOUT_MS = 10_000;
 
+interface LockOptions {
+  databaseUrl: string;
+  /** Between attempts to take the lock, and between checks that it is still held. */
+  checkIntervalMs: number;
+  logger: Logger;
+}
+
 type LockedWork = (signal: AbortSignal) => Promise<void>;
 
 async function tryAcquireLock(connection: pg.Client): Promise<boolean> {
-  const sql = `select pg_try_advisory_lock(hashtext('laneside:polling'))`;
-  return (await selectValue<boolean>(connection, sql)) === true;
+  const { rows } = await connection.query<{ isAcquired: boolean }>(
+    `select pg_try_advisory_lock(hashtext('laneside:polling')) as "isAcquired"`,
+  );
+  return rows[0]?.isAcquired === true;
 }
 
 /** Waits for the lock on one connection, then runs `work` until `stopSignal` aborts or the connection fails. */
 async function runLockSession(
-  dependencies: FeedDependencies,
+  { databaseUrl, checkIntervalMs, logger }: LockOptions,
   stopSignal: AbortSignal,
   work: LockedWork,
 ): Promise<void> {
-  const { config, intervals, logger } = dependencies;
   const connection = new pg.Client({
-    connectionString: config.databaseUrl,
+    connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     query_timeout: CONNECTION_TIMEOUT_MS,
     application_name: 'laneside-polling',
@@ -39,7 +47,7 @@ async function runLockSession(
         logger.info('Polling lock acquired');
         workCompletion = work(workController.signal);
       }
-      await waitUnlessAborted(intervals.lockCheckMs, stopSignal);
+      await waitUnlessAborted(checkIntervalMs, stopSignal);
     }
   } finally {
     workController.abort();
@@ -50,14 +58,14 @@ async function runLockSession(
 
 /** Runs `work`, which must not reject, whenever this process holds the lock. Resolves after `stopSignal` aborts. */
 export async function runWithPollingLock(
-  dependencies: FeedDependencies,
+  options: LockOptions,
   stopSignal: AbortSignal,
   work: LockedWork,
 ): Promise<void> {
   while (!stopSignal.aborted) {
-    await runLockSession(dependencies, stopSignal, work).catch((error: unknown) =>
-      dependencies.logger.warn({ err: error }, 'Polling lock connection failed'),
+    await runLockSession(options, stopSignal, work).catch((error: unknown) =>
+      options.logger.warn({ err: error }, 'Polling lock connection failed'),
     );
-    await waitUnlessAborted(dependencies.intervals.lockCheckMs, stopSignal);
+    await waitUnlessAborted(options.checkIntervalMs, stopSignal);
   }
 }
