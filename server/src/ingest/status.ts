@@ -1,4 +1,4 @@
-import { selectValue, type Queryable } from '../db/pool.js';
+import type { Queryable } from '../db/pool.js';
 
 export type JobName = 'live' | 'changes' | 'catalog' | 'reconciliation' | 'rosters' | 'news' | 'images';
 
@@ -33,6 +33,10 @@ export async function recordJobFailure(
 }
 
 /** The time at which the job's last successful run started. */
-export function getLastSuccessTime(db: Queryable, job: JobName): Promise<Date | null> {
-  return selectValue(db, 'select last_success_at from ingest_status where job = $1', [job]);
+export async function getLastSuccessTime(db: Queryable, job: JobName): Promise<Date | null> {
+  const { rows } = await db.query<{ lastSuccessAt: Date | null }>(
+    'select last_success_at as "lastSuccessAt" from ingest_status where job = $1',
+    [job],
+  );
+  return rows[0]?.lastSuccessAt ?? null;
 }

@@ -7,7 +7,7 @@ export type TableMatch = Pick<
   'teamAId' | 'teamBId' | 'status' | 'scoreA' | 'scoreB' | 'isTiebreaker'
 >;
 
-interface Standing {
+export interface Standing {
   teamId: string;
   rank: number;
   wins: number;

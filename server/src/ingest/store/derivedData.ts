@@ -2,7 +2,7 @@ import type { Queryable } from '../../db/pool.js';
 import { derivePreviousMatchIds, type KnockoutMatch } from '../derivation/previousMatches.js';
 import { computeStandings, type TableMatch } from '../derivation/standings.js';
 import type { StageKind } from '../records.js';
-import { replaceChildRows, updateRows } from './rows.js';
+import { replaceSplitStandings, replaceStageStandings } from './standingQueries.js';
 
 interface Stage {
   id: string;
@@ -39,13 +39,27 @@ async function storeStandings(
     .filter(({ kind }) => kind === 'table' || kind === 'swiss')
     .map(stage => stage.id);
   const tableMatches = matches.filter(match => tableStageIds.includes(match.stageId));
-  const splitRows = computeStandings(tableMatches).map(row => ({ splitId, ...row }));
-  const stageRows = tableStageIds.flatMap(stageId =>
-    computeStandings(matches.filter(match => match.stageId === stageId)).map(row => ({ stageId, ...row })),
+  await replaceSplitStandings(db, splitId, computeStandings(tableMatches));
+  for (const stage of stages) {
+    const stageMatches = tableMatches.filter(match => match.stageId === stage.id);
+    await replaceStageStandings(db, stage.id, computeStandings(stageMatches));
+  }
+}
+
+/** Returns the ids of the matches that changed. */
+async function updatePreviousMatchIds(
+  db: Queryable,
+  matches: Pick<SplitMatch, 'id' | 'previousMatchIds'>[],
+): Promise<string[]> {
+  const { rows } = await db.query<{ id: string }>(
+    `update matches
+        set previous_match_ids = incoming."previousMatchIds"
+       from jsonb_to_recordset($1) as incoming (id text, "previousMatchIds" text[])
+      where matches.id = incoming.id and matches.previous_match_ids <> incoming."previousMatchIds"
+     returning matches.id`,
+    [JSON.stringify(matches)],
   );
-  const stageIds = stages.map(stage => stage.id);
-  await replaceChildRows(db, 'standings', ['splitId', 'teamId'], [splitId], splitRows);
-  await replaceChildRows(db, 'stage_standings', ['stageId', 'teamId'], stageIds, stageRows);
+  return rows.map(row => row.id);
 }
 
 async function storePreviousMatchIds(
@@ -61,7 +75,7 @@ async function storePreviousMatchIds(
   const rows = matches
     .filter(match => previousIdsByMatchId.has(match.id) || match.previousMatchIds.length > 0)
     .map(({ id }) => ({ id, previousMatchIds: previousIdsByMatchId.get(id) ?? [] }));
-  return updateRows(db, 'matches', rows);
+  return updatePreviousMatchIds(db, rows);
 }
 
 /** Recomputes a split's standings and bracket links, and returns the ids of the matches that this changed. */

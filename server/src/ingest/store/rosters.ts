@@ -1,8 +1,8 @@
+import { keyBy, uniqBy } from 'es-toolkit';
 import type { Queryable } from '../../db/pool.js';
 import { recordTransferEvents } from '../../notifications/events.js';
-import { deduplicateById, indexById } from '../../collections.js';
 import type { PlayerRecord, TeamRecord } from '../records.js';
-import { updateRows, upsertRows } from './rows.js';
+import { listMemberships, updateMemberships, updateTeams, upsertPlayers } from './teamQueries.js';
 
 export interface Roster {
   team: TeamRecord;
@@ -11,35 +11,34 @@ export interface Roster {
   isComplete: boolean;
 }
 
-type Membership = Pick<PlayerRecord, 'id' | 'teamId'>;
-
-async function listMemberships(db: Queryable): Promise<Membership[]> {
-  const { rows } = await db.query<Membership>('select id, team_id as "teamId" from players');
-  return rows;
-}
-
 /** `rosters` are in ascending priority: a player whom several teams list as active joins the last one. */
 export async function storeRosters(db: Queryable, rosters: Roster[], now: Date): Promise<void> {
-  const storedById = indexById(await listMemberships(db));
+  const memberships = await listMemberships(db);
+  const storedById = keyBy(memberships, membership => membership.id);
   const completeTeamIds = new Set(rosters.filter(roster => roster.isComplete).map(roster => roster.team.id));
   const listings = rosters.flatMap(roster => roster.players);
-  const activeById = indexById(listings.filter(player => player.teamId !== null));
+  const activeListings = listings.filter(player => player.teamId !== null);
+  const activeById = keyBy(activeListings, player => player.id);
 
   // A player leaves a team only when that team's complete roster says so.
   function resolveTeamId(playerId: string): string | null {
-    const storedTeamId = storedById.get(playerId)?.teamId;
+    const storedTeamId = storedById[playerId]?.teamId;
     const retainedTeamId = storedTeamId && !completeTeamIds.has(storedTeamId) ? storedTeamId : null;
-    return activeById.get(playerId)?.teamId ?? retainedTeamId;
+    return activeById[playerId]?.teamId ?? retainedTeamId;
   }
 
-  const players = deduplicateById(listings).map(player => ({ ...player, teamId: resolveTeamId(player.id) }));
-  const transfers = [...storedById.values()]
+  const players = uniqBy(listings, player => player.id).map(player => ({
+    ...player,
+    teamId: resolveTeamId(player.id),
+  }));
+  const transfers = memberships
     .map(({ id }) => ({ id, teamId: resolveTeamId(id) }))
-    .filter(({ id, teamId }) => teamId !== storedById.get(id)?.teamId);
+    .filter(({ id, teamId }) => teamId !== storedById[id]?.teamId);
 
-  await updateRows(db, 'teams', deduplicateById(rosters.map(roster => roster.team)));
-  await upsertRows(db, 'players', players);
-  await updateRows(db, 'players', transfers);
+  const teams = rosters.map(roster => roster.team);
+  await updateTeams(db, teams);
+  await upsertPlayers(db, players);
+  await updateMemberships(db, transfers);
   const events = transfers.map(({ id, teamId }) => ({ playerId: id, teamId }));
   await recordTransferEvents(db, events, now);
 }

@@ -1,19 +1,32 @@
 import type { Pool } from 'pg';
+import type { Queryable } from '../../db/pool.js';
 import { publishMessage } from '../../db/pubSub.js';
-import { selectValue, type Queryable } from '../../db/pool.js';
 import { withTransaction } from '../../db/transaction.js';
 
-/** Runs `work` after every other content transaction, and publishes `content_changed` if it wrote a row. */
+async function lockContent(db: Queryable): Promise<void> {
+  await db.query(`select pg_advisory_xact_lock(hashtext('laneside:content'))`);
+}
+
+/** PostgreSQL assigns a transaction id at the first write or row lock. */
+async function hasWrittenRows(db: Queryable): Promise<boolean> {
+  const { rows } = await db.query<{ hasTransactionId: boolean }>(
+    'select pg_current_xact_id_if_assigned() is not null as "hasTransactionId"',
+  );
+  return rows[0]?.hasTransactionId === true;
+}
+
+/**
+ * Runs `work` after every other content transaction, and publishes `content_changed` if it wrote a row.
+ * `on conflict do update` locks a row even when it changes nothing, so upserts first remove equal rows with `except`.
+ */
 export async function withContentTransaction<Result>(
   pool: Pool,
   work: (db: Queryable) => Promise<Result>,
 ): Promise<Result> {
   return withTransaction(pool, async db => {
-    await db.query(`select pg_advisory_xact_lock(hashtext('laneside:content'))`);
+    await lockContent(db);
     const result = await work(db);
-    // PostgreSQL assigns a transaction id at the first write.
-    const transactionId = await selectValue(db, 'select pg_current_xact_id_if_assigned()');
-    if (transactionId !== null) await publishMessage(db, 'content_changed');
+    if (await hasWrittenRows(db)) await publishMessage(db, 'content_changed');
     return result;
   });
 }

@@ -1,4 +1,4 @@
-import { splitIntoChunks } from '../../collections.js';
+import { chunk } from 'es-toolkit';
 import { addMilliseconds, HOUR_MS, MINUTE_MS } from '../../time.js';
 import { mapMatch } from '../mapping/matches.js';
 import { PAGE_SIZE, type ProviderQuery } from '../provider/client.js';
@@ -61,7 +61,7 @@ export async function syncLiveMatches(context: SyncContext): Promise<JobResult> 
     addMilliseconds(now, DUE_BEFORE_START_MS),
   );
   const missingIds = activeIds.filter(matchId => !windowIds.has(matchId));
-  const missingIdChunks = splitIntoChunks(missingIds, PAGE_SIZE);
+  const missingIdChunks = chunk(missingIds, PAGE_SIZE);
   for (const matchIds of missingIdChunks) await syncMatches(context, { 'filter[id]': matchIds.join(',') });
 
   // The delay grows with the request count, so that the hourly total stays constant.

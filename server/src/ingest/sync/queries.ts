@@ -1,42 +1,42 @@
-import { selectValues, type Queryable } from '../../db/pool.js';
+import type { Queryable } from '../../db/pool.js';
 
 /** Live matches of any date, and scheduled matches that start between `from` and `to`. */
-export function listActiveMatchIds(db: Queryable, from: Date, to: Date): Promise<string[]> {
-  return selectValues(
-    db,
+export async function listActiveMatchIds(db: Queryable, from: Date, to: Date): Promise<string[]> {
+  const { rows } = await db.query<{ id: string }>(
     `select id from matches where status = 'live'
      union all
      select id from matches where status = 'scheduled' and start_time between $1 and $2`,
     [from, to],
   );
+  return rows.map(row => row.id);
 }
 
-export function listSplitMatchIds(db: Queryable, splitId: string): Promise<string[]> {
-  return selectValues(db, 'select id from matches where split_id = $1', [splitId]);
+export async function listSplitMatchIds(db: Queryable, splitId: string): Promise<string[]> {
+  const { rows } = await db.query<{ id: string }>('select id from matches where split_id = $1', [splitId]);
+  return rows.map(row => row.id);
 }
 
-export function listKnockoutStageIds(db: Queryable, splitId: string): Promise<string[]> {
-  return selectValues(db, `select id from stages where split_id = $1 and kind = 'knockout' order by id`, [
-    splitId,
-  ]);
+export async function listKnockoutStageIds(db: Queryable, splitId: string): Promise<string[]> {
+  const { rows } = await db.query<{ id: string }>(
+    `select id from stages where split_id = $1 and kind = 'knockout' order by id`,
+    [splitId],
+  );
+  return rows.map(row => row.id);
 }
 
 /** Current splits come first, then the newest. */
-export function listPendingSplitIds(db: Queryable): Promise<string[]> {
-  return selectValues(
-    db,
-    `select splits.id
+export async function listPendingSplitIds(db: Queryable): Promise<string[]> {
+  const { rows } = await db.query<{ id: string }>(`select splits.id
        from splits
        left join leagues on leagues.current_split_id = splits.id
       where not is_backfilled
-      order by leagues.position nulls last, starts_at desc`,
-  );
+      order by leagues.position nulls last, starts_at desc`);
+  return rows.map(row => row.id);
 }
 
 /** Each regional league's current split, and every split that has not ended. */
-export function listOpenSplitIds(db: Queryable, now: Date): Promise<string[]> {
-  return selectValues(
-    db,
+export async function listOpenSplitIds(db: Queryable, now: Date): Promise<string[]> {
+  const { rows } = await db.query<{ id: string }>(
     `select splits.id
        from splits
        join leagues on leagues.id = splits.league_id
@@ -45,6 +45,7 @@ export function listOpenSplitIds(db: Queryable, now: Date): Promise<string[]> {
       order by leagues.position, starts_at`,
     [now],
   );
+  return rows.map(row => row.id);
 }
 
 export async function markSplitBackfilled(db: Queryable, splitId: string): Promise<void> {
@@ -52,14 +53,12 @@ export async function markSplitBackfilled(db: Queryable, splitId: string): Promi
 }
 
 /** Ordered by the start of each team's latest split, oldest first. */
-export function listTeamIdsByRecency(db: Queryable): Promise<string[]> {
-  return selectValues(
-    db,
-    `select teams.id
+export async function listTeamIdsByRecency(db: Queryable): Promise<string[]> {
+  const { rows } = await db.query<{ id: string }>(`select teams.id
        from teams
        left join standings on standings.team_id = teams.id
        left join splits on splits.id = standings.split_id
       group by teams.id
-      order by max(splits.starts_at) nulls first, teams.id`,
-  );
+      order by max(splits.starts_at) nulls first, teams.id`);
+  return rows.map(row => row.id);
 }

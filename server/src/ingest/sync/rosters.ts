@@ -1,4 +1,4 @@
-import { indexById, splitIntoChunks } from '../../collections.js';
+import { chunk, keyBy } from 'es-toolkit';
 import { mapPlayer, mapTeam } from '../mapping/teams.js';
 import { PAGE_SIZE } from '../provider/client.js';
 import { playerSchema, rosterSchema } from '../provider/schemas.js';
@@ -11,9 +11,9 @@ async function fetchRosters(context: SyncContext, teamIds: string[]): Promise<Ro
   const records = await context.client.listRecords('/lol/teams', { 'filter[id]': teamIds.join(',') });
   if (records.length === 0) throw new Error('GET /lol/teams returned an empty list');
 
-  const teamsById = indexById(parseRecords(context, 'team', rosterSchema, records));
+  const teamsById = keyBy(parseRecords(context, 'team', rosterSchema, records), team => team.id);
   return teamIds
-    .flatMap(teamId => teamsById.get(teamId) ?? [])
+    .flatMap(teamId => teamsById[teamId] ?? [])
     .map(team => {
       const players = parseRecords(context, 'player', playerSchema, team.players);
       return {
@@ -30,7 +30,7 @@ async function fetchRosters(context: SyncContext, teamIds: string[]): Promise<Ro
  */
 export async function syncRosters(context: SyncContext): Promise<void> {
   const rosters: Roster[] = [];
-  for (const teamIds of splitIntoChunks(await listTeamIdsByRecency(context.pool), PAGE_SIZE)) {
+  for (const teamIds of chunk(await listTeamIdsByRecency(context.pool), PAGE_SIZE)) {
     rosters.push(...(await fetchRosters(context, teamIds)));
   }
   await withContentTransaction(context.pool, db => storeRosters(db, rosters, context.clock.now()));

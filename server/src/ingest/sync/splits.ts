@@ -1,12 +1,12 @@
-import { deduplicateById, splitIntoChunks } from '../../collections.js';
+import { chunk, uniqBy } from 'es-toolkit';
 import { mapSplit } from '../mapping/competitions.js';
 import { PAGE_SIZE, ProviderStatusError } from '../provider/client.js';
 import { findLeagueId, isPrimaryLeague, PROVIDER_LEAGUE_IDS } from '../provider/leagues.js';
 import { bracketEntrySchema, leagueSchema, serieSchema } from '../provider/schemas.js';
 import type { LeagueRecord, SplitRecord } from '../records.js';
+import { updateLeagues, upsertSplits } from '../store/competitionQueries.js';
 import { refreshCurrentSplits } from '../store/derivedData.js';
-import { deleteMatches, storeMatchSources } from '../store/matches.js';
-import { updateRows, upsertRows } from '../store/rows.js';
+import { removeMatches, storeBracket } from '../store/matches.js';
 import { withContentTransaction } from '../store/transaction.js';
 import { isWithinHistory, parseRecords, type SyncContext } from './context.js';
 import { syncMatches } from './matches.js';
@@ -29,11 +29,11 @@ async function syncBracket(context: SyncContext, stageId: string): Promise<void>
   const records = await context.client
     .listRecords(`/tournaments/${stageId}/brackets`)
     .catch(ignoreMissingBracket);
-  const rows = parseRecords(context, 'bracket entry', bracketEntrySchema, records).map(entry => ({
+  const entries = parseRecords(context, 'bracket entry', bracketEntrySchema, records).map(entry => ({
     id: entry.id,
     sources: entry.previous_matches.map(source => ({ matchId: source.match_id, outcome: source.type })),
   }));
-  await withContentTransaction(context.pool, db => storeMatchSources(db, rows));
+  await withContentTransaction(context.pool, db => storeBracket(db, entries));
 }
 
 /**
@@ -45,11 +45,11 @@ async function deleteConfirmedOmissions(
   omittedIds: string[],
   controlId: string,
 ): Promise<void> {
-  for (const matchIds of splitIntoChunks(omittedIds, PAGE_SIZE - 1)) {
+  for (const matchIds of chunk(omittedIds, PAGE_SIZE - 1)) {
     const foundIds = await syncMatches(context, { 'filter[id]': [controlId, ...matchIds].join(',') });
     if (!foundIds.has(controlId)) throw new Error(`Request by id omits the listed match ${controlId}`);
     const deletedIds = matchIds.filter(matchId => !foundIds.has(matchId));
-    await withContentTransaction(context.pool, db => deleteMatches(db, deletedIds));
+    await withContentTransaction(context.pool, db => removeMatches(db, deletedIds));
   }
 }
 
@@ -86,9 +86,10 @@ async function syncLeagues(context: SyncContext): Promise<void> {
       ...parseRecords(context, 'serie', serieSchema, league.series).map(serie => mapSplit(serie, leagueId)),
     );
   }
+  const recentSplits = uniqBy(splits, split => split.id).filter(split => isWithinHistory(split, now));
   await withContentTransaction(context.pool, async db => {
-    await updateRows(db, 'leagues', leagues);
-    await upsertRows(db, 'splits', deduplicateById(splits.filter(split => isWithinHistory(split, now))));
+    await updateLeagues(db, leagues);
+    await upsertSplits(db, recentSplits);
     await refreshCurrentSplits(db, now);
   });
 }
