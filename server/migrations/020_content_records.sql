@@ -90,10 +90,22 @@ create function build_standing_json(standing standing_rows) returns jsonb
 
 -- Matches
 
--- A scheduled match stops counting as a next match this long after its start time.
+-- A match that has not begun stops counting as a next match this long after its start time.
 create function get_overdue_interval() returns interval
   language sql immutable parallel safe
   return interval '6 hours';
+
+create function is_overdue(match matches, now timestamptz) returns boolean
+  language sql stable parallel safe
+  return match.start_time < now - get_overdue_interval();
+
+-- True for a match of any of the teams or leagues. Null team_ids stand for no restriction.
+create function is_in_scope(match matches, team_ids text[], league_ids text[]) returns boolean
+  language sql immutable parallel safe
+  return team_ids is null
+      or match.team_a_id = any (team_ids)
+      or match.team_b_id = any (team_ids)
+      or match.league_id = any (league_ids);
 
 -- True for the first scheduled match after a live series of its league, within 6 hours of that series.
 create function is_up_next(match matches) returns boolean
@@ -174,6 +186,30 @@ create function build_news_json(item news) returns jsonb
     'playerIds', array(select player_id from news_players where news_id = item.id order by player_id),
     'leagueIds', list_news_league_ids(item));
 
+-- Favourites
+
+create function build_favourite_json(favourite favourites, now timestamptz) returns jsonb
+  language sql stable parallel safe
+  return jsonb_build_object(
+    'userId', favourite.user_id,
+    'kind', favourite.kind,
+    'targetId', favourite.target_id,
+    'createdAt', format_timestamp(favourite.created_at)
+  ) || case favourite.kind
+    when 'league' then jsonb_build_object(
+      'league', (select build_league_json(leagues) from leagues where id = favourite.target_id))
+    when 'player' then jsonb_build_object(
+      'player', (select build_player_with_team_json(players) from players where id = favourite.target_id))
+    when 'team' then jsonb_build_object(
+      'team', (select build_team_json(teams) from teams where id = favourite.target_id),
+      'nextMatch', (select build_match_json(matches)
+                      from matches
+                     where favourite.target_id in (team_a_id, team_b_id)
+                       and (status = 'live' or status = 'scheduled' and not is_overdue(matches, now))
+                     order by status <> 'live', start_time, id
+                     limit 1))
+  end;
+
 -- Search
 
 -- Lower is better: equal, prefix, prefix of a later word, substring. Null when name lacks the term.
@@ -187,7 +223,8 @@ create function rank_search_hit(name text, term text) returns integer
 
 -- Down Migration
 
-drop function rank_search_hit, build_news_json, list_news_league_ids, build_match_json, is_up_next,
-  get_overdue_interval, build_standing_json, build_player_with_team_json, build_player_json,
-  build_team_json, build_split_json, build_league_json, build_league_summary_json, format_timestamp;
+drop function rank_search_hit, build_favourite_json, build_news_json, list_news_league_ids, build_match_json,
+  is_up_next, is_in_scope, is_overdue, get_overdue_interval, build_standing_json, build_player_with_team_json,
+  build_player_json, build_team_json, build_split_json, build_league_json, build_league_summary_json,
+  format_timestamp;
 drop view standing_rows;

@@ -2,12 +2,12 @@ import { z } from 'zod';
 import { matchSchema } from '../matches/schemas.js';
 import { newsItemSchema } from '../news/schemas.js';
 
-/** More than the app shows: the spare rows replace those that spoiler protection removes. */
-export const HOME_MATCH_COUNT = 10;
-
 export const homeSchema = z
   .object({
     isPersonalised: z.boolean().describe('The user has a favourite'),
+    listedLeagueIds: z
+      .array(z.string())
+      .describe('The favourite leagues that select nextMatches and recentResults, whichever teams play'),
     liveMatches: z.array(matchSchema),
     nextMatches: z.array(matchSchema),
     recentResults: z.array(matchSchema),

@@ -1,14 +1,14 @@
 import type { Queryable } from '../../db/pool.js';
 import { createNotFoundError } from '../../errors.js';
-import { getOverdueThreshold, listLiveMatches, listMatches, listMatchPage } from '../matches/queries.js';
+import { getMatchCursor, listMatchPage } from '../matches/matchPage.js';
 import type { Match } from '../matches/schemas.js';
-import type { Page } from '../paging.js';
-import { findSplitStandings, listStageTables } from '../standings/queries.js';
+import { createPage, type Page } from '../paging.js';
+import { listStageTables, listStandingRows } from '../standings/queries.js';
 import type { LeagueDetail } from './detailSchemas.js';
-import { findLeague, listBrackets, listSplits } from './queries.js';
+import { findLeague, listSplits } from './queries.js';
+import { listBrackets, listLiveAndOverduePostponedMatches, listScheduledMatches } from './splitMatches.js';
 
 const PAGE_SIZE = 20;
-const MAX_POSTPONED_COUNT = 100;
 
 type SplitContent = Pick<LeagueDetail, 'standings' | 'stageTables' | 'results' | 'upcoming' | 'brackets'>;
 
@@ -25,29 +25,23 @@ const EMPTY_SPLIT_CONTENT: SplitContent = {
  * The cursor lies after the overdue matches, so later pages have none; they may repeat a live match.
  */
 async function listUpcomingPage(db: Queryable, splitId: string, now: Date): Promise<Page<Match>> {
-  const overdueThreshold = getOverdueThreshold(now);
-  const [liveMatches, postponedMatches, page] = await Promise.all([
-    listLiveMatches(db, { splitId }),
-    listMatches(db, { splitId, statuses: ['postponed'], to: overdueThreshold, limit: MAX_POSTPONED_COUNT }),
-    listMatchPage(db, {
-      splitId,
-      statuses: ['scheduled', 'postponed'],
-      from: overdueThreshold,
-      limit: PAGE_SIZE,
-    }),
+  const [leadingMatches, scheduledMatches] = await Promise.all([
+    listLiveAndOverduePostponedMatches(db, splitId, now),
+    listScheduledMatches(db, splitId, now, PAGE_SIZE + 1),
   ]);
-  return { ...page, items: [...liveMatches, ...postponedMatches, ...page.items] };
+  const { items, nextCursor } = createPage(scheduledMatches, PAGE_SIZE, getMatchCursor);
+  return { items: [...leadingMatches, ...items], nextCursor };
 }
 
 async function loadSplitContent(db: Queryable, splitId: string, now: Date): Promise<SplitContent> {
   const [standings, stageTables, results, upcoming, brackets] = await Promise.all([
-    findSplitStandings(db, splitId),
+    listStandingRows(db, splitId),
     listStageTables(db, splitId),
-    listMatchPage(db, { splitId, statuses: ['completed'], order: 'desc', limit: PAGE_SIZE }),
+    listMatchPage(db, { splitId, status: ['completed'], order: 'desc', limit: PAGE_SIZE }),
     listUpcomingPage(db, splitId, now),
     listBrackets(db, splitId),
   ]);
-  return { standings: standings ?? [], stageTables, results, upcoming, brackets };
+  return { standings, stageTables, results, upcoming, brackets };
 }
 
 export async function loadLeagueDetail(

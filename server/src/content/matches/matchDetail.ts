@@ -2,7 +2,7 @@ import type { Queryable } from '../../db/pool.js';
 import { createNotFoundError } from '../../errors.js';
 import { listRoster } from '../players/queries.js';
 import { findStandingRow } from '../standings/queries.js';
-import { listLiveMatches, listMatchesByIds, listResults, listTeamForm } from './queries.js';
+import { listHeadToHead, listLiveMatches, listMatchesByIds, listTeamForm } from './queries.js';
 import type { Match, MatchDetail, MatchSide } from './schemas.js';
 
 const HEAD_TO_HEAD_COUNT = 6;
@@ -17,21 +17,12 @@ async function loadMatchSide(db: Queryable, match: Match, teamId: string | null)
   return { standing, form, roster };
 }
 
-async function listHeadToHead(db: Queryable, { teamAId, teamBId, startTime }: Match): Promise<Match[]> {
-  if (!teamAId || !teamBId) return [];
-  return listResults(db, {
-    opponentIds: [teamAId, teamBId],
-    to: new Date(startTime),
-    limit: HEAD_TO_HEAD_COUNT,
-  });
-}
-
 export async function loadMatchDetail(db: Queryable, id: string): Promise<MatchDetail> {
   const [match] = await listMatchesByIds(db, [id]);
   if (!match) throw createNotFoundError('match', id);
 
   const [headToHead, sideA, sideB, liveMatches] = await Promise.all([
-    listHeadToHead(db, match),
+    listHeadToHead(db, match, HEAD_TO_HEAD_COUNT),
     loadMatchSide(db, match, match.teamAId),
     loadMatchSide(db, match, match.teamBId),
     listLiveMatches(db),

@@ -1,114 +1,118 @@
-import { createConditions } from '../../db/conditions.js';
-import { buildMatchJson } from '../contentJson.js';
-import { selectValues, type Queryable } from '../../db/pool.js';
-import { addMilliseconds, HOUR_MS } from '../../time.js';
-import { createPage, encodeTimeCursor, type Page, type TimeCursor } from '../paging.js';
+import type { Queryable } from '../../db/pool.js';
 import type { FormResult } from '../standings/schemas.js';
 import type { Match } from './schemas.js';
 
-/** A scheduled match stops counting as a next match this long after its start time. */
-const OVERDUE_AFTER_MS = 6 * HOUR_MS;
 const MAX_LIVE_MATCH_COUNT = 50;
 
 /** The matches of any of these teams, TBD opponents included, or of any of these leagues. */
 export interface MatchScope {
-  teamIds?: string[];
-  leagueIds?: string[];
-}
-
-export interface MatchFilter {
-  scope?: MatchScope;
-  leagueIds?: string[];
-  /** Each of these teams plays, and both teams are decided. */
-  opponentIds?: string[];
-  splitId?: string;
-  statuses?: Match['status'][];
-  from?: Date;
-  to?: Date;
-  order?: 'asc' | 'desc';
-  cursor?: TimeCursor;
-  limit: number;
-}
-
-export async function listMatches(db: Queryable, filter: MatchFilter): Promise<Match[]> {
-  const { scope, leagueIds, opponentIds = [], splitId, statuses, from, to, order = 'asc', cursor } = filter;
-  const { add, addOneOf, bind, toSql, values } = createConditions();
-
-  if (scope) {
-    const teamIds = bind(scope.teamIds ?? []);
-    add(`team_a_id = any (${teamIds}) or team_b_id = any (${teamIds})
-         or league_id = any (${bind(scope.leagueIds ?? [])})`);
-  }
-  for (const teamId of opponentIds) {
-    add(`${bind(teamId)} in (team_a_id, team_b_id) and team_a_id is not null and team_b_id is not null`);
-  }
-  if (leagueIds) addOneOf('league_id', leagueIds);
-  if (statuses) addOneOf('status', statuses);
-  if (splitId) add(`split_id = ${bind(splitId)}`);
-  if (from) add(`start_time >= ${bind(from)}`);
-  if (to) add(`start_time < ${bind(to)}`);
-  if (cursor)
-    add(`(start_time, id) ${order === 'asc' ? '>' : '<'} (${bind(cursor.time)}, ${bind(cursor.id)})`);
-
-  return selectValues(
-    db,
-    `select ${buildMatchJson('matches')}
-       from matches
-      where ${toSql()}
-      order by start_time ${order}, id ${order}
-      limit ${bind(filter.limit)}`,
-    values,
-  );
-}
-
-export async function listMatchPage(db: Queryable, filter: MatchFilter): Promise<Page<Match>> {
-  const rows = await listMatches(db, { ...filter, limit: filter.limit + 1 });
-  return createPage(rows, filter.limit, match => encodeTimeCursor(match.startTime, match.id));
-}
-
-export function listLiveMatches(db: Queryable, filter?: Partial<MatchFilter>): Promise<Match[]> {
-  return listMatches(db, { limit: MAX_LIVE_MATCH_COUNT, ...filter, statuses: ['live'] });
-}
-
-export function getOverdueThreshold(now: Date): Date {
-  return addMilliseconds(now, -OVERDUE_AFTER_MS);
-}
-
-export function listNextMatches(db: Queryable, now: Date, filter: MatchFilter): Promise<Match[]> {
-  return listMatches(db, { ...filter, statuses: ['scheduled'], from: getOverdueThreshold(now) });
-}
-
-/** Newest first. */
-export function listResults(db: Queryable, filter: MatchFilter): Promise<Match[]> {
-  return listMatches(db, { ...filter, statuses: ['completed'], order: 'desc' });
+  teamIds: string[];
+  leagueIds: string[];
 }
 
 /** Ordered by start time. An unknown id is left out. */
-export function listMatchesByIds(db: Queryable, ids: string[]): Promise<Match[]> {
-  return selectValues(
-    db,
-    `select ${buildMatchJson('matches')}
+export async function listMatchesByIds(db: Queryable, ids: string[]): Promise<Match[]> {
+  const { rows } = await db.query<{ match: Match }>(
+    `select build_match_json(matches) as match
        from matches
       where id = any ($1)
       order by start_time, id`,
     [ids],
   );
+  return rows.map(row => row.match);
+}
+
+export async function listLiveMatches(db: Queryable, scope?: MatchScope): Promise<Match[]> {
+  const { rows } = await db.query<{ match: Match }>(
+    `select build_match_json(matches) as match
+       from matches
+      where status = 'live' and is_in_scope(matches, $1, $2)
+      order by start_time, id
+      limit $3`,
+    [scope?.teamIds, scope?.leagueIds, MAX_LIVE_MATCH_COUNT],
+  );
+  return rows.map(row => row.match);
+}
+
+export async function listNextMatches(
+  db: Queryable,
+  now: Date,
+  limit: number,
+  scope?: MatchScope,
+): Promise<Match[]> {
+  const { rows } = await db.query<{ match: Match }>(
+    `select build_match_json(matches) as match
+       from matches
+      where status = 'scheduled' and is_in_scope(matches, $1, $2) and not is_overdue(matches, $3)
+      order by start_time, id
+      limit $4`,
+    [scope?.teamIds, scope?.leagueIds, now, limit],
+  );
+  return rows.map(row => row.match);
+}
+
+/** Newest first. */
+export async function listResults(db: Queryable, limit: number, scope?: MatchScope): Promise<Match[]> {
+  const { rows } = await db.query<{ match: Match }>(
+    `select build_match_json(matches) as match
+       from matches
+      where status = 'completed' and is_in_scope(matches, $1, $2)
+      order by start_time desc, id desc
+      limit $3`,
+    [scope?.teamIds, scope?.leagueIds, limit],
+  );
+  return rows.map(row => row.match);
+}
+
+/** The earlier results between the two teams of `match`, newest first. Empty while a team is undecided. */
+export async function listHeadToHead(db: Queryable, match: Match, limit: number): Promise<Match[]> {
+  const { rows } = await db.query<{ match: Match }>(
+    `select build_match_json(matches) as match
+       from matches
+      where (team_a_id = $1 and team_b_id = $2 or team_a_id = $2 and team_b_id = $1)
+        and status = 'completed'
+        and start_time < $3
+      order by start_time desc, id desc
+      limit $4`,
+    [match.teamAId, match.teamBId, match.startTime, limit],
+  );
+  return rows.map(row => row.match);
+}
+
+/** Live matches first. */
+export async function listTeamUpcomingMatches(
+  db: Queryable,
+  teamId: string,
+  now: Date,
+  limit: number,
+): Promise<Match[]> {
+  const { rows } = await db.query<{ match: Match }>(
+    `select build_match_json(matches) as match
+       from matches
+      where $1 in (team_a_id, team_b_id)
+        and (status = 'live' or status in ('scheduled', 'postponed') and not is_overdue(matches, $2))
+      order by status <> 'live', start_time, id
+      limit $3`,
+    [teamId, now, limit],
+  );
+  return rows.map(row => row.match);
 }
 
 /** The team's last five results in any competition, oldest first. */
-export function listTeamForm(db: Queryable, teamId: string, before?: string): Promise<FormResult[]> {
-  return selectValues(
-    db,
-    `select case when (score_a > score_b) = (team_a_id is not distinct from $1) then 'win' else 'loss' end
-       from (select id, start_time, team_a_id, score_a, score_b
-               from matches
-              where $1 in (team_a_id, team_b_id)
-                and status = 'completed'
-                and score_a <> score_b
-                and start_time < $2
-              order by start_time desc, id desc
-              limit 5) latest
-      order by start_time, id`,
-    [teamId, before ?? 'infinity'],
+export async function listTeamForm(db: Queryable, teamId: string, before?: string): Promise<FormResult[]> {
+  const { rows } = await db.query<{ result: FormResult }>(
+    `select case when team_a_id = $1 and score_a > score_b then 'win'
+                 when team_b_id = $1 and score_b > score_a then 'win'
+                 else 'loss'
+            end as result
+       from matches
+      where $1 in (team_a_id, team_b_id)
+        and status = 'completed'
+        and score_a <> score_b
+        and ($2::timestamptz is null or start_time < $2)
+      order by start_time desc, id desc
+      limit 5`,
+    [teamId, before],
   );
+  return rows.map(row => row.result).reverse();
 }

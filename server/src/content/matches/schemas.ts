@@ -21,6 +21,9 @@ export const matchSchema = z
     teamAId: z.string().nullable(),
     teamBId: z.string().nullable(),
     startTime: timestampSchema,
+    overdueAt: timestampSchema.describe(
+      'After this time, a match that is still scheduled is not a next match',
+    ),
     bestOf: z.literal([1, 3, 5]),
     status: z.enum(MATCH_STATUSES),
     scoreA: z.int(),

@@ -1,75 +1,82 @@
-import { createConditions } from '../../db/conditions.js';
-import { buildNewsJson, buildPlayerWithTeamJson, buildTeamJson } from '../contentJson.js';
-import { selectValue, selectValues, type Queryable } from '../../db/pool.js';
+import type { Queryable } from '../../db/pool.js';
+import { createNotFoundError } from '../../errors.js';
 import { createPage, encodeTimeCursor, type Page, type TimeCursor } from '../paging.js';
+import type { PlayerWithTeam } from '../players/schemas.js';
+import type { Team } from '../teams/schemas.js';
 import type { NewsDetail, NewsItem } from './schemas.js';
 
 export const RELATED_NEWS_COUNT = 5;
 
-const LATEST_TAGS = `order by published_at desc, news_id desc limit ${RELATED_NEWS_COUNT}`;
-const RELATED_NEWS_IDS = {
-  team: `select news_id from news_teams where team_id = $1 ${LATEST_TAGS}`,
-  player: `select news_id from news_players where player_id = $1 ${LATEST_TAGS}`,
-  league: `select news_id
-             from teams
-            cross join lateral (select * from news_teams where team_id = teams.id ${LATEST_TAGS}) tags
-            where teams.league_id = $1
-            group by published_at, news_id
-            ${LATEST_TAGS}`,
-};
+/** The items tagged with any of these teams or players, or with a team of any of these leagues. */
+export interface NewsScope {
+  teamIds?: string[];
+  leagueIds?: string[];
+  playerIds?: string[];
+}
 
 export async function listNewsPage(
   db: Queryable,
   { category, cursor, limit }: { category?: NewsItem['category']; cursor?: TimeCursor; limit: number },
 ): Promise<Page<NewsItem>> {
-  const { add, bind, toSql, values } = createConditions();
-  if (category) add(`category = ${bind(category)}`);
-  if (cursor) add(`(published_at, id) < (${bind(cursor.time)}, ${bind(cursor.id)})`);
-
-  const rows = await selectValues<NewsItem>(
-    db,
-    `select ${buildNewsJson('news')}
+  const { rows } = await db.query<{ item: NewsItem }>(
+    `select build_news_json(news) as item
        from news
-      where ${toSql()}
+      where ($1::text is null or category = $1)
+        and ($2::timestamptz is null or (published_at, id) < ($2, $3))
       order by published_at desc, id desc
-      limit ${bind(limit + 1)}`,
-    values,
+      limit $4`,
+    [category, cursor?.time, cursor?.id, limit + 1],
   );
-  return createPage(rows, limit, item => encodeTimeCursor(item.publishedAt, item.id));
+  const items = rows.map(row => row.item);
+  return createPage(items, limit, item => encodeTimeCursor(item.publishedAt, item.id));
 }
 
-/** The latest items tagged with a team, a player, or any team of a league. */
-export function listRelatedNews(
+/** Newest first. Only the latest tags of each team and player are read, however many seasons are stored. */
+export async function listRelatedNews(
   db: Queryable,
-  kind: keyof typeof RELATED_NEWS_IDS,
-  id: string,
+  { teamIds = [], leagueIds = [], playerIds = [] }: NewsScope,
 ): Promise<NewsItem[]> {
-  return selectValues(
-    db,
-    `select ${buildNewsJson('news')}
+  const { rows } = await db.query<{ item: NewsItem }>(
+    `with latest_tags as (
+       select news_id
+         from teams
+        cross join lateral (select news_id from news_teams where team_id = teams.id
+                             order by published_at desc, news_id desc limit $4) tags
+        where teams.id = any ($1) or teams.league_id = any ($2)
+        union
+       select news_id
+         from players
+        cross join lateral (select news_id from news_players where player_id = players.id
+                             order by published_at desc, news_id desc limit $4) tags
+        where players.id = any ($3))
+     select build_news_json(news) as item
        from news
-      where id = any (array(${RELATED_NEWS_IDS[kind]}))
-      order by published_at desc, id desc`,
-    [id],
+      where id = any (array(select news_id from latest_tags))
+      order by published_at desc, id desc
+      limit $4`,
+    [teamIds, leagueIds, playerIds, RELATED_NEWS_COUNT],
   );
+  return rows.map(row => row.item);
 }
 
-export function findNewsDetail(db: Queryable, id: string): Promise<NewsDetail | null> {
-  return selectValue(
-    db,
-    `select ${buildNewsJson('news')}::jsonb || jsonb_build_object(
-              'teams', array(select ${buildTeamJson('teams')}
-                               from news_teams
-                               join teams on teams.id = news_teams.team_id
-                              where news_id = news.id
-                              order by search_name, teams.id),
-              'players', array(select ${buildPlayerWithTeamJson('players')}
-                                 from news_players
-                                 join players on players.id = news_players.player_id
-                                where news_id = news.id
-                                order by search_handle, players.id))
+export async function loadNewsDetail(db: Queryable, id: string): Promise<NewsDetail> {
+  const { rows } = await db.query<{ item: NewsItem; teams: Team[]; players: PlayerWithTeam[] }>(
+    `select build_news_json(news) as item,
+            array(select build_team_json(teams)
+                    from news_teams
+                    join teams on teams.id = news_teams.team_id
+                   where news_id = news.id
+                   order by search_name, teams.id) as teams,
+            array(select build_player_with_team_json(players)
+                    from news_players
+                    join players on players.id = news_players.player_id
+                   where news_id = news.id
+                   order by search_handle, players.id) as players
        from news
       where id = $1`,
     [id],
   );
+  const [row] = rows;
+  if (!row) throw createNotFoundError('news item', id);
+  return { ...row.item, teams: row.teams, players: row.players };
 }

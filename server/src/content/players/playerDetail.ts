@@ -10,9 +10,12 @@ import { findPlayer } from './queries.js';
 const RECENT_MATCH_COUNT = 12;
 
 async function listRecentMatches(db: Queryable, teamId: string): Promise<Match[]> {
-  const filter = { scope: { teamIds: [teamId] }, limit: RECENT_MATCH_COUNT };
-  const lists = await Promise.all([listLiveMatches(db, filter), listResults(db, filter)]);
-  return lists.flat().slice(0, RECENT_MATCH_COUNT);
+  const scope = { teamIds: [teamId], leagueIds: [] };
+  const [liveMatches, results] = await Promise.all([
+    listLiveMatches(db, scope),
+    listResults(db, RECENT_MATCH_COUNT, scope),
+  ]);
+  return [...liveMatches, ...results].slice(0, RECENT_MATCH_COUNT);
 }
 
 export async function loadPlayerDetail(db: Queryable, id: string): Promise<PlayerDetail> {
@@ -22,7 +25,7 @@ export async function loadPlayerDetail(db: Queryable, id: string): Promise<Playe
   const [standing, recentMatches, news] = await Promise.all([
     player.teamId ? findCurrentStandingRow(db, player.teamId) : null,
     player.teamId ? listRecentMatches(db, player.teamId) : [],
-    listRelatedNews(db, 'player', id),
+    listRelatedNews(db, { playerIds: [id] }),
   ]);
   return { ...player, standing, recentMatches, news };
 }

@@ -1,75 +1,93 @@
-import { buildStandingJson } from '../contentJson.js';
-import { selectValue, selectValues, type Queryable } from '../../db/pool.js';
+import type { Queryable } from '../../db/pool.js';
+import { createNotFoundError } from '../../errors.js';
 import type { StageTable, StandingRow } from './schemas.js';
 
-const TABLE_ORDER =
-  'standing.rank, (select search_name from teams where id = standing.team_id), standing.team_id';
-
-const STAGE_ROWS = `array(select ${buildStandingJson('standing', 'stages.split_id')}
-                            from stage_standings standing
-                           where standing.stage_id = stages.id
-                           order by ${TABLE_ORDER})`;
-
-/** Null when the split does not exist. */
-export function findSplitStandings(db: Queryable, splitId: string): Promise<StandingRow[] | null> {
-  return selectValue(
-    db,
-    `select array(select ${buildStandingJson('standing')}
-                    from standings standing
-                   where standing.split_id = splits.id
-                   order by ${TABLE_ORDER})
-       from splits
-      where id = $1`,
-    [splitId],
-  );
-}
-
-/** Null when the split has no such stage. */
-export function findStageStandings(
+/** The table of the stage, or the split's overall table without `stageId`. */
+export async function listStandingRows(
   db: Queryable,
   splitId: string,
-  stageId: string,
-): Promise<StandingRow[] | null> {
-  return selectValue(db, `select ${STAGE_ROWS} from stages where split_id = $1 and id = $2`, [
+  stageId?: string,
+): Promise<StandingRow[]> {
+  const { rows } = await db.query<{ standing: StandingRow }>(
+    `select build_standing_json(standing_rows) as standing
+       from standing_rows
+      where split_id = $1 and stage_id is not distinct from $2
+      order by rank, (select search_name from teams where id = team_id), team_id`,
+    [splitId, stageId],
+  );
+  return rows.map(row => row.standing);
+}
+
+async function hasSplit(db: Queryable, splitId: string): Promise<boolean> {
+  const { rowCount } = await db.query('select from splits where id = $1', [splitId]);
+  return rowCount === 1;
+}
+
+async function hasStage(db: Queryable, splitId: string, stageId: string): Promise<boolean> {
+  const { rowCount } = await db.query('select from stages where split_id = $1 and id = $2', [
     splitId,
     stageId,
   ]);
+  return rowCount === 1;
+}
+
+/** Throws 404 for an unknown split or stage. */
+export async function loadStandings(
+  db: Queryable,
+  splitId: string,
+  stageId?: string,
+): Promise<StandingRow[]> {
+  if (stageId && !(await hasStage(db, splitId, stageId))) {
+    throw createNotFoundError(`stage of split "${splitId}"`, stageId);
+  }
+  if (!(await hasSplit(db, splitId))) throw createNotFoundError('split', splitId);
+  return listStandingRows(db, splitId, stageId);
 }
 
 /** Empty when the split's only table is a round robin, since that equals the overall table. */
-export function listStageTables(db: Queryable, splitId: string): Promise<StageTable[]> {
-  return selectValues(
-    db,
-    `select json_build_object('stageId', id, 'name', name, 'rows', ${STAGE_ROWS})
-       from (select *, count(*) over () as table_count
-               from stages
-              where split_id = $1
-                and exists (select from stage_standings where stage_id = stages.id)) stages
-      where table_count > 1 or kind = 'swiss'
+export async function listStageTables(db: Queryable, splitId: string): Promise<StageTable[]> {
+  const { rows: stages } = await db.query<{ stageId: string; name: string }>(
+    `with ranked_stages as (
+       select *
+         from stages
+        where split_id = $1 and exists (select from stage_standings where stage_id = stages.id))
+     select id as "stageId", name
+       from ranked_stages
+      where kind = 'swiss' or (select count(*) from ranked_stages) > 1
       order by starts_at, name, id`,
     [splitId],
   );
+  return Promise.all(
+    stages.map(async stage => ({ ...stage, rows: await listStandingRows(db, splitId, stage.stageId) })),
+  );
 }
 
-export function findStandingRow(db: Queryable, splitId: string, teamId: string): Promise<StandingRow | null> {
-  return selectValue(
-    db,
-    `select ${buildStandingJson('standings')}
-       from standings
-      where split_id = $1 and team_id = $2`,
+export async function findStandingRow(
+  db: Queryable,
+  splitId: string,
+  teamId: string,
+): Promise<StandingRow | null> {
+  const { rows } = await db.query<{ standing: StandingRow }>(
+    `select build_standing_json(standing_rows) as standing
+       from standing_rows
+      where split_id = $1 and stage_id is null and team_id = $2`,
     [splitId, teamId],
   );
+  return rows[0]?.standing ?? null;
 }
 
 /** The team's row in the current split of its home league. */
-export function findCurrentStandingRow(db: Queryable, teamId: string): Promise<StandingRow | null> {
-  return selectValue(
-    db,
-    `select ${buildStandingJson('standings')}
-       from teams
-       join leagues on leagues.id = teams.league_id
-       join standings on standings.split_id = leagues.current_split_id and standings.team_id = teams.id
-      where teams.id = $1`,
+export async function findCurrentStandingRow(db: Queryable, teamId: string): Promise<StandingRow | null> {
+  const { rows } = await db.query<{ standing: StandingRow }>(
+    `select build_standing_json(standing_rows) as standing
+       from standing_rows
+      where team_id = $1
+        and stage_id is null
+        and split_id = (select current_split_id
+                          from teams
+                          join leagues on leagues.id = teams.league_id
+                         where teams.id = $1)`,
     [teamId],
   );
+  return rows[0]?.standing ?? null;
 }

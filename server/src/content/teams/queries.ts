@@ -1,10 +1,15 @@
-import { buildTeamJson } from '../contentJson.js';
-import { selectValue, selectValues, type Queryable } from '../../db/pool.js';
+import type { Queryable } from '../../db/pool.js';
 import { createPage, type Page } from '../paging.js';
 import type { Team } from './schemas.js';
 
-export function findTeam(db: Queryable, id: string): Promise<Team | null> {
-  return selectValue(db, `select ${buildTeamJson('teams')} from teams where id = $1`, [id]);
+export async function findTeam(db: Queryable, id: string): Promise<Team | null> {
+  const { rows } = await db.query<{ team: Team }>(
+    `select build_team_json(teams) as team
+       from teams
+      where id = $1`,
+    [id],
+  );
+  return rows[0]?.team ?? null;
 }
 
 /**
@@ -15,19 +20,14 @@ export async function listTeamPage(
   db: Queryable,
   { league, cursor, limit }: { league?: string[]; cursor?: string; limit: number },
 ): Promise<Page<Team>> {
-  const rows = await selectValues<Team>(
-    db,
-    `select ${buildTeamJson('teams')}
+  const { rows } = await db.query<{ team: Team }>(
+    `select build_team_json(teams) as team
        from leagues
-      cross join lateral (
-              select *
-                from teams
-               where id = any (coalesce(
-                       (select array_agg(team_id) from standings where split_id = leagues.current_split_id),
-                       (select array_agg(id) from teams where league_id = leagues.id)))
-                 and league_id = leagues.id
-               order by search_name) teams
+       join teams on teams.league_id = leagues.id
       where leagues.kind = 'regional'
+        and teams.id = any (coalesce(
+              (select array_agg(team_id) from standings where split_id = leagues.current_split_id),
+              (select array_agg(id) from teams where league_id = leagues.id)))
         and ($1::text[] is null or leagues.id = any ($1))
         and ($2::text is null or (leagues.position, teams.search_name, teams.id) > (
               select leagues.position, teams.search_name, teams.id
@@ -38,5 +38,6 @@ export async function listTeamPage(
       limit $3`,
     [league, cursor, limit + 1],
   );
-  return createPage(rows, limit, team => team.id);
+  const teams = rows.map(row => row.team);
+  return createPage(teams, limit, team => team.id);
 }

@@ -1,14 +1,7 @@
 import type { Queryable } from '../../db/pool.js';
 import { createNotFoundError } from '../../errors.js';
 import { findLeague } from '../leagues/queries.js';
-import {
-  getOverdueThreshold,
-  listLiveMatches,
-  listMatches,
-  listResults,
-  listTeamForm,
-} from '../matches/queries.js';
-import type { Match } from '../matches/schemas.js';
+import { listResults, listTeamForm, listTeamUpcomingMatches } from '../matches/queries.js';
 import { listRelatedNews } from '../news/queries.js';
 import { listRoster } from '../players/queries.js';
 import { findCurrentStandingRow } from '../standings/queries.js';
@@ -17,15 +10,6 @@ import { findTeam } from './queries.js';
 
 const UPCOMING_MATCH_COUNT = 10;
 const RESULT_COUNT = 12;
-
-async function listUpcomingMatches(db: Queryable, teamId: string, now: Date): Promise<Match[]> {
-  const filter = { scope: { teamIds: [teamId] }, limit: UPCOMING_MATCH_COUNT };
-  const lists = await Promise.all([
-    listLiveMatches(db, filter),
-    listMatches(db, { ...filter, statuses: ['scheduled', 'postponed'], from: getOverdueThreshold(now) }),
-  ]);
-  return lists.flat().slice(0, UPCOMING_MATCH_COUNT);
-}
 
 export async function loadTeamDetail(db: Queryable, id: string, now: Date): Promise<TeamDetail> {
   const team = await findTeam(db, id);
@@ -36,9 +20,9 @@ export async function loadTeamDetail(db: Queryable, id: string, now: Date): Prom
     listRoster(db, id),
     findCurrentStandingRow(db, id),
     listTeamForm(db, id),
-    listUpcomingMatches(db, id, now),
-    listResults(db, { scope: { teamIds: [id] }, limit: RESULT_COUNT }),
-    listRelatedNews(db, 'team', id),
+    listTeamUpcomingMatches(db, id, now, UPCOMING_MATCH_COUNT),
+    listResults(db, RESULT_COUNT, { teamIds: [id], leagueIds: [] }),
+    listRelatedNews(db, { teamIds: [id] }),
   ]);
   return { ...team, league, roster, standing, form, upcomingMatches, recentResults, news };
 }

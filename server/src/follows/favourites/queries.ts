@@ -1,58 +1,25 @@
-import {
-  buildLeagueJson,
-  buildMatchJson,
-  buildPlayerWithTeamJson,
-  buildTeamJson,
-} from '../../content/contentJson.js';
-import { selectValue, type Queryable } from '../../db/pool.js';
-import { getOverdueThreshold } from '../../content/matches/queries.js';
+import type { Queryable } from '../../db/pool.js';
 import type { Favourite, FavouriteChange } from './schemas.js';
 
 type FavouriteTarget = Pick<FavouriteChange, 'kind' | 'targetId'>;
 
-interface FavouriteRow extends FavouriteTarget {
-  userId: string;
-  createdAt: Date;
-  target: object;
-}
-
-const NEXT_MATCH_SQL = `
-  select ${buildMatchJson('next_match')}
-    from (select *
-            from matches
-           where (team_a_id = item.id or team_b_id = item.id)
-             and (status = 'live' or status = 'scheduled' and start_time >= $2)
-           order by status <> 'live', start_time, id
-           limit 1) next_match`;
-
-const FAVOURITES_SQL = `
-  select user_id as "userId", kind, target_id as "targetId", created_at as "createdAt",
-         case kind
-           when 'team' then (select json_build_object('team', ${buildTeamJson('item')},
-                                                      'nextMatch', (${NEXT_MATCH_SQL}))
-                               from teams item
-                              where item.id = target_id)
-           when 'league' then (select json_build_object('league', ${buildLeagueJson('item')})
-                                 from leagues item
-                                where item.id = target_id)
-           when 'player' then (select json_build_object('player', ${buildPlayerWithTeamJson('item')})
-                                 from players item
-                                where item.id = target_id)
-         end as target
-    from favourites
-   where user_id = $1`;
-
-function toFavourite({ target, createdAt, ...record }: FavouriteRow): Favourite {
-  return { ...record, createdAt: createdAt.toISOString(), ...target } as Favourite;
+export interface FavouriteIds {
+  teamIds: string[];
+  leagueIds: string[];
+  playerIds: string[];
+  /** The current teams of the favourite players. */
+  playerTeamIds: string[];
 }
 
 export async function listFavourites(db: Queryable, userId: string, now: Date): Promise<Favourite[]> {
-  const { rows } = await db.query<FavouriteRow>({
-    name: 'list-favourites',
-    text: `${FAVOURITES_SQL} order by created_at, kind, target_id`,
-    values: [userId, getOverdueThreshold(now)],
-  });
-  return rows.map(toFavourite);
+  const { rows } = await db.query<{ favourite: Favourite }>(
+    `select build_favourite_json(favourites, $2) as favourite
+       from favourites
+      where user_id = $1
+      order by created_at, kind, target_id`,
+    [userId, now],
+  );
+  return rows.map(row => row.favourite);
 }
 
 export async function findFavourite(
@@ -61,12 +28,30 @@ export async function findFavourite(
   { kind, targetId }: FavouriteTarget,
   now: Date,
 ): Promise<Favourite | null> {
-  const { rows } = await db.query<FavouriteRow>({
-    name: 'find-favourite',
-    text: `${FAVOURITES_SQL} and kind = $3 and target_id = $4`,
-    values: [userId, getOverdueThreshold(now), kind, targetId],
-  });
-  return rows.map(toFavourite)[0] ?? null;
+  const { rows } = await db.query<{ favourite: Favourite }>(
+    `select build_favourite_json(favourites, $4) as favourite
+       from favourites
+      where user_id = $1 and kind = $2 and target_id = $3`,
+    [userId, kind, targetId, now],
+  );
+  return rows[0]?.favourite ?? null;
+}
+
+/** Null for a user without favourites. */
+export async function findFavouriteIds(db: Queryable, userId: string): Promise<FavouriteIds | null> {
+  const { rows } = await db.query<FavouriteIds>(
+    `with targets as (select kind, target_id as id from favourites where user_id = $1)
+     select array(select id from targets where kind = 'team') as "teamIds",
+            array(select id from targets where kind = 'league' order by id) as "leagueIds",
+            array(select id from targets where kind = 'player') as "playerIds",
+            array(select team_id
+                    from targets
+                    join players using (id)
+                   where kind = 'player' and team_id is not null) as "playerTeamIds"
+      where exists (select from targets)`,
+    [userId],
+  );
+  return rows[0] ?? null;
 }
 
 export async function countOtherFavourites(
@@ -74,14 +59,13 @@ export async function countOtherFavourites(
   userId: string,
   { kind, targetId }: FavouriteTarget,
 ): Promise<number> {
-  const count = await selectValue<number>(
-    db,
+  const { rows } = await db.query<{ count: number }>(
     `select count(*)::integer
        from favourites
       where user_id = $1 and kind = $2 and target_id <> $3`,
     [userId, kind, targetId],
   );
-  return count ?? 0;
+  return rows[0]?.count ?? 0;
 }
 
 export async function insertFavourite(

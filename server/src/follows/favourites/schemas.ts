@@ -35,3 +35,4 @@ export const favouriteStateSchema = z.object({ favourite: favouriteSchema.nullab
 
 export type FavouriteChange = z.infer<typeof favouriteChangeSchema>;
 export type Favourite = z.infer<typeof favouriteSchema>;
+export type FavouriteState = z.infer<typeof favouriteStateSchema>;

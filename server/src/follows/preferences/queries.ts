@@ -1,5 +1,5 @@
 import type { Queryable } from '../../db/pool.js';
-import { DEFAULT_NOTIFICATION_PREFS, type NotificationPrefs } from './schemas.js';
+import { DEFAULT_NOTIFICATION_PREFS, type NotificationPrefs, type PrefsChange } from './schemas.js';
 
 export async function getNotificationPrefs(db: Queryable, userId: string): Promise<NotificationPrefs> {
   const { rows } = await db.query<NotificationPrefs>(
@@ -12,7 +12,7 @@ export async function getNotificationPrefs(db: Queryable, userId: string): Promi
   return rows[0] ?? { userId, ...DEFAULT_NOTIFICATION_PREFS };
 }
 
-export async function upsertNotificationPrefs(db: Queryable, prefs: NotificationPrefs): Promise<void> {
+async function upsertNotificationPrefs(db: Queryable, prefs: NotificationPrefs): Promise<void> {
   const { userId, enabled, matchStart, matchStartLeadMin, results, highlights, news, players } = prefs;
   await db.query(
     `insert into notification_prefs
@@ -23,4 +23,14 @@ export async function upsertNotificationPrefs(db: Queryable, prefs: Notification
           = ($2, $3, $4, $5, $6, $7, $8)`,
     [userId, enabled, matchStart, matchStartLeadMin, results, highlights, news, players],
   );
+}
+
+export async function updateNotificationPrefs(
+  db: Queryable,
+  userId: string,
+  change: PrefsChange,
+): Promise<NotificationPrefs> {
+  const prefs = { ...(await getNotificationPrefs(db, userId)), ...change };
+  await upsertNotificationPrefs(db, prefs);
+  return prefs;
 }

@@ -15,6 +15,7 @@ export const notificationPrefsSchema = z
   .object({ userId: z.string(), ...settingsSchema.shape })
   .meta({ id: 'NotificationPrefs' });
 
+export type PrefsChange = z.infer<typeof prefsChangeSchema>;
 export type NotificationPrefs = z.infer<typeof notificationPrefsSchema>;
 
 export const DEFAULT_NOTIFICATION_PREFS: z.infer<typeof settingsSchema> = {

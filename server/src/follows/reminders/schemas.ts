@@ -15,3 +15,4 @@ export const reminderStateSchema = z.object({ isSet: z.boolean() });
 
 export type MatchReminder = z.infer<typeof reminderSchema>;
 export type ReminderChange = z.infer<typeof reminderChangeSchema>;
+export type ReminderState = z.infer<typeof reminderStateSchema>;
