@@ -1,17 +1,12 @@
-import type { Dependencies } from '../dependencies.js';
-import type { Api } from './api.js';
-import { findFavouriteIds } from '../follows/favourites/favouriteIds.js';
-import { errorResponses } from '../schemas.js';
-import { findSession } from './sessionHooks.js';
-import { serializeSections } from '../follows/fragments.js';
-import { loadGuestHome } from '../content/home/guestHome.js';
-import { createPersonalHomeLoader } from '../follows/personalHome.js';
+import { loadGuestHome } from '../content/home/home.js';
 import { homeSchema } from '../content/home/schemas.js';
+import type { Dependencies } from '../dependencies.js';
+import { loadUserHome } from '../follows/followedContent.js';
+import { errorResponses } from '../schemas.js';
+import type { Api } from './api.js';
+import { findSession } from './sessionHooks.js';
 
-export function registerHomeRoutes(app: Api, dependencies: Dependencies): void {
-  const { pool, clock } = dependencies;
-  const loadPersonalHome = createPersonalHomeLoader(dependencies);
-
+export function registerHomeRoutes(app: Api, { pool, clock }: Dependencies): void {
   app.get(
     '/home',
     {
@@ -23,12 +18,9 @@ export function registerHomeRoutes(app: Api, dependencies: Dependencies): void {
         response: { 200: homeSchema, ...errorResponses },
       },
     },
-    async request => {
+    request => {
       const session = findSession(request);
-      const favourites = session && (await findFavouriteIds(pool, session.userId));
-      if (!favourites || Object.values(favourites).every(ids => ids.length === 0))
-        return loadGuestHome(pool, clock.now());
-      return JSON.parse(serializeSections(await loadPersonalHome(favourites)).toString());
+      return session ? loadUserHome(pool, session.userId, clock.now()) : loadGuestHome(pool, clock.now());
     },
   );
 }

@@ -1,13 +1,13 @@
 import type { FastifyRequest } from 'fastify';
 import { createInvalidSessionError } from '../accounts/sessions.js';
-import type { Dependencies } from '../dependencies.js';
-import type { Api } from './api.js';
-import { findFavouriteIds } from '../follows/favourites/favouriteIds.js';
-import { createPageSchema, errorResponses, idParamsSchema } from '../schemas.js';
-import { findSession } from './sessionHooks.js';
 import { loadMatchDetail } from '../content/matches/matchDetail.js';
-import { listMatchPage } from '../content/matches/queries.js';
+import { listMatchPage } from '../content/matches/matchPage.js';
 import { matchDetailSchema, matchListQuerySchema, matchSchema } from '../content/matches/schemas.js';
+import type { Dependencies } from '../dependencies.js';
+import { listFavouriteMatchPage } from '../follows/followedContent.js';
+import { createPageSchema, errorResponses, idParamsSchema } from '../schemas.js';
+import type { Api } from './api.js';
+import { findSession } from './sessionHooks.js';
 
 function asksForFavourites({ query }: FastifyRequest<{ Querystring: { favourites?: string } }>): boolean {
   return query.favourites === 'true';
@@ -26,18 +26,12 @@ export function registerMatchRoutes(app: Api, { pool }: Dependencies): void {
         response: { 200: createPageSchema(matchSchema), ...errorResponses },
       },
     },
-    async request => {
-      const { league, team, status, favourites, ...rest } = request.query;
-      const filter = { ...rest, leagueIds: league, opponentIds: team ? [team] : [], statuses: status };
-      if (favourites !== 'true') return listMatchPage(pool, filter);
+    request => {
+      if (request.query.favourites !== 'true') return listMatchPage(pool, request.query);
 
       const session = findSession(request);
       if (!session) throw createInvalidSessionError();
-      const { teamIds, playerTeamIds, leagueIds } = await findFavouriteIds(pool, session.userId);
-      return listMatchPage(pool, {
-        ...filter,
-        scope: { teamIds: [...teamIds, ...playerTeamIds], leagueIds },
-      });
+      return listFavouriteMatchPage(pool, session.userId, request.query);
     },
   );
 

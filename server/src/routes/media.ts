@@ -1,22 +1,12 @@
-import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
-import { selectValue } from '../db/pool.js';
+import { createImageCache } from '../content/media/imageCache.js';
 import type { Dependencies } from '../dependencies.js';
 import { createNotFoundError } from '../errors.js';
-import type { Api } from './api.js';
 import { describeContent, errorResponses } from '../schemas.js';
-
-const MAX_CACHE_BYTES = 32 * 1024 * 1024;
+import type { Api } from './api.js';
 
 export function registerMediaRoutes(app: Api, { pool }: Dependencies): void {
-  // A hash names the same bytes forever, so this cache needs no invalidation.
-  const images = new LRUCache<string, Buffer>({
-    maxSize: MAX_CACHE_BYTES,
-    sizeCalculation: content => content.length,
-    ignoreFetchAbort: true,
-    fetchMethod: async hash =>
-      (await selectValue<Buffer>(pool, 'select content from media where hash = $1', [hash])) ?? undefined,
-  });
+  const images = createImageCache(pool);
 
   app.get(
     '/media/:hash',
@@ -31,7 +21,7 @@ export function registerMediaRoutes(app: Api, { pool }: Dependencies): void {
       },
     },
     async ({ params }, reply) => {
-      const content = images.get(params.hash) ?? (await images.fetch(params.hash));
+      const content = await images.fetch(params.hash);
       if (!content) throw createNotFoundError('image', params.hash);
       reply.type('image/webp').header('cache-control', 'public, max-age=31536000, immutable');
       return content;

@@ -1,11 +1,10 @@
 import { z } from 'zod';
-import type { Dependencies } from '../dependencies.js';
-import { createNotFoundError } from '../errors.js';
-import type { Api } from './api.js';
-import { createLimitSchema, timeCursorSchema } from '../content/paging.js';
-import { createPageSchema, errorResponses, idParamsSchema } from '../schemas.js';
-import { findNewsDetail, listNewsPage } from '../content/news/queries.js';
+import { listNewsPage, loadNewsDetail } from '../content/news/queries.js';
 import { newsCategorySchema, newsDetailSchema, newsItemSchema } from '../content/news/schemas.js';
+import { createLimitSchema, timeCursorSchema } from '../content/paging.js';
+import type { Dependencies } from '../dependencies.js';
+import { createPageSchema, errorResponses, idParamsSchema } from '../schemas.js';
+import type { Api } from './api.js';
 
 export function registerNewsRoutes(app: Api, { pool }: Dependencies): void {
   app.get(
@@ -37,10 +36,6 @@ export function registerNewsRoutes(app: Api, { pool }: Dependencies): void {
         response: { 200: newsDetailSchema, ...errorResponses },
       },
     },
-    async ({ params }) => {
-      const item = await findNewsDetail(pool, params.id);
-      if (!item) throw createNotFoundError('news item', params.id);
-      return item;
-    },
+    ({ params }) => loadNewsDetail(pool, params.id),
   );
 }

@@ -1,11 +1,11 @@
 import { withUserLock } from '../accounts/sessions.js';
 import type { Dependencies } from '../dependencies.js';
+import { getNotificationPrefs, updateNotificationPrefs } from '../follows/preferences/queries.js';
+import { notificationPrefsSchema, prefsChangeSchema } from '../follows/preferences/schemas.js';
 import { requestStartAlertCheck } from '../notifications/fanOut.js';
+import { errorResponses } from '../schemas.js';
 import type { Api } from './api.js';
 import { getSession } from './sessionHooks.js';
-import { errorResponses } from '../schemas.js';
-import { getNotificationPrefs, upsertNotificationPrefs } from '../follows/preferences/queries.js';
-import { notificationPrefsSchema, prefsChangeSchema } from '../follows/preferences/schemas.js';
 
 export function registerNotificationPrefsRoutes(app: Api, { pool }: Dependencies): void {
   const response = { 200: notificationPrefsSchema, ...errorResponses };
@@ -19,8 +19,7 @@ export function registerNotificationPrefsRoutes(app: Api, { pool }: Dependencies
     { schema: { operationId: 'updateNotificationPrefs', body: prefsChangeSchema, response } },
     request =>
       withUserLock(pool, getSession(request), async (client, userId) => {
-        const prefs = { ...(await getNotificationPrefs(client, userId)), ...request.body };
-        await upsertNotificationPrefs(client, prefs);
+        const prefs = await updateNotificationPrefs(client, userId, request.body);
         await requestStartAlertCheck(client, userId);
         return prefs;
       }),

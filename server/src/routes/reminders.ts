@@ -1,40 +1,15 @@
-import { withUserLock, type UserSession } from '../accounts/sessions.js';
-import type { Queryable } from '../db/pool.js';
+import { withUserLock } from '../accounts/sessions.js';
 import type { Dependencies } from '../dependencies.js';
+import { addReminder, removeReminder } from '../follows/reminders/changes.js';
+import { listReminders } from '../follows/reminders/queries.js';
+import { reminderChangeSchema, reminderSchema, reminderStateSchema } from '../follows/reminders/schemas.js';
 import { requestStartAlertCheck } from '../notifications/fanOut.js';
-import type { Api } from './api.js';
-import { acceptFollowChange } from '../follows/followChanges.js';
-import { getSession } from './sessionHooks.js';
 import { createPageSchema, errorResponses } from '../schemas.js';
-import { deleteReminder, hasReminder, insertReminder, listReminders } from '../follows/reminders/queries.js';
-import {
-  reminderChangeSchema,
-  reminderSchema,
-  reminderStateSchema,
-  type ReminderChange,
-} from '../follows/reminders/schemas.js';
-
-async function addReminder(db: Queryable, userId: string, matchId: string): Promise<void> {
-  await insertReminder(db, userId, matchId);
-  await requestStartAlertCheck(db, userId);
-}
+import type { Api } from './api.js';
+import { getSession } from './sessionHooks.js';
 
 export function registerReminderRoutes(app: Api, { pool, clock }: Dependencies): void {
   const stateResponses = { 200: reminderStateSchema, ...errorResponses };
-
-  function changeReminder(
-    session: UserSession,
-    { matchId, changedAt }: ReminderChange,
-    applyChange: typeof addReminder,
-  ): Promise<{ isSet: boolean }> {
-    return withUserLock(pool, session, async (client, userId) => {
-      const change = { kind: 'match' as const, targetId: matchId, changedAt };
-      if (await acceptFollowChange(client, userId, change, clock.now())) {
-        await applyChange(client, userId, matchId);
-      }
-      return { isSet: await hasReminder(client, userId, matchId) };
-    });
-  }
 
   app.get(
     '/reminders',
@@ -50,7 +25,12 @@ export function registerReminderRoutes(app: Api, { pool, clock }: Dependencies):
   app.put(
     '/reminders',
     { schema: { operationId: 'addReminder', body: reminderChangeSchema, response: stateResponses } },
-    request => changeReminder(getSession(request), request.body, addReminder),
+    request =>
+      withUserLock(pool, getSession(request), async (client, userId) => {
+        const state = await addReminder(client, userId, request.body, clock.now());
+        await requestStartAlertCheck(client, userId);
+        return state;
+      }),
   );
 
   app.delete(
@@ -58,6 +38,9 @@ export function registerReminderRoutes(app: Api, { pool, clock }: Dependencies):
     {
       schema: { operationId: 'removeReminder', querystring: reminderChangeSchema, response: stateResponses },
     },
-    request => changeReminder(getSession(request), request.query, deleteReminder),
+    request =>
+      withUserLock(pool, getSession(request), (client, userId) =>
+        removeReminder(client, userId, request.query, clock.now()),
+      ),
   );
 }

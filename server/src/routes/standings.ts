@@ -1,10 +1,9 @@
 import { z } from 'zod';
-import type { Dependencies } from '../dependencies.js';
-import { createNotFoundError } from '../errors.js';
-import type { Api } from './api.js';
-import { createPageSchema, errorResponses, idSchema } from '../schemas.js';
-import { findSplitStandings, findStageStandings } from '../content/standings/queries.js';
+import { loadStandings } from '../content/standings/queries.js';
 import { standingRowSchema } from '../content/standings/schemas.js';
+import type { Dependencies } from '../dependencies.js';
+import { createPageSchema, errorResponses, idSchema } from '../schemas.js';
+import type { Api } from './api.js';
 
 export function registerStandingsRoutes(app: Api, { pool }: Dependencies): void {
   app.get(
@@ -18,13 +17,9 @@ export function registerStandingsRoutes(app: Api, { pool }: Dependencies): void 
         response: { 200: createPageSchema(standingRowSchema), ...errorResponses },
       },
     },
-    async ({ query: { splitId, stageId } }) => {
-      const items = await (stageId
-        ? findStageStandings(pool, splitId, stageId)
-        : findSplitStandings(pool, splitId));
-      if (!items)
-        throw createNotFoundError(stageId ? `stage of split "${splitId}"` : 'split', stageId ?? splitId);
-      return { items, nextCursor: null };
-    },
+    async ({ query }) => ({
+      items: await loadStandings(pool, query.splitId, query.stageId),
+      nextCursor: null,
+    }),
   );
 }
