@@ -120,6 +120,7 @@ export function buildMatch(overrides: Partial<Match> = {}): Match {
     teamA = buildTeam(),
     teamB = buildTeam({ id: 'ravens', name: 'Lisbon Ravens', code: 'RVN' }),
     league = buildLeague(),
+    startTime = getTimeFromNow(120),
   } = overrides;
   return {
     id: 'match-1',
@@ -134,7 +135,8 @@ export function buildMatch(overrides: Partial<Match> = {}): Match {
     teamAId: teamA?.id ?? null,
     teamB,
     teamBId: teamB?.id ?? null,
-    startTime: getTimeFromNow(120),
+    startTime,
+    overdueAt: new Date(Date.parse(startTime) + 6 * 3_600_000).toISOString(),
     bestOf: 3,
     status: 'scheduled',
     scoreA: 0,
@@ -191,6 +193,7 @@ export function buildNewsDetail(overrides: Partial<NewsDetail> = {}): NewsDetail
 export function buildHome(overrides: Partial<Home> = {}): Home {
   return {
     isPersonalised: false,
+    listedLeagueIds: [],
     liveMatches: [],
     nextMatches: [],
     recentResults: [],

@@ -59,6 +59,7 @@ describe('GET /matches', () => {
         teamAId: 'wolves',
         teamBId: null,
         startTime: '2027-01-20T09:30:00.000Z',
+        overdueAt: '2027-01-20T15:30:00.000Z',
         bestOf: 3,
         status: 'live',
         scoreA: 1,

@@ -24,12 +24,9 @@ type HomeScreenState = {
 };
 
 /** A match that is listed because of one of its teams would reveal that the team advanced. */
-function useListedMatches(matches: Match[], isPersonalised: boolean): Match[] {
-  const favouriteLeagueIds = useFavouriteIds('league');
-  // Favourite leagues select matches only for a user with no favourite team.
-  const listedLeagueIds = useFavouriteIds('team').length === 0 ? favouriteLeagueIds : [];
-  const spoilerFreeMatches = useSpoilerFreeMatches(matches, listedLeagueIds);
-  return isPersonalised ? spoilerFreeMatches : matches;
+function useListedMatches(matches: Match[], home: Home | undefined): Match[] {
+  const spoilerFreeMatches = useSpoilerFreeMatches(matches, home?.listedLeagueIds);
+  return home?.isPersonalised ? spoilerFreeMatches : matches;
 }
 
 /** Puts the series of favourite teams first, unless that position would tell who is playing. */
@@ -49,8 +46,8 @@ export function useHomeScreen(): HomeScreenState {
   const isGuest = useStoreSelector(selectUserId) === null;
   const isPersonalised = resource.data?.isPersonalised ?? false;
   const liveMatches = useLiveMatches(resource.data?.liveMatches ?? []);
-  const nextMatches = useListedMatches(resource.data?.nextMatches ?? [], isPersonalised);
-  const recentResults = useListedMatches(resource.data?.recentResults ?? [], isPersonalised);
+  const nextMatches = useListedMatches(resource.data?.nextMatches ?? [], resource.data);
+  const recentResults = useListedMatches(resource.data?.recentResults ?? [], resource.data);
   const promptPosition = isGuest ? 'after' : 'before';
 
   return {

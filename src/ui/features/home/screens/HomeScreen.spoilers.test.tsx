@@ -66,10 +66,13 @@ it('does not tell whether a favourite team advanced', async () => {
 });
 
 it("keeps a favourite league's playoff match, with its teams hidden", async () => {
-  await renderHome(buildHome({ isPersonalised: true, nextMatches: [buildMatch(final)] }), {
-    user: buildUser(),
-    account: { favourites: [buildFavourite({ kind: 'league', league: buildLeague() })] },
-  });
+  await renderHome(
+    buildHome({ isPersonalised: true, listedLeagueIds: ['lec'], nextMatches: [buildMatch(final)] }),
+    {
+      user: buildUser(),
+      account: { favourites: [buildFavourite({ kind: 'league', league: buildLeague() })] },
+    },
+  );
 
   expect(await screen.findByRole('button', { name: /^Hidden vs Hidden/ })).toBeOnTheScreen();
 });
