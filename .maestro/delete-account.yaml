@@ -1,5 +1,5 @@
 appId: app.laneside
-name: A fan deletes their account
+name: A user deletes their account
 ---
 - runFlow: steps/launch.yaml
 - runFlow: steps/sign-up-and-follow.yaml

@@ -3,7 +3,7 @@ import { getTeamTarget } from '../../dev/accounts';
 import { addMatch } from '../../dev/feed/control/commands';
 import { MINUTE_MS } from '../../dev/feed/season/time';
 import { setNotificationPermission, signIn, waitForPutResponse } from '../support/phone';
-import { createFan, createReferenceFan, listPushes, waitForIngest } from '../support/server';
+import { createUser, createReferenceUser, listPushes, waitForIngest } from '../support/server';
 import { test } from '../support/test';
 
 const FAVOURITES = [getTeamTarget('WLF')];
@@ -27,19 +27,19 @@ function moveServerClock(stack, time) {
   return offsetMs;
 }
 
-async function openSettings(page, fan) {
+async function openSettings(page, user) {
   await page.clock.install();
   await setNotificationPermission(page, 'granted');
-  await signIn(page, fan);
+  await signIn(page, user);
   await Promise.all([page.waitForResponse('**/events'), page.goto('/account/notifications')]);
 }
 
 const getBanners = page => page.getByTestId('preview-notification').filter({ hasText: /Kowloon Wasps|WSP/ });
 
 test('one push arrives 15 minutes before the start', async ({ page, stack }) => {
-  const fan = await createFan(stack, FAVOURITES);
+  const user = await createUser(stack, FAVOURITES);
   const { eventKey, alertTime } = await addFavouriteMatch(stack);
-  await openSettings(page, fan);
+  await openSettings(page, user);
   await expect(page.getByRole('radio', { name: '15 min before' })).toBeChecked();
 
   const offsetMs = moveServerClock(stack, alertTime);
@@ -48,24 +48,26 @@ test('one push arrives 15 minutes before the start', async ({ page, stack }) => 
   // Passes the time at which the phone had scheduled the same alert; the first banner expires meanwhile.
   await page.clock.fastForward(6 * MINUTE_MS);
   expect(await getBanners(page).count()).toBe(0);
-  await expect.poll(() => listPushes(stack, fan, eventKey)).toHaveLength(1);
-  expect(Date.parse(listPushes(stack, fan, eventKey)[0].sentAt) + offsetMs).toBeGreaterThanOrEqual(alertTime);
+  await expect.poll(() => listPushes(stack, user, eventKey)).toHaveLength(1);
+  expect(Date.parse(listPushes(stack, user, eventKey)[0].sentAt) + offsetMs).toBeGreaterThanOrEqual(
+    alertTime,
+  );
 });
 
 test('no push arrives with Match start switched off', async ({ page, stack }) => {
-  const fan = await createFan(stack, FAVOURITES);
-  const referenceFan = await createReferenceFan(stack, FAVOURITES);
+  const user = await createUser(stack, FAVOURITES);
+  const referenceUser = await createReferenceUser(stack, FAVOURITES);
   const { eventKey, alertTime } = await addFavouriteMatch(stack);
-  await openSettings(page, fan);
+  await openSettings(page, user);
   await Promise.all([
     waitForPutResponse(page, '/notification-prefs'),
     page.getByRole('switch', { name: 'Match start' }).click(),
   ]);
 
   moveServerClock(stack, alertTime);
-  await expect.poll(() => listPushes(stack, referenceFan, eventKey)).toHaveLength(1);
+  await expect.poll(() => listPushes(stack, referenceUser, eventKey)).toHaveLength(1);
   await page.clock.fastForward(6 * MINUTE_MS);
 
-  expect(listPushes(stack, fan, eventKey)).toEqual([]);
+  expect(listPushes(stack, user, eventKey)).toEqual([]);
   expect(await getBanners(page).count()).toBe(0);
 });

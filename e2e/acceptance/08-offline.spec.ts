@@ -10,7 +10,7 @@ import {
   signIn,
   waitForStoredText,
 } from '../support/phone';
-import { createFan, listFavouriteIds } from '../support/server';
+import { createUser, listFavouriteIds } from '../support/server';
 import { test } from '../support/test';
 
 const PLAYER_ID = String(getPlayer('Kestrel').id);
@@ -30,14 +30,14 @@ test('offline, Standings shows the cached table under the banner', async ({ page
 });
 
 async function starPlayerOffline(page, stack) {
-  const fan = await createFan(stack);
-  await signIn(page, fan);
+  const user = await createUser(stack);
+  await signIn(page, user);
   await page.goto(`/players/${PLAYER_ID}`);
   await waitForStoredText(page, '"handle":"Kestrel"');
   await goOffline(page, stack);
   await getButton(page, 'Add Kestrel to favourites').click();
   await expect(getButton(page, 'Remove Kestrel from favourites')).toBeVisible();
-  return fan;
+  return user;
 }
 
 test('a player starred offline is still starred after a restart', async ({ page, stack }) => {
@@ -49,13 +49,13 @@ test('a player starred offline is still starred after a restart', async ({ page,
 });
 
 test('a star queued before a restart syncs after reconnecting', async ({ page, stack }) => {
-  const fan = await starPlayerOffline(page, stack);
+  const user = await starPlayerOffline(page, stack);
   await page.reload();
   await expect(getText(page, OFFLINE_BANNER_PATTERN)).toBeVisible();
-  expect(await listFavouriteIds(stack, fan)).toEqual([]);
+  expect(await listFavouriteIds(stack, user)).toEqual([]);
 
   await goOnline(page, stack);
 
-  await expect.poll(() => listFavouriteIds(stack, fan)).toEqual([PLAYER_ID]);
+  await expect.poll(() => listFavouriteIds(stack, user)).toEqual([PLAYER_ID]);
   await expect(getText(page, OFFLINE_BANNER_PATTERN)).toBeHidden();
 });

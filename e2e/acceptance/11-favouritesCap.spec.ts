@@ -2,16 +2,16 @@ import { expect } from '@playwright/test';
 import { getTeamTarget } from '../../dev/accounts';
 import { TEAMS } from '../../dev/feed/season/teams';
 import { getButton, getTab, getText, signIn } from '../support/phone';
-import { createFan, listFavouriteIds } from '../support/server';
+import { createUser, listFavouriteIds } from '../support/server';
 import { test } from '../support/test';
 
 test('the 51st team is refused with a toast, and the count stays 50', async ({ page, stack }) => {
   const otherTeams = TEAMS.filter(team => team.code !== 'WLF').slice(0, 50);
-  const fan = await createFan(
+  const user = await createUser(
     stack,
     otherTeams.map(team => getTeamTarget(team.code)),
   );
-  await signIn(page, fan);
+  await signIn(page, user);
   await page.goto(`/teams/${getTeamTarget('WLF').targetId}`);
 
   await getButton(page, 'Add Sample Wolves to favourites').click();
@@ -20,5 +20,5 @@ test('the 51st team is refused with a toast, and the count stays 50', async ({ p
   await expect(getButton(page, 'Add Sample Wolves to favourites')).toBeVisible();
   await page.goto('/favourites');
   await expect(getTab(page, 'Teams, 50')).toBeVisible();
-  expect(await listFavouriteIds(stack, fan)).toHaveLength(50);
+  expect(await listFavouriteIds(stack, user)).toHaveLength(50);
 });

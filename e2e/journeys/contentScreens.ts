@@ -3,7 +3,7 @@ import { getButton, getMatchRows, getTab, getText } from '../support/phone';
 
 interface ContentScreen {
   name: string;
-  /** The screen from which a fan opens this one, and the control that they tap there. */
+  /** The screen from which a user opens this one, and the control that they tap there. */
   parentPath: string;
   getLink: (page: Page) => Locator;
   apiPathPattern: RegExp;

@@ -12,10 +12,10 @@ async function submitEmail({ page, openPath, t }: SceneContext, buttonLabel: str
 
 export const ACCOUNT_SCENES: Scene[] = [
   createScene('favourites-guest', 'guest', '/favourites'),
-  createScene('favourites-teams', 'fan', '/favourites'),
-  createScene('favourites-leagues', 'fan', '/favourites', t => [`${t('favourites.tabs.league')}, `]),
-  createScene('favourites-players', 'fan', '/favourites', t => [`${t('favourites.tabs.player')}, `]),
-  createScene('favourites-empty', 'newFan', '/favourites'),
+  createScene('favourites-teams', 'user', '/favourites'),
+  createScene('favourites-leagues', 'user', '/favourites', t => [`${t('favourites.tabs.league')}, `]),
+  createScene('favourites-players', 'user', '/favourites', t => [`${t('favourites.tabs.player')}, `]),
+  createScene('favourites-empty', 'newUser', '/favourites'),
   createScene('sign-in-sheet', 'guest', '/leagues', t => [t('favourites.star.add', { name: 'LEC' })]),
   createScene('account-guest', 'guest', '/account'),
   createScene('account-sign-up', 'guest', '/account', t => [t('auth.createAccount')]),
@@ -34,19 +34,19 @@ export const ACCOUNT_SCENES: Scene[] = [
     },
   },
   createScene('account-unusable-link', 'guest', '/auth/magic?token=unknown'),
-  createScene('account-fan', 'fan', '/account'),
-  createScene('account-appearance', 'fan', '/account', t => [t('account.appearance')]),
-  createScene('account-password', 'fan', '/account', t => [t('auth.setPassword.change')]),
-  createScene('account-deletion', 'fan', '/account', t => [t('account.deletion.title')]),
-  createScene('account-spoilers', 'spoilerFreeFan', '/account/spoilers'),
+  createScene('account-user', 'user', '/account'),
+  createScene('account-appearance', 'user', '/account', t => [t('account.appearance')]),
+  createScene('account-password', 'user', '/account', t => [t('auth.setPassword.change')]),
+  createScene('account-deletion', 'user', '/account', t => [t('account.deletion.title')]),
+  createScene('account-spoilers', 'spoilerFreeUser', '/account/spoilers'),
   createScene('account-privacy', 'guest', '/account/privacy'),
   createScene('account-about', 'guest', '/account/about'),
-  createScene('onboarding', 'newFan', '/onboarding', () => ['Sample Wolves', 'Ember Foxes']),
-  createScene('notifications', 'fan', '/account/notifications'),
+  createScene('onboarding', 'newUser', '/onboarding', () => ['Sample Wolves', 'Ember Foxes']),
+  createScene('notifications', 'user', '/account/notifications'),
   createScene('notifications-guest', 'guest', '/account/notifications'),
   {
     name: 'notifications-blocked',
-    viewer: 'fan',
+    viewer: 'user',
     async show({ page, openPath }) {
       await page.addInitScript(() => localStorage.setItem('preview:permission', 'denied'));
       await openPath('/account/notifications');

@@ -6,7 +6,7 @@ import type { MatchState } from '../../dev/feed/season/types';
 import { QUERY_CACHE_STORAGE_KEY } from '../../src/data/storage/keys';
 import { PHONE_OPTIONS } from '../support/browser';
 import { hideSpoilers, installApp, setNotificationPermission, signIn } from '../support/phone';
-import { createFan, waitForIngest } from '../support/server';
+import { createUser, waitForIngest } from '../support/server';
 import type { Stack } from '../support/stack';
 
 const QUARTER_HOUR_MS = 15 * MINUTE_MS;
@@ -23,7 +23,7 @@ export const MATCH_NAMES = [
 ] as const;
 
 type MatchName = (typeof MATCH_NAMES)[number];
-export type Viewer = 'guest' | 'fan' | 'newFan' | 'spoilerFreeFan';
+export type Viewer = 'guest' | 'user' | 'newUser' | 'spoilerFreeUser';
 
 /** What the scenes need beyond the generated season: a match in every state, and a phone per viewer. */
 export interface SceneFixtures {
@@ -86,9 +86,9 @@ export async function prepareSceneFixtures(browser: Browser, stack: Stack): Prom
     matches,
     storageStates: {
       guest: { cookies: [], origins: [] },
-      fan: await recordStorage(TEST_LOGIN),
-      newFan: await recordStorage(await createFan(stack)),
-      spoilerFreeFan: await recordStorage(TEST_LOGIN, hideSpoilers),
+      user: await recordStorage(TEST_LOGIN),
+      newUser: await recordStorage(await createUser(stack)),
+      spoilerFreeUser: await recordStorage(TEST_LOGIN, hideSpoilers),
     },
   };
 }

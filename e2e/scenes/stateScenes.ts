@@ -32,7 +32,7 @@ function createLoadingScene([name, path]: [string, string]): Scene {
 function createOfflineScene(name: string, getPath: (context: SceneContext) => string): Scene {
   return {
     name: `offline-${name}`,
-    viewer: 'fan',
+    viewer: 'user',
     async show(context) {
       await context.openPath(getPath(context));
       await context.page.waitForFunction(() => [...document.images].every(image => image.complete));

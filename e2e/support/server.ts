@@ -5,47 +5,50 @@ import {
   sendJson,
   type Credentials,
   type FavouriteTarget,
-  type Session,
 } from '../../dev/accounts';
 import type { MatchState } from '../../dev/feed/season/types';
 import type { Push } from '../../dev/feed/state';
 import { waitUntil } from '../../dev/waitUntil';
 import type { Stack } from './stack';
 
-export type Fan = Credentials & Session;
+export type TestUser = Credentials & { userId: string; token: string };
 
 export function createCredentials(): Credentials {
-  return { email: `fan-${randomBytes(4).toString('hex')}@laneside.test`, password: 'correct horse' };
+  return { email: `user-${randomBytes(4).toString('hex')}@laneside.test`, password: 'correct horse' };
 }
 
-export async function createFan({ apiUrl }: Stack, favourites: FavouriteTarget[] = []): Promise<Fan> {
+export async function createUser({ apiUrl }: Stack, favourites: FavouriteTarget[] = []): Promise<TestUser> {
   const credentials = createCredentials();
-  return { ...credentials, ...(await createAccount(apiUrl, credentials, favourites)) };
+  const { user, token } = await createAccount(apiUrl, credentials, favourites);
+  return { ...credentials, userId: user.userId, token };
 }
 
 /**
- * Creates a fan who has a registered phone and the default preferences. Once this fan has received a push,
- * a test can conclude that another fan will not.
+ * Creates a user who has a registered phone and the default preferences. Once this user has received a push,
+ * a test can conclude that another user will not.
  */
-export async function createReferenceFan(stack: Stack, favourites: FavouriteTarget[]): Promise<Fan> {
-  const fan = await createFan(stack, favourites);
+export async function createReferenceUser(stack: Stack, favourites: FavouriteTarget[]): Promise<TestUser> {
+  const user = await createUser(stack, favourites);
   await assertSuccess(
-    await sendJson('PUT', `${stack.apiUrl}/devices`, { channelId: randomUUID(), platform: 'ios' }, fan.token),
+    await sendJson(
+      'PUT',
+      `${stack.apiUrl}/devices`,
+      { channelId: randomUUID(), platform: 'ios' },
+      user.token,
+    ),
   );
-  return fan;
+  return user;
 }
 
-export async function listFavouriteIds({ apiUrl }: Stack, { token }: Fan): Promise<string[]> {
+export async function listFavouriteIds({ apiUrl }: Stack, { token }: TestUser): Promise<string[]> {
   const response = await fetch(`${apiUrl}/favourites`, { headers: { authorization: `Bearer ${token}` } });
   await assertSuccess(response);
   const { items } = (await response.json()) as { items: FavouriteTarget[] };
   return items.map(item => item.targetId);
 }
 
-export function listPushes({ feed }: Stack, fan: Fan, eventKeyPrefix = ''): Push[] {
-  return feed.pushes.filter(
-    push => push.userId === fan.user.userId && push.eventKey.startsWith(eventKeyPrefix),
-  );
+export function listPushes({ feed }: Stack, user: TestUser, eventKeyPrefix = ''): Push[] {
+  return feed.pushes.filter(push => push.userId === user.userId && push.eventKey.startsWith(eventKeyPrefix));
 }
 
 /** Waits until the API serves the given version of each match. */

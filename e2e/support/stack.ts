@@ -29,7 +29,7 @@ export async function startStack({ usesProductionIntervals = false } = {}): Prom
   const databaseName = `laneside_e2e_${randomBytes(8).toString('hex')}`;
   const databaseUrl = replaceDatabaseName(getDatabaseUrl(), databaseName);
   const cleanupSteps: (() => Promise<unknown>)[] = [];
-  async function stop(): Promise<void> {
+  async function stopStack(): Promise<void> {
     for (const cleanUp of cleanupSteps.splice(0).reverse()) await cleanUp();
   }
 
@@ -59,9 +59,9 @@ export async function startStack({ usesProductionIntervals = false } = {}): Prom
     cleanupSteps.push(backend.stop);
 
     await waitUntil('the first ingest', () => isIngestComplete(backend.apiUrl));
-    return { ...backend, previewUrl, stop };
+    return { ...backend, previewUrl, stop: stopStack };
   } catch (error) {
-    await stop();
+    await stopStack();
     throw error;
   }
 }

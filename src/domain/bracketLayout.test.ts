@@ -129,12 +129,19 @@ describe('incomplete sources', () => {
     expect(layOutBracket(matches)).toMatchObject({ nodes: [], unlinkedMatches: matches });
   });
 
-  it('draws the linked matches and lists the others', () => {
+  it('draws only the linked matches', () => {
     const showMatch = buildKnockoutMatch('show-match');
 
     const layout = layOutBracket([...singleElimination, showMatch]);
 
     expect(layout.nodes).toHaveLength(3);
+  });
+
+  it('lists a match without links separately', () => {
+    const showMatch = buildKnockoutMatch('show-match');
+
+    const layout = layOutBracket([...singleElimination, showMatch]);
+
     expect(layout.unlinkedMatches).toEqual([showMatch]);
   });
 

@@ -33,7 +33,10 @@ describe('listSeriesGames', () => {
 });
 
 describe('countSeriesWins', () => {
-  it('counts wins on either side', () => {
+  it.each([
+    ['wolves', 2],
+    ['ravens', 1],
+  ])('counts the wins of %s on either side as %d', (teamId, expected) => {
     const swapped = { teamA: buildTeam({ id: 'ravens' }), teamB: buildTeam() };
     const meetings = [
       buildMatch({ status: 'completed', scoreA: 2, scoreB: 0 }),
@@ -41,7 +44,7 @@ describe('countSeriesWins', () => {
       buildMatch({ status: 'completed', scoreA: 2, scoreB: 1, ...swapped }),
     ];
 
-    expect([countSeriesWins(meetings, 'wolves'), countSeriesWins(meetings, 'ravens')]).toEqual([2, 1]);
+    expect(countSeriesWins(meetings, teamId)).toBe(expected);
   });
 });
 

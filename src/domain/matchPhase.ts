@@ -1,6 +1,6 @@
 import type { Match } from './types';
 
-/** The status as a fan reads it: a scheduled match is refined by the clock and the running series. */
+/** The status as a user reads it: a scheduled match is refined by the clock and the running series. */
 export type MatchPhase = Match['status'] | 'upNext' | 'startingSoon' | 'awaitingUpdate';
 
 const OVERDUE_LIMIT_MS = 6 * 3_600_000;

@@ -17,12 +17,19 @@ async function registerTask(task = jest.fn(async () => {})) {
 
 beforeEach(() => jest.clearAllMocks());
 
-it('runs the task on a fetch event and reports its end', async () => {
+it('runs the task on a fetch event', async () => {
   const { task, onEvent } = await registerTask();
 
   await onEvent('fetch-1');
 
   expect(task).toHaveBeenCalledTimes(1);
+});
+
+it('reports the end of the task', async () => {
+  const { onEvent } = await registerTask();
+
+  await onEvent('fetch-1');
+
   expect(BackgroundFetch.finish).toHaveBeenCalledWith('fetch-1');
 });
 

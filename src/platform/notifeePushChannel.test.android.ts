@@ -19,11 +19,19 @@ it('reports undetermined before the first prompt', async () => {
   expect(await createNotifeePushChannel().permissionStatus()).toBe('undetermined');
 });
 
-it('reports denied after a refused prompt, and does not prompt again', async () => {
+it('reports denied after a refused prompt', async () => {
   denyPermission(33);
   await createNotifeePushChannel().requestPermission();
 
   expect(await createNotifeePushChannel().requestPermission()).toBe('denied');
+});
+
+it('does not prompt again after a refused prompt', async () => {
+  denyPermission(33);
+  await createNotifeePushChannel().requestPermission();
+
+  await createNotifeePushChannel().requestPermission();
+
   expect(notifee.requestPermission).toHaveBeenCalledTimes(1);
 });
 

@@ -3,7 +3,7 @@ import { createHash } from 'node:crypto';
 import { buildHome, buildLeagueOverview, buildPage } from './builders';
 import { createAccountRoutes, type FakeAccount } from './fakeAccount';
 import { createFakeEventStream } from './fakeEventStream';
-import { Failure, fail, type FakeRequest, type Responder } from './fakeResponses';
+import { Failure, buildFailure, type FakeRequest, type Responder } from './fakeResponses';
 
 const CONTENT_ROUTES: Record<string, Responder> = {
   'GET /home': buildHome(),
@@ -66,7 +66,8 @@ export function createFakeApi(
     if (!state.isReachable) throw new TypeError('Network request failed');
     const parsed = await parseRequest(request);
     requests.push(parsed);
-    const responder = overrides[parsed.route] ?? defaultRoutes[parsed.route] ?? fail(404, 'not_found');
+    const responder =
+      overrides[parsed.route] ?? defaultRoutes[parsed.route] ?? buildFailure(404, 'not_found');
     const result = await Promise.race([
       typeof responder === 'function' ? responder(parsed) : responder,
       rejectOnAbort(init?.signal),

@@ -8,7 +8,7 @@ export interface FakeRequest {
   status?: number;
 }
 
-/** A JSON body, `fail(…)`, a `Response`, or a function that returns or resolves to one. Undefined is a 204. */
+/** A JSON body, `buildFailure(…)`, a `Response`, or a function that returns or resolves to one. Undefined is a 204. */
 export type Responder = object | ((request: FakeRequest) => unknown);
 
 export class Failure {
@@ -18,7 +18,7 @@ export class Failure {
   ) {}
 }
 
-export function fail(status = 503, code = 'unavailable'): Failure {
+export function buildFailure(status = 503, code = 'unavailable'): Failure {
   return new Failure(status, { code, message: code });
 }
 
@@ -26,3 +26,5 @@ export function fail(status = 503, code = 'unavailable'): Failure {
 export function neverRespond(): Promise<never> {
   return new Promise(() => {});
 }
+
+export const fail = buildFailure;

@@ -11,7 +11,7 @@ export function CrashState({ resetErrorBoundary }: FallbackProps): ReactElement 
   const queryClient = useQueryClient();
 
   // Cached data that causes the render error would cause it again, so the retry starts without it.
-  function retry(): void {
+  function retryRender(): void {
     queryClient.removeQueries({ type: 'inactive' });
     resetErrorBoundary();
   }
@@ -22,7 +22,7 @@ export function CrashState({ resetErrorBoundary }: FallbackProps): ReactElement 
         icon="alert-circle-outline"
         title={t('common.states.crashed')}
         hint={t('common.states.crashedHint')}
-        action={{ label: t('common.states.retry'), onPress: retry }}
+        action={{ label: t('common.states.retry'), onPress: retryRender }}
       />
     </Screen>
   );

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildFavourite, buildHome, buildMatch, buildTeamDetail } from '@testing/builders';
-import { fail, neverRespond } from '@testing/fakeResponses';
+import { buildFailure, neverRespond } from '@testing/fakeResponses';
 import { advanceTime } from '@testing/launchElement';
 import { renderApp } from '@testing/renderApp';
 import { enterCredentials, fillField, pressControl } from '@testing/userActions';
@@ -125,10 +125,10 @@ it.each([
 });
 
 it.each([
-  [fail(401, 'invalid_credentials'), 'No account matches this email and password.'],
-  [fail(429, 'too_many_attempts'), 'Too many attempts. Try again in a few minutes.'],
-  [fail(400, 'invalid_request'), "This email address isn't valid. Check it for spaces or typos."],
-  [fail(503), "Couldn't reach Laneside. Try again."],
+  [buildFailure(401, 'invalid_credentials'), 'No account matches this email and password.'],
+  [buildFailure(429, 'too_many_attempts'), 'Too many attempts. Try again in a few minutes.'],
+  [buildFailure(400, 'invalid_request'), "This email address isn't valid. Check it for spaces or typos."],
+  [buildFailure(503), "Couldn't reach Laneside. Try again."],
 ])('shows a message for the failure %j and keeps the typed text', async (failure, message) => {
   await openByStar({ routes: { 'POST /auth/login': failure } });
 
@@ -140,7 +140,7 @@ it.each([
 
 describe('a taken email', () => {
   beforeEach(async () => {
-    await openByStar({ routes: { 'POST /auth/signup': fail(409, 'email_taken') } });
+    await openByStar({ routes: { 'POST /auth/signup': buildFailure(409, 'email_taken') } });
     await signUp();
   });
 

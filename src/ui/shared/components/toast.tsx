@@ -71,7 +71,7 @@ const useStyles = createStylesHook(colors => ({
     borderWidth: 1,
     borderColor: colors.track,
     backgroundColor: colors.surfaceRaised,
-    boxShadow: '0 6px 20px rgba(2, 6, 23, 0.25)',
+    boxShadow: `0 6px 20px ${colors.shadow}`,
   },
   message: { flex: 1, paddingVertical: spacing.md + 2 },
   action: { justifyContent: 'center' },

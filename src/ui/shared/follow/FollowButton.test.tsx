@@ -9,7 +9,7 @@ import {
   buildTeamDetail,
   buildUser,
 } from '@testing/builders';
-import { fail } from '@testing/fakeResponses';
+import { buildFailure } from '@testing/fakeResponses';
 import { renderApp } from '@testing/renderApp';
 import { pressControl } from '@testing/userActions';
 
@@ -57,7 +57,7 @@ describe('the star', () => {
   });
 
   it('rolls back with a toast that names the team when the server refuses it', async () => {
-    await renderTeam({ routes: { 'PUT /favourites': fail(409, 'favourite_limit') } });
+    await renderTeam({ routes: { 'PUT /favourites': buildFailure(409, 'favourite_limit') } });
 
     await pressControl(ADD_STAR);
 
@@ -66,7 +66,7 @@ describe('the star', () => {
   });
 
   it('offers to sign in again when the session has expired', async () => {
-    await renderTeam({ routes: { 'PUT /favourites': fail(401, 'invalid_session') } });
+    await renderTeam({ routes: { 'PUT /favourites': buildFailure(401, 'invalid_session') } });
     await pressControl(ADD_STAR);
     await screen.findByText('Your session has ended');
 

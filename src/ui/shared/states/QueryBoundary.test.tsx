@@ -10,7 +10,7 @@ import {
   buildStandingRow,
   buildTeamDetail,
 } from '@testing/builders';
-import { fail, neverRespond } from '@testing/fakeResponses';
+import { buildFailure, neverRespond } from '@testing/fakeResponses';
 import { renderApp } from '@testing/renderApp';
 import { pressControl } from '@testing/userActions';
 
@@ -41,7 +41,7 @@ describe.each([
   });
 
   it('loads on Retry after an error', async () => {
-    const app = await renderApp(path, { routes: { [route]: fail() } });
+    const app = await renderApp(path, { routes: { [route]: buildFailure() } });
     await screen.findByText("Couldn't load");
     app.api.setRoute(route, response);
 

@@ -7,7 +7,7 @@ const fixedColors = {
   tileLight: '#F1F5F9',
   onTileDark: '#CBD5E1',
   video: '#000000',
-
+  shadow: 'rgba(2, 6, 23, 0.25)',
   neutralAccent: '#5B8DEF',
   transparent: 'transparent',
 };

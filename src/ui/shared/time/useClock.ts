@@ -22,7 +22,7 @@ function startTicking(): () => void {
   };
 }
 
-function subscribe(listener: () => void): () => void {
+function subscribeToClock(listener: () => void): () => void {
   if (listeners.size === 0) stopTicking = startTicking();
   listeners.add(listener);
   return () => {
@@ -38,5 +38,5 @@ function subscribe(listener: () => void): () => void {
 export function useClock<T extends string | number | boolean | null>(select: (now: number) => T): T {
   // The server's time keeps countdowns right on a device whose clock is wrong.
   const offsetMs = useStoreSelector(selectClockOffsetMs);
-  return useSyncExternalStore(subscribe, () => select(Date.now() + offsetMs));
+  return useSyncExternalStore(subscribeToClock, () => select(Date.now() + offsetMs));
 }

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { fail } from '@testing/fakeResponses';
+import { buildFailure } from '@testing/fakeResponses';
 import { renderApp } from '@testing/renderApp';
 import { pressControl } from '@testing/userActions';
 
@@ -11,7 +11,7 @@ it("shows the feed's attribution", async () => {
 });
 
 it('credits the fonts when the server is unreachable', async () => {
-  await renderApp('account/about', { routes: { 'GET /about': fail() } });
+  await renderApp('account/about', { routes: { 'GET /about': buildFailure() } });
 
   expect(await screen.findByText(/SIL Open Font License/)).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildFavourite, buildNotificationPrefs, buildTeamDetail, buildUser } from '@testing/builders';
-import { fail } from '@testing/fakeResponses';
+import { buildFailure } from '@testing/fakeResponses';
 import { renderApp } from '@testing/renderApp';
 import { enterCredentials, fillField, pressControl } from '@testing/userActions';
 
@@ -72,11 +72,16 @@ describe('changing the password', () => {
       currentPassword: 'old-password',
       password: 'new-password',
     });
+  });
+
+  it('confirms the change', async () => {
+    await changePassword();
+
     expect(screen.getByText('Password saved')).toBeOnTheScreen();
   });
 
   it('says when the current one is wrong', async () => {
-    await changePassword({ 'PUT /account/password': fail(403, 'wrong_password') });
+    await changePassword({ 'PUT /account/password': buildFailure(403, 'wrong_password') });
 
     expect(screen.getByText('This is not your current password.')).toBeOnTheScreen();
   });
@@ -84,7 +89,7 @@ describe('changing the password', () => {
 
 describe('signing out', () => {
   async function launchWithUnsentStar() {
-    const routes = { 'GET /teams/wolves': buildTeamDetail(), 'PUT /favourites': fail() };
+    const routes = { 'GET /teams/wolves': buildTeamDetail(), 'PUT /favourites': buildFailure() };
     const first = await renderApp('teams/wolves', { user, routes });
     await pressControl('Add Sample Wolves to favourites');
     return renderApp('account', await first.kill());
@@ -172,7 +177,7 @@ describe('deleting the account', () => {
     ['offline', { isOnline: false }, "You're offline. Deleting your account needs a connection."],
     [
       'after a 5xx',
-      { routes: { 'DELETE /account': fail() } },
+      { routes: { 'DELETE /account': buildFailure() } },
       "We couldn't confirm the deletion. Try again.",
     ],
   ])('reports no deletion %s', async (_description, options, message) => {

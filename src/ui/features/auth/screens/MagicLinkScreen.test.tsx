@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildTeamDetail, buildUser } from '@testing/builders';
-import { fail, neverRespond } from '@testing/fakeResponses';
+import { buildFailure, neverRespond } from '@testing/fakeResponses';
 import { renderApp } from '@testing/renderApp';
 import { fillField, pressControl } from '@testing/userActions';
 
@@ -96,7 +96,7 @@ it('replaces a forgotten password without asking for it', async () => {
 });
 
 it('sends a new link when this one has expired', async () => {
-  const first = await requestLinkByStar(fail(410, 'link_expired'));
+  const first = await requestLinkByStar(buildFailure(410, 'link_expired'));
   const app = await renderApp(LINK_PATH, await first.kill());
 
   await pressControl('Send a new link');
@@ -106,13 +106,13 @@ it('sends a new link when this one has expired', async () => {
 });
 
 it('explains a link that another device requested', async () => {
-  await openLink(fail(403, 'link_other_device'));
+  await openLink(buildFailure(403, 'link_other_device'));
 
   expect(await screen.findByText('Use the phone that asked for this link')).toBeOnTheScreen();
 });
 
 it('offers to sign in after a link that another device requested', async () => {
-  await openLink(fail(403, 'link_other_device'));
+  await openLink(buildFailure(403, 'link_other_device'));
 
   await pressControl('Sign in');
 

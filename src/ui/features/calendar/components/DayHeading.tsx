@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import type { DayKey } from '@domain/days';
 import { Text } from '@ui/shared/components/Text';
-import { capitalise } from '@ui/shared/i18n/capitalise';
+import { capitalizeFirstLetter } from '@ui/shared/i18n/capitalizeFirstLetter';
 import { createStylesHook } from '@ui/shared/theme/theme';
 import { spacing } from '@ui/shared/theme/tokens';
 import { useTimeFormatter } from '@ui/shared/time/useTimeFormatter';
@@ -20,7 +20,7 @@ export function DayHeading({ day, isStickyCopy }: Props): ReactElement {
   const relativeName = getRelativeDayName(day);
   return (
     <View accessible role="heading" aria-hidden={isStickyCopy} style={styles.heading}>
-      <Text variant="title">{relativeName ?? capitalise(formatLongDay(day))}</Text>
+      <Text variant="title">{relativeName ?? capitalizeFirstLetter(formatLongDay(day))}</Text>
       {relativeName !== null && (
         <Text variant="small" color="textMuted">
           {formatLongDay(day)}

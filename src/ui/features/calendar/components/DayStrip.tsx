@@ -7,7 +7,7 @@ import { countDaysBetween, shiftDay, type DayKey } from '@domain/days';
 import { Icon } from '@ui/shared/components/Icon';
 import { Text } from '@ui/shared/components/Text';
 import { Touchable } from '@ui/shared/components/Touchable';
-import { capitalise } from '@ui/shared/i18n/capitalise';
+import { capitalizeFirstLetter } from '@ui/shared/i18n/capitalizeFirstLetter';
 import { createStylesHook } from '@ui/shared/theme/theme';
 import { maxFontScales, radii, spacing } from '@ui/shared/theme/tokens';
 import { useFontScale } from '@ui/shared/theme/useFontScale';
@@ -92,7 +92,7 @@ function DayCell({ day, width, isSelected, onSelect }: CellProps): ReactElement 
         color={isSelected ? 'onPrimary' : nameColor}
         maxFontSizeMultiplier={maxFontScales.dense}
       >
-        {day === today ? t('calendar.todayShort') : capitalise(formatDayKey(day, 'EEE'))}
+        {day === today ? t('calendar.todayShort') : capitalizeFirstLetter(formatDayKey(day, 'EEE'))}
       </Text>
       <Text variant="score" color={isSelected ? 'onPrimary' : 'text'}>
         {formatDayKey(day, 'd')}

@@ -38,10 +38,10 @@ it("names the picker's months and days in the app's language", async () => {
 });
 
 it.each([
-  ['FR', ['Mon', 'Sun']],
-  ['US', ['Sun', 'Sat']],
-  ['EG', ['Sat', 'Fri']],
-])("spans the picker's week in %s over %j", async (countryCode, expected) => {
+  ['FR', 'Mon Tue Wed Thu Fri Sat Sun'],
+  ['US', 'Sun Mon Tue Wed Thu Fri Sat'],
+  ['EG', 'Sat Sun Mon Tue Wed Thu Fri'],
+])("orders the picker's week in %s as %s", async (countryCode, expected) => {
   jest.mocked(getCountry).mockReturnValue(countryCode);
   await renderCalendar(matches);
 
@@ -50,5 +50,5 @@ it.each([
   const weekdays = screen
     .getAllByText(/^(Mon|Tue|Wed|Thu|Fri|Sat|Sun)$/, { includeHiddenElements: true })
     .slice(-7);
-  expect([weekdays[0].props.children, weekdays[6].props.children]).toEqual(expected);
+  expect(weekdays.map(weekday => weekday.props.children).join(' ')).toBe(expected);
 });

@@ -10,7 +10,7 @@ import { Button } from '@ui/shared/components/Button';
 import { IconButton } from '@ui/shared/components/IconButton';
 import { Text } from '@ui/shared/components/Text';
 import { Touchable } from '@ui/shared/components/Touchable';
-import { capitalise } from '@ui/shared/i18n/capitalise';
+import { capitalizeFirstLetter } from '@ui/shared/i18n/capitalizeFirstLetter';
 import { createStylesHook, useTheme } from '@ui/shared/theme/theme';
 import { maxFontScales, radii, spacing, TOUCH_SIZE } from '@ui/shared/theme/tokens';
 import { useTimeFormatter } from '@ui/shared/time/useTimeFormatter';
@@ -38,7 +38,7 @@ export function MonthPicker({ selectedDay, onSelectDay }: Props): ReactElement {
     <>
       <View style={styles.header}>
         <Text variant="title" role="heading" aria-live="polite" style={styles.title}>
-          {capitalise(formatDayKey(month, t('time.monthYear')))}
+          {capitalizeFirstLetter(formatDayKey(month, t('time.monthYear')))}
         </Text>
         <IconButton
           icon="chevron-left"
@@ -82,7 +82,7 @@ function WeekdayRow({ firstDay }: { firstDay: number }): ReactElement {
           allowFontScaling={false}
           style={styles.weekday}
         >
-          {capitalise(formatDayKey(shiftDay(SAMPLE_SUNDAY, firstDay + index), 'EEE'))}
+          {capitalizeFirstLetter(formatDayKey(shiftDay(SAMPLE_SUNDAY, firstDay + index), 'EEE'))}
         </Text>
       ))}
     </View>

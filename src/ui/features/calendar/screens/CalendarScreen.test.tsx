@@ -10,7 +10,7 @@ import {
   buildUser,
 } from '@testing/builders';
 import { findListedCodes, renderCalendar } from '@testing/calendar';
-import { fail, neverRespond } from '@testing/fakeResponses';
+import { buildFailure, neverRespond } from '@testing/fakeResponses';
 import { advanceTime } from '@testing/launchElement';
 import { renderApp } from '@testing/renderApp';
 import { pressControl } from '@testing/userActions';
@@ -65,7 +65,7 @@ describe('states', () => {
   });
 
   it('loads on Retry after an error', async () => {
-    const app = await renderApp('calendar', { routes: { 'GET /matches': fail() } });
+    const app = await renderApp('calendar', { routes: { 'GET /matches': buildFailure() } });
     await screen.findByText("Couldn't load");
     app.api.setRoute('GET /matches', buildPage([matches[0]]));
 
@@ -177,7 +177,7 @@ describe('filters', () => {
 
   it.each([
     { teams: teamRoutes['GET /teams'], expected: 'No team found' },
-    { teams: fail(), expected: "Couldn't load" },
+    { teams: buildFailure(), expected: "Couldn't load" },
   ])('says "$expected" in the team picker', async ({ teams, expected }) => {
     await renderCalendar(matches, { routes: { 'GET /teams': teams } });
     await pressControl('All teams');
@@ -187,7 +187,7 @@ describe('filters', () => {
     expect(await screen.findByText(expected)).toBeOnTheScreen();
   });
 
-  it('requests favourites only for a signed-in fan', async () => {
+  it('requests favourites only for a signed-in user', async () => {
     const app = await renderCalendar(matches, { user: buildUser() });
 
     await pressControl('Favourites only', 'switch');

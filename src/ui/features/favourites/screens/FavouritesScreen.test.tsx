@@ -9,7 +9,7 @@ import {
   buildTeamDetail,
   buildUser,
 } from '@testing/builders';
-import { fail, neverRespond } from '@testing/fakeResponses';
+import { buildFailure, neverRespond } from '@testing/fakeResponses';
 import { advanceTime } from '@testing/launchElement';
 import { renderApp } from '@testing/renderApp';
 import { getScreenContent } from '@testing/screenContent';
@@ -138,7 +138,7 @@ it('undoes a removal made by the accessibility action', async () => {
 });
 
 it('retries after a failure', async () => {
-  const app = await renderFavourites([wolves], { routes: { 'GET /favourites': fail() } });
+  const app = await renderFavourites([wolves], { routes: { 'GET /favourites': buildFailure() } });
   await screen.findByText("Couldn't load");
   app.api.resetRoute('GET /favourites');
 
@@ -149,7 +149,7 @@ it('retries after a failure', async () => {
 
 it.each([
   ['has been cached', {}],
-  ['has never loaded', { 'GET /favourites': fail() }],
+  ['has never loaded', { 'GET /favourites': buildFailure() }],
 ])('lists a team starred offline when the list %s', async (_description, routes) => {
   jest.useFakeTimers({ now: new Date('2027-01-23T12:00:00Z') });
   const first = await renderApp('teams/wolves', {

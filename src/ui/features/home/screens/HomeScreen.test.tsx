@@ -10,7 +10,7 @@ import {
   buildTeam,
   buildUser,
 } from '@testing/builders';
-import { fail, neverRespond } from '@testing/fakeResponses';
+import { buildFailure, neverRespond } from '@testing/fakeResponses';
 import { advanceTime } from '@testing/launchElement';
 import { renderApp } from '@testing/renderApp';
 
@@ -64,7 +64,7 @@ describe('variants', () => {
     ]);
   });
 
-  it('gives a fan without favourites the prompt before the lists', async () => {
+  it('gives a user without favourites the prompt before the lists', async () => {
     await renderHome(buildFullHome(), { user: buildUser() });
 
     expect(await findHeadings()).toEqual([
@@ -77,7 +77,7 @@ describe('variants', () => {
     ]);
   });
 
-  it('gives a fan with favourites personal lists and no prompt', async () => {
+  it('gives a user with favourites personal lists and no prompt', async () => {
     await renderHome(buildFullHome({ isPersonalised: true }), { user: buildUser() });
 
     expect(await findHeadings()).toEqual([
@@ -89,11 +89,16 @@ describe('variants', () => {
     ]);
   });
 
-  it('shows 5 next matches and 3 results', async () => {
+  it('shows 5 next matches', async () => {
     await renderHome(buildFullHome());
 
     expect(await screen.findAllByRole('button', { name: /LEC, Scheduled/ })).toHaveLength(5);
-    expect(screen.getAllByRole('button', { name: /LEC, Completed/ })).toHaveLength(3);
+  });
+
+  it('shows 3 results', async () => {
+    await renderHome(buildFullHome());
+
+    expect(await screen.findAllByRole('button', { name: /LEC, Completed/ })).toHaveLength(3);
   });
 
   it("puts a favourite team's series first in the strip", async () => {
@@ -135,7 +140,7 @@ describe('states', () => {
   });
 
   it('loads on Retry after an error', async () => {
-    const app = await renderHome(fail());
+    const app = await renderHome(buildFailure());
     await screen.findByText("Couldn't load");
     app.api.setRoute('GET /home', buildFullHome());
 

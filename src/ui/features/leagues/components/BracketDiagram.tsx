@@ -6,7 +6,7 @@ import Svg, { Path } from 'react-native-svg';
 
 import type { BracketLayout } from '@domain/bracketLayout';
 import { Text } from '@ui/shared/components/Text';
-import { capitalise } from '@ui/shared/i18n/capitalise';
+import { capitalizeFirstLetter } from '@ui/shared/i18n/capitalizeFirstLetter';
 import { translateStageName } from '@ui/shared/i18n/stageName';
 import { useTheme } from '@ui/shared/theme/theme';
 import { spacing } from '@ui/shared/theme/tokens';
@@ -37,7 +37,7 @@ function getConnectorPath({ from, to }: BracketLayout['connectors'][number]): st
 // The finals keep their side, since the headings have scrolled away by their column.
 function getRoundLabel(t: TFunction, round: string | null, hasHeadings: boolean): string {
   const label = (hasHeadings ? round?.replace(/^(upper|lower) bracket (?!final)/i, '') : round) ?? '';
-  return capitalise(translateStageName(t, label));
+  return capitalizeFirstLetter(translateStageName(t, label));
 }
 
 export function BracketDiagram({ layout }: { layout: BracketLayout }): ReactElement {

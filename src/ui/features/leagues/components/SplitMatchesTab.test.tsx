@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildLeagueDetail, buildMatch, buildPage } from '@testing/builders';
-import { fail } from '@testing/fakeResponses';
+import { buildFailure } from '@testing/fakeResponses';
 import { foxes } from '@testing/knockoutBuilders';
 import { renderApp } from '@testing/renderApp';
 
@@ -29,7 +29,7 @@ it('shows the day and the round above a group of matches', async () => {
 });
 
 it('loads the next page at the end of the list', async () => {
-  await renderUpcoming(({ query }) => (query.cursor === 'next' ? nextPage : fail()));
+  await renderUpcoming(({ query }) => (query.cursor === 'next' ? nextPage : buildFailure()));
 
   fireEvent(await screen.findByText('Tomorrow'), 'endReached');
 
@@ -37,7 +37,7 @@ it('loads the next page at the end of the list', async () => {
 });
 
 it('loads a failed page on Retry', async () => {
-  const app = await renderUpcoming(fail());
+  const app = await renderUpcoming(buildFailure());
   fireEvent(await screen.findByText('Tomorrow'), 'endReached');
   const retryButton = await screen.findByRole('button', { name: /Retry$/ });
   app.api.setRoute('GET /matches', nextPage);

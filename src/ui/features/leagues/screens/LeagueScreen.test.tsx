@@ -9,7 +9,7 @@ import {
   buildTeamDetail,
   buildUser,
 } from '@testing/builders';
-import { fail } from '@testing/fakeResponses';
+import { buildFailure } from '@testing/fakeResponses';
 import { buildPlayoffs, foxes, ravens, wolves } from '@testing/knockoutBuilders';
 import { renderApp } from '@testing/renderApp';
 import { renderHiddenContent } from '@testing/renderHiddenContent';
@@ -94,7 +94,7 @@ it('loads the chosen split', async () => {
 
 it('keeps the split picker when the chosen split fails to load', async () => {
   await renderApp('leagues/lec', {
-    routes: { 'GET /leagues/lec': ({ query }) => (query.splitId ? fail() : league) },
+    routes: { 'GET /leagues/lec': ({ query }) => (query.splitId ? buildFailure() : league) },
   });
 
   await selectAutumn();

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
 
 import { buildLeague, buildMatchDetail, buildUser, getTimeFromNow } from '@testing/builders';
-import { fail, neverRespond } from '@testing/fakeResponses';
+import { buildFailure, neverRespond } from '@testing/fakeResponses';
 import { advanceTime } from '@testing/launchElement';
 import { buildContext, buildSeries, MATCH_ROUTE, renderMatch, STAGE_LABEL } from '@testing/matchDetail';
 import { renderApp } from '@testing/renderApp';
@@ -77,7 +77,7 @@ describe('states', () => {
   });
 
   it('loads on Retry after an error', async () => {
-    const app = await renderApp('matches/match-1', { routes: { [MATCH_ROUTE]: fail() } });
+    const app = await renderApp('matches/match-1', { routes: { [MATCH_ROUTE]: buildFailure() } });
     await screen.findByText("Couldn't load");
     app.api.setRoute(MATCH_ROUTE, buildMatchDetail());
 
@@ -86,13 +86,20 @@ describe('states', () => {
     expect(await screen.findByLabelText(STAGE_LABEL)).toBeOnTheScreen();
   });
 
-  it('shows the cached match and disables Watch after an offline restart', async () => {
+  it('shows the cached match after an offline restart', async () => {
     const app = await renderMatch(live);
 
     await renderApp('matches/match-1', { ...(await app.kill()), isOnline: false });
 
     expect(await screen.findByText('Offline – last updated 18:00')).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Watch' })).toBeDisabled();
+  });
+
+  it('disables Watch after an offline restart', async () => {
+    const app = await renderMatch(live);
+
+    await renderApp('matches/match-1', { ...(await app.kill()), isOnline: false });
+
+    expect(await screen.findByRole('button', { name: 'Watch' })).toBeDisabled();
   });
 });
 

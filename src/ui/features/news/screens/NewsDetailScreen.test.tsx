@@ -8,7 +8,7 @@ import {
   buildTeam,
   buildTeamDetail,
 } from '@testing/builders';
-import { fail, neverRespond } from '@testing/fakeResponses';
+import { buildFailure, neverRespond } from '@testing/fakeResponses';
 import { advanceTime } from '@testing/launchElement';
 import { renderApp } from '@testing/renderApp';
 import { getScreenContent } from '@testing/screenContent';
@@ -70,7 +70,7 @@ it('shares the source link', async () => {
 });
 
 it('reports a failed request', async () => {
-  await renderItem(fail());
+  await renderItem(buildFailure());
 
   expect(await screen.findByText("Couldn't load")).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildNewsDetail, buildNewsItem, buildPage } from '@testing/builders';
-import { fail, neverRespond } from '@testing/fakeResponses';
+import { buildFailure, neverRespond } from '@testing/fakeResponses';
 import { renderApp } from '@testing/renderApp';
 import { getScreenContent } from '@testing/screenContent';
 
@@ -69,7 +69,7 @@ it('offers all news from an empty category', async () => {
 });
 
 it('loads on Retry after an error', async () => {
-  const app = await renderApp('news', { routes: { 'GET /news': fail() } });
+  const app = await renderApp('news', { routes: { 'GET /news': buildFailure() } });
   await screen.findByText("Couldn't load");
   app.api.setRoute('GET /news', buildPage([rosterItem]));
 

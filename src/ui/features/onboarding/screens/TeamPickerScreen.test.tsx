@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildPage, buildTeam, buildUser } from '@testing/builders';
-import { fail, neverRespond } from '@testing/fakeResponses';
+import { buildFailure, neverRespond } from '@testing/fakeResponses';
 import { renderApp } from '@testing/renderApp';
 import { pressControl } from '@testing/userActions';
 
@@ -17,7 +17,7 @@ it('shows a skeleton while loading', async () => {
   expect(await screen.findByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
 });
 
-it('follows the teams picked in several leagues, then opens Home', async () => {
+it('follows the teams picked in several leagues', async () => {
   const app = await renderPicker();
   await pressControl('Sample Wolves', 'checkbox');
   await pressControl('LCK', 'radio');
@@ -26,6 +26,14 @@ it('follows the teams picked in several leagues, then opens Home', async () => {
   await pressControl('Follow 2 teams');
 
   expect(app.api.account.favourites.map(favourite => favourite.targetId)).toEqual(['wolves', 'tigers']);
+});
+
+it('opens Home once the picked teams are followed', async () => {
+  await renderPicker();
+  await pressControl('Sample Wolves', 'checkbox');
+
+  await pressControl('Follow 1 team');
+
   expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
 });
 
@@ -47,7 +55,7 @@ it('shows the empty state for a league without teams', async () => {
 });
 
 it('retries after a failure', async () => {
-  const app = await renderPicker(fail());
+  const app = await renderPicker(buildFailure());
   await screen.findByText("Couldn't load");
   app.api.setRoute('GET /teams', teams);
 

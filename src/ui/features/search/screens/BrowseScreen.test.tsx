@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildPage, buildPlayerWithTeam, buildTeam, buildTeamDetail } from '@testing/builders';
-import { fail, neverRespond } from '@testing/fakeResponses';
+import { buildFailure, neverRespond } from '@testing/fakeResponses';
 import { advanceTime } from '@testing/launchElement';
 import { renderApp } from '@testing/renderApp';
 
@@ -99,7 +99,7 @@ it('opens a team', async () => {
 });
 
 it('reports a failed search', async () => {
-  await renderBrowse({ 'GET /search': fail() });
+  await renderBrowse({ 'GET /search': buildFailure() });
 
   await typeQuery('ra');
 

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Dimensions, Linking } from 'react-native';
 
 import { buildMatch, buildMatchDetail } from '@testing/builders';
-import { fail, neverRespond } from '@testing/fakeResponses';
+import { buildFailure, neverRespond } from '@testing/fakeResponses';
 import { advanceTime } from '@testing/launchElement';
 import { renderApp } from '@testing/renderApp';
 import { getScreenContent } from '@testing/screenContent';
@@ -160,7 +160,7 @@ it('explains that a match has lost its channel', async () => {
 });
 
 it('reports a failed request', async () => {
-  await switchToOtherMatch(fail());
+  await switchToOtherMatch(buildFailure());
 
   expect(await screen.findByText("Couldn't load")).toBeOnTheScreen();
 });
