@@ -1,6 +1,8 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { createContext, use } from 'react';
 
+import type { Session } from '@domain/types';
+
 import type { ApiClient } from './api/client';
 import { useStoreSelector } from './store/hooks';
 import { selectSession } from './store/session';
@@ -11,6 +13,13 @@ export interface DataLayer {
   queryClient: QueryClient;
   /** The client that sends `token` as its bearer, or the guest's client without one. */
   getApi(token?: string): ApiClient;
+}
+
+/** The user whose personal data a query reads, with that user's client. */
+export interface Viewer {
+  api: ApiClient;
+  /** Null for a guest. */
+  userId: string | null;
 }
 
 export const DataContext = createContext<DataLayer | null>(null);
@@ -26,8 +35,11 @@ export function usePublicApi(): ApiClient {
   return useDataLayer().getApi();
 }
 
-/** The client of the signed-in user, or the public client for a guest. */
-export function useSessionApi(): ApiClient {
-  const token = useStoreSelector(state => selectSession(state)?.token);
-  return useDataLayer().getApi(token);
+/** The viewer of `session`, or the guest without one. */
+export function getViewer({ getApi }: DataLayer, session: Session | null): Viewer {
+  return { api: getApi(session?.token), userId: session?.user.userId ?? null };
+}
+
+export function useViewer(): Viewer {
+  return getViewer(useDataLayer(), useStoreSelector(selectSession));
 }

@@ -1,7 +1,6 @@
 import type { FollowTarget } from '@domain/followChanges';
 import type { MagicLinkSession, Session } from '@domain/types';
 
-import { readBody } from '../api/client';
 import type { DataLayer } from '../dataContext';
 import { queueChange } from '../store/queue';
 import { sessionStarted } from '../store/session';
@@ -40,9 +39,9 @@ export async function signInWithPassword(
   credentials: { email: string; password: string },
 ): Promise<SignInOutcome> {
   const isNewAccount = intent === 'sign-up';
-  const session: Session = await readBody(
-    dataLayer.getApi().POST(isNewAccount ? '/auth/signup' : '/auth/login', { body: credentials }),
-  );
+  const session: Session = await dataLayer
+    .getApi()
+    .POST(isNewAccount ? '/auth/signup' : '/auth/login', { body: credentials });
   return startSession(
     dataLayer,
     { ...session, isNewAccount, wasPasswordCleared: false },
@@ -57,7 +56,7 @@ export async function requestMagicLink(
 ): Promise<void> {
   const { store } = dataLayer;
   const body = { email, intent, requestSecret: selectMagicLinkRequest(store.getState())?.requestSecret };
-  const { requestSecret } = await readBody(dataLayer.getApi().POST('/auth/magic', { body }));
+  const { requestSecret } = await dataLayer.getApi().POST('/auth/magic', { body });
   const pendingTarget =
     getPromptTarget(dataLayer) ?? selectMagicLinkRequest(store.getState())?.pendingTarget ?? null;
   store.dispatch(magicLinkRequested({ email, intent, requestSecret, pendingTarget }));
@@ -66,6 +65,6 @@ export async function requestMagicLink(
 export async function redeemMagicLink(dataLayer: DataLayer, token: string): Promise<SignInOutcome> {
   const request = selectMagicLinkRequest(dataLayer.store.getState());
   const body = { token, requestSecret: request?.requestSecret };
-  const session = await readBody(dataLayer.getApi().POST('/auth/magic/redeem', { body }));
+  const session = await dataLayer.getApi().POST('/auth/magic/redeem', { body });
   return startSession(dataLayer, session, request?.pendingTarget ?? null);
 }

@@ -5,7 +5,7 @@ import { fail, neverRespond } from '@testing/fakeResponses';
 import { selectClockOffsetMs } from '../store/clock';
 import { selectSession } from '../store/session';
 import { createAppStore } from '../store/store';
-import { createApiClient, readBody } from './client';
+import { createApiClient } from './client';
 
 async function createClient(routes = {}, token = 'current-token') {
   jest.useFakeTimers({ now: new Date('2027-01-23T12:00:00Z'), doNotFake: ['nextTick', 'queueMicrotask'] });
@@ -61,7 +61,7 @@ it('resolves a 304 to the body that it confirms', async () => {
   const { client, server } = await createClient({ 'GET /home': home });
   await client.GET('/home');
 
-  expect(await readBody(client.GET('/home'))).toEqual(home);
+  expect(await client.GET('/home')).toEqual(home);
   expect(server.requests.map(request => request.status)).toEqual([200, 304]);
 });
 
@@ -81,7 +81,7 @@ it.each([
 it('accepts a field that a newer server adds', async () => {
   const { client } = await createClient({ 'GET /home': { ...buildHome(), polls: [] } });
 
-  expect(await readBody(client.GET('/home'))).toMatchObject(buildHome());
+  expect(await client.GET('/home')).toMatchObject(buildHome());
 });
 
 it.each([

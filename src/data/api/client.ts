@@ -1,15 +1,28 @@
-import createClient, { type Client } from 'openapi-fetch';
-import { z } from 'zod';
+import createClient, {
+  type Client,
+  type ClientPathsWithMethod,
+  type MaybeOptionalInit,
+  type MethodResponse,
+} from 'openapi-fetch';
 
 import { serverTimeObserved } from '../store/clock';
 import { expireSession } from '../store/session';
 import type { AppStore } from '../store/store';
-import { ApiResponseError } from './errors';
+import { createApiFetch } from './apiFetch';
+import { createResponseError } from './errors';
 import type { paths } from './schema.generated';
-import { createTransport, type TextResponse } from './transport';
 import { validateResponseBody } from './validation';
 
-export type ApiClient = Client<paths>;
+type Method = 'get' | 'put' | 'post' | 'delete';
+type OptionsParameter<Options> = undefined extends Options ? [options?: Options] : [options: Options];
+
+/** The signature of openapi-fetch's methods, resolving to the response body. */
+type SendRequest<Name extends Method> = <Path extends ClientPathsWithMethod<Client<paths>, Name>>(
+  path: Path,
+  ...options: OptionsParameter<MaybeOptionalInit<paths[Path], Name>>
+) => Promise<MethodResponse<Client<paths>, Name, Path>>;
+
+export type ApiClient = { [Name in Method as Uppercase<Name>]: SendRequest<Name> };
 
 interface ApiClientOptions {
   baseUrl: string;
@@ -18,56 +31,36 @@ interface ApiClientOptions {
   token?: string;
 }
 
-const errorBodySchema = z.object({ code: z.string(), message: z.string() });
-
 export function getAuthorizationHeaders(token: string | undefined): Record<string, string> {
   return token ? { Authorization: `Bearer ${token}` } : {};
 }
 
-function createResponseError(operation: string, { status, body }: TextResponse): ApiResponseError {
-  try {
-    const { code, message } = errorBodySchema.parse(JSON.parse(body));
-    // A malformed id, as in a truncated link, names no record.
-    const isUnknownId = code === 'invalid_request' && operation.endsWith('{id}');
-    return new ApiResponseError(status, isUnknownId ? 'not_found' : code, message);
-  } catch {
-    return new ApiResponseError(
-      status,
-      null,
-      `${operation} returned status ${status} without an API error body`,
-    );
-  }
-}
-
 /** Every call rejects on a timeout, a network failure, a status outside 2xx or a body of the wrong shape. */
 export function createApiClient({ baseUrl, store, token }: ApiClientOptions): ApiClient {
-  const sendRequest = createTransport();
-  const client = createClient<paths>({ baseUrl, headers: getAuthorizationHeaders(token) });
-
-  client.use({
-    async onRequest({ request, schemaPath }) {
-      const operation = `${request.method} ${schemaPath}`;
-      const response = await sendRequest(request);
-
-      const serverTime = Date.parse(response.headers.get('Date') ?? '');
-      if (serverTime) store.dispatch(serverTimeObserved({ serverTime, deviceTime: Date.now() }));
-
-      if (response.status >= 300) {
-        const error = createResponseError(operation, response);
-        if (token && error.code === 'invalid_session') store.dispatch(expireSession(token));
-        throw error;
-      }
-      return new Response(validateResponseBody(operation, response.body) || null, {
-        status: response.status,
-      });
-    },
+  const client = createClient<Record<string, Record<Method, object>>>({
+    baseUrl,
+    headers: getAuthorizationHeaders(token),
+    fetch: createApiFetch(),
   });
-  return client;
-}
 
-/** Narrows the result of a call to its body; the client has already rejected every failure. */
-export async function readBody<Body>(call: Promise<{ data?: Body; response: Response }>): Promise<Body> {
-  const { data, response } = await call;
-  if (data === undefined) throw new Error(`Expected a body in the response with status ${response.status}`);
-  return data;
+  async function sendRequest(method: keyof ApiClient, path: string, options = {}): Promise<unknown> {
+    const operation = `${method} ${path}`;
+    const { data, error: errorBody, response } = await client[method](path, options);
+
+    const serverTime = Date.parse(response.headers.get('Date') ?? '');
+    if (serverTime) store.dispatch(serverTimeObserved({ serverTime, deviceTime: Date.now() }));
+    if (response.ok) return validateResponseBody(operation, data);
+
+    const error = createResponseError(operation, response.status, errorBody);
+    if (token && error.code === 'invalid_session') store.dispatch(expireSession(token));
+    throw error;
+  }
+
+  // Validation against the OpenAPI file makes each body the type that `ApiClient` declares.
+  return {
+    GET: (path: string, options?: object) => sendRequest('GET', path, options),
+    PUT: (path: string, options?: object) => sendRequest('PUT', path, options),
+    POST: (path: string, options?: object) => sendRequest('POST', path, options),
+    DELETE: (path: string, options?: object) => sendRequest('DELETE', path, options),
+  } as ApiClient;
 }

@@ -14,17 +14,13 @@ const match = buildMatch();
 const message = buildPushMessage();
 const messageOfNewType = { ...message, type: 'poll', match: undefined, poll: {} };
 
-function parseBody(operation, body) {
-  return JSON.parse(validateResponseBody(operation, JSON.stringify(body)));
-}
-
 describe('an enum value of a newer server', () => {
   it.each([
     ['league code', { ...match, league: { ...match.league, code: 'EWC' } }],
     ['status', { ...match, status: 'paused' }],
     ['series length', { ...match, bestOf: 7 }],
   ])('omits only the match with a new %s', (_description, newMatch) => {
-    const home = parseBody('GET /home', buildHome({ nextMatches: [newMatch, match] }));
+    const home = validateResponseBody('GET /home', buildHome({ nextMatches: [newMatch, match] }));
 
     expect(home).toEqual(buildHome({ nextMatches: [match] }));
   });
@@ -32,7 +28,10 @@ describe('an enum value of a newer server', () => {
   it('omits only the news item with a new category', () => {
     const item = buildNewsItem();
 
-    const page = parseBody('GET /news', buildPage([item, buildNewsItem({ category: 'interview' })]));
+    const page = validateResponseBody(
+      'GET /news',
+      buildPage([item, buildNewsItem({ category: 'interview' })]),
+    );
 
     expect(page.items).toEqual([item]);
   });
@@ -41,13 +40,15 @@ describe('an enum value of a newer server', () => {
     const player = buildPlayer();
     const sideA = { standing: null, form: [], roster: [buildPlayer({ role: 'analyst' }), player] };
 
-    const detail = parseBody('GET /matches/{id}', buildMatchDetail({ sideA }));
+    const detail = validateResponseBody('GET /matches/{id}', buildMatchDetail({ sideA }));
 
     expect(detail.sideA.roster).toEqual([player]);
   });
 
   it('omits only the message of a new type', () => {
-    expect(parseBody('GET /notifications', buildPage([messageOfNewType, message])).items).toEqual([message]);
+    expect(validateResponseBody('GET /notifications', buildPage([messageOfNewType, message])).items).toEqual([
+      message,
+    ]);
   });
 
   it('makes an event null', () => {
@@ -55,12 +56,14 @@ describe('an enum value of a newer server', () => {
   });
 
   it('is rejected outside a list', () => {
-    expect(() => parseBody('GET /matches/{id}', buildMatchDetail({ status: 'paused' }))).toThrow('status');
+    expect(() => validateResponseBody('GET /matches/{id}', buildMatchDetail({ status: 'paused' }))).toThrow(
+      'status',
+    );
   });
 
   it('does not hide a malformed item beside it', () => {
     const page = buildPage([{ ...match, status: 'paused' }, { id: 'match-2' }]);
 
-    expect(() => parseBody('GET /matches', page)).toThrow('Invalid body of GET /matches');
+    expect(() => validateResponseBody('GET /matches', page)).toThrow('Invalid body of GET /matches');
   });
 });

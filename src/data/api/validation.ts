@@ -29,17 +29,16 @@ function findError(schema: object, value: unknown): z.ZodError | undefined {
  * Returns `body` without the list items that hold an enum value of a newer server.
  * Throws unless the result is the JSON that the OpenAPI file declares for `operation`, such as `GET /home`.
  */
-export function validateResponseBody(operation: string, body: string): string {
+export function validateResponseBody(operation: string, body: unknown): unknown {
   const schema = responses[operation];
   if (!schema) return body;
-  const value: unknown = JSON.parse(body);
-  const error = findError(schema, value);
+  const error = findError(schema, body);
   if (!error) return body;
 
-  const knownValue = omitItemsAtPaths(value, listUnknownValuePaths(error.issues));
-  const remainingError = findError(schema, knownValue);
+  const knownBody = omitItemsAtPaths(body, listUnknownValuePaths(error.issues));
+  const remainingError = findError(schema, knownBody);
   if (remainingError) throw new Error(`Invalid body of ${operation}: ${z.prettifyError(remainingError)}`);
-  return JSON.stringify(knownValue);
+  return knownBody;
 }
 
 /** Parses an instance of the named OpenAPI component. Returns null when it holds an enum value of a newer server. */

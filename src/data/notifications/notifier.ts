@@ -1,7 +1,7 @@
 import type { PushMessage, ScheduledAlert } from '@domain/types';
 import type { LocalNotification, NotificationCategory, PushChannel } from '@platform/pushChannel';
 
-import { readBody, type ApiClient } from '../api/client';
+import type { ApiClient } from '../api/client';
 import { selectClockOffsetMs } from '../store/clock';
 import { selectSession } from '../store/session';
 import type { AppStore } from '../store/store';
@@ -61,13 +61,13 @@ export function createNotifier({ api, store, channel, composer }: NotifierOption
   }
 
   async function fetchMessages(): Promise<void> {
-    const { items } = await readBody(api.GET('/notifications'));
+    const { items } = await api.GET('/notifications');
     await receiveMessages(items);
   }
 
   async function fetchScheduledAlerts(): Promise<void> {
     const requestId = ++lastScheduleRequestId;
-    const { items } = await readBody(api.GET('/notifications/scheduled'));
+    const { items } = await api.GET('/notifications/scheduled');
     // Responses can arrive out of order.
     if (requestId !== lastScheduleRequestId) return;
 

@@ -3,13 +3,13 @@ import { useEffect } from 'react';
 import { useServices } from '@platform/services';
 
 import { getBackoffDelayMs } from '../backoff';
-import { useSessionApi } from '../dataContext';
+import { useViewer } from '../dataContext';
 import { useIsOnline } from '../useIsOnline';
 
 /** Registers this device for the signed-in user whenever it comes online, and retries with backoff. */
 export function useDeviceRegistration(): void {
   const { pushChannel } = useServices();
-  const api = useSessionApi();
+  const { api } = useViewer();
   const isOnline = useIsOnline();
 
   useEffect(() => {

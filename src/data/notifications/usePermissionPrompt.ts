@@ -3,11 +3,10 @@ import { useEffect } from 'react';
 
 import { useServices } from '@platform/services';
 
-import { useSessionApi } from '../dataContext';
+import { useViewer } from '../dataContext';
 import { getFavouritesQuery } from '../queries/follows';
-import { useActionListener, useStoreDispatch, useStoreSelector } from '../store/hooks';
+import { useActionListener, useStoreDispatch } from '../store/hooks';
 import { changeQueued } from '../store/queue';
-import { selectUserId } from '../store/session';
 import { requestPermission } from './permission';
 
 /** Asks for the permission at the first star or bell, or on signing in to an account that has favourites. */
@@ -15,7 +14,7 @@ export function usePermissionPrompt(): void {
   const { pushChannel } = useServices();
   const dispatch = useStoreDispatch();
   const { data: hasFavourites } = useQuery({
-    ...getFavouritesQuery(useSessionApi(), useStoreSelector(selectUserId)),
+    ...getFavouritesQuery(useViewer()),
     enabled: false,
     select: favourites => favourites.length > 0,
   });

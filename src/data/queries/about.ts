@@ -1,9 +1,12 @@
-import { readBody } from '../api/client';
+import { queryOptions } from '@tanstack/react-query';
+
 import { usePublicApi } from '../dataContext';
 import { createQueryKey } from './queryClient';
 import { useResource, type Resource } from './resource';
 
 export function useAbout(): Resource<{ feedAttribution: string | null }> {
   const api = usePublicApi();
-  return useResource({ queryKey: createQueryKey(null, 'about'), queryFn: () => readBody(api.GET('/about')) });
+  return useResource(
+    queryOptions({ queryKey: createQueryKey(null, 'about'), queryFn: () => api.GET('/about') }),
+  );
 }

@@ -3,16 +3,15 @@ import { useQuery } from '@tanstack/react-query';
 import { applyQueuedChanges, filterByKind, getTargetId, type FavouriteTarget } from '@domain/followChanges';
 import type { FavouriteKind } from '@domain/types';
 
-import { useSessionApi } from '../dataContext';
+import { useViewer } from '../dataContext';
 import { useStoreSelector } from '../store/hooks';
 import { selectQueue } from '../store/queue';
-import { selectUserId } from '../store/session';
 import { getFavouritesQuery } from './follows';
 import { useResource, type Resource } from './resource';
 
 /** The signed-in user's favourites, queued changes included. */
 export function useFavourites(): Resource<FavouriteTarget[]> {
-  const resource = useResource(getFavouritesQuery(useSessionApi(), useStoreSelector(selectUserId)));
+  const resource = useResource(getFavouritesQuery(useViewer()));
   const queue = useStoreSelector(selectQueue);
   const favourites = applyQueuedChanges(resource.data ?? [], queue);
   if (resource.data) return { ...resource, data: favourites };
@@ -25,7 +24,7 @@ export function useFavourites(): Resource<FavouriteTarget[]> {
 
 /** The ids of the favourites of one kind, queued changes included. Empty for a guest. */
 export function useFavouriteIds(kind: FavouriteKind): string[] {
-  const query = getFavouritesQuery(useSessionApi(), useStoreSelector(selectUserId));
+  const query = getFavouritesQuery(useViewer());
   const { data: confirmed } = useQuery({ ...query, enabled: false });
   const favourites = applyQueuedChanges(confirmed ?? [], useStoreSelector(selectQueue));
   return filterByKind(favourites, kind).map(getTargetId);

@@ -1,56 +1,44 @@
-import { useQuery, type QueryKey } from '@tanstack/react-query';
+import { queryOptions, useQuery } from '@tanstack/react-query';
 
 import { isSameTarget, type FavouriteTarget, type FollowTarget } from '@domain/followChanges';
 
-import { readBody, type ApiClient } from '../api/client';
-import { useSessionApi } from '../dataContext';
+import { useViewer, type Viewer } from '../dataContext';
 import { useStoreSelector } from '../store/hooks';
 import { selectQueue } from '../store/queue';
-import { selectUserId } from '../store/session';
 import { PINNED_QUERY_META } from './cachePersistence';
-import { createQueryKey } from './queryClient';
+import { createQueryKey, type TypedQuery } from './queryClient';
 import { POLL_INTERVAL_MS } from './resource';
 
-interface FollowListQuery<Target = FollowTarget> {
-  queryKey: QueryKey;
-  queryFn(): Promise<Target[]>;
-  enabled: boolean;
-  meta: typeof PINNED_QUERY_META;
-}
-
 /** The favourites that the server has confirmed. */
-export function getFavouritesQuery(api: ApiClient, userId: string | null): FollowListQuery<FavouriteTarget> {
-  return {
+export function getFavouritesQuery({ api, userId }: Viewer): TypedQuery<FavouriteTarget[]> {
+  return queryOptions<FavouriteTarget[]>({
     queryKey: createQueryKey(userId, 'favourites'),
-    queryFn: async () => (await readBody(api.GET('/favourites'))).items,
+    queryFn: async () => (await api.GET('/favourites')).items,
     enabled: userId !== null,
     meta: PINNED_QUERY_META,
-  };
+  });
 }
 
 /** The reminders that the server has confirmed. */
-function getRemindersQuery(api: ApiClient, userId: string | null): FollowListQuery {
-  return {
+function getRemindersQuery({ api, userId }: Viewer): TypedQuery<FollowTarget[]> {
+  return queryOptions<FollowTarget[]>({
     queryKey: createQueryKey(userId, 'reminders'),
     queryFn: async () => {
-      const { items } = await readBody(api.GET('/reminders'));
+      const { items } = await api.GET('/reminders');
       return items.map(({ matchId }) => ({ kind: 'reminder', matchId }));
     },
     enabled: userId !== null,
     meta: PINNED_QUERY_META,
-  };
+  });
 }
 
-/** The confirmed list that `target` belongs to. */
-export function getFollowListQuery(
-  api: ApiClient,
-  userId: string | null,
-  target: FollowTarget,
-): FollowListQuery {
-  return target.kind === 'reminder' ? getRemindersQuery(api, userId) : getFavouritesQuery(api, userId);
+/** The confirmed list that targets of `kind` belong to. */
+export function getFollowListQuery(viewer: Viewer, kind: FollowTarget['kind']): TypedQuery<FollowTarget[]> {
+  if (kind === 'reminder') return getRemindersQuery(viewer);
+  return getFavouritesQuery(viewer) as TypedQuery<FollowTarget[]>;
 }
 
-function useListRefresh(options: FollowListQuery): void {
+function useListRefresh<Target>(options: TypedQuery<Target[]>): void {
   useQuery({
     ...options,
     // The stored list can lag behind a change that was sent just before the app was killed.
@@ -62,21 +50,19 @@ function useListRefresh(options: FollowListQuery): void {
 
 /** Keeps both lists fresh for every star and bell, which only read them. Mounted once. */
 export function useFollowListRefresh(): void {
-  const api = useSessionApi();
-  const userId = useStoreSelector(selectUserId);
-  useListRefresh(getFavouritesQuery(api, userId));
-  useListRefresh(getRemindersQuery(api, userId));
+  const viewer = useViewer();
+  useListRefresh(getFavouritesQuery(viewer));
+  useListRefresh(getRemindersQuery(viewer));
 }
 
 /** Whether the favourite or reminder is set, queued changes included. Renders only when the answer changes. */
 export function useIsFollowed(target: FollowTarget): boolean {
-  const api = useSessionApi();
-  const userId = useStoreSelector(selectUserId);
+  const viewer = useViewer();
   const isQueuedActive = useStoreSelector(
     state => selectQueue(state).find(change => isSameTarget(change.target, target))?.isActive,
   );
   const { data: isConfirmed = false } = useQuery({
-    ...getFollowListQuery(api, userId, target),
+    ...getFollowListQuery(viewer, target.kind),
     enabled: false,
     select: targets => targets.some(confirmed => isSameTarget(confirmed, target)),
   });

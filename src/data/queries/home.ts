@@ -1,20 +1,21 @@
+import { queryOptions } from '@tanstack/react-query';
+
 import type { Home } from '@domain/types';
 
-import { readBody } from '../api/client';
-import { useSessionApi } from '../dataContext';
-import { useStoreSelector } from '../store/hooks';
-import { selectUserId } from '../store/session';
+import { useViewer } from '../dataContext';
 import { PINNED_QUERY_META } from './cachePersistence';
 import { ALWAYS_STALE, createQueryKey } from './queryClient';
 import { POLL_INTERVAL_MS, useResource, type Resource } from './resource';
 
 export function useHome(): Resource<Home> {
-  const api = useSessionApi();
-  return useResource({
-    queryKey: createQueryKey(useStoreSelector(selectUserId), 'home'),
-    queryFn: () => readBody(api.GET('/home')),
-    staleTime: ALWAYS_STALE,
-    refetchInterval: POLL_INTERVAL_MS,
-    meta: PINNED_QUERY_META,
-  });
+  const { api, userId } = useViewer();
+  return useResource(
+    queryOptions({
+      queryKey: createQueryKey(userId, 'home'),
+      queryFn: () => api.GET('/home'),
+      staleTime: ALWAYS_STALE,
+      refetchInterval: POLL_INTERVAL_MS,
+      meta: PINNED_QUERY_META,
+    }),
+  );
 }

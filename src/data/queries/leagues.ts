@@ -1,6 +1,7 @@
+import { queryOptions } from '@tanstack/react-query';
+
 import type { LeagueDetail, LeagueOverview } from '@domain/types';
 
-import { readBody } from '../api/client';
 import { usePublicApi } from '../dataContext';
 import { createQueryKey } from './queryClient';
 import { useResource, type Resource } from './resource';
@@ -8,17 +9,21 @@ import { useResource, type Resource } from './resource';
 /** The regional leagues, then the international events. */
 export function useLeagues(): Resource<LeagueOverview[]> {
   const api = usePublicApi();
-  return useResource({
-    queryKey: createQueryKey(null, 'leagues'),
-    queryFn: async () => (await readBody(api.GET('/leagues', { params: { query: { kind: 'all' } } }))).items,
-  });
+  return useResource(
+    queryOptions({
+      queryKey: createQueryKey(null, 'leagues'),
+      queryFn: async () => (await api.GET('/leagues', { params: { query: { kind: 'all' } } })).items,
+    }),
+  );
 }
 
 /** Without `splitId`, the league's current split. */
 export function useLeague(id: string, splitId?: string): Resource<LeagueDetail> {
   const api = usePublicApi();
-  return useResource({
-    queryKey: createQueryKey(null, 'league', id, splitId ?? null),
-    queryFn: () => readBody(api.GET('/leagues/{id}', { params: { path: { id }, query: { splitId } } })),
-  });
+  return useResource(
+    queryOptions({
+      queryKey: createQueryKey(null, 'league', id, splitId ?? null),
+      queryFn: () => api.GET('/leagues/{id}', { params: { path: { id }, query: { splitId } } }),
+    }),
+  );
 }

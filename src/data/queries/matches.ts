@@ -1,12 +1,16 @@
-import { useQueryClient, type InfiniteData, type QueryClient, type QueryKey } from '@tanstack/react-query';
+import {
+  queryOptions,
+  useQueryClient,
+  type InfiniteData,
+  type QueryClient,
+  type QueryKey,
+} from '@tanstack/react-query';
 
 import type { Match, MatchDetail, Page } from '@domain/types';
 
-import { readBody } from '../api/client';
-import { usePublicApi, useSessionApi } from '../dataContext';
+import { usePublicApi, useViewer } from '../dataContext';
 import { selectClockOffsetMs } from '../store/clock';
 import { useStoreSelector } from '../store/hooks';
-import { selectUserId } from '../store/session';
 import { ALWAYS_STALE, createQueryKey, getListStaleTime } from './queryClient';
 import {
   mergePages,
@@ -57,10 +61,9 @@ export function useMatches(filter: MatchFilter): PagedResource<Match> {
   const { leagueIds = [], teamId, from, to, favouritesOnly, isDefaultRange = false } = filter;
   const queryClient = useQueryClient();
   const publicApi = usePublicApi();
-  const sessionApi = useSessionApi();
-  const userId = useStoreSelector(state => (favouritesOnly ? selectUserId(state) : null));
+  const viewer = useViewer();
 
-  const api = userId ? sessionApi : publicApi;
+  const { api, userId } = favouritesOnly ? viewer : { api: publicApi, userId: null };
   const league = [...leagueIds].sort().join(',') || undefined;
   const team = teamId ?? undefined;
   const favourites = userId ? 'true' : undefined;
@@ -68,7 +71,7 @@ export function useMatches(filter: MatchFilter): PagedResource<Match> {
   const resource = usePagedResource({
     queryKey: [...keyPrefix, from ?? null, to ?? null],
     fetchPage: cursor =>
-      readBody(api.GET('/matches', { params: { query: { league, team, from, to, favourites, cursor } } })),
+      api.GET('/matches', { params: { query: { league, team, from, to, favourites, cursor } } }),
   });
 
   if (!isDefaultRange || resource.data || !resource.failure) return resource;
@@ -88,7 +91,7 @@ export function useSplitMatches(
     queryKey: createQueryKey(null, 'matches', { splitId, list }, firstPage.nextCursor),
     startCursor: firstPage.nextCursor,
     fetchPage: cursor =>
-      readBody(api.GET('/matches', { params: { query: { splitId, ...LIST_QUERIES[list], cursor } } })),
+      api.GET('/matches', { params: { query: { splitId, ...LIST_QUERIES[list], cursor } } }),
   });
   return {
     ...resource,
@@ -101,7 +104,7 @@ export function useTeamMatchList(teamId: string, list: MatchListName): PagedReso
   return usePagedResource({
     queryKey: createQueryKey(null, 'matches', { teamId, list }),
     fetchPage: cursor =>
-      readBody(api.GET('/matches', { params: { query: { team: teamId, ...LIST_QUERIES[list], cursor } } })),
+      api.GET('/matches', { params: { query: { team: teamId, ...LIST_QUERIES[list], cursor } } }),
   });
 }
 
@@ -115,14 +118,18 @@ function getDelayUntilPollingMs(match: Match | undefined, clockOffsetMs: number)
 export function useMatch(id: string): Resource<MatchDetail> {
   const api = usePublicApi();
   const clockOffsetMs = useStoreSelector(selectClockOffsetMs);
-  return useResource<MatchDetail>({
-    queryKey: createQueryKey(null, 'match', id),
-    queryFn: () => readBody(api.GET('/matches/{id}', { params: { path: { id } } })),
-    staleTime: query =>
-      getDelayUntilPollingMs(query.state.data, clockOffsetMs) === 0 ? ALWAYS_STALE : getListStaleTime(query),
-    refetchInterval: query => {
-      const delayMs = getDelayUntilPollingMs(query.state.data, clockOffsetMs);
-      return delayMs !== Infinity && Math.min(Math.max(delayMs, POLL_INTERVAL_MS), POLL_LEAD_MS);
-    },
-  });
+  return useResource(
+    queryOptions<MatchDetail>({
+      queryKey: createQueryKey(null, 'match', id),
+      queryFn: () => api.GET('/matches/{id}', { params: { path: { id } } }),
+      staleTime: query =>
+        getDelayUntilPollingMs(query.state.data, clockOffsetMs) === 0
+          ? ALWAYS_STALE
+          : getListStaleTime(query),
+      refetchInterval: query => {
+        const delayMs = getDelayUntilPollingMs(query.state.data, clockOffsetMs);
+        return delayMs !== Infinity && Math.min(Math.max(delayMs, POLL_INTERVAL_MS), POLL_LEAD_MS);
+      },
+    }),
+  );
 }

@@ -1,6 +1,7 @@
+import { queryOptions } from '@tanstack/react-query';
+
 import type { NewsDetail, NewsItem } from '@domain/types';
 
-import { readBody } from '../api/client';
 import { usePublicApi } from '../dataContext';
 import { createQueryKey } from './queryClient';
 import { usePagedResource, useResource, type PagedResource, type Resource } from './resource';
@@ -9,14 +10,16 @@ export function useNewsList(category?: NewsItem['category']): PagedResource<News
   const api = usePublicApi();
   return usePagedResource({
     queryKey: createQueryKey(null, 'news', category ?? null),
-    fetchPage: cursor => readBody(api.GET('/news', { params: { query: { category, cursor } } })),
+    fetchPage: cursor => api.GET('/news', { params: { query: { category, cursor } } }),
   });
 }
 
 export function useNewsItem(id: string): Resource<NewsDetail> {
   const api = usePublicApi();
-  return useResource({
-    queryKey: createQueryKey(null, 'news-item', id),
-    queryFn: () => readBody(api.GET('/news/{id}', { params: { path: { id } } })),
-  });
+  return useResource(
+    queryOptions({
+      queryKey: createQueryKey(null, 'news-item', id),
+      queryFn: () => api.GET('/news/{id}', { params: { path: { id } } }),
+    }),
+  );
 }

@@ -1,38 +1,32 @@
 import {
+  queryOptions,
   useMutation,
   useMutationState,
   useQueryClient,
-  type QueryKey,
   type UseMutationResult,
 } from '@tanstack/react-query';
 
 import type { NotificationPrefs } from '@domain/types';
 
-import { readBody, type ApiClient } from '../api/client';
-import { useSessionApi } from '../dataContext';
-import { useStoreSelector } from '../store/hooks';
-import { selectUserId } from '../store/session';
-import { createQueryKey } from './queryClient';
+import { useViewer, type Viewer } from '../dataContext';
+import { createQueryKey, type TypedQuery } from './queryClient';
 import { useResource, type Resource } from './resource';
 
 type PrefsChange = Partial<Omit<NotificationPrefs, 'userId'>>;
 
 const MUTATION_KEY = ['notification-prefs'];
 
-export function getNotificationPrefsQuery(
-  api: ApiClient,
-  userId: string | null,
-): { queryKey: QueryKey; queryFn(): Promise<NotificationPrefs>; enabled: boolean } {
-  return {
+export function getNotificationPrefsQuery({ api, userId }: Viewer): TypedQuery<NotificationPrefs> {
+  return queryOptions({
     queryKey: createQueryKey(userId, 'notification-prefs'),
-    queryFn: () => readBody(api.GET('/notification-prefs')),
+    queryFn: () => api.GET('/notification-prefs'),
     enabled: userId !== null,
-  };
+  });
 }
 
 /** The stored preferences with the changes in flight applied, so a failed change rolls back by itself. */
 export function useNotificationPrefs(): Resource<NotificationPrefs> {
-  const resource = useResource(getNotificationPrefsQuery(useSessionApi(), useStoreSelector(selectUserId)));
+  const resource = useResource(getNotificationPrefsQuery(useViewer()));
   const pendingChanges = useMutationState({
     filters: { mutationKey: MUTATION_KEY, status: 'pending' },
     select: mutation => mutation.state.variables as PrefsChange,
@@ -45,17 +39,17 @@ export function useUpdateNotificationPrefs({
 }: {
   onError(): void;
 }): UseMutationResult<NotificationPrefs, Error, PrefsChange> {
-  const api = useSessionApi();
+  const viewer = useViewer();
   const queryClient = useQueryClient();
-  const { queryKey } = getNotificationPrefsQuery(api, useStoreSelector(selectUserId));
+  const { queryKey } = getNotificationPrefsQuery(viewer);
   return useMutation({
     mutationKey: MUTATION_KEY,
     // Changes are sent one at a time, so the last response holds them all.
     scope: { id: 'notification-prefs' },
-    mutationFn: change => readBody(api.PUT('/notification-prefs', { body: change })),
+    mutationFn: change => viewer.api.PUT('/notification-prefs', { body: change }),
     async onSuccess(prefs) {
       await queryClient.cancelQueries({ queryKey });
-      queryClient.setQueryData<NotificationPrefs>(queryKey, stored => stored && prefs);
+      queryClient.setQueryData(queryKey, stored => stored && prefs);
     },
     onError,
   });

@@ -1,23 +1,19 @@
-import { QueryClient, type QueryKey } from '@tanstack/react-query';
+import { QueryClient, type QueryKey, type queryOptions } from '@tanstack/react-query';
 
 const LIST_STALE_TIME_MS = 60_000;
 
 /** Unlike 0, this stale time also expires data whose fetch time lies ahead of a device clock that was set back. */
 export const ALWAYS_STALE = -Infinity;
 
-const MATCH_RESOURCES = [
-  'home',
-  'leagues',
-  'league',
-  'matches',
-  'match',
-  'team',
-  'player',
-  'favourites',
-] as const;
-
-type ResourceName =
-  | (typeof MATCH_RESOURCES)[number]
+export type ResourceName =
+  | 'home'
+  | 'leagues'
+  | 'league'
+  | 'matches'
+  | 'match'
+  | 'team'
+  | 'player'
+  | 'favourites'
   | 'teams'
   | 'news'
   | 'news-item'
@@ -26,17 +22,16 @@ type ResourceName =
   | 'reminders'
   | 'notification-prefs';
 
+/** The result of `queryOptions()`, whose key carries the type of its data. */
+export type TypedQuery<Data> = ReturnType<typeof queryOptions<Data>>;
+
 /** The first part of every key is the user whose data it holds, or null for public content. */
 export function createQueryKey(userId: string | null, resource: ResourceName, ...parts: unknown[]): QueryKey {
   return [userId, resource, ...parts];
 }
 
-export function containsMatches({ queryKey }: { queryKey: QueryKey }): boolean {
-  return MATCH_RESOURCES.some(resource => resource === queryKey[1]);
-}
-
-export function containsPersonalMatches(query: { queryKey: QueryKey }): boolean {
-  return query.queryKey[0] !== null && containsMatches(query);
+export function getResourceName({ queryKey }: { queryKey: QueryKey }): ResourceName {
+  return queryKey[1] as ResourceName;
 }
 
 export function getListStaleTime({ state }: { state: { dataUpdatedAt: number } }): number {

@@ -5,13 +5,13 @@ import {
   useQuery,
   useQueryClient,
   type QueryKey,
-  type UseQueryOptions,
 } from '@tanstack/react-query';
 
 import type { Page } from '@domain/types';
 
 import { getErrorCode } from '../api/errors';
 import { useIsOnline } from '../useIsOnline';
+import type { TypedQuery } from './queryClient';
 
 export const POLL_INTERVAL_MS = 30_000;
 
@@ -90,7 +90,7 @@ function useQueryResource<Data>(
 }
 
 /** Observes a query while its screen is focused, so a covered screen neither polls nor renders. */
-export function useResource<Data>(options: UseQueryOptions<Data>): Resource<Data> {
+export function useResource<Data>(options: TypedQuery<Data>): Resource<Data> {
   const result = useQuery({ ...options, subscribed: useIsFocused(), notifyOnChangeProps: ['data', 'error'] });
   return useQueryResource(options.queryKey, result, () => result.refetch({ cancelRefetch: false }));
 }

@@ -1,9 +1,8 @@
-import { keepPreviousData } from '@tanstack/react-query';
+import { keepPreviousData, queryOptions } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
 import type { SearchResults } from '@domain/types';
 
-import { readBody } from '../api/client';
 import { usePublicApi } from '../dataContext';
 import { useIsOnline } from '../useIsOnline';
 import { createQueryKey } from './queryClient';
@@ -27,10 +26,12 @@ export function useSearch(text: string): Resource<SearchResults> {
 
   // Offline, a new search never completes, and the previous results would be mistaken for its results.
   const keepsPreviousResults = useIsOnline() && isSearchable;
-  return useResource<SearchResults>({
-    queryKey: createQueryKey(null, 'search', searchText.toLowerCase()),
-    queryFn: () => readBody(api.GET('/search', { params: { query: { q: searchText } } })),
-    enabled: isSearchable,
-    placeholderData: keepsPreviousResults ? keepPreviousData : undefined,
-  });
+  return useResource(
+    queryOptions<SearchResults>({
+      queryKey: createQueryKey(null, 'search', searchText.toLowerCase()),
+      queryFn: () => api.GET('/search', { params: { query: { q: searchText } } }),
+      enabled: isSearchable,
+      placeholderData: keepsPreviousResults ? keepPreviousData : undefined,
+    }),
+  );
 }

@@ -6,7 +6,7 @@ import type { Services } from '@platform/services';
 import { parseComponent } from '../api/validation';
 import type { DataLayer } from '../dataContext';
 import { subscribeToDeviceState } from '../deviceState';
-import { containsMatches } from '../queries/queryClient';
+import { containsMatches } from '../queries/matchLocations';
 import { expireSession, selectSession } from '../store/session';
 import { matchScheduleChanged, notificationReceived, streamOpened } from './actions';
 import { openConnection } from './connection';

@@ -1,22 +1,27 @@
-import { replaceEqualDeep, type QueryClient } from '@tanstack/react-query';
+import { createNextState } from '@reduxjs/toolkit';
+import { replaceEqualDeep, type Query, type QueryClient } from '@tanstack/react-query';
 
 import type { Match } from '@domain/types';
 
-import { containsMatches } from '../queries/queryClient';
+import { containsMatches, listMatches } from '../queries/matchLocations';
+import { getResourceName } from '../queries/queryClient';
 
-function isCopyOf(value: object, match: Match): value is Match {
-  return 'bestOf' in value && 'id' in value && value.id === match.id;
+function listCopies(query: Query, data: unknown, matchId: string): Match[] {
+  return listMatches(getResourceName(query), data).filter(copy => copy.id === matchId);
 }
 
-/** Replaces each copy of `match` inside `value`. Parts without a changed copy keep their references. */
-function mapCopies(value: unknown, match: Match, updateCopy: (copy: Match) => Match): unknown {
-  if (typeof value !== 'object' || value === null) return value;
-  if (isCopyOf(value, match)) return updateCopy(value);
+function isNewer(copy: Match, match: Match): boolean {
+  return Date.parse(copy.updatedAt) > Date.parse(match.updatedAt);
+}
 
-  const entries = Object.entries(value);
-  const mapped = entries.map(([key, child]) => [key, mapCopies(child, match, updateCopy)] as const);
-  if (mapped.every(([, child], index) => child === entries[index]?.[1])) return value;
-  return Array.isArray(value) ? mapped.map(([, child]) => child) : Object.fromEntries(mapped);
+/** The data of `query` with `match` in place of its older copies. Unchanged parts keep their references. */
+function getPatchedData(query: Query, match: Match): unknown {
+  const data = createNextState(query.state.data, draft => {
+    // Assigning keeps the fields that a detail or bracket adds to the match.
+    for (const copy of listCopies(query, draft, match.id))
+      if (!isNewer(copy, match)) Object.assign(copy, match);
+  });
+  return replaceEqualDeep(query.state.data, data);
 }
 
 /** The fields that decide which lists hold a match, and its effect on the standings. */
@@ -26,17 +31,12 @@ function getListSignature({ status, startTime, teamAId, teamBId, scoreA, scoreB 
 
 /** Updates `match` wherever it is cached. `areListsOutdated` tells whether lists and standings need a refetch. */
 export function patchMatch(queryClient: QueryClient, match: Match): { areListsOutdated: boolean } {
-  const cachedSignatures: string[] = [];
+  const queries = queryClient.getQueryCache().findAll({ predicate: containsMatches });
+  const copies = queries.flatMap(query => listCopies(query, query.state.data, match.id));
 
-  function updateCopy(copy: Match): Match {
-    const isCopyNewer = Date.parse(copy.updatedAt) > Date.parse(match.updatedAt);
-    cachedSignatures.push(getListSignature(isCopyNewer ? match : copy));
-    // Spreading keeps the fields that a detail or bracket adds to the match.
-    return isCopyNewer ? copy : replaceEqualDeep(copy, { ...copy, ...match });
-  }
-
-  for (const query of queryClient.getQueryCache().findAll({ predicate: containsMatches })) {
-    const data = mapCopies(query.state.data, match, updateCopy);
+  for (const query of queries) {
+    if (listCopies(query, query.state.data, match.id).length === 0) continue;
+    const data = getPatchedData(query, match);
     if (data === query.state.data) continue;
     // Unlike setQueryData, this keeps the fetch time and the error, which describe the rest of the data.
     query.setState({ data });
@@ -47,7 +47,6 @@ export function patchMatch(queryClient: QueryClient, match: Match): { areListsOu
   }
 
   const signature = getListSignature(match);
-  return {
-    areListsOutdated: cachedSignatures.length === 0 || cachedSignatures.some(other => other !== signature),
-  };
+  const isOutdated = (copy: Match): boolean => !isNewer(copy, match) && getListSignature(copy) !== signature;
+  return { areListsOutdated: copies.length === 0 || copies.some(isOutdated) };
 }

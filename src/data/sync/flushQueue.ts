@@ -4,9 +4,9 @@ import { findNextChange, isSameTarget, type FollowChange, type FollowTarget } fr
 import type { Session } from '@domain/types';
 
 import { getErrorCode } from '../api/errors';
-import type { DataLayer } from '../dataContext';
+import { getViewer, type DataLayer } from '../dataContext';
 import { getFollowListQuery } from '../queries/follows';
-import { containsPersonalMatches } from '../queries/queryClient';
+import { containsPersonalMatches } from '../queries/matchLocations';
 import { additionRefused, changeSettled, queueSynced, selectQueue } from '../store/queue';
 import { selectSession } from '../store/session';
 import { sendChange } from './sendChange';
@@ -34,16 +34,17 @@ async function settleChange(dataLayer: DataLayer, session: Session, change: Foll
   const { store, queryClient } = dataLayer;
   const { userId } = session.user;
   const { target } = change;
-  const api = dataLayer.getApi(session.token);
-  const { queryKey, queryFn, meta } = getFollowListQuery(api, userId, target);
+  const viewer = getViewer(dataLayer, session);
+  const listQuery = getFollowListQuery(viewer, target.kind);
+  const { queryKey } = listQuery;
 
   // The answer is written into the confirmed list, which must exist for the star to stay on.
-  await queryClient.ensureQueryData({ queryKey, queryFn, meta, networkMode: 'offlineFirst' });
+  await queryClient.ensureQueryData({ ...listQuery, networkMode: 'offlineFirst' });
   try {
-    const stored = await sendChange(api, change);
+    const stored = await sendChange(viewer.api, change);
     // A list that was requested before this change would overwrite it.
     await queryClient.cancelQueries({ queryKey });
-    queryClient.setQueryData<FollowTarget[]>(queryKey, list => list && replaceTarget(list, target, stored));
+    queryClient.setQueryData(queryKey, list => list && replaceTarget(list, target, stored));
   } catch (error) {
     const reason = REFUSAL_REASONS[getErrorCode(error) ?? ''];
     if (!reason) throw error;

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDataLayer, useSessionApi } from '@data/dataContext';
+import { useDataLayer, useViewer } from '@data/dataContext';
 import { createNotifier } from '@data/notifications/notifier';
 import { permissionAnswered } from '@data/notifications/permission';
 import { useSavedPrefs } from '@data/notifications/useSavedPrefs';
@@ -28,7 +28,7 @@ export function useNotificationDelivery(): void {
   const spoilers = useStoreSelector(selectSpoilerSettings);
   const prefs = useSavedPrefs();
   const notifier = createNotifier({
-    api: useSessionApi(),
+    api: useViewer().api,
     store,
     channel: pushChannel,
     composer: createNotificationComposer({ t, formatter, spoilers }),

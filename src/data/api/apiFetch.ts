@@ -1,7 +1,7 @@
 const REQUEST_TIMEOUT_MS = 10_000;
 const MAX_ETAG_ENTRY_COUNT = 20;
 
-export interface TextResponse {
+interface TextResponse {
   status: number;
   headers: Headers;
   body: string;
@@ -26,8 +26,15 @@ function fetchWithTimeout(request: Request): Promise<TextResponse> {
   });
 }
 
-/** Returns a function that sends conditional GET requests and resolves a 304 to the body that it confirms. */
-export function createTransport(): (request: Request) => Promise<TextResponse> {
+function createResponse({ status, headers, body }: TextResponse): Response {
+  const response = new Response(body || null, { status, headers });
+  // The header describes the compressed body, or the empty body of a 304.
+  response.headers.delete('Content-Length');
+  return response;
+}
+
+/** Returns a `fetch` that times out, sends conditional GET requests and resolves a 304 to the body that it confirms. */
+export function createApiFetch(): (request: Request) => Promise<Response> {
   const entriesByUrl = new Map<string, { etag: string; body: string }>();
 
   function storeEntry(url: string, entry: { etag: string; body: string }): void {
@@ -37,9 +44,7 @@ export function createTransport(): (request: Request) => Promise<TextResponse> {
     if (oldestUrl && entriesByUrl.size > MAX_ETAG_ENTRY_COUNT) entriesByUrl.delete(oldestUrl);
   }
 
-  return async request => {
-    if (request.method !== 'GET') return fetchWithTimeout(request);
-
+  async function fetchConditionally(request: Request): Promise<TextResponse> {
     const entry = entriesByUrl.get(request.url);
     if (entry) request.headers.set('If-None-Match', entry.etag);
     const response = await fetchWithTimeout(request);
@@ -51,5 +56,10 @@ export function createTransport(): (request: Request) => Promise<TextResponse> {
     const etag = response.headers.get('ETag');
     if (etag && response.status === 200) storeEntry(request.url, { etag, body: response.body });
     return response;
-  };
+  }
+
+  return async request =>
+    createResponse(
+      await (request.method === 'GET' ? fetchConditionally(request) : fetchWithTimeout(request)),
+    );
 }

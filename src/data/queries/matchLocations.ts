@@ -1,0 +1,49 @@
+import type { InfiniteData, Query } from '@tanstack/react-query';
+
+import type { FavouriteTarget } from '@domain/followChanges';
+import type {
+  Home,
+  LeagueDetail,
+  LeagueOverview,
+  Match,
+  MatchDetail,
+  Page,
+  PlayerDetail,
+  TeamDetail,
+} from '@domain/types';
+
+import { getResourceName, type ResourceName } from './queryClient';
+
+type MatchLocation = Match | Match[] | null | undefined;
+
+/** Where the data of each resource holds matches. Live events update the matches that are listed here. */
+const MATCH_LOCATIONS: Partial<Record<ResourceName, (data: never) => MatchLocation[]>> = {
+  home: (home: Home) => [home.liveMatches, home.nextMatches, home.recentResults],
+  leagues: (leagues: LeagueOverview[]) => leagues.map(league => league.featuredMatch),
+  league: (league: LeagueDetail) => [
+    league.results.items,
+    league.upcoming.items,
+    ...league.brackets.map(bracket => bracket.matches),
+  ],
+  matches: ({ pages }: InfiniteData<Page<Match>>) => pages.map(page => page.items),
+  match: (match: MatchDetail) => [match, match.headToHead, match.otherLiveMatches],
+  team: (team: TeamDetail) => [team.upcomingMatches, team.recentResults],
+  player: (player: PlayerDetail) => [player.recentMatches],
+  favourites: (favourites: FavouriteTarget[]) =>
+    favourites.map(favourite => (favourite.kind === 'team' ? favourite.nextMatch : null)),
+};
+
+export function containsMatches(query: Query): boolean {
+  return getResourceName(query) in MATCH_LOCATIONS;
+}
+
+export function containsPersonalMatches(query: Query): boolean {
+  return query.queryKey[0] !== null && containsMatches(query);
+}
+
+/** The matches inside `data`, which is the data of a query of `resource`. */
+export function listMatches(resource: ResourceName, data: unknown): Match[] {
+  if (data === undefined) return [];
+  const locations = MATCH_LOCATIONS[resource]?.(data as never) ?? [];
+  return locations.flatMap(location => location ?? []);
+}
