@@ -21,7 +21,7 @@ type Unsubscribe = () => void;
 
 /** Messages between server processes, over one LISTEN connection that reconnects by itself. */
 export interface PubSub {
-  subscribe(channel: Topic, listener: (payload: string) => void): Unsubscribe;
+  subscribe(topic: Topic, listener: (payload: string) => void): Unsubscribe;
   /** Messages published while the connection was down are lost, so listeners reload their state. */
   onReconnect(listener: () => void): Unsubscribe;
   /** Rejects when the first connection fails. */
@@ -33,20 +33,20 @@ export interface PubSub {
  * Inside a transaction, the message is delivered on commit and identical messages are merged.
  * `payload` stays under 7,900 bytes.
  */
-export async function publishMessage(db: Queryable, channel: Topic, payload = ''): Promise<void> {
-  await db.query('select pg_notify($1, $2)', [POSTGRES_CHANNEL, `${channel}:${payload}`]);
+export async function publishMessage(db: Queryable, topic: Topic, payload = ''): Promise<void> {
+  await db.query('select pg_notify($1, $2)', [POSTGRES_CHANNEL, `${topic}:${payload}`]);
 }
 
 export function createPubSub(databaseUrl: string, logger: Logger): PubSub {
-  const subscriptions = new Set<{ channel: Topic; listener: (payload: string) => void }>();
+  const subscriptions = new Set<{ topic: Topic; listener: (payload: string) => void }>();
   const reconnectListeners = new Set<() => void>();
   let client: pg.Client | undefined;
   let timer: NodeJS.Timeout | undefined;
   let isStopped = false;
 
   function dispatchMessage(message: string): void {
-    for (const { channel, listener } of subscriptions) {
-      if (message.startsWith(`${channel}:`)) listener(message.slice(channel.length + 1));
+    for (const { topic, listener } of subscriptions) {
+      if (message.startsWith(`${topic}:`)) listener(message.slice(topic.length + 1));
     }
   }
 
@@ -99,8 +99,8 @@ export function createPubSub(databaseUrl: string, logger: Logger): PubSub {
   }
 
   return {
-    subscribe(channel, listener) {
-      const subscription = { channel, listener };
+    subscribe(topic, listener) {
+      const subscription = { topic, listener };
       subscriptions.add(subscription);
       return () => subscriptions.delete(subscription);
     },

@@ -1,5 +1,5 @@
 export interface NotificationIntervals {
-  /** How often each process looks for due events and unsent batches. */
+  /** How often each process looks for due events, unsent batches and unsent mail. */
   dispatchMs: number;
   /** How often an event stream gets a comment, which keeps proxies from closing it. */
   heartbeatMs: number;

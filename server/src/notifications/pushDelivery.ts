@@ -1,4 +1,4 @@
-import { splitIntoChunks } from '../collections.js';
+import { chunk } from 'es-toolkit';
 import { publishMessage } from '../db/pubSub.js';
 import type { Queryable } from '../db/pool.js';
 import type { PushMessage } from './schemas.js';
@@ -20,7 +20,7 @@ export interface PushBatch {
 export interface PushDelivery {
   /**
    * `db` is the transaction that marks the batch as sent, so what is done through it happens exactly once.
-   * A rejection or a crash repeats the batch; phones drop a repeated `eventKey`.
+   * A rejection, a crash or 10 s without a query repeats the batch; phones drop a repeated `eventKey`.
    */
   send(batch: PushBatch, db: Queryable): Promise<void>;
 }
@@ -36,8 +36,8 @@ const USER_IDS_PER_SIGNAL = 180;
 /** The first-party delivery: every process writes the message to the recipients' open event streams. */
 export const streamPushDelivery: PushDelivery = {
   async send({ message, userIds }, db) {
-    for (const chunk of splitIntoChunks(userIds, USER_IDS_PER_SIGNAL)) {
-      const signal: NotificationSignal = { eventKey: message.eventKey, userIds: chunk };
+    for (const signalUserIds of chunk(userIds, USER_IDS_PER_SIGNAL)) {
+      const signal: NotificationSignal = { eventKey: message.eventKey, userIds: signalUserIds };
       await publishMessage(db, 'notification', JSON.stringify(signal));
     }
   },

@@ -1,52 +1,47 @@
-import { selectValue, type Queryable } from '../db/pool.js';
+import type { Queryable } from '../db/pool.js';
 import { withTransaction } from '../db/transaction.js';
 import type { Dependencies } from '../dependencies.js';
+import { computeRetryDelayMs } from '../jobs/backoff.js';
+import { addMilliseconds, MINUTE_MS, SECOND_MS } from '../time.js';
+import { listUserDevices } from './devices/queries.js';
 import { findMessage } from './messages.js';
-import type { PushDevice } from './pushDelivery.js';
+
+const PUSH_BACKOFF = { firstDelayMs: SECOND_MS, maxDelayMs: 4 * MINUTE_MS };
 
 interface QueuedBatch {
   id: string;
   eventKey: string;
   userIds: string[];
+  attemptCount: number;
 }
 
-// Lists are selected as JSON, which parses with far less garbage than pg's arrays and rows.
-function lockNextBatch(db: Queryable, now: Date): Promise<QueuedBatch | null> {
-  return selectValue(
-    db,
-    `select json_build_object('id', id::text, 'eventKey', event_key, 'userIds', user_ids)
-       from (select batch.id, event.event_key, batch.user_ids
-               from push_batches batch
-               join notification_events event on event.id = batch.event_id
-              where batch.next_attempt_at <= $1
-              order by event.type <> 'match-start', batch.id
-              limit 1
-                for update of batch skip locked) next_batch`,
+/** Start alerts come first, because they are the ones with a deadline. */
+async function lockNextBatch(db: Queryable, now: Date): Promise<QueuedBatch | undefined> {
+  const { rows } = await db.query<QueuedBatch>(
+    `select batch.id, event.event_key as "eventKey", batch.user_ids as "userIds",
+            batch.attempt_count as "attemptCount"
+       from push_batches batch
+       join notification_events event on event.id = batch.event_id
+      where batch.next_attempt_at <= $1
+      order by event.type = 'match-start' desc, batch.id
+      limit 1
+        for update of batch skip locked`,
     [now],
   );
+  return rows[0];
 }
 
-async function listBatchDevices(db: Queryable, batchId: string): Promise<PushDevice[]> {
-  const devices = await selectValue<PushDevice[]>(
-    db,
-    `select json_agg(device)
-       from (select user_id as "userId", channel_id as "channelId", platform
-               from device_registrations
-              where user_id = any((select user_ids from push_batches where id = $1)::uuid[])) device`,
-    [batchId],
-  );
-  return devices ?? [];
-}
-
-/** The delay doubles from one second to about four minutes. */
-async function postponeBatch(db: Queryable, batchId: string, now: Date): Promise<void> {
+async function postponeBatch(db: Queryable, batch: QueuedBatch, now: Date): Promise<void> {
   await db.query(
     `update push_batches
-        set attempt_count = attempt_count + 1,
-            next_attempt_at = $2::timestamptz + make_interval(secs => 2 ^ least(attempt_count, 8))
+        set attempt_count = attempt_count + 1, next_attempt_at = $2
       where id = $1`,
-    [batchId, now],
+    [batch.id, addMilliseconds(now, computeRetryDelayMs(batch.attemptCount, PUSH_BACKOFF))],
   );
+}
+
+async function deleteBatch(db: Queryable, batchId: string): Promise<void> {
+  await db.query('delete from push_batches where id = $1', [batchId]);
 }
 
 /** Hands one queued batch to the delivery adapter, or drops it if its event is not current. Returns false when idle. */
@@ -57,18 +52,18 @@ export function pushNextBatch({ pool, clock, logger, pushDelivery }: Dependencie
 
     const message = await findMessage(client, batch.eventKey, clock.now());
     if (message) {
-      const devices = await listBatchDevices(client, batch.id);
+      const devices = await listUserDevices(client, batch.userIds);
       await client.query('savepoint before_send');
       try {
         await pushDelivery.send({ message, userIds: batch.userIds, devices }, client);
       } catch (error) {
         logger.error({ err: error, eventKey: batch.eventKey }, 'Push delivery failed');
         await client.query('rollback to savepoint before_send');
-        await postponeBatch(client, batch.id, clock.now());
+        await postponeBatch(client, batch, clock.now());
         return true;
       }
     }
-    await client.query('delete from push_batches where id = $1', [batch.id]);
+    await deleteBatch(client, batch.id);
     return true;
   });
 }

@@ -1,6 +1,5 @@
-import { buildMatchJson } from '../content/contentJson.js';
 import type { Queryable } from '../db/pool.js';
-import { RECIPIENTS_SQL } from './recipients.js';
+import { getNotificationPrefs } from '../follows/preferences/queries.js';
 import type { ScheduledAlert } from './schemas.js';
 
 /** Android keeps at most 50 pending notifications, and iOS 64. */
@@ -12,25 +11,23 @@ export async function listScheduledAlerts(
   userId: string,
   now: Date,
 ): Promise<ScheduledAlert[]> {
-  const { rows } = await db.query<Omit<ScheduledAlert, 'fireAt'> & { fireAt: Date }>({
+  const { enabled, matchStart, matchStartLeadMin } = await getNotificationPrefs(db, userId);
+  if (!enabled || !matchStart) return [];
+
+  const { rows } = await db.query<ScheduledAlert>({
     name: 'list-scheduled-alerts',
-    text: `select event.event_key as "eventKey", alert.fire_at as "fireAt", ${buildMatchJson('upcoming')} as match
-             from matches upcoming,
-                  lateral (select 'match-start' as type, upcoming.id as subject_id,
-                                  'match-start:' || upcoming.id as event_key) event,
-                  lateral (select upcoming.start_time - make_interval(mins => recipient.lead_min) as fire_at
-                             from (${RECIPIENTS_SQL}) recipient
-                            where recipient.user_id = $1
-                            limit 1) alert
-            where upcoming.status = 'scheduled' and upcoming.start_time > $2
-              and alert.fire_at > $2
-              and not exists (select
-                                from notification_deliveries
-                               where user_id = $1
-                                 and event_id = (select id from notification_events where event_key = event.event_key))
-            order by upcoming.start_time, upcoming.id
-            limit ${MAX_SCHEDULED_ALERT_COUNT}`,
-    values: [userId, now],
+    text: `select 'match-start:' || matches.id as "eventKey",
+                  format_timestamp(matches.start_time - $3::interval) as "fireAt",
+                  build_match_json(matches) as match
+             from matches
+             left join notification_events event on event.event_key = 'match-start:' || matches.id
+            where matches.id in (select match_id
+                                   from match_followers
+                                  where user_id = $1 and status = 'scheduled' and start_time > $2::timestamptz + $3::interval)
+              and not exists (select from notification_deliveries where event_id = event.id and user_id = $1)
+            order by matches.start_time, matches.id
+            limit $4`,
+    values: [userId, now, `${matchStartLeadMin} minutes`, MAX_SCHEDULED_ALERT_COUNT],
   });
-  return rows.map(row => ({ ...row, fireAt: row.fireAt.toISOString() }));
+  return rows;
 }

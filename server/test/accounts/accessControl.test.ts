@@ -71,20 +71,20 @@ describe('personal routes', () => {
 
   it('refuse a token that was unused for 90 days', async () => {
     const { app, clock } = await createTestApp();
-    const fan = await signUpClient(app);
+    const user = await signUpClient(app);
 
     clock.advance(90 * DAY_MS);
 
-    expect(await listAcceptingRoutes(app, allRoutes, fan.headers)).toEqual([]);
+    expect(await listAcceptingRoutes(app, allRoutes, user.headers)).toEqual([]);
   });
 
   it('refuse a signed-out token', async () => {
     const { app } = await createTestApp();
-    const fan = await signUpClient(app);
+    const user = await signUpClient(app);
 
-    await fan.post('/auth/logout');
+    await user.post('/auth/logout');
 
-    expect(await listAcceptingRoutes(app, allRoutes, fan.headers)).toEqual([]);
+    expect(await listAcceptingRoutes(app, allRoutes, user.headers)).toEqual([]);
   });
 });
 
@@ -95,10 +95,10 @@ describe('isolation of users', () => {
     const fixture = await createNotificationFixture();
     const other = await signUpClient(fixture.app, 'other@example.com');
     await insertMatch(fixture.pool, { team_a_id: 'wolves' });
-    await fixture.follow('team', 'wolves');
-    await fixture.fan.put('/reminders', { matchId: 'm1' });
+    await fixture.addFavourite('team', 'wolves');
+    await fixture.user.put('/reminders', { matchId: 'm1' });
     await fixture.changeMatch({ status: 'completed', ended_at: getTimeAfter(0) });
-    await fixture.dispatch();
+    await fixture.dispatchEvents();
     return { ...fixture, other };
   }
 
@@ -109,33 +109,33 @@ describe('isolation of users', () => {
   }
 
   it.each(LISTS)('shows the items of %s to their owner only', async url => {
-    const { fan, other } = await createTwoUsers();
+    const { user, other } = await createTwoUsers();
 
-    expect(await fan.listItems(url)).toHaveLength(1);
-    expect(await other.listItems(`${url}?userId=${fan.userId}`)).toEqual([]);
+    expect(await user.listItems(url)).toHaveLength(1);
+    expect(await other.listItems(`${url}?userId=${user.userId}`)).toEqual([]);
   });
 
   it("changes nothing of another user's, whatever id the request names", async () => {
-    const { pool, fan, other } = await createTwoUsers();
-    const { userId } = fan;
-    const recordsBefore = await readRecords(fan);
+    const { pool, user, other } = await createTwoUsers();
+    const { userId } = user;
+    const recordsBefore = await readRecords(user);
 
     await other.put('/favourites', { userId, kind: 'team', targetId: 'tigers' });
     await other.delete('/favourites', { userId, kind: 'team', targetId: 'wolves' });
     await other.delete('/reminders', { userId, matchId: 'm1' });
     await other.put('/notification-prefs', { userId, enabled: false });
-    await other.delete('/devices', { userId, channelId: 'fan-phone' });
+    await other.delete('/devices', { userId, channelId: 'user-phone' });
     await other.delete('/account', { userId });
 
-    expect(await readRecords(fan)).toEqual(recordsBefore);
+    expect(await readRecords(user)).toEqual(recordsBefore);
     expect(await countRows(pool, 'device_registrations')).toBe(1);
   });
 
   it('shows the same favourites after a reinstall and sign-in', async () => {
-    const { app, fan } = await createTwoUsers();
+    const { app, user } = await createTwoUsers();
 
     const newPhone = await logInClient(app);
 
-    expect(await newPhone.listItems('/favourites')).toEqual(await fan.listItems('/favourites'));
+    expect(await newPhone.listItems('/favourites')).toEqual(await user.listItems('/favourites'));
   });
 });

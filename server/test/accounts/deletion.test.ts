@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { fanOutNext } from '../../src/notifications/fanOut.js';
+import { listOpenEvents } from '../../src/notifications/fanOutQueries.js';
 import { insertDeliveries, tryLockFanOut } from '../../src/notifications/deliveries.js';
 import { selectValues } from '../../src/db/pool.js';
 import { EMAIL, logInClient, postLogin, postSignUp, signUpClient } from '../support/accounts.js';
@@ -8,14 +9,14 @@ import { createNotificationFixture, getTimeAfter } from '../support/notification
 
 const RESULT = { status: 'completed', ended_at: getTimeAfter(0) };
 
-/** The fan has a row in every personal table, an unsent push and an unsent mail. */
+/** The user has a row in every personal table, an unsent push and an unsent mail. */
 async function createActiveAccount() {
   const fixture = await createNotificationFixture();
-  const { app, fan, dependencies } = fixture;
-  await fixture.follow('team', 'wolves');
-  await fan.delete('/favourites', { kind: 'team', targetId: 'ravens' });
-  await fan.put('/reminders', { matchId: 'm1' });
-  await fan.put('/notification-prefs', { news: false });
+  const { app, user, dependencies } = fixture;
+  await fixture.addFavourite('team', 'wolves');
+  await user.delete('/favourites', { kind: 'team', targetId: 'ravens' });
+  await user.put('/reminders', { matchId: 'm1' });
+  await user.put('/notification-prefs', { news: false });
   await app.inject({ method: 'POST', url: '/auth/magic', body: { email: EMAIL } });
   await fixture.changeMatch(RESULT);
   await fanOutNext(dependencies);
@@ -24,55 +25,58 @@ async function createActiveAccount() {
 
 describe('DELETE /account', () => {
   it('is tested with a row in every table that has a user column', async () => {
-    const { pool, fan } = await createActiveAccount();
+    const { pool, user } = await createActiveAccount();
 
     const personalTables = await selectValues(
       pool,
-      "select table_name::text from information_schema.columns where column_name in ('user_id', 'user_ids')",
+      `select table_name::text
+         from information_schema.columns
+         join information_schema.tables using (table_schema, table_name)
+        where table_type = 'BASE TABLE' and column_name in ('user_id', 'user_ids')`,
     );
 
-    expect(await listTablesContaining(pool, fan.userId)).toEqual(expect.arrayContaining(personalTables));
+    expect(await listTablesContaining(pool, user.userId)).toEqual(expect.arrayContaining(personalTables));
     expect(await countRows(pool, 'magic_links where not is_sent')).toBe(1);
   });
 
   it('leaves the id and the email in no table, queued jobs included', async () => {
-    const { pool, fan } = await createActiveAccount();
+    const { pool, user } = await createActiveAccount();
 
-    const response = await fan.delete('/account');
+    const response = await user.delete('/account');
 
     expect(response.statusCode).toBe(204);
-    expect(await listTablesContaining(pool, fan.userId)).toEqual([]);
+    expect(await listTablesContaining(pool, user.userId)).toEqual([]);
     expect(await listTablesContaining(pool, EMAIL)).toEqual([]);
   });
 
   it('sends no push that was still queued', async () => {
-    const { fan, dispatch } = await createActiveAccount();
+    const { user, dispatchEvents } = await createActiveAccount();
 
-    await fan.delete('/account');
+    await user.delete('/account');
 
-    expect(await dispatch()).toEqual([]);
+    expect(await dispatchEvents()).toEqual([]);
   });
 
   it('ends every session', async () => {
-    const { app, fan } = await createActiveAccount();
+    const { app, user } = await createActiveAccount();
     const tablet = await logInClient(app);
 
-    await fan.delete('/account');
+    await user.delete('/account');
 
     expect((await tablet.get('/account')).statusCode).toBe(401);
   });
 
   it('makes a login fail as for an unknown account', async () => {
-    const { app, fan } = await createActiveAccount();
+    const { app, user } = await createActiveAccount();
 
-    await fan.delete('/account');
+    await user.delete('/account');
 
     expect((await postLogin(app)).json().code).toBe('invalid_credentials');
   });
 
   it('releases the address for a new, empty account', async () => {
-    const { app, fan } = await createActiveAccount();
-    await fan.delete('/account');
+    const { app, user } = await createActiveAccount();
+    await user.delete('/account');
 
     await postSignUp(app);
 
@@ -80,30 +84,31 @@ describe('DELETE /account', () => {
   });
 
   it('keeps the queued push of another user', async () => {
-    const { app, fan, dependencies, follow, changeMatch, dispatch } = await createNotificationFixture();
+    const { app, user, dependencies, addFavourite, changeMatch, dispatchEvents } =
+      await createNotificationFixture();
     const other = await signUpClient(app, 'other@example.com');
     await other.put('/favourites', { kind: 'team', targetId: 'wolves' });
-    await follow('team', 'wolves');
+    await addFavourite('team', 'wolves');
     await changeMatch(RESULT);
     await fanOutNext(dependencies);
 
     await other.delete('/account');
 
-    expect(await dispatch()).toEqual(['match-result:m1']);
-    expect(await fan.listItems('/notifications')).toHaveLength(1);
+    expect(await dispatchEvents()).toEqual(['match-result:m1']);
+    expect(await user.listItems('/notifications')).toHaveLength(1);
   });
 
   it('also removes the deliveries of a fan-out that is in progress', async () => {
-    const { pool, clock, fan, follow, changeMatch } = await createNotificationFixture();
-    await follow('team', 'wolves');
+    const { pool, clock, user, addFavourite, changeMatch } = await createNotificationFixture();
+    await addFavourite('team', 'wolves');
     await changeMatch(RESULT);
-    const [eventId] = await selectValues<string>(pool, 'select id from notification_events');
+    const [event] = await listOpenEvents(pool, clock.now());
     const fanOutClient = await pool.connect();
     await fanOutClient.query('begin');
     await tryLockFanOut(fanOutClient);
-    await insertDeliveries(fanOutClient, eventId, clock.now());
+    await insertDeliveries(fanOutClient, event, clock.now());
 
-    const deletion = fan.delete('/account').then(response => response.statusCode);
+    const deletion = user.delete('/account').then(response => response.statusCode);
     await expect
       .poll(() =>
         countRows(pool, "pg_stat_activity where datname = current_database() and wait_event = 'advisory'"),
@@ -113,6 +118,6 @@ describe('DELETE /account', () => {
     fanOutClient.release();
 
     expect(await deletion).toBe(204);
-    expect(await listTablesContaining(pool, fan.userId)).toEqual([]);
+    expect(await listTablesContaining(pool, user.userId)).toEqual([]);
   });
 });

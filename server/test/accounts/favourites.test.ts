@@ -5,8 +5,8 @@ import { insertMatch, insertTeam } from '../support/rows.js';
 
 const WOLVES = { kind: 'team', targetId: 'wolves' };
 
-function starTeam(fan: Client, index: number) {
-  return fan.put('/favourites', { kind: 'team', targetId: `team-${index}` });
+function starTeam(user: Client, index: number) {
+  return user.put('/favourites', { kind: 'team', targetId: `team-${index}` });
 }
 
 async function createFixtureWithTeams() {
@@ -19,7 +19,7 @@ async function createFixtureWithTeams() {
 
 async function createFixtureAtCap() {
   const fixture = await createFixtureWithTeams();
-  await countStatuses(50, index => starTeam(fixture.fan, index));
+  await countStatuses(50, index => starTeam(fixture.user, index));
   return fixture;
 }
 
@@ -30,22 +30,22 @@ describe('/favourites', () => {
     ['league', 'lck', { league: { code: 'LCK' } }],
     ['player', 'fenrir', { player: { handle: 'Fenrir', team: { code: 'WLF' } } }],
   ])('returns and lists the %s "%s" with its record', async (kind, targetId, record) => {
-    const { fan, follow } = await createNotificationFixture();
+    const { user, addFavourite } = await createNotificationFixture();
 
-    const { favourite } = (await follow(kind, targetId)).json();
+    const { favourite } = (await addFavourite(kind, targetId)).json();
 
     expect(favourite).toMatchObject({
-      userId: fan.userId,
+      userId: user.userId,
       kind,
       targetId,
       createdAt: getTimeAfter(0),
       ...record,
     });
-    expect(await fan.listItems('/favourites')).toEqual([favourite]);
+    expect(await user.listItems('/favourites')).toEqual([favourite]);
   });
 
   it('prefers a live match to an overdue one as the next match', async () => {
-    const { pool, follow } = await createNotificationFixture();
+    const { pool, addFavourite } = await createNotificationFixture();
     await insertMatch(pool, { team_a_id: 'wolves', start_time: getTimeAfter(-120) });
     await insertMatch(pool, {
       id: 'live',
@@ -54,29 +54,29 @@ describe('/favourites', () => {
       start_time: getTimeAfter(-10),
     });
 
-    expect((await follow('team', 'wolves')).json().favourite.nextMatch.id).toBe('live');
+    expect((await addFavourite('team', 'wolves')).json().favourite.nextMatch.id).toBe('live');
   });
 
   it("accepts a league's code for its id", async () => {
-    const { follow } = await createNotificationFixture();
+    const { addFavourite } = await createNotificationFixture();
 
-    expect((await follow('league', 'LEC')).json().favourite.targetId).toBe('lec');
+    expect((await addFavourite('league', 'LEC')).json().favourite.targetId).toBe('lec');
   });
 
   it('removes a favourite', async () => {
-    const { fan } = await createNotificationFixture();
-    await fan.put('/favourites', WOLVES);
+    const { user } = await createNotificationFixture();
+    await user.put('/favourites', WOLVES);
 
-    const response = await fan.delete('/favourites', WOLVES);
+    const response = await user.delete('/favourites', WOLVES);
 
     expect(response.json()).toEqual({ favourite: null });
-    expect(await fan.listItems('/favourites')).toEqual([]);
+    expect(await user.listItems('/favourites')).toEqual([]);
   });
 
   it.each(['team', 'league', 'player'])('answers 404 for an unknown %s', async kind => {
-    const { follow } = await createNotificationFixture();
+    const { addFavourite } = await createNotificationFixture();
 
-    const response = await follow(kind, 'unknown');
+    const response = await addFavourite(kind, 'unknown');
 
     expect([response.statusCode, response.json().message]).toEqual([404, `No ${kind} with id "unknown"`]);
   });
@@ -84,32 +84,32 @@ describe('/favourites', () => {
 
 describe('the cap of 50 per kind', () => {
   it('leaves exactly 50 of 52 concurrent stars', async () => {
-    const { fan } = await createFixtureWithTeams();
+    const { user } = await createFixtureWithTeams();
 
-    const counts = await countStatuses(52, index => starTeam(fan, index));
+    const counts = await countStatuses(52, index => starTeam(user, index));
 
     expect(counts).toEqual({ 200: 50, 409: 2 });
-    expect(await fan.listItems('/favourites')).toHaveLength(50);
+    expect(await user.listItems('/favourites')).toHaveLength(50);
   });
 
   it('accepts an existing favourite at the cap', async () => {
-    const { fan } = await createFixtureAtCap();
+    const { user } = await createFixtureAtCap();
 
-    expect((await starTeam(fan, 0)).statusCode).toBe(200);
+    expect((await starTeam(user, 0)).statusCode).toBe(200);
   });
 
   it('accepts another kind at the cap', async () => {
-    const { follow } = await createFixtureAtCap();
+    const { addFavourite } = await createFixtureAtCap();
 
-    expect((await follow('player', 'fenrir')).statusCode).toBe(200);
+    expect((await addFavourite('player', 'fenrir')).statusCode).toBe(200);
   });
 
   it('accepts a refused star after a removal', async () => {
-    const { fan } = await createFixtureAtCap();
-    expect((await starTeam(fan, 50)).json().code).toBe('favourite_limit');
+    const { user } = await createFixtureAtCap();
+    expect((await starTeam(user, 50)).json().code).toBe('favourite_limit');
 
-    await fan.delete('/favourites', { kind: 'team', targetId: 'team-0' });
+    await user.delete('/favourites', { kind: 'team', targetId: 'team-0' });
 
-    expect((await starTeam(fan, 50)).statusCode).toBe(200);
+    expect((await starTeam(user, 50)).statusCode).toBe(200);
   });
 });

@@ -48,14 +48,14 @@ function listLastStarredIds(taps: Tap[]) {
 
 describe('the latest change wins', () => {
   it('across two devices, with offline delays, retries and reordering', async () => {
-    const { app, pool, clock, fan } = await createNotificationFixture();
-    const devices = [fan, await logInClient(app)];
+    const { app, pool, clock, user } = await createNotificationFixture();
+    const devices = [user, await logInClient(app)];
 
     const property = fc.asyncProperty(fc.array(tapArbitrary, { minLength: 2, maxLength: 10 }), async taps => {
       await pool.query('delete from favourites; delete from follow_changes');
       await replayTaps(devices, taps, clock);
 
-      const favourites = await fan.listItems('/favourites');
+      const favourites = await user.listItems('/favourites');
       expect(favourites.map(favourite => favourite.targetId).sort()).toEqual(listLastStarredIds(taps).sort());
     });
 
@@ -63,20 +63,20 @@ describe('the latest change wins', () => {
   });
 
   it('answers an outdated removal with the favourite that stays', async () => {
-    const { fan } = await createNotificationFixture();
-    await fan.put('/favourites', { ...WOLVES, changedAt: getTimeAfter(-1) });
+    const { user } = await createNotificationFixture();
+    await user.put('/favourites', { ...WOLVES, changedAt: getTimeAfter(-1) });
 
-    const response = await fan.delete('/favourites', { ...WOLVES, changedAt: getTimeAfter(-2) });
+    const response = await user.delete('/favourites', { ...WOLVES, changedAt: getTimeAfter(-2) });
 
     expect(response.json().favourite).toMatchObject(WOLVES);
   });
 
   it('does not let a future changedAt override later changes', async () => {
-    const { fan, clock } = await createNotificationFixture();
-    await fan.put('/favourites', { ...WOLVES, changedAt: '2099-01-01T00:00:00Z' });
+    const { user, clock } = await createNotificationFixture();
+    await user.put('/favourites', { ...WOLVES, changedAt: '2099-01-01T00:00:00Z' });
     clock.set(getTimeAfter(1));
 
-    const response = await fan.delete('/favourites', { ...WOLVES, changedAt: getTimeAfter(1) });
+    const response = await user.delete('/favourites', { ...WOLVES, changedAt: getTimeAfter(1) });
 
     expect(response.json()).toEqual({ favourite: null });
   });

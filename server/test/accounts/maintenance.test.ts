@@ -13,10 +13,11 @@ describe('runMaintenance', () => {
     ['sessions', 90 * DAY_MS],
     ['device_registrations', 90 * DAY_MS],
   ])('deletes %s after %i ms and not before', async (table, lifetimeMs) => {
-    const { pool, clock, dependencies, follow, changeMatch, dispatch } = await createNotificationFixture();
-    await follow('team', 'wolves');
+    const { pool, clock, dependencies, addFavourite, changeMatch, dispatchEvents } =
+      await createNotificationFixture();
+    await addFavourite('team', 'wolves');
     await changeMatch({ status: 'completed', ended_at: getTimeAfter(0) });
-    await dispatch();
+    await dispatchEvents();
 
     clock.advance(lifetimeMs - 1);
     await runMaintenance(dependencies);

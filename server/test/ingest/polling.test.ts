@@ -96,20 +96,24 @@ describe('with two server processes', () => {
     });
   }
 
-  it('polls from one, and from the other once the first is killed', { timeout: 120_000 }, async () => {
-    const feed = await createFeedContext();
-    const listTokens = () => [...new Set(feed.provider.requests.map(request => request.authorization))];
-    feed.provider.matches = [buildCurrentMatch('not_started')];
-    const firstServer = await startServer(feed, 'first');
-    await expect.poll(() => listStatuses(feed)).toEqual(['scheduled']);
-    await startServer(feed, 'second');
-    await expect.poll(() => countLockConnections(feed)).toBe(2);
-    expect(listTokens()).toEqual(['Bearer first']);
+  it.each(['SIGKILL', 'SIGSTOP'] as const)(
+    'polls from one, and from the other once the first gets %s',
+    { timeout: 120_000 },
+    async signal => {
+      const feed = await createFeedContext();
+      const listTokens = () => [...new Set(feed.provider.requests.map(request => request.authorization))];
+      feed.provider.matches = [buildCurrentMatch('not_started')];
+      const firstServer = await startServer(feed, 'first');
+      await expect.poll(() => listStatuses(feed)).toEqual(['scheduled']);
+      await startServer(feed, 'second');
+      await expect.poll(() => countLockConnections(feed)).toBe(2);
+      expect(listTokens()).toEqual(['Bearer first']);
 
-    await firstServer.stop('SIGKILL');
-    feed.provider.matches = [buildCurrentMatch('running')];
+      firstServer.child.kill(signal);
+      feed.provider.matches = [buildCurrentMatch('running')];
 
-    await expect.poll(() => listStatuses(feed)).toEqual(['live']);
-    expect(listTokens()).toEqual(['Bearer first', 'Bearer second']);
-  });
+      await expect.poll(() => listStatuses(feed)).toEqual(['live']);
+      expect(listTokens()).toEqual(['Bearer first', 'Bearer second']);
+    },
+  );
 });

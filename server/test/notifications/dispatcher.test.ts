@@ -54,36 +54,38 @@ describe('the dispatcher', () => {
     expect(await waitForNotifiedIds()).toEqual(followerIds);
   });
 
-  it.each([
-    [
-      'halfway through inserting deliveries',
-      `insert into notification_deliveries
-       select event.id, (select id from users order by id offset 1250 limit 1), now()
-         from notification_events event`,
-      'with event as materialized%',
-    ],
-    [
-      'between sending a batch and recording it',
-      `create function wait_for_test() returns trigger language plpgsql
-           as 'begin perform pg_advisory_xact_lock(1); return old; end';
-       create trigger wait_for_test before delete on push_batches execute function wait_for_test();
-       commit; begin; select pg_advisory_xact_lock(1)`,
-      'delete from push_batches%',
-    ],
-  ])('notifies each follower once when a server is killed %s', async (_case, blocker, blockedQuery) => {
-    const { pool, databaseUrl, followerIds, waitForNotifiedIds } = await createPendingResult();
-    const releaseLocks = await holdLocks(databaseUrl, blocker);
-    const killedServer = await startTestServer({ DATABASE_URL: databaseUrl });
-    const blockedBackends = `pg_stat_activity where datname = current_database()
-                             and wait_event_type = 'Lock' and query like '${blockedQuery}'`;
-    await expect.poll(() => countRows(pool, blockedBackends)).toBe(1);
+  describe.each(['SIGKILL', 'SIGSTOP'] as const)('when a server gets %s', signal => {
+    it.each([
+      [
+        'halfway through inserting deliveries',
+        `insert into notification_deliveries
+         select event.id, (select id from users order by id offset 1250 limit 1), now()
+           from notification_events event`,
+        'with inserted as%',
+      ],
+      [
+        'between sending a batch and recording it',
+        `create function wait_for_test() returns trigger language plpgsql
+             as 'begin perform pg_advisory_xact_lock(1); return old; end';
+         create trigger wait_for_test before delete on push_batches execute function wait_for_test();
+         commit; begin; select pg_advisory_xact_lock(1)`,
+        'delete from push_batches%',
+      ],
+    ])('%s, another notifies each follower once', async (_case, blocker, blockedQuery) => {
+      const { pool, databaseUrl, followerIds, waitForNotifiedIds } = await createPendingResult();
+      const releaseLocks = await holdLocks(databaseUrl, blocker);
+      const interruptedServer = await startTestServer({ DATABASE_URL: databaseUrl });
+      const blockedBackends = `pg_stat_activity where datname = current_database()
+                               and wait_event_type = 'Lock' and query like '${blockedQuery}'`;
+      await expect.poll(() => countRows(pool, blockedBackends)).toBe(1);
 
-    await killedServer.stop('SIGKILL');
-    await releaseLocks();
-    await startTestServer({ DATABASE_URL: databaseUrl });
+      interruptedServer.child.kill(signal);
+      await releaseLocks();
+      await startTestServer({ DATABASE_URL: databaseUrl });
 
-    expect(await waitForNotifiedIds()).toEqual(followerIds);
-    expect(await countRows(pool, 'notification_deliveries')).toBe(FOLLOWER_COUNT);
+      expect(await waitForNotifiedIds()).toEqual(followerIds);
+      expect(await countRows(pool, 'notification_deliveries')).toBe(FOLLOWER_COUNT);
+    });
   });
 
   it('sends the other batches when the adapter rejects one, and that one later', async () => {

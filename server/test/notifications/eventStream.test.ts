@@ -38,31 +38,32 @@ describe('GET /events', () => {
   });
 
   it('sends a match change to guests and users', async () => {
-    const { app, address, fan, changeMatch, publishMatch } = await startTwoServers();
+    const { app, address, user, changeMatch, publishMatch } = await startTwoServers();
     const guestStream = await openEventStream(address);
-    const fanStream = await openEventStream(address, fan.headers);
+    const userStream = await openEventStream(address, user.headers);
 
     await changeMatch({ status: 'live', score_a: 1 });
     await publishMatch();
 
     const { items } = (await app.inject('/matches')).json();
     expect(await guestStream.waitForEvents('match')).toEqual(items);
-    expect(await fanStream.waitForEvents('match')).toMatchObject([{ id: 'm1', scoreA: 1 }]);
+    expect(await userStream.waitForEvents('match')).toMatchObject([{ id: 'm1', scoreA: 1 }]);
   });
 
   it("sends a notification to its recipient's stream only", async () => {
-    const { app, address, fan, dependencies, follow, changeMatch, publishMatch } = await startTwoServers();
-    const fanStream = await openEventStream(address, fan.headers);
+    const { app, address, user, dependencies, addFavourite, changeMatch, publishMatch } =
+      await startTwoServers();
+    const userStream = await openEventStream(address, user.headers);
     const otherStream = await openEventStream(
       address,
       (await signUpClient(app, 'other@example.com')).headers,
     );
     onTestFinished(startWorker(dependencies).stop);
-    await follow('team', 'wolves');
+    await addFavourite('team', 'wolves');
 
     await changeMatch({ start_time: getTimeAfter(15) });
 
-    expect(await fanStream.waitForEvents('notification')).toEqual(await fan.listItems('/notifications'));
+    expect(await userStream.waitForEvents('notification')).toEqual(await user.listItems('/notifications'));
     await publishMatch();
     await otherStream.waitForEvents('match');
     expect(otherStream.listEvents('notification')).toEqual([]);
@@ -94,11 +95,11 @@ describe('GET /events', () => {
 
 describe('an event stream closes', () => {
   it('when its session ends, and leaves other sessions open', async () => {
-    const { app, address, fan, publishMatch } = await startTwoServers();
-    const phoneStream = await openEventStream(address, fan.headers);
+    const { app, address, user, publishMatch } = await startTwoServers();
+    const phoneStream = await openEventStream(address, user.headers);
     const tabletStream = await openEventStream(address, (await logInClient(app)).headers);
 
-    await fan.post('/auth/logout');
+    await user.post('/auth/logout');
 
     await expect.poll(() => phoneStream.response.closed).toBe(true);
     await publishMatch();
@@ -106,10 +107,10 @@ describe('an event stream closes', () => {
   });
 
   it('when its account is deleted', async () => {
-    const { address, fan } = await startTwoServers();
-    const stream = await openEventStream(address, fan.headers);
+    const { address, user } = await startTwoServers();
+    const stream = await openEventStream(address, user.headers);
 
-    await fan.delete('/account');
+    await user.delete('/account');
 
     await expect.poll(() => stream.response.closed).toBe(true);
   });

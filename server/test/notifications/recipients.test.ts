@@ -77,8 +77,8 @@ function mapMatchFollows(toggle: string) {
   return { teamA: toggle, teamB: toggle, league: toggle, player: toggle, reminder: toggle };
 }
 
-async function followEverything({ fan }: NotificationFixture) {
-  for (const [url, body] of Object.values(FOLLOWS)) await fan.put(url, body);
+async function followEverything({ user }: NotificationFixture) {
+  for (const [url, body] of Object.values(FOLLOWS)) await user.put(url, body);
 }
 
 describe('recipients', () => {
@@ -97,7 +97,7 @@ describe('recipients', () => {
     await insertFollowerMatrix(fixture);
 
     await EVENTS[eventName](fixture);
-    await fixture.dispatch();
+    await fixture.dispatchEvents();
 
     const channelIds = fixture.batches.flatMap(batch => batch.devices.map(device => device.channelId));
     expect(channelIds.sort()).toEqual(listExpectedChannels(toggleByFollow).sort());
@@ -116,13 +116,13 @@ describe('recipients', () => {
 
     await EVENTS[eventName](fixture);
 
-    expect(await fixture.dispatch()).toEqual([eventKey]);
-    expect(await fixture.fan.listItems('/notifications')).toMatchObject([{ eventKey, ...message }]);
+    expect(await fixture.dispatchEvents()).toEqual([eventKey]);
+    expect(await fixture.user.listItems('/notifications')).toMatchObject([{ eventKey, ...message }]);
   });
 
   it('include the followers of a team that plays at an international event', async () => {
-    const { pool, follow, dispatch } = await createNotificationFixture();
-    await follow('team', 'tigers');
+    const { pool, addFavourite, dispatchEvents } = await createNotificationFixture();
+    await addFavourite('team', 'tigers');
 
     await insertMatch(pool, {
       id: 'msi',
@@ -131,21 +131,21 @@ describe('recipients', () => {
       start_time: getTimeAfter(15),
     });
 
-    expect(await dispatch()).toEqual(['match-start:msi']);
+    expect(await dispatchEvents()).toEqual(['match-start:msi']);
   });
 
   it('are reached on each registered device', async () => {
     const fixture = await createNotificationFixture();
     const tablet = await logInClient(fixture.app);
-    await tablet.put('/devices', { channelId: 'fan-tablet', platform: 'android' });
-    await fixture.follow('team', 'wolves');
+    await tablet.put('/devices', { channelId: 'user-tablet', platform: 'android' });
+    await fixture.addFavourite('team', 'wolves');
 
     await EVENTS.result(fixture);
-    await fixture.dispatch();
+    await fixture.dispatchEvents();
 
     expect(fixture.batches[0].devices.map(device => device.channelId).sort()).toEqual([
-      'fan-phone',
-      'fan-tablet',
+      'user-phone',
+      'user-tablet',
     ]);
   });
 });

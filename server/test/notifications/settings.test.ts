@@ -2,19 +2,19 @@ import { describe, expect, it } from 'vitest';
 import { signUpClient } from '../support/accounts.js';
 import { createTestApp } from '../support/testApp.js';
 
-async function createFan() {
+async function createUser() {
   const context = await createTestApp();
   const listDevices = async () =>
     (await context.pool.query('select user_id, channel_id from device_registrations')).rows;
-  return { ...context, fan: await signUpClient(context.app), listDevices };
+  return { ...context, user: await signUpClient(context.app), listDevices };
 }
 
 describe('/notification-prefs', () => {
   it('defaults to everything on with a lead time of 15', async () => {
-    const { fan } = await createFan();
+    const { user } = await createUser();
 
-    expect((await fan.get('/notification-prefs')).json()).toEqual({
-      userId: fan.userId,
+    expect((await user.get('/notification-prefs')).json()).toEqual({
+      userId: user.userId,
       enabled: true,
       matchStart: true,
       matchStartLeadMin: 15,
@@ -26,21 +26,21 @@ describe('/notification-prefs', () => {
   });
 
   it('keeps concurrent changes to different fields', async () => {
-    const { fan } = await createFan();
+    const { user } = await createUser();
 
     await Promise.all([
-      fan.put('/notification-prefs', { results: false }),
-      fan.put('/notification-prefs', { matchStartLeadMin: 0 }),
+      user.put('/notification-prefs', { results: false }),
+      user.put('/notification-prefs', { matchStartLeadMin: 0 }),
     ]);
 
-    const prefs = (await fan.get('/notification-prefs')).json();
+    const prefs = (await user.get('/notification-prefs')).json();
     expect(prefs).toMatchObject({ results: false, matchStartLeadMin: 0, news: true });
   });
 
   it('refuses another lead time', async () => {
-    const { fan } = await createFan();
+    const { user } = await createUser();
 
-    const response = await fan.put('/notification-prefs', { matchStartLeadMin: 30 });
+    const response = await user.put('/notification-prefs', { matchStartLeadMin: 30 });
 
     expect(response.json().message).toBe('Invalid matchStartLeadMin: expected 0, 15 or 60');
   });
@@ -50,18 +50,18 @@ describe('/devices', () => {
   const DEVICE = { channelId: 'channel-1', platform: 'ios' };
 
   it('keeps one registration per session', async () => {
-    const { fan, listDevices } = await createFan();
-    await fan.put('/devices', DEVICE);
+    const { user, listDevices } = await createUser();
+    await user.put('/devices', DEVICE);
 
-    await fan.put('/devices', { ...DEVICE, channelId: 'channel-2' });
+    await user.put('/devices', { ...DEVICE, channelId: 'channel-2' });
 
-    expect(await listDevices()).toEqual([{ user_id: fan.userId, channel_id: 'channel-2' }]);
+    expect(await listDevices()).toEqual([{ user_id: user.userId, channel_id: 'channel-2' }]);
   });
 
   it('moves a channel to the user who registers it last', async () => {
-    const { app, fan, listDevices } = await createFan();
+    const { app, user, listDevices } = await createUser();
     const other = await signUpClient(app, 'other@example.com');
-    await fan.put('/devices', DEVICE);
+    await user.put('/devices', DEVICE);
 
     await other.put('/devices', DEVICE);
 
@@ -72,10 +72,10 @@ describe('/devices', () => {
     ['DELETE', '/devices'],
     ['POST', '/auth/logout'],
   ] as const)('loses the registration on %s %s', async (method, url) => {
-    const { fan, listDevices } = await createFan();
-    await fan.put('/devices', DEVICE);
+    const { user, listDevices } = await createUser();
+    await user.put('/devices', DEVICE);
 
-    await fan.send({ method, url });
+    await user.send({ method, url });
 
     expect(await listDevices()).toEqual([]);
   });

@@ -1,4 +1,4 @@
-import { selectValues, type Queryable } from '../../src/db/pool.js';
+import type { Queryable } from '../../src/db/pool.js';
 import type { Dependencies } from '../../src/dependencies.js';
 import { recordMatchEvents } from '../../src/notifications/events.js';
 import { fanOutNext } from '../../src/notifications/fanOut.js';
@@ -20,9 +20,8 @@ export async function runDispatcher(dependencies: Dependencies) {
 }
 
 /** Inserts users who follow the team, and returns their ids. */
-export function insertFollowers(db: Queryable, teamId: string, count: number) {
-  return selectValues<string>(
-    db,
+export async function insertFollowers(db: Queryable, teamId: string, count: number) {
+  const { rows } = await db.query(
     `with follower as (
        insert into users (email)
        select gen_random_uuid() || '@example.com' from generate_series(1, $2)
@@ -33,6 +32,7 @@ export function insertFollowers(db: Queryable, teamId: string, count: number) {
      returning user_id`,
     [teamId, count],
   );
+  return rows.map(row => row.user_id);
 }
 
 /** Updates a match and records its events, as the ingest does. */
@@ -52,7 +52,7 @@ async function updateMatch(db: Queryable, id: string, columns: object, now: Date
 
 /**
  * The LEC match "m1" of "wolves" (with the player "fenrir") against "ravens" starts in two hours.
- * The LCK team "tigers" (with "stripe") is not involved. `fan` has a device and follows nothing.
+ * The LCK team "tigers" (with "stripe") is not involved. `user` has a device and follows nothing.
  */
 export async function createNotificationFixture() {
   const batches: PushBatch[] = [];
@@ -75,21 +75,21 @@ export async function createNotificationFixture() {
     team_b_id: 'ravens',
     start_time: getTimeAfter(120),
   });
-  const fan = await signUpClient(app);
-  await fan.put('/devices', { channelId: 'fan-phone', platform: 'ios' });
+  const user = await signUpClient(app);
+  await user.put('/devices', { channelId: 'user-phone', platform: 'ios' });
 
   return {
     ...context,
-    fan,
+    user,
     batches,
-    follow: (kind: string, targetId: string) => fan.put('/favourites', { kind, targetId }),
+    addFavourite: (kind: string, targetId: string) => user.put('/favourites', { kind, targetId }),
     changeMatch: (columns: object) => updateMatch(pool, 'm1', columns, clock.now()),
-    /** Runs the dispatcher, optionally `minutes` after TEST_NOW, and lists every key pushed to the fan so far. */
-    async dispatch(minutes?: number) {
+    /** Runs the dispatcher, optionally `minutes` after TEST_NOW, and lists every key pushed to the user so far. */
+    async dispatchEvents(minutes?: number) {
       if (minutes !== undefined) clock.set(getTimeAfter(minutes));
       await runDispatcher(dependencies);
       return batches.flatMap(({ message, devices }) =>
-        devices.filter(device => device.channelId === 'fan-phone').map(() => message.eventKey),
+        devices.filter(device => device.channelId === 'user-phone').map(() => message.eventKey),
       );
     },
   };

@@ -1,5 +1,6 @@
 import type { UserSession } from '../../accounts/sessions.js';
 import type { Queryable } from '../../db/pool.js';
+import type { PushDevice } from '../pushDelivery.js';
 import type { Device } from './schemas.js';
 
 /** Takes the channel over from whichever session held it. */
@@ -16,6 +17,16 @@ export async function upsertDevice(
         set (session_id, user_id, platform, updated_at) = ($2, $3, $4, $5)`,
     [device.channelId, session.sessionId, session.userId, device.platform, now],
   );
+}
+
+export async function listUserDevices(db: Queryable, userIds: string[]): Promise<PushDevice[]> {
+  const { rows } = await db.query<PushDevice>(
+    `select user_id as "userId", channel_id as "channelId", platform
+       from device_registrations
+      where user_id = any($1)`,
+    [userIds],
+  );
+  return rows;
 }
 
 export async function deleteSessionDevice(db: Queryable, sessionId: string): Promise<void> {

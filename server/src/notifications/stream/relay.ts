@@ -26,12 +26,12 @@ export function startRelay(dependencies: Dependencies, streams: StreamRegistry):
     if (message) writeToStreams(recipients, formatEvent('notification', message));
   }
 
-  /** Each channel has its own queue: scores stay in order, and never wait behind a fan-out. */
-  function subscribeInOrder(channel: Topic, relay: (payload: string) => Promise<void>): () => void {
+  /** Each topic has its own queue: scores stay in order, and never wait behind a fan-out. */
+  function subscribeInOrder(topic: Topic, relayPayload: (payload: string) => Promise<void>): () => void {
     const enqueue = pLimit(1);
-    return pubSub.subscribe(channel, payload => {
-      enqueue(relay, payload).catch((error: unknown) => {
-        logger.error({ err: error, channel }, 'Relay failed; closing the event streams');
+    return pubSub.subscribe(topic, payload => {
+      enqueue(relayPayload, payload).catch((error: unknown) => {
+        logger.error({ err: error, topic }, 'Relay failed; closing the event streams');
         closeStreams(streams.all);
       });
     });
