@@ -8,16 +8,14 @@ export interface ImageSource {
   attemptCount: number;
 }
 
-const REFERENCED_SOURCES = `
-  select logo_source_url as source_url, 'logo' as kind from leagues
-  union select logo_source_url, 'logo' from teams
-  union select photo_source_url, 'photo' from players
-  union select image_source_url, 'news' from news`;
-
 /** Adds the URLs that records have started to reference, and removes those that none references any more. */
 export async function registerImageSources(db: Queryable): Promise<void> {
   await db.query(
-    `with referenced as (${REFERENCED_SOURCES}),
+    `with referenced (source_url, kind) as (
+            select logo_source_url, 'logo' from leagues
+            union select logo_source_url, 'logo' from teams
+            union select photo_source_url, 'photo' from players
+            union select image_source_url, 'news' from news),
           removed as (
             delete from images
              where not exists (
@@ -66,43 +64,6 @@ export async function storeImageFailure(
       where source_url = $1 and kind = $2`,
     [source.sourceUrl, source.kind, status, nextAttemptAt],
   );
-}
-
-/**
- * Copies each outcome to the records that reference it, and returns the number of changed records.
- * A record keeps its previous image until the first attempt at its new URL.
- */
-export async function linkImages(db: Queryable): Promise<number> {
-  const logoStatements = ['leagues', 'teams'].map(
-    table => `
-      update ${table} as target
-         set logo_hash = images.media_hash,
-             accent_color = images.accent_color,
-             logo_background = coalesce(images.logo_background, 'dark')
-        from ${table} as source
-        left join images on images.source_url = source.logo_source_url and images.kind = 'logo'
-       where target.id = source.id
-         and (source.logo_source_url is null or images.status <> 'pending')
-         and target.logo_hash is distinct from images.media_hash`,
-  );
-  const pictureStatements = [
-    { table: 'players', column: 'photo', kind: 'photo' },
-    { table: 'news', column: 'image', kind: 'news' },
-  ].map(
-    ({ table, column, kind }) => `
-      update ${table} as target
-         set ${column}_hash = images.media_hash
-        from ${table} as source
-        left join images on images.source_url = source.${column}_source_url and images.kind = '${kind}'
-       where target.id = source.id
-         and (source.${column}_source_url is null or images.status <> 'pending')
-         and target.${column}_hash is distinct from images.media_hash`,
-  );
-  let rowCount = 0;
-  for (const statement of [...logoStatements, ...pictureStatements]) {
-    rowCount += (await db.query(statement)).rowCount ?? 0;
-  }
-  return rowCount;
 }
 
 export async function deleteUnusedMedia(db: Queryable): Promise<void> {

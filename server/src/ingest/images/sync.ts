@@ -1,13 +1,14 @@
 import pLimit from 'p-limit';
+import { computeRetryDelayMs } from '../../jobs/backoff.js';
 import { addMilliseconds, DAY_MS, HOUR_MS, MINUTE_MS } from '../../time.js';
 import { downloadUrl } from '../download.js';
 import { describeError } from '../errors.js';
 import type { JobContext, JobResult } from '../scheduler.js';
 import { withContentTransaction } from '../store/transaction.js';
 import { encodeImage, type EncodedImage } from './encode.js';
+import { linkImages } from './links.js';
 import {
   deleteUnusedMedia,
-  linkImages,
   listDueImages,
   registerImageSources,
   storeImage,
@@ -20,8 +21,10 @@ const BATCH_SIZE = 64;
 const CONCURRENCY = 2;
 const MAX_IMAGE_BYTE_COUNT = 10_000_000;
 const MAX_REDIRECT_COUNT = 3;
-const FIRST_RETRY_DELAY_MS = MINUTE_MS;
-const MAX_RETRY_DELAYS_MS = { failed: DAY_MS, refused: HOUR_MS };
+const RETRY_LIMITS = {
+  failed: { firstDelayMs: MINUTE_MS, maxDelayMs: DAY_MS },
+  refused: { firstDelayMs: MINUTE_MS, maxDelayMs: HOUR_MS },
+};
 
 class RefusedHostError extends Error {}
 
@@ -45,7 +48,7 @@ async function downloadImage(context: JobContext, url: URL, redirectCount = 0): 
 async function handleImageFailure(context: JobContext, source: ImageSource, error: unknown): Promise<void> {
   if (context.signal.aborted) return;
   const status = error instanceof RefusedHostError ? 'refused' : 'failed';
-  const retryDelayMs = Math.min(FIRST_RETRY_DELAY_MS * 4 ** source.attemptCount, MAX_RETRY_DELAYS_MS[status]);
+  const retryDelayMs = computeRetryDelayMs(source.attemptCount, RETRY_LIMITS[status]);
   const logLevel = source.attemptCount === 0 ? 'warn' : 'debug';
   context.logger[logLevel](
     { url: source.sourceUrl, reason: describeError(error) },
