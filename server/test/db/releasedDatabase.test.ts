@@ -1,0 +1,149 @@
+import { hash } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+import { fileURLToPath } from 'node:url';
+import { omit } from 'es-toolkit';
+import { runner } from 'node-pg-migrate';
+import pg from 'pg';
+import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
+import { migrateDatabase } from '../../src/db/migrate.js';
+import { createTemporaryDatabase } from '../support/databases.js';
+import { getJson } from '../support/requests.js';
+import { createTestApp } from '../support/testApp.js';
+
+const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
+const RELEASED_MIGRATIONS = [
+  ['001_content.sql', 'e853a406ccc87e04'],
+  ['002_accounts.sql', 'a27ac85273463ef7'],
+  ['003_notifications.sql', '042d265231888afd'],
+];
+/** A migration may replace these tables: their rows last minutes, or are derived and read back through the API. */
+const REPLACEABLE_TABLES = ['attempt_counters', 'start_alert_checks', 'standings', 'stage_standings'];
+const HEADERS = { authorization: `Bearer ${'s'.repeat(43)}` };
+
+let templateName;
+let releasedRowCounts;
+let context;
+
+async function countRowsByTable(db) {
+  const { rows } = await db.query(
+    `select tablename from pg_tables where schemaname = 'public' and tablename <> 'schema_migrations'`,
+  );
+  const rowCounts = {};
+  for (const { tablename } of rows) rowCounts[tablename] = (await db.query(`table ${tablename}`)).rowCount;
+  return rowCounts;
+}
+
+beforeAll(async () => {
+  const database = await createTemporaryDatabase();
+  templateName = database.name;
+  const client = new pg.Client(database.url);
+  await client.connect();
+  await runner({
+    dbClient: client,
+    dir: MIGRATIONS_DIRECTORY,
+    direction: 'up',
+    count: RELEASED_MIGRATIONS.length,
+    migrationsTable: 'schema_migrations',
+    log: () => {},
+  });
+  await client.query(await readFile(new URL('releasedDatabase.sql', import.meta.url), 'utf8'));
+  releasedRowCounts = await countRowsByTable(client);
+  await client.end();
+  await migrateDatabase(database.url);
+  return database.drop;
+});
+
+it.each(RELEASED_MIGRATIONS)('leaves the released migration %s unchanged', async (fileName, expectedHash) => {
+  const content = await readFile(`${MIGRATIONS_DIRECTORY}/${fileName}`);
+
+  expect(hash('sha256', content).slice(0, 16)).toBe(expectedHash);
+});
+
+it('has rows in every released table', () => {
+  expect(Object.values(releasedRowCounts)).not.toContain(0);
+});
+
+describe('a database of version 1.0.0, after all migrations', () => {
+  beforeEach(async ({ onTestFinished }) => {
+    const database = await createTemporaryDatabase(`template ${templateName}`);
+    onTestFinished(database.drop);
+    context = await createTestApp({ environment: { DATABASE_URL: database.url } });
+  });
+
+  it('keeps every row', async () => {
+    expect(await countRowsByTable(context.pool)).toMatchObject(omit(releasedRowCounts, REPLACEABLE_TABLES));
+  });
+
+  it.each([
+    ['/leagues/lec', { currentSplitId: '10', splits: [{ name: 'Winter 2027' }] }],
+    [
+      '/matches/1',
+      {
+        stage: 'Regular Season',
+        status: 'completed',
+        startTime: '2027-01-20T09:00:00.000Z',
+        scoreA: 2,
+        games: [{ winnerTeamId: '1' }, { winnerTeamId: '1' }],
+        twitchChannel: 'lec',
+      },
+    ],
+    ['/matches/4', { stage: 'Playoffs', round: 'Final', previousMatchIds: ['3'] }],
+    [
+      '/standings?splitId=10',
+      {
+        items: [
+          { teamId: '1', rank: 1, wins: 1, gameDiff: 2, form: ['win'] },
+          { teamId: '2', rank: 2, losses: 1, gameDiff: -2, form: ['loss'] },
+        ],
+      },
+    ],
+    [
+      '/teams/1',
+      { name: 'Sample Wolves', leagueId: 'lec', logoUrl: '/media/0123456789abcdef0123456789abcdef' },
+    ],
+    ['/players/11', { handle: 'Zoé', role: 'mid', teamId: '1', nationality: 'FR' }],
+    ['/search?q=wolves', { teams: [{ id: '1' }] }],
+    ['/news/6b86b273ff34fce19d6b', { body: 'One\n\nTwo', teamIds: ['1'], playerIds: ['11'] }],
+    [
+      '/health',
+      { jobs: { live: { lastSuccessAt: '2027-01-20T11:59:00.000Z' } }, images: { failedCount: 1 } },
+    ],
+    ['/account', { email: 'user@example.com', hasPassword: true }],
+    ['/favourites', { items: [{ targetId: '1' }, { targetId: 'lec' }, { targetId: '11' }] }],
+    ['/reminders', { items: [{ matchId: '2' }] }],
+    ['/notification-prefs', { matchStartLeadMin: 60, results: true, highlights: false, players: false }],
+    ['/notifications', { items: [{ eventKey: 'match-result:1', match: { id: '1' } }] }],
+  ])('answers %s with the stored data', async (url, expected) => {
+    expect(await getJson(context.app, url, HEADERS)).toMatchObject(expected);
+  });
+
+  it('serves a stored image', async () => {
+    const response = await context.app.inject('/media/0123456789abcdef0123456789abcdef');
+
+    expect(response.body).toBe('image bytes');
+  });
+
+  it('accepts the stored password', async () => {
+    const body = { email: 'user@example.com', password: 'correct horse battery' };
+
+    const response = await context.app.inject({ method: 'POST', url: '/auth/login', body });
+
+    expect(response.statusCode).toBe(200);
+  });
+
+  it('redeems a link that was sent before the upgrade', async () => {
+    const body = { token: 't'.repeat(43), requestSecret: 'r'.repeat(43) };
+
+    const response = await context.app.inject({ method: 'POST', url: '/auth/magic/redeem', body });
+
+    expect(response.statusCode).toBe(200);
+  });
+
+  it('ignores an addition older than a stored removal', async () => {
+    const body = { kind: 'team', targetId: '2', changedAt: '2027-01-20T09:00:00Z' };
+
+    await context.app.inject({ method: 'PUT', url: '/favourites', headers: HEADERS, body });
+
+    expect((await getJson(context.app, '/favourites', HEADERS)).items).toHaveLength(3);
+  });
+});
