@@ -94,7 +94,7 @@ describe('a failing provider', () => {
     expect((await context.getHealth()).jobs.live.lastError).toContain(
       'the token contains an invalid character',
     );
-    expect(JSON.stringify([await context.getHealth(), context.logLines])).not.toContain('secret');
+    expect(JSON.stringify(await context.getHealth()) + context.logLines.join()).not.toContain('secret');
   });
 
   it('is reported as healthy again after it recovers', async () => {
@@ -161,6 +161,13 @@ describe('removal', () => {
     await feed.runJobs('reconciliation');
 
     expect(await countMatches()).toBe(149);
+  });
+
+  it('removes a deleted match from the standings', async () => {
+    feed.provider.matches.pop();
+
+    await feed.runJobs('reconciliation');
+
     expect(await feed.queryValues(`select wins from standings where team_id = '1'`)).toEqual([149]);
   });
 

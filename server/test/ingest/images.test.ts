@@ -52,8 +52,13 @@ describe('images job', () => {
 
     const response = await feed.app.inject(`/media/${team.logo_hash}`);
 
-    expect(team.logo_background).toBe('light');
     expect(await sharp(response.rawPayload).metadata()).toMatchObject({ format: 'webp', width: 64 });
+  });
+
+  it("stores a logo's background on its team", async () => {
+    await importLogo(respondWith(await drawLogo('black')));
+
+    expect((await getTeam()).logo_background).toBe('light');
   });
 
   it("stores a player's photo", async () => {
@@ -125,13 +130,20 @@ describe('images job', () => {
     expect((await getTeam()).logo_hash).toEqual(expectedHash);
   });
 
-  it('replaces a logo and deletes the previous file', async () => {
+  it('replaces a logo whose URL changes', async () => {
+    await importLogo(respondWith(await drawLogo('black')));
+
+    await importLogo(respondWith(await drawLogo('white')), '/new-logo');
+
+    expect((await getTeam()).logo_background).toBe('dark');
+  });
+
+  it('deletes the file of a replaced logo', async () => {
     await importLogo(respondWith(await drawLogo('black')));
 
     await importLogo(respondWith(await drawLogo('white')), '/new-logo');
 
     const team = await getTeam();
-    expect(team.logo_background).toBe('dark');
     expect(await feed.queryValues('select hash from media')).toEqual([team.logo_hash]);
   });
 

@@ -22,12 +22,19 @@ async function pollMatch(overrides = {}) {
 }
 
 describe('live poll', () => {
-  it('completes a series and its standings at the deciding game', async () => {
+  it('completes a series at the deciding game', async () => {
     await importMatch({ status: 'running', gameWinnerIds: [1, 2] });
 
     await pollMatch({ status: 'running', gameWinnerIds: [1, 2, 1] });
 
     expect(await getMatch()).toMatchObject({ status: 'completed', score_a: 2, score_b: 1 });
+  });
+
+  it('updates the standings at the deciding game', async () => {
+    await importMatch({ status: 'running', gameWinnerIds: [1, 2] });
+
+    await pollMatch({ status: 'running', gameWinnerIds: [1, 2, 1] });
+
     expect(await feed.queryValues(`select wins from standings where team_id = '1'`)).toEqual([1]);
   });
 

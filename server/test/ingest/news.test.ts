@@ -5,6 +5,7 @@ import { respondWith, type Responder } from './support/provider.js';
 import { buildMatch, buildPlayer, buildTeam } from './support/records.js';
 
 const ITEM = { id: '1', title: 'Title', date_published: '2027-01-20T11:00:00Z', tags: ['roster', 'team:1'] };
+const EDITED_ITEM = { ...ITEM, title: 'Edited', date_published: '2027-01-20T11:30:00Z', tags: ['Zoé'] };
 
 let feed: FeedContext;
 
@@ -64,16 +65,28 @@ describe('later reads', () => {
     expect(await feed.listRowVersions()).toEqual(versions);
   });
 
-  it('update an edited item without an event', async () => {
+  it('update the text of an edited item', async () => {
     await publishItems(ITEM);
 
-    await publishItems({ ...ITEM, title: 'Edited', date_published: '2027-01-20T11:30:00Z', tags: ['Zoé'] });
+    await publishItems(EDITED_ITEM);
 
-    expect([await listTitles(), await listTags(), await countEvents()]).toEqual([
-      ['Edited'],
-      ['player 11'],
-      0,
-    ]);
+    expect(await listTitles()).toEqual(['Edited']);
+  });
+
+  it('update the tags of an edited item', async () => {
+    await publishItems(ITEM);
+
+    await publishItems(EDITED_ITEM);
+
+    expect(await listTags()).toEqual(['player 11']);
+  });
+
+  it('record no event for an edited item', async () => {
+    await publishItems(ITEM);
+
+    await publishItems(EDITED_ITEM);
+
+    expect(await countEvents()).toBe(0);
   });
 
   it('keep an item that has left the document', async () => {
