@@ -1,6 +1,7 @@
 import iconSet from '@iconify-json/game-icons/icons.json';
 import type { FastifyInstance } from 'fastify';
 import sharp from 'sharp';
+import { CHAMPIONS } from './games/champions';
 import { LEAGUES } from './season/leagues';
 import { TEAMS } from './season/teams';
 import type { Emblem } from './season/types';
@@ -35,15 +36,29 @@ function drawCover({ icon, colour }: Emblem): string {
   </svg>`;
 }
 
-/** Serves `/images/<kind>/<team or league code>.png`. */
+function drawChampion({ icon, colour }: Emblem): string {
+  return `<svg xmlns="http://www.w3.org/2000/svg" width="120" height="120" viewBox="0 0 512 512">
+    <radialGradient id="glow" cx="0.5" cy="0.25" r="0.9">
+      <stop stop-color="${colour}"/><stop offset="1" stop-color="#0b1020"/>
+    </radialGradient>
+    <rect width="512" height="512" fill="url(#glow)"/>
+    <g transform="translate(56 64) scale(0.78)">${drawIcon(icon, '#f8fafc')}</g>
+  </svg>`;
+}
+
+const TEAMS_AND_LEAGUES = [...TEAMS, ...LEAGUES];
+const IMAGE_KINDS = [
+  { kind: 'logos', emblems: TEAMS_AND_LEAGUES, drawImage: drawLogo },
+  { kind: 'portraits', emblems: TEAMS, drawImage: drawPortrait },
+  { kind: 'covers', emblems: TEAMS_AND_LEAGUES, drawImage: drawCover },
+  { kind: 'champions', emblems: CHAMPIONS, drawImage: drawChampion },
+];
+
+/** Serves `/images/<kind>/<code>.png`. */
 export async function registerArtworkRoutes(app: FastifyInstance): Promise<void> {
-  for (const [kind, drawImage] of Object.entries({
-    logos: drawLogo,
-    portraits: drawPortrait,
-    covers: drawCover,
-  })) {
+  for (const { kind, emblems, drawImage } of IMAGE_KINDS) {
     app.get<{ Params: { code: string } }>(`/images/${kind}/:code.png`, async (request, reply) => {
-      const emblem = [...TEAMS, ...LEAGUES].find(candidate => candidate.code === request.params.code);
+      const emblem = emblems.find(candidate => candidate.code === request.params.code);
       if (!emblem) return reply.callNotFound();
       return reply.type('image/png').send(
         await sharp(Buffer.from(drawImage(emblem)))

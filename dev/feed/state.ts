@@ -15,6 +15,7 @@ export const FEED_FAULTS = [
   'truncated',
   'empty',
 ] as const;
+export const FEED_PLANS = ['historical', 'free'] as const;
 export const TWITCH_MODES = ['online', 'offline', 'broken'] as const;
 
 export interface SeasonOptions {
@@ -43,9 +44,12 @@ export interface FeedState extends SeasonOptions {
   addedSplits: PlannedSplit[];
   /** Added and changed matches by id. They no longer follow the clock. */
   controlledMatches: Map<number, MatchState>;
+  deletedMatchIds: Set<number>;
   players: Player[];
   addedArticles: Article[];
   fault: (typeof FEED_FAULTS)[number];
+  /** The free plan has no game statistics. */
+  plan: (typeof FEED_PLANS)[number];
   twitchMode: (typeof TWITCH_MODES)[number];
   mails: Mail[];
   pushes: Push[];
@@ -57,9 +61,11 @@ export function createFeedState(options: SeasonOptions): FeedState {
     ...options,
     addedSplits: [],
     controlledMatches: new Map(),
+    deletedMatchIds: new Set(),
     players: structuredClone(PLAYERS),
     addedArticles: [],
     fault: 'none',
+    plan: 'historical',
     twitchMode: 'online',
     mails: [],
     pushes: [],
@@ -80,17 +86,31 @@ export function listSplits(state: FeedState, requestedSplitIds: number[] = []): 
   return [...listPublishedSplits(splitIds, now), ...state.addedSplits];
 }
 
-export function listMatches(state: FeedState, requestedSplitIds: number[] = []): MatchState[] {
+function listPlannedMatches(state: FeedState, plans: PlannedSplit[]): MatchState[] {
   const now = state.getSeasonTime();
-  const generatedMatches = listSplits(state, requestedSplitIds)
+  return plans
     .flatMap(plan => plan.matches)
-    .filter(match => !state.controlledMatches.has(match.id))
+    .filter(match => match.stage.publishedAt <= now && !state.controlledMatches.has(match.id))
     .map(match => getMatchState(match, now));
-  return [...generatedMatches, ...state.controlledMatches.values()];
+}
+
+export function listMatches(state: FeedState, requestedSplitIds: number[] = []): MatchState[] {
+  return [
+    ...listPlannedMatches(state, listSplits(state, requestedSplitIds)),
+    ...state.controlledMatches.values(),
+  ].filter(match => !state.deletedMatchIds.has(match.id));
+}
+
+export function findMatch(state: FeedState, matchId: number): MatchState | undefined {
+  if (state.deletedMatchIds.has(matchId)) return undefined;
+  const plans = listPublishedSplits([getParentId(matchId)], state.getSeasonTime());
+  return (
+    state.controlledMatches.get(matchId) ?? listPlannedMatches(state, plans).find(({ id }) => id === matchId)
+  );
 }
 
 export function getMatch(state: FeedState, matchId: number): MatchState {
-  const match = listMatches(state, [getParentId(matchId)]).find(candidate => candidate.id === matchId);
+  const match = findMatch(state, matchId);
   if (!match) throw new RangeError(`Unknown match id ${matchId}`);
   return match;
 }

@@ -1,19 +1,9 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-import { FEED_TOKEN } from '../feed/provider/routes';
+import { CHAMPIONS } from '../feed/games/champions';
 import { LEAGUES } from '../feed/season/leagues';
 import { TEAMS } from '../feed/season/teams';
-import { createFeedServer } from '../feed/server';
-import { createFeedState } from '../feed/state';
-
-function createFeed() {
-  const app = createFeedServer(createFeedState({ getSeasonTime: Date.now, pastSplitCount: 1 }));
-  return {
-    app,
-    get: url => app.inject({ url, headers: { authorization: `Bearer ${FEED_TOKEN}` } }),
-    post: (path, body) => app.inject({ method: 'POST', url: `/control/${path}`, body }),
-  };
-}
+import { createFeed } from './feedClient';
 
 describe('the stand-in feed', () => {
   it('refuses a request without the token', async () => {
@@ -53,49 +43,21 @@ describe('the stand-in feed', () => {
     assert.equal(response.json().items.length, 30);
   });
 
-  it('finishes a series when a team wins its deciding game', async () => {
+  it('draws every champion', async () => {
     const feed = createFeed();
-    const { id } = (await feed.post('matches', { teams: ['RVN', 'WLF'], games: ['A', 'B'] })).json();
 
-    await feed.post(`matches/${id}`, { action: 'advance', winner: 'B' });
-
-    const [match] = (await feed.get(`/lol/matches?filter[id]=${id}`)).json();
-    assert.deepEqual(
-      [match.status, match.winner_id, match.results],
-      [
-        'finished',
-        101,
-        [
-          { team_id: 101, score: 2 },
-          { team_id: 103, score: 1 },
-        ],
-      ],
+    const responses = await Promise.all(
+      CHAMPIONS.map(({ code }) => feed.get(`/images/champions/${code}.png`)),
     );
+
+    assert.deepEqual(new Set(responses.map(response => response.statusCode)), new Set([200]));
   });
 
-  it('refuses to advance a match that has not started', async () => {
-    const feed = createFeed();
-    const { id } = (await feed.post('matches', { teams: ['RVN', 'WLF'] })).json();
+  it("names the winner of a league's oldest serie", async () => {
+    const [league] = (await createFeed().get('/lol/leagues?filter[id]=297')).json();
 
-    const response = await feed.post(`matches/${id}`, { action: 'advance', winner: 'A' });
+    const [serie] = league.series.toSorted((first, second) => first.year - second.year);
 
-    assert.equal(response.json().message, `Cannot advance match ${id} with status not_started and 2 teams`);
-  });
-
-  it('lists a transferred player under the new team', async () => {
-    const feed = createFeed();
-
-    await feed.post('transfers', { player: 'Kestrel', team: 'FOX' });
-
-    const [player] = (await feed.get('/lol/players?filter[name]=Kestrel')).json();
-    assert.equal(player.current_team.acronym, 'FOX');
-  });
-
-  it('fails on demand', async () => {
-    const feed = createFeed();
-
-    await feed.post('modes', { fault: 'rate-limit' });
-
-    assert.equal((await feed.get('/lol/matches')).statusCode, 429);
+    assert.ok(TEAMS.some(team => team.id === serie.winner_id));
   });
 });

@@ -23,13 +23,12 @@ describe('the generated season', () => {
     assert.deepEqual(Object.fromEntries(teamCounts), { LEC: 12, LCK: 10, LPL: 14, LCS: 8, LCP: 8 });
   });
 
-  it('has unique team codes and player handles, which the control API selects by', () => {
-    const keys = [...TEAMS.map(team => team.code), ...PLAYERS.map(player => player.handle)];
+  it('has unique team codes, which the control API selects by', () => {
+    assert.equal(new Set(TEAMS.map(team => team.code)).size, TEAMS.length);
+  });
 
-    assert.deepEqual(
-      keys.filter((key, index) => keys.indexOf(key) !== index),
-      [],
-    );
+  it('has unique player handles, which the control API selects by', () => {
+    assert.equal(new Set(PLAYERS.map(player => player.handle)).size, PLAYERS.length);
   });
 
   it('plans the same split every time', () => {
@@ -49,7 +48,7 @@ describe('the generated season', () => {
 
   it('never changes a match without raising its modification time', () => {
     const describeProgress = match =>
-      JSON.stringify([match.status, match.scheduledAt, match.teams.length, match.gameWinners.length]);
+      JSON.stringify([match.status, match.scheduledAt, match.teams.length, match.gameTimes]);
     assertProperty(
       fc.property(anyTime, time => {
         const laterMatches = new Map(listMatchesAt(time + 7 * HOUR_MS).map(match => [match.id, match]));

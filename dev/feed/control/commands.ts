@@ -3,14 +3,13 @@ import { NEWS_CATEGORIES, type Article } from '../news/articles';
 import { buildStage } from '../season/ids';
 import { getLeague } from '../season/leagues';
 import { getCyclicItem } from '../season/random';
-import { findSeriesWinner } from '../season/series';
 import { getPlayer, getTeam } from '../season/teams';
 import { DAY_MS, MINUTE_MS } from '../season/time';
-import type { MatchState, Split, Stage } from '../season/types';
+import type { MatchState, Split, Stage, Team } from '../season/types';
 import { createId, getMatch, listSplits, type FeedState } from '../state';
+import { applyAction, matchActionSchema, sideSchema, timeSchema, type MatchAction } from './matchActions';
 
-const sideSchema = z.enum(['A', 'B']);
-const timeSchema = z.iso.datetime({ offset: true }).transform(Date.parse);
+const GAME_MS = 38 * MINUTE_MS;
 
 export const newMatchSchema = z.object({
   league: z.string().default('LEC'),
@@ -25,12 +24,6 @@ export const newMatchSchema = z.object({
   games: z.array(sideSchema).optional(),
 });
 
-export const matchActionSchema = z.discriminatedUnion('action', [
-  z.object({ action: z.enum(['start', 'postpone', 'cancel']) }),
-  z.object({ action: z.enum(['advance', 'forfeit']), winner: sideSchema }),
-  z.object({ action: z.literal('reschedule'), startTime: timeSchema }),
-]);
-
 export const newSplitSchema = z.object({ league: z.string(), name: z.string().min(1) });
 export const transferSchema = z.object({ player: z.string(), team: z.string().nullable() });
 
@@ -42,53 +35,25 @@ export const newArticleSchema = z.object({
   player: z.string().optional(),
 });
 
-type MatchAction = z.output<typeof matchActionSchema>;
-
-function getCurrentStage(state: FeedState, leagueCode: string): Stage {
+/** Returns the latest table stage of the league's current split in which `teams` meet, or else its first. */
+function getCurrentStage(state: FeedState, leagueCode: string, teams: Team[]): Stage {
   const league = getLeague(leagueCode);
+  const now = Date.now();
   const plans = listSplits(state)
-    .filter(({ split }) => split.league === league && split.startsAt <= Date.now())
+    .filter(({ split }) => split.league === league && split.startsAt <= now)
     .sort((first, second) => second.split.startsAt - first.split.startsAt);
-  return getCyclicItem(getCyclicItem(plans, 0).stages, 0);
-}
-
-function assertMatchState(match: MatchState, isAllowed: boolean, action: string): void {
-  if (isAllowed) return;
-  throw new RangeError(
-    `Cannot ${action} match ${match.id} with status ${match.status} and ${match.teams.length} teams`,
+  const { stages, matches } = getCyclicItem(plans, 0);
+  const meeting = matches.findLast(
+    ({ stage, winner, loser }) =>
+      !stage.hasBracket && stage.startsAt <= now && teams.every(team => team === winner || team === loser),
   );
-}
-
-function applyAction(match: MatchState, command: MatchAction, now: number): MatchState {
-  const isPending = match.status === 'not_started' || match.status === 'postponed';
-  const hasBothTeams = match.teams.length === 2;
-  switch (command.action) {
-    case 'start':
-      assertMatchState(match, isPending && hasBothTeams, command.action);
-      return { ...match, status: 'running', startedAt: now };
-    case 'advance': {
-      assertMatchState(match, match.status === 'running', command.action);
-      const gameWinners = [...match.gameWinners, getCyclicItem(match.teams, command.winner === 'A' ? 0 : 1)];
-      const winner = findSeriesWinner(gameWinners, match.bestOf);
-      return winner
-        ? { ...match, gameWinners, winner, status: 'finished', endedAt: now }
-        : { ...match, gameWinners };
-    }
-    case 'forfeit':
-      assertMatchState(match, isPending && hasBothTeams, command.action);
-      return {
-        ...match,
-        status: 'canceled',
-        winner: getCyclicItem(match.teams, command.winner === 'A' ? 0 : 1),
-      };
-    case 'postpone':
-    case 'cancel':
-      assertMatchState(match, isPending, command.action);
-      return { ...match, status: command.action === 'cancel' ? 'canceled' : 'postponed' };
-    case 'reschedule':
-      assertMatchState(match, isPending, command.action);
-      return { ...match, status: 'not_started', scheduledAt: command.startTime };
-  }
+  return (
+    meeting?.stage ??
+    getCyclicItem(
+      stages.filter(stage => !stage.hasBracket),
+      0,
+    )
+  );
 }
 
 function saveMatch(state: FeedState, match: MatchState): MatchState {
@@ -105,10 +70,21 @@ export function changeMatch(
   return saveMatch(state, applyAction(getMatch(state, matchId), matchActionSchema.parse(input), Date.now()));
 }
 
-/** Adds a match to the first stage of the league's current split. */
+export function deleteMatch(state: FeedState, matchId: number): void {
+  state.deletedMatchIds.add(getMatch(state, matchId).id);
+}
+
+/** Deletes a match and lists it again under a new id. */
+export function recreateMatch(state: FeedState, matchId: number): MatchState {
+  const match = getMatch(state, matchId);
+  deleteMatch(state, matchId);
+  return saveMatch(state, { ...match, id: createId(state) });
+}
+
+/** Adds a match to the league's current split. */
 export function addMatch(state: FeedState, input: z.input<typeof newMatchSchema>): MatchState {
   const { league, teams, bestOf, startTime, channel, games } = newMatchSchema.parse(input);
-  const stage = getCurrentStage(state, league);
+  const stage = getCurrentStage(state, league, teams.map(getTeam));
   const scheduledAt = startTime ?? Date.now() + (games ? 0 : 20 * MINUTE_MS);
   const match: MatchState = {
     id: createId(state),
@@ -119,6 +95,7 @@ export function addMatch(state: FeedState, input: z.input<typeof newMatchSchema>
     sources: [],
     status: 'not_started',
     gameWinners: [],
+    gameTimes: [],
     winner: null,
     channel: channel === undefined ? stage.split.league.channel : channel,
     scheduledAt,
@@ -130,10 +107,10 @@ export function addMatch(state: FeedState, input: z.input<typeof newMatchSchema>
   const actions: MatchAction[] = games
     ? [{ action: 'start' }, ...games.map(winner => ({ action: 'advance' as const, winner }))]
     : [];
-  const playedAt = Math.min(scheduledAt, Date.now());
+  const getActionTime = (index: number): number => Math.min(scheduledAt + index * GAME_MS, Date.now());
   return saveMatch(
     state,
-    actions.reduce((current, action) => applyAction(current, action, playedAt), match),
+    actions.reduce((current, action, index) => applyAction(current, action, getActionTime(index)), match),
   );
 }
 

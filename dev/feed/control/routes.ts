@@ -6,11 +6,20 @@ import { countWins } from '../season/series';
 import { TEAMS } from '../season/teams';
 import { DAY_MS, HOUR_MS } from '../season/time';
 import type { MatchState } from '../season/types';
-import { FEED_FAULTS, listMatches, TWITCH_MODES, type FeedState } from '../state';
-import { addMatch, addSplit, changeMatch, publishArticle, transferPlayer } from './commands';
+import { FEED_FAULTS, FEED_PLANS, listMatches, TWITCH_MODES, type FeedState } from '../state';
+import {
+  addMatch,
+  addSplit,
+  changeMatch,
+  deleteMatch,
+  publishArticle,
+  recreateMatch,
+  transferPlayer,
+} from './commands';
 
 const modesSchema = z.object({
   fault: z.enum(FEED_FAULTS).optional(),
+  plan: z.enum(FEED_PLANS).optional(),
   twitchMode: z.enum(TWITCH_MODES).optional(),
 });
 const pushesSchema = z.array(z.object({ userId: z.string(), eventKey: z.string() }));
@@ -23,6 +32,7 @@ function summariseMatch(match: MatchState): Record<string, unknown> {
     bestOf: match.bestOf,
     status: match.status,
     startTime: new Date(match.scheduledAt).toISOString(),
+    games: match.gameWinners.map(winner => (winner === match.teams[0] ? 'A' : 'B')),
     teams: match.teams.map(team => ({
       code: team.code,
       name: team.name,
@@ -59,10 +69,12 @@ export async function registerControlRoutes(
     players: state.players.map(({ handle }) => handle),
     categories: NEWS_CATEGORIES,
     faults: FEED_FAULTS,
+    plans: FEED_PLANS,
     twitchModes: TWITCH_MODES,
   }));
   app.get('/state', async () => ({
     fault: state.fault,
+    plan: state.plan,
     twitchMode: state.twitchMode,
     matches: listControllableMatches(state).map(summariseMatch),
     mails: state.mails,
@@ -76,6 +88,13 @@ export async function registerControlRoutes(
     '/matches/:id',
     async ({ body, params }) => summariseMatch(changeMatch(state, Number(params.id), body)),
   );
+  app.post<{ Params: { id: string } }>('/matches/:id/recreate', async ({ params }) =>
+    summariseMatch(recreateMatch(state, Number(params.id))),
+  );
+  app.post<{ Params: { id: string } }>('/matches/:id/delete', async ({ params }, reply) => {
+    deleteMatch(state, Number(params.id));
+    return reply.code(204).send();
+  });
   app.post<{ Body: Parameters<typeof addSplit>[1] }>('/splits', async ({ body }) => ({
     id: addSplit(state, body).id,
   }));

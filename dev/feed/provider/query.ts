@@ -1,4 +1,4 @@
-import type { FastifyReply } from 'fastify';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { ProviderRecord } from './records';
 
 const DEFAULT_PAGE_SIZE = 50;
@@ -54,4 +54,8 @@ export function selectPage<Item>(
 
 export function listFilterIds(url: URL, field: string): number[] {
   return url.searchParams.get(`filter[${field}]`)?.split(',').map(Number) ?? [];
+}
+
+export function getUrl(request: FastifyRequest): URL {
+  return new URL(request.url, `http://${request.host}`);
 }

@@ -1,13 +1,14 @@
-import { countWins } from '../season/series';
-import type { League, MatchState, Player, Split, Stage, Team } from '../season/types';
+import { DAY_MS } from '../season/time';
+import type { League, Player, Split, Stage, Team } from '../season/types';
 
 /** A record in the provider's JSON format. */
 export type ProviderRecord = Record<string, unknown>;
 
 // The provider has photos of only some players.
 const TEAM_ID_WITH_PHOTOS = 101;
+const YEAR_MS = 365.25 * DAY_MS;
 
-function formatTime(time: number | null): string | null {
+export function formatTime(time: number | null): string | null {
   return time === null ? null : new Date(time).toISOString().replace('.000', '');
 }
 
@@ -21,7 +22,7 @@ export function formatLeague(league: League, origin: string): ProviderRecord {
   };
 }
 
-export function formatSerie(split: Split): ProviderRecord {
+export function formatSerie(split: Split, champion: Team | undefined): ProviderRecord {
   return {
     id: split.id,
     league_id: split.league.id,
@@ -31,7 +32,7 @@ export function formatSerie(split: Split): ProviderRecord {
     year: split.year,
     begin_at: formatTime(split.startsAt),
     end_at: formatTime(split.endsAt),
-    winner_id: null,
+    winner_id: champion?.id ?? null,
   };
 }
 
@@ -41,8 +42,8 @@ export function formatTournament(stage: Stage): ProviderRecord {
     name: stage.name,
     serie_id: stage.split.id,
     league_id: stage.split.league.id,
-    begin_at: formatTime(stage.split.startsAt),
-    end_at: formatTime(stage.split.endsAt),
+    begin_at: formatTime(stage.startsAt),
+    end_at: formatTime(stage.endsAt),
     has_bracket: stage.hasBracket,
     tier: 'a',
   };
@@ -61,97 +62,17 @@ export function formatTeam(team: Team, origin: string): ProviderRecord {
 }
 
 export function formatPlayer(player: Player, origin: string): ProviderRecord {
+  const { details } = player;
   return {
     id: player.id,
     name: player.handle,
+    first_name: details?.firstName ?? null,
+    last_name: details?.lastName ?? null,
+    birthday: details && new Date(details.bornAt).toISOString().slice(0, 10),
+    age: details && Math.floor((Date.now() - details.bornAt) / YEAR_MS),
     role: player.role,
     nationality: player.nationality,
     image_url: player.teamId === TEAM_ID_WITH_PHOTOS ? `${origin}/images/portraits/WLF.png` : null,
     active: player.isActive,
-  };
-}
-
-/** The provider lists bestOf games until the series ends, and then only those that were played. */
-function formatGames(match: MatchState): ProviderRecord[] {
-  const gameCount = match.status === 'finished' ? match.gameWinners.length : match.bestOf;
-  return Array.from({ length: gameCount }, (_, index) => {
-    const winner = match.gameWinners[index];
-    const isRunning = match.status === 'running' && index === match.gameWinners.length;
-    const unfinishedStatus = isRunning ? 'running' : 'not_started';
-    return {
-      id: match.id * 10 + index,
-      position: index + 1,
-      status: winner ? 'finished' : unfinishedStatus,
-      finished: winner !== undefined,
-      forfeit: false,
-      winner: { id: winner?.id ?? null, type: 'Team' },
-    };
-  });
-}
-
-function formatStream(channel: string): ProviderRecord {
-  return {
-    raw_url: `https://www.twitch.tv/${channel}`,
-    embed_url: `https://player.twitch.tv/?channel=${channel}`,
-    language: 'en',
-    main: true,
-    official: true,
-  };
-}
-
-/** Returns the fields that requests filter and sort by, which cost far less than the whole record. */
-export function getMatchKeys(match: MatchState): ProviderRecord {
-  return {
-    id: match.id,
-    status: match.status,
-    league_id: match.stage.split.league.id,
-    serie_id: match.stage.split.id,
-    tournament_id: match.stage.id,
-    scheduled_at: match.scheduledAt,
-    modified_at: match.modifiedAt,
-  };
-}
-
-/** Returns the fields that the match list and the bracket have in common. */
-function formatMatchFields(match: MatchState, origin: string): ProviderRecord {
-  const [codeA = 'TBD', codeB = 'TBD'] = match.teams.map(team => team.code);
-  return {
-    ...getMatchKeys(match),
-    name: `${match.round}: ${codeA} vs ${codeB}`,
-    match_type: 'best_of',
-    number_of_games: match.bestOf,
-    scheduled_at: formatTime(match.scheduledAt),
-    original_scheduled_at: formatTime(match.originalScheduledAt),
-    rescheduled: match.scheduledAt !== match.originalScheduledAt,
-    begin_at: formatTime(match.startedAt),
-    end_at: formatTime(match.endedAt),
-    modified_at: formatTime(match.modifiedAt),
-    forfeit: match.status === 'canceled' && match.winner !== null,
-    draw: false,
-    game_advantage: null,
-    winner_id: match.winner?.id ?? null,
-    opponents: match.teams.map(team => ({ type: 'Team', opponent: formatTeam(team, origin) })),
-    // The provider orders results independently of opponents.
-    results: match.teams
-      .toSorted((first, second) => first.id - second.id)
-      .map(team => ({ team_id: team.id, score: countWins(match.gameWinners, team) })),
-    games: formatGames(match),
-    streams_list: match.channel ? [formatStream(match.channel)] : [],
-  };
-}
-
-export function formatMatch(match: MatchState, origin: string): ProviderRecord {
-  return {
-    ...formatMatchFields(match, origin),
-    league: formatLeague(match.stage.split.league, origin),
-    serie: formatSerie(match.stage.split),
-    tournament: formatTournament(match.stage),
-  };
-}
-
-export function formatBracketMatch(match: MatchState, origin: string): ProviderRecord {
-  return {
-    ...formatMatchFields(match, origin),
-    previous_matches: match.sources.map(source => ({ match_id: source.matchId, type: source.outcome })),
   };
 }

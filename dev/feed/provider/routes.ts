@@ -1,20 +1,21 @@
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyInstance } from 'fastify';
+import { listArchivedSplitIds, listPublishedSplits } from '../season/calendar';
 import { getParentId } from '../season/ids';
 import { LEAGUES } from '../season/leagues';
 import { TEAMS } from '../season/teams';
-import type { MatchState, Team } from '../season/types';
+import { getMatchState } from '../season/timeline';
+import type { MatchState, PlannedSplit, Split, Stage, Team } from '../season/types';
 import { listMatches, listSplits, type FeedState } from '../state';
 import { sendFault } from './faults';
-import { listFilterIds, selectPage } from './query';
+import { registerGameRoutes } from './gameRoutes';
+import { formatBracketMatch, formatMatch, getMatchKeys } from './matchRecords';
+import { getUrl, listFilterIds, selectPage } from './query';
 import {
-  formatBracketMatch,
   formatLeague,
-  formatMatch,
   formatPlayer,
   formatSerie,
   formatTeam,
   formatTournament,
-  getMatchKeys,
   type ProviderRecord,
 } from './records';
 
@@ -27,8 +28,21 @@ const MATCH_LISTS: Record<string, MatchState['status'][]> = {
   '/lol/matches/past': ['finished', 'canceled'],
 };
 
-function getUrl(request: FastifyRequest): URL {
-  return new URL(request.url, `http://${request.host}`);
+// The provider leaves some series without a winner.
+const LEAGUE_CODE_WITHOUT_WINNERS = 'LCP';
+
+function findChampion(state: FeedState, split: Split): Team | undefined {
+  if (split.league.code === LEAGUE_CODE_WITHOUT_WINNERS) return undefined;
+  const now = state.getSeasonTime();
+  const final = listPublishedSplits([split.id], now)[0]?.matches.at(-1);
+  if (!final) return undefined;
+  return (state.controlledMatches.get(final.id) ?? getMatchState(final, now)).winner ?? undefined;
+}
+
+function listStages(state: FeedState, plan: PlannedSplit): Stage[] {
+  return plan.stages.filter(
+    stage => stage.publishedAt <= Math.max(state.getSeasonTime(), plan.split.publishedAt),
+  );
 }
 
 function listStageMatches(state: FeedState, stageId: number): MatchState[] {
@@ -45,22 +59,24 @@ function formatRoster(state: FeedState, team: Team, origin: string): ProviderRec
 }
 
 const COLLECTIONS: Record<string, (state: FeedState, origin: string) => ProviderRecord[]> = {
-  '/lol/leagues': (state, origin) =>
-    LEAGUES.map(league => ({
+  '/lol/leagues': (state, origin) => {
+    const splits = listSplits(state, listArchivedSplitIds(state.getSeasonTime())).map(plan => plan.split);
+    return LEAGUES.map(league => ({
       ...formatLeague(league, origin),
-      series: listSplits(state)
-        .filter(plan => plan.split.league === league)
-        .map(plan => formatSerie(plan.split)),
-    })),
+      series: splits
+        .filter(split => split.league === league)
+        .map(split => formatSerie(split, findChampion(state, split))),
+    }));
+  },
   '/lol/series': state =>
     listSplits(state).map(plan => ({
-      ...formatSerie(plan.split),
-      tournaments: plan.stages.map(formatTournament),
+      ...formatSerie(plan.split, findChampion(state, plan.split)),
+      tournaments: listStages(state, plan).map(formatTournament),
     })),
   '/lol/tournaments': (state, origin) => {
     const matches = listMatches(state);
     return listSplits(state)
-      .flatMap(plan => plan.stages)
+      .flatMap(plan => listStages(state, plan))
       .map(stage => ({
         ...formatTournament(stage),
         teams: listMatchTeams(matches.filter(match => match.stage === stage)).map(team =>
@@ -76,7 +92,7 @@ const COLLECTIONS: Record<string, (state: FeedState, origin: string) => Provider
     }),
 };
 
-/** Registers the endpoints of the provider's free plan, behind its bearer token. */
+/** Registers the provider's endpoints, behind its bearer token. */
 export async function registerProviderRoutes(
   app: FastifyInstance,
   { state }: { state: FeedState },
@@ -87,6 +103,8 @@ export async function registerProviderRoutes(
     }
     return sendFault(state.fault, reply.header('x-rate-limit-remaining', 1000));
   });
+
+  app.register(registerGameRoutes, { state });
 
   for (const [path, listRecords] of Object.entries(COLLECTIONS)) {
     app.get(path, async (request, reply) => {
@@ -100,7 +118,9 @@ export async function registerProviderRoutes(
       const url = getUrl(request);
       const splitIds = [...listFilterIds(url, 'serie_id'), ...listFilterIds(url, 'id').map(getParentId)];
       const matches = listMatches(state, splitIds).filter(match => statuses.includes(match.status));
-      return selectPage(matches, getMatchKeys, url, reply).map(match => formatMatch(match, url.origin));
+      return selectPage(matches, getMatchKeys, url, reply).map(match =>
+        formatMatch(match, findChampion(state, match.stage.split), url.origin),
+      );
     });
   }
 

@@ -17,6 +17,10 @@
           <select name="fault" data-options="faults"></select
         ></label>
         <label
+          >Plan
+          <select name="plan" data-options="plans"></select
+        ></label>
+        <label
           >Twitch
           <select name="twitchMode" data-options="twitchModes"></select
         ></label>

@@ -50,13 +50,27 @@ async function sendCommand(path, body) {
   await refreshState();
 }
 
-function listMatchActions({ status, teams: [teamA, teamB] }) {
+function listCorrections(games) {
+  if (games.length === 0) return [];
+  const earlierGames = games.slice(0, -1);
+  return [
+    ['Undo last game', { action: 'correct', games: earlierGames }],
+    ['Swap its winner', { action: 'correct', games: [...earlierGames, games.at(-1) === 'A' ? 'B' : 'A'] }],
+  ];
+}
+
+function listMatchActions({ status, games, teams: [teamA, teamB] }) {
   switch (status) {
     case 'running':
       return [
         [`${teamA.code} wins a game`, { action: 'advance', winner: 'A' }],
         [`${teamB.code} wins a game`, { action: 'advance', winner: 'B' }],
+        ...listCorrections(games),
+        ['Postpone', { action: 'postpone' }],
+        ['Forfeit', { action: 'forfeit', winner: 'A' }],
       ];
+    case 'finished':
+      return listCorrections(games);
     case 'not_started':
       return [
         ['Start', { action: 'start' }],
@@ -77,9 +91,13 @@ function listMatchActions({ status, teams: [teamA, teamB] }) {
 function createMatchRow(match) {
   const [teamA, teamB] = match.teams;
   const separator = ['running', 'finished'].includes(match.status) ? `${teamA.score}–${teamB.score}` : 'vs';
-  const buttons = listMatchActions(match).map(([label, command]) =>
-    createElement('button', { onclick: () => sendCommand(`matches/${match.id}`, command) }, label),
-  );
+  const createButton = (label, path, command) =>
+    createElement('button', { onclick: () => sendCommand(path, command) }, label);
+  const buttons = [
+    ...listMatchActions(match).map(([label, command]) => createButton(label, `matches/${match.id}`, command)),
+    createButton('Re-create', `matches/${match.id}/recreate`, {}),
+    createButton('Delete', `matches/${match.id}/delete`, {}),
+  ];
   const details = [
     STATUS_LABELS[match.status],
     timeFormat.format(new Date(match.startTime)),
@@ -114,6 +132,7 @@ async function refreshState() {
   document.getElementById('mails').replaceChildren(...state.mails.toReversed().map(createMailRow));
   document.getElementById('pushes').replaceChildren(...state.pushes.toReversed().map(createPushRow));
   document.forms.modes.fault.value = state.fault;
+  document.forms.modes.plan.value = state.plan;
   document.forms.modes.twitchMode.value = state.twitchMode;
 }
 

@@ -44,6 +44,23 @@ export const DOUBLE_ELIMINATION_6: BracketFormat = [
   ['Grand final', 'W5', 'W7'],
 ];
 
+export const DOUBLE_ELIMINATION_8: BracketFormat = [
+  ['Upper bracket quarterfinal 1', 'S1', 'S8'],
+  ['Upper bracket quarterfinal 2', 'S4', 'S5'],
+  ['Upper bracket quarterfinal 3', 'S2', 'S7'],
+  ['Upper bracket quarterfinal 4', 'S3', 'S6'],
+  ['Lower bracket round 1 match 1', 'L1', 'L2'],
+  ['Lower bracket round 1 match 2', 'L3', 'L4'],
+  ['Upper bracket semifinal 1', 'W1', 'W2'],
+  ['Upper bracket semifinal 2', 'W3', 'W4'],
+  ['Lower bracket quarterfinal 1', 'L8', 'W5'],
+  ['Lower bracket quarterfinal 2', 'L7', 'W6'],
+  ['Upper bracket final', 'W7', 'W8'],
+  ['Lower bracket semifinal', 'W9', 'W10'],
+  ['Lower bracket final', 'L11', 'W12'],
+  ['Grand final', 'W11', 'W13'],
+];
+
 function resolveEntrant(reference: EntrantReference, seeds: Entrant[], matches: PlannedMatch[]): Entrant {
   const index = Number(reference.slice(1)) - 1;
   if (reference.startsWith('S')) return getCyclicItem(seeds, index);

@@ -1,8 +1,8 @@
 import { decodeSplitId, encodeSplitId, FIRST_YEAR } from './ids';
 import { planInternationalSplit } from './internationalSplit';
 import { INTERNATIONAL_EVENTS, REGIONAL_LEAGUES } from './leagues';
-import { getRegionalSplitIndex, planRegionalSplit } from './regionalSplit';
-import type { PlannedSplit } from './types';
+import { getRegionalSplitIndex, planRegionalSplit, SPLITS_PER_YEAR } from './regionalSplit';
+import type { League, PlannedSplit } from './types';
 
 const plansBySplitId = new Map<number, PlannedSplit | undefined>();
 
@@ -34,5 +34,18 @@ export function listSplitIdsAround(now: number, pastSplitCount: number): number[
     ...INTERNATIONAL_EVENTS.flatMap(event =>
       [-1, 0, 1].map(offset => encodeSplitId(event, yearIndex + offset)),
     ),
+  ];
+}
+
+/** Lists two years of splits that ended too long ago for the server to read their matches. */
+export function listArchivedSplitIds(now: number): number[] {
+  const firstYearIndex = new Date(now).getUTCFullYear() - FIRST_YEAR - 4;
+  const listSplitIds = (league: League, splitsPerYear: number): number[] =>
+    Array.from({ length: 2 * splitsPerYear }, (_, index) =>
+      encodeSplitId(league, firstYearIndex * splitsPerYear + index),
+    );
+  return [
+    ...REGIONAL_LEAGUES.flatMap(league => listSplitIds(league, SPLITS_PER_YEAR)),
+    ...INTERNATIONAL_EVENTS.flatMap(event => listSplitIds(event, 1)),
   ];
 }

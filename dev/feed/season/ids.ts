@@ -24,6 +24,8 @@ export function getParentId(id: number): number {
   return Math.floor(id / ID_RADIX);
 }
 
+/** Builds a stage that lasts as long as `split`. */
 export function buildStage(split: Split, index: number, name: string): Stage {
-  return { id: encodeChildId(split, index), split, name, hasBracket: name === 'Playoffs' };
+  const { startsAt, endsAt, publishedAt } = split;
+  return { id: encodeChildId(split, index), split, name, hasBracket: false, startsAt, endsAt, publishedAt };
 }

@@ -66,8 +66,8 @@ export function planInternationalSplit(event: InternationalEvent, splitIndex: nu
     endsAt: startsAt + DURATION_MS,
     publishedAt: startsAt - PUBLICATION_LEAD_MS,
   };
-  const swissStage = buildStage(split, 0, 'Swiss Stage');
-  const playoffs = buildStage(split, 1, 'Playoffs');
+  const swissStage = buildStage(split, 0, event.swissStageName);
+  const playoffs = { ...buildStage(split, 1, 'Playoffs'), hasBracket: true };
   const teams = Object.entries(event.teamCountsByLeague).flatMap(([code, count]) =>
     listLeagueTeams(code).slice(0, count),
   );

@@ -1,10 +1,17 @@
 import {
   DOUBLE_ELIMINATION_4,
-  DOUBLE_ELIMINATION_6,
   SINGLE_ELIMINATION_4,
   SINGLE_ELIMINATION_8,
   type BracketFormat,
 } from './bracket';
+import {
+  CARRY_OVER_PHASES,
+  CROSS_GROUP_PHASES,
+  OPENING_BRACKET_PHASES,
+  PLACEMENT_PHASES,
+  SINGLE_TABLE_PHASES,
+  type PhaseFormat,
+} from './formats';
 import type { League } from './types';
 
 export interface RegionalLeague extends League {
@@ -14,8 +21,7 @@ export interface RegionalLeague extends League {
   leadDays: number;
   /** The UTC hour of the day's first match. The five leagues' hours cover the whole day twice. */
   firstHour: number;
-  groupNames: string[];
-  playoffs: BracketFormat;
+  phases: PhaseFormat[];
 }
 
 export interface InternationalEvent extends League {
@@ -25,11 +31,11 @@ export interface InternationalEvent extends League {
   teamCountsByLeague: Record<string, number>;
   /** The number of Swiss-stage wins that qualifies a team, and of losses that eliminates it. */
   swissWinCount: number;
+  swissStageName: string;
   playoffs: BracketFormat;
 }
 
 const NUMBERED_SPLITS = ['Split 1', 'Split 2', 'Split 3', 'Split 4', 'Split 5', 'Split 6'];
-const SINGLE_TABLE = ['Regular Season'];
 const EIGHT_TEAM_COUNTS = { LEC: 2, LCK: 2, LPL: 1, LCS: 1, LCP: 1, GUEST: 1 };
 
 export const REGIONAL_LEAGUES: RegionalLeague[] = [
@@ -43,8 +49,7 @@ export const REGIONAL_LEAGUES: RegionalLeague[] = [
     splitNames: ['Winter', 'Versus', 'Spring', 'Summer', 'Masters', 'Autumn'],
     leadDays: 12,
     firstHour: 15,
-    groupNames: SINGLE_TABLE,
-    playoffs: DOUBLE_ELIMINATION_6,
+    phases: SINGLE_TABLE_PHASES,
   },
   {
     id: 293,
@@ -56,8 +61,7 @@ export const REGIONAL_LEAGUES: RegionalLeague[] = [
     splitNames: ['Cup', 'Spring', 'Challenge', 'Summer', 'Legends', 'Autumn'],
     leadDays: 6,
     firstHour: 5,
-    groupNames: SINGLE_TABLE,
-    playoffs: DOUBLE_ELIMINATION_6,
+    phases: CARRY_OVER_PHASES,
   },
   {
     id: 294,
@@ -69,8 +73,7 @@ export const REGIONAL_LEAGUES: RegionalLeague[] = [
     splitNames: NUMBERED_SPLITS,
     leadDays: 20,
     firstHour: 10,
-    groupNames: ['Group A', 'Group B'],
-    playoffs: SINGLE_ELIMINATION_8,
+    phases: PLACEMENT_PHASES,
   },
   {
     id: 4198,
@@ -82,8 +85,7 @@ export const REGIONAL_LEAGUES: RegionalLeague[] = [
     splitNames: ['Lock-In', 'Spring', 'Showdown', 'Summer', 'Championship', 'Fall'],
     leadDays: 30,
     firstHour: 19,
-    groupNames: SINGLE_TABLE,
-    playoffs: SINGLE_ELIMINATION_4,
+    phases: OPENING_BRACKET_PHASES,
   },
   {
     id: 5351,
@@ -95,8 +97,7 @@ export const REGIONAL_LEAGUES: RegionalLeague[] = [
     splitNames: NUMBERED_SPLITS,
     leadDays: 47,
     firstHour: 0,
-    groupNames: SINGLE_TABLE,
-    playoffs: DOUBLE_ELIMINATION_6,
+    phases: CROSS_GROUP_PHASES,
   },
 ];
 
@@ -112,6 +113,7 @@ export const INTERNATIONAL_EVENTS: InternationalEvent[] = [
     dayOfMonth: 14,
     teamCountsByLeague: { LEC: 3, LCK: 4, LPL: 3, LCS: 3, LCP: 2, GUEST: 1 },
     swissWinCount: 3,
+    swissStageName: 'Group Stage',
     playoffs: SINGLE_ELIMINATION_8,
   },
   {
@@ -125,6 +127,7 @@ export const INTERNATIONAL_EVENTS: InternationalEvent[] = [
     dayOfMonth: 3,
     teamCountsByLeague: EIGHT_TEAM_COUNTS,
     swissWinCount: 2,
+    swissStageName: 'Swiss Stage',
     playoffs: DOUBLE_ELIMINATION_4,
   },
   {
@@ -138,6 +141,7 @@ export const INTERNATIONAL_EVENTS: InternationalEvent[] = [
     dayOfMonth: 13,
     teamCountsByLeague: EIGHT_TEAM_COUNTS,
     swissWinCount: 2,
+    swissStageName: 'Swiss Stage',
     playoffs: SINGLE_ELIMINATION_4,
   },
 ];

@@ -21,3 +21,8 @@ export function pickItem<Item>(items: readonly Item[], key: string): Item {
 export function sortByScore<Item>(items: readonly Item[], getScore: (item: Item) => number): Item[] {
   return items.toSorted((first, second) => getScore(second) - getScore(first));
 }
+
+/** Returns an integer from `minimum` to `maximum`, both included. */
+export function pickInteger(minimum: number, maximum: number, key: string): number {
+  return minimum + Math.floor(getSeededFraction(key) * (maximum - minimum + 1));
+}

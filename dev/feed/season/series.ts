@@ -28,3 +28,18 @@ export function planMatch(match: Omit<PlannedMatch, 'gameWinners' | 'winner' | '
 export function countSeriesWins(matches: PlannedMatch[], team: Team): number {
   return matches.filter(match => match.winner === team && match.incident !== 'cancelled').length;
 }
+
+function countGameDiff(matches: PlannedMatch[], team: Team): number {
+  return matches
+    .filter(match => match.incident !== 'cancelled' && (match.winner === team || match.loser === team))
+    .flatMap(match => (match.incident === 'forfeit' ? [match.winner, match.winner] : match.gameWinners))
+    .reduce((sum, winner) => sum + (winner === team ? 1 : -1), 0);
+}
+
+/** Orders `teams` as a table of best-of-3 `matches` does: by series won, then by game difference. */
+export function rankTeams(teams: Team[], matches: PlannedMatch[]): Team[] {
+  return teams
+    .map(team => ({ team, wins: countSeriesWins(matches, team), gameDiff: countGameDiff(matches, team) }))
+    .sort((first, second) => second.wins - first.wins || second.gameDiff - first.gameDiff)
+    .map(row => row.team);
+}

@@ -1,11 +1,13 @@
+import { buildPersonalDetails } from './personalDetails';
 import { getCyclicItem } from './random';
 import { TEAM_TABLE, type TeamRow } from './teamTable';
 import type { Player, Team } from './types';
 
 const ROLES = ['top', 'jun', 'mid', 'adc', 'sup', 'coach'];
-const FREE_AGENT: Player = {
+export const FREE_AGENT: Player = {
   id: 9001,
   handle: 'Nomad',
+  details: null,
   role: 'mid',
   nationality: 'CZ',
   teamId: 106,
@@ -18,6 +20,7 @@ function buildPlayers(teamId: number, [, , country, , , handles]: TeamRow): Play
     return {
       id: teamId * 10 + index + 1,
       handle,
+      details: buildPersonalDetails(handle, nationality),
       role: getCyclicItem(ROLES, index),
       nationality,
       teamId,

@@ -23,9 +23,17 @@ export interface Team extends Emblem {
   rating: number;
 }
 
+export interface PersonalDetails {
+  firstName: string;
+  lastName: string;
+  bornAt: number;
+}
+
 export interface Player {
   id: number;
   handle: string;
+  /** Null for the players whose details the provider lacks. */
+  details: PersonalDetails | null;
   role: string;
   nationality: string;
   /** The provider keeps listing a free agent under their last team, as inactive. */
@@ -48,6 +56,10 @@ export interface Stage {
   split: Split;
   name: string;
   hasBracket: boolean;
+  startsAt: number;
+  endsAt: number;
+  /** The feed omits the stage and its matches before this time. */
+  publishedAt: number;
 }
 
 export type BestOf = 1 | 3 | 5;
@@ -90,6 +102,11 @@ export interface PlannedSplit {
   matches: PlannedMatch[];
 }
 
+export interface GameTimes {
+  startedAt: number;
+  endedAt: number | null;
+}
+
 export interface MatchState {
   id: number;
   stage: Stage;
@@ -99,6 +116,8 @@ export interface MatchState {
   sources: MatchSource[];
   status: 'not_started' | 'running' | 'finished' | 'postponed' | 'canceled';
   gameWinners: Team[];
+  /** One entry per game that has started. */
+  gameTimes: GameTimes[];
   /** Set on a finished match, and on a canceled one when it is a forfeit. */
   winner: Team | null;
   channel: string | null;
