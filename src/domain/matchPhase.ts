@@ -3,14 +3,11 @@ import type { Match } from './types';
 /** The status as a user reads it: a scheduled match is refined by the clock and the running series. */
 export type MatchPhase = Match['status'] | 'upNext' | 'startingSoon' | 'awaitingUpdate';
 
-const OVERDUE_LIMIT_MS = 6 * 3_600_000;
-
 export function getMatchPhase(match: Match, now: number): MatchPhase {
   if (match.status !== 'scheduled') return match.status;
   if (match.isUpNext) return 'upNext';
-  const overdueMs = now - Date.parse(match.startTime);
-  if (overdueMs < 0) return 'scheduled';
-  return overdueMs < OVERDUE_LIMIT_MS ? 'startingSoon' : 'awaitingUpdate';
+  if (now >= Date.parse(match.overdueAt)) return 'awaitingUpdate';
+  return now >= Date.parse(match.startTime) ? 'startingSoon' : 'scheduled';
 }
 
 export function isPostponedOrCancelled(phase: MatchPhase): phase is 'postponed' | 'cancelled' {
