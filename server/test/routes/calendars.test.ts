@@ -90,9 +90,9 @@ describe('calendar feeds', () => {
   it('keeps punctuation, line breaks and long Hangul names as text', async () => {
     const { app, pool } = await createTestApp();
     const name = `A, B; C\\D\nBEGIN:VEVENT ${'한화생명'.repeat(12)}`;
-    await insertMatch(pool, { team_a_id: await insertTeam(pool, { id: 'odd', name }) });
+    await insertMatch(pool, { team_a_id: await insertTeam(pool, { id: 'punctuated', name }) });
 
-    expect(await readEvents(app, '/calendars/teams/odd.ics')).toMatchObject([
+    expect(await readEvents(app, '/calendars/teams/punctuated.ics')).toMatchObject([
       { summary: `${name} vs TBD (LEC)` },
     ]);
   });

@@ -124,6 +124,17 @@ describe('GET /home with a bearer', () => {
     expect(summarizeHome(home)).toEqual({ live: ['live'], ...expected });
   });
 
+  it.each([
+    [{ league: ['lec', 'lck'], player: ['tiger-mid'] }, ['lck', 'lec']],
+    [{ team: ['owls'], league: ['lck'] }, []],
+  ])('names the leagues that select the matches for the favourites %j', async (favourites, expectedIds) => {
+    const { app, pool } = await createContent();
+
+    const home = await getJson(app, '/home', await insertFan(pool, favourites));
+
+    expect(home.listedLeagueIds).toEqual(expectedIds);
+  });
+
   it('conforms to the response schema', async () => {
     const { app, pool } = await createContent();
 
@@ -169,9 +180,9 @@ describe('GET /home with a bearer', () => {
 
   it('gives concurrent users each their own lists', async () => {
     const { app, pool } = await createContent();
-    const fans = [await insertFan(pool, { team: ['tigers'] }), await insertFan(pool, { team: ['owls'] })];
+    const users = [await insertFan(pool, { team: ['tigers'] }), await insertFan(pool, { team: ['owls'] })];
 
-    const homes = await Promise.all(fans.map(headers => getJson(app, '/home', headers)));
+    const homes = await Promise.all(users.map(headers => getJson(app, '/home', headers)));
 
     expect(homes.map(home => listIds(home.nextMatches))).toEqual([['lck-next'], ['lec-next']]);
   });
@@ -183,7 +194,7 @@ describe('GET /home with a bearer', () => {
 
     const response = await app.inject({ url: '/home', headers: { ...headers, 'if-none-match': etag } });
 
-    expect([response.statusCode, response.headers['cache-control']]).toEqual([304, 'private, no-store']);
+    expect(response).toMatchObject({ statusCode: 304, headers: { 'cache-control': 'private, no-store' } });
   });
 
   it('changes its ETag when a score changes', async () => {
@@ -226,6 +237,7 @@ it.each(['/home', '/matches', '/leagues', '/news'])(
 
     const response = await app.inject({ url, headers: { authorization: 'Bearer expired' } });
 
-    expect([response.statusCode, response.json().code]).toEqual([401, 'invalid_session']);
+    expect(response.statusCode).toBe(401);
+    expect(response.json().code).toBe('invalid_session');
   },
 );

@@ -70,9 +70,15 @@ describe('GET /leagues/:id', () => {
     await insertMatch(pool, { split_id: 'previous' });
     await insertSplit(pool, { id: 'announced', starts_at: '2027-06-01T00:00:00Z' });
 
-    const { splits, split } = await getJson(app, '/leagues/lec');
+    expect(listIds((await getJson(app, '/leagues/lec')).splits)).toEqual(['lec-split', 'previous']);
+  });
 
-    expect([listIds(splits), split.id]).toEqual([['lec-split', 'previous'], 'lec-split']);
+  it('selects the current split by default', async () => {
+    const { app, pool } = await createLeague();
+    await insertSplit(pool, { id: 'next', starts_at: '2027-06-01T00:00:00Z' });
+    await insertMatch(pool, { split_id: 'next' });
+
+    expect((await getJson(app, '/leagues/lec')).split.id).toBe('lec-split');
   });
 
   it('shows the table and results of the chosen split', async () => {
@@ -106,18 +112,24 @@ describe('GET /leagues/:id', () => {
     expect(listIds([...results.items, ...rest.items])).toEqual(ids.toReversed());
   });
 
-  it('puts a live match before earlier upcoming ones, and leaves out cancelled ones', async () => {
+  it('puts a live match before earlier upcoming ones', async () => {
     const { app, pool } = await createLeague();
     await insertMatch(pool, { id: 'postponed', status: 'postponed', start_time: '2027-01-10T17:00:00Z' });
     await insertMatch(pool, { id: 'live', status: 'live', start_time: '2027-01-20T11:00:00Z' });
     await insertMatch(pool, { id: 'scheduled' });
-    await insertMatch(pool, { status: 'cancelled' });
 
     expect(listIds((await getJson(app, '/leagues/lec')).upcoming.items)).toEqual([
       'live',
       'postponed',
       'scheduled',
     ]);
+  });
+
+  it('leaves a cancelled match out of the upcoming ones', async () => {
+    const { app, pool } = await createLeague();
+    await insertMatch(pool, { status: 'cancelled' });
+
+    expect((await getJson(app, '/leagues/lec')).upcoming.items).toEqual([]);
   });
 
   it('leaves a match that is more than 6 hours overdue out of the upcoming ones', async () => {

@@ -44,18 +44,20 @@ describe('GET /matches/:id', () => {
       score_b: 2,
     });
 
-    const { sideA, sideB } = await getJson(app, '/matches/subject');
-
-    expect([sideA.form, sideB.form]).toEqual([['loss', 'win'], ['loss']]);
+    expect(await getJson(app, '/matches/subject')).toMatchObject({
+      sideA: { form: ['loss', 'win'] },
+      sideB: { form: ['loss'] },
+    });
   });
 
   it("gives each side's row in the table of the match's split", async () => {
     const { app, pool } = await createMatch();
     await insertStanding(pool, { split_id: 'lec-split', team_id: 'wolves', rank: 3 });
 
-    const { sideA, sideB } = await getJson(app, '/matches/subject');
-
-    expect([sideA.standing.rank, sideB.standing]).toEqual([3, null]);
+    expect(await getJson(app, '/matches/subject')).toMatchObject({
+      sideA: { standing: { rank: 3 } },
+      sideB: { standing: null },
+    });
   });
 
   it('orders a roster by role, with players without one last', async () => {

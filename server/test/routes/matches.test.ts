@@ -133,11 +133,15 @@ describe('GET /matches', () => {
     const first = await getJson(app, `/matches?limit=2&order=${order}`);
     const second = await getJson(app, `/matches?limit=2&order=${order}&cursor=${first.nextCursor}`);
 
-    expect([listIds(first.items), listIds(second.items), second.nextCursor]).toEqual([
-      firstIds,
-      secondIds,
-      null,
-    ]);
+    expect(listIds(first.items)).toEqual(firstIds);
+    expect(listIds(second.items)).toEqual(secondIds);
+  });
+
+  it('has no cursor on a full last page', async () => {
+    const { app, pool } = await createTestApp();
+    await insertMany(2, () => insertMatch(pool));
+
+    expect((await getJson(app, '/matches?limit=2')).nextCursor).toBeNull();
   });
 });
 
@@ -162,7 +166,8 @@ describe('GET /matches?favourites=true', () => {
 
     const response = await app.inject('/matches?favourites=true');
 
-    expect([response.statusCode, response.json().code]).toEqual([401, 'invalid_session']);
+    expect(response.statusCode).toBe(401);
+    expect(response.json().code).toBe('invalid_session');
   });
 });
 

@@ -42,22 +42,27 @@ describe('GET /teams', () => {
     const first = await getJson(app, '/teams?limit=1');
     const second = await getJson(app, `/teams?limit=2&cursor=${first.nextCursor}`);
 
-    expect([listIds(second.items), second.nextCursor]).toEqual([['Wolves', 'cranes'], null]);
+    expect(second).toMatchObject({ items: [{ id: 'Wolves' }, { id: 'cranes' }], nextCursor: null });
   });
 });
 
 describe('GET /teams/:id', () => {
-  it('has the league, roster, standing and tagged news', async () => {
-    const { app, pool } = await createTeams();
-    await insertNews(pool, { id: 'tagged', teamIds: ['Wolves'] });
-    await insertNews(pool, { teamIds: ['owls'] });
+  it('embeds the league, roster and standing', async () => {
+    const { app } = await createTeams();
 
     expect(await getJson(app, '/teams/Wolves')).toMatchObject({
       league: { code: 'LEC' },
       roster: [{ handle: 'Fenrir' }],
       standing: { rank: 2 },
-      news: [{ id: 'tagged' }],
     });
+  });
+
+  it('lists the news tagged with the team', async () => {
+    const { app, pool } = await createTeams();
+    await insertNews(pool, { id: 'tagged', teamIds: ['Wolves'] });
+    await insertNews(pool, { teamIds: ['owls'] });
+
+    expect(listIds((await getJson(app, '/teams/Wolves')).news)).toEqual(['tagged']);
   });
 
   it('lists the live match first, then upcoming ones, TBD opponents included', async () => {
@@ -102,12 +107,8 @@ describe('GET /teams/:id', () => {
 });
 
 describe('GET /players/:id', () => {
-  it("has the team, its standing, its live match and results, and the player's news", async () => {
-    const { app, pool } = await createTeams();
-    await insertResult(pool, 'owls', 'Wolves', { id: 'result' });
-    await insertMatch(pool, { id: 'live', team_a_id: 'Wolves', status: 'live' });
-    await insertMatch(pool, { team_a_id: 'Wolves' });
-    await insertNews(pool, { id: 'tagged', playerIds: ['fenrir'] });
+  it('embeds the team with its standing', async () => {
+    const { app } = await createTeams();
 
     expect(await getJson(app, '/players/fenrir')).toMatchObject({
       handle: 'Fenrir',
@@ -115,9 +116,23 @@ describe('GET /players/:id', () => {
       nationality: 'DK',
       team: { id: 'Wolves' },
       standing: { rank: 2 },
-      recentMatches: [{ id: 'live' }, { id: 'result' }],
-      news: [{ id: 'tagged' }],
     });
+  });
+
+  it("lists the team's live match, then its results", async () => {
+    const { app, pool } = await createTeams();
+    await insertResult(pool, 'owls', 'Wolves', { id: 'result' });
+    await insertMatch(pool, { id: 'live', team_a_id: 'Wolves', status: 'live' });
+    await insertMatch(pool, { team_a_id: 'Wolves' });
+
+    expect(listIds((await getJson(app, '/players/fenrir')).recentMatches)).toEqual(['live', 'result']);
+  });
+
+  it('lists the news tagged with the player', async () => {
+    const { app, pool } = await createTeams();
+    await insertNews(pool, { id: 'tagged', playerIds: ['fenrir'] });
+
+    expect(listIds((await getJson(app, '/players/fenrir')).news)).toEqual(['tagged']);
   });
 
   it('has no team and no matches for a free agent', async () => {

@@ -65,14 +65,15 @@ describe('GET /search', () => {
     expect(await searchNames(app, 'gen')).toEqual(['Seoul Tigers', 'Genesis']);
   });
 
-  it('returns 30 results in all, and keeps the exact match among them', async () => {
+  it('keeps an exact player match among the 30 results', async () => {
     const { app, pool } = await createTestApp();
     await insertMany(35, index => insertTeam(pool, { name: `Zeta ${index}` }));
     await insertPlayer(pool, { handle: 'Zeta' });
 
     const { teams, players } = await getJson(app, '/search?q=zeta');
 
-    expect([teams.length, players.length]).toEqual([29, 1]);
+    expect(teams).toHaveLength(29);
+    expect(players).toHaveLength(1);
   });
 
   it("embeds a player's team", async () => {
