@@ -5,7 +5,7 @@ import { insertMatch, insertTeam } from '../support/rows.js';
 
 const WOLVES = { kind: 'team', targetId: 'wolves' };
 
-function starTeam(user: Client, index: number) {
+function addFavourite(user: Client, index: number) {
   return user.put('/favourites', { kind: 'team', targetId: `team-${index}` });
 }
 
@@ -19,7 +19,7 @@ async function createFixtureWithTeams() {
 
 async function createFixtureAtCap() {
   const fixture = await createFixtureWithTeams();
-  await countStatuses(50, index => starTeam(fixture.user, index));
+  await countStatuses(50, index => addFavourite(fixture.user, index));
   return fixture;
 }
 
@@ -78,15 +78,16 @@ describe('/favourites', () => {
 
     const response = await addFavourite(kind, 'unknown');
 
-    expect([response.statusCode, response.json().message]).toEqual([404, `No ${kind} with id "unknown"`]);
+    expect(response.statusCode).toBe(404);
+    expect(response.json().message).toBe(`No ${kind} with id "unknown"`);
   });
 });
 
 describe('the cap of 50 per kind', () => {
-  it('leaves exactly 50 of 52 concurrent stars', async () => {
+  it('leaves exactly 50 of 52 concurrent additions', async () => {
     const { user } = await createFixtureWithTeams();
 
-    const counts = await countStatuses(52, index => starTeam(user, index));
+    const counts = await countStatuses(52, index => addFavourite(user, index));
 
     expect(counts).toEqual({ 200: 50, 409: 2 });
     expect(await user.listItems('/favourites')).toHaveLength(50);
@@ -95,7 +96,7 @@ describe('the cap of 50 per kind', () => {
   it('accepts an existing favourite at the cap', async () => {
     const { user } = await createFixtureAtCap();
 
-    expect((await starTeam(user, 0)).statusCode).toBe(200);
+    expect((await addFavourite(user, 0)).statusCode).toBe(200);
   });
 
   it('accepts another kind at the cap', async () => {
@@ -104,12 +105,12 @@ describe('the cap of 50 per kind', () => {
     expect((await addFavourite('player', 'fenrir')).statusCode).toBe(200);
   });
 
-  it('accepts a refused star after a removal', async () => {
+  it('accepts a refused favourite after a removal', async () => {
     const { user } = await createFixtureAtCap();
-    expect((await starTeam(user, 50)).json().code).toBe('favourite_limit');
+    expect((await addFavourite(user, 50)).json().code).toBe('favourite_limit');
 
     await user.delete('/favourites', { kind: 'team', targetId: 'team-0' });
 
-    expect((await starTeam(user, 50)).statusCode).toBe(200);
+    expect((await addFavourite(user, 50)).statusCode).toBe(200);
   });
 });
