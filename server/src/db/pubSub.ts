@@ -12,6 +12,8 @@ export type Topic =
   | 'content_changed'
   /** The payload is a JSON array of match ids. */
   | 'match_changed'
+  /** The payload is a JSON array of the ids of matches that no longer exist. */
+  | 'match_deleted'
   /** The payload is a `NotificationSignal` as JSON. */
   | 'notification'
   /** The payload is the session id. */

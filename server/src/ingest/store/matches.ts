@@ -1,6 +1,6 @@
 import { chunk, keyBy, uniq, uniqBy } from 'es-toolkit';
 import type { Queryable } from '../../db/pool.js';
-import { publishMessage } from '../../db/pubSub.js';
+import { publishMessage, type Topic } from '../../db/pubSub.js';
 import { recordMatchEvents } from '../../notifications/events.js';
 import type { MatchBundle } from '../records.js';
 import { insertMissingSplits, upsertStages } from './competitionQueries.js';
@@ -16,8 +16,14 @@ import {
 } from './matchQueries.js';
 import { insertMissingTeams } from './teamQueries.js';
 
-/** Keeps a `match_changed` message under the size limit of a NOTIFY payload. */
+/** Keeps a message under the size limit of a NOTIFY payload. */
 const MATCH_IDS_PER_MESSAGE = 200;
+
+async function publishMatchIds(db: Queryable, topic: Topic, matchIds: string[]): Promise<void> {
+  for (const messageIds of chunk(matchIds, MATCH_IDS_PER_MESSAGE)) {
+    await publishMessage(db, topic, JSON.stringify(messageIds));
+  }
+}
 
 /** Recomputes what derives from the `affected` matches, and publishes the ids of the changed ones. */
 async function propagateChanges(db: Queryable, affected: StoredMatch[], changedIds: string[]): Promise<void> {
@@ -28,9 +34,7 @@ async function propagateChanges(db: Queryable, affected: StoredMatch[], changedI
   }
   const teamIds = affected.flatMap(match => [match.teamAId, match.teamBId]).filter(teamId => teamId !== null);
   await refreshHomeLeagues(db, uniq(teamIds));
-  for (const matchIds of chunk(uniq(publishedIds), MATCH_IDS_PER_MESSAGE)) {
-    await publishMessage(db, 'match_changed', JSON.stringify(matchIds));
-  }
+  await publishMatchIds(db, 'match_changed', uniq(publishedIds));
 }
 
 /** Splits and teams are only created here: their own endpoints are the source of later changes. */
@@ -101,4 +105,5 @@ export async function removeMatches(db: Queryable, matchIds: string[]): Promise<
   const matches = await listStoredMatches(db, matchIds);
   await deleteMatches(db, matchIds);
   await propagateChanges(db, matches, []);
+  await publishMatchIds(db, 'match_deleted', matchIds);
 }
