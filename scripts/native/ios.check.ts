@@ -11,6 +11,7 @@ import { APPLICATION_ID, FONT_FILES, LINK_SCHEME, packageJson } from './project'
 
 const info = plist.parse(readFileSync('ios/Laneside/Info.plist', 'utf8'));
 const privacyManifest = plist.parse(readFileSync('ios/Laneside/PrivacyInfo.xcprivacy', 'utf8'));
+const appDelegate = readFileSync('ios/Laneside/AppDelegate.swift', 'utf8');
 const project = IOSConfig.XcodeUtils.getPbxproj(process.cwd());
 
 function getReleaseSetting(name: string): string {
@@ -31,6 +32,36 @@ test('iOS project refers only to files that exist', () => {
 test("iOS has the app's identifier and version", () => {
   assert.equal(getReleaseSetting('PRODUCT_BUNDLE_IDENTIFIER'), APPLICATION_ID);
   assert.equal(getReleaseSetting('MARKETING_VERSION'), packageJson.version);
+});
+
+test('iOS adopts the scene life cycle', () => {
+  const [scene] = info.UIApplicationSceneManifest.UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+
+  assert.equal(scene.UISceneDelegateClassName, '$(PRODUCT_MODULE_NAME).SceneDelegate');
+});
+
+test('iOS compiles both delegates', () => {
+  const { files } = project.pbxSourcesBuildPhaseObj(project.getFirstTarget().uuid);
+
+  assert.deepEqual(
+    files.map((file: { comment: string }) => file.comment),
+    ['AppDelegate.swift in Sources', 'SceneDelegate.swift in Sources'],
+  );
+});
+
+test("iOS uses Expo's scene delegate, which passes on the launch link", () => {
+  assert.match(
+    readFileSync('ios/Laneside/SceneDelegate.swift', 'utf8'),
+    /SceneDelegate: ExpoAppSceneDelegate/,
+  );
+});
+
+test('iOS app delegate provides the factory that the scene delegate requires', () => {
+  assert.match(appDelegate, /AppDelegate: ExpoAppDelegate, ExpoReactNativeFactoryProvider/);
+});
+
+test('iOS app delegate leaves the window and the start of React Native to the scene', () => {
+  assert.doesNotMatch(appDelegate, /UIWindow\(|startReactNative/);
 });
 
 test('iOS registers every font', () => {
