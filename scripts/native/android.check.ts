@@ -66,6 +66,16 @@ test('Android requests only the permissions that the app uses', async () => {
   );
 });
 
+test('Android can be granted exact alarms on every version', async () => {
+  const { manifest } = await readManifest();
+  const name = 'android.permission.SCHEDULE_EXACT_ALARM';
+
+  assert.deepEqual(manifest['uses-permission']?.find(({ $ }) => $['android:name'] === name)?.$, {
+    'android:name': name,
+    'tools:remove': 'android:maxSdkVersion',
+  });
+});
+
 test('Android backs up and transfers nothing', async () => {
   const { $ } = AndroidConfig.Manifest.getMainApplicationOrThrow(await readManifest());
 
