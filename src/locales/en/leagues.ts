@@ -38,6 +38,9 @@ export const leagues = {
     spoilerWarning: 'Your calendar will show who plays in each playoff round.',
     subscribe: 'Subscribe',
     shareLink: 'Share link',
+    openInApp: 'Open in another app',
+    googleSteps:
+      'Google Calendar adds links only on its website. Send this link to your computer, then choose Other calendars › From URL at calendar.google.com.',
     noCalendarApp: 'No app on this phone can subscribe. Share the link, then add it to your calendar by URL.',
   },
 };

@@ -48,6 +48,9 @@ export const leagues: Translation<'leagues'> = {
     spoilerWarning: 'Tu calendario mostrará quién juega cada ronda de los playoffs.',
     subscribe: 'Suscribirse',
     shareLink: 'Compartir enlace',
+    openInApp: 'Abrir en otra app',
+    googleSteps:
+      'Google Calendar solo añade enlaces desde su web. Envía este enlace a tu ordenador y elige Otros calendarios › Desde URL en calendar.google.com.',
     noCalendarApp:
       'Ninguna aplicación de este teléfono puede suscribirse. Comparte el enlace y añádelo a tu calendario por URL.',
   },

@@ -50,6 +50,9 @@ export const leagues: Translation<'leagues'> = {
     spoilerWarning: 'Votre agenda indiquera qui joue chaque tour des playoffs.',
     subscribe: 'S’abonner',
     shareLink: 'Partager le lien',
+    openInApp: 'Ouvrir dans une autre app',
+    googleSteps:
+      'Google Agenda n’ajoute un lien que sur son site. Envoyez ce lien à votre ordinateur, puis choisissez Autres agendas › À partir de l’URL sur calendar.google.com.',
     noCalendarApp:
       'Aucune application de ce téléphone ne peut s’abonner. Partagez le lien, puis ajoutez-le à votre agenda par URL.',
   },

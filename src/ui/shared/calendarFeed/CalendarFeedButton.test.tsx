@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { Linking, Share } from 'react-native';
+import { Linking, Platform, Share } from 'react-native';
 
 import { buildLeagueDetail, buildTeamDetail } from '@testing/builders';
 import { advanceTime } from '@testing/launchElement';
@@ -7,17 +7,28 @@ import { renderApp } from '@testing/renderApp';
 
 const routes = { 'GET /teams/wolves': buildTeamDetail(), 'GET /leagues/lec': buildLeagueDetail() };
 
+const SUBSCRIBE_LABEL = Platform.select({ ios: 'Subscribe', android: 'Open in another app' });
+const LEADING_LABEL = Platform.select({ ios: 'Subscribe', android: 'Share link' });
+
 async function openSheet(path, preferences = {}) {
   const app = await renderApp(path, { routes, preferences });
   fireEvent.press(await screen.findByRole('button', { name: 'Add to your calendar' }));
   return app;
 }
 
+it(`leads with ${LEADING_LABEL}`, async () => {
+  await openSheet('teams/wolves');
+
+  const [firstAction] = await screen.findAllByRole('button', { name: /Subscribe|Share link|another app/ });
+
+  expect(firstAction).toHaveAccessibleName(LEADING_LABEL);
+});
+
 it.each(['teams/wolves', 'leagues/lec'])('subscribes to the feed of %s through webcal', async path => {
   jest.mocked(Linking.openURL).mockResolvedValue(true);
   const app = await openSheet(path);
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Subscribe' }));
+  fireEvent.press(await screen.findByRole('button', { name: SUBSCRIBE_LABEL }));
   await advanceTime(0);
 
   const { host } = new URL(app.services.apiBaseUrl);
@@ -28,7 +39,7 @@ it('says what to do when no app handles webcal', async () => {
   jest.mocked(Linking.openURL).mockRejectedValue(new Error('No activity found'));
   await openSheet('teams/wolves');
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Subscribe' }));
+  fireEvent.press(await screen.findByRole('button', { name: SUBSCRIBE_LABEL }));
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/Share the link/);
 });

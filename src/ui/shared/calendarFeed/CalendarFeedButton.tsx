@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '../components/Button';
 import { Footnote } from '../components/Footnote';
 import { IconButton } from '../components/IconButton';
 import { InlineError } from '../components/InlineError';
@@ -10,6 +9,7 @@ import { Sheet } from '../components/Sheet';
 import { Text } from '../components/Text';
 import { createStylesHook } from '../theme/theme';
 import { radii, spacing } from '../theme/tokens';
+import { CalendarFeedActions } from './CalendarFeedActions';
 import { useCalendarFeed } from './useCalendarFeed';
 
 type Props = {
@@ -37,13 +37,7 @@ export function CalendarFeedButton({ collection, id, name, hasSpoilerWarning }: 
         </View>
         {hasSpoilerWarning && <Footnote icon="eye-outline" text={t('leagues.calendarFeed.spoilerWarning')} />}
         {feed.failure && <InlineError message={t(feed.failure)} />}
-        <Button icon="calendar-sync" label={t('leagues.calendarFeed.subscribe')} onPress={feed.subscribe} />
-        <Button
-          variant="secondary"
-          icon="share-variant-outline"
-          label={t('leagues.calendarFeed.shareLink')}
-          onPress={feed.shareLink}
-        />
+        <CalendarFeedActions onSubscribe={feed.subscribe} onShareLink={feed.shareLink} />
       </Sheet>
     </>
   );

@@ -33,7 +33,7 @@ export function useCalendarFeed(path: string): CalendarFeed {
       setIsSheetOpen(true);
     },
     closeSheet,
-    // openURL rejects when no app handles webcal://, which is usual on Android.
+    // openURL rejects when no app handles webcal://.
     subscribe: () =>
       void Linking.openURL(url.replace(/^https?:/, 'webcal:')).then(closeSheet, () =>
         setFailure('leagues.calendarFeed.noCalendarApp'),
