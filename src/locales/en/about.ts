@@ -9,5 +9,7 @@ export const about = {
     'Inter by The Inter Project Authors and Barlow Condensed by The Barlow Project Authors, under the SIL Open Font License 1.1.',
   icons: 'Icons',
   iconsCredit: 'Material Design Icons by Pictogrammers, under the Apache License 2.0.',
-  disclaimer: 'Laneside is not endorsed by Riot Games. League of Legends is a trademark of Riot Games, Inc.',
+  // Riot's developer policies prescribe this wording.
+  disclaimer:
+    "Laneside isn't endorsed by Riot Games and doesn't reflect the views or opinions of Riot Games or anyone officially involved in producing or managing Riot Games properties. Riot Games, and all associated properties are trademarks or registered trademarks of Riot Games, Inc.",
 };

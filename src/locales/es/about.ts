@@ -12,5 +12,5 @@ export const about: Translation<'about'> = {
   icons: 'Iconos',
   iconsCredit: 'Material Design Icons, de Pictogrammers, con licencia Apache 2.0.',
   disclaimer:
-    'Laneside no cuenta con el respaldo de Riot Games. League of Legends es una marca de Riot Games, Inc.',
+    'Laneside no cuenta con el respaldo de Riot Games ni refleja las opiniones de Riot Games o de quienes participan oficialmente en la producción o la gestión de sus propiedades. Riot Games y todas las propiedades asociadas son marcas comerciales o marcas registradas de Riot Games, Inc.',
 };

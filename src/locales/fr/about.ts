@@ -12,5 +12,5 @@ export const about: Translation<'about'> = {
   icons: 'Icônes',
   iconsCredit: 'Material Design Icons, par Pictogrammers, sous licence Apache 2.0.',
   disclaimer:
-    'Laneside n’est pas approuvé par Riot Games. League of Legends est une marque de Riot Games, Inc.',
+    'Laneside n’est pas approuvé par Riot Games et ne reflète pas les opinions de Riot Games ni de quiconque participe officiellement à la production ou à la gestion de ses propriétés. Riot Games et toutes les propriétés associées sont des marques ou des marques déposées de Riot Games, Inc.',
 };
