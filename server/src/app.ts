@@ -4,13 +4,13 @@ import rateLimit from '@fastify/rate-limit';
 import Fastify, { LogController, type FastifyBaseLogger } from 'fastify';
 import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { Dependencies } from './dependencies.js';
-import { sendClientError } from './plugins/clientErrorHandler.js';
 import { rejectUnknownRoute, sendError } from './plugins/errorHandler.js';
 import { registerOpenApi } from './plugins/openApi.js';
 import { registerRequestLog } from './plugins/requestLog.js';
 import { registerSecurityHeaders } from './plugins/securityHeaders.js';
 import type { Api } from './routes/api.js';
 import { registerContentRoutes } from './routes/contentRoutes.js';
+import { registerEventRoutes } from './routes/events.js';
 import { registerHealthRoutes } from './routes/health.js';
 import { registerMediaRoutes } from './routes/media.js';
 import { registerUserRoutes } from './routes/userRoutes.js';
@@ -32,7 +32,6 @@ export async function createApp(dependencies: Dependencies): Promise<Api> {
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     frameworkErrors: sendError,
-    clientErrorHandler: sendClientError,
     // A request that arrives on an open connection during shutdown is served, and that connection closed.
     return503OnClosing: false,
   }).withTypeProvider<ZodTypeProvider>();
@@ -69,6 +68,7 @@ export async function createApp(dependencies: Dependencies): Promise<Api> {
   await app.register(scope => registerContentRoutes(scope.withTypeProvider(), dependencies));
   registerMediaRoutes(app, dependencies);
   registerHealthRoutes(app, dependencies);
-  await registerUserRoutes(app, dependencies);
+  registerEventRoutes(app, dependencies);
+  await app.register(scope => registerUserRoutes(scope.withTypeProvider(), dependencies));
   return app;
 }

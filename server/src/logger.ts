@@ -1,6 +1,7 @@
 import { destination, pino, type DestinationStream, type Logger } from 'pino';
 
-const FLUSH_DELAY_MS = 50;
+/** Lines are written to standard output in batches: every 4 KB, every 100 ms and at exit. */
+const BUFFER_OPTIONS = { sync: false, minLength: 4096, periodicFlush: 100 };
 const EMAIL_ADDRESS = /[^\s<>"'(),:;/]{1,64}@[^\s<>"'(),:;/]+/g;
 
 /**
@@ -18,25 +19,8 @@ function serializeError(error: unknown): Record<string, unknown> {
   };
 }
 
-/** Joins lines into one write to standard output. Pino's own buffer measures its whole content on every line. */
-function createBatchingStream(): DestinationStream {
-  const output = destination();
-  const lines: string[] = [];
-
-  function flushLines(): void {
-    if (lines.length > 0) output.write(lines.splice(0).join(''));
-  }
-
-  process.once('exit', flushLines);
-  return {
-    write(line) {
-      if (lines.push(line) === 1) setTimeout(flushLines, FLUSH_DELAY_MS).unref();
-    },
-  };
-}
-
 /** Writes JSON lines. */
-export function createLogger(level: string, stream = createBatchingStream()): Logger {
+export function createLogger(level: string, stream: DestinationStream = destination(BUFFER_OPTIONS)): Logger {
   return pino(
     {
       level,

@@ -8,7 +8,7 @@ import { deleteOldEvents } from './notifications/deliveries.js';
 export async function runMaintenance({ pool, clock }: Dependencies): Promise<void> {
   const now = clock.now();
   await deleteExpiredMagicLinks(pool, now);
-  await deleteExpiredAttemptCounters(pool, now);
+  await deleteExpiredAttemptCounters(pool);
   await endExpiredSessions(pool, now);
   await deleteOldEvents(pool, now);
 }

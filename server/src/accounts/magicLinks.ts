@@ -12,7 +12,7 @@ import {
 } from './magicLinkQueries.js';
 import type { SignInResult } from './passwordSignIn.js';
 import { createSession, endUserSessions } from './sessions.js';
-import { generateToken, hashToken } from './tokens.js';
+import { generateToken, computeSha256 } from './tokens.js';
 import { insertUser, lockUserByEmail, updateCredentials, type User } from './users.js';
 
 const PASSWORD_RESET_WINDOW_MS = HOUR_MS;
@@ -33,8 +33,8 @@ export async function requestMagicLink(
   clientAddress: string,
 ): Promise<string> {
   const { email, intent, requestSecret = generateToken() } = request;
-  await countAttempt(dependencies, { action: 'magic-link', email, clientAddress });
-  const link = { email, intent, requestSecretHash: hashToken(requestSecret) };
+  await countAttempt(dependencies.pool, { action: 'magic-link', email, clientAddress });
+  const link = { email, intent, requestSecretHash: computeSha256(requestSecret) };
   await insertMagicLink(dependencies.pool, link, dependencies.clock.now());
   return requestSecret;
 }
@@ -53,9 +53,9 @@ export function redeemMagicLink(
 ): Promise<Redemption> {
   const now = clock.now();
   return withTransaction(pool, async client => {
-    const link = await lockValidMagicLink(client, hashToken(token), now);
+    const link = await lockValidMagicLink(client, computeSha256(token), now);
     if (!link) throw createLinkExpiredError();
-    if (!link.requestSecretHash.equals(hashToken(requestSecret))) {
+    if (!link.requestSecretHash.equals(computeSha256(requestSecret))) {
       throw new HttpError(403, 'link_other_device', 'Open this link on the phone that asked for it.');
     }
     await deleteLinksOfRequest(client, link);

@@ -31,7 +31,7 @@ export async function changePassword(
     passwordHash === null ||
     (await canResetPassword(pool, session.sessionId, clock.now())) ||
     (currentPassword !== undefined &&
-      (await limitFailedAttempts(dependencies, { action: 'password', email, clientAddress }, () =>
+      (await limitFailedAttempts(pool, { action: 'password', email, clientAddress }, () =>
         verifyPassword(passwordHash, currentPassword),
       )));
   if (!isAllowed) throw new HttpError(403, 'wrong_password', 'The current password is missing or wrong.');

@@ -25,7 +25,7 @@ export async function signUp(
   { email, password }: Credentials,
   clientAddress: string,
 ): Promise<SignInResult> {
-  await countAttempt(dependencies, { action: 'sign-up', email, clientAddress });
+  await countAttempt(dependencies.pool, { action: 'sign-up', email, clientAddress });
   const passwordHash = await hashPassword(password);
   const now = dependencies.clock.now();
 
@@ -42,8 +42,10 @@ export async function logIn(
   clientAddress: string,
 ): Promise<SignInResult> {
   const passwordHash = (await findUserByEmail(dependencies.pool, email))?.passwordHash ?? null;
-  const isValid = await limitFailedAttempts(dependencies, { action: 'password', email, clientAddress }, () =>
-    verifyPassword(passwordHash, password),
+  const isValid = await limitFailedAttempts(
+    dependencies.pool,
+    { action: 'password', email, clientAddress },
+    () => verifyPassword(passwordHash, password),
   );
   if (!isValid) throw createInvalidCredentialsError();
 

@@ -1,17 +1,20 @@
 import type { FastifyRequest } from 'fastify';
 import type { Pool, PoolClient } from 'pg';
-import { defineBatchedQuery } from '../db/batchedQuery.js';
 import { publishMessage } from '../db/pubSub.js';
 import type { Queryable } from '../db/pool.js';
 import { withTransaction } from '../db/transaction.js';
 import type { Dependencies } from '../dependencies.js';
 import { HttpError } from '../errors.js';
 import { addMilliseconds, DAY_MS } from '../time.js';
-import { generateToken, hashToken } from './tokens.js';
+import { generateToken, computeSha256 } from './tokens.js';
 
 export interface UserSession {
   sessionId: string;
   userId: string;
+}
+
+interface StoredSession extends UserSession {
+  lastUsedAt: Date;
 }
 
 const IDLE_TIMEOUT_MS = 90 * DAY_MS;
@@ -19,16 +22,15 @@ const IDLE_TIMEOUT_MS = 90 * DAY_MS;
 const RENEWAL_INTERVAL_MS = DAY_MS;
 const BEARER_HEADER = /^bearer +(\S+)$/i;
 
-const findSessionByTokenHash = defineBatchedQuery<Buffer, (UserSession & { lastUsedAtMs: number }) | null>(
-  'find-session',
-  `select (select json_build_object('sessionId', id,
-                                    'userId', user_id,
-                                    'lastUsedAtMs', extract(epoch from last_used_at) * 1000)
-             from sessions
-            where token_hash = keys.token_hash)
-     from unnest($1::bytea[]) with ordinality as keys (token_hash, position)
-    order by position`,
-);
+async function findSession(db: Queryable, token: string): Promise<StoredSession | undefined> {
+  const { rows } = await db.query<StoredSession>(
+    `select id as "sessionId", user_id as "userId", last_used_at as "lastUsedAt"
+       from sessions
+      where token_hash = $1`,
+    [computeSha256(token)],
+  );
+  return rows[0];
+}
 
 export function createInvalidSessionError(): HttpError {
   return new HttpError(401, 'invalid_session', 'The session token is missing, expired or signed out');
@@ -45,7 +47,7 @@ export async function createSession(
   await db.query(
     `insert into sessions (user_id, token_hash, created_at, last_used_at, password_reset_expires_at)
      values ($1, $2, $3, $3, $4)`,
-    [userId, hashToken(token), now, passwordResetExpiresAt],
+    [userId, computeSha256(token), now, passwordResetExpiresAt],
   );
   return token;
 }
@@ -60,11 +62,11 @@ export async function authenticateRequest(
   const token = BEARER_HEADER.exec(authorization)?.[1];
   if (token === undefined) throw createInvalidSessionError();
 
-  const row = await findSessionByTokenHash(pool, hashToken(token));
+  const row = await findSession(pool, token);
   if (!row) throw createInvalidSessionError();
 
   const now = clock.now();
-  const idleMs = now.getTime() - row.lastUsedAtMs;
+  const idleMs = now.getTime() - row.lastUsedAt.getTime();
   if (idleMs >= IDLE_TIMEOUT_MS) throw createInvalidSessionError();
   if (idleMs >= RENEWAL_INTERVAL_MS) {
     await pool.query('update sessions set last_used_at = $2 where id = $1', [row.sessionId, now]);
@@ -93,23 +95,30 @@ export async function hasSession(db: Queryable, sessionId: string): Promise<bool
   return rowCount === 1;
 }
 
-/** Deletes sessions with their device registrations, and closes their event streams in every process. */
-async function endSessionsWhere(db: Queryable, condition: string, values: unknown[]): Promise<void> {
+/** Closes the event streams of deleted sessions in every process. Their device registrations cascade. */
+async function announceEndedSessions(db: Queryable, sessions: { id: string }[]): Promise<void> {
+  for (const { id } of sessions) await publishMessage(db, 'session_ended', id);
+}
+
+export async function endSession(db: Queryable, sessionId: string): Promise<void> {
+  const { rows } = await db.query<{ id: string }>('delete from sessions where id = $1 returning id', [
+    sessionId,
+  ]);
+  await announceEndedSessions(db, rows);
+}
+
+export async function endUserSessions(db: Queryable, userId: string, keptSessionId?: string): Promise<void> {
   const { rows } = await db.query<{ id: string }>(
-    `delete from sessions where ${condition} returning id`,
-    values,
+    'delete from sessions where user_id = $1 and id is distinct from $2 returning id',
+    [userId, keptSessionId],
   );
-  for (const { id } of rows) await publishMessage(db, 'session_ended', id);
+  await announceEndedSessions(db, rows);
 }
 
-export function endSession(db: Queryable, sessionId: string): Promise<void> {
-  return endSessionsWhere(db, 'id = $1', [sessionId]);
-}
-
-export function endUserSessions(db: Queryable, userId: string, keptSessionId?: string): Promise<void> {
-  return endSessionsWhere(db, 'user_id = $1 and id is distinct from $2', [userId, keptSessionId]);
-}
-
-export function endExpiredSessions(db: Queryable, now: Date): Promise<void> {
-  return endSessionsWhere(db, 'last_used_at <= $1', [addMilliseconds(now, -IDLE_TIMEOUT_MS)]);
+export async function endExpiredSessions(db: Queryable, now: Date): Promise<void> {
+  const { rows } = await db.query<{ id: string }>(
+    'delete from sessions where last_used_at <= $1 returning id',
+    [addMilliseconds(now, -IDLE_TIMEOUT_MS)],
+  );
+  await announceEndedSessions(db, rows);
 }

@@ -8,7 +8,7 @@ export function generateToken(): string {
   return randomBytes(32).toString('base64url');
 }
 
-/** Returns the SHA-256 digest under which a token or key is stored. */
-export function hashToken(token: string): Buffer {
-  return hash('sha256', token, 'buffer');
+/** Tokens, request secrets and the keys of attempt counters are stored only in this form. */
+export function computeSha256(text: string): Buffer {
+  return hash('sha256', text, 'buffer');
 }

@@ -1,20 +1,24 @@
 import type { FastifyInstance, FastifyReply, FastifyRequest, RouteHandlerMethod } from 'fastify';
 import { LRUCache } from 'lru-cache';
+import { ZodObject } from 'zod';
 import type { PubSub } from '../db/pubSub.js';
 import type { Clock } from '../time.js';
 import { encodeResponse, sendEncodedResponse, type EncodedResponse } from './encodedResponse.js';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
-    /** The handler's result depends only on content and on the validated parameters, so clients share it. */
+    /** The handler's result depends only on content and on the parameters in its schema, so clients share it. */
     isCacheable?: boolean;
     /** Selects the requests to a cacheable route whose result depends on the user. They bypass the cache. */
     isPersonal?(request: FastifyRequest): boolean;
   }
 }
 
+type RawQuery = { Querystring: Record<string, unknown> };
 type ResponseStore = LRUCache<string, EncodedResponse, () => Promise<EncodedResponse>>;
 
+const CACHE_KEY_DECORATOR = 'cacheKey';
+const VARY = 'Accept-Encoding, Authorization';
 const MAX_CACHE_BYTES = 64 * 1024 * 1024;
 /** An estimate of the objects around an entry's buffers, so that many small entries are bounded too. */
 const ENTRY_OVERHEAD_BYTES = 1024;
@@ -35,16 +39,19 @@ function createResponseStore(clock: Clock): ResponseStore {
   });
 }
 
-/** Validation removes unknown query parameters, so they do not create entries. */
-function buildCacheKey({ routeOptions, params, query }: FastifyRequest): string {
-  return JSON.stringify([routeOptions.url, params, routeOptions.schema?.querystring && query]);
+/** The path and the query parameters that the route declares, so an unknown parameter creates no entry. */
+function buildCacheKey(request: FastifyRequest<RawQuery>): string {
+  const querySchema = request.routeOptions.schema?.querystring;
+  const parameterNames = querySchema instanceof ZodObject ? Object.keys(querySchema.shape) : [];
+  const [path] = request.url.split('?');
+  return JSON.stringify([path, parameterNames.map(name => request.query[name])]);
 }
 
 function setCacheHeaders(request: FastifyRequest, reply: FastifyReply): void {
   // A phone's HTTP cache would keep a personal response, with its token, after sign-out.
   reply.header('cache-control', request.headers.authorization ? 'private, no-store' : 'no-cache');
   const corsVary = reply.getHeader('vary');
-  reply.header('vary', [corsVary, 'Accept-Encoding, Authorization'].filter(Boolean).join(', '));
+  reply.header('vary', corsVary ? `${String(corsVary)}, ${VARY}` : VARY);
 }
 
 /** Caches the responses of the routes in `scope` that set `isCacheable`, until any process changes content. */
@@ -60,16 +67,25 @@ export function registerResponseCache(scope: FastifyInstance, pubSub: PubSub, cl
 
   function wrapHandler(handler: RouteHandlerMethod): RouteHandlerMethod {
     return async (request, reply) => {
-      setCacheHeaders(request, reply);
       if (request.routeOptions.config.isPersonal?.(request)) return handler.call(scope, request, reply);
 
-      const response = await store.forceFetch(buildCacheKey(request), {
+      const response = await store.forceFetch(request.getDecorator<string>(CACHE_KEY_DECORATOR), {
         context: async () => encodeResponse(reply, await handler.call(scope, request, reply)),
       });
       return sendEncodedResponse(reply, response);
     };
   }
 
+  scope.decorateRequest(CACHE_KEY_DECORATOR, '');
+  // The input of a stored response has passed validation before, so a guest's request ends here.
+  scope.addHook<RawQuery>('preValidation', (request, reply, done) => {
+    setCacheHeaders(request, reply);
+    const cacheKey = buildCacheKey(request);
+    request.setDecorator(CACHE_KEY_DECORATOR, cacheKey);
+    const response = request.headers.authorization === undefined && store.get(cacheKey);
+    if (response) sendEncodedResponse(reply, response);
+    else done();
+  });
   scope.addHook('onRoute', route => {
     if (route.config?.isCacheable) route.handler = wrapHandler(route.handler);
   });

@@ -4,32 +4,31 @@ import { registerAccountRoutes } from './account.js';
 import type { Api } from './api.js';
 import { registerAuthRoutes } from './auth.js';
 import { registerDeviceRoutes } from './devices.js';
-import { registerEventRoutes } from './events.js';
 import { registerFavouriteRoutes } from './favourites.js';
 import { registerNotificationPrefsRoutes } from './notificationPrefs.js';
 import { registerNotificationRoutes } from './notifications.js';
 import { requireSession } from './sessionHooks.js';
 import { registerReminderRoutes } from './reminders.js';
 
+function registerSignedInRoutes(scope: Api, dependencies: Dependencies): void {
+  requireSession(scope, dependencies);
+  registerAccountRoutes(scope, dependencies);
+  registerFavouriteRoutes(scope, dependencies);
+  registerReminderRoutes(scope, dependencies);
+  registerNotificationPrefsRoutes(scope, dependencies);
+  registerDeviceRoutes(scope, dependencies);
+  registerNotificationRoutes(scope, dependencies);
+}
+
+/** Sign-in and everything that needs a session. `app` is a scope of its own, whose responses no cache may store. */
 export async function registerUserRoutes(app: Api, dependencies: Dependencies): Promise<void> {
-  registerEventRoutes(app, dependencies);
-
-  await app.register(async (privateScope: Api) => {
-    registerBodyParsing(privateScope);
-    privateScope.addHook('onRequest', (_request, reply, done) => {
-      reply.header('cache-control', 'private, no-store');
-      done();
-    });
-    registerAuthRoutes(privateScope, dependencies);
-
-    await privateScope.register(async (personalScope: Api) => {
-      requireSession(personalScope, dependencies);
-      registerAccountRoutes(personalScope, dependencies);
-      registerFavouriteRoutes(personalScope, dependencies);
-      registerReminderRoutes(personalScope, dependencies);
-      registerNotificationPrefsRoutes(personalScope, dependencies);
-      registerDeviceRoutes(personalScope, dependencies);
-      registerNotificationRoutes(personalScope, dependencies);
-    });
+  registerBodyParsing(app);
+  app.addHook('onRequest', async (_request, reply) => {
+    reply.header('cache-control', 'private, no-store');
   });
+
+  registerAuthRoutes(app, dependencies);
+  await app.register(async signedInScope =>
+    registerSignedInRoutes(signedInScope.withTypeProvider(), dependencies),
+  );
 }

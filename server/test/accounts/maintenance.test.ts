@@ -7,7 +7,6 @@ import { createNotificationFixture, getTimeAfter } from '../support/notification
 
 describe('runMaintenance', () => {
   it.each([
-    ['attempt_counters', 15 * MINUTE_MS],
     ['notification_events', 7 * DAY_MS],
     ['notification_deliveries', 7 * DAY_MS],
     ['sessions', 90 * DAY_MS],

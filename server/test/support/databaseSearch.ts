@@ -1,25 +1,25 @@
-import { selectValues, type Queryable } from '../../src/db/pool.js';
+import type { Queryable } from '../../src/db/pool.js';
 
-/** Searches the text form of every row of every table, the job queue's included. */
+/** Searches the text form of every row of every table. A `bytea` value has a hexadecimal text form. */
 export async function listTablesContaining(db: Queryable, text: string) {
-  const tables = await selectValues<string>(
-    db,
-    `select format('%I.%I', table_schema, table_name)
+  const { rows: tables } = await db.query<{ name: string }>(
+    `select table_name as name
        from information_schema.tables
-      where table_type = 'BASE TABLE' and table_schema not in ('pg_catalog', 'information_schema')
-      order by 1`,
+      where table_type = 'BASE TABLE' and table_schema = 'public'
+      order by name`,
   );
-  const matchingTables = [];
-  for (const table of tables) {
-    const { rowCount } = await db.query(`select from ${table} entry where strpos(entry::text, $1) > 0`, [
-      text,
-    ]);
-    if (rowCount) matchingTables.push(table.replace('public.', ''));
+  const matchingNames = [];
+  for (const { name } of tables) {
+    const { rowCount } = await db.query(
+      `select from ${name} entry where strpos(entry::text, $1) > 0 or strpos(entry::text, $2) > 0`,
+      [text, Buffer.from(text).toString('hex')],
+    );
+    if (rowCount) matchingNames.push(name);
   }
-  return matchingTables;
+  return matchingNames;
 }
 
 export async function countRows(db: Queryable, table: string) {
-  const [count] = await selectValues<number>(db, `select count(*)::integer from ${table}`);
-  return count;
+  const { rowCount } = await db.query(`select from ${table}`);
+  return rowCount ?? 0;
 }

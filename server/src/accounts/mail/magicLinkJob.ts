@@ -4,7 +4,7 @@ import type { Dependencies } from '../../dependencies.js';
 import { computeRetryDelayMs } from '../../jobs/backoff.js';
 import { addMilliseconds, MINUTE_MS, SECOND_MS } from '../../time.js';
 import { deleteMagicLink } from '../magicLinkQueries.js';
-import { generateToken, hashToken } from '../tokens.js';
+import { generateToken, computeSha256 } from '../tokens.js';
 import { findUserByEmail } from '../users.js';
 import { claimNextMail, markLinkSent, postponeMail } from './mailQueries.js';
 import {
@@ -47,7 +47,7 @@ export function createMailSender({ config, pool, clock, logger }: Dependencies):
 
   return async function sendNextMail() {
     const token = generateToken();
-    const tokenHash = hashToken(token);
+    const tokenHash = computeSha256(token);
     const pendingMail = await claimNextMail(pool, tokenHash, clock.now());
     if (!pendingMail) return false;
 
