@@ -1,38 +1,54 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+// Runs the library's own component, and sends it the events of its native view.
+import { act, render, screen } from '@testing-library/react-native';
+import { Linking, Platform } from 'react-native';
+import nativeModule from 'react-native-webview/lib/NativeRNCWebViewModule';
 
 import { WebViewStream } from './WebViewStream';
 
-jest.mock('react-native-webview', () => ({ WebView: jest.requireActual('react-native').View }));
+jest.mock('react-native-webview/lib/NativeRNCWebViewModule', () => ({
+  shouldStartLoadWithLockIdentifier: jest.fn(),
+}));
 
 const PAGE_URL = 'https://api.laneside.test/streams/lec';
+const PROCESS_END_EVENT = Platform.select({
+  ios: 'onContentProcessDidTerminate',
+  android: 'onRenderProcessGone',
+});
 
 function renderStream() {
   const handlers = { onMessage: jest.fn(), onFailure: jest.fn() };
   render(<WebViewStream url={PAGE_URL} {...handlers} />);
-  return { ...handlers, webView: screen.getByTestId('stream-view') };
+  return handlers;
+}
+
+function sendNativeEvent(name, nativeEvent = {}) {
+  const event = { nativeEvent, persist: () => {}, isDefaultPrevented: () => false };
+  act(() => screen.getByTestId('stream-view').props[name](event));
 }
 
 beforeEach(() => jest.spyOn(Linking, 'openURL').mockReset().mockResolvedValue(true));
 
-it('forwards a message that the page posts', () => {
-  const { webView, onMessage } = renderStream();
+it('gives the page the bridge that it posts its events to', () => {
+  renderStream();
 
-  fireEvent(webView, 'message', { nativeEvent: { data: '{"type":"offline"}' } });
+  expect(screen.getByTestId('stream-view')).toHaveProp('messagingEnabled', true);
+});
+
+it('forwards a message that the page posts', () => {
+  const { onMessage } = renderStream();
+
+  sendNativeEvent('onMessage', { data: '{"type":"offline"}' });
 
   expect(onMessage).toHaveBeenCalledWith('{"type":"offline"}');
 });
 
-it.each(['error', 'httpError', 'renderProcessGone', 'contentProcessDidTerminate'])(
-  'reports %s as a failure',
-  eventName => {
-    const { webView, onFailure } = renderStream();
+it.each(['onLoadingError', 'onHttpError', PROCESS_END_EVENT])('reports %s as a failure', eventName => {
+  const { onFailure } = renderStream();
 
-    fireEvent(webView, eventName, { nativeEvent: {} });
+  sendNativeEvent(eventName);
 
-    expect(onFailure).toHaveBeenCalledTimes(1);
-  },
-);
+  expect(onFailure).toHaveBeenCalledTimes(1);
+});
 
 it.each([
   { url: PAGE_URL, isTopFrame: true, expected: true },
@@ -44,23 +60,34 @@ it.each([
   { url: `${PAGE_URL}/../../account`, isTopFrame: true, expected: false },
   { url: 'laneside://account', isTopFrame: false, expected: false },
 ])('answers $expected to a load of $url with isTopFrame $isTopFrame', ({ expected, ...request }) => {
-  const { webView } = renderStream();
+  renderStream();
 
-  expect(webView.props.onShouldStartLoadWithRequest(request)).toBe(expected);
+  sendNativeEvent('onShouldStartLoadWithRequest', { ...request, lockIdentifier: 7 });
+
+  expect(nativeModule.shouldStartLoadWithLockIdentifier).toHaveBeenLastCalledWith(expected, 7);
+});
+
+it("does not hand a frame's link to another app", async () => {
+  renderStream();
+
+  sendNativeEvent('onShouldStartLoadWithRequest', { url: 'market://details?id=other', lockIdentifier: 7 });
+  await act(async () => {});
+
+  expect(Linking.openURL).not.toHaveBeenCalled();
 });
 
 it("opens the player's link to Twitch outside the app", () => {
-  const { webView } = renderStream();
+  renderStream();
 
-  fireEvent(webView, 'openWindow', { nativeEvent: { targetUrl: 'https://www.twitch.tv/lec' } });
+  sendNativeEvent('onOpenWindow', { targetUrl: 'https://www.twitch.tv/lec' });
 
   expect(Linking.openURL).toHaveBeenCalledWith('https://www.twitch.tv/lec');
 });
 
 it('ignores a window that the player opens on another site', () => {
-  const { webView } = renderStream();
+  renderStream();
 
-  fireEvent(webView, 'openWindow', { nativeEvent: { targetUrl: 'https://twitch.tv.example.org/' } });
+  sendNativeEvent('onOpenWindow', { targetUrl: 'https://twitch.tv.example.org/' });
 
   expect(Linking.openURL).not.toHaveBeenCalled();
 });
