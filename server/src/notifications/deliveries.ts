@@ -32,6 +32,8 @@ export async function insertDeliveries(
        select $1, user_id, $2
          from list_event_recipients($3, $4)
         where lead_min >= $5 and ($6::uuid[] is null or user_id = any($6))
+        group by user_id
+        order by user_id
            on conflict do nothing
        returning user_id
      ), numbered as (

@@ -1,33 +1,52 @@
+import type { MatchLoader } from '../content/matches/matchCache.js';
 import type { Queryable } from '../db/pool.js';
 import { getNotificationPrefs } from '../follows/preferences/queries.js';
+import { addMilliseconds, MINUTE_MS } from '../time.js';
 import type { ScheduledAlert } from './schemas.js';
 
 /** Android keeps at most 50 pending notifications, and iOS 64. */
 const MAX_SCHEDULED_ALERT_COUNT = 40;
 
+interface UndeliveredStart {
+  eventKey: string;
+  matchId: string;
+  startTime: Date;
+}
+
+async function listUndeliveredStarts(
+  db: Queryable,
+  userId: string,
+  after: Date,
+): Promise<UndeliveredStart[]> {
+  const { rows } = await db.query<UndeliveredStart>({
+    name: 'list-undelivered-starts',
+    text: `select distinct 'match-start:' || match_id as "eventKey", match_id as "matchId", start_time as "startTime"
+             from match_followers
+             left join notification_events event on event.event_key = 'match-start:' || match_id
+            where user_id = $1 and status = 'scheduled' and start_time > $2
+              and not exists (select from notification_deliveries where event_id = event.id and user_id = $1)
+            order by start_time, match_id
+            limit $3`,
+    values: [userId, after, MAX_SCHEDULED_ALERT_COUNT],
+  });
+  return rows;
+}
+
 /** Lists the user's nearest start alerts that are neither due nor delivered. */
 export async function listScheduledAlerts(
   db: Queryable,
+  loadMatches: MatchLoader,
   userId: string,
   now: Date,
 ): Promise<ScheduledAlert[]> {
   const { enabled, matchStart, matchStartLeadMin } = await getNotificationPrefs(db, userId);
   if (!enabled || !matchStart) return [];
 
-  const { rows } = await db.query<ScheduledAlert>({
-    name: 'list-scheduled-alerts',
-    text: `select 'match-start:' || matches.id as "eventKey",
-                  format_timestamp(matches.start_time - $3::interval) as "fireAt",
-                  build_match_json(matches) as match
-             from matches
-             left join notification_events event on event.event_key = 'match-start:' || matches.id
-            where matches.id in (select match_id
-                                   from match_followers
-                                  where user_id = $1 and status = 'scheduled' and start_time > $2::timestamptz + $3::interval)
-              and not exists (select from notification_deliveries where event_id = event.id and user_id = $1)
-            order by matches.start_time, matches.id
-            limit $4`,
-    values: [userId, now, `${matchStartLeadMin} minutes`, MAX_SCHEDULED_ALERT_COUNT],
+  const leadMs = matchStartLeadMin * MINUTE_MS;
+  const starts = await listUndeliveredStarts(db, userId, addMilliseconds(now, leadMs));
+  const matchesById = await loadMatches(starts.map(start => start.matchId));
+  return starts.flatMap(({ eventKey, matchId, startTime }) => {
+    const match = matchesById.get(matchId);
+    return match ? [{ eventKey, fireAt: addMilliseconds(startTime, -leadMs).toISOString(), match }] : [];
   });
-  return rows;
 }

@@ -1,3 +1,4 @@
+import { createCachedMatchLoader } from '../content/matches/matchCache.js';
 import type { Dependencies } from '../dependencies.js';
 import { listSessionMessages } from '../notifications/messages.js';
 import type { Api } from './api.js';
@@ -6,7 +7,9 @@ import { createPageSchema, errorResponses } from '../schemas.js';
 import { listScheduledAlerts } from '../notifications/scheduledAlerts.js';
 import { pushMessageSchema, scheduledAlertSchema } from '../notifications/schemas.js';
 
-export function registerNotificationRoutes(app: Api, { pool, clock }: Dependencies): void {
+export function registerNotificationRoutes(app: Api, { pool, pubSub, clock }: Dependencies): void {
+  const loadMatches = createCachedMatchLoader({ pool, pubSub });
+
   app.get(
     '/notifications',
     {
@@ -30,7 +33,7 @@ export function registerNotificationRoutes(app: Api, { pool, clock }: Dependenci
       },
     },
     async request => ({
-      items: await listScheduledAlerts(pool, getSession(request).userId, clock.now()),
+      items: await listScheduledAlerts(pool, loadMatches, getSession(request).userId, clock.now()),
       nextCursor: null,
     }),
   );

@@ -94,15 +94,25 @@ describe('GET /events', () => {
 });
 
 describe('an event stream closes', () => {
-  it('when its session ends, and leaves other sessions open', async () => {
+  it('when its session ends', async () => {
+    const { address, user } = await startTwoServers();
+    const stream = await openEventStream(address, user.headers);
+
+    await user.post('/auth/logout');
+
+    await expect.poll(() => stream.response.closed).toBe(true);
+  });
+
+  it('not when another session of its user ends', async () => {
     const { app, address, user, publishMatch } = await startTwoServers();
     const phoneStream = await openEventStream(address, user.headers);
     const tabletStream = await openEventStream(address, (await logInClient(app)).headers);
 
     await user.post('/auth/logout');
-
     await expect.poll(() => phoneStream.response.closed).toBe(true);
+
     await publishMatch();
+
     expect(await tabletStream.waitForEvents('match')).toHaveLength(1);
   });
 
@@ -149,12 +159,19 @@ describe('an event stream closes', () => {
 });
 
 describe('the limit on open streams', () => {
-  it('refuses one more, and accepts it after another has closed', async () => {
+  it('refuses one more', async () => {
+    const { address } = await startApp({ environment: { MAX_EVENT_STREAMS: '1' } });
+    await openEventStream(address);
+
+    const refusedStream = await openEventStream(address);
+
+    await expect.poll(refusedStream.getText).toContain('The limit of 1 open streams is reached');
+  });
+
+  it('accepts a stream after another has closed', async () => {
     const { address } = await startApp({ environment: { MAX_EVENT_STREAMS: '1' } });
     const firstStream = await openEventStream(address);
 
-    const refusedStream = await openEventStream(address);
-    await expect.poll(refusedStream.getText).toContain('The limit of 1 open streams is reached');
     firstStream.response.destroy();
 
     await expect.poll(async () => (await openEventStream(address)).response.statusCode).toBe(200);

@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { publishMessage } from '../../src/db/pubSub.js';
 import { createNotificationFixture, getTimeAfter } from '../support/notificationFixture.js';
 import { insertMatch } from '../support/rows.js';
 
@@ -156,6 +157,18 @@ describe('GET /notifications/scheduled', () => {
     await changeMatch({ start_time: getTimeAfter(300) });
 
     expect(await user.listItems('/notifications/scheduled')).toEqual([]);
+  });
+
+  it('shows the teams that the feed stored last', async () => {
+    const { pool, user, changeMatch } = await createFollowerFixture();
+    await user.listItems('/notifications/scheduled');
+
+    await changeMatch({ team_b_id: 'tigers' });
+    await publishMessage(pool, 'content_changed');
+
+    await expect
+      .poll(() => user.listItems('/notifications/scheduled'))
+      .toMatchObject([{ match: { teamBId: 'tigers' } }]);
   });
 
   it('lists the nearest 40', async () => {
