@@ -4,10 +4,13 @@ import { fileURLToPath } from 'node:url';
 import { omit } from 'es-toolkit';
 import { runner } from 'node-pg-migrate';
 import pg from 'pg';
-import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
+import { beforeAll, beforeEach, describe, expect, it, vi } from 'vitest';
+import { createMailSender } from '../../src/accounts/mail/magicLinkJob.js';
 import { migrateDatabase } from '../../src/db/migrate.js';
+import { pushNextBatch } from '../../src/notifications/pushOutbox.js';
 import { createTemporaryDatabase } from '../support/databases.js';
 import { getJson } from '../support/requests.js';
+import { startSmtpServer } from '../support/smtpServer.js';
 import { createTestApp } from '../support/testApp.js';
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
@@ -137,6 +140,23 @@ describe('a database of version 1.0.0, after all migrations', () => {
     const response = await context.app.inject({ method: 'POST', url: '/auth/magic/redeem', body });
 
     expect(response.statusCode).toBe(200);
+  });
+
+  it('sends the mail that was pending', async () => {
+    const smtp = await startSmtpServer();
+    const config = { ...context.dependencies.config, smtpUrl: smtp.url };
+
+    await createMailSender({ ...context.dependencies, config })();
+
+    expect(smtp.mails).toMatchObject([{ recipients: ['new@example.com'] }]);
+  });
+
+  it('sends the push batch that was pending', async () => {
+    const send = vi.fn();
+
+    await pushNextBatch({ ...context.dependencies, pushDelivery: { send } });
+
+    expect(send.mock.lastCall[0]).toMatchObject({ message: { eventKey: 'match-result:1' }, devices: [{}] });
   });
 
   it('ignores an addition older than a stored removal', async () => {
