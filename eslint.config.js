@@ -3,7 +3,7 @@ const path = require('node:path');
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 
-const TEST_FILES = ['**/*.test.*', '**/*.perf-test.*', 'src/testing/**', 'e2e/**'];
+const TEST_FILES = ['**/*.test.*', '**/*.perf-test.*', 'src/testing/**', 'dev/test/**', 'e2e/**'];
 
 const features = readdirSync(path.join(__dirname, 'src/ui/features'));
 
