@@ -2,14 +2,9 @@ import { registerRootComponent } from 'expo';
 
 import { registerBackgroundTask } from '@platform/backgroundFetch';
 import { createNativeServices } from '@platform/nativeServices';
-import { LanesideApp } from '@ui/app/LanesideApp';
-import { syncInBackground } from '@ui/features/notifications/syncInBackground';
+import { createApp } from '@ui/app/createApp';
 
-const services = createNativeServices(process.env.EXPO_PUBLIC_API_BASE_URL);
+const { App, syncInBackground } = createApp(createNativeServices(process.env.EXPO_PUBLIC_API_BASE_URL));
 
-function Root() {
-  return <LanesideApp services={services} />;
-}
-
-registerRootComponent(Root);
-registerBackgroundTask(() => syncInBackground(services));
+registerRootComponent(App);
+registerBackgroundTask(syncInBackground);

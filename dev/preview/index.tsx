@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 
 import { parseApiBaseUrl } from '@platform/apiBaseUrl';
 import type { Services } from '@platform/services';
-import { LanesideApp } from '@ui/app/LanesideApp';
+import { createApp } from '@ui/app/createApp';
 
 import { createFakePushChannel } from './fakePushChannel';
 import { IframeStreamView } from './IframeStreamView';
@@ -37,9 +37,11 @@ const services: Services = {
   fetchStream: (url, options) => fetch(url, options),
 };
 
+const { App } = createApp(services);
+
 function Preview(): ReactElement | null {
   const [areFontsLoaded, fontError] = useFonts(FONTS);
-  return areFontsLoaded || fontError ? <LanesideApp services={services} /> : null;
+  return areFontsLoaded || fontError ? <App /> : null;
 }
 
 drawSystemBars();

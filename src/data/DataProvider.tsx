@@ -2,39 +2,33 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { Provider } from 'react-redux';
 
-import { useServices } from '@platform/services';
+import { ServicesProvider } from '@platform/services';
 
 import { DataContext, type DataLayer } from './dataContext';
-import { loadDataLayer, startDataLayer } from './dataLayer';
-import { useFollowListRefresh } from './queries/follows';
+import { startDataLayer } from './dataLayer';
 
-function FollowListRefresh(): null {
-  useFollowListRefresh();
-  return null;
-}
+type Props = PropsWithChildren<{ dataLayerPromise: Promise<DataLayer> }>;
 
-/** Renders its children once the persisted state is restored, which needs no request. */
-export function DataProvider({ children }: PropsWithChildren): ReactNode {
-  const { apiBaseUrl, fetchStream } = useServices();
+/** Starts the data layer and renders its children, once the persisted state is restored. That needs no request. */
+export function DataProvider({ dataLayerPromise, children }: Props): ReactNode {
   const [dataLayer, setDataLayer] = useState<DataLayer | null>(null);
 
   useEffect(() => {
-    void loadDataLayer(apiBaseUrl).then(setDataLayer);
-  }, [apiBaseUrl]);
+    void dataLayerPromise.then(setDataLayer);
+  }, [dataLayerPromise]);
 
   useEffect(() => {
-    if (dataLayer) return startDataLayer(dataLayer, { apiBaseUrl, fetchStream });
-  }, [dataLayer, apiBaseUrl, fetchStream]);
+    if (dataLayer) return startDataLayer(dataLayer);
+  }, [dataLayer]);
 
   if (!dataLayer) return null;
   return (
-    <DataContext value={dataLayer}>
-      <Provider store={dataLayer.store}>
-        <QueryClientProvider client={dataLayer.queryClient}>
-          <FollowListRefresh />
-          {children}
-        </QueryClientProvider>
-      </Provider>
-    </DataContext>
+    <ServicesProvider value={dataLayer.services}>
+      <DataContext value={dataLayer}>
+        <Provider store={dataLayer.store}>
+          <QueryClientProvider client={dataLayer.queryClient}>{children}</QueryClientProvider>
+        </Provider>
+      </DataContext>
+    </ServicesProvider>
   );
 }

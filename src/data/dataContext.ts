@@ -2,8 +2,10 @@ import type { QueryClient } from '@tanstack/react-query';
 import { createContext, use } from 'react';
 
 import type { Session } from '@domain/types';
+import type { Services } from '@platform/services';
 
 import type { ApiClient } from './api/client';
+import type { Notifier } from './notifications/notifier';
 import { useStoreSelector } from './store/hooks';
 import { selectSession } from './store/session';
 import type { AppStore } from './store/store';
@@ -11,6 +13,8 @@ import type { AppStore } from './store/store';
 export interface DataLayer {
   store: AppStore;
   queryClient: QueryClient;
+  services: Services;
+  notifier: Notifier;
   /** The client that sends `token` as its bearer, or the guest's client without one. */
   getApi(token?: string): ApiClient;
 }

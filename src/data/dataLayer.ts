@@ -1,23 +1,30 @@
+import type { Services } from '@platform/services';
+
 import { createApiClient, type ApiClient } from './api/client';
 import type { DataLayer } from './dataContext';
 import { startDeviceStateTracking } from './deviceState';
+import { startNotificationSync } from './notifications/notificationSync';
+import { createNotifier, type ComposerFactory } from './notifications/notifier';
 import { persistQueryCache, restoreQueryCache } from './queries/cachePersistence';
 import { createQueryClient, removeOtherUsersQueries } from './queries/queryClient';
+import { combineStopFunctions, type StopFunction } from './stopFunction';
 import { loadStore, persistStore } from './store/persistence';
 import { selectUserId, sessionEnded } from './store/session';
 import { subscribeToAction } from './store/store';
-import { startEventStream, type EventStreamServices } from './stream/eventStream';
+import { startEventStream } from './stream/eventStream';
+import { startFollowListSync } from './sync/followListSync';
 import { startQueueSync } from './sync/queueSync';
 
 /** Restores the store and the query cache from storage. Sends no request. */
-export async function loadDataLayer(baseUrl: string): Promise<DataLayer> {
+export async function loadDataLayer(services: Services, createComposer: ComposerFactory): Promise<DataLayer> {
   const queryClient = createQueryClient();
   const [store] = await Promise.all([loadStore(), restoreQueryCache(queryClient)]);
   removeOtherUsersQueries(queryClient, selectUserId(store.getState()));
 
   const clientsByToken = new Map<string | undefined, ApiClient>();
   function getApi(token?: string): ApiClient {
-    const client = clientsByToken.get(token) ?? createApiClient({ baseUrl, store, token });
+    const client =
+      clientsByToken.get(token) ?? createApiClient({ baseUrl: services.apiBaseUrl, store, token });
     clientsByToken.set(token, client);
     return client;
   }
@@ -27,17 +34,19 @@ export async function loadDataLayer(baseUrl: string): Promise<DataLayer> {
     removeOtherUsersQueries(queryClient, selectUserId(store.getState()));
   });
 
-  return { store, queryClient, getApi };
+  const notifier = createNotifier(store, services.pushChannel, createComposer);
+  return { store, queryClient, services, notifier, getApi };
 }
 
-/** Starts persistence, the queue and the event stream. Returns the function that stops them. */
-export function startDataLayer(dataLayer: DataLayer, services: EventStreamServices): () => void {
-  const stopFunctions = [
+/** Starts everything that runs while the app is mounted. */
+export function startDataLayer(dataLayer: DataLayer): StopFunction {
+  return combineStopFunctions(
     startDeviceStateTracking(),
     persistStore(dataLayer.store),
     persistQueryCache(dataLayer.queryClient),
     startQueueSync(dataLayer),
-    startEventStream(dataLayer, services),
-  ];
-  return () => stopFunctions.forEach(stop => stop());
+    startFollowListSync(dataLayer),
+    startNotificationSync(dataLayer),
+    startEventStream(dataLayer),
+  );
 }

@@ -2,6 +2,8 @@ import NetInfo from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
+import { combineStopFunctions } from './stopFunction';
+
 /** Feeds connectivity and the foreground state to the query library's managers, which the rest of the app reads. */
 export function startDeviceStateTracking(): () => void {
   // `isConnected` is null while unknown, and requests are then attempted.
@@ -21,6 +23,5 @@ export function startDeviceStateTracking(): () => void {
 
 /** Calls `listener` when connectivity or the foreground state changes. */
 export function subscribeToDeviceState(listener: () => void): () => void {
-  const stopFunctions = [onlineManager.subscribe(listener), focusManager.subscribe(listener)];
-  return () => stopFunctions.forEach(stop => stop());
+  return combineStopFunctions(onlineManager.subscribe(listener), focusManager.subscribe(listener));
 }

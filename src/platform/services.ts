@@ -17,7 +17,7 @@ export interface StreamingResponse {
   body: ReadableStream<Uint8Array> | null;
 }
 
-/** What the app needs from the device. The entry point builds the services and passes them to `LanesideApp`. */
+/** What the app needs from the device. The entry point builds the services and passes them to `createApp`. */
 export interface Services {
   /** The API's address, without a trailing slash. */
   apiBaseUrl: string;

@@ -27,4 +27,7 @@ export function neverRespond(): Promise<never> {
   return new Promise(() => {});
 }
 
-export const fail = buildFailure;
+/** A responder that answers with `result` after `delayMs`. */
+export function respondAfter(delayMs: number, result: object): () => Promise<object> {
+  return () => new Promise(resolve => setTimeout(resolve, delayMs, result));
+}

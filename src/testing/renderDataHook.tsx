@@ -4,7 +4,8 @@ import { useEffect } from 'react';
 
 import { useDataLayer, type DataLayer } from '@data/dataContext';
 import { DataProvider } from '@data/DataProvider';
-import { ServicesProvider } from '@platform/services';
+import { loadDataLayer } from '@data/dataLayer';
+import { createDeviceComposer } from '@ui/features/notifications/deviceComposer';
 
 import type { DeviceOptions } from './fakeDevice';
 import { advanceTime, launchElement } from './launchElement';
@@ -27,13 +28,11 @@ export async function renderDataHook<Value>(useValue: () => Value, options: Devi
 
   const app = await launchElement(
     services => (
-      <ServicesProvider value={services}>
-        <DataProvider>
-          <NavigationContainer>
-            <HookHost />
-          </NavigationContainer>
-        </DataProvider>
-      </ServicesProvider>
+      <DataProvider dataLayerPromise={loadDataLayer(services, createDeviceComposer)}>
+        <NavigationContainer>
+          <HookHost />
+        </NavigationContainer>
+      </DataProvider>
     ),
     options,
   );
@@ -45,7 +44,7 @@ export async function renderDataHook<Value>(useValue: () => Value, options: Devi
     getValue: () => onRender.mock.lastCall[0].value,
     getRenderCount: () => onRender.mock.calls.length,
     /** Runs `action` and what follows from it. */
-    async perform(action: () => unknown) {
+    async runAction(action: () => unknown) {
       await act(async () => void action());
       await advanceTime(SETTLE_TIME_MS);
     },

@@ -1,6 +1,6 @@
 import { buildHome, buildUser } from '@testing/builders';
 import { setUpDevice } from '@testing/fakeDevice';
-import { fail, neverRespond } from '@testing/fakeResponses';
+import { buildFailure, neverRespond } from '@testing/fakeResponses';
 
 import { selectClockOffsetMs } from '../store/clock';
 import { selectSession } from '../store/session';
@@ -85,9 +85,9 @@ it('accepts a field that a newer server adds', async () => {
 });
 
 it.each([
-  ['an API error', fail(503, 'unavailable'), { status: 503, code: 'unavailable' }],
+  ['an API error', buildFailure(503, 'unavailable'), { status: 503, code: 'unavailable' }],
   ['the error page of a proxy', new Response('Not found', { status: 404 }), { status: 404, code: null }],
-  ['a malformed id', fail(400, 'invalid_request'), { status: 400, code: 'not_found' }],
+  ['a malformed id', buildFailure(400, 'invalid_request'), { status: 400, code: 'not_found' }],
 ])('rejects with the status and code of %s', async (_description, response, expected) => {
   const { client } = await createClient({ 'GET /teams/wolves': response });
 
@@ -97,7 +97,7 @@ it.each([
 });
 
 it('ends the session when its token is refused', async () => {
-  const { client, store } = await createClient({ 'GET /home': fail(401, 'invalid_session') });
+  const { client, store } = await createClient({ 'GET /home': buildFailure(401, 'invalid_session') });
 
   await expect(client.GET('/home')).rejects.toThrow();
 
@@ -106,7 +106,7 @@ it('ends the session when its token is refused', async () => {
 
 it('keeps the session when the token of an earlier session is refused', async () => {
   const { client, store } = await createClient(
-    { 'GET /home': fail(401, 'invalid_session') },
+    { 'GET /home': buildFailure(401, 'invalid_session') },
     'earlier-token',
   );
 

@@ -1,17 +1,37 @@
-import { createAction, type Dispatch } from '@reduxjs/toolkit';
+import { createAction } from '@reduxjs/toolkit';
 
-import type { PushChannel } from '@platform/pushChannel';
+import type { DataLayer, Viewer } from '../dataContext';
+import { getFavouritesQuery } from '../queries/follows';
+import { subscribeToQuery } from '../queries/queryClient';
+import { combineStopFunctions, type StopFunction } from '../stopFunction';
+import { changeQueued } from '../store/queue';
+import { subscribeToAction } from '../store/store';
 
 export const permissionAnswered = createAction('notifications/permissionAnswered');
 
-let isPrompting = false;
+/** Shows the system prompt, unless it has been answered. */
+export async function requestPermission({ store, services: { pushChannel } }: DataLayer): Promise<void> {
+  if ((await pushChannel.permissionStatus()) !== 'undetermined') return;
+  await pushChannel.requestPermission();
+  store.dispatch(permissionAnswered());
+}
 
-/** Shows the system prompt, unless it has been answered or is already open. */
-export function requestPermission(channel: PushChannel): (dispatch: Dispatch) => Promise<void> {
-  return async dispatch => {
-    if ((await channel.permissionStatus()) !== 'undetermined' || isPrompting) return;
-    isPrompting = true;
-    await channel.requestPermission().finally(() => (isPrompting = false));
-    dispatch(permissionAnswered());
-  };
+/** Asks once, at the first star or bell, or on signing in to an account that has favourites. */
+export function startPermissionPrompt(dataLayer: DataLayer, viewer: Viewer): StopFunction {
+  const { store, queryClient } = dataLayer;
+  let hasAsked = false;
+
+  function askOnce(): void {
+    if (!hasAsked) void requestPermission(dataLayer);
+    hasAsked = true;
+  }
+
+  return combineStopFunctions(
+    subscribeToAction(store, changeQueued, ({ payload }) => payload.change.isActive && askOnce()),
+    subscribeToQuery(
+      queryClient,
+      { ...getFavouritesQuery(viewer), enabled: false },
+      favourites => favourites.length > 0 && askOnce(),
+    ),
+  );
 }

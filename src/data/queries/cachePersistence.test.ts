@@ -3,7 +3,7 @@ import { QueryObserver } from '@tanstack/react-query';
 
 import { buildHome, buildMatch, buildNewsItem, buildPage, buildUser } from '@testing/builders';
 import { readStorage } from '@testing/fakeDevice';
-import { fail, neverRespond } from '@testing/fakeResponses';
+import { buildFailure, neverRespond } from '@testing/fakeResponses';
 import { advanceTime } from '@testing/launchElement';
 import { renderDataHook } from '@testing/renderDataHook';
 
@@ -26,7 +26,7 @@ function getArticleKey(id) {
 }
 
 function cacheArticles(app, ids) {
-  return app.perform(() =>
+  return app.runAction(() =>
     ids.forEach(id => app.dataLayer.queryClient.setQueryData(getArticleKey(id), ARTICLE)),
   );
 }
@@ -47,8 +47,8 @@ it('shows the cache at launch without waiting for any request', async () => {
 
 it('keeps a query whose last refetch failed', async () => {
   const first = await renderHome();
-  first.api.setRoute('GET /home', fail());
-  await first.perform(first.getValue().retry);
+  first.api.setRoute('GET /home', buildFailure());
+  await first.runAction(first.getValue().retry);
 
   const app = await renderHome({ ...(await first.kill()), isOnline: false });
 
@@ -111,9 +111,9 @@ it('stores only the first three pages of a list', async () => {
   const getPage = ({ query: { cursor = '1' } }) =>
     buildPage([buildNewsItem({ id: cursor })], `${Number(cursor) + 1}`);
   const first = await renderDataHook(useNewsList, { routes: { 'GET /news': getPage } });
-  await first.perform(first.getValue().loadMore);
-  await first.perform(first.getValue().loadMore);
-  await first.perform(first.getValue().loadMore);
+  await first.runAction(first.getValue().loadMore);
+  await first.runAction(first.getValue().loadMore);
+  await first.runAction(first.getValue().loadMore);
 
   const app = await renderDataHook(useNewsList, { ...(await first.kill()), isOnline: false });
 
@@ -136,7 +136,7 @@ it('removes every personal query from storage at sign-out', async () => {
   await advanceTime(2_000);
   expect((await readStorage())[QUERY_CACHE_STORAGE_KEY]).toContain(user.userId);
 
-  await app.perform(() => signOut(app.dataLayer));
+  await app.runAction(() => signOut(app.dataLayer));
 
   expect(JSON.stringify((await app.kill()).storage)).not.toContain(user.userId);
 });

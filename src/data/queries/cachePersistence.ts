@@ -21,6 +21,9 @@ const MAX_STORED_PAGE_COUNT = 3;
 /** Marks a query that the size limit drops last. */
 export const PINNED_QUERY_META = { isPinned: true };
 
+/** Marks a query that is never stored. */
+export const TRANSIENT_QUERY_META = { isTransient: true };
+
 const pagedDataSchema = z.object({ pages: z.array(z.unknown()), pageParams: z.array(z.unknown()) });
 
 /** A launch refetches every stored page of a list, so only the first pages are stored. */
@@ -105,7 +108,7 @@ export function persistQueryCache(queryClient: QueryClient): () => void {
     }),
     dehydrateOptions: {
       // The default drops a query whose refetch failed, which is when its data is needed.
-      shouldDehydrateQuery: query => query.state.data !== undefined,
+      shouldDehydrateQuery: query => query.state.data !== undefined && !query.meta?.isTransient,
     },
   });
 

@@ -1,5 +1,5 @@
 import { buildTeam, buildUser } from '@testing/builders';
-import { fail } from '@testing/fakeResponses';
+import { buildFailure } from '@testing/fakeResponses';
 import { advanceTime } from '@testing/launchElement';
 import { renderDataHook } from '@testing/renderDataHook';
 
@@ -17,7 +17,7 @@ it.each([
   const app = await renderDataHook(() => useIsFollowed(wolves), { user: buildUser(), isOnline: false });
   const renderCount = app.getRenderCount();
 
-  await app.perform(() => setFollowed(app.dataLayer, target, true));
+  await app.runAction(() => setFollowed(app.dataLayer, target, true));
 
   expect(app.getRenderCount() - renderCount).toBe(changeCount);
 });
@@ -26,7 +26,7 @@ it('does not render when the server confirms another star', async () => {
   const app = await renderDataHook(() => useIsFollowed(wolves), { user: buildUser() });
   const renderCount = app.getRenderCount();
 
-  await app.perform(() =>
+  await app.runAction(() =>
     setFollowed(app.dataLayer, { kind: 'team', team: buildTeam({ id: 'ravens' }) }, true),
   );
 
@@ -38,7 +38,7 @@ it('loads the list again after a failure', async () => {
   const app = await renderDataHook(() => useIsFollowed(reminder), {
     user: buildUser(),
     account: { reminderMatchIds: ['match-1'] },
-    routes: { 'GET /reminders': fail() },
+    routes: { 'GET /reminders': buildFailure() },
   });
   app.api.resetRoute('GET /reminders');
 

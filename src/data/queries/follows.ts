@@ -7,7 +7,6 @@ import { useStoreSelector } from '../store/hooks';
 import { selectQueue } from '../store/queue';
 import { PINNED_QUERY_META } from './cachePersistence';
 import { createQueryKey, type TypedQuery } from './queryClient';
-import { POLL_INTERVAL_MS } from './resource';
 
 /** The favourites that the server has confirmed. */
 export function getFavouritesQuery({ api, userId }: Viewer): TypedQuery<FavouriteTarget[]> {
@@ -36,23 +35,6 @@ function getRemindersQuery({ api, userId }: Viewer): TypedQuery<FollowTarget[]> 
 export function getFollowListQuery(viewer: Viewer, kind: FollowTarget['kind']): TypedQuery<FollowTarget[]> {
   if (kind === 'reminder') return getRemindersQuery(viewer);
   return getFavouritesQuery(viewer) as TypedQuery<FollowTarget[]>;
-}
-
-function useListRefresh<Target>(options: TypedQuery<Target[]>): void {
-  useQuery({
-    ...options,
-    // The stored list can lag behind a change that was sent just before the app was killed.
-    refetchOnMount: 'always',
-    refetchInterval: query => (query.state.error ? POLL_INTERVAL_MS : false),
-    notifyOnChangeProps: [],
-  });
-}
-
-/** Keeps both lists fresh for every star and bell, which only read them. Mounted once. */
-export function useFollowListRefresh(): void {
-  const viewer = useViewer();
-  useListRefresh(getFavouritesQuery(viewer));
-  useListRefresh(getRemindersQuery(viewer));
 }
 
 /** Whether the favourite or reminder is set, queued changes included. Renders only when the answer changes. */

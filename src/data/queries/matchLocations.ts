@@ -9,6 +9,7 @@ import type {
   MatchDetail,
   Page,
   PlayerDetail,
+  ScheduledAlert,
   TeamDetail,
 } from '@domain/types';
 
@@ -31,6 +32,7 @@ const MATCH_LOCATIONS: Partial<Record<ResourceName, (data: never) => MatchLocati
   player: (player: PlayerDetail) => [player.recentMatches],
   favourites: (favourites: FavouriteTarget[]) =>
     favourites.map(favourite => (favourite.kind === 'team' ? favourite.nextMatch : null)),
+  'scheduled-alerts': (alerts: ScheduledAlert[]) => alerts.map(alert => alert.match),
 };
 
 export function containsMatches(query: Query): boolean {

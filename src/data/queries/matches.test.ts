@@ -98,7 +98,7 @@ describe('useSplitMatches', () => {
   it("continues from the first page's cursor", async () => {
     const app = await renderResults();
 
-    await app.perform(app.getValue().loadMore);
+    await app.runAction(app.getValue().loadMore);
 
     expect(app.getValue()).toMatchObject({ data: [match, olderMatch], hasMore: false });
     expect(app.api.getRequests('GET /matches')).toMatchObject([

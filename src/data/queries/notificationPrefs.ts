@@ -9,6 +9,7 @@ import {
 import type { NotificationPrefs } from '@domain/types';
 
 import { useViewer, type Viewer } from '../dataContext';
+import { invalidateResources } from './invalidation';
 import { createQueryKey, type TypedQuery } from './queryClient';
 import { useResource, type Resource } from './resource';
 
@@ -16,7 +17,7 @@ type PrefsChange = Partial<Omit<NotificationPrefs, 'userId'>>;
 
 const MUTATION_KEY = ['notification-prefs'];
 
-export function getNotificationPrefsQuery({ api, userId }: Viewer): TypedQuery<NotificationPrefs> {
+function getNotificationPrefsQuery({ api, userId }: Viewer): TypedQuery<NotificationPrefs> {
   return queryOptions({
     queryKey: createQueryKey(userId, 'notification-prefs'),
     queryFn: () => api.GET('/notification-prefs'),
@@ -50,6 +51,7 @@ export function useUpdateNotificationPrefs({
     async onSuccess(prefs) {
       await queryClient.cancelQueries({ queryKey });
       queryClient.setQueryData(queryKey, stored => stored && prefs);
+      invalidateResources(queryClient, ['scheduled-alerts']);
     },
     onError,
   });

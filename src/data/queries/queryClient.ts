@@ -1,4 +1,4 @@
-import { QueryClient, type QueryKey, type queryOptions } from '@tanstack/react-query';
+import { QueryClient, QueryObserver, type QueryKey, type queryOptions } from '@tanstack/react-query';
 
 const LIST_STALE_TIME_MS = 60_000;
 
@@ -20,6 +20,8 @@ export type ResourceName =
   | 'search'
   | 'about'
   | 'reminders'
+  | 'messages'
+  | 'scheduled-alerts'
   | 'notification-prefs';
 
 /** The result of `queryOptions()`, whose key carries the type of its data. */
@@ -47,6 +49,19 @@ export function createQueryClient(): QueryClient {
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
+}
+
+/** Observes a query outside React. Calls `onData` whenever its data is fetched, changed or not, or patched. */
+export function subscribeToQuery<Data>(
+  queryClient: QueryClient,
+  options: TypedQuery<Data>,
+  onData: (data: Data) => unknown,
+): () => void {
+  const observer = new QueryObserver(queryClient, {
+    ...options,
+    notifyOnChangeProps: ['data', 'dataUpdatedAt'],
+  });
+  return observer.subscribe(({ data }) => data !== undefined && onData(data));
 }
 
 export function removeOtherUsersQueries(queryClient: QueryClient, userId: string | null): void {

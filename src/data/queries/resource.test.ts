@@ -1,5 +1,5 @@
 import { buildHome, buildMatch, buildNewsItem, buildPage, buildTeamDetail } from '@testing/builders';
-import { fail, neverRespond } from '@testing/fakeResponses';
+import { buildFailure, neverRespond } from '@testing/fakeResponses';
 import { advanceTime } from '@testing/launchElement';
 import { renderApp } from '@testing/renderApp';
 import { renderDataHook } from '@testing/renderDataHook';
@@ -67,7 +67,7 @@ describe('the one-minute limit', () => {
     const app = await renderTeam();
     await advanceTime(delayMs);
 
-    await app.perform(app.getValue().refresh);
+    await app.runAction(app.getValue().refresh);
 
     expect(app.api.getRequests(TEAM_ROUTE)).toHaveLength(requestCount);
   });
@@ -75,7 +75,7 @@ describe('the one-minute limit', () => {
   it('does not apply to a retry', async () => {
     const app = await renderTeam();
 
-    await app.perform(app.getValue().retry);
+    await app.runAction(app.getValue().retry);
 
     expect(app.api.getRequests(TEAM_ROUTE)).toHaveLength(2);
   });
@@ -85,7 +85,7 @@ describe('the one-minute limit', () => {
     jest.setSystemTime(Date.now() - 24 * 3_600_000);
     await advanceTime(61_000);
 
-    await app.perform(app.getValue().refresh);
+    await app.runAction(app.getValue().refresh);
 
     expect(app.api.getRequests(TEAM_ROUTE)).toHaveLength(2);
   });
@@ -93,7 +93,7 @@ describe('the one-minute limit', () => {
 
 describe('failures', () => {
   it.each([
-    ['a 5xx', fail(500, 'internal')],
+    ['a 5xx', buildFailure(500, 'internal')],
     ['a body of the wrong shape', { id: 'wolves' }],
     ['a timeout', neverRespond],
   ])('keeps the data and reports its age after %s', async (_description, responder) => {
@@ -102,7 +102,7 @@ describe('failures', () => {
     await advanceTime(5_000);
     app.api.setRoute(TEAM_ROUTE, responder);
 
-    await app.perform(app.getValue().retry);
+    await app.runAction(app.getValue().retry);
     await advanceTime(10_000);
 
     expect(app.getValue()).toMatchObject({ data: team, failure: { kind: 'unreachable' } });
@@ -110,7 +110,7 @@ describe('failures', () => {
   });
 
   it('reports an unknown id', async () => {
-    const app = await renderTeam(fail(404, 'not_found'));
+    const app = await renderTeam(buildFailure(404, 'not_found'));
 
     expect(app.getValue().failure.kind).toBe('not-found');
   });
@@ -144,18 +144,18 @@ describe('paging', () => {
   it('appends the next page without repeating an item', async () => {
     const app = await renderDataHook(useNewsList, { routes: { 'GET /news': getPage } });
 
-    await app.perform(app.getValue().loadMore);
+    await app.runAction(app.getValue().loadMore);
 
     expect(app.getValue()).toMatchObject({ data: [first, second], hasMore: false });
   });
 
   it('retries the page that failed', async () => {
     const app = await renderDataHook(useNewsList, { routes: { 'GET /news': getPage } });
-    app.api.setRoute('GET /news', fail());
-    await app.perform(app.getValue().loadMore);
+    app.api.setRoute('GET /news', buildFailure());
+    await app.runAction(app.getValue().loadMore);
     app.api.setRoute('GET /news', getPage);
 
-    await app.perform(app.getValue().retry);
+    await app.runAction(app.getValue().retry);
 
     expect(app.getValue()).toMatchObject({ data: [first, second], failure: null });
   });

@@ -51,10 +51,15 @@ it.each([
   ['truncated JSON', '{"version":1,"sta'],
   ['a value of the wrong shape', '{"version":1,"state":{"theme":7}}'],
   ['an unknown format version', '{"version":2,"state":{}}'],
-])('resets only the slice whose row holds %s', async (_description, row) => {
+])('resets the slice whose row holds %s', async (_description, row) => {
   const store = await startStore({ [getSliceStorageKey('preferences')]: row });
 
   expect(selectThemePreference(store.getState())).toBe('system');
+});
+
+it('keeps the other slices when one row is corrupt', async () => {
+  const store = await startStore({ [getSliceStorageKey('preferences')]: '{"version":1,"sta' });
+
   expect(selectUser(store.getState())).toEqual(user);
 });
 

@@ -45,9 +45,6 @@ export const additionRefused = createAction<{ target: FollowTarget; reason: 'lim
   'queue/additionRefused',
 );
 
-/** The server has answered at least one queued change. */
-export const queueSynced = createAction('queue/synced');
-
 /** The signed-in user's unsent changes. */
 export function selectQueue(state: { session: SessionState; queue: QueueState }): FollowChange[] {
   const userId = selectUserId(state);

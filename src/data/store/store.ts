@@ -60,3 +60,17 @@ export function subscribeToAction<Action extends UnknownAction>(
   ) as unknown as UnsubscribeListener;
   return () => unsubscribe();
 }
+
+/** Calls `listener` whenever the value that `select` returns changes. Returns the function that unsubscribes. */
+export function subscribeToSelection(
+  store: AppStore,
+  select: (state: StoreState) => unknown,
+  listener: () => void,
+): () => void {
+  let selection = select(store.getState());
+  return store.subscribe(() => {
+    const previousSelection = selection;
+    selection = select(store.getState());
+    if (selection !== previousSelection) listener();
+  });
+}

@@ -1,27 +1,20 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import type { EventSourceMessage } from 'eventsource-parser';
 
-import type { Services } from '@platform/services';
-
 import { parseComponent } from '../api/validation';
 import type { DataLayer } from '../dataContext';
 import { subscribeToDeviceState } from '../deviceState';
+import { invalidateQueries, invalidateResources } from '../queries/invalidation';
 import { containsMatches } from '../queries/matchLocations';
 import { expireSession, selectSession } from '../store/session';
-import { matchScheduleChanged, notificationReceived, streamOpened } from './actions';
 import { openConnection } from './connection';
 import { patchMatch } from './patchMatch';
 
 const MIN_REFRESH_DELAY_MS = 250;
 const REFRESH_JITTER_MS = 1_500;
 
-export type EventStreamServices = Pick<Services, 'apiBaseUrl' | 'fetchStream'>;
-
 /** Holds one connection, as the current user, while the app is online and in the foreground. */
-export function startEventStream(
-  { store, queryClient }: DataLayer,
-  services: EventStreamServices,
-): () => void {
+export function startEventStream({ store, queryClient, services, notifier }: DataLayer): () => void {
   let connection: { token: string | undefined; close(): void } | undefined;
   let refreshTimer: ReturnType<typeof setTimeout> | undefined;
   let mayHaveMissedEvents = false;
@@ -31,23 +24,23 @@ export function startEventStream(
     refreshTimer ??= setTimeout(
       () => {
         refreshTimer = undefined;
-        void queryClient.invalidateQueries({ predicate: containsMatches });
-        store.dispatch(matchScheduleChanged());
+        invalidateQueries(queryClient, containsMatches);
       },
       MIN_REFRESH_DELAY_MS + Math.random() * REFRESH_JITTER_MS,
     );
   }
 
   function handleOpen(): void {
-    if (mayHaveMissedEvents) scheduleListRefresh();
-    store.dispatch(streamOpened());
+    if (!mayHaveMissedEvents) return;
+    scheduleListRefresh();
+    invalidateResources(queryClient, ['messages']);
   }
 
   // An event of the wrong shape throws, which ends the connection; the next one catches up.
   function handleEvent({ event, data }: EventSourceMessage): void {
     if (event === 'notification') {
       const message = parseComponent('PushMessage', data);
-      if (message) store.dispatch(notificationReceived(message));
+      if (message) void notifier.showMessages([message]);
     }
     if (event === 'match') {
       const match = parseComponent('Match', data);

@@ -6,8 +6,9 @@ import type { Session } from '@domain/types';
 import { getErrorCode } from '../api/errors';
 import { getViewer, type DataLayer } from '../dataContext';
 import { getFollowListQuery } from '../queries/follows';
+import { invalidateQueries } from '../queries/invalidation';
 import { containsPersonalMatches } from '../queries/matchLocations';
-import { additionRefused, changeSettled, queueSynced, selectQueue } from '../store/queue';
+import { additionRefused, changeSettled, selectQueue } from '../store/queue';
 import { selectSession } from '../store/session';
 import { sendChange } from './sendChange';
 
@@ -70,10 +71,7 @@ async function sendQueuedChanges(dataLayer: DataLayer): Promise<boolean> {
     // The change stays queued, which the result reports.
   }
 
-  if (settledCount > 0) {
-    store.dispatch(queueSynced());
-    void queryClient.invalidateQueries({ predicate: containsPersonalMatches });
-  }
+  if (settledCount > 0) invalidateQueries(queryClient, containsPersonalMatches);
   return selectQueue(store.getState()).length === 0;
 }
 

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { buildFavourite, buildPage, buildTeam, buildUser } from '@testing/builders';
 import { getFakeToken } from '@testing/fakeAccount';
 import { createFakeApi } from '@testing/fakeApi';
-import { fail } from '@testing/fakeResponses';
+import { buildFailure } from '@testing/fakeResponses';
 import { advanceTime } from '@testing/launchElement';
 import { renderDataHook } from '@testing/renderDataHook';
 
@@ -25,7 +25,7 @@ function createServer() {
     [...rowsByToken.get(token)].filter(([, row]) => row.isActive).map(([id]) => id);
 
   function applyChange(token, { targetId, changedAt }, isActive) {
-    if (network.fault === 'refuses') return fail();
+    if (network.fault === 'refuses') return buildFailure();
     const rows = rowsByToken.get(token);
     if (!rows.has(targetId) || rows.get(targetId).changedAt < changedAt)
       rows.set(targetId, { changedAt, isActive });
@@ -47,7 +47,7 @@ const launchApp = options => renderDataHook(() => useFavouriteIds('team'), optio
 
 function switchUser(app, user) {
   const { store } = app.dataLayer;
-  return app.perform(() => {
+  return app.runAction(() => {
     store.dispatch(sessionEnded({ userId: selectUserId(store.getState()), reason: 'expired' }));
     store.dispatch(sessionStarted({ token: getFakeToken(user), user }));
   });
@@ -84,7 +84,7 @@ async function runScenario(steps) {
   const handlers = {
     tap({ id, isActive }) {
       tappedIds.get(selectUserId(app.dataLayer.store.getState()))[isActive ? 'add' : 'delete'](id);
-      return app.perform(() => setFollowed(app.dataLayer, buildTarget(id), isActive));
+      return app.runAction(() => setFollowed(app.dataLayer, buildTarget(id), isActive));
     },
     connect: ({ isOnline }) => app.setOnline(isOnline),
     fault: ({ fault }) => (network.fault = fault),

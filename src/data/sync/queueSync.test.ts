@@ -1,6 +1,6 @@
 import { buildFavourite, buildHome, buildPage, buildTeam, buildUser } from '@testing/builders';
 import { getFakeToken } from '@testing/fakeAccount';
-import { fail, neverRespond } from '@testing/fakeResponses';
+import { buildFailure, neverRespond, respondAfter } from '@testing/fakeResponses';
 import { advanceTime } from '@testing/launchElement';
 import { renderDataHook } from '@testing/renderDataHook';
 
@@ -26,9 +26,9 @@ async function launchApp(options = {}) {
   return {
     ...app,
     setStar: (id, isActive = true) =>
-      app.perform(() => setFollowed(app.dataLayer, buildTarget(id), isActive)),
+      app.runAction(() => setFollowed(app.dataLayer, buildTarget(id), isActive)),
     signIn: profile =>
-      app.perform(() => store.dispatch(sessionStarted({ token: getFakeToken(profile), user: profile }))),
+      app.runAction(() => store.dispatch(sessionStarted({ token: getFakeToken(profile), user: profile }))),
     getQueue: () => selectQueue(store.getState()),
     getServerIds: () => app.api.account.favourites.map(favourite => favourite.targetId),
   };
@@ -68,8 +68,8 @@ it('sends a change that was queued before the app was killed', async () => {
 });
 
 it.each([
-  ['a 5xx', fail(500, 'internal')],
-  ['a rate limit', fail(429, 'rate_limited')],
+  ['a 5xx', buildFailure(500, 'internal')],
+  ['a rate limit', buildFailure(429, 'rate_limited')],
   ['a timeout', neverRespond],
   ["a captive portal's page", new Response('<html></html>')],
   ["a proxy's 404", new Response('Not found', { status: 404 })],
@@ -85,21 +85,36 @@ it.each([
   expect(app.getServerIds()).toEqual(['wolves']);
 });
 
-it.each([fail(404, 'not_found'), fail(409, 'favourite_limit')])(
-  'rolls a star back on a $status',
-  async failure => {
-    const app = await launchApp({ routes: { [PUT_ROUTE]: failure } });
+it.each([
+  ['the target no longer exists', buildFailure(404, 'not_found')],
+  ['the limit is reached', buildFailure(409, 'favourite_limit')],
+  ['another device removed it later', { favourite: null }],
+])('rolls a star back when the server answers that %s', async (_description, response) => {
+  const app = await launchApp({ routes: { [PUT_ROUTE]: respondAfter(1_000, response) } });
+  await app.setStar('wolves');
+  expect(app.getValue()).toEqual(['wolves']);
 
-    await app.setStar('wolves');
+  await advanceTime(1_000);
 
-    expect(app.getValue()).toEqual([]);
-    expect(app.getQueue()).toEqual([]);
-  },
-);
+  expect(app.getValue()).toEqual([]);
+});
+
+it.each([
+  buildFailure(400, 'invalid_request'),
+  buildFailure(404, 'not_found'),
+  buildFailure(409, 'favourite_limit'),
+])('does not retry a change after a $status', async failure => {
+  const app = await launchApp({ routes: { [PUT_ROUTE]: failure } });
+
+  await app.setStar('wolves');
+  await advanceTime(MAX_BACKOFF_MS);
+
+  expect(app.api.getRequests(PUT_ROUTE)).toHaveLength(1);
+});
 
 it('keeps a newer change when the response to an older one arrives', async () => {
   const favourite = buildFavourite(buildTarget('wolves'));
-  const respondLate = () => new Promise(resolve => setTimeout(resolve, 5_000, { favourite }));
+  const respondLate = respondAfter(5_000, { favourite });
   const app = await launchApp({ routes: { [PUT_ROUTE]: respondLate } });
   await app.setStar('wolves');
 
@@ -107,14 +122,6 @@ it('keeps a newer change when the response to an older one arrives', async () =>
   await advanceTime(5_000);
 
   expect(app.api.getRequests('DELETE /favourites')).toHaveLength(1);
-  expect(app.getValue()).toEqual([]);
-});
-
-it('adopts the later change of another device', async () => {
-  const app = await launchApp({ routes: { [PUT_ROUTE]: { favourite: null } } });
-
-  await app.setStar('wolves');
-
   expect(app.getValue()).toEqual([]);
 });
 
@@ -127,23 +134,20 @@ it('sends removals before additions', async () => {
   await app.setOnline(true);
   await advanceTime(50);
 
-  const changes = app.api.requests.filter(({ route }) => /^(PUT|DELETE)/.test(route));
+  const changes = app.api.requests.filter(({ route }) => /^(PUT|DELETE) \/favourites/.test(route));
   expect(changes.map(({ route }) => route)).toEqual(['DELETE /favourites', PUT_ROUTE]);
 });
 
 it('keeps a star when a list that was requested before it arrives late', async () => {
   const app = await launchApp();
-  app.api.setRoute(
-    'GET /favourites',
-    () => new Promise(resolve => setTimeout(resolve, 2_000, buildPage([]))),
-  );
-  await app.perform(() => app.dataLayer.queryClient.refetchQueries());
+  app.api.setRoute('GET /favourites', respondAfter(2_000, buildPage([])));
+  await app.runAction(() => app.dataLayer.queryClient.refetchQueries());
   // The second change stays in flight, which defers the refetch that follows the last one.
   app.api.setRoute(PUT_ROUTE, ({ body }) =>
     body.targetId === 'wolves' ? { favourite: buildFavourite(buildTarget('wolves')) } : neverRespond(),
   );
 
-  await app.perform(() =>
+  await app.runAction(() =>
     ['wolves', 'ravens'].forEach(id => setFollowed(app.dataLayer, buildTarget(id), true)),
   );
   await advanceTime(3_000);
@@ -155,23 +159,24 @@ it('refetches Home once a change is stored', async () => {
   const app = await renderDataHook(useHome, { user });
   app.api.setRoute('GET /home', buildHome({ isPersonalised: true }));
 
-  await app.perform(() => setFollowed(app.dataLayer, buildTarget('wolves'), true));
+  await app.runAction(() => setFollowed(app.dataLayer, buildTarget('wolves'), true));
 
   expect(app.getValue().data.isPersonalised).toBe(true);
 });
 
 it("stores nothing of a deleted account's user, unsent changes included", async () => {
-  const app = await launchApp({ routes: { [PUT_ROUTE]: fail() } });
+  const app = await launchApp({ routes: { [PUT_ROUTE]: buildFailure() } });
   await app.setStar('wolves');
+  expect(app.getQueue()).toHaveLength(1);
 
-  await app.perform(() => deleteAccount(app.dataLayer));
+  await app.runAction(() => deleteAccount(app.dataLayer));
 
   expect(JSON.stringify((await app.kill()).storage)).not.toMatch(new RegExp(`${user.userId}|${user.email}`));
 });
 
 describe('after the session expires', () => {
   async function expireWithQueuedStar() {
-    const first = await launchApp({ routes: { [PUT_ROUTE]: fail(401, 'invalid_session') } });
+    const first = await launchApp({ routes: { [PUT_ROUTE]: buildFailure(401, 'invalid_session') } });
     await first.setStar('wolves');
     first.api.resetRoute(PUT_ROUTE);
     return launchApp({ ...(await first.kill()), user: undefined });

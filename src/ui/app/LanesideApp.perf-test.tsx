@@ -20,7 +20,7 @@ import { getScreenContent } from '@testing/screenContent';
 import { Touchable } from '@ui/shared/components/Touchable';
 import { useMatchView } from '@ui/shared/match/useMatchView';
 
-import { LanesideApp } from './LanesideApp';
+import { createApp } from './createApp';
 
 // Every match row calls `useMatchView` and every control is a `Touchable`, so their calls identify what rendered.
 jest.mock('@ui/shared/components/Touchable', () => ({
@@ -81,7 +81,7 @@ async function measureUpdate(path, update, prepare = () => {}) {
   jest.mocked(Linking.getInitialURL).mockResolvedValue(`laneside://${path}`);
   const MeasuredApp = () => (
     <Profiler id="app" onRender={onCommit}>
-      <LanesideApp services={run.services} />
+      <run.App />
     </Profiler>
   );
 
@@ -91,6 +91,7 @@ async function measureUpdate(path, update, prepare = () => {}) {
       startFakeClock();
       const matches = buildMatches();
       Object.assign(run, { matches }, await setUpDevice({ routes: buildRoutes(matches), user: buildUser() }));
+      run.App = createApp(run.services).App;
     },
     async scenario() {
       await screen.findByLabelText(/^Team 0 vs/);

@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import type { DataLayer } from '@data/dataContext';
 import { DataProvider } from '@data/DataProvider';
-import { ServicesProvider, type Services } from '@platform/services';
 import { ToastHost } from '@ui/shared/components/toast';
 
 import { CrashState } from './CrashState';
@@ -13,24 +13,22 @@ import { NavigationRoot } from './navigation/NavigationRoot';
 import { LocaleProvider } from './providers/LocaleProvider';
 import { ThemeProvider } from './providers/ThemeProvider';
 
-export function LanesideApp({ services }: { services: Services }): ReactElement {
+export function LanesideApp({ dataLayerPromise }: { dataLayerPromise: Promise<DataLayer> }): ReactElement {
   // Opening the launch link again would repeat a crash of its screen.
   const [hasCrashed, setHasCrashed] = useState(false);
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <ServicesProvider value={services}>
-          <DataProvider>
-            <ThemeProvider>
-              <LocaleProvider>
-                <ErrorBoundary FallbackComponent={CrashState} onReset={() => setHasCrashed(true)}>
-                  <NavigationRoot ignoresLaunchLink={hasCrashed} />
-                </ErrorBoundary>
-                <ToastHost />
-              </LocaleProvider>
-            </ThemeProvider>
-          </DataProvider>
-        </ServicesProvider>
+        <DataProvider dataLayerPromise={dataLayerPromise}>
+          <ThemeProvider>
+            <LocaleProvider>
+              <ErrorBoundary FallbackComponent={CrashState} onReset={() => setHasCrashed(true)}>
+                <NavigationRoot ignoresLaunchLink={hasCrashed} />
+              </ErrorBoundary>
+              <ToastHost />
+            </LocaleProvider>
+          </ThemeProvider>
+        </DataProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

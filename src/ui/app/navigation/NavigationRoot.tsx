@@ -4,7 +4,7 @@ import { Linking } from 'react-native';
 
 import { useServices } from '@platform/services';
 import { SignInSheet } from '@ui/features/auth/SignInSheet';
-import { NotificationSync } from '@ui/features/notifications/NotificationSync';
+import { NotificationLinks } from '@ui/features/notifications/NotificationLinks';
 import { SheetHost } from '@ui/shared/components/SheetHost';
 import { SyncNotices } from '@ui/shared/follow/SyncNotices';
 import { useTheme, type Theme } from '@ui/shared/theme/theme';
@@ -44,7 +44,7 @@ export function NavigationRoot({ ignoresLaunchLink }: { ignoresLaunchLink: boole
         <ScreenStack />
         <SignInSheet />
         <SyncNotices />
-        <NotificationSync />
+        <NotificationLinks />
       </SheetHost>
     </NavigationContainer>
   );

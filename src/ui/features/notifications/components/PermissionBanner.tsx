@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useDataLayer } from '@data/dataContext';
 import { requestPermission } from '@data/notifications/permission';
-import { useStoreDispatch } from '@data/store/hooks';
 import { useServices } from '@platform/services';
 import { Icon, type IconName } from '@ui/shared/components/Icon';
 import { Text } from '@ui/shared/components/Text';
@@ -38,7 +38,7 @@ function Banner({ kind, icon, onPress }: BannerProps): ReactElement {
 /** Names the system setting that blocks or delays notifications, if there is one, and links to it. */
 export function PermissionBanner({ usesStartAlerts }: { usesStartAlerts: boolean }): ReactElement | null {
   const { pushChannel } = useServices();
-  const dispatch = useStoreDispatch();
+  const dataLayer = useDataLayer();
   const permissions = useSystemPermissions();
 
   if (permissions?.status === 'denied') {
@@ -47,13 +47,7 @@ export function PermissionBanner({ usesStartAlerts }: { usesStartAlerts: boolean
     );
   }
   if (permissions?.status === 'undetermined') {
-    return (
-      <Banner
-        kind="notAsked"
-        icon="bell-alert-outline"
-        onPress={() => dispatch(requestPermission(pushChannel))}
-      />
-    );
+    return <Banner kind="notAsked" icon="bell-alert-outline" onPress={() => requestPermission(dataLayer)} />;
   }
   if (permissions && !permissions.canScheduleExactly && usesStartAlerts) {
     return (

@@ -3,7 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildNotificationPrefs, buildPage, buildUser } from '@testing/builders';
 import type { DeviceOptions } from '@testing/fakeDevice';
 import { createFakePushChannel } from '@testing/fakePushChannel';
-import { fail, neverRespond } from '@testing/fakeResponses';
+import { buildFailure, neverRespond } from '@testing/fakeResponses';
 import { buildScheduledAlert } from '@testing/notificationBuilders';
 import { renderApp } from '@testing/renderApp';
 
@@ -22,7 +22,7 @@ it('shows a skeleton while loading', async () => {
 });
 
 it('loads on Retry after an error', async () => {
-  const { api } = await renderSettings({ routes: { 'GET /notification-prefs': fail(503) } });
+  const { api } = await renderSettings({ routes: { 'GET /notification-prefs': buildFailure(503) } });
   const retryButton = await screen.findByRole('button', { name: 'Retry' });
   api.resetRoute('GET /notification-prefs');
 

@@ -1,9 +1,8 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import {
   buildFavourite,
   buildMatch,
-  buildMatchDetail,
   buildPage,
   buildTeamDetail,
   buildUser,
@@ -11,10 +10,13 @@ import {
 } from '@testing/builders';
 import { createFakeApi } from '@testing/fakeApi';
 import { createFakePushChannel, FAKE_CHANNEL_TOKEN } from '@testing/fakePushChannel';
-import { fail } from '@testing/fakeResponses';
+import { buildFailure, respondAfter } from '@testing/fakeResponses';
 import { advanceTime } from '@testing/launchElement';
 import { buildPushMessage, buildScheduledAlert } from '@testing/notificationBuilders';
 import { renderApp } from '@testing/renderApp';
+import { renderDataHook } from '@testing/renderDataHook';
+
+import { languageChosen } from '../store/preferences';
 
 const user = buildUser();
 const ALERT = buildScheduledAlert();
@@ -22,7 +24,7 @@ const SCHEDULED_ROUTE = 'GET /notifications/scheduled';
 const ALERT_ROUTES = { [SCHEDULED_ROUTE]: buildPage([ALERT]) };
 const TEAM_ROUTES = { 'GET /teams/wolves': buildTeamDetail() };
 
-async function starTeam() {
+async function addFavourite() {
   fireEvent.press(await screen.findByLabelText(/Sample Wolves.*favourites/));
 }
 
@@ -42,7 +44,7 @@ describe('registration', () => {
   });
 
   it('registers again after a failure', async () => {
-    const { api } = await renderApp('', { user, routes: { 'PUT /devices': fail() } });
+    const { api } = await renderApp('', { user, routes: { 'PUT /devices': buildFailure() } });
     api.resetRoute('PUT /devices');
 
     await advanceTime(60_000);
@@ -73,7 +75,7 @@ describe('permission', () => {
     const pushChannel = createFakePushChannel('undetermined');
     await renderApp('teams/wolves', { user, routes: TEAM_ROUTES, services: { pushChannel } });
 
-    await starTeam();
+    await addFavourite();
 
     await waitFor(() => expect(pushChannel.requestPermission).toHaveBeenCalledTimes(1));
   });
@@ -140,9 +142,38 @@ describe('start alerts', () => {
     await advanceTime(1_000);
     api.setRoute(SCHEDULED_ROUTE, buildPage([ALERT]));
 
-    await starTeam();
+    await addFavourite();
 
     await waitFor(() => expect(services.pushChannel.scheduled.size).toBe(1));
+  });
+
+  it('follow a change of the preferences', async () => {
+    const { api, services } = await renderApp('account/notifications', { user, routes: ALERT_ROUTES });
+    await waitFor(() => expect(services.pushChannel.scheduled.size).toBe(1));
+    api.setRoute(SCHEDULED_ROUTE, buildPage([]));
+
+    fireEvent.press(await screen.findByRole('switch', { name: 'Match start' }));
+
+    await waitFor(() => expect(services.pushChannel.scheduled.size).toBe(0));
+  });
+
+  it('are rewritten in a newly chosen language while offline', async () => {
+    const app = await renderDataHook(() => null, { user, routes: ALERT_ROUTES });
+    const englishBody = app.services.pushChannel.scheduled.get(ALERT.eventKey).body;
+    await app.setOnline(false);
+
+    await app.runAction(() => app.dataLayer.store.dispatch(languageChosen('fr')));
+
+    expect(app.services.pushChannel.scheduled.get(ALERT.eventKey).body).not.toBe(englishBody);
+  });
+
+  it('are not restored at launch from a list that the background task has replaced', async () => {
+    const device = await (await renderApp('', { user, routes: ALERT_ROUTES })).kill();
+
+    const app = await renderDataHook(() => null, { ...device, isOnline: false });
+    await app.runAction(() => app.dataLayer.store.dispatch(languageChosen('fr')));
+
+    expect(app.services.pushChannel.scheduled.size).toBe(0);
   });
 
   it('follow a postponement', async () => {
@@ -156,11 +187,12 @@ describe('start alerts', () => {
   });
 
   it('are not restored by an older response that arrives late', async () => {
-    const respondLate = () => new Promise(resolve => setTimeout(resolve, 5_000, buildPage([ALERT])));
+    const respondLate = respondAfter(5_000, buildPage([ALERT]));
     const app = await renderApp('', { user, routes: { [SCHEDULED_ROUTE]: respondLate } });
     await advanceTime(1_000);
     app.api.setRoute(SCHEDULED_ROUTE, buildPage([]));
 
+    await app.setAppState('background');
     await app.setAppState('active');
     await advanceTime(6_000);
 
@@ -180,8 +212,9 @@ describe('start alerts', () => {
   it('are cancelled when the session ends', async () => {
     const app = await renderApp('', { user, routes: ALERT_ROUTES });
     await waitFor(() => expect(app.services.pushChannel.scheduled.size).toBe(1));
-    app.api.setRoute('GET /notifications', fail(401, 'invalid_session'));
+    app.api.setRoute('GET /notifications', buildFailure(401, 'invalid_session'));
 
+    await app.setAppState('background');
     await app.setAppState('active');
     await advanceTime(1_000);
 
@@ -190,37 +223,13 @@ describe('start alerts', () => {
 
   it('are not scheduled by a response that arrives after the session ends', async () => {
     const routes = {
-      [SCHEDULED_ROUTE]: () => new Promise(resolve => setTimeout(resolve, 2_000, buildPage([ALERT]))),
-      'GET /notifications': fail(401, 'invalid_session'),
+      [SCHEDULED_ROUTE]: respondAfter(2_000, buildPage([ALERT])),
+      'GET /notifications': buildFailure(401, 'invalid_session'),
     };
     const { services } = await renderApp('', { user, routes });
 
     await advanceTime(5_000);
 
     expect(services.pushChannel.scheduled.size).toBe(0);
-  });
-});
-
-describe('a tap', () => {
-  const routes = { 'GET /matches/match-1': buildMatchDetail() };
-
-  it('opens the match', async () => {
-    const { services } = await renderApp('', { user, routes });
-
-    await act(async () => services.pushChannel.tapNotification('/matches/match-1'));
-
-    expect(await screen.findByText('Lisbon Ravens')).toBeOnTheScreen();
-  });
-
-  it('opens the match from a cold start', async () => {
-    const pushChannel = createFakePushChannel();
-    pushChannel.onOpen = listener => {
-      listener('/matches/match-1');
-      return () => {};
-    };
-
-    await renderApp('', { user, routes, services: { pushChannel } });
-
-    expect(await screen.findByText('Lisbon Ravens')).toBeOnTheScreen();
   });
 });

@@ -1,11 +1,14 @@
-import { getSliceStorageKey } from '@data/storage/keys';
-import { writeRow } from '@data/storage/rows';
 import { buildMatch, buildPage, buildUser } from '@testing/builders';
 import { setUpDevice } from '@testing/fakeDevice';
-import { fail } from '@testing/fakeResponses';
+import { buildFailure } from '@testing/fakeResponses';
 import { buildPushMessage, buildScheduledAlert } from '@testing/notificationBuilders';
+import { renderDataHook } from '@testing/renderDataHook';
+import { createApp } from '@ui/app/createApp';
 
-import { syncInBackground } from './syncInBackground';
+import { signOut } from '../account/sessionActions';
+import { getSliceStorageKey } from '../storage/keys';
+import { writeRow } from '../storage/rows';
+import { syncNotificationsOnce } from './notificationSync';
 
 const user = buildUser();
 const routes = {
@@ -13,8 +16,9 @@ const routes = {
   'GET /notifications/scheduled': buildPage([buildScheduledAlert(buildMatch({ id: 'match-2' }))]),
 };
 
-function storeSignOut() {
-  return writeRow(getSliceStorageKey('session'), { current: null });
+/** Runs the task in a new process, as Android does while the app is closed. */
+function syncInBackground(services) {
+  return createApp(services).syncInBackground();
 }
 
 it('shows pending messages in the stored language', async () => {
@@ -27,14 +31,18 @@ it('shows pending messages in the stored language', async () => {
 
 it('shows a message once when two syncs overlap', async () => {
   const { services } = await setUpDevice({ user, routes });
+  const app = createApp(services);
 
-  await Promise.all([syncInBackground(services), syncInBackground(services)]);
+  await Promise.all([app.syncInBackground(), app.syncInBackground()]);
 
   expect(services.pushChannel.displayed).toHaveLength(1);
 });
 
 it('schedules start alerts even when the messages fail to load', async () => {
-  const { services } = await setUpDevice({ user, routes: { ...routes, 'GET /notifications': fail(503) } });
+  const { services } = await setUpDevice({
+    user,
+    routes: { ...routes, 'GET /notifications': buildFailure(503) },
+  });
 
   await syncInBackground(services);
 
@@ -54,7 +62,7 @@ it('keeps scheduled alerts when the server is unreachable', async () => {
 it('cancels scheduled alerts when the account was deleted on another device', async () => {
   const { services, api } = await setUpDevice({ user, routes });
   await syncInBackground(services);
-  api.setRoute('GET /notifications', fail(401, 'invalid_session'));
+  api.setRoute('GET /notifications', buildFailure(401, 'invalid_session'));
 
   await syncInBackground(services);
 
@@ -62,18 +70,21 @@ it('cancels scheduled alerts when the account was deleted on another device', as
 });
 
 it('leaves no alert when the user signs out during its requests', async () => {
-  const { services, api } = await setUpDevice({ user, routes });
-  api.setRoute('GET /notifications', () => storeSignOut().then(() => buildPage([])));
+  const app = await renderDataHook(() => null, { user, routes });
+  app.api.setRoute('GET /notifications/scheduled', request => {
+    signOut(app.dataLayer);
+    return routes[request.route];
+  });
 
-  await syncInBackground(services);
+  await app.runAction(() => syncNotificationsOnce(app.dataLayer));
 
-  expect(services.pushChannel.scheduled.size).toBe(0);
+  expect(app.services.pushChannel.scheduled.size).toBe(0);
 });
 
 it('cancels the alerts of an interrupted sign-out', async () => {
   const { services } = await setUpDevice({ user, routes });
   await syncInBackground(services);
-  await storeSignOut();
+  await writeRow(getSliceStorageKey('session'), { current: null });
 
   await syncInBackground(services);
 

@@ -1,0 +1,63 @@
+import { getViewer, type DataLayer, type Viewer } from '../dataContext';
+import { invalidateResources } from '../queries/invalidation';
+import { getMessagesQuery, getScheduledAlertsQuery } from '../queries/notifications';
+import { subscribeToQuery } from '../queries/queryClient';
+import { combineStopFunctions, type StopFunction } from '../stopFunction';
+import { selectSession, sessionEnded } from '../store/session';
+import { subscribeToAction, subscribeToSelection } from '../store/store';
+import { startForEachSession } from '../sync/sessionScope';
+import { startDeviceRegistration } from './deviceRegistration';
+import { permissionAnswered, startPermissionPrompt } from './permission';
+
+/** Shows the user's messages, and keeps the device's start alerts equal to the server's list. */
+function startDelivery({ store, queryClient, notifier }: DataLayer, viewer: Viewer): StopFunction {
+  const alertsQuery = getScheduledAlertsQuery(viewer);
+
+  function rewriteAlerts(): void {
+    const alerts = queryClient.getQueryData(alertsQuery.queryKey);
+    if (alerts) void notifier.scheduleAlerts(alerts);
+  }
+
+  return combineStopFunctions(
+    subscribeToQuery(queryClient, getMessagesQuery(viewer), notifier.showMessages),
+    subscribeToQuery(queryClient, alertsQuery, notifier.scheduleAlerts),
+    // An alert's text depends on the language and on spoiler protection.
+    subscribeToSelection(store, state => state.preferences, rewriteAlerts),
+    subscribeToAction(store, permissionAnswered, () =>
+      invalidateResources(queryClient, ['messages', 'scheduled-alerts']),
+    ),
+  );
+}
+
+/** Runs notifications for each signed-in user, and removes them when the session ends. */
+export function startNotificationSync(dataLayer: DataLayer): StopFunction {
+  const { store, notifier } = dataLayer;
+  // A guest has notifications only when a sign-out was interrupted.
+  if (!selectSession(store.getState())) void notifier.clearNotifications();
+
+  return combineStopFunctions(
+    subscribeToAction(store, sessionEnded, notifier.clearNotifications),
+    startForEachSession(dataLayer, viewer =>
+      combineStopFunctions(
+        startDeviceRegistration(dataLayer, viewer),
+        startPermissionPrompt(dataLayer, viewer),
+        startDelivery(dataLayer, viewer),
+      ),
+    ),
+  );
+}
+
+/** One pass for the background task, which on Android can run while the data layer is not started. */
+export async function syncNotificationsOnce(dataLayer: DataLayer): Promise<void> {
+  const { store, queryClient, notifier } = dataLayer;
+  const session = selectSession(store.getState());
+  if (session) {
+    const viewer = getViewer(dataLayer, session);
+    await Promise.allSettled([
+      queryClient.fetchQuery(getMessagesQuery(viewer)).then(notifier.showMessages),
+      queryClient.fetchQuery(getScheduledAlertsQuery(viewer)).then(notifier.scheduleAlerts),
+    ]);
+  }
+  // The session can end during the requests, as when the account was deleted on another device.
+  if (!selectSession(store.getState())) await notifier.clearNotifications();
+}

@@ -1,0 +1,34 @@
+import { queryOptions } from '@tanstack/react-query';
+
+import type { PushMessage, ScheduledAlert } from '@domain/types';
+
+import type { Viewer } from '../dataContext';
+import { TRANSIENT_QUERY_META } from './cachePersistence';
+import { ALWAYS_STALE, createQueryKey, type TypedQuery } from './queryClient';
+
+const SHARED_OPTIONS = {
+  staleTime: ALWAYS_STALE,
+  // Covers a blocked event stream and a failed request.
+  refetchInterval: 5 * 60_000,
+  // A paused request would hang the background task, in which the known connectivity can be out of date.
+  networkMode: 'always',
+  // A stored copy would be older than what the background task has since scheduled.
+  meta: TRANSIENT_QUERY_META,
+} as const;
+
+/** The user's unexpired messages, whether or not this device has shown them. */
+export function getMessagesQuery({ api, userId }: Viewer): TypedQuery<PushMessage[]> {
+  return queryOptions({
+    ...SHARED_OPTIONS,
+    queryKey: createQueryKey(userId, 'messages'),
+    queryFn: async () => (await api.GET('/notifications')).items,
+  });
+}
+
+export function getScheduledAlertsQuery({ api, userId }: Viewer): TypedQuery<ScheduledAlert[]> {
+  return queryOptions({
+    ...SHARED_OPTIONS,
+    queryKey: createQueryKey(userId, 'scheduled-alerts'),
+    queryFn: async () => (await api.GET('/notifications/scheduled')).items,
+  });
+}
