@@ -4,6 +4,41 @@ import { importX } from 'eslint-plugin-import-x';
 import { defineConfig } from 'eslint/config';
 import typescript from 'typescript-eslint';
 
+/** The directories of src/, from the top. Each may import only those after it. */
+const LAYERS = [
+  'routes',
+  'plugins',
+  'health',
+  'ingest',
+  'notifications',
+  'accounts',
+  'follows',
+  'content',
+  'jobs',
+  'db',
+];
+
+/** The files at the top of src/ that any directory may import. The others wire the directories together. */
+const SHARED_MODULES = [
+  'baseDependencies.ts',
+  'config.ts',
+  'errors.ts',
+  'schemas.ts',
+  'time.ts',
+  'timestampInput.ts',
+];
+
+const layerZones = LAYERS.map((layer, index) => ({
+  target: `src/${layer}`,
+  from: 'src',
+  except: [
+    ...LAYERS.slice(index),
+    ...SHARED_MODULES,
+    ...(layer === 'routes' ? ['dependencies.ts', 'accountDeletion.ts'] : []),
+  ],
+  message: `${layer}/ may import only the directories below it: see LAYERS in eslint.config.js.`,
+}));
+
 export default defineConfig(
   { ignores: ['dist'] },
   js.configs.recommended,
@@ -29,6 +64,7 @@ export default defineConfig(
       '@typescript-eslint/no-floating-promises': 'error',
       '@typescript-eslint/no-misused-promises': 'error',
       '@typescript-eslint/switch-exhaustiveness-check': 'error',
+      'import-x/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones: layerZones }],
       'no-restricted-imports': [
         'error',
         {

@@ -1,22 +1,15 @@
-import type { Pool } from 'pg';
-import type { Logger } from 'pino';
+import type { BaseDependencies } from './baseDependencies.js';
 import type { Config } from './config.js';
-import { createPubSub, type PubSub } from './db/pubSub.js';
+import { createPubSub } from './db/pubSub.js';
 import { createPool } from './db/pool.js';
 import { DEFAULT_FEED_INTERVALS, type FeedIntervals } from './ingest/intervals.js';
 import { createLogger } from './logger.js';
 import { DEFAULT_NOTIFICATION_INTERVALS, type NotificationIntervals } from './notifications/intervals.js';
 import { streamPushDelivery, type PushDelivery } from './notifications/pushDelivery.js';
-import type { Clock } from './time.js';
 
-export interface Dependencies {
-  config: Config;
-  pool: Pool;
-  logger: Logger;
-  clock: Clock;
+export interface Dependencies extends BaseDependencies {
   intervals: FeedIntervals & NotificationIntervals;
   pushDelivery: PushDelivery;
-  pubSub: PubSub;
   /** The script that defines `Twitch.Player` on the stream page. */
   twitchScriptUrl: string;
   /** What precedes a path in a link that opens the app. */

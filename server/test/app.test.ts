@@ -23,10 +23,8 @@ describe('errors', () => {
 
     const response = await app.inject(request);
 
-    expect([response.statusCode, response.json()]).toEqual([
-      statusCode,
-      { code, message: expect.any(String) },
-    ]);
+    expect(response.statusCode).toBe(statusCode);
+    expect(response.json()).toEqual({ code, message: expect.any(String) });
   });
 
   it('refuses a URL over 16 KB', async () => {
@@ -38,16 +36,22 @@ describe('errors', () => {
     expect(response.status).toBe(431);
   });
 
-  it('logs the cause of an unexpected failure and keeps it from the client', async () => {
-    const { app, pool, logLines } = await createTestApp();
+  it('keeps the cause of an unexpected failure from the client', async () => {
+    const { app, pool } = await createTestApp();
     await pool.query('drop table news cascade');
 
     const response = await app.inject('/news');
 
-    expect([response.statusCode, response.json()]).toEqual([
-      500,
-      { code: 'internal', message: 'Internal server error' },
-    ]);
+    expect(response.statusCode).toBe(500);
+    expect(response.json()).toEqual({ code: 'internal', message: 'Internal server error' });
+  });
+
+  it('logs the cause of an unexpected failure', async () => {
+    const { app, pool, logLines } = await createTestApp();
+    await pool.query('drop table news cascade');
+
+    await app.inject('/news');
+
     expect(JSON.parse(logLines[0])).toMatchObject({ route: '/news', err: { code: '42P01' } });
   });
 });
@@ -124,7 +128,8 @@ describe('rate limit', () => {
 
     const response = await app.inject('/home');
 
-    expect([response.statusCode, response.json().code]).toEqual([429, 'rate_limited']);
+    expect(response.statusCode).toBe(429);
+    expect(response.json().code).toBe('rate_limited');
     expect(Number(response.headers['retry-after'])).toBeGreaterThan(0);
   });
 

@@ -1,6 +1,6 @@
 import type { Queryable } from '../db/pool.js';
 import { withTransaction } from '../db/transaction.js';
-import type { Dependencies } from '../dependencies.js';
+import type { BaseDependencies } from '../baseDependencies.js';
 import { HttpError } from '../errors.js';
 import { addMilliseconds, HOUR_MS } from '../time.js';
 import { countAttempt } from './attemptLimits.js';
@@ -28,7 +28,7 @@ function createLinkExpiredError(): HttpError {
 
 /** Does the same work for every address, and returns the secret that the redemption must present. */
 export async function requestMagicLink(
-  dependencies: Dependencies,
+  dependencies: BaseDependencies,
   request: { email: string; intent: MagicLinkIntent; requestSecret?: string },
   clientAddress: string,
 ): Promise<string> {
@@ -48,7 +48,7 @@ async function verifyAddress(db: Queryable, user: User): Promise<User> {
 }
 
 export function redeemMagicLink(
-  { pool, clock }: Dependencies,
+  { pool, clock }: BaseDependencies,
   { token, requestSecret = '' }: { token: string; requestSecret?: string },
 ): Promise<Redemption> {
   const now = clock.now();

@@ -1,5 +1,5 @@
 import type { Queryable } from '../db/pool.js';
-import type { Dependencies } from '../dependencies.js';
+import type { BaseDependencies } from '../baseDependencies.js';
 import { HttpError } from '../errors.js';
 import { limitFailedAttempts } from './attemptLimits.js';
 import { hashPassword, verifyPassword } from './passwords.js';
@@ -19,7 +19,7 @@ async function canResetPassword(db: Queryable, sessionId: string, now: Date): Pr
  * Replacing a password ends the user's other sessions.
  */
 export async function changePassword(
-  dependencies: Dependencies,
+  dependencies: BaseDependencies,
   session: UserSession,
   { password, currentPassword }: { password: string; currentPassword?: string },
   clientAddress: string,

@@ -1,5 +1,5 @@
 import { withTransaction } from '../db/transaction.js';
-import type { Dependencies } from '../dependencies.js';
+import type { BaseDependencies } from '../baseDependencies.js';
 import { HttpError } from '../errors.js';
 import { countAttempt, limitFailedAttempts } from './attemptLimits.js';
 import { hashPassword, verifyPassword } from './passwords.js';
@@ -21,7 +21,7 @@ function createInvalidCredentialsError(): HttpError {
 }
 
 export async function signUp(
-  dependencies: Dependencies,
+  dependencies: BaseDependencies,
   { email, password }: Credentials,
   clientAddress: string,
 ): Promise<SignInResult> {
@@ -37,7 +37,7 @@ export async function signUp(
 }
 
 export async function logIn(
-  dependencies: Dependencies,
+  dependencies: BaseDependencies,
   { email, password }: Credentials,
   clientAddress: string,
 ): Promise<SignInResult> {

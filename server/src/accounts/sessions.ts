@@ -3,7 +3,7 @@ import type { Pool, PoolClient } from 'pg';
 import { publishMessage } from '../db/pubSub.js';
 import type { Queryable } from '../db/pool.js';
 import { withTransaction } from '../db/transaction.js';
-import type { Dependencies } from '../dependencies.js';
+import type { BaseDependencies } from '../baseDependencies.js';
 import { HttpError } from '../errors.js';
 import { addMilliseconds, DAY_MS } from '../time.js';
 import { generateToken, computeSha256 } from './tokens.js';
@@ -54,7 +54,7 @@ export async function createSession(
 
 /** Returns null for a request without an Authorization header, and throws 401 for an invalid one. */
 export async function authenticateRequest(
-  { pool, clock }: Pick<Dependencies, 'pool' | 'clock'>,
+  { pool, clock }: Pick<BaseDependencies, 'pool' | 'clock'>,
   request: Pick<FastifyRequest, 'headers'>,
 ): Promise<UserSession | null> {
   const { authorization } = request.headers;

@@ -32,24 +32,3 @@ export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
   });
   return pool;
 }
-
-/** Runs a query that selects one column, and returns that column's values. */
-export async function selectValues<Value>(
-  db: Queryable,
-  text: string,
-  values: unknown[] = [],
-): Promise<Value[]> {
-  const { rows } = await db.query<[Value]>({ text, values, rowMode: 'array' });
-  // pg's `rows` array can outlive a minor garbage collection, and would carry its values into the old heap.
-  return rows.splice(0).map(([value]) => value);
-}
-
-/** Runs a query that selects one column of at most one row. */
-export async function selectValue<Value>(
-  db: Queryable,
-  text: string,
-  values: unknown[] = [],
-): Promise<Value | null> {
-  const [value = null] = await selectValues<Value>(db, text, values);
-  return value;
-}

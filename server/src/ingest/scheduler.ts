@@ -1,11 +1,14 @@
-import type { Dependencies } from '../dependencies.js';
+import type { BaseDependencies } from '../baseDependencies.js';
 import type { Job, JobResult } from '../jobs/runner.js';
 import { describeError } from './errors.js';
+import type { FeedIntervals } from './intervals.js';
 import { recordJobFailure, recordJobSuccess, type JobName } from './status.js';
 
 export type { JobResult };
 
-export type FeedDependencies = Pick<Dependencies, 'config' | 'pool' | 'logger' | 'clock' | 'intervals'>;
+export interface FeedDependencies extends Omit<BaseDependencies, 'pubSub'> {
+  intervals: FeedIntervals;
+}
 
 export interface JobContext extends FeedDependencies {
   /** Aborts when the process stops or loses the polling lock. */

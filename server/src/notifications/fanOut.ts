@@ -1,6 +1,6 @@
 import type { Queryable } from '../db/pool.js';
 import { withTransaction } from '../db/transaction.js';
-import type { Dependencies } from '../dependencies.js';
+import type { BaseDependencies } from '../baseDependencies.js';
 import { insertDeliveries, tryLockFanOut } from './deliveries.js';
 import {
   listOpenEvents,
@@ -20,7 +20,10 @@ export async function requestStartAlertCheck(db: Queryable, userId: string): Pro
  * Fans out one due event, or else checks the users who changed what they follow. It is one transaction, so
  * the work of a killed process is redone by the next pass of any process. Returns false when idle.
  */
-export async function fanOutNext({ pool, clock }: Pick<Dependencies, 'pool' | 'clock'>): Promise<boolean> {
+export async function fanOutNext({
+  pool,
+  clock,
+}: Pick<BaseDependencies, 'pool' | 'clock'>): Promise<boolean> {
   await recordStartEvents(pool, clock.now());
 
   return withTransaction(pool, async client => {

@@ -1,6 +1,7 @@
 import type { Queryable } from '../db/pool.js';
 import { withTransaction } from '../db/transaction.js';
-import type { Dependencies } from '../dependencies.js';
+import type { BaseDependencies } from '../baseDependencies.js';
+import type { PushDelivery } from './pushDelivery.js';
 import { computeRetryDelayMs } from '../jobs/backoff.js';
 import { addMilliseconds, MINUTE_MS, SECOND_MS } from '../time.js';
 import { listUserDevices } from './devices/queries.js';
@@ -45,7 +46,12 @@ async function deleteBatch(db: Queryable, batchId: string): Promise<void> {
 }
 
 /** Hands one queued batch to the delivery adapter, or drops it if its event is not current. Returns false when idle. */
-export function pushNextBatch({ pool, clock, logger, pushDelivery }: Dependencies): Promise<boolean> {
+export function pushNextBatch({
+  pool,
+  clock,
+  logger,
+  pushDelivery,
+}: BaseDependencies & { pushDelivery: PushDelivery }): Promise<boolean> {
   return withTransaction(pool, async client => {
     const batch = await lockNextBatch(client, clock.now());
     if (!batch) return false;

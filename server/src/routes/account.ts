@@ -1,4 +1,4 @@
-import { deleteAccount } from '../accounts/accountDeletion.js';
+import { deleteAccount } from '../accountDeletion.js';
 import { changePassword } from '../accounts/passwordChange.js';
 import { endSession, withUserLock } from '../accounts/sessions.js';
 import { getSessionUser } from '../accounts/users.js';

@@ -60,7 +60,7 @@ describe('personal routes', () => {
     expect(await listAcceptingRoutes(app, PERSONAL_ROUTES)).toEqual([]);
   });
 
-  it.each(['', 'Bearer', 'Bearer unknown', 'Basic Zm9vOmJhcg=='])(
+  it.each(['', 'Bearer', 'Bearer unknown', 'Bearer \xff%', 'Basic Zm9vOmJhcg=='])(
     'refuse the header %j',
     async authorization => {
       const { app } = await createTestApp();

@@ -2,7 +2,6 @@ import { describe, expect, it } from 'vitest';
 import { fanOutNext } from '../../src/notifications/fanOut.js';
 import { listOpenEvents } from '../../src/notifications/fanOutQueries.js';
 import { insertDeliveries, tryLockFanOut } from '../../src/notifications/deliveries.js';
-import { selectValues } from '../../src/db/pool.js';
 import { EMAIL, logInClient, postLogin, postSignUp, signUpClient } from '../support/accounts.js';
 import { countRows, listTablesContaining } from '../support/databaseSearch.js';
 import { createNotificationFixture, getTimeAfter } from '../support/notificationFixture.js';
@@ -27,13 +26,13 @@ describe('DELETE /account', () => {
   it('is tested with a row in every table that has a user column', async () => {
     const { pool, user } = await createActiveAccount();
 
-    const personalTables = await selectValues(
-      pool,
+    const { rows } = await pool.query(
       `select table_name::text
          from information_schema.columns
          join information_schema.tables using (table_schema, table_name)
         where table_type = 'BASE TABLE' and column_name in ('user_id', 'user_ids')`,
     );
+    const personalTables = rows.map(row => row.table_name);
 
     expect(await listTablesContaining(pool, user.userId)).toEqual(expect.arrayContaining(personalTables));
     expect(await countRows(pool, 'magic_links where not is_sent')).toBe(1);

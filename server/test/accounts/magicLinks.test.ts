@@ -32,24 +32,38 @@ describe('POST /auth/magic', () => {
     },
   );
 
-  it('answers a sign-in for an unknown address alike, and mails a notice without a link', async () => {
-    const { smtp, postMagic } = await createMailApp();
+  it('answers a sign-in for an unknown address like any other', async () => {
+    const { postMagic } = await createMailApp();
 
     const response = await postMagic();
+
+    expect(response.statusCode).toBe(202);
+    expect(response.json()).toEqual({ requestSecret: expect.any(String) });
+  });
+
+  it('mails an unknown address a notice without a link', async () => {
+    const { smtp, postMagic } = await createMailApp();
+
+    await postMagic();
     const mail = await smtp.waitForMail();
 
-    expect([response.statusCode, response.json()]).toEqual([202, { requestSecret: expect.any(String) }]);
     expect(mail.subject).toBe('No Laneside account for this address');
     expect(mail.text + mail.html).not.toContain('token');
   });
 
-  it('stores and logs neither the token nor the request secret', async () => {
-    const { pool, logLines, requestLink } = await createMailApp();
+  it.each(['token', 'requestSecret'])('does not store the %s', async name => {
+    const { pool, requestLink } = await createMailApp();
 
-    const { token, requestSecret } = await requestLink({ intent: 'sign-up' });
+    const link = await requestLink({ intent: 'sign-up' });
 
-    expect(await listTablesContaining(pool, token)).toEqual([]);
-    expect(await listTablesContaining(pool, requestSecret)).toEqual([]);
+    expect(await listTablesContaining(pool, link[name])).toEqual([]);
+  });
+
+  it('does not log the token', async () => {
+    const { logLines, requestLink } = await createMailApp();
+
+    const { token } = await requestLink({ intent: 'sign-up' });
+
     expect(logLines.join('')).not.toContain(token);
   });
 
@@ -76,10 +90,17 @@ describe('GET /auth/magic', () => {
 });
 
 describe('POST /auth/magic/redeem', () => {
-  it('creates the account of a sign-up on redemption, not before', async () => {
-    const { pool, requestLink, redeemLink } = await createMailApp();
-    const link = await requestLink({ intent: 'sign-up' });
+  it('creates no account before the redemption', async () => {
+    const { pool, requestLink } = await createMailApp();
+
+    await requestLink({ intent: 'sign-up' });
+
     expect(await countRows(pool, 'users')).toBe(0);
+  });
+
+  it('creates the account of a sign-up', async () => {
+    const { requestLink, redeemLink } = await createMailApp();
+    const link = await requestLink({ intent: 'sign-up' });
 
     const response = await redeemLink(link);
 
@@ -118,22 +139,41 @@ describe('POST /auth/magic/redeem', () => {
     expect((await redeemLink(link)).statusCode).toBe(statusCode);
   });
 
-  it.each([undefined, 'another-secret'])('refuses the secret %s and keeps the link', async requestSecret => {
+  it.each([undefined, 'another-secret'])('refuses the secret %s', async requestSecret => {
     const { requestLink, redeemLink } = await createMailApp();
     const link = await requestLink({ intent: 'sign-up' });
 
     const response = await redeemLink({ ...link, requestSecret });
 
-    expect([response.statusCode, response.json().code]).toEqual([403, 'link_other_device']);
+    expect(response.statusCode).toBe(403);
+    expect(response.json().code).toBe('link_other_device');
+  });
+
+  it('keeps a link that was opened with the wrong secret', async () => {
+    const { requestLink, redeemLink } = await createMailApp();
+    const link = await requestLink({ intent: 'sign-up' });
+
+    await redeemLink({ ...link, requestSecret: 'another-secret' });
+
     expect((await redeemLink(link)).statusCode).toBe(200);
   });
 
-  it('accepts the first mail after a resend, and then refuses the second', async () => {
+  it('accepts the first mail after a resend', async () => {
+    const { requestLink, redeemLink } = await createMailApp();
+    const first = await requestLink({ intent: 'sign-up' });
+
+    await requestLink({ intent: 'sign-up', requestSecret: first.requestSecret });
+
+    expect((await redeemLink(first)).statusCode).toBe(200);
+  });
+
+  it('refuses a resent link once the first is redeemed', async () => {
     const { requestLink, redeemLink } = await createMailApp();
     const first = await requestLink({ intent: 'sign-up' });
     const second = await requestLink({ intent: 'sign-up', requestSecret: first.requestSecret });
 
-    expect((await redeemLink(first)).statusCode).toBe(200);
+    await redeemLink(first);
+
     expect((await redeemLink(second)).json().code).toBe('link_expired');
   });
 

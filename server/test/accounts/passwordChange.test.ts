@@ -17,15 +17,15 @@ const password = 'a new password';
 async function createLinkSession() {
   const context = await createMailApp();
   const response = await context.redeemLink(await context.requestLink({ intent: 'sign-up' }));
-  return { ...context, fan: createClient(context.app, response.json()) };
+  return { ...context, user: createClient(context.app, response.json()) };
 }
 
 describe('PUT /account/password', () => {
   it('replaces the password', async () => {
     const { app } = await createTestApp();
-    const fan = await signUpClient(app);
+    const user = await signUpClient(app);
 
-    await fan.put('/account/password', { password, currentPassword: PASSWORD });
+    await user.put('/account/password', { password, currentPassword: PASSWORD });
 
     expect((await postLogin(app, EMAIL, password)).statusCode).toBe(200);
     expect((await postLogin(app, EMAIL, PASSWORD)).statusCode).toBe(401);
@@ -44,42 +44,43 @@ describe('PUT /account/password', () => {
 
   it.each([undefined, 'wrong'])('refuses the current password %s', async currentPassword => {
     const { app } = await createTestApp();
-    const fan = await signUpClient(app);
+    const user = await signUpClient(app);
 
-    const response = await fan.put('/account/password', { password, currentPassword });
+    const response = await user.put('/account/password', { password, currentPassword });
 
-    expect([response.statusCode, response.json().code]).toEqual([403, 'wrong_password']);
+    expect(response.statusCode).toBe(403);
+    expect(response.json().code).toBe('wrong_password');
   });
 
   it('limits guesses of the current password', async () => {
     const { app } = await createTestApp();
-    const fan = await signUpClient(app);
+    const user = await signUpClient(app);
 
     const counts = await countStatuses(11, () =>
-      fan.put('/account/password', { password, currentPassword: 'x' }),
+      user.put('/account/password', { password, currentPassword: 'x' }),
     );
 
     expect(counts).toEqual({ 403: 10, 429: 1 });
   });
 
   it('sets the first password of an account at any time', async () => {
-    const { fan, clock } = await createLinkSession();
+    const { user, clock } = await createLinkSession();
     clock.advance(24 * HOUR_MS);
 
-    await fan.put('/account/password', { password });
+    await user.put('/account/password', { password });
 
-    expect((await fan.get('/account')).json().hasPassword).toBe(true);
+    expect((await user.get('/account')).json().hasPassword).toBe(true);
   });
 
   it.each([
     [HOUR_MS - 1, 204],
     [HOUR_MS, 403],
   ])('answers a reset from a link session of age %i ms with %i', async (ageMs, statusCode) => {
-    const { fan, clock } = await createLinkSession();
-    await fan.put('/account/password', { password: PASSWORD });
+    const { user, clock } = await createLinkSession();
+    await user.put('/account/password', { password: PASSWORD });
 
     clock.advance(ageMs);
 
-    expect((await fan.put('/account/password', { password })).statusCode).toBe(statusCode);
+    expect((await user.put('/account/password', { password })).statusCode).toBe(statusCode);
   });
 });

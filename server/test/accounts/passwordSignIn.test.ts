@@ -39,13 +39,21 @@ describe('POST /auth/signup', () => {
     expect(rows[0].password_hash).toMatch(/^\$argon2id\$v=19\$m=19456,t=2,p=1\$/);
   });
 
-  it('stores and logs no session token', async () => {
-    const { app, pool, logLines } = await createTestApp();
-    const fan = await signUpClient(app);
-    await fan.get('/account');
+  it('does not store the session token', async () => {
+    const { app, pool } = await createTestApp();
 
-    expect(await listTablesContaining(pool, fan.token)).toEqual([]);
-    expect(logLines.join('')).not.toContain(fan.token);
+    const { token } = await signUpClient(app);
+
+    expect(await listTablesContaining(pool, token)).toEqual([]);
+  });
+
+  it('does not log the session token', async () => {
+    const { app, logLines } = await createTestApp();
+    const user = await signUpClient(app);
+
+    await user.get('/account');
+
+    expect(logLines.join('')).not.toContain(user.token);
   });
 
   it('refuses an address that differs from a taken one only in case and spaces', async () => {
@@ -54,7 +62,8 @@ describe('POST /auth/signup', () => {
 
     const response = await postSignUp(app, ' FAN@example.com ');
 
-    expect([response.statusCode, response.json().code]).toEqual([409, 'email_taken']);
+    expect(response.statusCode).toBe(409);
+    expect(response.json().code).toBe('email_taken');
   });
 
   it('creates one account from concurrent sign-ups', async () => {

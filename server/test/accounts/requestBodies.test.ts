@@ -28,9 +28,7 @@ it.each(['text/plain', 'application/x-www-form-urlencoded'])(
       body: '{}',
     });
 
-    expect([response.statusCode, response.json().message]).toEqual([
-      415,
-      expect.stringContaining('application/json'),
-    ]);
+    expect(response.statusCode).toBe(415);
+    expect(response.json().message).toEqual(expect.stringContaining('application/json'));
   },
 );

@@ -4,35 +4,43 @@ import { logInClient, signUpClient } from '../support/accounts.js';
 import { createTestApp, TEST_NOW } from '../support/testApp.js';
 
 describe('sessions', () => {
-  it('ends only the calling session on logout', async () => {
+  it('ends the calling session on logout', async () => {
+    const { app } = await createTestApp();
+    const phone = await signUpClient(app);
+
+    const response = await phone.post('/auth/logout');
+
+    expect(response.statusCode).toBe(204);
+    expect((await phone.get('/account')).statusCode).toBe(401);
+  });
+
+  it("keeps the user's other sessions on logout", async () => {
     const { app } = await createTestApp();
     const phone = await signUpClient(app);
     const tablet = await logInClient(app);
 
-    const response = await phone.post('/auth/logout');
+    await phone.post('/auth/logout');
 
-    expect([response.statusCode, response.body]).toEqual([204, '']);
-    expect((await phone.get('/account')).statusCode).toBe(401);
     expect((await tablet.get('/account')).statusCode).toBe(200);
   });
 
   it('stays valid for more than 90 days while it is used', async () => {
     const { app, clock } = await createTestApp();
-    const fan = await signUpClient(app);
+    const user = await signUpClient(app);
     clock.advance(89 * DAY_MS);
-    await fan.get('/account');
+    await user.get('/account');
 
     clock.advance(89 * DAY_MS);
 
-    expect((await fan.get('/account')).statusCode).toBe(200);
+    expect((await user.get('/account')).statusCode).toBe(200);
   });
 
   it('writes nothing for a request on the day of the last use', async () => {
     const { app, pool, clock } = await createTestApp();
-    const fan = await signUpClient(app);
+    const user = await signUpClient(app);
 
     clock.advance(DAY_MS - 1);
-    await fan.get('/account');
+    await user.get('/account');
 
     expect((await pool.query('select last_used_at from sessions')).rows).toEqual([
       { last_used_at: TEST_NOW },

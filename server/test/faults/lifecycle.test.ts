@@ -1,5 +1,5 @@
 import { describe, expect, it, onTestFinished } from 'vitest';
-import { selectValues } from '../../src/db/pool.js';
+import { countRows } from '../support/databaseSearch.js';
 import { createTemporaryDatabase } from '../support/databases.js';
 import { insertNews } from '../support/rows.js';
 import { createTestDependencies, startTestServer } from '../support/testApp.js';
@@ -32,9 +32,9 @@ describe('SIGTERM', () => {
     const pendingResponse = fetch(`${server.address}/news/item`);
     await expect
       .poll(() =>
-        selectValues(pool, `select wait_event_type from pg_stat_activity where datname = current_database()`),
+        countRows(pool, `pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`),
       )
-      .toContain('Lock');
+      .toBeGreaterThan(0);
 
     const exit = server.stop('SIGTERM');
     await expect

@@ -49,7 +49,7 @@ describe('response cache', () => {
 
     const response = await app.inject({ url: '/leagues', headers: { 'if-none-match': buildHeader(etag) } });
 
-    expect([response.statusCode, response.headers.etag]).toEqual([statusCode, etag]);
+    expect(response).toMatchObject({ statusCode, headers: { etag } });
   });
 
   it('keeps the ETag of a response whose content is the same after expiry', async () => {

@@ -1,6 +1,6 @@
 import { createTransport } from 'nodemailer';
 import { z } from 'zod';
-import type { Dependencies } from '../../dependencies.js';
+import type { BaseDependencies } from '../../baseDependencies.js';
 import { computeRetryDelayMs } from '../../jobs/backoff.js';
 import { addMilliseconds, MINUTE_MS, SECOND_MS } from '../../time.js';
 import { deleteMagicLink } from '../magicLinkQueries.js';
@@ -22,7 +22,7 @@ const refusedRecipientSchema = z.object({ command: z.literal('RCPT TO'), respons
 type SendOutcome = 'accepted' | 'refused' | 'deferred';
 
 /** Returns a function that sends one pending mail, and resolves with false when none is due. */
-export function createMailSender({ config, pool, clock, logger }: Dependencies): () => Promise<boolean> {
+export function createMailSender({ config, pool, clock, logger }: BaseDependencies): () => Promise<boolean> {
   const transport = createTransport({
     url: config.smtpUrl,
     connectionTimeout: SMTP_TIMEOUT_MS,

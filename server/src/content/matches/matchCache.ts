@@ -1,4 +1,4 @@
-import type { Dependencies } from '../../dependencies.js';
+import type { BaseDependencies } from '../../baseDependencies.js';
 import { listMatchesByIds } from './queries.js';
 import type { Match } from './schemas.js';
 
@@ -9,7 +9,7 @@ export type MatchLoader = (ids: string[]) => Promise<ReadonlyMap<string, Match>>
 export function createCachedMatchLoader({
   pool,
   pubSub,
-}: Pick<Dependencies, 'pool' | 'pubSub'>): MatchLoader {
+}: Pick<BaseDependencies, 'pool' | 'pubSub'>): MatchLoader {
   let currentCache = new Map<string, Match>();
 
   function replaceCache(): void {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import type { Dependencies } from '../../dependencies.js';
 import { downloadUrl, type Download } from '../download.js';
+import type { FeedDependencies } from '../scheduler.js';
 
 export const PAGE_SIZE = 100;
 const MAX_PAGE_COUNT = 200;
@@ -37,7 +37,7 @@ function parsePage(body: Buffer): unknown[] {
 
 /** Both clients share one quota. `background` stops sending when only the live reserve is left. */
 export function createProviderClients(
-  { config, intervals }: Pick<Dependencies, 'config' | 'intervals'>,
+  { config, intervals }: Pick<FeedDependencies, 'config' | 'intervals'>,
   signal: AbortSignal,
 ): Record<'live' | 'background', ProviderClient> {
   let remainingRequestCount = Infinity;

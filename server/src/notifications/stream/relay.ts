@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 import type { Topic } from '../../db/pubSub.js';
-import type { Dependencies } from '../../dependencies.js';
+import type { BaseDependencies } from '../../baseDependencies.js';
+import type { NotificationIntervals } from '../intervals.js';
 import { findMessage } from '../messages.js';
 import type { NotificationSignal } from '../pushDelivery.js';
 import { listMatchesByIds } from '../../content/matches/queries.js';
@@ -9,7 +10,10 @@ import { closeStreams, formatEvent, writeToStreams, type StreamRegistry } from '
 const HEARTBEAT = ': heartbeat\n\n';
 
 /** Forwards what any process publishes to the streams of this one. Returns a function that stops it. */
-export function startRelay(dependencies: Dependencies, streams: StreamRegistry): () => void {
+export function startRelay(
+  dependencies: BaseDependencies & { intervals: NotificationIntervals },
+  streams: StreamRegistry,
+): () => void {
   const { pubSub, pool, clock, intervals, logger } = dependencies;
 
   async function relayMatches(payload: string): Promise<void> {

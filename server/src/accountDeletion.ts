@@ -1,8 +1,8 @@
 import type { Pool } from 'pg';
-import { withTransaction } from '../db/transaction.js';
-import { deleteUserDeliveries } from '../notifications/deliveries.js';
-import { deleteLinksOfUser } from './magicLinkQueries.js';
-import { endUserSessions } from './sessions.js';
+import { withTransaction } from './db/transaction.js';
+import { deleteUserDeliveries } from './notifications/deliveries.js';
+import { deleteLinksOfUser } from './accounts/magicLinkQueries.js';
+import { endUserSessions } from './accounts/sessions.js';
 
 /** Removes every record of the user in one transaction; the tables not named here cascade. */
 export function deleteAccount(pool: Pool, userId: string): Promise<void> {
