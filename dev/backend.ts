@@ -58,6 +58,7 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
       MAIL_FROM: 'Laneside <hello@laneside.test>',
       FEED_URL: controlUrl,
       FEED_TOKEN,
+      FEED_REQUESTS_PER_MINUTE: '1000000',
       FEED_ATTRIBUTION: 'Fictional season. Logos by game-icons.net, CC BY 3.0.',
       NEWS_FEED_URL: `${controlUrl}${NEWS_PATH}`,
       MEDIA_HOSTS: host,

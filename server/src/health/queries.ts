@@ -39,6 +39,18 @@ export async function listLeagueHealth(db: Queryable, now: Date): Promise<Health
   }));
 }
 
+/** No series lasts 12 hours: the provider has stopped updating such a match. */
+export async function listStuckLiveMatchIds(db: Queryable, now: Date): Promise<string[]> {
+  const { rows } = await db.query<{ id: string }>(
+    `select id
+       from matches
+      where status = 'live' and start_time < $1::timestamptz - interval '12 hours'
+      order by start_time`,
+    [now],
+  );
+  return rows.map(row => row.id);
+}
+
 export async function countMissingImages(db: Queryable): Promise<Health['images']> {
   const { rows } = await db.query<{ status: string; imageCount: number }>(
     `select status, count(*)::int as "imageCount"

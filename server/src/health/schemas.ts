@@ -23,6 +23,7 @@ export const healthSchema = z
     database: z.literal('ok'),
     jobs: z.record(z.string(), jobHealthSchema),
     leagues: z.array(leagueHealthSchema),
+    stuckLiveMatchIds: z.array(z.string()),
     images: imageHealthSchema,
   })
   .meta({ id: 'Health' });

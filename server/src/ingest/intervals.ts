@@ -15,7 +15,7 @@ export interface FeedIntervals {
   imagesMs: number;
   /** The delay after a job's first failure. It doubles with each further failure. */
   retryMs: number;
-  /** How long no request is sent after a 429. */
+  /** How long no request is sent after a 429 without Retry-After. */
   rateLimitPauseMs: number;
   requestTimeoutMs: number;
   /** Between attempts to take the polling lock, and between checks that it is still held. */

@@ -1,8 +1,8 @@
-import pLimit from 'p-limit';
 import type { Job } from '../jobs/runner.js';
 import { syncImages } from './images/sync.js';
 import { syncNews } from './news/sync.js';
-import { createProviderClients } from './provider/client.js';
+import { createProviderClient } from './provider/client.js';
+import { createRequestQuota, type RequestPriority } from './provider/quota.js';
 import { createMonitoredJob, type FeedDependencies, type FeedJob, type JobContext } from './scheduler.js';
 import type { JobName } from './status.js';
 import type { SyncContext } from './sync/context.js';
@@ -30,21 +30,21 @@ export function listJobIntervals({
 }
 
 export function createFeedJobs(dependencies: FeedDependencies, signal: AbortSignal): Job[] {
-  const clients = createProviderClients(dependencies, signal);
-  const runExclusively = pLimit(1);
-  const addClient = (context: JobContext, client = clients.background): SyncContext => ({
+  const quota = createRequestQuota(dependencies.config.feedRequestsPerMinute, signal);
+  const readTimesByMatchId = new Map<string, number>();
+  const addClient = (context: JobContext, priority: RequestPriority): SyncContext => ({
     ...context,
-    client,
-    runExclusively,
+    client: createProviderClient({ ...context, quota, priority }),
+    readTimesByMatchId,
   });
   const implementations: Record<JobName, FeedJob['run']> = {
-    live: context => syncLiveMatches(addClient(context, clients.live)),
-    changes: context => syncChangedMatches(addClient(context)),
-    catalog: context => syncCatalog(addClient(context)),
-    rosters: context => syncRosters(addClient(context)),
+    live: context => syncLiveMatches(addClient(context, 'live')),
+    changes: context => syncChangedMatches(addClient(context, 'background')),
+    catalog: context => syncCatalog(addClient(context, 'background')),
+    rosters: context => syncRosters(addClient(context, 'background')),
     news: syncNews,
     images: syncImages,
-    reconciliation: context => reconcileOpenSplits(addClient(context)),
+    reconciliation: context => reconcileOpenSplits(addClient(context, 'background')),
   };
   return listJobIntervals(dependencies).map(job =>
     createMonitoredJob({ ...job, run: implementations[job.name] }, dependencies),

@@ -7,6 +7,7 @@ import {
   countMissingImages,
   listJobStatuses,
   listLeagueHealth,
+  listStuckLiveMatchIds,
   type JobStatusRow,
 } from '../health/queries.js';
 import { healthSchema, type Health, type JobHealth } from '../health/schemas.js';
@@ -45,11 +46,14 @@ async function getHealth(dependencies: Dependencies): Promise<Health> {
       return [name, describeJob(row, intervalMs, now)];
     }),
   );
+  const stuckLiveMatchIds = await listStuckLiveMatchIds(pool, now);
+  const isHealthy = Object.values(jobs).every(job => job.status === 'ok') && stuckLiveMatchIds.length === 0;
   return {
-    status: Object.values(jobs).every(job => job.status === 'ok') ? 'ok' : 'degraded',
+    status: isHealthy ? 'ok' : 'degraded',
     database: 'ok',
     jobs,
     leagues: await listLeagueHealth(pool, now),
+    stuckLiveMatchIds,
     images: await countMissingImages(pool),
   };
 }

@@ -31,6 +31,15 @@ describe('first import', () => {
     expect(await feed.queryValues('select count(*)::int from matches')).toEqual([250]);
   });
 
+  it.each([5345, 5347])('stores the matches of the LTA league %i under the LCS', async league_id => {
+    feed.provider.leagues = [buildLeague(league_id, [buildSerie()])];
+    feed.provider.matches = [buildMatch(1, { league_id })];
+
+    await feed.runJobs('catalog');
+
+    expect(await feed.queryValues('select league_id from matches')).toEqual(['lcs']);
+  });
+
   it('sends the bearer token with every request', async () => {
     feed.provider.matches = [buildMatch(1)];
 

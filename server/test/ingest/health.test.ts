@@ -51,3 +51,15 @@ it("reports a league's last update and its overdue matches", async () => {
     overdueMatchCount: 1,
   });
 });
+
+it.each([
+  ['2027-01-20T03:00:00Z', { status: 'ok', stuckLiveMatchIds: [] }],
+  ['2027-01-17T12:00:00Z', { status: 'degraded', stuckLiveMatchIds: ['1'] }],
+])('reports a match that has been live since %s as %j', async (scheduled_at, expected) => {
+  const feed = await createImportedFeed();
+  feed.provider.matches[0] = buildMatch(1, { status: 'running', scheduled_at });
+
+  await feed.runJobs('reconciliation');
+
+  expect(await feed.getHealth()).toMatchObject(expected);
+});

@@ -127,6 +127,41 @@ describe('live poll', () => {
   });
 });
 
+describe('a slow background response', () => {
+  /** Starts a reconciliation whose page, with the match as it is now, arrives when the returned function is called. */
+  async function startSlowReconciliation() {
+    const page = JSON.stringify(feed.provider.matches);
+    let completion;
+    const response = await new Promise(resolve => {
+      feed.provider.intercept = url => (url.searchParams.has('filter[serie_id]') ? resolve : undefined);
+      completion = feed.runJobs('reconciliation');
+    });
+    return () => {
+      response.end(page);
+      return completion;
+    };
+  }
+
+  it('does not delay a live score', async () => {
+    await importMatch({ status: 'running' });
+    await startSlowReconciliation();
+
+    await pollMatch({ status: 'running', gameWinnerIds: [1] });
+
+    expect((await getMatch()).score_a).toBe(1);
+  });
+
+  it('does not undo a newer score with the same modified_at', async () => {
+    await importMatch({ status: 'running' });
+    const completeReconciliation = await startSlowReconciliation();
+    await pollMatch({ status: 'running', gameWinnerIds: [1] });
+
+    await completeReconciliation();
+
+    expect((await getMatch()).score_a).toBe(1);
+  });
+});
+
 describe('changes poll', () => {
   it('reads the changes of a whole outage', async () => {
     await feed.runJobs('changes');

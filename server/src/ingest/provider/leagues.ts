@@ -3,8 +3,8 @@ const PROVIDER_IDS_BY_LEAGUE_ID: Record<string, string[]> = {
   lec: ['4197'],
   lck: ['293'],
   lpl: ['294'],
-  // The LCS played its 2025 season as LTA North.
-  lcs: ['4198', '5345'],
+  // The LCS played its 2025 season as LTA North, with cross-conference playoffs under the LTA.
+  lcs: ['4198', '5345', '5347'],
   lcp: ['5351'],
   worlds: ['297'],
   msi: ['300'],

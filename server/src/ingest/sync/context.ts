@@ -1,4 +1,3 @@
-import type { LimitFunction } from 'p-limit';
 import type { z } from 'zod';
 import type { ProviderClient } from '../provider/client.js';
 import { identifiedSchema } from '../provider/schemas.js';
@@ -9,11 +8,8 @@ const HISTORY_MONTH_COUNT = 24;
 
 export interface SyncContext extends JobContext {
   client: ProviderClient;
-  /**
-   * Runs one read of matches, with its write, at a time. The provider can change a score without changing
-   * modified_at, so a slow response must not be stored after a newer one.
-   */
-  runExclusively: LimitFunction;
+  /** For each match, when the latest read that was stored began. Shared by every job. */
+  readTimesByMatchId: Map<string, number>;
 }
 
 export function getRecordId(record: unknown): string | undefined {

@@ -23,23 +23,33 @@ function formatRange(from: Date, to: Date): string {
   return [from, to].map(time => time.toISOString().replace(/\.\d+Z$/, 'Z')).join(',');
 }
 
+/**
+ * Returns false when a read that began later has already been stored for the match. Jobs read concurrently, and
+ * the provider can change a score without changing modified_at, so a slow response could otherwise undo a newer one.
+ */
+function claimMatch({ readTimesByMatchId }: SyncContext, matchId: string, readTimeMs: number): boolean {
+  if ((readTimesByMatchId.get(matchId) ?? 0) > readTimeMs) return false;
+  readTimesByMatchId.set(matchId, readTimeMs);
+  return true;
+}
+
 /** Reads and stores the matches that `query` selects. Returns the ids of all records, skipped ones included. */
-export function syncMatches(context: SyncContext, query: ProviderQuery): Promise<Set<string>> {
-  return context.runExclusively(async () => {
-    const records = await context.client.listRecords('/lol/matches', query);
-    const now = context.clock.now();
-    const bundles = parseRecords(context, 'match', matchSchema, records)
-      .flatMap(match => {
-        const leagueId = findLeagueId(match.league_id);
-        return leagueId ? [mapMatch(match, leagueId)] : [];
-      })
-      .filter(bundle => isWithinHistory(bundle.split, now));
-    const { untimedMatchIds } = await withContentTransaction(context.pool, db =>
-      storeMatches(db, bundles, now),
-    );
-    for (const matchId of untimedMatchIds) context.reportSkippedRecord(`match ${matchId}`, 'no start time');
-    return new Set(records.flatMap(record => getRecordId(record) ?? []));
+export async function syncMatches(context: SyncContext, query: ProviderQuery): Promise<Set<string>> {
+  const readTimeMs = performance.now();
+  const records = await context.client.listRecords('/lol/matches', query);
+  const now = context.clock.now();
+  const bundles = parseRecords(context, 'match', matchSchema, records)
+    .flatMap(match => {
+      const leagueId = findLeagueId(match.league_id);
+      return leagueId ? [mapMatch(match, leagueId)] : [];
+    })
+    .filter(bundle => isWithinHistory(bundle.split, now));
+  const { untimedMatchIds } = await withContentTransaction(context.pool, db => {
+    const latestBundles = bundles.filter(({ match }) => claimMatch(context, match.id, readTimeMs));
+    return storeMatches(db, latestBundles, now);
   });
+  for (const matchId of untimedMatchIds) context.reportSkippedRecord(`match ${matchId}`, 'no start time');
+  return new Set(records.flatMap(record => getRecordId(record) ?? []));
 }
 
 /** Reads a window around now, because a match leaves the provider's running list before its final score is read. */
