@@ -65,6 +65,35 @@ it('resolves a 304 to the body that it confirms', async () => {
   expect(server.requests.map(request => request.status)).toEqual([200, 304]);
 });
 
+it('resolves a 304 that declares an empty body', async () => {
+  const { client, server } = await createClient();
+  await client.GET('/home');
+  server.setRoute('GET /home', new Response(null, { status: 304, headers: { 'Content-Length': '0' } }));
+
+  expect(await client.GET('/home')).toEqual(buildHome());
+});
+
+it('sends a change without the ETag of its resource', async () => {
+  const { client, server } = await createClient();
+  await client.GET('/notification-prefs');
+
+  await client.PUT('/notification-prefs', { body: {} });
+
+  expect(server.requests[1].status).toBe(200);
+});
+
+it('keeps the bodies of only the last 20 URLs', async () => {
+  const { client, server } = await createClient();
+  await client.GET('/home');
+  await Promise.all(
+    Array.from({ length: 20 }, (_, index) => client.GET('/search', { params: { query: { q: `${index}` } } })),
+  );
+
+  await client.GET('/home');
+
+  expect(server.requests.at(-1).status).toBe(200);
+});
+
 it.each([
   ['a missing field', { liveMatches: [] }],
   ['a field of the wrong type', { ...buildHome(), news: 'none' }],

@@ -17,6 +17,7 @@ import { renderApp } from '@testing/renderApp';
 import { renderDataHook } from '@testing/renderDataHook';
 
 import { languageChosen } from '../store/preferences';
+import { setFollowed } from '../sync/setFollowed';
 
 const user = buildUser();
 const ALERT = buildScheduledAlert();
@@ -78,6 +79,15 @@ describe('permission', () => {
     await addFavourite();
 
     await waitFor(() => expect(pushChannel.requestPermission).toHaveBeenCalledTimes(1));
+  });
+
+  it('is not requested when a bell is removed', async () => {
+    const pushChannel = createFakePushChannel('undetermined');
+    const app = await renderDataHook(() => null, { user, services: { pushChannel } });
+
+    await app.runAction(() => setFollowed(app.dataLayer, { kind: 'reminder', matchId: 'match-1' }, false));
+
+    expect(pushChannel.requestPermission).not.toHaveBeenCalled();
   });
 
   it('is requested for an account that has favourites, whose alerts are then scheduled', async () => {
@@ -219,6 +229,15 @@ describe('start alerts', () => {
     await advanceTime(1_000);
 
     expect(app.services.pushChannel.scheduled.size).toBe(0);
+  });
+
+  it("are cancelled at a guest's launch after an interrupted sign-out", async () => {
+    const pushChannel = createFakePushChannel();
+    await pushChannel.schedule({ id: ALERT.eventKey }, Date.parse(ALERT.fireAt));
+
+    await renderDataHook(() => null, { services: { pushChannel } });
+
+    expect(pushChannel.scheduled.size).toBe(0);
   });
 
   it('are not scheduled by a response that arrives after the session ends', async () => {

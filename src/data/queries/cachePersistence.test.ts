@@ -149,3 +149,13 @@ it("does not show one user's cached Home to another", async () => {
 
   expect(app.getValue().data).toBeUndefined();
 });
+
+it('removes the personal queries of an interrupted sign-out at launch', async () => {
+  const user = buildUser();
+  const { storage } = await (await renderHome({ user })).kill();
+  delete storage[getSliceStorageKey('session')];
+
+  const app = await renderHome({ storage });
+
+  expect(JSON.stringify((await app.kill()).storage)).not.toContain(user.userId);
+});

@@ -4,7 +4,7 @@ import { buildFailure, neverRespond, respondAfter } from '@testing/fakeResponses
 import { advanceTime } from '@testing/launchElement';
 import { renderDataHook } from '@testing/renderDataHook';
 
-import { deleteAccount } from '../account/sessionActions';
+import { deleteAccount, signOut } from '../account/sessionActions';
 import { useFavouriteIds } from '../queries/favourites';
 import { useHome } from '../queries/home';
 import { selectQueue } from '../store/queue';
@@ -123,6 +123,34 @@ it('keeps a newer change when the response to an older one arrives', async () =>
 
   expect(app.api.getRequests('DELETE /favourites')).toHaveLength(1);
   expect(app.getValue()).toEqual([]);
+});
+
+it('sends a change once when another is queued while it is in flight', async () => {
+  const favourite = buildFavourite(buildTarget('wolves'));
+  const app = await launchApp({ routes: { [PUT_ROUTE]: respondAfter(5_000, { favourite }) } });
+  await app.setStar('wolves');
+
+  await app.setStar('ravens');
+
+  expect(app.api.getRequests(PUT_ROUTE)).toHaveLength(1);
+});
+
+it('keeps a star on while the confirmed list cannot load', async () => {
+  const app = await launchApp({ routes: { 'GET /favourites': buildFailure() } });
+
+  await app.setStar('wolves');
+
+  expect(app.getValue()).toEqual(['wolves']);
+});
+
+it('repeats a sign-out that the server failed to record', async () => {
+  const app = await launchApp({ routes: { 'POST /auth/logout': buildFailure() } });
+  await app.runAction(() => signOut(app.dataLayer));
+  app.api.resetRoute('POST /auth/logout');
+
+  await advanceTime(MAX_BACKOFF_MS);
+
+  expect(app.api.getRequests('POST /auth/logout').map(request => request.status)).toEqual([503, 204]);
 });
 
 it('sends removals before additions', async () => {

@@ -1,0 +1,15 @@
+import { DEFAULT_SPOILER_SETTINGS } from '@domain/spoilers';
+
+import { preferencesSlice, spoilerRevealed } from './preferences';
+
+it('keeps only the latest 5,000 reveals', () => {
+  const revealedKeys = Array.from({ length: 5_000 }, (_, index) => `match:${index}`);
+  const state = {
+    ...preferencesSlice.getInitialState(),
+    spoilers: { ...DEFAULT_SPOILER_SETTINGS, revealedKeys },
+  };
+
+  const { spoilers } = preferencesSlice.reducer(state, spoilerRevealed('match:latest'));
+
+  expect(spoilers.revealedKeys).toEqual([...revealedKeys.slice(1), 'match:latest']);
+});
