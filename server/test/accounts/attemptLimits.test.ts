@@ -25,6 +25,12 @@ describe('attempt limits', () => {
     expect(counts).toEqual({ 401: 10, 429: 4 });
   });
 
+  it('allows ten sign-ups for an address', async () => {
+    const { app } = await createTestApp();
+
+    expect(await countStatuses(11, () => postSignUp(app))).toEqual({ 201: 1, 409: 9, 429: 1 });
+  });
+
   it('shares the count between servers', async () => {
     const { app, databaseUrl } = await createTestApp();
     const second = await createTestApp({ environment: { DATABASE_URL: databaseUrl } });

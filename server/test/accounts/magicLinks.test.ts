@@ -177,6 +177,25 @@ describe('POST /auth/magic/redeem', () => {
     expect((await redeemLink(second)).json().code).toBe('link_expired');
   });
 
+  it('keeps the link that another phone requested', async () => {
+    const { requestLink, redeemLink } = await createMailApp();
+    const phoneLink = await requestLink({ intent: 'sign-up' });
+    const tabletLink = await requestLink({ intent: 'sign-up' });
+
+    await redeemLink(phoneLink);
+
+    expect((await redeemLink(tabletLink)).statusCode).toBe(200);
+  });
+
+  it('creates no account from a sign-in link', async () => {
+    const { app, pool, requestLink, redeemLink } = await createMailApp();
+    await signUpClient(app);
+    const link = await requestLink();
+    await pool.query('delete from users');
+
+    expect((await redeemLink(link)).json().code).toBe('link_expired');
+  });
+
   it('ends the password, sessions and devices of an unverified account', async () => {
     const { app, pool, requestLink, redeemLink } = await createMailApp();
     const earlierClient = await signUpClient(app);

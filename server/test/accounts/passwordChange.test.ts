@@ -72,6 +72,15 @@ describe('PUT /account/password', () => {
     expect((await user.get('/account')).json().hasPassword).toBe(true);
   });
 
+  it('keeps the other sessions when it sets the first password', async () => {
+    const { app, user, requestLink, redeemLink } = await createLinkSession();
+    const tablet = createClient(app, (await redeemLink(await requestLink())).json());
+
+    await user.put('/account/password', { password });
+
+    expect((await tablet.get('/account')).statusCode).toBe(200);
+  });
+
   it.each([
     [HOUR_MS - 1, 204],
     [HOUR_MS, 403],
