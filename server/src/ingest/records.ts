@@ -41,6 +41,8 @@ export interface PlayerRecord {
   photoSourceUrl: string | null;
 }
 
+export type BestOf = 1 | 3 | 5;
+
 export interface MatchRecord {
   id: string;
   leagueId: string;
@@ -52,7 +54,8 @@ export interface MatchRecord {
   /** Null when the provider has no time: the stored one is kept. */
   startTime: Date | null;
   endedAt: Date | null;
-  bestOf: 1 | 3 | 5;
+  /** Null for a format that the app does not support: the stored one is kept. */
+  bestOf: BestOf | null;
   status: 'scheduled' | 'live' | 'completed' | 'postponed' | 'cancelled';
   scoreA: number;
   scoreB: number;

@@ -127,6 +127,90 @@ describe('live poll', () => {
   });
 });
 
+describe('a live match', () => {
+  const FINISHED = { status: 'finished', gameWinnerIds: [1, 1] };
+  const FUTURE_TIME = '2031-01-01T00:00:00Z';
+
+  it.each([{ number_of_games: 2 }, { match_type: 'first_to' }, { match_type: null, number_of_games: null }])(
+    'ends after its format has changed to %j',
+    async format => {
+      await importMatch({ status: 'running' });
+
+      await pollMatch({ ...FINISHED, ...format });
+
+      expect(await getMatch()).toMatchObject({ status: 'completed', score_a: 2, best_of: 3 });
+    },
+  );
+
+  it('is not completed by its score in an unsupported format', async () => {
+    await importMatch({ status: 'running' });
+
+    await pollMatch({ status: 'running', gameWinnerIds: [1, 1], match_type: 'first_to' });
+
+    expect((await getMatch()).status).toBe('live');
+  });
+
+  it('ends after a record with a future modified_at', async () => {
+    await importMatch({ status: 'running' });
+    await pollMatch({ status: 'running', modified_at: FUTURE_TIME });
+
+    await pollMatch(FINISHED);
+
+    expect((await getMatch()).status).toBe('completed');
+  });
+
+  it('ends when version 1.0.0 stored a future modified_at', async () => {
+    await importMatch({ status: 'running' });
+    await feed.pool.query('update matches set updated_at = $1', [FUTURE_TIME]);
+
+    await pollMatch(FINISHED);
+
+    expect((await getMatch()).status).toBe('completed');
+  });
+
+  it('is not written again while its modified_at stays in the future', async () => {
+    await importMatch({ status: 'running', modified_at: FUTURE_TIME });
+    const versions = await feed.listRowVersions();
+    feed.clock.advance(5000);
+
+    await feed.runJobs('live');
+
+    expect(await feed.listRowVersions()).toEqual(versions);
+  });
+
+  it('ends by a record with an older modified_at once it has not changed for 2 hours', async () => {
+    await importMatch({ status: 'running' });
+    feed.clock.set('2027-01-20T13:01:00Z');
+
+    await pollMatch({ ...FINISHED, modified_at: '2027-01-20T10:00:00Z' });
+
+    expect((await getMatch()).status).toBe('completed');
+  });
+
+  it.each([
+    ['2027-01-21T00:59:00Z', 'live'],
+    ['2027-01-21T01:01:00Z', 'scheduled'],
+  ])('with an invalid record is, at %s, %s', async (time, expectedStatus) => {
+    await importMatch({ status: 'running' });
+    feed.clock.set(time);
+
+    await pollMatch({ status: 'paused' });
+
+    expect((await getMatch()).status).toBe(expectedStatus);
+  });
+
+  it.each([
+    ['not_started', 'running', 'live'],
+    ['not_started', 'finished', 'live'],
+    ['not_started', 'not_started', 'scheduled'],
+    ['postponed', 'finished', 'postponed'],
+  ])('with the status %s and a %s game is %s', async (status, gameStatus, expectedStatus) => {
+    await importMatch({ status, games: [{ position: 1, status: gameStatus }] });
+
+    expect((await getMatch()).status).toBe(expectedStatus);
+  });
+});
+
 describe('a slow background response', () => {
   /** Starts a reconciliation whose page, with the match as it is now, arrives when the returned function is called. */
   async function startSlowReconciliation() {

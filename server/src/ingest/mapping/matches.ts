@@ -1,5 +1,5 @@
 import type { ProviderMatch, ProviderStream } from '../provider/schemas.js';
-import type { MatchBundle, MatchRecord } from '../records.js';
+import type { BestOf, MatchBundle, MatchRecord } from '../records.js';
 import { mapSplit, mapStage } from './competitions.js';
 import { mapTeam } from './teams.js';
 
@@ -30,6 +30,17 @@ function getScore(match: ProviderMatch, teamId: string | undefined): number {
   return match.results.find(result => teamId !== undefined && result.team_id === teamId)?.score ?? 0;
 }
 
+function mapBestOf({ match_type, number_of_games }: ProviderMatch): BestOf | null {
+  const isSupported = number_of_games === 1 || number_of_games === 3 || number_of_games === 5;
+  return match_type === 'best_of' && isSupported ? number_of_games : null;
+}
+
+/** The provider can update a match's games before its status. */
+function mapStatus(match: ProviderMatch): MatchRecord['status'] {
+  const hasBegun = match.games.some(game => game.status === 'running' || game.status === 'finished');
+  return match.status === 'not_started' && hasBegun ? 'live' : STATUSES[match.status];
+}
+
 function mapOutcome(match: ProviderMatch): MatchOutcome {
   const [teamAId, teamBId] = match.opponents.map(team => team.id);
   const winningScore = Math.ceil(match.number_of_games / 2);
@@ -42,8 +53,9 @@ function mapOutcome(match: ProviderMatch): MatchOutcome {
 
   const scoreA = getScore(match, teamAId);
   const scoreB = getScore(match, teamBId);
-  const isDecided = match.status === 'running' && Math.max(scoreA, scoreB) >= winningScore;
-  const status = isDecided ? 'completed' : STATUSES[match.status];
+  const providerStatus = mapStatus(match);
+  const isDecided = mapBestOf(match) !== null && Math.max(scoreA, scoreB) >= winningScore;
+  const status = providerStatus === 'live' && isDecided ? 'completed' : providerStatus;
   const games = match.games
     .map(game => ({ number: game.position, winnerTeamId: game.winner?.id ?? null }))
     .filter(game => status !== 'completed' || game.winnerTeamId !== null || game.number <= scoreA + scoreB)
@@ -71,7 +83,7 @@ export function mapMatch(match: ProviderMatch, leagueId: string): MatchBundle {
       startTime: match.scheduled_at ?? match.begin_at ?? null,
       // A forfeit, and a series that its score completes, have no end_at.
       endedAt: outcome.status === 'completed' ? (match.end_at ?? match.modified_at) : null,
-      bestOf: match.number_of_games,
+      bestOf: mapBestOf(match),
       ...outcome,
       twitchChannel: selectTwitchChannel(match.streams_list),
       isTiebreaker: /^tie[- ]?break/i.test(name),

@@ -57,8 +57,8 @@ export const matchSchema = z.object({
   id,
   name: optionalText,
   status: z.enum(['not_started', 'running', 'finished', 'postponed', 'canceled']),
-  match_type: z.literal('best_of'),
-  number_of_games: z.literal([1, 3, 5]),
+  match_type: optionalText,
+  number_of_games: count.catch(0),
   scheduled_at: timestamp.nullish(),
   begin_at: timestamp.nullish(),
   end_at: timestamp.nullish(),
@@ -73,7 +73,9 @@ export const matchSchema = z.object({
     .max(2)
     .refine(([teamA, teamB]) => !teamA || teamA.id !== teamB?.id, 'expected two different teams'),
   results: z.array(z.object({ team_id: id.nullish(), score: count })),
-  games: z.array(z.object({ position: count, winner: z.object({ id: id.nullish() }).nullish() })),
+  games: z.array(
+    z.object({ position: count, status: optionalText, winner: z.object({ id: id.nullish() }).nullish() }),
+  ),
   streams_list: z.array(streamSchema).catch([]),
 });
 

@@ -1,14 +1,15 @@
 import type { Queryable } from '../../db/pool.js';
-import type { MatchRecord, MatchSource } from '../records.js';
+import type { BestOf, MatchRecord, MatchSource } from '../records.js';
 
-export type TimedMatch = MatchRecord & { startTime: Date };
+export type CompleteMatch = MatchRecord & { startTime: Date; bestOf: BestOf };
 
 export type StoredMatch = Pick<
-  TimedMatch,
+  CompleteMatch,
   | 'id'
   | 'splitId'
   | 'teamAId'
   | 'teamBId'
+  | 'bestOf'
   | 'status'
   | 'scoreA'
   | 'scoreB'
@@ -24,7 +25,7 @@ export interface BracketEntry {
 
 export async function listStoredMatches(db: Queryable, matchIds: string[]): Promise<StoredMatch[]> {
   const { rows } = await db.query<StoredMatch>(
-    `select id, split_id as "splitId", team_a_id as "teamAId", team_b_id as "teamBId", status,
+    `select id, split_id as "splitId", team_a_id as "teamAId", team_b_id as "teamBId", best_of as "bestOf", status,
             score_a as "scoreA", score_b as "scoreB", start_time as "startTime", ended_at as "endedAt",
             updated_at as "updatedAt"
        from matches
@@ -35,7 +36,7 @@ export async function listStoredMatches(db: Queryable, matchIds: string[]): Prom
 }
 
 /** Returns the ids of the matches that are new or changed. */
-export async function upsertMatches(db: Queryable, matches: TimedMatch[]): Promise<string[]> {
+export async function upsertMatches(db: Queryable, matches: CompleteMatch[]): Promise<string[]> {
   const { rows } = await db.query<{ id: string }>(
     `insert into matches (
               id, league_id, split_id, stage_id, round,
@@ -90,6 +91,26 @@ export async function updateMatchSources(db: Queryable, entries: BracketEntry[])
     [JSON.stringify(entries)],
   );
   return rows.map(row => row.id);
+}
+
+/** Returns the ids of the matches that were live and began before `startedBefore`, which are now scheduled. */
+export async function resetLiveMatches(
+  db: Queryable,
+  matchIds: string[],
+  startedBefore: Date,
+): Promise<string[]> {
+  const { rows } = await db.query<{ id: string }>(
+    `update matches
+        set status = 'scheduled'
+      where id = any($1) and status = 'live' and start_time < $2
+     returning id`,
+    [matchIds, startedBefore],
+  );
+  return rows.map(row => row.id);
+}
+
+export async function deleteEmptyStages(db: Queryable): Promise<void> {
+  await db.query('delete from stages where not exists (select from matches where stage_id = stages.id)');
 }
 
 export async function deleteMatches(db: Queryable, matchIds: string[]): Promise<void> {

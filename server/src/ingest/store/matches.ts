@@ -1,23 +1,30 @@
 import { chunk, keyBy, uniq, uniqBy } from 'es-toolkit';
 import type { Queryable } from '../../db/pool.js';
 import { publishMessage, type Topic } from '../../db/pubSub.js';
+import { insertOrphanedReminders, restoreOrphanedReminders } from '../../follows/reminders/orphans.js';
 import { recordMatchEvents } from '../../notifications/events.js';
+import { requestStartAlertCheck } from '../../notifications/fanOut.js';
+import { addMilliseconds, HOUR_MS } from '../../time.js';
 import type { MatchBundle } from '../records.js';
 import { insertMissingSplits, upsertStages } from './competitionQueries.js';
 import { refreshCurrentSplits, refreshHomeLeagues, refreshSplit } from './derivedData.js';
 import {
+  deleteEmptyStages,
   deleteMatches,
   listStoredMatches,
+  resetLiveMatches,
   updateMatchSources,
   upsertMatches,
   type BracketEntry,
+  type CompleteMatch,
   type StoredMatch,
-  type TimedMatch,
 } from './matchQueries.js';
+import { isStaleMatch, mergeMatch } from './matchVersions.js';
 import { insertMissingTeams } from './teamQueries.js';
 
 /** Keeps a message under the size limit of a NOTIFY payload. */
 const MATCH_IDS_PER_MESSAGE = 200;
+const MAX_SERIES_DURATION_MS = 12 * HOUR_MS;
 
 async function publishMatchIds(db: Queryable, topic: Topic, matchIds: string[]): Promise<void> {
   for (const messageIds of chunk(matchIds, MATCH_IDS_PER_MESSAGE)) {
@@ -61,23 +68,26 @@ async function storeReferences(
   };
 }
 
-/** Ignores a match older than the stored one. Returns the ids of new matches that have no start time. */
+async function restoreReminders(db: Queryable): Promise<void> {
+  for (const userId of await restoreOrphanedReminders(db)) await requestStartAlertCheck(db, userId);
+}
+
+/** Ignores a stale record. `incompleteIds` are the new matches that lack a start time or a supported format. */
 export async function storeMatches(
   db: Queryable,
   bundles: MatchBundle[],
   now: Date,
-): Promise<{ untimedMatchIds: string[] }> {
+): Promise<{ insertedIds: string[]; incompleteIds: string[] }> {
   const matchIds = bundles.map(bundle => bundle.match.id);
   const storedById = keyBy(await listStoredMatches(db, matchIds), match => match.id);
-  const accepted: (MatchBundle & { match: TimedMatch })[] = [];
-  const untimedMatchIds: string[] = [];
+  const accepted: (MatchBundle & { match: CompleteMatch })[] = [];
+  const incompleteIds: string[] = [];
   for (const bundle of uniqBy(bundles, ({ match }) => match.id)) {
     const stored = storedById[bundle.match.id];
-    const startTime = bundle.match.startTime ?? stored?.startTime;
-    if (!startTime) untimedMatchIds.push(bundle.match.id);
-    else if (!stored || stored.updatedAt <= bundle.match.updatedAt) {
-      accepted.push({ ...bundle, match: { ...bundle.match, startTime } });
-    }
+    if (stored && isStaleMatch(bundle.match, stored, now)) continue;
+    const match = mergeMatch(bundle.match, stored, now);
+    if (match) accepted.push({ ...bundle, match });
+    else incompleteIds.push(bundle.match.id);
   }
 
   const { changedStageIds } = await storeReferences(db, accepted);
@@ -93,7 +103,17 @@ export async function storeMatches(
 
   const changes = changed.map(current => ({ previous: storedById[current.id] ?? null, current }));
   await recordMatchEvents(db, changes, now);
-  return { untimedMatchIds };
+
+  const insertedIds = changedIds.filter(matchId => !storedById[matchId]);
+  if (insertedIds.length > 0) await restoreReminders(db);
+  return { insertedIds, incompleteIds };
+}
+
+/** A live match whose record has become unusable cannot end, so in time it is shown as awaiting an update. */
+export async function expireLiveMatches(db: Queryable, unusableIds: string[], now: Date): Promise<void> {
+  if (unusableIds.length === 0) return;
+  const changedIds = await resetLiveMatches(db, unusableIds, addMilliseconds(now, -MAX_SERIES_DURATION_MS));
+  await propagateChanges(db, await listStoredMatches(db, changedIds), changedIds);
 }
 
 export async function storeBracket(db: Queryable, entries: BracketEntry[]): Promise<void> {
@@ -103,7 +123,14 @@ export async function storeBracket(db: Queryable, entries: BracketEntry[]): Prom
 
 export async function removeMatches(db: Queryable, matchIds: string[]): Promise<void> {
   const matches = await listStoredMatches(db, matchIds);
+  await insertOrphanedReminders(db, matchIds);
   await deleteMatches(db, matchIds);
+  await deleteEmptyStages(db);
+  await restoreReminders(db);
   await propagateChanges(db, matches, []);
-  await publishMatchIds(db, 'match_deleted', matchIds);
+  await publishMatchIds(
+    db,
+    'match_deleted',
+    matches.map(match => match.id),
+  );
 }

@@ -34,7 +34,7 @@ export async function listPendingSplitIds(db: Queryable): Promise<string[]> {
   return rows.map(row => row.id);
 }
 
-/** Each regional league's current split, and every split that has not ended. */
+/** Each regional league's current split, and every split that has not ended or has unplayed matches. */
 export async function listOpenSplitIds(db: Queryable, now: Date): Promise<string[]> {
   const { rows } = await db.query<{ id: string }>(
     `select splits.id
@@ -42,6 +42,7 @@ export async function listOpenSplitIds(db: Queryable, now: Date): Promise<string
        join leagues on leagues.id = splits.league_id
       where (splits.id = leagues.current_split_id and (leagues.kind = 'regional' or ends_at is null))
          or coalesce(ends_at, starts_at) > $1
+         or splits.id in (select split_id from matches where status in ('scheduled', 'live'))
       order by leagues.position, starts_at`,
     [now],
   );

@@ -1,15 +1,16 @@
-import { chunk, uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit';
 import { mapSplit } from '../mapping/competitions.js';
-import { PAGE_SIZE, ProviderStatusError } from '../provider/client.js';
+import { ProviderStatusError } from '../provider/client.js';
 import { findLeagueId, isPrimaryLeague, PROVIDER_LEAGUE_IDS } from '../provider/leagues.js';
 import { bracketEntrySchema, leagueSchema, serieSchema } from '../provider/schemas.js';
 import type { LeagueRecord, SplitRecord } from '../records.js';
 import { updateLeagues, upsertSplits } from '../store/competitionQueries.js';
 import { refreshCurrentSplits } from '../store/derivedData.js';
-import { removeMatches, storeBracket } from '../store/matches.js';
+import { storeBracket } from '../store/matches.js';
 import { withContentTransaction } from '../store/transaction.js';
 import { isWithinHistory, parseRecords, type SyncContext } from './context.js';
-import { syncMatches } from './matches.js';
+import { deleteSplitIfEmpty, listOmittedSplitIds } from './deletionQueries.js';
+import { syncMatches, syncOmittedMatches } from './matchReads.js';
 import {
   listKnockoutStageIds,
   listOpenSplitIds,
@@ -36,36 +37,28 @@ async function syncBracket(context: SyncContext, stageId: string): Promise<void>
   await withContentTransaction(context.pool, db => storeBracket(db, entries));
 }
 
-/**
- * Deletes the omitted matches that a request by id omits too. That request includes `controlId`, a match known
- * to exist, because a faulty provider's empty list would otherwise confirm every deletion.
- */
-async function deleteConfirmedOmissions(
-  context: SyncContext,
-  omittedIds: string[],
-  controlId: string,
-): Promise<void> {
-  for (const matchIds of chunk(omittedIds, PAGE_SIZE - 1)) {
-    const foundIds = await syncMatches(context, { 'filter[id]': [controlId, ...matchIds].join(',') });
-    if (!foundIds.has(controlId)) throw new Error(`Request by id omits the listed match ${controlId}`);
-    const deletedIds = matchIds.filter(matchId => !foundIds.has(matchId));
-    await withContentTransaction(context.pool, db => removeMatches(db, deletedIds));
-  }
-}
-
 /** Reads all of a split's matches and brackets. Returns false when the provider lists no match for it. */
 async function syncSplit(context: SyncContext, splitId: string): Promise<boolean> {
   const storedIds = await listSplitMatchIds(context.pool, splitId);
   const listedIds = await syncMatches(context, { 'filter[serie_id]': splitId });
-  const [controlId] = listedIds;
-  if (controlId === undefined) return false;
-
   const omittedIds = storedIds.filter(matchId => !listedIds.has(matchId));
-  await deleteConfirmedOmissions(context, omittedIds, controlId);
+  await syncOmittedMatches(context, omittedIds);
+  if (listedIds.size === 0) return false;
+
   for (const stageId of await listKnockoutStageIds(context.pool, splitId))
     await syncBracket(context, stageId);
   await markSplitBackfilled(context.pool, splitId);
   return true;
+}
+
+/** Deletes each split that its league no longer lists, once the provider confirms that its matches are gone too. */
+async function removeOmittedSplits(context: SyncContext, listedSplits: SplitRecord[]): Promise<void> {
+  const leagueIds = listedSplits.map(split => split.leagueId);
+  const listedIds = listedSplits.map(split => split.id);
+  for (const splitId of await listOmittedSplitIds(context.pool, leagueIds, listedIds)) {
+    await syncOmittedMatches(context, await listSplitMatchIds(context.pool, splitId));
+    await withContentTransaction(context.pool, db => deleteSplitIfEmpty(db, splitId));
+  }
 }
 
 async function syncLeagues(context: SyncContext): Promise<void> {
@@ -87,6 +80,7 @@ async function syncLeagues(context: SyncContext): Promise<void> {
     );
   }
   const recentSplits = uniqBy(splits, split => split.id).filter(split => isWithinHistory(split, now));
+  await removeOmittedSplits(context, splits);
   await withContentTransaction(context.pool, async db => {
     await updateLeagues(db, leagues);
     await upsertSplits(db, recentSplits);
@@ -107,10 +101,13 @@ export async function syncCatalog(context: SyncContext): Promise<void> {
 export async function reconcileOpenSplits(context: SyncContext): Promise<void> {
   const emptySplitIds: string[] = [];
   for (const splitId of await listOpenSplitIds(context.pool, context.clock.now())) {
-    const isListed = await syncSplit(context, splitId);
-    if (!isListed && (await listSplitMatchIds(context.pool, splitId)).length > 0) emptySplitIds.push(splitId);
+    if (!(await syncSplit(context, splitId))) emptySplitIds.push(splitId);
   }
-  if (emptySplitIds.length > 0) {
-    throw new Error(`GET /lol/matches returned an empty list for stored splits ${emptySplitIds.join(', ')}`);
+  for (const splitId of emptySplitIds) {
+    if ((await listSplitMatchIds(context.pool, splitId)).length > 0) {
+      throw new Error(`GET /lol/matches returned an empty list for the stored split ${splitId}`);
+    }
   }
+  // An empty split may have been deleted, which only its league's record shows.
+  if (emptySplitIds.length > 0) await syncLeagues(context);
 }

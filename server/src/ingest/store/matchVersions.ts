@@ -1,0 +1,45 @@
+import { addMilliseconds, HOUR_MS, MINUTE_MS } from '../../time.js';
+import type { MatchRecord } from '../records.js';
+import type { CompleteMatch, StoredMatch } from './matchQueries.js';
+
+/** How far the provider's clock can be ahead of ours. */
+const CLOCK_TOLERANCE_MS = MINUTE_MS;
+/** A live match changes with every game, so after this long an older record is the provider's current one. */
+const MAX_LIVE_VERSION_AGE_MS = 2 * HOUR_MS;
+
+function isFutureTime(time: Date, now: Date): boolean {
+  return time > addMilliseconds(now, CLOCK_TOLERANCE_MS);
+}
+
+/** A future time is an error of the provider. Keeping the stored time makes a repeated read write nothing. */
+function replaceFutureTime(time: Date, storedTime: Date | null | undefined, now: Date): Date {
+  if (!isFutureTime(time, now)) return time;
+  return storedTime && !isFutureTime(storedTime, now)
+    ? storedTime
+    : addMilliseconds(now, -CLOCK_TOLERANCE_MS);
+}
+
+/** True for a record that is older than the stored one, unless the stored time could block updates for ever. */
+export function isStaleMatch(match: MatchRecord, stored: StoredMatch, now: Date): boolean {
+  const isStuck =
+    stored.status === 'live' && addMilliseconds(stored.updatedAt, MAX_LIVE_VERSION_AGE_MS) < now;
+  return match.updatedAt < stored.updatedAt && !isFutureTime(stored.updatedAt, now) && !isStuck;
+}
+
+/** Takes what the record lacks from the stored match. Returns null when neither has a start time or a format. */
+export function mergeMatch(
+  match: MatchRecord,
+  stored: StoredMatch | undefined,
+  now: Date,
+): CompleteMatch | null {
+  const startTime = match.startTime ?? stored?.startTime;
+  const bestOf = match.bestOf ?? stored?.bestOf;
+  if (!startTime || !bestOf) return null;
+  return {
+    ...match,
+    startTime,
+    bestOf,
+    endedAt: match.endedAt && replaceFutureTime(match.endedAt, stored?.endedAt, now),
+    updatedAt: replaceFutureTime(match.updatedAt, stored?.updatedAt, now),
+  };
+}
