@@ -27,15 +27,6 @@ create function build_league_json(league leagues) returns jsonb
     'region', league.region,
     'currentSplitId', league.current_split_id);
 
-create function build_split_json(split splits) returns jsonb
-  language sql stable parallel safe
-  return jsonb_build_object(
-    'id', split.id,
-    'leagueId', split.league_id,
-    'name', split.name,
-    'startsAt', format_timestamp(split.starts_at),
-    'endsAt', format_timestamp(split.ends_at));
-
 -- Teams and players
 
 create function build_team_json(team teams) returns jsonb
@@ -65,27 +56,53 @@ create function build_player_with_team_json(player players) returns jsonb
   return build_player_json(player) || jsonb_build_object(
     'team', (select build_team_json(teams) from teams where teams.id = player.team_id));
 
+-- Splits and titles
+
+-- Each split's champion: the provider's, or else the winner of its final.
+create view champions as
+  select split_id, league_id, split_name, starts_at, is_regular, team_id
+    from split_winners
+   union all
+  select id, league_id, name, starts_at, is_regular, final_winner_team_id
+    from splits
+   where final_winner_team_id is not null and not exists (select from split_winners where split_id = splits.id);
+
+create function build_split_json(split splits) returns jsonb
+  language sql stable parallel safe
+  return jsonb_build_object(
+    'id', split.id,
+    'leagueId', split.league_id,
+    'name', split.name,
+    'startsAt', format_timestamp(split.starts_at),
+    'endsAt', format_timestamp(split.ends_at),
+    'championTeamId', (select team_id from champions where split_id = split.id),
+    'champion', (select build_team_json(teams)
+                   from champions
+                   join teams on teams.id = champions.team_id
+                  where champions.split_id = split.id));
+
 -- Standings
 
--- The rows of every table. stage_id is null in a split's overall table.
 create view standing_rows as
-  select split_id, null as stage_id, team_id, rank, wins, losses, game_diff, form
+  select standings.*, split_id, stage_id, position, phase_number, is_default, is_ranked,
+         case when is_group then name end as group_name
     from standings
-   union all
-  select stages.split_id, stage_id, team_id, rank, wins, losses, game_diff, form
-    from stage_standings
-    join stages on stages.id = stage_standings.stage_id;
+    join standing_tables on standing_tables.id = standings.table_id;
 
 create function build_standing_json(standing standing_rows) returns jsonb
   language sql stable parallel safe
   return jsonb_build_object(
     'splitId', standing.split_id,
     'teamId', standing.team_id,
+    'groupName', standing.group_name,
     'rank', standing.rank,
+    'isRanked', standing.is_ranked,
     'wins', standing.wins,
     'losses', standing.losses,
     'gameDiff', standing.game_diff,
     'form', standing.form,
+    'remainingMatchCount', standing.remaining_match_count,
+    'qualification', standing.qualification,
     'team', (select build_team_json(teams) from teams where teams.id = standing.team_id));
 
 -- Matches
@@ -148,10 +165,21 @@ create function build_match_json(match matches) returns jsonb
     'isForfeit', match.is_forfeit,
     'isUpNext', is_up_next(match),
     'previousMatchIds', match.previous_match_ids,
+    'hasSeededTeam', match.has_seeded_team,
     'updatedAt', format_timestamp(match.updated_at),
     'league', (select build_league_summary_json(leagues) from leagues where leagues.id = match.league_id),
     'teamA', (select build_team_json(teams) from teams where teams.id = match.team_a_id),
     'teamB', (select build_team_json(teams) from teams where teams.id = match.team_b_id));
+
+create function build_knockout_match_json(match matches) returns jsonb
+  language sql stable parallel safe
+  return build_match_json(match) || jsonb_build_object(
+    'stakes', match.stakes,
+    'sources', array(
+      select link || jsonb_build_object('round', source.round, 'isPlayed', source.status is not distinct from 'completed')
+        from jsonb_array_elements(match.sources) with ordinality as links (link, link_number)
+        left join matches source on source.id = link ->> 'matchId'
+       order by link_number));
 
 -- News
 
@@ -223,8 +251,9 @@ create function rank_search_hit(name text, term text) returns integer
 
 -- Down Migration
 
-drop function rank_search_hit, build_favourite_json, build_news_json, list_news_league_ids, build_match_json,
+drop function build_knockout_match_json,
+  rank_search_hit, build_favourite_json, build_news_json, list_news_league_ids, build_match_json,
   is_up_next, is_in_scope, is_overdue, get_overdue_interval, build_standing_json, build_player_with_team_json,
   build_player_json, build_team_json, build_split_json, build_league_json, build_league_summary_json,
   format_timestamp;
-drop view standing_rows;
+drop view champions, standing_rows;

@@ -3,6 +3,8 @@ import type { Config } from './config.js';
 import { assertMigrated } from './db/migrate.js';
 import { createDependencies, type DependencyOverrides } from './dependencies.js';
 import { startFeedPolling } from './ingest/polling.js';
+import { refreshOutdatedSplits } from './ingest/store/derivedData.js';
+import { withContentTransaction } from './ingest/store/transaction.js';
 import type { BackgroundService } from './jobs/service.js';
 import type { Api } from './routes/api.js';
 import { startWorker } from './worker.js';
@@ -25,7 +27,7 @@ async function closeApp(app: Api): Promise<void> {
 /** Starts the API, the job worker and the feed polling. */
 export async function startServer(config: Config, overrides?: DependencyOverrides): Promise<RunningServer> {
   const dependencies = createDependencies(config, overrides);
-  const { pool, pubSub } = dependencies;
+  const { clock, pool, pubSub } = dependencies;
   const services: BackgroundService[] = [];
 
   async function stop(): Promise<void> {
@@ -36,6 +38,7 @@ export async function startServer(config: Config, overrides?: DependencyOverride
 
   try {
     await assertMigrated(pool);
+    await withContentTransaction(pool, db => refreshOutdatedSplits(db, clock.now()));
     await pubSub.start();
     const app = await createApp(dependencies);
     services.push({ stop: () => closeApp(app) });

@@ -14,6 +14,7 @@ import type {
   PlayerDetail,
   PlayerWithTeam,
   Split,
+  StageTable,
   StandingRow,
   Team,
   TeamDetail,
@@ -48,7 +49,16 @@ export function buildLeague(overrides: Partial<League> = {}): League {
 }
 
 export function buildSplit(overrides: Partial<Split> = {}): Split {
-  return { id: 'winter', leagueId: 'lec', name: 'Winter 2027', startsAt: null, endsAt: null, ...overrides };
+  return {
+    id: 'winter',
+    leagueId: 'lec',
+    name: 'Winter 2027',
+    startsAt: null,
+    endsAt: null,
+    championTeamId: overrides.champion?.id ?? null,
+    champion: null,
+    ...overrides,
+  };
 }
 
 export function buildLeagueOverview(overrides: Partial<LeagueOverview> = {}): LeagueOverview {
@@ -60,7 +70,7 @@ export function buildLeagueDetail(overrides: Partial<LeagueDetail> = {}): League
     splits: [buildSplit()],
     split: buildSplit(),
     standings: [],
-    stageTables: [],
+    stageTables: overrides.standings ? [buildStageTable({ rows: overrides.standings })] : [],
     results: buildPage([]),
     upcoming: buildPage([]),
     brackets: [],
@@ -86,6 +96,7 @@ export function buildTeamDetail(overrides: Partial<TeamDetail> = {}): TeamDetail
     roster: [],
     standing: null,
     form: [],
+    titles: [],
     upcomingMatches: [],
     recentResults: [],
     news: [],
@@ -146,13 +157,22 @@ export function buildMatch(overrides: Partial<Match> = {}): Match {
     isForfeit: false,
     isUpNext: false,
     previousMatchIds: [],
+    hasSeededTeam: false,
     updatedAt: '2026-01-01T00:00:00.000Z',
     ...overrides,
   };
 }
 
 export function buildMatchDetail(overrides: Partial<MatchDetail> = {}): MatchDetail {
-  return { headToHead: [], sideA: null, sideB: null, otherLiveMatches: [], ...buildMatch(overrides) };
+  return {
+    sources: [],
+    stakes: null,
+    headToHead: [],
+    sideA: null,
+    sideB: null,
+    otherLiveMatches: [],
+    ...buildMatch(overrides),
+  };
 }
 
 export function buildStandingRow(overrides: Partial<StandingRow> = {}): StandingRow {
@@ -161,11 +181,29 @@ export function buildStandingRow(overrides: Partial<StandingRow> = {}): Standing
     splitId: 'winter',
     team,
     teamId: team.id,
+    groupName: null,
     rank: 1,
+    isRanked: true,
+    remainingMatchCount: 0,
+    qualification: null,
     wins: 5,
     losses: 2,
     gameDiff: 4,
     form: [],
+    ...overrides,
+  };
+}
+
+export function buildStageTable(overrides: Partial<StageTable> = {}): StageTable {
+  return {
+    stageId: 'regular',
+    name: 'Regular Season',
+    phaseNumber: 1,
+    phaseName: 'Regular Season',
+    isDefault: true,
+    qualifyingLine: null,
+    swissRound: null,
+    rows: [buildStandingRow()],
     ...overrides,
   };
 }

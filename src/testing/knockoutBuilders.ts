@@ -25,9 +25,10 @@ export function buildKnockoutMatch(
       previousMatchIds: [...winnersOf, ...losersOf],
       ...overrides,
     }),
+    stakes: null,
     sources: [
-      ...winnersOf.map(matchId => ({ matchId, outcome: 'winner' as const })),
-      ...losersOf.map(matchId => ({ matchId, outcome: 'loser' as const })),
+      ...winnersOf.map(matchId => ({ matchId, outcome: 'winner' as const, round: null, isPlayed: false })),
+      ...losersOf.map(matchId => ({ matchId, outcome: 'loser' as const, round: null, isPlayed: false })),
     ],
   };
 }

@@ -13,15 +13,14 @@ export interface SplitRecord {
   startsAt: Date | null;
   endsAt: Date | null;
   isRegular: boolean;
+  winnerTeamId: string | null;
 }
-
-export type StageKind = 'table' | 'swiss' | 'knockout' | 'other';
 
 export interface StageRecord {
   id: string;
   splitId: string;
   name: string;
-  kind: StageKind;
+  hasBracket: boolean;
   startsAt: Date | null;
 }
 

@@ -12,7 +12,7 @@ export function registerStandingsRoutes(app: Api, { pool }: Dependencies): void 
       config: { isCacheable: true },
       schema: {
         operationId: 'listStandings',
-        summary: 'The table of a split, or of one of its stages',
+        summary: "The rows of a split's default tables, or of one stage, each ranked within its group",
         querystring: z.object({ splitId: idSchema, stageId: idSchema.optional() }),
         response: { 200: createPageSchema(standingRowSchema), ...errorResponses },
       },

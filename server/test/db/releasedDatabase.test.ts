@@ -8,6 +8,7 @@ import { beforeAll, beforeEach, describe, expect, it, vi } from 'vitest';
 import { createMailSender } from '../../src/accounts/mail/magicLinkJob.js';
 import { migrateDatabase } from '../../src/db/migrate.js';
 import { pushNextBatch } from '../../src/notifications/pushOutbox.js';
+import { refreshOutdatedSplits } from '../../src/ingest/store/derivedData.js';
 import { createTemporaryDatabase } from '../support/databases.js';
 import { getJson } from '../support/requests.js';
 import { startSmtpServer } from '../support/smtpServer.js';
@@ -71,6 +72,7 @@ describe('a database of version 1.0.0, after all migrations', () => {
     const database = await createTemporaryDatabase(`template ${templateName}`);
     onTestFinished(database.drop);
     context = await createTestApp({ environment: { DATABASE_URL: database.url } });
+    await refreshOutdatedSplits(context.pool, context.clock.now());
   });
 
   it('keeps every row', async () => {

@@ -7,6 +7,7 @@ import {
   insertSplit,
   insertStage,
   insertStanding,
+  insertStandingTable,
   insertTeams,
 } from '../support/rows.js';
 import { createTestApp } from '../support/testApp.js';
@@ -156,25 +157,35 @@ describe('GET /leagues/:id', () => {
     expect(listIds([...upcoming.items, ...rest.items])).toEqual([...postponedIds, ...scheduledIds]);
   });
 
-  it.each([
-    [['table'], []],
-    [['swiss'], ['Stage 0']],
-    [
-      ['table', 'table'],
-      ['Stage 0', 'Stage 1'],
-    ],
-  ])('lists the stage tables of a split with the stages %j', async (kinds, expectedNames) => {
+  it("has every table, and the default tables' rows as standings", async () => {
     const { app, pool } = await createLeague();
-    const stageIds = await insertMany(kinds.length, index =>
-      insertStage(pool, { split_id: 'lec-split', name: `Stage ${index}`, kind: kinds[index] }),
-    );
-    await Promise.all(stageIds.map(stage_id => insertStanding(pool, { stage_id, team_id: 'wolves' })));
+    const stage = { split_id: 'lec-split', stage_id: await insertStage(pool, { split_id: 'lec-split' }) };
+    await insertStandingTable(pool, { ...stage, id: 'first', is_default: false });
+    await insertStandingTable(pool, { ...stage, id: 'second', name: 'Group A', position: 1, is_group: true });
+    await insertStanding(pool, { table_id: 'first', team_id: 'wolves' });
+    await insertStanding(pool, { table_id: 'second', team_id: 'owls' });
+
+    expect(await getJson(app, '/leagues/lec')).toMatchObject({
+      standings: [{ teamId: 'owls', groupName: 'Group A' }],
+      stageTables: [
+        { stageId: 'first', isDefault: false, rows: [{ teamId: 'wolves', groupName: null }] },
+        { stageId: 'second', isDefault: true, rows: [{ teamId: 'owls' }] },
+      ],
+    });
+  });
+
+  it("has the pairings of a Swiss stage's current round", async () => {
+    const { app, pool } = await createLeague();
+    await insertMatch(pool, { id: 'pairing' });
+    await insertMatch(pool);
+    const swiss_round = { number: 2, count: 5, matchIds: ['pairing'] };
+    await insertStandingTable(pool, { split_id: 'lec-split', stage_id: 'lec-split-stage', swiss_round });
 
     const { stageTables } = await getJson(app, '/leagues/lec');
 
-    expect(stageTables).toMatchObject(
-      expectedNames.map(name => ({ name, rows: [{ splitId: 'lec-split', teamId: 'wolves' }] })),
-    );
+    expect(stageTables).toMatchObject([
+      { swissRound: { number: 2, count: 5, matches: [{ id: 'pairing' }] } },
+    ]);
   });
 
   it('has a bracket for each knockout stage with matches', async () => {

@@ -1,6 +1,12 @@
 import { describe, expect, it } from 'vitest';
 import { getJson } from '../support/requests.js';
-import { insertSplit, insertStage, insertStanding, insertTeams } from '../support/rows.js';
+import {
+  insertSplit,
+  insertStage,
+  insertStanding,
+  insertStandingTable,
+  insertTeams,
+} from '../support/rows.js';
 import { createTestApp } from '../support/testApp.js';
 
 async function createSplit() {
@@ -33,15 +39,20 @@ describe('GET /standings', () => {
     ]);
   });
 
-  it("returns one stage's table", async () => {
+  it.each([
+    ["the default tables' rows", '', ['wolves']],
+    ["one stage's rows", '&stageId=groups', ['owls']],
+    ["one group's rows", '&stageId=groups-A', ['owls']],
+  ])('returns %s', async (_description, query, expectedTeamIds) => {
     const { app, pool } = await createSplit();
-    const stage_id = await insertStage(pool, { split_id: 'lec-split' });
+    const stage_id = await insertStage(pool, { id: 'groups', split_id: 'lec-split' });
+    await insertStandingTable(pool, { id: 'groups-A', split_id: 'lec-split', stage_id, is_default: false });
+    await insertStanding(pool, { table_id: 'groups-A', team_id: 'owls' });
     await insertStanding(pool, { split_id: 'lec-split', team_id: 'wolves' });
-    await insertStanding(pool, { stage_id, team_id: 'owls' });
 
-    const { items } = await getJson(app, `/standings?splitId=lec-split&stageId=${stage_id}`);
+    const { items } = await getJson(app, `/standings?splitId=lec-split${query}`);
 
-    expect(items).toMatchObject([{ teamId: 'owls' }]);
+    expect(items.map(row => row.teamId)).toEqual(expectedTeamIds);
   });
 
   it('is empty for a split without a table', async () => {

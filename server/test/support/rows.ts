@@ -69,10 +69,23 @@ export async function insertMatch(db: Queryable, overrides: Row = {}) {
   return insertRecord(db, 'matches', defaults, overrides);
 }
 
-/** With `stage_id` instead of `split_id`, inserts a row of that stage's table. */
-export function insertStanding(db: Queryable, row: Row) {
-  const table = 'stage_id' in row ? 'stage_standings' : 'standings';
-  return insertRow(db, table, { rank: 1, wins: 0, losses: 0, game_diff: 0, ...row });
+export function insertStandingTable(
+  db: Queryable,
+  overrides: Row & { split_id: unknown; stage_id: unknown },
+) {
+  const flags = { is_default: true, is_group: false, is_ranked: true };
+  const defaults = { name: 'Regular Season', position: 0, phase_number: 1, ...flags };
+  return insertRecord(db, 'standing_tables', defaults, overrides);
+}
+
+/** With `split_id` instead of `table_id`, inserts a row of that split's only table, creating it when missing. */
+export async function insertStanding(db: Queryable, { split_id, ...row }: Row) {
+  const stage_id = `${split_id}-stage`;
+  if (split_id) {
+    await insertStage(db, { id: stage_id, split_id });
+    await insertStandingTable(db, { id: stage_id, split_id, stage_id });
+  }
+  await insertRow(db, 'standings', { table_id: stage_id, rank: 1, wins: 0, losses: 0, game_diff: 0, ...row });
 }
 
 export async function insertNews(

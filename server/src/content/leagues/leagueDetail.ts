@@ -3,10 +3,10 @@ import { createNotFoundError } from '../../errors.js';
 import { getMatchCursor, listMatchPage } from '../matches/matchPage.js';
 import type { Match } from '../matches/schemas.js';
 import { createPage, type Page } from '../paging.js';
-import { listStageTables, listStandingRows } from '../standings/queries.js';
 import type { LeagueDetail } from './detailSchemas.js';
 import { findLeague, listSplits } from './queries.js';
 import { listBrackets, listLiveAndOverduePostponedMatches, listScheduledMatches } from './splitMatches.js';
+import { listStageTables } from './stageTables.js';
 
 const PAGE_SIZE = 20;
 
@@ -34,13 +34,13 @@ async function listUpcomingPage(db: Queryable, splitId: string, now: Date): Prom
 }
 
 async function loadSplitContent(db: Queryable, splitId: string, now: Date): Promise<SplitContent> {
-  const [standings, stageTables, results, upcoming, brackets] = await Promise.all([
-    listStandingRows(db, splitId),
+  const [stageTables, results, upcoming, brackets] = await Promise.all([
     listStageTables(db, splitId),
     listMatchPage(db, { splitId, status: ['completed'], order: 'desc', limit: PAGE_SIZE }),
     listUpcomingPage(db, splitId, now),
     listBrackets(db, splitId),
   ]);
+  const standings = stageTables.filter(table => table.isDefault).flatMap(table => table.rows);
   return { standings, stageTables, results, upcoming, brackets };
 }
 

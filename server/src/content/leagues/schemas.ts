@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { artworkFields, createEnumListSchema, idSchema, timestampSchema } from '../../schemas.js';
+import { teamSchema } from '../teams/schemas.js';
 
 const LEAGUE_CODES = ['LEC', 'LCK', 'LPL', 'LCS', 'LCP', 'WORLDS', 'MSI', 'FST'] as const;
 
@@ -26,6 +27,8 @@ export const splitSchema = z
     name: z.string(),
     startsAt: timestampSchema.nullable(),
     endsAt: timestampSchema.nullable(),
+    championTeamId: z.string().nullable(),
+    champion: teamSchema.nullable(),
   })
   .meta({ id: 'Split' });
 

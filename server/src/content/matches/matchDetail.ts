@@ -1,8 +1,9 @@
 import type { Queryable } from '../../db/pool.js';
 import { createNotFoundError } from '../../errors.js';
 import { listRoster } from '../players/queries.js';
-import { findStandingRow } from '../standings/queries.js';
-import { listHeadToHead, listLiveMatches, listMatchesByIds, listTeamForm } from './queries.js';
+import { findMatchStandingRow } from '../standings/queries.js';
+import { findKnockoutMatch } from './knockoutMatch.js';
+import { listHeadToHead, listLiveMatches, listTeamForm } from './queries.js';
 import type { Match, MatchDetail, MatchSide } from './schemas.js';
 
 const HEAD_TO_HEAD_COUNT = 6;
@@ -10,7 +11,7 @@ const HEAD_TO_HEAD_COUNT = 6;
 async function loadMatchSide(db: Queryable, match: Match, teamId: string | null): Promise<MatchSide | null> {
   if (!teamId) return null;
   const [standing, form, roster] = await Promise.all([
-    findStandingRow(db, match.splitId, teamId),
+    findMatchStandingRow(db, match, teamId),
     listTeamForm(db, teamId, match.startTime),
     listRoster(db, teamId),
   ]);
@@ -18,7 +19,7 @@ async function loadMatchSide(db: Queryable, match: Match, teamId: string | null)
 }
 
 export async function loadMatchDetail(db: Queryable, id: string): Promise<MatchDetail> {
-  const [match] = await listMatchesByIds(db, [id]);
+  const match = await findKnockoutMatch(db, id);
   if (!match) throw createNotFoundError('match', id);
 
   const [headToHead, sideA, sideB, liveMatches] = await Promise.all([

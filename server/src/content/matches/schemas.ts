@@ -32,7 +32,12 @@ export const matchSchema = z
     twitchChannel: z.string().nullable(),
     isForfeit: z.boolean(),
     isUpNext: z.boolean().describe('Follows a live series of its league, so startTime is an estimate'),
-    previousMatchIds: z.array(z.string()).describe("The knockout matches that decide this one's teams"),
+    previousMatchIds: z
+      .array(z.string())
+      .describe("The knockout matches, or the Swiss round, that decide this one's teams"),
+    hasSeededTeam: z
+      .boolean()
+      .describe('A team comes from results that previousMatchIds omits: a table, another stage or event'),
     updatedAt: timestampSchema,
     league: leagueSummarySchema,
     teamA: teamSchema.nullable(),
@@ -40,11 +45,39 @@ export const matchSchema = z
   })
   .meta({ id: 'Match' });
 
+const sourceSchema = z
+  .object({
+    matchId: z.string(),
+    outcome: z.enum(['winner', 'loser']),
+    round: z.string().nullable(),
+    isPlayed: z.boolean(),
+  })
+  .meta({ id: 'MatchSource' });
+
+const destinationSchema = z
+  .discriminatedUnion('kind', [
+    z.object({ kind: z.literal('match'), matchId: z.string(), name: z.string().nullable() }),
+    z.object({ kind: z.literal('stage'), name: z.string() }),
+    z.object({ kind: z.literal('elimination'), name: z.string() }),
+    z.object({ kind: z.literal('title') }),
+  ])
+  .meta({ id: 'Destination' });
+
+export const knockoutMatchSchema = matchSchema
+  .extend({
+    sources: z.array(sourceSchema).describe('The matches whose winners or losers play this one'),
+    stakes: z
+      .object({ winner: destinationSchema.nullable(), loser: destinationSchema.nullable() })
+      .nullable()
+      .describe('Where each team goes, as far as the feed proves it. Null outside a bracket.'),
+  })
+  .meta({ id: 'KnockoutMatch' });
+
 const matchSideSchema = z
   .object({ standing: standingRowSchema.nullable(), form: formSchema, roster: z.array(playerSchema) })
   .meta({ id: 'MatchSide' });
 
-export const matchDetailSchema = matchSchema
+export const matchDetailSchema = knockoutMatchSchema
   .extend({
     headToHead: z.array(matchSchema),
     sideA: matchSideSchema.nullable(),
@@ -72,5 +105,6 @@ export const matchListQuerySchema = z
   });
 
 export type Match = z.infer<typeof matchSchema>;
+export type KnockoutMatch = z.infer<typeof knockoutMatchSchema>;
 export type MatchSide = z.infer<typeof matchSideSchema>;
 export type MatchDetail = z.infer<typeof matchDetailSchema>;

@@ -1,18 +1,14 @@
 import type { Queryable } from '../../db/pool.js';
 import { createNotFoundError } from '../../errors.js';
-import type { StageTable, StandingRow } from './schemas.js';
+import type { StandingRow } from './schemas.js';
 
-/** The table of the stage, or the split's overall table without `stageId`. */
-export async function listStandingRows(
-  db: Queryable,
-  splitId: string,
-  stageId?: string,
-): Promise<StandingRow[]> {
+/** `stageId` is the id of a stage or of one of its tables. Without it, the rows are the default tables'. */
+async function listStandingRows(db: Queryable, splitId: string, stageId?: string): Promise<StandingRow[]> {
   const { rows } = await db.query<{ standing: StandingRow }>(
     `select build_standing_json(standing_rows) as standing
        from standing_rows
-      where split_id = $1 and stage_id is not distinct from $2
-      order by rank, (select search_name from teams where id = team_id), team_id`,
+      where split_id = $1 and coalesce($2 in (stage_id, table_id), is_default)
+      order by position, rank, (select search_name from teams where id = team_id), team_id`,
     [splitId, stageId],
   );
   return rows.map(row => row.standing);
@@ -24,10 +20,12 @@ async function hasSplit(db: Queryable, splitId: string): Promise<boolean> {
 }
 
 async function hasStage(db: Queryable, splitId: string, stageId: string): Promise<boolean> {
-  const { rowCount } = await db.query('select from stages where split_id = $1 and id = $2', [
-    splitId,
-    stageId,
-  ]);
+  const { rowCount } = await db.query(
+    `select from stages where split_id = $1 and id = $2
+     union
+     select from standing_tables where split_id = $1 and id = $2`,
+    [splitId, stageId],
+  );
   return rowCount === 1;
 }
 
@@ -44,45 +42,30 @@ export async function loadStandings(
   return listStandingRows(db, splitId, stageId);
 }
 
-/** Empty when the split's only table is a round robin, since that equals the overall table. */
-export async function listStageTables(db: Queryable, splitId: string): Promise<StageTable[]> {
-  const { rows: stages } = await db.query<{ stageId: string; name: string }>(
-    `with ranked_stages as (
-       select *
-         from stages
-        where split_id = $1 and exists (select from stage_standings where stage_id = stages.id))
-     select id as "stageId", name
-       from ranked_stages
-      where kind = 'swiss' or (select count(*) from ranked_stages) > 1
-      order by starts_at, name, id`,
-    [splitId],
-  );
-  return Promise.all(
-    stages.map(async stage => ({ ...stage, rows: await listStandingRows(db, splitId, stage.stageId) })),
-  );
-}
-
-export async function findStandingRow(
+/** The team's row in its group of the match's stage, or else in its latest table of the split. */
+export async function findMatchStandingRow(
   db: Queryable,
-  splitId: string,
+  match: { splitId: string; stageId: string },
   teamId: string,
 ): Promise<StandingRow | null> {
   const { rows } = await db.query<{ standing: StandingRow }>(
     `select build_standing_json(standing_rows) as standing
        from standing_rows
-      where split_id = $1 and stage_id is null and team_id = $2`,
-    [splitId, teamId],
+      where split_id = $1 and team_id = $3
+      order by stage_id = $2 desc, phase_number desc
+      limit 1`,
+    [match.splitId, match.stageId, teamId],
   );
   return rows[0]?.standing ?? null;
 }
 
-/** The team's row in the current split of its home league. */
+/** The team's row in its group of the current split of its home league. */
 export async function findCurrentStandingRow(db: Queryable, teamId: string): Promise<StandingRow | null> {
   const { rows } = await db.query<{ standing: StandingRow }>(
     `select build_standing_json(standing_rows) as standing
        from standing_rows
       where team_id = $1
-        and stage_id is null
+        and is_default
         and split_id = (select current_split_id
                           from teams
                           join leagues on leagues.id = teams.league_id

@@ -9,19 +9,18 @@ export const standingRowSchema = z
   .object({
     splitId: z.string(),
     teamId: z.string(),
-    rank: z.int(),
+    groupName: z.string().nullable().describe('Null when the phase has one table'),
+    rank: z.int().describe('Within the group'),
+    isRanked: z.boolean().describe("False before the table's first result, when every rank is 1"),
     wins: z.int(),
     losses: z.int(),
     gameDiff: z.int(),
     form: formSchema,
+    remainingMatchCount: z.int(),
+    qualification: z.enum(['qualified', 'eliminated']).nullable().describe('Null until it is certain'),
     team: teamSchema,
   })
   .meta({ id: 'StandingRow' });
 
-export const stageTableSchema = z
-  .object({ stageId: z.string(), name: z.string(), rows: z.array(standingRowSchema) })
-  .meta({ id: 'StageTable' });
-
 export type FormResult = z.infer<typeof formResultSchema>;
 export type StandingRow = z.infer<typeof standingRowSchema>;
-export type StageTable = z.infer<typeof stageTableSchema>;

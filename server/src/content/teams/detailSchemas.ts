@@ -1,10 +1,21 @@
 import { z } from 'zod';
-import { leagueSchema } from '../leagues/schemas.js';
+import { leagueSchema, leagueSummarySchema } from '../leagues/schemas.js';
 import { matchSchema } from '../matches/schemas.js';
 import { newsItemSchema } from '../news/schemas.js';
 import { playerSchema } from '../players/schemas.js';
 import { formSchema, standingRowSchema } from '../standings/schemas.js';
 import { teamSchema } from './schemas.js';
+
+const titleSchema = z
+  .object({
+    splitId: z.string(),
+    splitName: z.string(),
+    league: leagueSummarySchema,
+    hasMatches: z
+      .boolean()
+      .describe('False for a split older than the stored history, which cannot be opened'),
+  })
+  .meta({ id: 'Title' });
 
 export const teamDetailSchema = teamSchema
   .extend({
@@ -12,10 +23,12 @@ export const teamDetailSchema = teamSchema
     roster: z.array(playerSchema),
     standing: standingRowSchema.nullable(),
     form: formSchema,
+    titles: z.array(titleSchema).describe('Newest first'),
     upcomingMatches: z.array(matchSchema).describe('Live first'),
     recentResults: z.array(matchSchema),
     news: z.array(newsItemSchema),
   })
   .meta({ id: 'TeamDetail' });
 
+export type Title = z.infer<typeof titleSchema>;
 export type TeamDetail = z.infer<typeof teamDetailSchema>;

@@ -1,5 +1,6 @@
 import type { Queryable } from '../../db/pool.js';
 import { createPage, type Page } from '../paging.js';
+import type { Title } from './detailSchemas.js';
 import type { Team } from './schemas.js';
 
 export async function findTeam(db: Queryable, id: string): Promise<Team | null> {
@@ -26,7 +27,7 @@ export async function listTeamPage(
        join teams on teams.league_id = leagues.id
       where leagues.kind = 'regional'
         and teams.id = any (coalesce(
-              (select array_agg(team_id) from standings where split_id = leagues.current_split_id),
+              (select array_agg(team_id) from standing_rows where split_id = leagues.current_split_id),
               (select array_agg(id) from teams where league_id = leagues.id)))
         and ($1::text[] is null or leagues.id = any ($1))
         and ($2::text is null or (leagues.position, teams.search_name, teams.id) > (
@@ -40,4 +41,19 @@ export async function listTeamPage(
   );
   const teams = rows.map(row => row.team);
   return createPage(teams, limit, team => team.id);
+}
+
+/** Newest first. A promotion or a qualifier gives no title. */
+export async function listTitles(db: Queryable, teamId: string): Promise<Title[]> {
+  const { rows } = await db.query<Title>(
+    `select split_id as "splitId",
+            split_name as "splitName",
+            (select build_league_summary_json(leagues) from leagues where id = league_id) as league,
+            exists (select from matches where split_id = champions.split_id) as "hasMatches"
+       from champions
+      where team_id = $1 and is_regular
+      order by starts_at desc nulls last, split_id desc`,
+    [teamId],
+  );
+  return rows;
 }

@@ -6,7 +6,7 @@ import { listRelatedNews } from '../news/queries.js';
 import { listRoster } from '../players/queries.js';
 import { findCurrentStandingRow } from '../standings/queries.js';
 import type { TeamDetail } from './detailSchemas.js';
-import { findTeam } from './queries.js';
+import { findTeam, listTitles } from './queries.js';
 
 const UPCOMING_MATCH_COUNT = 10;
 const RESULT_COUNT = 12;
@@ -15,14 +15,15 @@ export async function loadTeamDetail(db: Queryable, id: string, now: Date): Prom
   const team = await findTeam(db, id);
   if (!team) throw createNotFoundError('team', id);
 
-  const [league, roster, standing, form, upcomingMatches, recentResults, news] = await Promise.all([
+  const [league, roster, standing, form, titles, upcomingMatches, recentResults, news] = await Promise.all([
     team.leagueId ? findLeague(db, team.leagueId) : null,
     listRoster(db, id),
     findCurrentStandingRow(db, id),
     listTeamForm(db, id),
+    listTitles(db, id),
     listTeamUpcomingMatches(db, id, now, UPCOMING_MATCH_COUNT),
     listResults(db, RESULT_COUNT, { teamIds: [id], leagueIds: [] }),
     listRelatedNews(db, { teamIds: [id] }),
   ]);
-  return { ...team, league, roster, standing, form, upcomingMatches, recentResults, news };
+  return { ...team, league, roster, standing, form, titles, upcomingMatches, recentResults, news };
 }

@@ -1,26 +1,44 @@
-import type { MatchRecord, MatchSource } from '../records.js';
+import { isTableMatch, listTeamIds } from './matches.js';
+import { listRounds } from './swiss.js';
+import type { SplitMatch, Stage } from './types.js';
 
-export type KnockoutMatch = Pick<MatchRecord, 'id' | 'teamAId' | 'teamBId' | 'status'> & {
-  sources: MatchSource[];
-};
+/** The results that decide who plays a match. */
+export interface TeamOrigins {
+  previousMatchIds: string[];
+  /** True when a team comes from results that `previousMatchIds` omits: a table, another stage or event. */
+  hasSeededTeam: boolean;
+}
 
-/**
- * For each match of one knockout stage, in start order, the matches whose results decide its teams:
- * the provider's bracket links or, without any, each team's previous match.
- */
-export function derivePreviousMatchIds(matches: KnockoutMatch[]): Map<string, string[]> {
+type OriginsEntry = [matchId: string, origins: TeamOrigins];
+
+/** The provider's bracket links or, without any, each team's previous match. */
+function listKnockoutOrigins(matches: SplitMatch[]): OriginsEntry[] {
   const latestMatchIdByTeamId = new Map<string, string>();
-  const previousIdsByMatchId = new Map<string, string[]>();
-  for (const match of matches) {
-    const teamIds = [match.teamAId, match.teamBId].filter(teamId => teamId !== null);
+  return matches.map(match => {
+    const teamIds = listTeamIds([match]);
     const previousIds =
       match.sources.length > 0
         ? match.sources.map(source => source.matchId)
         : teamIds.flatMap(teamId => latestMatchIdByTeamId.get(teamId) ?? []);
-    previousIdsByMatchId.set(match.id, [...new Set(previousIds)]);
+    if (match.status !== 'cancelled') teamIds.forEach(teamId => latestMatchIdByTeamId.set(teamId, match.id));
+    return [match.id, { previousMatchIds: [...new Set(previousIds)], hasSeededTeam: previousIds.length < 2 }];
+  });
+}
 
-    if (match.status === 'cancelled') continue;
-    for (const teamId of teamIds) latestMatchIdByTeamId.set(teamId, match.id);
-  }
-  return previousIdsByMatchId;
+/** A round is drawn from the records after the whole previous round. */
+function listSwissOrigins(matches: SplitMatch[]): OriginsEntry[] {
+  const rounds = listRounds(matches);
+  return rounds.flatMap((round, index) => {
+    const previousMatchIds = rounds[index - 1]?.map(match => match.id) ?? [];
+    return round.map((match): OriginsEntry => [match.id, { previousMatchIds, hasSeededTeam: index === 0 }]);
+  });
+}
+
+export function deriveTeamOrigins({ kind, matches }: Stage): Map<string, TeamOrigins> {
+  if (kind === 'knockout') return new Map(listKnockoutOrigins(matches));
+  const seededMatches = kind === 'table' ? matches.filter(match => !isTableMatch(match)) : matches;
+  return new Map([
+    ...seededMatches.map((match): OriginsEntry => [match.id, { previousMatchIds: [], hasSeededTeam: true }]),
+    ...(kind === 'swiss' ? listSwissOrigins(matches) : []),
+  ]);
 }

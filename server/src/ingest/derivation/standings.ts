@@ -1,54 +1,44 @@
-import type { MatchRecord } from '../records.js';
+import { getWinnerId, hasTeam, isPending } from './matches.js';
+import type { SplitMatch } from './types.js';
 
 const FORM_LENGTH = 5;
 
-export type TableMatch = Pick<
-  MatchRecord,
-  'teamAId' | 'teamBId' | 'status' | 'scoreA' | 'scoreB' | 'isTiebreaker'
->;
-
-export interface Standing {
+interface TeamTotals {
   teamId: string;
-  rank: number;
   wins: number;
   losses: number;
   gameDiff: number;
   form: ('win' | 'loss')[];
+  remainingMatchCount: number;
 }
 
-/** Own score minus opponent score, for each result of each team. A team without a result has none. */
-function collectScoreMargins(matches: TableMatch[]): Map<string, number[]> {
-  const marginsByTeamId = new Map<string, number[]>();
-  for (const match of matches) {
-    const margin = match.scoreA - match.scoreB;
-    const isCounted = match.status === 'completed' && !match.isTiebreaker && margin !== 0;
-    const sides = [
-      { teamId: match.teamAId, ownMargin: margin },
-      { teamId: match.teamBId, ownMargin: -margin },
-    ];
-    for (const { teamId, ownMargin } of sides) {
-      if (teamId === null) continue;
-      const margins = marginsByTeamId.get(teamId) ?? [];
-      if (isCounted) margins.push(ownMargin);
-      marginsByTeamId.set(teamId, margins);
-    }
-  }
-  return marginsByTeamId;
-}
+export type Standing = TeamTotals & { rank: number };
 
-/** `matches` are in start order. Teams with equal wins and gameDiff share a rank: 1, 2, 2, 4. */
-export function computeStandings(matches: TableMatch[]): Standing[] {
-  const rows = [...collectScoreMargins(matches)].map(([teamId, margins]) => ({
+/** Negative when `a` ranks above `b`. */
+type Comparator = (a: TeamTotals, b: TeamTotals) => number;
+
+export const compareByGameDiff: Comparator = (a, b) => b.wins - a.wins || b.gameDiff - a.gameDiff;
+export const compareByLosses: Comparator = (a, b) => b.wins - a.wins || a.losses - b.losses;
+
+function sumResults(teamId: string, matches: SplitMatch[]): TeamTotals {
+  const ownMatches = matches.filter(match => hasTeam(match, teamId));
+  const margins = ownMatches
+    .filter(match => getWinnerId(match) !== null)
+    .map(match => (match.teamAId === teamId ? match.scoreA - match.scoreB : match.scoreB - match.scoreA));
+  return {
     teamId,
     wins: margins.filter(margin => margin > 0).length,
     losses: margins.filter(margin => margin < 0).length,
     gameDiff: margins.reduce((sum, margin) => sum + margin, 0),
-    form: margins.slice(-FORM_LENGTH).map(margin => (margin > 0 ? ('win' as const) : ('loss' as const))),
-  }));
+    form: margins.slice(-FORM_LENGTH).map(margin => (margin > 0 ? 'win' : 'loss')),
+    remainingMatchCount: ownMatches.filter(isPending).length,
+  };
+}
+
+/** `matches` are in start order. Teams that `compare` finds equal share a rank: 1, 2, 2, 4. */
+export function computeStandings(teamIds: string[], matches: SplitMatch[], compare: Comparator): Standing[] {
+  const rows = teamIds.map(teamId => sumResults(teamId, matches));
   return rows
-    .map(row => ({
-      ...row,
-      rank: 1 + rows.filter(other => (other.wins - row.wins || other.gameDiff - row.gameDiff) > 0).length,
-    }))
+    .map(row => ({ ...row, rank: 1 + rows.filter(other => compare(other, row) < 0).length }))
     .toSorted((a, b) => a.rank - b.rank);
 }

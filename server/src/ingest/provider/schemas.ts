@@ -24,12 +24,13 @@ export const serieSchema = z.object({
   full_name: name,
   begin_at: timestamp.nullish(),
   end_at: timestamp.nullish(),
+  winner_id: id.nullable().catch(null),
 });
 
 /** Series are validated one by one, so that an invalid serie does not discard its league. */
 export const leagueSchema = z.object({ id, name, image_url: optionalUrl, series: z.array(z.unknown()) });
 
-const tournamentSchema = z.object({ id, name, begin_at: timestamp.nullish() });
+const tournamentSchema = z.object({ id, name, begin_at: timestamp.nullish(), has_bracket: flag });
 
 const teamSchema = z.object({
   id,

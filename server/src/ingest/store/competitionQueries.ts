@@ -34,7 +34,30 @@ export async function upsertSplits(db: Queryable, splits: SplitRecord[]): Promis
        from splits
          on conflict (id) do update
         set league_id = excluded.league_id, name = excluded.name, starts_at = excluded.starts_at,
-            ends_at = excluded.ends_at, is_regular = excluded.is_regular`,
+            ends_at = excluded.ends_at, is_regular = excluded.is_regular, is_outdated = true`,
+    [JSON.stringify(splits)],
+  );
+}
+
+/** Stores the winner of each of `splits` that has one, and deletes that of the others. */
+export async function replaceSplitWinners(db: Queryable, splits: SplitRecord[]): Promise<void> {
+  await db.query(
+    `with incoming as (
+            select *
+              from jsonb_to_recordset($1) as split (
+                     id text, "leagueId" text, name text, "startsAt" timestamptz, "isRegular" boolean,
+                     "winnerTeamId" text)),
+          deleted as (
+            delete from split_winners
+             where split_id in (select id from incoming where "winnerTeamId" is null))
+     insert into split_winners (split_id, league_id, split_name, starts_at, is_regular, team_id)
+     select * from incoming where "winnerTeamId" is not null
+     except
+     select split_id, league_id, split_name, starts_at, is_regular, team_id
+       from split_winners
+         on conflict (split_id) do update
+        set league_id = excluded.league_id, split_name = excluded.split_name, starts_at = excluded.starts_at,
+            is_regular = excluded.is_regular, team_id = excluded.team_id`,
     [JSON.stringify(splits)],
   );
 }
@@ -42,14 +65,16 @@ export async function upsertSplits(db: Queryable, splits: SplitRecord[]): Promis
 /** Returns the ids of the stages that are new or changed. */
 export async function upsertStages(db: Queryable, stages: StageRecord[]): Promise<string[]> {
   const { rows } = await db.query<{ id: string }>(
-    `insert into stages (id, split_id, name, kind, starts_at)
+    `insert into stages (id, split_id, name, has_bracket, starts_at)
      select *
-       from jsonb_to_recordset($1) as incoming (id text, "splitId" text, name text, kind text, "startsAt" timestamptz)
+       from jsonb_to_recordset($1) as incoming (
+              id text, "splitId" text, name text, "hasBracket" boolean, "startsAt" timestamptz)
      except
-     select id, split_id, name, kind, starts_at
+     select id, split_id, name, has_bracket, starts_at
        from stages
          on conflict (id) do update
-        set split_id = excluded.split_id, name = excluded.name, kind = excluded.kind, starts_at = excluded.starts_at
+        set split_id = excluded.split_id, name = excluded.name, has_bracket = excluded.has_bracket,
+            starts_at = excluded.starts_at
      returning id`,
     [JSON.stringify(stages)],
   );

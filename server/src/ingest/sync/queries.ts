@@ -16,9 +16,9 @@ export async function listSplitMatchIds(db: Queryable, splitId: string): Promise
   return rows.map(row => row.id);
 }
 
-export async function listKnockoutStageIds(db: Queryable, splitId: string): Promise<string[]> {
+export async function listBracketStageIds(db: Queryable, splitId: string): Promise<string[]> {
   const { rows } = await db.query<{ id: string }>(
-    `select id from stages where split_id = $1 and kind = 'knockout' order by id`,
+    `select id from stages where split_id = $1 and (kind = 'knockout' or has_bracket) order by id`,
     [splitId],
   );
   return rows.map(row => row.id);
@@ -57,8 +57,8 @@ export async function markSplitBackfilled(db: Queryable, splitId: string): Promi
 export async function listTeamIdsByRecency(db: Queryable): Promise<string[]> {
   const { rows } = await db.query<{ id: string }>(`select teams.id
        from teams
-       left join standings on standings.team_id = teams.id
-       left join splits on splits.id = standings.split_id
+       left join standing_rows on standing_rows.team_id = teams.id
+       left join splits on splits.id = standing_rows.split_id
       group by teams.id
       order by max(splits.starts_at) nulls first, teams.id`);
   return rows.map(row => row.id);

@@ -4,15 +4,15 @@ import { ProviderStatusError } from '../provider/client.js';
 import { findLeagueId, isPrimaryLeague, PROVIDER_LEAGUE_IDS } from '../provider/leagues.js';
 import { bracketEntrySchema, leagueSchema, serieSchema } from '../provider/schemas.js';
 import type { LeagueRecord, SplitRecord } from '../records.js';
-import { updateLeagues, upsertSplits } from '../store/competitionQueries.js';
-import { refreshCurrentSplits } from '../store/derivedData.js';
+import { replaceSplitWinners, updateLeagues, upsertSplits } from '../store/competitionQueries.js';
+import { refreshOutdatedSplits } from '../store/derivedData.js';
 import { storeBracket } from '../store/matches.js';
 import { withContentTransaction } from '../store/transaction.js';
 import { isWithinHistory, parseRecords, type SyncContext } from './context.js';
 import { deleteSplitIfEmpty, listOmittedSplitIds } from './deletionQueries.js';
 import { syncMatches, syncOmittedMatches } from './matchReads.js';
 import {
-  listKnockoutStageIds,
+  listBracketStageIds,
   listOpenSplitIds,
   listPendingSplitIds,
   listSplitMatchIds,
@@ -45,8 +45,7 @@ async function syncSplit(context: SyncContext, splitId: string): Promise<boolean
   await syncOmittedMatches(context, omittedIds);
   if (listedIds.size === 0) return false;
 
-  for (const stageId of await listKnockoutStageIds(context.pool, splitId))
-    await syncBracket(context, stageId);
+  for (const stageId of await listBracketStageIds(context.pool, splitId)) await syncBracket(context, stageId);
   await markSplitBackfilled(context.pool, splitId);
   return true;
 }
@@ -79,12 +78,14 @@ async function syncLeagues(context: SyncContext): Promise<void> {
       ...parseRecords(context, 'serie', serieSchema, league.series).map(serie => mapSplit(serie, leagueId)),
     );
   }
-  const recentSplits = uniqBy(splits, split => split.id).filter(split => isWithinHistory(split, now));
+  const uniqueSplits = uniqBy(splits, split => split.id);
+  const recentSplits = uniqueSplits.filter(split => isWithinHistory(split, now));
   await removeOmittedSplits(context, splits);
   await withContentTransaction(context.pool, async db => {
     await updateLeagues(db, leagues);
     await upsertSplits(db, recentSplits);
-    await refreshCurrentSplits(db, now);
+    await replaceSplitWinners(db, uniqueSplits);
+    await refreshOutdatedSplits(db, now);
   });
 }
 

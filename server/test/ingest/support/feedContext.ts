@@ -15,7 +15,7 @@ const CONTENT_TABLES = [
   'players',
   'matches',
   'standings',
-  'stage_standings',
+  'standing_tables',
   'news',
   'news_teams',
   'news_players',

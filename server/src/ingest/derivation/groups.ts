@@ -1,0 +1,76 @@
+import { hasTeam, listTeamIds } from './matches.js';
+import type { SplitMatch } from './types.js';
+
+const MIN_GROUP_SIZE = 3;
+/** Three rounds of an eight-team round robin can cover up to this share of the pairings between two halves. */
+const MAX_ACCIDENTAL_CROSS_SHARE = 0.75;
+
+type OpponentsByTeamId = Map<string, string[]>;
+
+/** An opponent is listed once for each match. */
+export function indexOpponents(matches: SplitMatch[]): OpponentsByTeamId {
+  return new Map(
+    listTeamIds(matches).map(teamId => [
+      teamId,
+      matches
+        .filter(match => hasTeam(match, teamId))
+        .flatMap(match => listTeamIds([match]).filter(id => id !== teamId)),
+    ]),
+  );
+}
+
+function countPairings(opponents: OpponentsByTeamId, teamIds: string[]): number {
+  return teamIds.reduce((sum, teamId) => sum + new Set(opponents.get(teamId)).size, 0) / 2;
+}
+
+function listConnectedComponents(opponents: OpponentsByTeamId): string[][] {
+  const components: string[][] = [];
+  for (const firstTeamId of opponents.keys()) {
+    if (components.some(component => component.includes(firstTeamId))) continue;
+    const component = new Set([firstTeamId]);
+    for (const teamId of component) opponents.get(teamId)?.forEach(id => component.add(id));
+    components.push([...component]);
+  }
+  return components;
+}
+
+function isRoundRobin(opponents: OpponentsByTeamId, teamIds: string[]): boolean {
+  const size = teamIds.length;
+  return size >= MIN_GROUP_SIZE && countPairings(opponents, teamIds) === (size * (size - 1)) / 2;
+}
+
+/** The first two rounds of one round robin also form components, but never with more pairings than teams. */
+function isGroup(opponents: OpponentsByTeamId, teamIds: string[]): boolean {
+  return isRoundRobin(opponents, teamIds) || countPairings(opponents, teamIds) > teamIds.length;
+}
+
+/** The two sets of a stage in which each team meets the other set and never its own. */
+function findCrossGroups(opponents: OpponentsByTeamId): string[][] | null {
+  const teamIds = [...opponents.keys()];
+  const secondGroup = [...opponents.values()]
+    .map(opponentIds => [...new Set(opponentIds)])
+    .reduce((longest, opponentIds) => (opponentIds.length > longest.length ? opponentIds : longest), []);
+  const firstGroup = teamIds.filter(teamId => !secondGroup.includes(teamId));
+  const groups = [firstGroup, secondGroup];
+  const isBipartite = groups.every(
+    group =>
+      group.length >= MIN_GROUP_SIZE &&
+      group.every(teamId => !opponents.get(teamId)?.some(id => group.includes(id))),
+  );
+  const crossShare = countPairings(opponents, teamIds) / (firstGroup.length * secondGroup.length);
+  return isBipartite && crossShare > MAX_ACCIDENTAL_CROSS_SHARE ? groups : null;
+}
+
+/** The team ids of each group of one stage. A schedule that is too short to show groups gives one. */
+export function listGroups(matches: SplitMatch[]): string[][] {
+  const opponents = indexOpponents(matches);
+  const components = listConnectedComponents(opponents);
+  if (components.length === 1) return findCrossGroups(opponents) ?? components;
+  return components.every(teamIds => isGroup(opponents, teamIds)) ? components : [components.flat()];
+}
+
+export function consistsOfRoundRobins(matches: SplitMatch[]): boolean {
+  const opponents = indexOpponents(matches);
+  const components = listConnectedComponents(opponents);
+  return components.length > 0 && components.every(teamIds => isRoundRobin(opponents, teamIds));
+}

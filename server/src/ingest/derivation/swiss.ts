@@ -1,0 +1,64 @@
+import { getWinnerId, hasTeam, isPending, listTeamIds } from './matches.js';
+import type { SplitMatch } from './types.js';
+
+const MIN_FIRST_ROUND_SIZE = 4;
+/** An odd number of teams with one record forces a pairing of unequal records. */
+const MIN_EQUAL_PAIRING_SHARE = 0.75;
+
+function parseRoundNumber(match: SplitMatch): number | null {
+  const digits = match.round?.match(/^(?:swiss )?round (\d+)/i)?.[1];
+  return digits ? Number(digits) : null;
+}
+
+function countEarlierMatches(matches: SplitMatch[], match: SplitMatch): number {
+  const earlierMatches = matches.slice(0, matches.indexOf(match));
+  const counts = listTeamIds([match]).map(id => earlierMatches.filter(other => hasTeam(other, id)).length);
+  return Math.max(...counts);
+}
+
+/** The matches of each round, in order. A match without a round name or a team is in none. */
+export function listRounds(stageMatches: SplitMatch[]): SplitMatch[][] {
+  const matches = stageMatches.filter(match => match.status !== 'cancelled' && !match.isTiebreaker);
+  const numbers = matches.map(match => parseRoundNumber(match) ?? countEarlierMatches(matches, match) + 1);
+  return [...new Set(numbers.filter(Number.isFinite))]
+    .toSorted((a, b) => a - b)
+    .map(number => matches.filter((_, index) => numbers[index] === number));
+}
+
+/** A round robin also numbers its rounds, but pairs its teams before it knows their records. */
+function pairsEqualRecords(match: SplitMatch, earlierMatches: SplitMatch[]): boolean {
+  const histories = listTeamIds([match]).map(teamId => {
+    const ownMatches = earlierMatches.filter(other => hasTeam(other, teamId));
+    return {
+      isKnown: ownMatches.length > 0 && !ownMatches.some(isPending),
+      wins: ownMatches.filter(other => getWinnerId(other) === teamId).length,
+    };
+  });
+  return histories.every(history => history.isKnown && history.wins === histories[0]?.wins);
+}
+
+/** True for numbered rounds in which the first round's losers play on, against teams with their record. */
+export function hasSwissPairings(matches: SplitMatch[]): boolean {
+  const numberedMatches = matches.filter(match => parseRoundNumber(match) !== null);
+  const rounds = listRounds(numberedMatches);
+  const [firstRound = [], secondRound = []] = rounds;
+  if (firstRound.length < MIN_FIRST_ROUND_SIZE || secondRound.length !== firstRound.length) return false;
+
+  const outcomes = rounds
+    .slice(1)
+    .flatMap((round, index) =>
+      round.map(match => pairsEqualRecords(match, rounds.slice(0, index + 1).flat())),
+    );
+  return outcomes.filter(Boolean).length >= outcomes.length * MIN_EQUAL_PAIRING_SHARE;
+}
+
+/**
+ * The number of wins that qualifies a team and of losses that eliminates it, when the schedule has that shape:
+ * 3 for 16 teams in 5 rounds, 2 for 8 teams in 3, with fewer matches in the last round than in the first.
+ */
+export function findDecisiveResultCount(matches: SplitMatch[]): number | null {
+  const sizes = listRounds(matches).map(round => round.length);
+  const [firstSize = 0] = sizes;
+  const resultCount = Math.log2(firstSize);
+  return sizes.length === 2 * resultCount - 1 && Math.min(...sizes) < firstSize ? resultCount : null;
+}

@@ -1,0 +1,76 @@
+import type { Queryable } from '../../db/pool.js';
+import type { DerivedSplit, SplitSchedule } from '../derivation/split.js';
+import type { SplitMatch } from '../derivation/types.js';
+
+export async function findSplitDescription(
+  db: Queryable,
+  splitId: string,
+): Promise<Omit<SplitSchedule, 'matches'> | null> {
+  const { rows } = await db.query<Omit<SplitSchedule, 'matches'>>(
+    `select league_id as "leagueId",
+            ends_at as "endsAt",
+            array(select jsonb_build_object('id', id, 'name', name) from stages where split_id = $1) as stages
+       from splits
+      where id = $1`,
+    [splitId],
+  );
+  return rows[0] ?? null;
+}
+
+export async function listSplitMatches(db: Queryable, splitId: string): Promise<SplitMatch[]> {
+  const { rows } = await db.query<SplitMatch>(
+    `select id, stage_id as "stageId", round, team_a_id as "teamAId", team_b_id as "teamBId", status,
+            start_time as "startTime", score_a as "scoreA", score_b as "scoreB",
+            is_tiebreaker as "isTiebreaker", sources
+       from matches
+      where split_id = $1
+      order by start_time, id`,
+    [splitId],
+  );
+  return rows;
+}
+
+export async function listOutdatedSplitIds(db: Queryable): Promise<string[]> {
+  const { rows } = await db.query<{ id: string }>('select id from splits where is_outdated');
+  return rows.map(row => row.id);
+}
+
+export async function updateDerivedSplit(db: Queryable, splitId: string, split: DerivedSplit): Promise<void> {
+  await db.query(
+    `update splits
+        set is_post_season = $2, final_winner_team_id = $3, is_outdated = false
+      where id = $1 and (is_post_season, final_winner_team_id, is_outdated) is distinct from ($2, $3, false)`,
+    [splitId, split.isPostSeason, split.finalWinnerTeamId],
+  );
+}
+
+export async function updateStageKinds(db: Queryable, stages: DerivedSplit['stages']): Promise<void> {
+  await db.query(
+    `update stages
+        set kind = incoming.kind
+       from jsonb_to_recordset($1) as incoming (id text, kind text)
+      where stages.id = incoming.id and stages.kind <> incoming.kind`,
+    [JSON.stringify(stages)],
+  );
+}
+
+/** Returns the ids of the matches that changed. */
+export async function updateDerivedMatches(
+  db: Queryable,
+  matches: DerivedSplit['matches'],
+): Promise<string[]> {
+  const { rows } = await db.query<{ id: string }>(
+    `update matches
+        set previous_match_ids = incoming."previousMatchIds",
+            has_seeded_team = incoming."hasSeededTeam",
+            stakes = incoming.stakes
+       from jsonb_to_recordset($1) as incoming (
+              id text, "previousMatchIds" text[], "hasSeededTeam" boolean, stakes jsonb)
+      where matches.id = incoming.id
+        and (matches.previous_match_ids, matches.has_seeded_team, matches.stakes)
+            is distinct from (incoming."previousMatchIds", incoming."hasSeededTeam", incoming.stakes)
+     returning matches.id`,
+    [JSON.stringify(matches)],
+  );
+  return rows.map(row => row.id);
+}
