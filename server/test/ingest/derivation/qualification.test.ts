@@ -1,0 +1,149 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import {
+  buildPairing,
+  buildPlayoffs,
+  buildRound,
+  buildRoundRobin,
+  buildWin,
+  deriveStages,
+  listPairs,
+} from '../support/schedules.js';
+
+const SEASON = ['Season', buildRoundRobin('abcdef')];
+const PLAYOFFS = ['Playoffs', buildPlayoffs()];
+
+/** The qualified teams, a slash, and the eliminated teams of the first phase. */
+function formatMarks(stages, overrides) {
+  const tables = deriveStages(stages, overrides).tables.filter(table => table.phaseNumber === 1);
+  const rows = tables.flatMap(table => table.rows).toSorted((a, b) => a.teamId.localeCompare(b.teamId));
+  return ['qualified', 'eliminated']
+    .map(mark => rows.flatMap(row => (row.qualification === mark ? row.teamId : [])).join(''))
+    .join('/');
+}
+
+describe('the qualifying line', () => {
+  const getLine = stages => deriveStages(stages).tables[0].qualifyingLine;
+
+  it("follows from the next bracket's entry slots", () => {
+    expect(getLine([SEASON, PLAYOFFS])).toEqual({ teamCount: 4, stageName: 'Playoffs' });
+  });
+
+  it.each([
+    ['no bracket is listed', [SEASON]],
+    [
+      'the bracket has no links',
+      [SEASON, ['Playoffs', buildPlayoffs().map(match => ({ ...match, sources: [] }))]],
+    ],
+    ['only the first round is listed', [SEASON, ['Playoffs', buildPlayoffs().slice(0, 2)]]],
+    ['another phase fits before the bracket', [SEASON, [...PLAYOFFS, 33]]],
+    ['a team enters from elsewhere', [SEASON, ['Playoffs', buildPlayoffs('z???')]]],
+    ['a play-in comes first', [SEASON, ['Play-In', [buildPairing('??', { round: 'Final' })]], PLAYOFFS]],
+    [
+      'groups share the slots',
+      [['Season', [...buildRoundRobin('abc'), ...buildRoundRobin('def')]], PLAYOFFS],
+    ],
+  ])('is absent when %s', (_description, stages) => {
+    expect(getLine(stages)).toBeNull();
+  });
+});
+
+describe('marks', () => {
+  it('follow the final wins', () => {
+    expect(formatMarks([SEASON, PLAYOFFS])).toBe('abcd/ef');
+  });
+
+  it('leave out the teams that are level on wins across the line', () => {
+    const matches = listPairs('abcdef').map(pair => buildWin(pair === 'df' ? 'fd' : pair));
+
+    expect(formatMarks([['Season', matches], PLAYOFFS])).toBe('abc/');
+  });
+
+  it.each([
+    ['scheduled', [buildPairing('de')]],
+    ['cancelled', [buildPairing('de', { status: 'cancelled' })]],
+    ['not listed', []],
+  ])('wait for a deciding match that is %s', (_description, decidingMatches) => {
+    const results = listPairs('abcdef').flatMap(pair => (pair === 'de' ? [] : buildWin(pair)));
+
+    expect(formatMarks([['Season', [...results, ...decidingMatches]], PLAYOFFS])).toBe('abc/f');
+  });
+
+  it('eliminate nobody when the split lasts long after its listed matches', () => {
+    expect(formatMarks([SEASON, PLAYOFFS], { endsAt: new Date('2027-04-01') })).toBe('abcd/');
+  });
+
+  it('follow the teams that the next stage names', () => {
+    const groups = ['Season', [...buildRoundRobin('abc'), ...buildRoundRobin('def')]];
+
+    expect(formatMarks([groups, ['Playoffs', buildPlayoffs('aebd')]])).toBe('abde/cf');
+  });
+
+  it("qualify the teams above a play-in's teams", () => {
+    const playIn = ['Play-In', [buildPairing('de', { round: 'Qualification match' })]];
+
+    expect(formatMarks([SEASON, playIn, PLAYOFFS])).toBe('abcde/');
+  });
+
+  it('are absent when every team plays on', () => {
+    expect(formatMarks([SEASON, ['Second Half', buildRoundRobin('abcdef', buildPairing)]])).toBe('/');
+  });
+
+  it('follow the records of a Swiss stage', () => {
+    const rounds = [
+      ...buildRound(1, 'ah bg cf de'),
+      ...buildRound(2, 'ab cd ef gh'),
+      ...buildRound(3, '?? ??', buildPairing),
+    ];
+
+    expect(formatMarks([['Swiss Stage', rounds], PLAYOFFS])).toBe('ac/fh');
+  });
+});
+
+describe('marks, at any moment of any round robin', () => {
+  const TEAMS = 'abcdef';
+  const pairs = listPairs(TEAMS);
+  const reversePair = pair => pair[1] + pair[0];
+  const season = fc.record({
+    results: fc
+      .tuple(...pairs.map(pair => fc.constantFrom(pair, reversePair(pair))))
+      .chain(results => fc.shuffledSubarray(results, { minLength: results.length })),
+    openMatches: fc.array(fc.constantFrom('scheduled', 'postponed', 'cancelled', 'unlisted'), {
+      maxLength: 6,
+    }),
+  });
+
+  function listCompletions([pair, ...otherPairs]) {
+    if (pair === undefined) return [[]];
+    return listCompletions(otherPairs).flatMap(rest => [pair, reversePair(pair)].map(won => [won, ...rest]));
+  }
+
+  /** A tiebreaker can put a team anywhere among those with its wins. */
+  function isMarkCertain(row, results) {
+    const countWins = team => results.filter(pair => pair[0] === team).length;
+    const rivalWins = [...TEAMS.replace(row.teamId, '')].map(countWins);
+    const bestRank = 1 + rivalWins.filter(wins => wins > countWins(row.teamId)).length;
+    const worstRank = 1 + rivalWins.filter(wins => wins >= countWins(row.teamId)).length;
+    return row.qualification === 'qualified' ? worstRank <= 4 : bestRank > 4;
+  }
+
+  it('hold in every completion of the schedule', () => {
+    const property = fc.property(season, ({ results, openMatches }) => {
+      const openPairs = results.slice(0, openMatches.length);
+      const playedPairs = results.slice(openMatches.length);
+      const matches = [
+        ...playedPairs.map(pair => buildWin(pair)),
+        ...openPairs.map((pair, index) => buildPairing(pair, { status: openMatches[index] })),
+      ].filter(match => match.status !== 'unlisted');
+      const rows = deriveStages([['Season', matches], PLAYOFFS]).tables.flatMap(table => table.rows);
+
+      const contradictedRows = listCompletions(openPairs).flatMap(completion =>
+        rows.filter(row => row.qualification && !isMarkCertain(row, [...playedPairs, ...completion])),
+      );
+
+      expect(contradictedRows).toEqual([]);
+    });
+
+    fc.assert(property, { seed: 12, numRuns: 300 });
+  });
+});

@@ -1,0 +1,56 @@
+import { expect, it } from 'vitest';
+import {
+  buildPairing,
+  buildPlayoffs,
+  buildRound,
+  buildRoundRobin,
+  buildWin,
+  deriveStages,
+  linkWinner,
+} from '../support/schedules.js';
+
+const FIRST_ROUND = buildRound(1, 'ah bg cf de');
+const UNNAMED_BRACKET = [
+  buildWin('ab', { id: '1' }),
+  buildWin('cd', { id: '2' }),
+  buildPairing('ac', { sources: [linkWinner('1'), linkWinner('2')] }),
+];
+const FOUR_TEAM_GROUP = [
+  buildWin('ad'),
+  buildWin('bc'),
+  buildWin('ab', { round: 'Winners match' }),
+  buildWin('cd', { round: 'Elimination match' }),
+  buildWin('bc', { round: 'Decider match' }),
+];
+
+it.each([
+  ['knockout', 'knockout rounds', 'Group Stage', buildPlayoffs()],
+  ['knockout', 'bracket links', 'Group Stage', UNNAMED_BRACKET],
+  ['knockout', 'a double-elimination group', 'Group A', FOUR_TEAM_GROUP],
+  ['knockout', 'matches that show nothing', 'Play-In', [buildWin('ab'), buildWin('cd')]],
+  ['table', 'a round robin', 'Play-In', buildRoundRobin('abcd')],
+  [
+    'table',
+    'one seeding match',
+    'Stage 1',
+    [...buildRoundRobin('abcd'), buildWin('ab', { round: 'Seeding' })],
+  ],
+  ['table', 'rounds of unequal records', 'Stage 1', [...FIRST_ROUND, ...buildRound(2, 'ag bf ce dh')]],
+  [
+    'table',
+    'rounds paired in advance',
+    'Stage 1',
+    [...buildRound(1, 'ah bg cf de', buildPairing), ...buildRound(2, 'ab cd ef gh', buildPairing)],
+  ],
+  ['swiss', 'rounds of equal records', 'Group Stage', [...FIRST_ROUND, ...buildRound(2, 'ab cd ef gh')]],
+  [
+    'swiss',
+    'an undrawn round',
+    'Group Stage',
+    [...FIRST_ROUND, ...buildRound(2, '?? ?? ?? ??', buildPairing)],
+  ],
+  ['swiss', 'one round', 'Swiss Stage', FIRST_ROUND],
+  ['other', 'a round robin', 'Promotion', buildRoundRobin('abc')],
+])('detects %s from %s under the name %s', (expectedKind, _description, name, matches) => {
+  expect(deriveStages([[name, matches]]).stages[0].kind).toBe(expectedKind);
+});
