@@ -77,6 +77,54 @@ describe('calendar feeds', () => {
       .toMatchObject([{ uid: before.uid, sequence: before.sequence + 60, status, summary }]);
   });
 
+  it('moves the event of a rescheduled match, under the same UID', async () => {
+    const { app, pool } = await createTeams();
+    await insertMatch(pool);
+    const [before] = await readEvents(app, '/calendars/leagues/lec.ics');
+
+    await pool.query(
+      `update matches set start_time = '2027-01-22T19:00Z', updated_at = updated_at + interval '1 minute'`,
+    );
+    await publishMessage(pool, 'content_changed');
+
+    await expect
+      .poll(() => readEvents(app, '/calendars/leagues/lec.ics'))
+      .toMatchObject([
+        {
+          uid: before.uid,
+          sequence: before.sequence + 60,
+          start: '2027-01-22T19:00:00Z',
+          end: '2027-01-22T22:00:00Z',
+        },
+      ]);
+  });
+
+  it('renames the event when its teams are decided, under the same UID', async () => {
+    const { app, pool } = await createTeams();
+    await insertMatch(pool);
+    const [before] = await readEvents(app, '/calendars/leagues/lec.ics');
+
+    await pool.query(`update matches set team_a_id = 'wolves', team_b_id = 'owls'`);
+    await publishMessage(pool, 'content_changed');
+
+    await expect
+      .poll(() => readEvents(app, '/calendars/leagues/lec.ics'))
+      .toMatchObject([{ uid: before.uid, summary: 'Sample Wolves vs Night Owls (LEC)' }]);
+  });
+
+  it('leaves an event unchanged when another match is added', async () => {
+    const { app, pool } = await createTeams();
+    await insertMatch(pool, { id: 'first' });
+    const [before] = await readEvents(app, '/calendars/leagues/lec.ics');
+
+    await insertMatch(pool, { id: 'second', start_time: '2027-01-28T17:00:00Z' });
+    await publishMessage(pool, 'content_changed');
+
+    await expect
+      .poll(() => readEvents(app, '/calendars/leagues/lec.ics'))
+      .toEqual([before, expect.objectContaining({ uid: 'laneside-match-second' })]);
+  });
+
   it('shows two opposite results identically', async () => {
     const { app, pool } = await createTeams();
     await insertResult(pool, 'wolves', 'owls');
