@@ -33,8 +33,14 @@ function runPage(html, globals) {
   const [, channel, parents] = /data-channel="(.*?)" data-parents="(.*?)"/.exec(html);
   runInNewContext(extractScript(html), {
     ...globals,
-    document: { getElementById: () => ({ dataset: { channel, parents } }) },
-    window: { ReactNativeWebView: { postMessage: text => messages.push(JSON.parse(text)) } },
+    document: {
+      documentElement: { clientWidth: 420, clientHeight: 315 },
+      getElementById: () => ({ dataset: { channel, parents } }),
+    },
+    window: {
+      addEventListener: () => {},
+      ReactNativeWebView: { postMessage: text => messages.push(JSON.parse(text)) },
+    },
   });
   return messages;
 }

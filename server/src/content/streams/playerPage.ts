@@ -5,6 +5,16 @@ const PLAYER_SCRIPT = `
 function postEvent(type) {
   if (window.ReactNativeWebView) window.ReactNativeWebView.postMessage(JSON.stringify({ type: type }));
 }
+// Twitch requires 400 by 300 CSS pixels, so the viewport's width follows the frame's aspect ratio.
+// Setting it causes another resize: the tolerance ends that cycle, and the 5% margin covers the tolerance.
+function fitViewport() {
+  var page = document.documentElement;
+  if (page.clientHeight === 0) return;
+  var width = Math.round(1.05 * Math.max(400, (300 * page.clientWidth) / page.clientHeight));
+  if (Math.abs(width - page.clientWidth) > 10) document.getElementById('viewport').content = 'width=' + width;
+}
+fitViewport();
+window.addEventListener('resize', fitViewport);
 try {
   var settings = document.getElementById('player').dataset;
   var player = new Twitch.Player('player', {
@@ -22,9 +32,6 @@ try {
   postEvent('error');
 }
 `;
-
-/** Twitch's minimum size is 400 × 300, and a 16:9 player is 300 high at this width. */
-const VIEWPORT_WIDTH = 534;
 
 export function buildPlayerPolicy(scriptUrl: string, embeddingOrigins: string[]): string {
   const playerOrigin = new URL(scriptUrl).origin;
@@ -46,7 +53,7 @@ export function renderPlayerPage(channel: string, scriptUrl: string, parentUrls:
 <html lang="en">
 <head>
 <meta charset="utf-8">
-<meta name="viewport" content="width=${VIEWPORT_WIDTH}">
+<meta id="viewport" name="viewport" content="width=420">
 <title>${channel}</title>
 <style>html, body, #player { height: 100%; margin: 0; overflow: hidden; background: #000; }</style>
 </head>
