@@ -1,4 +1,5 @@
 import { getViewer, type DataLayer, type Viewer } from '../dataContext';
+import { subscribeToDeviceState } from '../deviceState';
 import { invalidateResources } from '../queries/invalidation';
 import { getMessagesQuery, getScheduledAlertsQuery } from '../queries/notifications';
 import { subscribeToQuery } from '../queries/queryClient';
@@ -18,7 +19,11 @@ function startDelivery({ store, queryClient, notifier }: DataLayer, viewer: View
     if (alerts) void notifier.scheduleAlerts(alerts);
   }
 
+  void notifier.rescheduleIfZoneChanged();
+
   return combineStopFunctions(
+    // The device reports no change of its time zone.
+    subscribeToDeviceState(notifier.rescheduleIfZoneChanged),
     subscribeToQuery(queryClient, getMessagesQuery(viewer), notifier.showMessages),
     subscribeToQuery(queryClient, alertsQuery, notifier.scheduleAlerts),
     // An alert's text depends on the language and on spoiler protection.
@@ -54,6 +59,7 @@ export async function syncNotificationsOnce(dataLayer: DataLayer): Promise<void>
   if (session) {
     const viewer = getViewer(dataLayer, session);
     await Promise.allSettled([
+      notifier.rescheduleIfZoneChanged(),
       queryClient.fetchQuery(getMessagesQuery(viewer)).then(notifier.showMessages),
       queryClient.fetchQuery(getScheduledAlertsQuery(viewer)).then(notifier.scheduleAlerts),
     ]);

@@ -5,8 +5,11 @@ import { selectClockOffsetMs } from '../store/clock';
 import type { Preferences } from '../store/preferences';
 import type { AppStore } from '../store/store';
 import { displayOnce, removeAllAlerts, replaceScheduledAlerts } from './alerts';
+import { clearSavedAlerts, readSavedAlerts, writeSavedAlerts } from './savedAlerts';
 
 export interface NotificationComposer {
+  /** The zone in which times are written. */
+  timeZone: string;
   categoryNames: Record<NotificationCategory, string>;
   composeMessage(message: PushMessage): LocalNotification;
   composeStartAlert(alert: ScheduledAlert): LocalNotification;
@@ -20,6 +23,8 @@ export interface Notifier {
   showMessages(messages: PushMessage[]): Promise<void>;
   /** Replaces the scheduled start alerts. */
   scheduleAlerts(alerts: ScheduledAlert[]): Promise<void>;
+  /** An iOS trigger is a wall-clock time, and an alert's text names a local time. Needs no connection. */
+  rescheduleIfZoneChanged(): Promise<void>;
   clearNotifications(): Promise<void>;
 }
 
@@ -44,18 +49,29 @@ export function createNotifier(
     });
   }
 
+  async function writeAlerts(composer: NotificationComposer, alerts: ScheduledAlert[]): Promise<void> {
+    const clockOffsetMs = selectClockOffsetMs(store.getState());
+    const plannedAlerts = alerts.map(alert => ({
+      notification: composer.composeStartAlert(alert),
+      fireAt: Date.parse(alert.fireAt) - clockOffsetMs,
+    }));
+    await replaceScheduledAlerts(channel, plannedAlerts);
+    await writeSavedAlerts({ alerts, timeZone: composer.timeZone });
+  }
+
   return {
     showMessages: messages =>
       runWithComposer(composer => displayOnce(channel, messages.map(composer.composeMessage))),
-    scheduleAlerts: alerts =>
-      runWithComposer(composer => {
-        const clockOffsetMs = selectClockOffsetMs(store.getState());
-        const plannedAlerts = alerts.map(alert => ({
-          notification: composer.composeStartAlert(alert),
-          fireAt: Date.parse(alert.fireAt) - clockOffsetMs,
-        }));
-        return replaceScheduledAlerts(channel, plannedAlerts);
+    scheduleAlerts: alerts => runWithComposer(composer => writeAlerts(composer, alerts)),
+    rescheduleIfZoneChanged: () =>
+      runWithComposer(async composer => {
+        const saved = await readSavedAlerts();
+        if (saved && saved.timeZone !== composer.timeZone) await writeAlerts(composer, saved.alerts);
       }),
-    clearNotifications: () => runExclusively(() => removeAllAlerts(channel)),
+    clearNotifications: () =>
+      runExclusively(async () => {
+        await clearSavedAlerts();
+        await removeAllAlerts(channel);
+      }),
   };
 }

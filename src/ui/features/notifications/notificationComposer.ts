@@ -82,6 +82,7 @@ export function createNotificationComposer({
   }
 
   return {
+    timeZone: formatter.timeZone,
     categoryNames: {
       'match-start': t('notifications.prefs.matchStart'),
       'match-result': t('notifications.prefs.results'),
