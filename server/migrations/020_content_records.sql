@@ -222,6 +222,7 @@ create function build_favourite_json(favourite favourites, now timestamptz) retu
     'userId', favourite.user_id,
     'kind', favourite.kind,
     'targetId', favourite.target_id,
+    'alertLevel', favourite.alert_level,
     'createdAt', format_timestamp(favourite.created_at)
   ) || case favourite.kind
     when 'league' then jsonb_build_object(

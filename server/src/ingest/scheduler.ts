@@ -19,7 +19,7 @@ export interface JobContext extends FeedDependencies {
 export interface FeedJob {
   name: JobName;
   intervalMs: number;
-  run(context: JobContext): Promise<JobResult | void>;
+  run(context: JobContext): Promise<JobResult> | Promise<void>;
 }
 
 /** Gives the job its context, and records the outcome of each run for `/health`. */
@@ -34,7 +34,7 @@ export function createMonitoredJob(job: FeedJob, dependencies: FeedDependencies)
     );
   }
 
-  async function runJob(signal: AbortSignal): Promise<JobResult | void> {
+  async function runJob(signal: AbortSignal): Promise<JobResult> {
     const startedAt = clock.now();
     const skipped = new Set<string>();
     function reportSkippedRecord(record: string, reason: string): void {
@@ -46,7 +46,7 @@ export function createMonitoredJob(job: FeedJob, dependencies: FeedDependencies)
       const result = await job.run({ ...dependencies, logger, signal, reportSkippedRecord });
       await recordJobSuccess(pool, job.name, startedAt, skipped.size);
       previouslySkipped = skipped;
-      return result;
+      return result ?? { nextDelayMs: job.intervalMs };
     } catch (error) {
       if (!signal.aborted) await recordFailure(startedAt, error);
       throw error;

@@ -14,7 +14,7 @@ export interface Job {
   name: string;
   /** The delay between two runs, unless a run returns another. */
   intervalMs: number;
-  run(signal: AbortSignal): Promise<JobResult | void>;
+  run(signal: AbortSignal): Promise<JobResult> | Promise<void>;
 }
 
 interface RunnerOptions {

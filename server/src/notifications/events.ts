@@ -1,60 +1,140 @@
+import { randomUUID } from 'node:crypto';
 import type { Queryable } from '../db/pool.js';
 import { addMilliseconds, HOUR_MS, MINUTE_MS } from '../time.js';
+import {
+  deletePendingTransfer,
+  findLatestEvent,
+  updateAnnouncedStartTime,
+  upsertEvent,
+} from './eventQueries.js';
 
 interface MatchState {
   id: string;
   status: 'scheduled' | 'live' | 'completed' | 'postponed' | 'cancelled';
   startTime: Date;
   endedAt: Date | null;
+  teamAId: string | null;
+  teamBId: string | null;
+  scoreA: number;
+  scoreB: number;
 }
 
 interface MatchChange {
-  /** Null for a match that is stored for the first time. */
-  previous: MatchState | null;
-  current: MatchState & { scoreA: number; scoreB: number };
+  previous: MatchState;
+  current: MatchState;
 }
 
-type MatchEventType = 'match-start' | 'match-result' | 'match-cancelled';
+interface Transfer {
+  playerId: string;
+  /** Null stands for no team. */
+  teamId: string | null;
+  previousTeamId: string | null;
+}
 
 /** An older change, as after a backfill or an outage, records no event. */
 const MAX_EVENT_AGE_MS = 6 * HOUR_MS;
 const MESSAGE_LIFETIME_MS = 48 * HOUR_MS;
 export const START_ALERT_LIFETIME_MINUTES = 30;
 const START_ALERT_LIFETIME_MS = START_ALERT_LIFETIME_MINUTES * MINUTE_MS;
+/** A start that moves by no more than this is not announced again. */
+const MAX_START_DRIFT_MS = 2 * HOUR_MS;
+/** The provider can list a roster as empty for a while, so a release waits for further hourly reads. */
+const RELEASE_DELAY_MS = 3 * HOUR_MS;
 
-function findEventType({ previous, current }: MatchChange, now: Date): MatchEventType | null {
-  if (previous === null || previous.status === current.status) return null;
-  switch (current.status) {
-    case 'live': {
-      // A series can begin hours after its start time; while no game is won, it has only just begun.
-      const maxDelayMs = current.scoreA + current.scoreB === 0 ? MAX_EVENT_AGE_MS : START_ALERT_LIFETIME_MS;
-      const isRecent = addMilliseconds(current.startTime, maxDelayMs) > now;
-      return isRecent && previous.status !== 'completed' ? 'match-start' : null;
+/** A phone shows each key once, so an event that replaces an announced one needs a key that was never used. */
+function generateEventKey(type: string, subjectId: string): string {
+  return `${type}:${subjectId}:${randomUUID()}`;
+}
+
+function hasJustBegun({ previous, current }: MatchChange, now: Date): boolean {
+  if (current.status !== 'live' || previous.status === 'live' || previous.status === 'completed')
+    return false;
+  if (previous.status === 'postponed') return true;
+  // A series can begin hours after its start time; while no game is won, it has only just begun.
+  const maxDelayMs = current.scoreA + current.scoreB === 0 ? MAX_EVENT_AGE_MS : START_ALERT_LIFETIME_MS;
+  return addMilliseconds(current.startTime, maxDelayMs) > now;
+}
+
+function isRescheduled({ previous, current }: MatchChange, announcedStartTime: Date, now: Date): boolean {
+  const driftMs = Math.abs(current.startTime.getTime() - announcedStartTime.getTime());
+  if (previous.status !== 'postponed') return driftMs > MAX_START_DRIFT_MS;
+  // The provider can take a postponed match live without giving it a new start time.
+  const isLiveLate =
+    current.status === 'live' && now > addMilliseconds(announcedStartTime, MAX_START_DRIFT_MS);
+  return driftMs > 0 || isLiveLate;
+}
+
+/** Records a start that the fan-out cannot derive from the schedule: going live, or a new time after an alert. */
+async function recordStart(db: Queryable, change: MatchChange, now: Date): Promise<void> {
+  const { previous, current } = change;
+  const latest = await findLatestEvent(db, 'match-start', current.id);
+  const hasBegun = hasJustBegun(change, now);
+  const event = {
+    type: 'match-start' as const,
+    subjectId: current.id,
+    expiresAt: addMilliseconds(hasBegun ? now : current.startTime, START_ALERT_LIFETIME_MS),
+  };
+
+  if (latest?.hasDeliveries) {
+    const announcedStartTime = latest.announcedStartTime ?? previous.startTime;
+    if ((hasBegun || current.status === 'scheduled') && isRescheduled(change, announcedStartTime, now)) {
+      return upsertEvent(db, { ...event, eventKey: generateEventKey(event.type, current.id) }, now);
     }
-    case 'completed': {
-      const isRecent = addMilliseconds(current.endedAt ?? current.startTime, MAX_EVENT_AGE_MS) > now;
-      return isRecent ? 'match-result' : null;
-    }
-    case 'cancelled':
-      return 'match-cancelled';
-    case 'scheduled':
-    case 'postponed':
-      return null;
+    await updateAnnouncedStartTime(db, latest.id, announcedStartTime);
+  }
+  if (hasBegun)
+    await upsertEvent(db, { ...event, eventKey: latest?.eventKey ?? `match-start:${current.id}` }, now);
+}
+
+function getWinnerId({ teamAId, teamBId, scoreA, scoreB }: MatchState): string | null {
+  if (scoreA === scoreB) return null;
+  return scoreA > scoreB ? teamAId : teamBId;
+}
+
+async function recordResult(db: Queryable, { previous, current }: MatchChange, now: Date): Promise<void> {
+  const latest = await findLatestEvent(db, 'match-result', current.id);
+  const event = {
+    type: 'match-result' as const,
+    subjectId: current.id,
+    teamId: getWinnerId(current),
+    expiresAt: addMilliseconds(now, MESSAGE_LIFETIME_MS),
+  };
+  const hasWinnerChanged = latest !== undefined && latest.teamId !== event.teamId;
+  const hasJustEnded =
+    previous.status !== 'completed' &&
+    addMilliseconds(current.endedAt ?? current.startTime, MAX_EVENT_AGE_MS) > now;
+
+  if (hasWinnerChanged && latest.hasDeliveries) {
+    await upsertEvent(
+      db,
+      { ...event, eventKey: generateEventKey(event.type, current.id), isCorrection: true },
+      now,
+    );
+  } else if (hasWinnerChanged || hasJustEnded) {
+    await upsertEvent(db, { ...event, eventKey: latest?.eventKey ?? `match-result:${current.id}` }, now);
   }
 }
 
-/** An event that recurs keeps its row, and with it the record of who has been notified. */
-export async function recordMatchEvents(db: Queryable, changes: MatchChange[], now: Date): Promise<void> {
-  for (const change of changes) {
-    const type = findEventType(change, now);
-    if (type === null) continue;
-    const lifetimeMs = type === 'match-start' ? START_ALERT_LIFETIME_MS : MESSAGE_LIFETIME_MS;
-    await db.query(
-      `insert into notification_events (event_key, type, subject_id, created_at, expires_at)
-       values ($1 || ':' || $2, $1, $2, $3, $4)
-           on conflict (event_key) do update set expires_at = excluded.expires_at`,
-      [type, change.current.id, now, addMilliseconds(now, lifetimeMs)],
-    );
+function recordCancellation(db: Queryable, matchId: string, now: Date): Promise<void> {
+  const expiresAt = addMilliseconds(now, MESSAGE_LIFETIME_MS);
+  return upsertEvent(
+    db,
+    { eventKey: `match-cancelled:${matchId}`, type: 'match-cancelled', subjectId: matchId, expiresAt },
+    now,
+  );
+}
+
+/** `previous` is null for a match that is stored for the first time, which is no event. */
+export async function recordMatchEvents(
+  db: Queryable,
+  changes: { previous: MatchState | null; current: MatchState }[],
+  now: Date,
+): Promise<void> {
+  for (const { previous, current } of changes) {
+    if (previous === null) continue;
+    if (current.status === 'completed') await recordResult(db, { previous, current }, now);
+    else if (current.status !== 'cancelled') await recordStart(db, { previous, current }, now);
+    else if (previous.status !== 'cancelled') await recordCancellation(db, current.id, now);
   }
 }
 
@@ -70,24 +150,23 @@ export async function recordNewsEvents(db: Queryable, newsIds: string[], now: Da
   );
 }
 
-/** `teamId` is null for a player who becomes a free agent; the event key then ends in "none". */
-export async function recordTransferEvents(
-  db: Queryable,
-  transfers: { playerId: string; teamId: string | null }[],
-  now: Date,
-): Promise<void> {
-  for (const { playerId, teamId } of transfers) {
-    await db.query(
-      `insert into notification_events (event_key, type, subject_id, team_id, created_at, expires_at)
-       values ($1, 'player-team', $2, $3, $4, $5)
-           on conflict (event_key) do nothing`,
-      [
-        `player-team:${playerId}:${teamId ?? 'none'}`,
-        playerId,
-        teamId,
-        now,
-        addMilliseconds(now, MESSAGE_LIFETIME_MS),
-      ],
-    );
+/** A move that follows an unannounced one merges with it, so leaving and coming back is no move. */
+export async function recordTransferEvents(db: Queryable, transfers: Transfer[], now: Date): Promise<void> {
+  for (const transfer of transfers) {
+    const { playerId, teamId } = transfer;
+    const { previousTeamId } = (await deletePendingTransfer(db, playerId)) ?? transfer;
+    if (teamId === previousTeamId) continue;
+
+    const dueAt = teamId === null ? addMilliseconds(now, RELEASE_DELAY_MS) : now;
+    const event = {
+      eventKey: generateEventKey('player-team', playerId),
+      type: 'player-team' as const,
+      subjectId: playerId,
+      teamId,
+      previousTeamId,
+      dueAt,
+      expiresAt: addMilliseconds(dueAt, MESSAGE_LIFETIME_MS),
+    };
+    await upsertEvent(db, event, now);
   }
 }

@@ -18,9 +18,10 @@ export interface OpenEvent {
 export async function recordStartEvents(db: Queryable, now: Date): Promise<void> {
   await db.query(
     `insert into notification_events (event_key, type, subject_id, created_at, expires_at)
-     select 'match-start:' || matches.id, 'match-start', matches.id, $1, start_time + $2::interval
+     select coalesce(stored.event_key, 'match-start:' || matches.id), 'match-start', matches.id,
+            $1, start_time + $2::interval
        from matches
-       left join notification_events stored on stored.event_key = 'match-start:' || matches.id
+       left join latest_events stored on stored.type = 'match-start' and stored.subject_id = matches.id
       where status = 'scheduled'
         and is_in_start_window(start_time, $1)
         and stored.expires_at is distinct from start_time + $2::interval
@@ -41,7 +42,7 @@ export async function listOpenEvents(db: Queryable, now: Date): Promise<OpenEven
               end as due_lead_min
          from list_current_events($1) event
          left join matches on event.type = 'match-start' and matches.id = event.subject_id
-        where event.type = 'match-start' or event.dispatched_state is null
+        where event.due_at <= $1 and (event.type = 'match-start' or event.dispatched_state is null)
      )
      select id, type, subject_id as "subjectId", due_lead_min as "dueLeadMin",
             concat_ws(' ', due_lead_min, team_a_id, team_b_id) as state, dispatched_state as "dispatchedState"

@@ -20,10 +20,11 @@ async function listUndeliveredStarts(
 ): Promise<UndeliveredStart[]> {
   const { rows } = await db.query<UndeliveredStart>({
     name: 'list-undelivered-starts',
-    text: `select distinct 'match-start:' || match_id as "eventKey", match_id as "matchId", start_time as "startTime"
+    text: `select distinct coalesce(event.event_key, 'match-start:' || match_id) as "eventKey",
+                  match_id as "matchId", start_time as "startTime"
              from match_followers
-             left join notification_events event on event.event_key = 'match-start:' || match_id
-            where user_id = $1 and status = 'scheduled' and start_time > $2
+             left join latest_events event on event.type = 'match-start' and event.subject_id = match_id
+            where user_id = $1 and alert_level = 'all' and status = 'scheduled' and start_time > $2
               and not exists (select from notification_deliveries where event_id = event.id and user_id = $1)
             order by start_time, match_id
             limit $3`,

@@ -12,6 +12,7 @@ export const pushMessageSchema = z
       ...eventShape,
       type: z.enum(['match-start', 'match-result', 'match-cancelled']),
       match: matchSchema,
+      isCorrection: z.boolean().describe('True for a result that follows the announcement of another winner'),
     }),
     z.object({ ...eventShape, type: z.literal('news'), news: newsItemSchema }),
     z.object({ ...eventShape, type: z.literal('player-team'), player: playerWithTeamSchema }),

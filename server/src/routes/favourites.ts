@@ -3,6 +3,7 @@ import type { Dependencies } from '../dependencies.js';
 import { addFavourite, removeFavourite } from '../follows/favourites/changes.js';
 import { listFavourites } from '../follows/favourites/queries.js';
 import {
+  favouriteAdditionSchema,
   favouriteChangeSchema,
   favouriteSchema,
   favouriteStateSchema,
@@ -31,7 +32,7 @@ export function registerFavouriteRoutes(app: Api, { pool, clock }: Dependencies)
 
   app.put(
     '/favourites',
-    { schema: { operationId: 'addFavourite', body: favouriteChangeSchema, response: stateResponses } },
+    { schema: { operationId: 'addFavourite', body: favouriteAdditionSchema, response: stateResponses } },
     request =>
       withUserLock(pool, getSession(request), async (client, userId) => {
         const state = await addFavourite(client, userId, request.body, clock.now());

@@ -1,6 +1,6 @@
 import type { Queryable } from '../../src/db/pool.js';
 import type { Dependencies } from '../../src/dependencies.js';
-import { recordMatchEvents } from '../../src/notifications/events.js';
+import { recordMatchEvents, recordTransferEvents } from '../../src/notifications/events.js';
 import { fanOutNext } from '../../src/notifications/fanOut.js';
 import { streamPushDelivery, type PushBatch } from '../../src/notifications/pushDelivery.js';
 import { pushNextBatch } from '../../src/notifications/pushOutbox.js';
@@ -37,17 +37,25 @@ export async function insertFollowers(db: Queryable, teamId: string, count: numb
 
 /** Updates a match and records its events, as the ingest does. */
 async function updateMatch(db: Queryable, id: string, columns: object, now: Date) {
-  const stateColumns = 'id, status, start_time as "startTime", ended_at as "endedAt"';
+  const stateColumns = `id, status, start_time as "startTime", ended_at as "endedAt", team_a_id as "teamAId",
+                        team_b_id as "teamBId", score_a as "scoreA", score_b as "scoreB"`;
   const previous = await db.query(`select ${stateColumns} from matches where id = $1`, [id]);
   const names = Object.keys(columns).join(', ');
   const current = await db.query(
     `update matches
         set (${names}) = (select ${names} from jsonb_populate_record(null::matches, $2))
       where id = $1
-     returning ${stateColumns}, score_a as "scoreA", score_b as "scoreB"`,
+     returning ${stateColumns}`,
     [id, JSON.stringify(columns)],
   );
   await recordMatchEvents(db, [{ previous: previous.rows[0], current: current.rows[0] }], now);
+}
+
+/** Moves a player and records the event, as the ingest does. */
+async function updatePlayerTeam(db: Queryable, playerId: string, teamId: string | null, now: Date) {
+  const { rows } = await db.query('select team_id from players where id = $1', [playerId]);
+  await db.query('update players set team_id = $2 where id = $1', [playerId, teamId]);
+  await recordTransferEvents(db, [{ playerId, teamId, previousTeamId: rows[0].team_id }], now);
 }
 
 /**
@@ -84,6 +92,7 @@ export async function createNotificationFixture() {
     batches,
     addFavourite: (kind: string, targetId: string) => user.put('/favourites', { kind, targetId }),
     changeMatch: (columns: object) => updateMatch(pool, 'm1', columns, clock.now()),
+    movePlayer: (teamId: string | null) => updatePlayerTeam(pool, 'fenrir', teamId, clock.now()),
     /** Runs the dispatcher, optionally `minutes` after TEST_NOW, and lists every key pushed to the user so far. */
     async dispatchEvents(minutes?: number) {
       if (minutes !== undefined) clock.set(getTimeAfter(minutes));

@@ -1,8 +1,8 @@
 import type { Queryable } from '../../db/pool.js';
 import { HttpError } from '../../errors.js';
 import { acceptFollowChange } from '../followChanges.js';
-import { countOtherFavourites, deleteFavourite, findFavourite, insertFavourite } from './queries.js';
-import type { FavouriteChange, FavouriteState } from './schemas.js';
+import { countOtherFavourites, deleteFavourite, findFavourite, upsertFavourite } from './queries.js';
+import type { FavouriteAddition, FavouriteChange, FavouriteState } from './schemas.js';
 
 const MAX_FAVOURITES_PER_KIND = 50;
 
@@ -10,7 +10,7 @@ const MAX_FAVOURITES_PER_KIND = 50;
 export async function addFavourite(
   db: Queryable,
   userId: string,
-  change: FavouriteChange,
+  change: FavouriteAddition,
   now: Date,
 ): Promise<FavouriteState> {
   if (await acceptFollowChange(db, userId, change, now)) {
@@ -18,7 +18,7 @@ export async function addFavourite(
       const message = `The limit of ${MAX_FAVOURITES_PER_KIND} favourites of kind "${change.kind}" is reached`;
       throw new HttpError(409, 'favourite_limit', message);
     }
-    await insertFavourite(db, userId, change, now);
+    await upsertFavourite(db, userId, change, now);
   }
   return { favourite: await findFavourite(db, userId, change, now) };
 }

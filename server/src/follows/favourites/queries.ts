@@ -1,5 +1,5 @@
 import type { Queryable } from '../../db/pool.js';
-import type { Favourite, FavouriteChange } from './schemas.js';
+import type { Favourite, FavouriteAddition, FavouriteChange } from './schemas.js';
 
 type FavouriteTarget = Pick<FavouriteChange, 'kind' | 'targetId'>;
 
@@ -68,17 +68,19 @@ export async function countOtherFavourites(
   return rows[0]?.count ?? 0;
 }
 
-export async function insertFavourite(
+/** Without `alertLevel`, a stored favourite keeps its level. */
+export async function upsertFavourite(
   db: Queryable,
   userId: string,
-  { kind, targetId }: FavouriteTarget,
+  { kind, targetId, alertLevel }: FavouriteAddition,
   now: Date,
 ): Promise<void> {
   await db.query(
-    `insert into favourites (user_id, kind, target_id, created_at)
-     values ($1, $2, $3, $4)
-         on conflict do nothing`,
-    [userId, kind, targetId, now],
+    `insert into favourites (user_id, kind, target_id, alert_level, created_at)
+     values ($1, $2, $3, coalesce($4, 'all'), $5)
+         on conflict (user_id, kind, target_id) do update
+        set alert_level = coalesce($4, favourites.alert_level)`,
+    [userId, kind, targetId, alertLevel, now],
   );
 }
 

@@ -6,6 +6,8 @@ import { idSchema, timestampSchema } from '../../schemas.js';
 import { teamSchema } from '../../content/teams/schemas.js';
 import { timestampInputSchema } from '../../timestampInput.js';
 
+const alertLevelSchema = z.enum(['all', 'results', 'playoffs', 'muted']).meta({ id: 'AlertLevel' });
+
 export const favouriteChangeSchema = z
   .object({
     kind: z.enum(['team', 'league', 'player']),
@@ -16,7 +18,24 @@ export const favouriteChangeSchema = z
     change.kind === 'league' ? { ...change, targetId: change.targetId.toLowerCase() } : change,
   );
 
-const recordShape = { userId: z.string(), targetId: z.string(), createdAt: timestampSchema };
+export const favouriteAdditionSchema = favouriteChangeSchema
+  .safeExtend({
+    alertLevel: z
+      .enum(alertLevelSchema.options)
+      .optional()
+      .describe('By default the stored level, or "all" for a new favourite'),
+  })
+  .refine(({ kind, alertLevel }) => alertLevel !== 'playoffs' || kind === 'league', {
+    path: ['alertLevel'],
+    message: '"playoffs" applies only to the kind "league"',
+  });
+
+const recordShape = {
+  userId: z.string(),
+  targetId: z.string(),
+  alertLevel: alertLevelSchema,
+  createdAt: timestampSchema,
+};
 
 export const favouriteSchema = z
   .discriminatedUnion('kind', [
@@ -34,5 +53,6 @@ export const favouriteSchema = z
 export const favouriteStateSchema = z.object({ favourite: favouriteSchema.nullable() });
 
 export type FavouriteChange = z.infer<typeof favouriteChangeSchema>;
+export type FavouriteAddition = z.infer<typeof favouriteAdditionSchema>;
 export type Favourite = z.infer<typeof favouriteSchema>;
 export type FavouriteState = z.infer<typeof favouriteStateSchema>;

@@ -39,6 +39,10 @@ export async function storeRosters(db: Queryable, rosters: Roster[], now: Date):
   await updateTeams(db, teams);
   await upsertPlayers(db, players);
   await updateMemberships(db, transfers);
-  const events = transfers.map(({ id, teamId }) => ({ playerId: id, teamId }));
+  const events = transfers.map(({ id, teamId }) => ({
+    playerId: id,
+    teamId,
+    previousTeamId: storedById[id]?.teamId ?? null,
+  }));
   await recordTransferEvents(db, events, now);
 }
