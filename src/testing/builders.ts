@@ -254,6 +254,7 @@ export function buildFavourite(target: FavouriteTarget = { kind: 'team', team: b
   return {
     userId: USER_ID,
     targetId: getTargetId(target),
+    alertLevel: 'all',
     createdAt: '2026-01-15T12:00:00.000Z',
     ...(target.kind === 'team' ? { ...target, nextMatch: target.nextMatch ?? null } : target),
   };

@@ -7,6 +7,7 @@ export function buildPushMessage(overrides: Partial<PushMessage> = {}): PushMess
     type: 'match-start',
     eventKey: 'match-start:match-1',
     match: buildMatch(),
+    isCorrection: false,
     createdAt: getTimeFromNow(0),
     expiresAt: getTimeFromNow(60),
     ...overrides,
