@@ -74,8 +74,9 @@ export function findNextChange(queue: FollowChange[]): FollowChange | undefined 
 }
 
 /** The favourites as they will be once the server has accepted `queue`. */
-export function applyQueuedChanges(confirmed: FavouriteTarget[], queue: FollowChange[]): FavouriteTarget[] {
-  const retained = confirmed.filter(
+export function applyQueuedChanges(confirmed: FollowTarget[], queue: FollowChange[]): FavouriteTarget[] {
+  const favourites = confirmed.filter(target => target.kind !== 'reminder');
+  const retained = favourites.filter(
     favourite => !queue.some(change => !change.isActive && isSameTarget(change.target, favourite)),
   );
   const added = queue.flatMap(({ target, isActive }) =>

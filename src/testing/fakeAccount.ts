@@ -23,6 +23,11 @@ export function getFakeToken(user: { userId: string }): string {
   return `token-${user.userId}`;
 }
 
+/** The body of `GET /favourites`. */
+export function buildFavouriteList(favourites: Favourite[], reminderMatchIds: string[] = []) {
+  return { ...buildPage(favourites), reminderMatchIds };
+}
+
 function buildTarget(kind: string, id: string): FavouriteTarget {
   if (kind === 'league') return { kind, league: buildLeague({ id }) };
   if (kind === 'player') return { kind, player: buildPlayerWithTeam({ id }) };
@@ -64,7 +69,7 @@ export function createAccountRoutes(initialAccount: Partial<FakeAccount>) {
     'POST /auth/logout': () => undefined,
     'DELETE /account': () => undefined,
     'PUT /account/password': () => undefined,
-    'GET /favourites': () => buildPage(account.favourites),
+    'GET /favourites': () => buildFavouriteList(account.favourites, account.reminderMatchIds),
     'PUT /favourites': ({ body }) => {
       removeFavourite(body);
       const favourite =
@@ -73,8 +78,6 @@ export function createAccountRoutes(initialAccount: Partial<FakeAccount>) {
       return { favourite };
     },
     'DELETE /favourites': ({ query }) => removeFavourite(query),
-    'GET /reminders': () =>
-      buildPage(account.reminderMatchIds.map(matchId => ({ userId: buildUser().userId, matchId }))),
     'PUT /reminders': ({ body }) => {
       removeReminder(body);
       account.reminderMatchIds.push(body.matchId);

@@ -14,6 +14,8 @@ export type Topic =
   | 'match_changed'
   /** The payload is a JSON array of the ids of matches that no longer exist. */
   | 'match_deleted'
+  /** The payload is a `FollowChangeSignal` as JSON. */
+  | 'follows_changed'
   /** The payload is a `NotificationSignal` as JSON. */
   | 'notification'
   /** The payload is the session id. */

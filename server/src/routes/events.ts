@@ -5,6 +5,7 @@ import type { Dependencies } from '../dependencies.js';
 import { HttpError } from '../errors.js';
 import type { Api } from './api.js';
 import { describeContent, errorResponses } from '../schemas.js';
+import { formatRetryField } from '../notifications/stream/pacing.js';
 import { startRelay } from '../notifications/stream/relay.js';
 import {
   closeStreams,
@@ -58,7 +59,8 @@ export function registerEventRoutes(app: Api, dependencies: Dependencies): void 
       exposeHeadRoute: false,
       schema: {
         operationId: 'streamEvents',
-        description: 'Sends `match` events (Match) and, with a bearer, `notification` events (PushMessage).',
+        description:
+          'Sends `match` (Match) and `match-deleted` ({ id }) events and, with a bearer, `notification` (PushMessage) and `follows-changed` events.',
         security: [{}, { bearer: [] }],
         response: { 200: describeContent('text/event-stream'), ...errorResponses },
       },
@@ -74,7 +76,7 @@ export function registerEventRoutes(app: Api, dependencies: Dependencies): void 
       response.writeHead(200, reply.getHeaders() as OutgoingHttpHeaders);
       const stream = { response, clientKey, session };
       streams.add(stream);
-      writeToStreams([stream], ': connected\n\n');
+      writeToStreams([stream], formatRetryField(streams.all.size));
       if (!session) return;
 
       closeOldestStreams(session);

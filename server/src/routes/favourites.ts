@@ -1,4 +1,4 @@
-import { withUserLock } from '../accounts/sessions.js';
+import { z } from 'zod';
 import type { Dependencies } from '../dependencies.js';
 import { addFavourite, removeFavourite } from '../follows/favourites/changes.js';
 import { listFavourites } from '../follows/favourites/queries.js';
@@ -8,33 +8,38 @@ import {
   favouriteSchema,
   favouriteStateSchema,
 } from '../follows/favourites/schemas.js';
+import { listReminders } from '../follows/reminders/queries.js';
 import { requestStartAlertCheck } from '../notifications/fanOut.js';
 import { createPageSchema, errorResponses } from '../schemas.js';
 import type { Api } from './api.js';
+import { withFollowChange } from './followChange.js';
 import { getSession } from './sessionHooks.js';
+
+const favouriteListSchema = createPageSchema(favouriteSchema).extend({
+  reminderMatchIds: z.array(z.string()).describe('The matches of `GET /reminders`, which saves a request'),
+});
 
 export function registerFavouriteRoutes(app: Api, { pool, clock }: Dependencies): void {
   const stateResponses = { 200: favouriteStateSchema, ...errorResponses };
 
   app.get(
     '/favourites',
-    {
-      schema: {
-        operationId: 'listFavourites',
-        response: { 200: createPageSchema(favouriteSchema), ...errorResponses },
-      },
+    { schema: { operationId: 'listFavourites', response: { 200: favouriteListSchema, ...errorResponses } } },
+    async request => {
+      const { userId } = getSession(request);
+      const [items, reminders] = await Promise.all([
+        listFavourites(pool, userId, clock.now()),
+        listReminders(pool, userId),
+      ]);
+      return { items, nextCursor: null, reminderMatchIds: reminders.map(reminder => reminder.matchId) };
     },
-    async request => ({
-      items: await listFavourites(pool, getSession(request).userId, clock.now()),
-      nextCursor: null,
-    }),
   );
 
   app.put(
     '/favourites',
     { schema: { operationId: 'addFavourite', body: favouriteAdditionSchema, response: stateResponses } },
     request =>
-      withUserLock(pool, getSession(request), async (client, userId) => {
+      withFollowChange(pool, request, async (client, userId) => {
         const state = await addFavourite(client, userId, request.body, clock.now());
         await requestStartAlertCheck(client, userId);
         return state;
@@ -51,7 +56,7 @@ export function registerFavouriteRoutes(app: Api, { pool, clock }: Dependencies)
       },
     },
     request =>
-      withUserLock(pool, getSession(request), (client, userId) =>
+      withFollowChange(pool, request, (client, userId) =>
         removeFavourite(client, userId, request.query, clock.now()),
       ),
   );

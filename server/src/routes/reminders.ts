@@ -1,4 +1,3 @@
-import { withUserLock } from '../accounts/sessions.js';
 import type { Dependencies } from '../dependencies.js';
 import { addReminder, removeReminder } from '../follows/reminders/changes.js';
 import { listReminders } from '../follows/reminders/queries.js';
@@ -6,6 +5,7 @@ import { reminderChangeSchema, reminderSchema, reminderStateSchema } from '../fo
 import { requestStartAlertCheck } from '../notifications/fanOut.js';
 import { createPageSchema, errorResponses } from '../schemas.js';
 import type { Api } from './api.js';
+import { withFollowChange } from './followChange.js';
 import { getSession } from './sessionHooks.js';
 
 export function registerReminderRoutes(app: Api, { pool, clock }: Dependencies): void {
@@ -26,7 +26,7 @@ export function registerReminderRoutes(app: Api, { pool, clock }: Dependencies):
     '/reminders',
     { schema: { operationId: 'addReminder', body: reminderChangeSchema, response: stateResponses } },
     request =>
-      withUserLock(pool, getSession(request), async (client, userId) => {
+      withFollowChange(pool, request, async (client, userId) => {
         const state = await addReminder(client, userId, request.body, clock.now());
         await requestStartAlertCheck(client, userId);
         return state;
@@ -39,7 +39,7 @@ export function registerReminderRoutes(app: Api, { pool, clock }: Dependencies):
       schema: { operationId: 'removeReminder', querystring: reminderChangeSchema, response: stateResponses },
     },
     request =>
-      withUserLock(pool, getSession(request), (client, userId) =>
+      withFollowChange(pool, request, (client, userId) =>
         removeReminder(client, userId, request.query, clock.now()),
       ),
   );

@@ -1,3 +1,4 @@
+import etag from '@fastify/etag';
 import type { Dependencies } from '../dependencies.js';
 import { registerBodyParsing } from '../plugins/bodyParsing.js';
 import { registerAccountRoutes } from './account.js';
@@ -10,7 +11,8 @@ import { registerNotificationRoutes } from './notifications.js';
 import { requireSession } from './sessionHooks.js';
 import { registerReminderRoutes } from './reminders.js';
 
-function registerSignedInRoutes(scope: Api, dependencies: Dependencies): void {
+async function registerSignedInRoutes(scope: Api, dependencies: Dependencies): Promise<void> {
+  await scope.register(etag, { weak: true });
   requireSession(scope, dependencies);
   registerAccountRoutes(scope, dependencies);
   registerFavouriteRoutes(scope, dependencies);

@@ -1,19 +1,22 @@
 import type { ChannelToken } from '@platform/pushChannel';
 
-import type { DataLayer, Viewer } from '../dataContext';
+import type { DataLayer } from '../dataContext';
 import { combineStopFunctions, type StopFunction } from '../stopFunction';
+import { deviceRegistered, selectSession } from '../store/session';
 import { startRetryLoop } from '../sync/retryLoop';
 
-/** Registers this device for the viewer's session, and again when its channel token changes. */
-export function startDeviceRegistration({ services }: DataLayer, { api }: Viewer): StopFunction {
+/** Registers this device once for the current session, and again when its channel token changes. */
+export function startDeviceRegistration({ store, services, getApi }: DataLayer): StopFunction {
   const { pushChannel } = services;
   let latestToken: ChannelToken | undefined;
-  let registeredChannelId: string | undefined;
 
   const { requestAttempt, stop } = startRetryLoop(async () => {
-    const token = latestToken ?? (await pushChannel.register());
-    if (token.channelId !== registeredChannelId) await api.PUT('/devices', { body: token });
-    registeredChannelId = token.channelId;
+    const channelToken = latestToken ?? (await pushChannel.register());
+    const session = selectSession(store.getState());
+    if (session && session.channelId !== channelToken.channelId) {
+      await getApi(session.token).PUT('/devices', { body: channelToken });
+      store.dispatch(deviceRegistered({ token: session.token, channelId: channelToken.channelId }));
+    }
     return true;
   });
 

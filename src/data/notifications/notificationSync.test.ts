@@ -17,6 +17,7 @@ import { renderApp } from '@testing/renderApp';
 import { renderDataHook } from '@testing/renderDataHook';
 
 import { languageChosen } from '../store/preferences';
+import { sessionStarted } from '../store/session';
 import { setFollowed } from '../sync/setFollowed';
 
 const user = buildUser();
@@ -37,7 +38,30 @@ it.each(['PUT /devices', 'GET /notifications', SCHEDULED_ROUTE])('sends %s once 
   expect(api.getRequests(route)).toHaveLength(1);
 });
 
+it('sends four requests at a signed-in relaunch', async () => {
+  const { api, storage } = await (await renderApp('', { user })).kill();
+  api.requests.length = 0;
+
+  await renderApp('', { api, storage });
+  await advanceTime(5_000);
+
+  expect(api.requests.map(request => request.route).sort()).toEqual([
+    'GET /favourites',
+    'GET /home',
+    'GET /notifications',
+    SCHEDULED_ROUTE,
+  ]);
+});
+
 describe('registration', () => {
+  it('registers again for the next session', async () => {
+    const app = await renderDataHook(() => null, { user });
+
+    await app.runAction(() => app.dataLayer.store.dispatch(sessionStarted({ token: 'next-token', user })));
+
+    expect(app.api.getRequests('PUT /devices').at(-1).token).toBe('next-token');
+  });
+
   it('registers the device of a signed-in user', async () => {
     const { api } = await renderApp('', { user });
 

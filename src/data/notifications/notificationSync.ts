@@ -44,7 +44,7 @@ export function startNotificationSync(dataLayer: DataLayer): StopFunction {
     subscribeToAction(store, sessionEnded, notifier.clearNotifications),
     startForEachSession(dataLayer, viewer =>
       combineStopFunctions(
-        startDeviceRegistration(dataLayer, viewer),
+        startDeviceRegistration(dataLayer),
         startPermissionPrompt(dataLayer, viewer),
         startDelivery(dataLayer, viewer),
       ),

@@ -51,10 +51,13 @@ export function createNotifier(
 
   async function writeAlerts(composer: NotificationComposer, alerts: ScheduledAlert[]): Promise<void> {
     const clockOffsetMs = selectClockOffsetMs(store.getState());
-    const plannedAlerts = alerts.map(alert => ({
-      notification: composer.composeStartAlert(alert),
-      fireAt: Date.parse(alert.fireAt) - clockOffsetMs,
-    }));
+    // A live event can change a listed match before the list is fetched again.
+    const plannedAlerts = alerts
+      .filter(alert => alert.match.status === 'scheduled')
+      .map(alert => ({
+        notification: composer.composeStartAlert(alert),
+        fireAt: Date.parse(alert.fireAt) - clockOffsetMs,
+      }));
     await replaceScheduledAlerts(channel, plannedAlerts);
     await writeSavedAlerts({ alerts, timeZone: composer.timeZone });
   }

@@ -1,7 +1,7 @@
 import { createAction } from '@reduxjs/toolkit';
 
 import type { DataLayer, Viewer } from '../dataContext';
-import { getFavouritesQuery } from '../queries/follows';
+import { getFollowsQuery } from '../queries/follows';
 import { subscribeToQuery } from '../queries/queryClient';
 import { combineStopFunctions, type StopFunction } from '../stopFunction';
 import { changeQueued } from '../store/queue';
@@ -16,7 +16,7 @@ export async function requestPermission({ store, services: { pushChannel } }: Da
   store.dispatch(permissionAnswered());
 }
 
-/** Asks once, at the first star or bell, or on signing in to an account that has favourites. */
+/** Asks once, at the first star or bell, or on signing in to an account that has some. */
 export function startPermissionPrompt(dataLayer: DataLayer, viewer: Viewer): StopFunction {
   const { store, queryClient } = dataLayer;
   let hasAsked = false;
@@ -30,8 +30,8 @@ export function startPermissionPrompt(dataLayer: DataLayer, viewer: Viewer): Sto
     subscribeToAction(store, changeQueued, ({ payload }) => payload.change.isActive && askOnce()),
     subscribeToQuery(
       queryClient,
-      { ...getFavouritesQuery(viewer), enabled: false },
-      favourites => favourites.length > 0 && askOnce(),
+      { ...getFollowsQuery(viewer), enabled: false },
+      follows => follows.length > 0 && askOnce(),
     ),
   );
 }

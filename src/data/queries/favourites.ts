@@ -6,25 +6,25 @@ import type { FavouriteKind } from '@domain/types';
 import { useViewer } from '../dataContext';
 import { useStoreSelector } from '../store/hooks';
 import { selectQueue } from '../store/queue';
-import { getFavouritesQuery } from './follows';
+import { getFollowsQuery } from './follows';
 import { useResource, type Resource } from './resource';
 
 /** The signed-in user's favourites, queued changes included. */
 export function useFavourites(): Resource<FavouriteTarget[]> {
-  const resource = useResource(getFavouritesQuery(useViewer()));
+  const resource = useResource(getFollowsQuery(useViewer()));
   const queue = useStoreSelector(selectQueue);
   const favourites = applyQueuedChanges(resource.data ?? [], queue);
   if (resource.data) return { ...resource, data: favourites };
 
   // Queued additions are listed even when the confirmed list has never loaded.
   const lastChange = queue.at(-1);
-  if (!resource.failure || !lastChange || favourites.length === 0) return resource;
+  if (!resource.failure || !lastChange || favourites.length === 0) return { ...resource, data: undefined };
   return { ...resource, data: favourites, failure: { ...resource.failure, updatedAt: lastChange.changedAt } };
 }
 
 /** The ids of the favourites of one kind, queued changes included. Empty for a guest. */
 export function useFavouriteIds(kind: FavouriteKind): string[] {
-  const query = getFavouritesQuery(useViewer());
+  const query = getFollowsQuery(useViewer());
   const { data: confirmed } = useQuery({ ...query, enabled: false });
   const favourites = applyQueuedChanges(confirmed ?? [], useStoreSelector(selectQueue));
   return filterByKind(favourites, kind).map(getTargetId);

@@ -38,9 +38,9 @@ it('loads the list again after a failure', async () => {
   const app = await renderDataHook(() => useIsFollowed(reminder), {
     user: buildUser(),
     account: { reminderMatchIds: ['match-1'] },
-    routes: { 'GET /reminders': buildFailure() },
+    routes: { 'GET /favourites': buildFailure() },
   });
-  app.api.resetRoute('GET /reminders');
+  app.api.resetRoute('GET /favourites');
 
   await advanceTime(31_000);
 

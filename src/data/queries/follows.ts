@@ -1,6 +1,6 @@
 import { queryOptions, useQuery } from '@tanstack/react-query';
 
-import { isSameTarget, type FavouriteTarget, type FollowTarget } from '@domain/followChanges';
+import { isSameTarget, type FollowTarget } from '@domain/followChanges';
 
 import { useViewer, type Viewer } from '../dataContext';
 import { useStoreSelector } from '../store/hooks';
@@ -8,43 +8,26 @@ import { selectQueue } from '../store/queue';
 import { PINNED_QUERY_META } from './cachePersistence';
 import { createQueryKey, type TypedQuery } from './queryClient';
 
-/** The favourites that the server has confirmed. */
-export function getFavouritesQuery({ api, userId }: Viewer): TypedQuery<FavouriteTarget[]> {
-  return queryOptions<FavouriteTarget[]>({
+/** The favourites and reminders that the server has confirmed. */
+export function getFollowsQuery({ api, userId }: Viewer): TypedQuery<FollowTarget[]> {
+  return queryOptions({
     queryKey: createQueryKey(userId, 'favourites'),
-    queryFn: async () => (await api.GET('/favourites')).items,
-    enabled: userId !== null,
-    meta: PINNED_QUERY_META,
-  });
-}
-
-/** The reminders that the server has confirmed. */
-function getRemindersQuery({ api, userId }: Viewer): TypedQuery<FollowTarget[]> {
-  return queryOptions<FollowTarget[]>({
-    queryKey: createQueryKey(userId, 'reminders'),
-    queryFn: async () => {
-      const { items } = await api.GET('/reminders');
-      return items.map(({ matchId }) => ({ kind: 'reminder', matchId }));
+    async queryFn(): Promise<FollowTarget[]> {
+      const { items, reminderMatchIds } = await api.GET('/favourites');
+      return [...items, ...reminderMatchIds.map(matchId => ({ kind: 'reminder' as const, matchId }))];
     },
     enabled: userId !== null,
     meta: PINNED_QUERY_META,
   });
 }
 
-/** The confirmed list that targets of `kind` belong to. */
-export function getFollowListQuery(viewer: Viewer, kind: FollowTarget['kind']): TypedQuery<FollowTarget[]> {
-  if (kind === 'reminder') return getRemindersQuery(viewer);
-  return getFavouritesQuery(viewer) as TypedQuery<FollowTarget[]>;
-}
-
 /** Whether the favourite or reminder is set, queued changes included. Renders only when the answer changes. */
 export function useIsFollowed(target: FollowTarget): boolean {
-  const viewer = useViewer();
   const isQueuedActive = useStoreSelector(
     state => selectQueue(state).find(change => isSameTarget(change.target, target))?.isActive,
   );
   const { data: isConfirmed = false } = useQuery({
-    ...getFollowListQuery(viewer, target.kind),
+    ...getFollowsQuery(useViewer()),
     enabled: false,
     select: targets => targets.some(confirmed => isSameTarget(confirmed, target)),
   });

@@ -19,7 +19,6 @@ export type ResourceName =
   | 'news-item'
   | 'search'
   | 'about'
-  | 'reminders'
   | 'messages'
   | 'scheduled-alerts'
   | 'notification-prefs';

@@ -5,7 +5,8 @@ import type { Session } from '@domain/types';
 import type { SliceThunk } from './thunk';
 
 export interface SessionState {
-  current: Session | null;
+  /** `channelId` is the push channel that the server has registered for this session. */
+  current: (Session & { channelId?: string }) | null;
 }
 
 interface SessionEnd {
@@ -25,6 +26,9 @@ export const sessionSlice = createSlice({
     sessionEnded(state, { payload }: PayloadAction<SessionEnd>) {
       if (state.current?.user.userId === payload.userId) state.current = null;
     },
+    deviceRegistered(state, { payload }: PayloadAction<{ token: string; channelId: string }>) {
+      if (state.current?.token === payload.token) state.current.channelId = payload.channelId;
+    },
     passwordSet(state) {
       if (state.current) state.current.user.hasPassword = true;
     },
@@ -36,7 +40,7 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { sessionStarted, sessionEnded, passwordSet } = sessionSlice.actions;
+export const { sessionStarted, sessionEnded, deviceRegistered, passwordSet } = sessionSlice.actions;
 export const { selectSession, selectUser, selectUserId } = sessionSlice.selectors;
 
 /** Ends the session that owns `token`. A late 401 for an earlier session changes nothing. */

@@ -36,6 +36,7 @@ export const storedSliceSchemas: { [Name in keyof StoreState]: z.ZodType<StoreSt
     current: z
       .object({
         token: z.string(),
+        channelId: z.string().optional(),
         user: z.object({
           userId: z.string(),
           email: z.string(),

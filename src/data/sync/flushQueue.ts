@@ -5,7 +5,7 @@ import type { Session } from '@domain/types';
 
 import { getErrorCode } from '../api/errors';
 import { getViewer, type DataLayer } from '../dataContext';
-import { getFollowListQuery } from '../queries/follows';
+import { getFollowsQuery } from '../queries/follows';
 import { invalidateQueries } from '../queries/invalidation';
 import { containsPersonalMatches } from '../queries/matchLocations';
 import { additionRefused, changeSettled, selectQueue } from '../store/queue';
@@ -36,7 +36,7 @@ async function settleChange(dataLayer: DataLayer, session: Session, change: Foll
   const { userId } = session.user;
   const { target } = change;
   const viewer = getViewer(dataLayer, session);
-  const listQuery = getFollowListQuery(viewer, target.kind);
+  const listQuery = getFollowsQuery(viewer);
   const { queryKey } = listQuery;
 
   // The answer is written into the confirmed list, which must exist for the star to stay on.

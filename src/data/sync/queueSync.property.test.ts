@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-import { buildFavourite, buildPage, buildTeam, buildUser } from '@testing/builders';
-import { getFakeToken } from '@testing/fakeAccount';
+import { buildFavourite, buildTeam, buildUser } from '@testing/builders';
+import { buildFavouriteList, getFakeToken } from '@testing/fakeAccount';
 import { createFakeApi } from '@testing/fakeApi';
 import { buildFailure } from '@testing/fakeResponses';
 import { advanceTime } from '@testing/launchElement';
@@ -36,7 +36,7 @@ function createServer() {
 
   const api = createFakeApi({
     'GET /favourites': ({ token }) =>
-      buildPage(listActiveIds(token).map(id => buildFavourite(buildTarget(id)))),
+      buildFavouriteList(listActiveIds(token).map(id => buildFavourite(buildTarget(id)))),
     'PUT /favourites': ({ token, body }) => applyChange(token, body, true),
     'DELETE /favourites': ({ token, query }) => applyChange(token, query, false),
   });

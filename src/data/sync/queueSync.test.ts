@@ -1,5 +1,5 @@
-import { buildFavourite, buildHome, buildPage, buildTeam, buildUser } from '@testing/builders';
-import { getFakeToken } from '@testing/fakeAccount';
+import { buildFavourite, buildHome, buildTeam, buildUser } from '@testing/builders';
+import { buildFavouriteList, getFakeToken } from '@testing/fakeAccount';
 import { buildFailure, neverRespond, respondAfter } from '@testing/fakeResponses';
 import { advanceTime } from '@testing/launchElement';
 import { renderDataHook } from '@testing/renderDataHook';
@@ -168,7 +168,7 @@ it('sends removals before additions', async () => {
 
 it('keeps a star when a list that was requested before it arrives late', async () => {
   const app = await launchApp();
-  app.api.setRoute('GET /favourites', respondAfter(2_000, buildPage([])));
+  app.api.setRoute('GET /favourites', respondAfter(2_000, buildFavouriteList([])));
   await app.runAction(() => app.dataLayer.queryClient.refetchQueries());
   // The second change stays in flight, which defers the refetch that follows the last one.
   app.api.setRoute(PUT_ROUTE, ({ body }) =>

@@ -6,7 +6,7 @@ import {
 } from '@domain/followChanges';
 
 import { getViewer, type DataLayer } from '../dataContext';
-import { getFavouritesQuery } from '../queries/follows';
+import { getFollowsQuery } from '../queries/follows';
 import { additionRefused, queueChange, selectQueue } from '../store/queue';
 import { selectSession } from '../store/session';
 import { signInPrompted } from '../store/signIn';
@@ -21,7 +21,7 @@ export function setFollowed(dataLayer: DataLayer, target: FollowTarget, isActive
     return;
   }
 
-  const confirmed = queryClient.getQueryData(getFavouritesQuery(viewer).queryKey) ?? [];
+  const confirmed = queryClient.getQueryData(getFollowsQuery(viewer).queryKey) ?? [];
   const favourites = applyQueuedChanges(confirmed, selectQueue(state));
   if (isActive && target.kind !== 'reminder' && exceedsFavouriteLimit(favourites, target)) {
     store.dispatch(additionRefused({ target, reason: 'limit' }));

@@ -1,5 +1,6 @@
 import { chunk, keyBy, uniq, uniqBy } from 'es-toolkit';
 import type { Queryable } from '../../db/pool.js';
+import { announceFollowChange } from '../../follows/announcement.js';
 import { publishMessage, type Topic } from '../../db/pubSub.js';
 import { insertOrphanedReminders, restoreOrphanedReminders } from '../../follows/reminders/orphans.js';
 import { recordMatchEvents } from '../../notifications/events.js';
@@ -69,7 +70,10 @@ async function storeReferences(
 }
 
 async function restoreReminders(db: Queryable): Promise<void> {
-  for (const userId of await restoreOrphanedReminders(db)) await requestStartAlertCheck(db, userId);
+  for (const userId of await restoreOrphanedReminders(db)) {
+    await requestStartAlertCheck(db, userId);
+    await announceFollowChange(db, { userId });
+  }
 }
 
 /** Ignores a stale record. `incompleteIds` are the new matches that lack a start time or a supported format. */

@@ -2,9 +2,11 @@ import pLimit from 'p-limit';
 import type { Topic } from '../../db/pubSub.js';
 import type { BaseDependencies } from '../../baseDependencies.js';
 import type { NotificationIntervals } from '../intervals.js';
+import type { FollowChangeSignal } from '../../follows/announcement.js';
 import { findMessage } from '../messages.js';
 import type { NotificationSignal } from '../pushDelivery.js';
 import { listMatchesByIds } from '../../content/matches/queries.js';
+import { formatRetryField } from './pacing.js';
 import { closeStreams, formatEvent, writeToStreams, type StreamRegistry } from './streamRegistry.js';
 
 const HEARTBEAT = ': heartbeat\n\n';
@@ -16,10 +18,26 @@ export function startRelay(
 ): () => void {
   const { pubSub, pool, clock, intervals, logger } = dependencies;
 
+  function broadcast(texts: string[]): void {
+    writeToStreams(streams.all, [formatRetryField(streams.all.size), ...texts].join(''));
+  }
+
   async function relayMatches(payload: string): Promise<void> {
     if (streams.all.size === 0) return;
     const matches = await listMatchesByIds(pool, JSON.parse(payload) as string[]);
-    writeToStreams(streams.all, matches.map(match => formatEvent('match', match)).join(''));
+    broadcast(matches.map(match => formatEvent('match', match)));
+  }
+
+  function relayDeletedMatches(payload: string): void {
+    broadcast((JSON.parse(payload) as string[]).map(id => formatEvent('match-deleted', { id })));
+  }
+
+  function relayFollowChange(payload: string): void {
+    const { userId, sessionId } = JSON.parse(payload) as FollowChangeSignal;
+    const otherStreams = [...streams.listByUser(userId)].filter(
+      ({ session }) => session?.sessionId !== sessionId,
+    );
+    writeToStreams(otherStreams, formatEvent('follows-changed', {}));
   }
 
   async function relayNotification(payload: string): Promise<void> {
@@ -41,10 +59,12 @@ export function startRelay(
     });
   }
 
-  const heartbeatTimer = setInterval(() => writeToStreams(streams.all, HEARTBEAT), intervals.heartbeatMs);
+  const heartbeatTimer = setInterval(() => broadcast([HEARTBEAT]), intervals.heartbeatMs);
   const subscriptions = [
     subscribeInOrder('match_changed', relayMatches),
     subscribeInOrder('notification', relayNotification),
+    pubSub.subscribe('match_deleted', relayDeletedMatches),
+    pubSub.subscribe('follows_changed', relayFollowChange),
     pubSub.subscribe('session_ended', sessionId => closeStreams(streams.listBySession(sessionId))),
     pubSub.onReconnect(() => closeStreams(streams.all)),
   ];

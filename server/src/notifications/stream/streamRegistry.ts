@@ -48,7 +48,9 @@ export function createStreamRegistry(): StreamRegistry {
   return { all, add, listByClient: listByKey, listByUser: listByKey, listBySession: listByKey };
 }
 
-export function formatEvent(name: 'match' | 'notification', data: object): string {
+type EventName = 'match' | 'match-deleted' | 'notification' | 'follows-changed';
+
+export function formatEvent(name: EventName, data: object): string {
   return `event: ${name}\ndata: ${JSON.stringify(data)}\n\n`;
 }
 
