@@ -18,6 +18,8 @@ const SHORT_INTERVALS = {
   rostersMs: 3000,
   catalogMs: 3000,
   imagesMs: 1000,
+  statisticsMs: 1000,
+  planCheckMs: 2000,
   retryMs: 1000,
   rateLimitPauseMs: 2000,
 };

@@ -46,6 +46,7 @@ create function build_player_json(player players) returns jsonb
   return jsonb_build_object(
     'id', player.id,
     'handle', player.handle,
+    'fullName', player.full_name,
     'role', player.role,
     'teamId', player.team_id,
     'nationality', player.nationality,
@@ -105,6 +106,88 @@ create function build_standing_json(standing standing_rows) returns jsonb
     'qualification', standing.qualification,
     'team', (select build_team_json(teams) from teams where teams.id = standing.team_id));
 
+-- Games
+
+create view games as
+  select matches.id as match_id, game.number, game.status, game."winnerTeamId" as winner_team_id,
+         game."startTime" as start_time, game."lengthSeconds" as length_seconds, game."isComplete" as is_complete
+    from matches,
+         jsonb_to_recordset(matches.games) as game (
+           number smallint, status text, "winnerTeamId" text, "startTime" timestamptz, "lengthSeconds" integer,
+           "isComplete" boolean);
+
+-- The games that can have statistics.
+create view decided_games as
+  select match_id, number, winner_team_id, split_id, length_seconds,
+         coalesce(games.start_time, matches.start_time) as start_time
+    from games
+    join matches on matches.id = games.match_id
+   where winner_team_id is not null and matches.status <> 'cancelled';
+
+create function build_champion_json(champion champions) returns jsonb
+  language sql stable parallel safe
+  return jsonb_build_object('id', champion.id, 'name', champion.name, 'imageUrl', '/media/' || champion.image_hash);
+
+create function build_game_player_json(line game_players) returns jsonb
+  language sql stable parallel safe
+  return jsonb_build_object(
+    'player', (select build_player_json(players) from players where id = line.player_id),
+    'role', line.role,
+    'champion', (select build_champion_json(champions) from champions where id = line.champion_id),
+    'kills', line.kills,
+    'deaths', line.deaths,
+    'assists', line.assists,
+    'creepScore', line.creep_score);
+
+create function build_game_team_json(team game_teams, ordered_roles text[]) returns jsonb
+  language sql stable strict parallel safe
+  return jsonb_build_object(
+    'teamId', team.team_id,
+    'side', team.side,
+    'kills', team.kills,
+    'gold', team.gold,
+    'towers', team.towers,
+    'dragons', team.dragons,
+    'barons', team.barons,
+    'inhibitors', team.inhibitors,
+    'bans', array(select build_champion_json(champions)
+                    from champions
+                   where id = any (team.ban_ids)
+                   order by array_position(team.ban_ids, id)),
+    'players', array(select build_game_player_json(game_players)
+                       from game_players
+                      where (match_id, game_number, team_id) = (team.match_id, team.game_number, team.team_id)
+                      order by array_position(ordered_roles, role), player_id));
+
+-- Statistics. A ratio counts only the games that have all of its terms, and is null without any.
+
+create function compute_kda(takedowns bigint, deaths bigint) returns double precision
+  language sql immutable parallel safe
+  return round(takedowns::numeric / greatest(deaths, 1), 2);
+
+-- takedowns (kills + assists) and rated_deaths are both null when one of the three counts is.
+create view player_games as
+  select game_players.*, is_winner, length_seconds, game_teams.kills as team_kills,
+         case when deaths is not null then game_players.kills + assists end as takedowns,
+         case when game_players.kills + assists is not null then deaths end as rated_deaths
+    from game_players
+    join game_teams using (split_id, team_id, match_id, game_number);
+
+create view player_split_totals as
+  select split_id, player_id,
+         count(*)::int as game_count,
+         count(*) filter (where is_winner)::int as win_count,
+         compute_kda(sum(takedowns), sum(rated_deaths)) as kda,
+         round(avg(kills), 2)::double precision as kills_per_game,
+         round(60.0 * sum(creep_score) filter (where length_seconds is not null)
+                 / sum(length_seconds) filter (where creep_score is not null),
+               2)::double precision as creep_score_per_minute,
+         round(1.0 * sum(takedowns) filter (where team_kills is not null)
+                 / nullif(sum(team_kills) filter (where takedowns is not null), 0),
+               4)::double precision as kill_participation
+    from player_games
+   group by split_id, player_id;
+
 -- Matches
 
 -- A match that has not begun stops counting as a next match this long after its start time.
@@ -160,7 +243,9 @@ create function build_match_json(match matches) returns jsonb
     'status', match.status,
     'scoreA', match.score_a,
     'scoreB', match.score_b,
-    'games', match.games,
+    'games', array(select game - '{startTime,lengthSeconds,isComplete}'::text[]
+                     from jsonb_array_elements(match.games) as game),
+    'liveGameStartTime', jsonb_path_query_first(match.games, '$[*] ? (@.status == "live").startTime'),
     'twitchChannel', match.twitch_channel,
     'isForfeit', match.is_forfeit,
     'isUpNext', is_up_next(match),
@@ -252,6 +337,8 @@ create function rank_search_hit(name text, term text) returns integer
 
 -- Down Migration
 
+drop view player_split_totals, player_games, decided_games, games;
+drop function compute_kda, build_game_team_json, build_game_player_json, build_champion_json;
 drop function build_knockout_match_json,
   rank_search_hit, build_favourite_json, build_news_json, list_news_league_ids, build_match_json,
   is_up_next, is_in_scope, is_overdue, get_overdue_interval, build_standing_json, build_player_with_team_json,

@@ -74,6 +74,7 @@ export function buildLeagueDetail(overrides: Partial<LeagueDetail> = {}): League
     results: buildPage([]),
     upcoming: buildPage([]),
     brackets: [],
+    statistics: null,
     ...buildLeague(overrides),
   };
 }
@@ -99,6 +100,7 @@ export function buildTeamDetail(overrides: Partial<TeamDetail> = {}): TeamDetail
     titles: [],
     upcomingMatches: [],
     recentResults: [],
+    statistics: null,
     news: [],
     ...buildTeam(overrides),
   };
@@ -108,6 +110,7 @@ export function buildPlayer(overrides: Partial<Player> = {}): Player {
   return {
     id: 'kestrel',
     handle: 'Kestrel',
+    fullName: null,
     role: 'mid',
     teamId: 'wolves',
     nationality: 'DK',
@@ -122,7 +125,15 @@ export function buildPlayerWithTeam(overrides: Partial<PlayerWithTeam> = {}): Pl
 }
 
 export function buildPlayerDetail(overrides: Partial<PlayerDetail> = {}): PlayerDetail {
-  return { standing: null, recentMatches: [], news: [], ...buildPlayerWithTeam(overrides) };
+  return {
+    age: null,
+    statistics: null,
+    formerTeams: [],
+    standing: null,
+    recentMatches: [],
+    news: [],
+    ...buildPlayerWithTeam(overrides),
+  };
 }
 
 /** Sample Wolves against Lisbon Ravens in two hours. The id fields follow `teamA`, `teamB` and `league`. */
@@ -153,6 +164,7 @@ export function buildMatch(overrides: Partial<Match> = {}): Match {
     scoreA: 0,
     scoreB: 0,
     games: [],
+    liveGameStartTime: null,
     twitchChannel: 'lec',
     isForfeit: false,
     isUpNext: false,
@@ -164,14 +176,24 @@ export function buildMatch(overrides: Partial<Match> = {}): Match {
 }
 
 export function buildMatchDetail(overrides: Partial<MatchDetail> = {}): MatchDetail {
+  const match = buildMatch(overrides);
   return {
+    patch: null,
+    streams: match.twitchChannel ? [{ channel: match.twitchChannel, language: 'en', isOfficial: true }] : [],
     sources: [],
     stakes: null,
     headToHead: [],
     sideA: null,
     sideB: null,
     otherLiveMatches: [],
-    ...buildMatch(overrides),
+    ...match,
+    games: match.games.map(game => ({
+      startTime: null,
+      lengthSeconds: null,
+      teamA: null,
+      teamB: null,
+      ...game,
+    })),
   };
 }
 

@@ -13,7 +13,11 @@ export function buildSeries(status, winnerIds) {
     startTime: '2027-01-23T16:00:00Z',
     scoreA: winnerIds.filter(id => id === 'wolves').length,
     scoreB: winnerIds.filter(id => id === 'ravens').length,
-    games: winnerIds.map((winnerTeamId, index) => ({ number: index + 1, winnerTeamId })),
+    games: winnerIds.map((winnerTeamId, index) => ({
+      number: index + 1,
+      winnerTeamId,
+      status: winnerTeamId ? 'completed' : 'scheduled',
+    })),
   };
 }
 
@@ -23,8 +27,9 @@ export function buildContext({ rank = 1, result = 'win', winnerId = 'wolves', ha
       standing: buildStandingRow({ rank }),
       form: [result, result],
       roster: [buildPlayer({ handle })],
+      lineUp: [],
     },
-    sideB: { standing: null, form: ['loss'], roster: [] },
+    sideB: { standing: null, form: ['loss'], roster: [], lineUp: [] },
     headToHead: [buildMatch({ id: 'earlier', ...buildSeries('completed', [winnerId, winnerId]) })],
   };
 }

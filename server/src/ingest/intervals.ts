@@ -13,6 +13,10 @@ export interface FeedIntervals {
   catalogMs: number;
   newsMs: number;
   imagesMs: number;
+  /** Between checks for games whose statistics are due. */
+  statisticsMs: number;
+  /** How long no statistics are requested after a 403. */
+  planCheckMs: number;
   /** The delay after a job's first failure. It doubles with each further failure. */
   retryMs: number;
   /** How long no request is sent after a 429 without Retry-After. */
@@ -32,6 +36,8 @@ export const DEFAULT_FEED_INTERVALS: FeedIntervals = {
   catalogMs: 6 * HOUR_MS,
   newsMs: MINUTE_MS,
   imagesMs: 10 * SECOND_MS,
+  statisticsMs: 15 * SECOND_MS,
+  planCheckMs: 6 * HOUR_MS,
   retryMs: 5 * SECOND_MS,
   rateLimitPauseMs: MINUTE_MS,
   requestTimeoutMs: 10 * SECOND_MS,

@@ -4,6 +4,7 @@ import { syncNews } from './news/sync.js';
 import { createProviderClient } from './provider/client.js';
 import { createRequestQuota, type RequestPriority } from './provider/quota.js';
 import { createMonitoredJob, type FeedDependencies, type FeedJob, type JobContext } from './scheduler.js';
+import { createStatisticsSync } from './statistics/sync.js';
 import type { JobName } from './status.js';
 import type { SyncContext } from './sync/context.js';
 import { syncChangedMatches, syncLiveMatches } from './sync/matches.js';
@@ -25,6 +26,7 @@ export function listJobIntervals({
     { name: 'news', intervalMs: intervals.newsMs },
     { name: 'images', intervalMs: intervals.imagesMs },
     { name: 'reconciliation', intervalMs: intervals.reconciliationMs },
+    { name: 'statistics', intervalMs: intervals.statisticsMs },
   ];
   return jobs.filter(job => job.name !== 'news' || config.newsFeedUrl);
 }
@@ -37,6 +39,7 @@ export function createFeedJobs(dependencies: FeedDependencies, signal: AbortSign
     client: createProviderClient({ ...context, quota, priority }),
     readTimesByMatchId,
   });
+  const syncStatistics = createStatisticsSync();
   const implementations: Record<JobName, FeedJob['run']> = {
     live: context => syncLiveMatches(addClient(context, 'live')),
     changes: context => syncChangedMatches(addClient(context, 'background')),
@@ -45,6 +48,7 @@ export function createFeedJobs(dependencies: FeedDependencies, signal: AbortSign
     news: syncNews,
     images: syncImages,
     reconciliation: context => reconcileOpenSplits(addClient(context, 'background')),
+    statistics: context => syncStatistics(addClient(context, 'backlog')),
   };
   return listJobIntervals(dependencies).map(job =>
     createMonitoredJob({ ...job, run: implementations[job.name] }, dependencies),

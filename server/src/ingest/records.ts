@@ -34,6 +34,10 @@ export interface TeamRecord {
 export interface PlayerRecord {
   id: string;
   handle: string;
+  fullName: string | null;
+  /** An ISO 8601 date. */
+  birthDate: string | null;
+  estimatedAge: number | null;
   role: 'top' | 'jungle' | 'mid' | 'bot' | 'support' | 'coach' | null;
   teamId: string | null;
   nationality: string | null;
@@ -41,6 +45,16 @@ export interface PlayerRecord {
 }
 
 export type BestOf = 1 | 3 | 5;
+
+export interface GameRecord {
+  number: number;
+  winnerTeamId: string | null;
+  status: 'scheduled' | 'live' | 'completed';
+  startTime: Date | null;
+  lengthSeconds: number | null;
+  /** True once the provider's statistics are final. */
+  isComplete: boolean;
+}
 
 export interface MatchRecord {
   id: string;
@@ -58,7 +72,9 @@ export interface MatchRecord {
   status: 'scheduled' | 'live' | 'completed' | 'postponed' | 'cancelled';
   scoreA: number;
   scoreB: number;
-  games: { number: number; winnerTeamId: string | null }[];
+  games: GameRecord[];
+  patch: string | null;
+  streams: { channel: string; language: string | null; isOfficial: boolean }[];
   twitchChannel: string | null;
   isForfeit: boolean;
   isTiebreaker: boolean;

@@ -1,6 +1,7 @@
 import type { Queryable } from '../db/pool.js';
 
-export type JobName = 'live' | 'changes' | 'catalog' | 'reconciliation' | 'rosters' | 'news' | 'images';
+export type JobName =
+  'live' | 'changes' | 'catalog' | 'reconciliation' | 'rosters' | 'news' | 'images' | 'statistics';
 
 export async function recordJobSuccess(
   db: Queryable,

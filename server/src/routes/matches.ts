@@ -1,8 +1,13 @@
 import type { FastifyRequest } from 'fastify';
 import { createInvalidSessionError } from '../accounts/sessions.js';
-import { loadMatchDetail } from '../content/matches/matchDetail.js';
+import { loadMatchDetail, loadMatchGames } from '../content/matches/matchDetail.js';
 import { listMatchPage } from '../content/matches/matchPage.js';
-import { matchDetailSchema, matchListQuerySchema, matchSchema } from '../content/matches/schemas.js';
+import {
+  matchDetailSchema,
+  matchGamesSchema,
+  matchListQuerySchema,
+  matchSchema,
+} from '../content/matches/schemas.js';
 import type { Dependencies } from '../dependencies.js';
 import { listFavouriteMatchPage } from '../follows/followedContent.js';
 import { createPageSchema, errorResponses, idParamsSchema } from '../schemas.js';
@@ -41,11 +46,25 @@ export function registerMatchRoutes(app: Api, { pool }: Dependencies): void {
       config: { isCacheable: true },
       schema: {
         operationId: 'getMatch',
-        summary: 'A match with its head-to-head, form, standings and rosters',
+        summary: 'A match with its games, streams, head-to-head, form, standings and rosters',
         params: idParamsSchema,
         response: { 200: matchDetailSchema, ...errorResponses },
       },
     },
     ({ params }) => loadMatchDetail(pool, params.id),
+  );
+
+  app.get(
+    '/matches/:id/games',
+    {
+      config: { isCacheable: true },
+      schema: {
+        operationId: 'getMatchGames',
+        summary: "The drafts and scoreboards of a match's games",
+        params: idParamsSchema,
+        response: { 200: matchGamesSchema, ...errorResponses },
+      },
+    },
+    ({ params }) => loadMatchGames(pool, params.id),
   );
 }

@@ -4,6 +4,7 @@ import type { Api } from './api.js';
 import { leagueIdListSchema } from '../content/leagues/schemas.js';
 import { createLimitSchema } from '../content/paging.js';
 import { createPageSchema, errorResponses, idParamsSchema, idSchema } from '../schemas.js';
+import { statisticsQuerySchema } from '../content/statistics/schemas.js';
 import { teamDetailSchema } from '../content/teams/detailSchemas.js';
 import { listTeamPage } from '../content/teams/queries.js';
 import { teamSchema } from '../content/teams/schemas.js';
@@ -34,11 +35,12 @@ export function registerTeamRoutes(app: Api, { pool, clock }: Dependencies): voi
       config: { isCacheable: true },
       schema: {
         operationId: 'getTeam',
-        summary: 'A team with its roster, standing, matches and related news',
+        summary: 'A team with its roster, standing, statistics, matches and related news',
         params: idParamsSchema,
+        querystring: statisticsQuerySchema,
         response: { 200: teamDetailSchema, ...errorResponses },
       },
     },
-    ({ params }) => loadTeamDetail(pool, params.id, clock.now()),
+    ({ params, query }) => loadTeamDetail(pool, params.id, query.splitId, clock.now()),
   );
 }

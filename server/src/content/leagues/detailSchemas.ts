@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { knockoutMatchSchema, matchSchema } from '../matches/schemas.js';
 import { createPageSchema } from '../../schemas.js';
 import { standingRowSchema } from '../standings/schemas.js';
+import { splitStatisticsSchema } from '../statistics/schemas.js';
 import { leagueSchema, splitSchema } from './schemas.js';
 
 const swissRoundSchema = z
@@ -42,6 +43,7 @@ export const leagueDetailSchema = leagueSchema
     results: createPageSchema(matchSchema),
     upcoming: createPageSchema(matchSchema),
     brackets: z.array(bracketSchema),
+    statistics: splitStatisticsSchema.nullable(),
   })
   .meta({ id: 'LeagueDetail' });
 

@@ -3,6 +3,7 @@ import { createNotFoundError } from '../../errors.js';
 import { getMatchCursor, listMatchPage } from '../matches/matchPage.js';
 import type { Match } from '../matches/schemas.js';
 import { createPage, type Page } from '../paging.js';
+import { loadSplitStatistics } from '../statistics/splitStatistics.js';
 import type { LeagueDetail } from './detailSchemas.js';
 import { findLeague, listSplits } from './queries.js';
 import { listBrackets, listLiveAndOverduePostponedMatches, listScheduledMatches } from './splitMatches.js';
@@ -10,7 +11,10 @@ import { listStageTables } from './stageTables.js';
 
 const PAGE_SIZE = 20;
 
-type SplitContent = Pick<LeagueDetail, 'standings' | 'stageTables' | 'results' | 'upcoming' | 'brackets'>;
+type SplitContent = Pick<
+  LeagueDetail,
+  'standings' | 'stageTables' | 'results' | 'upcoming' | 'brackets' | 'statistics'
+>;
 
 const EMPTY_SPLIT_CONTENT: SplitContent = {
   standings: [],
@@ -18,6 +22,7 @@ const EMPTY_SPLIT_CONTENT: SplitContent = {
   results: { items: [], nextCursor: null },
   upcoming: { items: [], nextCursor: null },
   brackets: [],
+  statistics: null,
 };
 
 /**
@@ -34,14 +39,15 @@ async function listUpcomingPage(db: Queryable, splitId: string, now: Date): Prom
 }
 
 async function loadSplitContent(db: Queryable, splitId: string, now: Date): Promise<SplitContent> {
-  const [stageTables, results, upcoming, brackets] = await Promise.all([
+  const [stageTables, results, upcoming, brackets, statistics] = await Promise.all([
     listStageTables(db, splitId),
     listMatchPage(db, { splitId, status: ['completed'], order: 'desc', limit: PAGE_SIZE }),
     listUpcomingPage(db, splitId, now),
     listBrackets(db, splitId),
+    loadSplitStatistics(db, splitId),
   ]);
   const standings = stageTables.filter(table => table.isDefault).flatMap(table => table.rows);
-  return { standings, stageTables, results, upcoming, brackets };
+  return { standings, stageTables, results, upcoming, brackets, statistics };
 }
 
 export async function loadLeagueDetail(

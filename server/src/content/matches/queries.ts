@@ -1,6 +1,6 @@
 import type { Queryable } from '../../db/pool.js';
 import type { FormResult } from '../standings/schemas.js';
-import type { Match } from './schemas.js';
+import type { Match, MatchDetail } from './schemas.js';
 
 const MAX_LIVE_MATCH_COUNT = 50;
 
@@ -8,6 +8,17 @@ const MAX_LIVE_MATCH_COUNT = 50;
 export interface MatchScope {
   teamIds: string[];
   leagueIds: string[];
+}
+
+export async function findPatchAndStreams(
+  db: Queryable,
+  matchId: string,
+): Promise<Pick<MatchDetail, 'patch' | 'streams'> | undefined> {
+  const { rows } = await db.query<Pick<MatchDetail, 'patch' | 'streams'>>(
+    'select patch, streams from matches where id = $1',
+    [matchId],
+  );
+  return rows[0];
 }
 
 /** Ordered by start time. An unknown id is left out. */

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { gameResultSchema, gameSchema, gameSummarySchema } from '../games/schemas.js';
 import { leagueIdListSchema, leagueSummarySchema } from '../leagues/schemas.js';
 import { createLimitSchema, timeCursorSchema } from '../paging.js';
 import { playerSchema } from '../players/schemas.js';
@@ -28,7 +29,8 @@ export const matchSchema = z
     status: z.enum(MATCH_STATUSES),
     scoreA: z.int(),
     scoreB: z.int(),
-    games: z.array(z.object({ number: z.int(), winnerTeamId: z.string().nullable() })),
+    games: z.array(gameResultSchema),
+    liveGameStartTime: timestampSchema.nullable().describe('The start of the live game, draft included'),
     twitchChannel: z.string().nullable(),
     isForfeit: z.boolean(),
     isUpNext: z.boolean().describe('Follows a live series of its league, so startTime is an estimate'),
@@ -74,17 +76,37 @@ export const knockoutMatchSchema = matchSchema
   .meta({ id: 'KnockoutMatch' });
 
 const matchSideSchema = z
-  .object({ standing: standingRowSchema.nullable(), form: formSchema, roster: z.array(playerSchema) })
+  .object({
+    standing: standingRowSchema.nullable(),
+    form: formSchema,
+    roster: z.array(playerSchema),
+    lineUp: z.array(playerSchema).describe('Who played, by role; empty without statistics'),
+  })
   .meta({ id: 'MatchSide' });
+
+const streamSchema = z
+  .object({
+    channel: z.string().describe('On Twitch'),
+    language: z.string().nullable().describe('ISO 639-1'),
+    isOfficial: z.boolean(),
+  })
+  .meta({ id: 'Stream' });
 
 export const matchDetailSchema = knockoutMatchSchema
   .extend({
+    games: z.array(gameSummarySchema),
+    patch: z.string().nullable().describe('Such as "15.17"'),
+    streams: z.array(streamSchema).describe('Official first, then English'),
     headToHead: z.array(matchSchema),
     sideA: matchSideSchema.nullable(),
     sideB: matchSideSchema.nullable(),
     otherLiveMatches: z.array(matchSchema),
   })
   .meta({ id: 'MatchDetail' });
+
+export const matchGamesSchema = z
+  .object({ match: matchSchema, games: z.array(gameSchema).describe('The games that have statistics') })
+  .meta({ id: 'MatchGames' });
 
 export const matchListQuerySchema = z
   .object({
@@ -108,3 +130,4 @@ export type Match = z.infer<typeof matchSchema>;
 export type KnockoutMatch = z.infer<typeof knockoutMatchSchema>;
 export type MatchSide = z.infer<typeof matchSideSchema>;
 export type MatchDetail = z.infer<typeof matchDetailSchema>;
+export type MatchGames = z.infer<typeof matchGamesSchema>;

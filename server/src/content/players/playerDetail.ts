@@ -4,6 +4,7 @@ import { listLiveMatches, listResults } from '../matches/queries.js';
 import type { Match } from '../matches/schemas.js';
 import { listRelatedNews } from '../news/queries.js';
 import { findCurrentStandingRow } from '../standings/queries.js';
+import { listFormerTeams, loadPlayerStatistics } from '../statistics/playerStatistics.js';
 import type { PlayerDetail } from './detailSchemas.js';
 import { findPlayer } from './queries.js';
 
@@ -18,14 +19,21 @@ async function listRecentMatches(db: Queryable, teamId: string): Promise<Match[]
   return [...liveMatches, ...results].slice(0, RECENT_MATCH_COUNT);
 }
 
-export async function loadPlayerDetail(db: Queryable, id: string): Promise<PlayerDetail> {
-  const player = await findPlayer(db, id);
+export async function loadPlayerDetail(
+  db: Queryable,
+  id: string,
+  splitId: string | undefined,
+  now: Date,
+): Promise<PlayerDetail> {
+  const player = await findPlayer(db, id, now);
   if (!player) throw createNotFoundError('player', id);
 
-  const [standing, recentMatches, news] = await Promise.all([
+  const [standing, recentMatches, news, statistics, formerTeams] = await Promise.all([
     player.teamId ? findCurrentStandingRow(db, player.teamId) : null,
     player.teamId ? listRecentMatches(db, player.teamId) : [],
     listRelatedNews(db, { playerIds: [id] }),
+    loadPlayerStatistics(db, id, splitId),
+    listFormerTeams(db, player),
   ]);
-  return { ...player, standing, recentMatches, news };
+  return { ...player, standing, recentMatches, news, statistics, formerTeams };
 }

@@ -1,14 +1,19 @@
 import type { Queryable } from '../../db/pool.js';
 import { PLAYER_ROLES, type Player, type PlayerWithTeam } from './schemas.js';
 
-export async function findPlayer(db: Queryable, id: string): Promise<PlayerWithTeam | null> {
-  const { rows } = await db.query<{ player: PlayerWithTeam }>(
-    `select build_player_with_team_json(players) as player
+export async function findPlayer(
+  db: Queryable,
+  id: string,
+  now: Date,
+): Promise<(PlayerWithTeam & { age: number | null }) | undefined> {
+  const { rows } = await db.query<{ player: PlayerWithTeam; age: number | null }>(
+    `select build_player_with_team_json(players) as player,
+            coalesce(extract(year from age($2::timestamptz at time zone 'UTC', birth_date)), estimated_age)::int as age
        from players
       where id = $1`,
-    [id],
+    [id, now],
   );
-  return rows[0]?.player ?? null;
+  return rows.map(({ player, age }) => ({ ...player, age }))[0];
 }
 
 /** By role; players without a role come last. */

@@ -8,6 +8,7 @@ export const playerSchema = z
   .object({
     id: z.string(),
     handle: z.string(),
+    fullName: z.string().nullable(),
     role: z.enum(PLAYER_ROLES).nullable(),
     teamId: z.string().nullable(),
     nationality: z.string().nullable().describe('ISO 3166-1 alpha-2'),

@@ -14,9 +14,11 @@ export async function searchTeamsAndPlayers(db: Queryable, text: string): Promis
          from teams, normalize_search_text($1) as term
         where search_bigrams @> list_bigrams(term) and char_length(term) >= 2
         union all
-       select null, id, search_handle, team_id is null, rank_search_hit(search_handle, term)
+       select null, id, search_handle, team_id is null,
+              least(rank_search_hit(search_handle, term), rank_search_hit(search_full_name, term) + 1)
          from players, normalize_search_text($1) as term
-        where search_bigrams @> list_bigrams(term) and char_length(term) >= 2)
+        where (search_bigrams @> list_bigrams(term) or full_name_bigrams @> list_bigrams(term))
+          and char_length(term) >= 2)
      select (select build_team_json(teams) from teams where id = hits.team_id) as team,
             (select build_player_with_team_json(players) from players where id = hits.player_id) as player
        from hits

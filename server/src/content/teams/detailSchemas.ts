@@ -4,6 +4,7 @@ import { matchSchema } from '../matches/schemas.js';
 import { newsItemSchema } from '../news/schemas.js';
 import { playerSchema } from '../players/schemas.js';
 import { formSchema, standingRowSchema } from '../standings/schemas.js';
+import { teamStatisticsSchema } from '../statistics/schemas.js';
 import { teamSchema } from './schemas.js';
 
 const titleSchema = z
@@ -26,6 +27,7 @@ export const teamDetailSchema = teamSchema
     titles: z.array(titleSchema).describe('Newest first'),
     upcomingMatches: z.array(matchSchema).describe('Live first'),
     recentResults: z.array(matchSchema),
+    statistics: teamStatisticsSchema.nullable(),
     news: z.array(newsItemSchema),
   })
   .meta({ id: 'TeamDetail' });

@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import { analyzeLogoColors, type LogoColors } from './colors.js';
 
-export type ImageKind = 'logo' | 'photo' | 'news';
+export type ImageKind = 'logo' | 'photo' | 'news' | 'champion';
 
 export interface EncodedImage extends LogoColors {
   content: Buffer;
@@ -11,7 +11,7 @@ const MAX_INPUT_PIXEL_COUNT = 50_000_000;
 const ENCODING_TIMEOUT_SECONDS = 10;
 const COLOR_SAMPLE_SIZE = 48;
 /** The longest side in pixels: three times the largest size at which the app draws each kind. */
-const MAX_SIZES: Record<ImageKind, number> = { logo: 288, photo: 384, news: 1200 };
+const MAX_SIZES: Record<ImageKind, number> = { logo: 288, photo: 384, news: 1200, champion: 144 };
 
 /** Rejects when `source` is not an image. The format is detected from the content, as many URLs have no extension. */
 export async function encodeImage(source: Buffer, kind: ImageKind): Promise<EncodedImage> {

@@ -57,6 +57,18 @@ async function linkNewsImages(db: Queryable): Promise<number> {
   return rowCount ?? 0;
 }
 
+async function linkChampionImages(db: Queryable): Promise<number> {
+  const { rowCount } = await db.query(
+    `update champions
+        set image_hash = images.media_hash
+       from images
+      where images.source_url = champions.image_source_url and images.kind = 'champion'
+        and images.status <> 'pending'
+        and champions.image_hash is distinct from images.media_hash`,
+  );
+  return rowCount ?? 0;
+}
+
 /**
  * Copies each outcome to the records that reference it, and returns the number of changed records.
  * A record keeps its previous image until the first attempt at its new URL.
@@ -67,5 +79,6 @@ export async function linkImages(db: Queryable): Promise<number> {
     await linkTeamLogos(db),
     await linkPlayerPhotos(db),
     await linkNewsImages(db),
+    await linkChampionImages(db),
   ]);
 }

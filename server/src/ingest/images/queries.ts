@@ -15,7 +15,8 @@ export async function registerImageSources(db: Queryable): Promise<void> {
             select logo_source_url, 'logo' from leagues
             union select logo_source_url, 'logo' from teams
             union select photo_source_url, 'photo' from players
-            union select image_source_url, 'news' from news),
+            union select image_source_url, 'news' from news
+            union select image_source_url, 'champion' from champions),
           removed as (
             delete from images
              where not exists (
@@ -28,13 +29,13 @@ export async function registerImageSources(db: Queryable): Promise<void> {
   );
 }
 
-/** New images come before retries, and logos before news images and photos. */
+/** New images come before retries, and logos before the other kinds. */
 export async function listDueImages(db: Queryable, now: Date, limit: number): Promise<ImageSource[]> {
   const { rows } = await db.query<ImageSource>(
     `select source_url as "sourceUrl", kind, attempt_count as "attemptCount"
        from images
       where status <> 'ready' and next_attempt_at <= $1
-      order by attempt_count, kind, source_url
+      order by attempt_count, kind <> 'logo', kind, source_url
       limit $2`,
     [now, limit],
   );
@@ -75,6 +76,7 @@ export async function deleteUnusedMedia(db: Queryable): Promise<void> {
               except select logo_hash from leagues
               except select logo_hash from teams
               except select photo_hash from players
-              except select image_hash from news)`,
+              except select image_hash from news
+              except select image_hash from champions)`,
   );
 }

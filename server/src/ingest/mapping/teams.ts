@@ -41,12 +41,19 @@ export function mapTeam(team: ProviderTeam): TeamRecord {
   };
 }
 
+export function mapRole(role: string | null): PlayerRecord['role'] {
+  return ROLES.get(role?.toLowerCase()) ?? null;
+}
+
 /** A team's list includes its inactive players, who are free agents unless another team lists them. */
 export function mapPlayer(player: ProviderPlayer, listingTeamId: string): PlayerRecord {
   return {
     id: player.id,
     handle: player.name,
-    role: ROLES.get(player.role?.toLowerCase()) ?? null,
+    fullName: [player.first_name, player.last_name].filter(Boolean).join(' ') || null,
+    birthDate: player.birthday,
+    estimatedAge: player.birthday ? null : player.age,
+    role: mapRole(player.role),
     teamId: player.active ? listingTeamId : null,
     nationality: player.nationality?.match(/^[A-Za-z]{2}$/)?.[0].toUpperCase() ?? null,
     photoSourceUrl: player.image_url,

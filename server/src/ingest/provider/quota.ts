@@ -12,6 +12,8 @@ export interface RequestQuota {
   setRemainingRequestCount(requestCount: number): void;
 }
 
+export class ReservedQuotaError extends Error {}
+
 /** The provider counts a request when it arrives, which the extra second allows for. */
 const WINDOW_MS = MINUTE_MS + SECOND_MS;
 /** Covers a live poll every 5 s. */
@@ -50,7 +52,7 @@ export function createRequestQuota(requestsPerMinute: number, signal: AbortSigna
         await delay(waitMs, { signal });
       }
       if (remainingRequestCount < HOURLY_RESERVES[priority]) {
-        throw new Error(
+        throw new ReservedQuotaError(
           `The remaining quota of ${remainingRequestCount} requests is reserved for live scores`,
         );
       }

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { normalizeLine, parseHttpUrl } from '../text.js';
 
+const MAX_GAME_SECONDS = 3 * 60 * 60;
+
 const id = z.int().positive().transform(String);
 const count = z.int().min(0).max(100);
 const text = z.string().max(200).transform(normalizeLine);
@@ -48,11 +50,30 @@ export const playerSchema = z.object({
   name,
   active: z.boolean().catch(true),
   role: optionalText,
+  first_name: optionalText,
+  last_name: optionalText,
+  birthday: z.iso
+    .date()
+    .refine(date => date >= '1900')
+    .nullable()
+    .catch(null),
+  age: z.int().min(10).max(100).nullable().catch(null),
   nationality: optionalText,
   image_url: optionalUrl,
 });
 
 const streamSchema = z.object({ raw_url: optionalUrl, language: optionalText, main: flag, official: flag });
+
+export const championSchema = z.object({ id: z.int().positive(), name, image_url: optionalUrl });
+
+export const gameSchema = z.object({
+  position: count,
+  status: optionalText,
+  complete: flag,
+  begin_at: timestamp.nullable().catch(null),
+  length: z.int().positive().max(MAX_GAME_SECONDS).nullable().catch(null),
+  winner: z.object({ id: id.nullish() }).nullish(),
+});
 
 export const matchSchema = z.object({
   id,
@@ -74,9 +95,8 @@ export const matchSchema = z.object({
     .max(2)
     .refine(([teamA, teamB]) => !teamA || teamA.id !== teamB?.id, 'expected two different teams'),
   results: z.array(z.object({ team_id: id.nullish(), score: count })),
-  games: z.array(
-    z.object({ position: count, status: optionalText, winner: z.object({ id: id.nullish() }).nullish() }),
-  ),
+  games: z.array(gameSchema),
+  videogame_version: z.object({ name }).nullable().catch(null),
   streams_list: z.array(streamSchema).catch([]),
 });
 
@@ -85,6 +105,7 @@ export const bracketEntrySchema = z.object({
   previous_matches: z.array(z.object({ match_id: id, type: z.enum(['winner', 'loser']) })),
 });
 
+export type ProviderChampion = z.output<typeof championSchema>;
 export type ProviderMatch = z.output<typeof matchSchema>;
 export type ProviderPlayer = z.output<typeof playerSchema>;
 export type ProviderSerie = z.output<typeof serieSchema>;

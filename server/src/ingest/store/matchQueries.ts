@@ -41,18 +41,18 @@ export async function upsertMatches(db: Queryable, matches: CompleteMatch[]): Pr
     `insert into matches (
               id, league_id, split_id, stage_id, round,
               team_a_id, team_b_id, start_time, ended_at,
-              best_of, status, score_a, score_b, games,
+              best_of, status, score_a, score_b, games, patch, streams,
               twitch_channel, is_forfeit, is_tiebreaker, updated_at)
      select *
        from jsonb_to_recordset($1) as incoming (
               id text, "leagueId" text, "splitId" text, "stageId" text, round text,
               "teamAId" text, "teamBId" text, "startTime" timestamptz, "endedAt" timestamptz,
-              "bestOf" smallint, status text, "scoreA" smallint, "scoreB" smallint, games jsonb,
+              "bestOf" smallint, status text, "scoreA" smallint, "scoreB" smallint, games jsonb, patch text, streams jsonb,
               "twitchChannel" text, "isForfeit" boolean, "isTiebreaker" boolean, "updatedAt" timestamptz)
      except
      select id, league_id, split_id, stage_id, round,
             team_a_id, team_b_id, start_time, ended_at,
-            best_of, status, score_a, score_b, games,
+            best_of, status, score_a, score_b, games, patch, streams,
             twitch_channel, is_forfeit, is_tiebreaker, updated_at
        from matches
       where id = any($2)
@@ -70,6 +70,8 @@ export async function upsertMatches(db: Queryable, matches: CompleteMatch[]): Pr
             score_a = excluded.score_a,
             score_b = excluded.score_b,
             games = excluded.games,
+            patch = excluded.patch,
+            streams = excluded.streams,
             twitch_channel = excluded.twitch_channel,
             is_forfeit = excluded.is_forfeit,
             is_tiebreaker = excluded.is_tiebreaker,

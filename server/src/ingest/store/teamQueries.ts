@@ -27,16 +27,18 @@ export async function updateTeams(db: Queryable, teams: TeamRecord[]): Promise<v
 
 export async function upsertPlayers(db: Queryable, players: PlayerRecord[]): Promise<void> {
   await db.query(
-    `insert into players (id, handle, role, team_id, nationality, photo_source_url)
+    `insert into players (id, handle, role, team_id, nationality, photo_source_url, full_name, birth_date, estimated_age)
      select *
        from jsonb_to_recordset($1) as incoming (
-              id text, handle text, role text, "teamId" text, nationality text, "photoSourceUrl" text)
+              id text, handle text, role text, "teamId" text, nationality text, "photoSourceUrl" text,
+              "fullName" text, "birthDate" date, "estimatedAge" smallint)
      except
-     select id, handle, role, team_id, nationality, photo_source_url
+     select id, handle, role, team_id, nationality, photo_source_url, full_name, birth_date, estimated_age
        from players
          on conflict (id) do update
         set handle = excluded.handle, role = excluded.role, team_id = excluded.team_id,
-            nationality = excluded.nationality, photo_source_url = excluded.photo_source_url`,
+            nationality = excluded.nationality, photo_source_url = excluded.photo_source_url,
+            full_name = excluded.full_name, birth_date = excluded.birth_date, estimated_age = excluded.estimated_age`,
     [JSON.stringify(players)],
   );
 }
