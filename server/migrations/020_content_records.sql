@@ -60,7 +60,7 @@ create function build_player_with_team_json(player players) returns jsonb
 -- Splits and titles
 
 -- Each split's champion: the provider's, or else the winner of its final.
-create view champions as
+create view split_champions as
   select split_id, league_id, split_name, starts_at, is_regular, team_id
     from split_winners
    union all
@@ -76,11 +76,11 @@ create function build_split_json(split splits) returns jsonb
     'name', split.name,
     'startsAt', format_timestamp(split.starts_at),
     'endsAt', format_timestamp(split.ends_at),
-    'championTeamId', (select team_id from champions where split_id = split.id),
+    'championTeamId', (select team_id from split_champions where split_id = split.id),
     'champion', (select build_team_json(teams)
-                   from champions
-                   join teams on teams.id = champions.team_id
-                  where champions.split_id = split.id));
+                   from split_champions
+                   join teams on teams.id = split_champions.team_id
+                  where split_champions.split_id = split.id));
 
 -- Standings
 
@@ -344,4 +344,4 @@ drop function build_knockout_match_json,
   is_up_next, is_in_scope, is_overdue, get_overdue_interval, build_standing_json, build_player_with_team_json,
   build_player_json, build_team_json, build_split_json, build_league_json, build_league_summary_json,
   format_timestamp;
-drop view champions, standing_rows;
+drop view split_champions, standing_rows;

@@ -49,8 +49,8 @@ export async function listTitles(db: Queryable, teamId: string): Promise<Title[]
     `select split_id as "splitId",
             split_name as "splitName",
             (select build_league_summary_json(leagues) from leagues where id = league_id) as league,
-            exists (select from matches where split_id = champions.split_id) as "hasMatches"
-       from champions
+            exists (select from matches where split_id = split_champions.split_id) as "hasMatches"
+       from split_champions
       where team_id = $1 and is_regular
       order by starts_at desc nulls last, split_id desc`,
     [teamId],

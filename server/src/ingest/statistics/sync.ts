@@ -82,12 +82,13 @@ async function syncMatchStatistics(context: SyncContext, match: DueMatch): Promi
 }
 
 /** Each run of the returned function reads one batch of matches, and asks for the next at once while more are due. */
-export function createStatisticsSync(): (context: SyncContext) => Promise<JobResult | void> {
+export function createStatisticsSync(): (context: SyncContext) => Promise<JobResult> {
   let nextPlanCheckAt = new Date(0);
 
   return async context => {
     const { pool, clock, intervals, logger } = context;
-    if (clock.now() < nextPlanCheckAt) return;
+    const idleResult = { nextDelayMs: intervals.statisticsMs };
+    if (clock.now() < nextPlanCheckAt) return idleResult;
 
     const matches = await listDueMatches(pool, clock.now(), BATCH_SIZE);
     for (const match of matches) {
@@ -95,10 +96,11 @@ export function createStatisticsSync(): (context: SyncContext) => Promise<JobRes
         await syncMatchStatistics(context, match);
       } catch (error) {
         // The free plan's quota is often too low for this job, which is no fault.
-        if (error instanceof Error && error.cause instanceof ReservedQuotaError) return;
+        if (error instanceof Error && error.cause instanceof ReservedQuotaError) return idleResult;
         if (hasStatus(error, 403)) {
           nextPlanCheckAt = addMilliseconds(clock.now(), intervals.planCheckMs);
-          return logger.info({ nextPlanCheckAt }, 'The plan of FEED_TOKEN does not include game statistics');
+          logger.info({ nextPlanCheckAt }, 'The plan of FEED_TOKEN does not include game statistics');
+          return idleResult;
         }
         // A match that always fails must not hold up the older ones.
         if (!context.signal.aborted)
@@ -106,6 +108,6 @@ export function createStatisticsSync(): (context: SyncContext) => Promise<JobRes
         throw error;
       }
     }
-    return { nextDelayMs: matches.length === BATCH_SIZE ? 0 : intervals.statisticsMs };
+    return matches.length === BATCH_SIZE ? { nextDelayMs: 0 } : idleResult;
   };
 }
