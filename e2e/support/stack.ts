@@ -57,6 +57,8 @@ export async function startStack({ usesProductionIntervals = false } = {}): Prom
       usesProductionIntervals,
     });
     cleanupSteps.push(backend.stop);
+    // Reading every game takes long, so a test that needs statistics switches the plan itself.
+    backend.feed.plan = 'free';
 
     await waitUntil('the first ingest', () => isIngestComplete(backend.apiUrl));
     return { ...backend, previewUrl, stop: stopStack };

@@ -6,7 +6,7 @@ import { buildMatch } from './support/records.js';
 async function createImportedFeed() {
   const feed = await createFeedContext({}, { NEWS_FEED_URL: '' });
   feed.provider.matches = [buildMatch(1, { scheduled_at: '2027-01-18T13:00:00Z' }), buildMatch(2)];
-  await feed.runJobs('live', 'changes', 'catalog', 'rosters', 'images', 'reconciliation');
+  await feed.runJobs('live', 'changes', 'catalog', 'rosters', 'images', 'reconciliation', 'statistics');
   return feed;
 }
 
