@@ -56,8 +56,8 @@ export function omitDetailFields(target: FollowTarget): FollowTarget {
       return { ...target, league: { id, code, kind, name, region, currentSplitId, ...artwork } };
     }
     case 'player': {
-      const { id, handle, role, teamId, nationality, photoUrl, team } = target.player;
-      return { ...target, player: { id, handle, role, teamId, nationality, photoUrl, team } };
+      const { id, handle, fullName, role, teamId, nationality, photoUrl, team } = target.player;
+      return { ...target, player: { id, handle, fullName, role, teamId, nationality, photoUrl, team } };
     }
     case 'reminder':
       return target;

@@ -65,9 +65,11 @@ describe('GET /matches', () => {
         scoreA: 1,
         scoreB: 0,
         games,
+        liveGameStartTime: null,
         twitchChannel: 'lec',
         isForfeit: false,
         isUpNext: false,
+        hasSeededTeam: false,
         previousMatchIds: ['semifinal'],
         updatedAt: '2027-01-20T00:00:00.000Z',
         league: {
