@@ -13,6 +13,7 @@ export type PlayerWithTeam = Schemas['PlayerWithTeam'];
 export type PlayerDetail = Schemas['PlayerDetail'];
 export type Match = Schemas['Match'];
 export type MatchDetail = Schemas['MatchDetail'];
+export type KnockoutMatch = Schemas['KnockoutMatch'];
 export type StageTable = Schemas['StageTable'];
 export type StandingRow = Schemas['StandingRow'];
 export type Bracket = Schemas['Bracket'];

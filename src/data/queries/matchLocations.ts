@@ -24,6 +24,7 @@ const MATCH_LOCATIONS: Partial<Record<ResourceName, (data: never) => MatchLocati
   league: (league: LeagueDetail) => [
     league.results.items,
     league.upcoming.items,
+    ...league.stageTables.map(table => table.swissRound?.matches),
     ...league.brackets.map(bracket => bracket.matches),
   ],
   matches: ({ pages }: InfiniteData<Page<Match>>) => pages.map(page => page.items),

@@ -1,5 +1,7 @@
 export const search = {
   placeholder: 'Search teams and players',
+  leagues: 'Leagues and events',
+  otherTeams: 'Other teams',
   teams: 'Teams',
   players: 'Players',
   noResults: 'No results for “{{text}}”',

@@ -3,6 +3,8 @@ export const team = {
   series: 'Series',
   summary: 'standing and form',
   summaryHidden: 'Standing and form hidden',
+  titles: 'Titles',
+  titlesHidden: 'Titles hidden',
   roster: 'Roster',
   noRoster: 'No players are listed yet.',
   news: 'In the news',

@@ -2,6 +2,8 @@ import type { Translation } from '../translation';
 
 export const search: Translation<'search'> = {
   placeholder: 'Equipos y jugadores',
+  leagues: 'Ligas y torneos',
+  otherTeams: 'Otros equipos',
   teams: 'Equipos',
   players: 'Jugadores',
   noResults: 'Sin resultados para «{{text}}»',

@@ -5,6 +5,8 @@ export const team: Translation<'team'> = {
   series: 'Series',
   summary: 'la posición y la racha',
   summaryHidden: 'Posición y racha ocultas',
+  titles: 'Palmarés',
+  titlesHidden: 'Palmarés oculto',
   roster: 'Plantilla',
   noRoster: 'Aún no figura ningún jugador.',
   news: 'En las noticias',

@@ -2,6 +2,8 @@ import type { Translation } from '../translation';
 
 export const search: Translation<'search'> = {
   placeholder: 'Équipes et joueurs',
+  leagues: 'Ligues et tournois',
+  otherTeams: 'Autres équipes',
   teams: 'Équipes',
   players: 'Joueurs',
   noResults: 'Aucun résultat pour « {{text}} »',

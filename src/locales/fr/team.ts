@@ -5,6 +5,8 @@ export const team: Translation<'team'> = {
   series: 'Séries',
   summary: 'le classement et la forme',
   summaryHidden: 'Classement et forme masqués',
+  titles: 'Palmarès',
+  titlesHidden: 'Palmarès masqué',
   roster: 'Effectif',
   noRoster: 'Aucun joueur n’est encore indiqué.',
   news: 'Dans l’actualité',

@@ -12,7 +12,7 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Match: { matchId: string };
   Stream: { matchId: string };
-  League: { leagueId: string };
+  League: { leagueId: string; splitId?: string; tab?: 'playoffs' };
   Team: { teamId: string };
   TeamMatches: { teamId: string; list: 'upcoming' | 'results' };
   Player: { playerId: string };
