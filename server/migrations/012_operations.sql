@@ -9,7 +9,7 @@ alter table matches
          else league_id || ':' || least(team_a_id, team_b_id) || ':' || greatest(team_a_id, team_b_id)
     end) stored;
 
-create index matches_pairing_index on matches (pairing_key, start_time);
+create index matches_pairing_index on matches using hash (pairing_key);
 
 -- The reminders of deleted matches, which wait for the match to be created again.
 create table orphaned_reminders (
