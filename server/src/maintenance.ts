@@ -2,6 +2,8 @@ import { deleteExpiredAttemptCounters } from './accounts/attemptLimits.js';
 import { deleteExpiredMagicLinks } from './accounts/magicLinkQueries.js';
 import { endExpiredSessions } from './accounts/sessions.js';
 import type { Dependencies } from './dependencies.js';
+import { deleteExpiredOrphanedReminders } from './follows/reminders/orphans.js';
+import { deletePastReminders } from './follows/reminders/queries.js';
 import { deleteOldEvents } from './notifications/deliveries.js';
 
 /** Deletes expired rows. */
@@ -10,5 +12,7 @@ export async function runMaintenance({ pool, clock }: Dependencies): Promise<voi
   await deleteExpiredMagicLinks(pool, now);
   await deleteExpiredAttemptCounters(pool);
   await endExpiredSessions(pool, now);
+  await deletePastReminders(pool, now);
+  await deleteExpiredOrphanedReminders(pool, now);
   await deleteOldEvents(pool, now);
 }

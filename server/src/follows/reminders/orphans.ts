@@ -42,3 +42,10 @@ export async function restoreOrphanedReminders(db: Queryable): Promise<string[]>
   );
   return rows.map(row => row.userId);
 }
+
+export async function deleteExpiredOrphanedReminders(db: Queryable, now: Date): Promise<void> {
+  await db.query('delete from orphaned_reminders where start_time + $2::interval < $1', [
+    now,
+    MAX_RECREATION_SHIFT,
+  ]);
+}
