@@ -1,8 +1,11 @@
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it, vi } from 'vitest';
+import { readDocumentItems } from '../../src/ingest/news/document.js';
 import { createFeedContext, type FeedContext } from './support/feedContext.js';
 import { buildJsonFeed, buildRss } from './support/newsDocuments.js';
 import { respondWith, type Responder } from './support/provider.js';
 import { buildMatch, buildPlayer, buildTeam } from './support/records.js';
+
+vi.mock('../../src/ingest/news/document.js', { spy: true });
 
 const ITEM = { id: '1', title: 'Title', date_published: '2027-01-20T11:00:00Z', tags: ['roster', 'team:1'] };
 const EDITED_ITEM = { ...ITEM, title: 'Edited', date_published: '2027-01-20T11:30:00Z', tags: ['Zoé'] };
@@ -54,7 +57,53 @@ describe('tags', () => {
   });
 });
 
+describe('a resolved tag', () => {
+  it.each([
+    ['its team is renamed', 'Sample Wolves', [buildTeam(1, { name: 'Renamed' })], 'team 1'],
+    [
+      'a second player takes the handle',
+      'Zoé',
+      [buildTeam(2, { players: [buildPlayer(22, { name: 'Zoé' })] })],
+      'player 11',
+    ],
+    [
+      'its name passes to another team',
+      'Sample Wolves',
+      [buildTeam(1, { name: 'Renamed' }), buildTeam(2, { name: 'Sample Wolves' })],
+      'team 1',
+    ],
+  ])('stays when %s', async (_description, tag, teams, expectedTag) => {
+    await publishItems({ ...ITEM, tags: [tag] });
+    feed.provider.teams = teams;
+    await feed.runJobs('rosters');
+
+    await publishItems({ ...ITEM, title: 'Edited', tags: [tag] });
+
+    expect(await listTags()).toEqual([expectedTag]);
+  });
+});
+
 describe('later reads', () => {
+  it('resolve the tag of a player who has appeared since', async () => {
+    await publishItems({ ...ITEM, tags: ['Rookie'] });
+    feed.provider.teams = [buildTeam(2, { players: [buildPlayer(22, { name: 'Rookie' })] })];
+
+    await feed.runJobs('rosters', 'news');
+
+    expect(await listTags()).toEqual(['player 22']);
+  });
+
+  it('do not parse a document that differs only in lastBuildDate', async () => {
+    const buildDocument = date =>
+      buildRss('<title>Title</title>').replace('<item>', `<lastBuildDate>${date}</lastBuildDate><item>`);
+    await readDocument(respondWith(buildDocument('Wed, 20 Jan 2027 11:59:00 GMT')));
+    vi.mocked(readDocumentItems).mockClear();
+
+    await readDocument(respondWith(buildDocument('Wed, 20 Jan 2027 12:00:00 GMT')));
+
+    expect(readDocumentItems).not.toHaveBeenCalled();
+  });
+
   it('write nothing for an unchanged document', async () => {
     await publishItems(ITEM, { url: 'https://blog.test/2', title: 'Undated' });
     const versions = await feed.listRowVersions();

@@ -1,4 +1,5 @@
 import { parseFeed, type AtomFeed, type JsonFeed, type MediaNs, type RdfFeed, type RssFeed } from 'feedsmith';
+import type { ImageReference } from './pictures.js';
 
 const ROOT_END_TAG = /<\/(\w+:)?(rss|feed|rdf)\s*>/i;
 
@@ -14,7 +15,9 @@ export interface DocumentItem {
   title: RichText | undefined;
   body: RichText | undefined;
   date: string | undefined;
-  imageUrl: string | undefined;
+  /** Plugins put the featured image here even when the body lacks it. */
+  summary: RichText | undefined;
+  attachedImages: ImageReference[];
   tags: string[];
 }
 
@@ -22,24 +25,42 @@ function createText(value: string | undefined, isHtml: boolean): RichText | unde
   return value ? { value, isHtml } : undefined;
 }
 
+function createImageReferences(urls: (string | undefined)[]): ImageReference[] {
+  return urls.flatMap(url => (url ? { url } : []));
+}
+
 function readTypedText(text: { value?: string; type?: string } | undefined): RichText | undefined {
   return createText(text?.value, text?.type?.includes('html') ?? false);
 }
 
 /** Media RSS elements can be on the item itself or inside a group. */
-function readMedia(media: MediaNs.ItemOrFeed | undefined): Pick<DocumentItem, 'body' | 'imageUrl'> {
+function readMedia(media: MediaNs.ItemOrFeed | undefined): {
+  body: RichText | undefined;
+  images: ImageReference[];
+} {
   const containers = media ? [media, ...(media.groups ?? [])] : [];
   const contents = containers.flatMap(container => container.contents ?? []);
-  const image = contents.find(content => (content.medium ?? content.type ?? 'image').startsWith('image'));
-  const [thumbnail] = [...containers, ...contents].flatMap(container => container.thumbnails ?? []);
+  const images = contents
+    .filter(content => (content.medium ?? content.type ?? 'image').startsWith('image'))
+    .filter(content => !content.categories?.some(category => category.name === 'author'));
+  const thumbnails = [...containers, ...contents].flatMap(container => container.thumbnails ?? []);
   return {
     body: readTypedText(containers.find(container => container.description)?.description),
-    imageUrl: image?.url ?? thumbnail?.url,
+    images: [...images, ...thumbnails].flatMap(({ url, width, height }) =>
+      url ? { url, width, height } : [],
+    ),
   };
 }
 
-function readRssItem(item: RssFeed.Item<string> & RdfFeed.Item<string>): DocumentItem {
+function readRssItem(
+  item: RssFeed.Item<string> & RdfFeed.Item<string>,
+  logoUrl: string | undefined,
+): DocumentItem {
   const media = readMedia(item.media);
+  // Substack attaches the publication's logo to a post without a cover.
+  const enclosures = (item.enclosures ?? []).filter(
+    ({ type, url }) => type?.startsWith('image/') && url !== logoUrl,
+  );
   const permalink =
     item.guid?.isPermaLink !== false && item.guid?.value?.startsWith('http') ? item.guid.value : undefined;
   return {
@@ -49,7 +70,8 @@ function readRssItem(item: RssFeed.Item<string> & RdfFeed.Item<string>): Documen
     title: createText(item.title, true),
     body: createText(item.content?.encoded ?? item.description, true) ?? media.body,
     date: item.pubDate ?? item.dc?.dates?.[0],
-    imageUrl: media.imageUrl ?? item.enclosures?.find(enclosure => enclosure.type?.startsWith('image/'))?.url,
+    summary: item.content?.encoded ? createText(item.description, true) : undefined,
+    attachedImages: [...media.images, ...createImageReferences(enclosures.map(enclosure => enclosure.url))],
     tags: [...(item.categories ?? []).flatMap(category => category.name ?? []), ...(item.dc?.subjects ?? [])],
   };
 }
@@ -57,14 +79,15 @@ function readRssItem(item: RssFeed.Item<string> & RdfFeed.Item<string>): Documen
 function readAtomEntry(entry: AtomFeed.Entry<string>): DocumentItem {
   const media = readMedia(entry.media);
   const links = entry.links ?? [];
+  const enclosures = links.filter(link => link.rel === 'enclosure' && link.type?.startsWith('image/'));
   return {
     id: entry.id,
     link: links.find(link => (link.rel ?? 'alternate') === 'alternate')?.href,
     title: readTypedText(entry.title),
     body: readTypedText(entry.content) ?? readTypedText(entry.summary) ?? media.body,
     date: entry.published ?? entry.updated,
-    imageUrl:
-      media.imageUrl ?? links.find(link => link.rel === 'enclosure' && link.type?.startsWith('image/'))?.href,
+    summary: entry.content ? readTypedText(entry.summary) : undefined,
+    attachedImages: [...media.images, ...createImageReferences(enclosures.map(link => link.href))],
     tags: (entry.categories ?? []).flatMap(category =>
       [category.term, category.label].filter(tag => tag !== undefined),
     ),
@@ -78,7 +101,8 @@ function readJsonItem(item: JsonFeed.Item<string>): DocumentItem {
     title: createText(item.title, false),
     body: createText(item.content_html, true) ?? createText(item.content_text ?? item.summary, false),
     date: item.date_published ?? item.date_modified,
-    imageUrl: item.image ?? item.banner_image,
+    summary: undefined,
+    attachedImages: createImageReferences([item.image, item.banner_image]),
     tags: item.tags ?? [],
   };
 }
@@ -94,7 +118,7 @@ export function readDocumentItems(text: string): DocumentItem[] {
   switch (format) {
     case 'rss':
     case 'rdf':
-      return (feed.items ?? []).map(readRssItem);
+      return (feed.items ?? []).map(item => readRssItem(item, feed.image?.url));
     case 'atom':
       return (feed.entries ?? []).map(readAtomEntry);
     case 'json':

@@ -2,6 +2,7 @@ import { hash } from 'node:crypto';
 import { normalizeLine, parseHttpUrl, removeAccents } from '../text.js';
 import { parseNewsDate } from './dates.js';
 import type { DocumentItem } from './document.js';
+import { selectPictureUrl } from './pictures.js';
 import { parseRichText } from './richText.js';
 
 const CATEGORIES = ['roster', 'announcement', 'highlight', 'result'] as const;
@@ -39,13 +40,14 @@ function truncateText(text: string, maxLength: number): string {
 
 /** Null for an item with neither a title nor a body. */
 export function mapNewsItem(item: DocumentItem, documentUrl: string): NewsEntry | null {
-  const { paragraphs, imageUrls } = parseRichText(item.body);
+  const { paragraphs, images } = parseRichText(item.body);
   const title =
     truncateText(parseRichText(item.title).paragraphs.join(' '), MAX_TITLE_LENGTH) ||
     truncateText(paragraphs[0] ?? '', MAX_DERIVED_TITLE_LENGTH);
   if (title === '') return null;
 
   const sourceUrl = parseHttpUrl(item.link, documentUrl);
+  const textImages = [...images, ...parseRichText(item.summary).images];
   const tags = item.tags.map(normalizeLine);
   return {
     id: hashIdentifier(item.id ?? item.link ?? `${title} ${item.date ?? ''}`),
@@ -53,7 +55,7 @@ export function mapNewsItem(item: DocumentItem, documentUrl: string): NewsEntry 
     body: paragraphs.join('\n\n'),
     category: tags.map(findCategory).find(category => category !== undefined) ?? 'announcement',
     sourceUrl,
-    imageSourceUrl: parseHttpUrl(item.imageUrl ?? imageUrls[0], sourceUrl ?? documentUrl),
+    imageSourceUrl: selectPictureUrl(item.attachedImages, textImages, sourceUrl ?? documentUrl),
     publishedAt: parseNewsDate(item.date),
     tags: tags.filter(tag => !findCategory(tag)),
   };

@@ -1,9 +1,9 @@
 import type { Queryable } from '../../db/pool.js';
 import type { NewsEntry } from './mapping.js';
 
-export type DatedNewsEntry = NewsEntry & { publishedAt: Date };
+export type NewsRecord = NewsEntry & { publishedAt: Date; tagTargets: TagTarget[] };
 
-type StoredDate = Pick<DatedNewsEntry, 'id' | 'publishedAt'>;
+export type StoredNews = Pick<NewsRecord, 'id' | 'publishedAt' | 'tagTargets'>;
 
 export interface TagTarget {
   tag: string;
@@ -37,29 +37,29 @@ export async function resolveTags(db: Queryable, tags: string[]): Promise<TagTar
   return rows;
 }
 
-export async function listStoredDates(db: Queryable, newsIds: string[]): Promise<StoredDate[]> {
-  const { rows } = await db.query<StoredDate>(
-    'select id, published_at as "publishedAt" from news where id = any($1)',
+export async function listStoredNews(db: Queryable, newsIds: string[]): Promise<StoredNews[]> {
+  const { rows } = await db.query<StoredNews>(
+    'select id, published_at as "publishedAt", tag_targets as "tagTargets" from news where id = any($1)',
     [newsIds],
   );
   return rows;
 }
 
-export async function upsertNews(db: Queryable, entries: DatedNewsEntry[]): Promise<void> {
+export async function upsertNews(db: Queryable, entries: NewsRecord[]): Promise<void> {
   await db.query(
-    `insert into news (id, title, body, category, source_url, image_source_url, published_at)
+    `insert into news (id, title, body, category, source_url, image_source_url, published_at, tag_targets)
      select *
        from jsonb_to_recordset($1) as incoming (
               id text, title text, body text, category text,
-              "sourceUrl" text, "imageSourceUrl" text, "publishedAt" timestamptz)
+              "sourceUrl" text, "imageSourceUrl" text, "publishedAt" timestamptz, "tagTargets" jsonb)
      except
-     select id, title, body, category, source_url, image_source_url, published_at
+     select id, title, body, category, source_url, image_source_url, published_at, tag_targets
        from news
       where id = any($2)
          on conflict (id) do update
         set title = excluded.title, body = excluded.body, category = excluded.category,
             source_url = excluded.source_url, image_source_url = excluded.image_source_url,
-            published_at = excluded.published_at`,
+            published_at = excluded.published_at, tag_targets = excluded.tag_targets`,
     [JSON.stringify(entries), entries.map(entry => entry.id)],
   );
 }

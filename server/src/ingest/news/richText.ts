@@ -1,6 +1,8 @@
 import { compile } from 'html-to-text';
 import { normalizeLine } from '../text.js';
 import type { RichText } from './document.js';
+import { readEmojiText, readImageReference } from './htmlImages.js';
+import type { ImageReference } from './pictures.js';
 
 const HTML_TAG = /<[a-z!]/i;
 const BLOCK_ELEMENTS = [
@@ -27,11 +29,37 @@ const OMITTED_ELEMENTS = [
   'audio',
   'svg',
   'form',
+  'button',
   'hr',
 ];
+/** The controls, prompts and previews of other pages that blog engines add to an article. */
+const OMITTED_WIDGETS = [
+  // WordPress
+  '.more-link',
+  '.sharedaddy',
+  '.jp-relatedposts',
+  '.wp-block-jetpack-subscriptions',
+  '.wp-block-post-author',
+  // Ghost
+  '.kg-signup-card',
+  '.kg-audio-card',
+  '.kg-video-player-container',
+  '.kg-bookmark-metadata',
+  '.kg-bookmark-thumbnail',
+  // Substack
+  '.subscription-widget-wrap',
+  '.subscription-widget-wrap-editor',
+  '.button-wrapper',
+  '.captioned-button-wrap',
+  '.embedded-publication-wrap',
+  // FeedBurner
+  '.feedflare',
+];
+/** The last paragraph that WordPress plugins and Medium add. */
+const FOOTER = /^The post .* (appeared first|first appeared) on |on Medium, where people are continuing/;
 
 // The converter's second argument reaches the formatters as `builder.metadata`; the type declarations omit both.
-const convertHtml: (html: string, imageUrls: string[]) => string = compile({
+const convertHtml: (html: string, images: ImageReference[]) => string = compile({
   wordwrap: false,
   limits: { maxDepth: 200 },
   formatters: {
@@ -40,9 +68,11 @@ const convertHtml: (html: string, imageUrls: string[]) => string = compile({
       builder.addInline(' ');
     },
     image(element, _walk, builder) {
-      const { src, width }: Record<string, string | undefined> = element.attribs;
-      // An image one pixel wide is a tracker.
-      if (src && width !== '1') (builder as typeof builder & { metadata: string[] }).metadata.push(src);
+      const emojiText = readEmojiText(element.attribs);
+      if (emojiText !== null) return builder.addInline(emojiText);
+
+      const image = readImageReference(element.attribs, element.parent?.attribs?.href);
+      if (image) (builder as typeof builder & { metadata: ImageReference[] }).metadata.push(image);
     },
   },
   selectors: [
@@ -52,15 +82,19 @@ const convertHtml: (html: string, imageUrls: string[]) => string = compile({
     { selector: 'td', format: 'cell' },
     { selector: 'th', format: 'cell' },
     ...BLOCK_ELEMENTS.map(selector => ({ selector, format: 'block' })),
-    ...OMITTED_ELEMENTS.map(selector => ({ selector, format: 'skip' })),
+    ...[...OMITTED_ELEMENTS, ...OMITTED_WIDGETS].map(selector => ({ selector, format: 'skip' })),
   ],
 });
 
-export function parseRichText(text: RichText | undefined): { paragraphs: string[]; imageUrls: string[] } {
-  const imageUrls: string[] = [];
+export function parseRichText(text: RichText | undefined): {
+  paragraphs: string[];
+  images: ImageReference[];
+} {
+  const images: ImageReference[] = [];
   const value = text?.value ?? '';
   // Without tags, an empty line ends a paragraph and a single line break only wraps it.
   const sections = text?.isHtml && HTML_TAG.test(value) ? [value] : value.split(/\n\s*\n/);
-  const blocks = text?.isHtml ? sections.flatMap(html => convertHtml(html, imageUrls).split('\n')) : sections;
-  return { paragraphs: blocks.map(normalizeLine).filter(paragraph => paragraph !== ''), imageUrls };
+  const blocks = text?.isHtml ? sections.flatMap(html => convertHtml(html, images).split('\n')) : sections;
+  const paragraphs = blocks.map(normalizeLine).filter(paragraph => paragraph !== '');
+  return { paragraphs: FOOTER.test(paragraphs.at(-1) ?? '') ? paragraphs.slice(0, -1) : paragraphs, images };
 }
