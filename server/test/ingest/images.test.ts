@@ -1,17 +1,65 @@
 import sharp from 'sharp';
 import { beforeEach, describe, expect, it } from 'vitest';
+import { openImage } from '../../src/ingest/images/decoding.js';
 import { encodeImage } from '../../src/ingest/images/encode.js';
+import { insertNews } from '../support/rows.js';
 import { createFeedContext, type FeedContext } from './support/feedContext.js';
 import { respondWith, type Responder } from './support/provider.js';
 import { buildMatch, buildPlayer, buildTeam } from './support/records.js';
 
-/** A PNG of a disc on a transparent background. */
+const createImage = (width, height, background = 'red') =>
+  sharp({ create: { width, height, channels: 4, background } });
+
+/** A PNG of a square on a transparent background. */
 function drawLogo(color: string, size = 64) {
-  const svg = `<svg width="${size}" height="${size}" viewBox="0 0 2 2"><circle cx="1" cy="1" r="0.8" fill="${color}"/></svg>`;
-  return sharp(Buffer.from(svg)).png().toBuffer();
+  const margin = size / 8;
+  return createImage(size - 2 * margin, size - 2 * margin, color)
+    .extend({ top: margin, right: margin, bottom: margin, left: margin, background: 'transparent' })
+    .png()
+    .toBuffer();
 }
 
+/** A small JPEG whose header declares another size. */
+async function declareJpegSize(width, height, progressive) {
+  const jpeg = await createImage(8, 8).jpeg({ progressive }).toBuffer();
+  const frameOffset = jpeg.indexOf(Buffer.from([0xff, progressive ? 0xc2 : 0xc0]));
+  jpeg.writeUInt16BE(height, frameOffset + 5);
+  jpeg.writeUInt16BE(width, frameOffset + 7);
+  return jpeg;
+}
+
+describe('openImage', () => {
+  it.each([
+    ['a baseline JPEG of 50 megapixels', 10_000, 5000, false],
+    ['a progressive JPEG of 25 megapixels', 5000, 5000, true],
+  ])('accepts %s', async (_description, width, height, progressive) => {
+    await expect(openImage(await declareJpegSize(width, height, progressive))).resolves.toBeDefined();
+  });
+
+  it.each([
+    ['a baseline JPEG over 50 megapixels', 10_000, 5001, false],
+    ['a progressive JPEG over 25 megapixels', 5000, 5001, true],
+    ['a side over 16,384 pixels', 16_385, 8, false],
+  ])('refuses %s', async (_description, width, height, progressive) => {
+    await expect(openImage(await declareJpegSize(width, height, progressive))).rejects.toThrow(
+      `Image of ${width}x${height} pixels exceeds`,
+    );
+  });
+
+  it('refuses SVG', async () => {
+    const svg = Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="8" height="8"/>');
+
+    await expect(openImage(svg)).rejects.toThrow('unsupported image format');
+  });
+});
+
 describe('encodeImage', () => {
+  it.each(['jpeg', 'png', 'webp', 'gif', 'avif'])('reads %s', async format => {
+    const { content } = await encodeImage(await createImage(64, 32).toFormat(format).toBuffer(), 'news');
+
+    expect(await sharp(content).metadata()).toMatchObject({ width: 64, height: 32 });
+  });
+
   it('re-encodes to WebP of a bounded size', async () => {
     const { content } = await encodeImage(await drawLogo('red', 1000), 'logo');
 
@@ -103,10 +151,7 @@ describe('images job', () => {
     ['missing', respondWith('', 404)],
     ['not an image', respondWith('<html></html>', 200, { 'content-type': 'image/png' })],
     ['oversized', respondWith(Buffer.alloc(10_000_001))],
-    [
-      'too many pixels',
-      respondWith('<svg xmlns="http://www.w3.org/2000/svg" width="20000" height="20000"/>'),
-    ],
+    ['too many pixels', async response => response.end(await declareJpegSize(10_000, 10_000, false))],
     ['a redirect loop', respondWith('', 302, { location: '/logo-png' })],
   ])('leaves the record without an image when the file is %s', async (_description, responder) => {
     await importLogo(responder);
@@ -145,6 +190,25 @@ describe('images job', () => {
 
     const team = await getTeam();
     expect(await feed.queryValues('select hash from media')).toEqual([team.logo_hash]);
+  });
+
+  it('deletes the file of a withdrawn news item', async () => {
+    feed.provider.files['/picture'] = respondWith(await drawLogo('red'));
+    await insertNews(feed.pool, { image_source_url: `${feed.provider.url}/picture` });
+    await feed.runJobs('images');
+    await feed.pool.query('delete from news');
+
+    await feed.runJobs('images');
+
+    expect(await feed.queryValues('select hash from media')).toEqual([]);
+  });
+
+  it('records an attempt before it has the image', async () => {
+    await new Promise(resolve => void importLogo(resolve));
+
+    expect(await feed.queryRows('select attempt_count, next_attempt_at from images')).toEqual([
+      { attempt_count: 1, next_attempt_at: new Date('2027-01-20T12:01:00Z') },
+    ]);
   });
 
   it('removes a logo that the provider has dropped', async () => {

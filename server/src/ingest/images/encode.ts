@@ -1,5 +1,6 @@
 import sharp from 'sharp';
 import { analyzeLogoColors, type LogoColors } from './colors.js';
+import { openImage } from './decoding.js';
 
 export type ImageKind = 'logo' | 'photo' | 'news' | 'champion';
 
@@ -7,7 +8,6 @@ export interface EncodedImage extends LogoColors {
   content: Buffer;
 }
 
-const MAX_INPUT_PIXEL_COUNT = 50_000_000;
 const ENCODING_TIMEOUT_SECONDS = 10;
 const COLOR_SAMPLE_SIZE = 48;
 /** The longest side in pixels: three times the largest size at which the app draws each kind. */
@@ -15,11 +15,8 @@ const MAX_SIZES: Record<ImageKind, number> = { logo: 288, photo: 384, news: 1200
 
 /** Rejects when `source` is not an image. The format is detected from the content, as many URLs have no extension. */
 export async function encodeImage(source: Buffer, kind: ImageKind): Promise<EncodedImage> {
-  const content = await sharp(source, {
-    limitInputPixels: MAX_INPUT_PIXEL_COUNT,
-    autoOrient: true,
-    failOn: 'error',
-  })
+  const image = await openImage(source);
+  const content = await image
     .resize(MAX_SIZES[kind], MAX_SIZES[kind], { fit: 'inside', withoutEnlargement: true })
     .timeout({ seconds: ENCODING_TIMEOUT_SECONDS })
     .webp({ quality: 85 })

@@ -1,8 +1,7 @@
-import { sum } from 'es-toolkit';
 import type { Queryable } from '../../db/pool.js';
 
-async function linkLeagueLogos(db: Queryable): Promise<number> {
-  const { rowCount } = await db.query(
+async function linkLeagueLogos(db: Queryable): Promise<void> {
+  await db.query(
     `update leagues
         set logo_hash = images.media_hash,
             accent_color = images.accent_color,
@@ -13,11 +12,10 @@ async function linkLeagueLogos(db: Queryable): Promise<number> {
         and (source.logo_source_url is null or images.status <> 'pending')
         and leagues.logo_hash is distinct from images.media_hash`,
   );
-  return rowCount ?? 0;
 }
 
-async function linkTeamLogos(db: Queryable): Promise<number> {
-  const { rowCount } = await db.query(
+async function linkTeamLogos(db: Queryable): Promise<void> {
+  await db.query(
     `update teams
         set logo_hash = images.media_hash,
             accent_color = images.accent_color,
@@ -28,11 +26,10 @@ async function linkTeamLogos(db: Queryable): Promise<number> {
         and (source.logo_source_url is null or images.status <> 'pending')
         and teams.logo_hash is distinct from images.media_hash`,
   );
-  return rowCount ?? 0;
 }
 
-async function linkPlayerPhotos(db: Queryable): Promise<number> {
-  const { rowCount } = await db.query(
+async function linkPlayerPhotos(db: Queryable): Promise<void> {
+  await db.query(
     `update players
         set photo_hash = images.media_hash
        from players as source
@@ -41,11 +38,10 @@ async function linkPlayerPhotos(db: Queryable): Promise<number> {
         and (source.photo_source_url is null or images.status <> 'pending')
         and players.photo_hash is distinct from images.media_hash`,
   );
-  return rowCount ?? 0;
 }
 
-async function linkNewsImages(db: Queryable): Promise<number> {
-  const { rowCount } = await db.query(
+async function linkNewsImages(db: Queryable): Promise<void> {
+  await db.query(
     `update news
         set image_hash = images.media_hash
        from news as source
@@ -54,11 +50,10 @@ async function linkNewsImages(db: Queryable): Promise<number> {
         and (source.image_source_url is null or images.status <> 'pending')
         and news.image_hash is distinct from images.media_hash`,
   );
-  return rowCount ?? 0;
 }
 
-async function linkChampionImages(db: Queryable): Promise<number> {
-  const { rowCount } = await db.query(
+async function linkChampionImages(db: Queryable): Promise<void> {
+  await db.query(
     `update champions
         set image_hash = images.media_hash
        from images
@@ -66,19 +61,16 @@ async function linkChampionImages(db: Queryable): Promise<number> {
         and images.status <> 'pending'
         and champions.image_hash is distinct from images.media_hash`,
   );
-  return rowCount ?? 0;
 }
 
 /**
- * Copies each outcome to the records that reference it, and returns the number of changed records.
+ * Copies each outcome to the records that reference it.
  * A record keeps its previous image until the first attempt at its new URL.
  */
-export async function linkImages(db: Queryable): Promise<number> {
-  return sum([
-    await linkLeagueLogos(db),
-    await linkTeamLogos(db),
-    await linkPlayerPhotos(db),
-    await linkNewsImages(db),
-    await linkChampionImages(db),
-  ]);
+export async function linkImages(db: Queryable): Promise<void> {
+  await linkLeagueLogos(db);
+  await linkTeamLogos(db);
+  await linkPlayerPhotos(db);
+  await linkNewsImages(db);
+  await linkChampionImages(db);
 }

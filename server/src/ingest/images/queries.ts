@@ -42,6 +42,19 @@ export async function listDueImages(db: Queryable, now: Date, limit: number): Pr
   return rows;
 }
 
+export async function recordImageAttempt(
+  db: Queryable,
+  source: ImageSource,
+  nextAttemptAt: Date,
+): Promise<void> {
+  await db.query(
+    `update images
+        set attempt_count = attempt_count + 1, next_attempt_at = $3
+      where source_url = $1 and kind = $2`,
+    [source.sourceUrl, source.kind, nextAttemptAt],
+  );
+}
+
 export async function storeImage(db: Queryable, source: ImageSource, image: EncodedImage): Promise<void> {
   const contentHash = hash('sha256', image.content).slice(0, 32);
   await db.query(
@@ -61,7 +74,7 @@ export async function storeImageFailure(
 ): Promise<void> {
   await db.query(
     `update images
-        set status = $3, attempt_count = attempt_count + 1, next_attempt_at = $4
+        set status = $3, next_attempt_at = $4
       where source_url = $1 and kind = $2`,
     [source.sourceUrl, source.kind, status, nextAttemptAt],
   );

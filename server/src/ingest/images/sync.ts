@@ -10,6 +10,7 @@ import { linkImages } from './links.js';
 import {
   deleteUnusedMedia,
   listDueImages,
+  recordImageAttempt,
   registerImageSources,
   storeImage,
   storeImageFailure,
@@ -17,14 +18,16 @@ import {
 } from './queries.js';
 
 const BATCH_SIZE = 64;
-/** Leaves half of the libuv thread pool to password hashing and compression. */
-const CONCURRENCY = 2;
+const DOWNLOAD_CONCURRENCY = 2;
 const MAX_IMAGE_BYTE_COUNT = 10_000_000;
 const MAX_REDIRECT_COUNT = 3;
 const RETRY_LIMITS = {
   failed: { firstDelayMs: MINUTE_MS, maxDelayMs: DAY_MS },
   refused: { firstDelayMs: MINUTE_MS, maxDelayMs: HOUR_MS },
 };
+
+/** One image at a time, because decoding can take half of the process's memory. */
+const limitEncoding = pLimit(1);
 
 class RefusedHostError extends Error {}
 
@@ -45,22 +48,33 @@ async function downloadImage(context: JobContext, url: URL, redirectCount = 0): 
   return downloadImage(context, new URL(location, url), redirectCount + 1);
 }
 
+function computeRetryTime(
+  { clock }: JobContext,
+  source: ImageSource,
+  status: keyof typeof RETRY_LIMITS,
+): Date {
+  return addMilliseconds(clock.now(), computeRetryDelayMs(source.attemptCount, RETRY_LIMITS[status]));
+}
+
 async function handleImageFailure(context: JobContext, source: ImageSource, error: unknown): Promise<void> {
   if (context.signal.aborted) return;
   const status = error instanceof RefusedHostError ? 'refused' : 'failed';
-  const retryDelayMs = computeRetryDelayMs(source.attemptCount, RETRY_LIMITS[status]);
   const logLevel = source.attemptCount === 0 ? 'warn' : 'debug';
   context.logger[logLevel](
     { url: source.sourceUrl, reason: describeError(error) },
     'Could not copy an image',
   );
-  await storeImageFailure(context.pool, source, status, addMilliseconds(context.clock.now(), retryDelayMs));
+  await storeImageFailure(context.pool, source, status, computeRetryTime(context, source, status));
 }
 
 async function copyImage(context: JobContext, source: ImageSource): Promise<void> {
+  if (context.signal.aborted) return;
+  // Recorded first, so that an image that ends the process is not tried again at every start.
+  await recordImageAttempt(context.pool, source, computeRetryTime(context, source, 'failed'));
   let image: EncodedImage;
   try {
-    image = await encodeImage(await downloadImage(context, new URL(source.sourceUrl)), source.kind);
+    const content = await downloadImage(context, new URL(source.sourceUrl));
+    image = await limitEncoding(encodeImage, content, source.kind);
   } catch (error) {
     return handleImageFailure(context, source, error);
   }
@@ -72,9 +86,10 @@ export async function syncImages(context: JobContext): Promise<JobResult> {
   const { pool, clock, intervals } = context;
   await registerImageSources(pool);
   const sources = await listDueImages(pool, clock.now(), BATCH_SIZE);
-  await pLimit(CONCURRENCY).map(sources, source => copyImage(context, source));
+  await pLimit(DOWNLOAD_CONCURRENCY).map(sources, source => copyImage(context, source));
   await withContentTransaction(pool, async db => {
-    if ((await linkImages(db)) > 0) await deleteUnusedMedia(db);
+    await linkImages(db);
+    await deleteUnusedMedia(db);
   });
   return { nextDelayMs: sources.length === BATCH_SIZE ? 0 : intervals.imagesMs };
 }
