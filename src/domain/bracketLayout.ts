@@ -1,6 +1,5 @@
-import type { Bracket } from './types';
-
-type KnockoutMatch = Bracket['matches'][number];
+import { isStillToFinish } from './brackets';
+import type { KnockoutMatch } from './types';
 
 /** A position in units of one match. A row can be fractional. */
 export type GridPosition = { column: number; row: number };
@@ -120,4 +119,12 @@ export function layOutBracket(matches: KnockoutMatch[]): BracketLayout {
     rowCount,
     unlinkedMatches: matches.filter(match => !nodes.some(node => node.match === match)),
   };
+}
+
+/** The column of the next match to finish, or else the last column. */
+export function findCurrentColumn({ nodes, columnCount }: BracketLayout): number {
+  const [nextNode] = nodes
+    .filter(node => isStillToFinish(node.match))
+    .sort((a, b) => a.match.startTime.localeCompare(b.match.startTime));
+  return nextNode?.column ?? columnCount - 1;
 }

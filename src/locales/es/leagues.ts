@@ -11,14 +11,20 @@ export const leagues: Translation<'leagues'> = {
     title: 'Aún no hay temporada',
     hint: 'La clasificación y los partidos de {{league}} aparecerán cuando salga su calendario.',
   },
+  moreTabs: 'Más pestañas',
   tabs: { standings: 'Clasificación', results: 'Resultados', upcoming: 'Próximos', playoffs: 'Playoffs' },
   standings: {
-    overall: 'General',
-    team: 'Equipo',
-    wins: 'V',
-    losses: 'D',
-    spokenRow:
-      '{{rank}}, {{team}}, victorias: {{wins}}, derrotas: {{losses}}, diferencia de partidas: {{gameDiff}}',
+    record: 'V–D',
+    remaining: 'Faltan',
+    groups: 'Grupos',
+    numberedPhase: '{{name}} {{number}}',
+    spokenRow: '{{team}}, victorias: {{wins}}, derrotas: {{losses}}',
+    spokenGameDiff: 'diferencia de partidas: {{gameDiff}}',
+    spokenRemaining: 'partidos por jugar: {{number}}',
+    qualified: 'Clasificados',
+    eliminated: 'Eliminados',
+    qualifyingLine: 'Top {{teamCount}} · {{stage}}',
+    swissRound: 'Ronda {{number}} de {{total}}',
     favourite: 'favorito',
     footnote:
       'Orden por series ganadas y luego por diferencia de partidas (+/−). El desempate oficial puede variar.',
@@ -27,6 +33,11 @@ export const leagues: Translation<'leagues'> = {
     hiddenTitle: 'Clasificación oculta',
     hiddenHint: 'Desvelaría los últimos resultados.',
     reveal: 'Mostrar clasificación',
+  },
+  champion: {
+    title: 'Campeones',
+    finalScore: '{{score}} contra {{team}}',
+    hidden: 'Campeones ocultos',
   },
   results: {
     emptyTitle: 'Aún no hay resultados',

@@ -16,14 +16,20 @@ export const leagues: Translation<'leagues'> = {
     title: 'Pas encore de saison',
     hint: 'Le classement et les matchs {{league}} apparaîtront dès la sortie du calendrier.',
   },
+  moreTabs: 'Autres onglets',
   tabs: { standings: 'Classement', results: 'Résultats', upcoming: 'À venir', playoffs: 'Playoffs' },
   standings: {
-    overall: 'Général',
-    team: 'Équipe',
-    wins: 'V',
-    losses: 'D',
-    spokenRow:
-      '{{rank}}, {{team}}, victoires : {{wins}}, défaites : {{losses}}, différence de parties : {{gameDiff}}',
+    record: 'V–D',
+    remaining: 'Reste',
+    groups: 'Groupes',
+    numberedPhase: '{{name}} {{number}}',
+    spokenRow: '{{team}}, victoires : {{wins}}, défaites : {{losses}}',
+    spokenGameDiff: 'différence de parties : {{gameDiff}}',
+    spokenRemaining: 'matchs à jouer : {{number}}',
+    qualified: 'Qualifiés',
+    eliminated: 'Éliminés',
+    qualifyingLine: 'Top {{teamCount}} · {{stage}}',
+    swissRound: 'Tour {{number}} sur {{total}}',
     favourite: 'favori',
     footnote:
       'Classement par séries gagnées, puis par différence de parties (+/−). Le départage officiel peut différer.',
@@ -32,6 +38,11 @@ export const leagues: Translation<'leagues'> = {
     hiddenTitle: 'Classement masqué',
     hiddenHint: 'Il dévoilerait les derniers résultats.',
     reveal: 'Afficher le classement',
+  },
+  champion: {
+    title: 'Champions',
+    finalScore: '{{score}} contre {{team}}',
+    hidden: 'Champions masqués',
   },
   results: {
     emptyTitle: 'Pas encore de résultat',

@@ -1,9 +1,11 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View, type LayoutRectangle } from 'react-native';
 import Animated, { useAnimatedStyle, useReducedMotion, withTiming } from 'react-native-reanimated';
 
 import { createStylesHook } from '../theme/theme';
-import { MOTION_DURATION_MS, radii, spacing } from '../theme/tokens';
+import { MOTION_DURATION_MS, radii, spacing, TOUCH_SIZE } from '../theme/tokens';
+import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -14,11 +16,17 @@ type Props<T extends string> = {
 };
 
 export function TabStrip<T extends string>({ tabs, value, onChange }: Props<T>): ReactElement {
+  const { t } = useTranslation();
   const styles = useStyles();
+  const [contentWidth, setContentWidth] = useState(0);
+  const [isAtEnd, setIsAtEnd] = useState(false);
   const [layouts, setLayouts] = useState<Partial<Record<T, LayoutRectangle>>>({});
   const selectedLayout = layouts[value];
   const scrollRef = useRef<ScrollView>(null);
-  const { width } = useWindowDimensions();
+  const windowWidth = useWindowDimensions().width;
+  // The trailing padding may be cut off.
+  const isOverflowing = contentWidth - spacing.gutter > windowWidth;
+  const width = isOverflowing ? windowWidth - TOUCH_SIZE : windowWidth;
   const isMotionReduced = useReducedMotion();
 
   useEffect(() => {
@@ -30,35 +38,59 @@ export function TabStrip<T extends string>({ tabs, value, onChange }: Props<T>):
   }, [selectedLayout, width, isMotionReduced]);
 
   return (
-    <ScrollView ref={scrollRef} horizontal showsHorizontalScrollIndicator={false} style={styles.strip}>
-      <View role="tablist" style={styles.tabs}>
-        {tabs.map(tab => (
-          <Touchable
-            key={tab.value}
-            role="tab"
-            label={tab.count === undefined ? tab.label : `${tab.label}, ${tab.count}`}
-            aria-selected={tab.value === value}
-            onPress={() => onChange(tab.value)}
-            onLayout={({ nativeEvent: { layout } }) =>
-              setLayouts(current => ({ ...current, [tab.value]: layout }))
-            }
-            style={styles.tab}
-          >
-            <Text variant="bodyStrong" color={tab.value === value ? 'text' : 'textMuted'}>
-              {tab.label}
-            </Text>
-            {tab.count !== undefined && (
-              <View style={styles.count}>
-                <Text variant="caption" color="textMuted" align="center">
-                  {tab.count}
-                </Text>
-              </View>
-            )}
-          </Touchable>
-        ))}
-        {selectedLayout && <TabIndicator left={selectedLayout.x} width={selectedLayout.width} />}
-      </View>
-    </ScrollView>
+    <View style={styles.strip}>
+      <ScrollView
+        ref={scrollRef}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        scrollEventThrottle={16}
+        onContentSizeChange={setContentWidth}
+        onScroll={({ nativeEvent }) =>
+          setIsAtEnd(nativeEvent.contentOffset.x + width >= contentWidth - spacing.gutter)
+        }
+      >
+        <View role="tablist" style={styles.tabs}>
+          {tabs.map(tab => (
+            <Touchable
+              key={tab.value}
+              role="tab"
+              label={tab.count === undefined ? tab.label : `${tab.label}, ${tab.count}`}
+              aria-selected={tab.value === value}
+              onPress={() => onChange(tab.value)}
+              onLayout={({ nativeEvent: { layout } }) =>
+                setLayouts(current => ({ ...current, [tab.value]: layout }))
+              }
+              style={styles.tab}
+            >
+              <Text variant="bodyStrong" color={tab.value === value ? 'text' : 'textMuted'}>
+                {tab.label}
+              </Text>
+              {tab.count !== undefined && (
+                <View style={styles.count}>
+                  <Text variant="caption" color="textMuted" align="center">
+                    {tab.count}
+                  </Text>
+                </View>
+              )}
+            </Touchable>
+          ))}
+          {selectedLayout && <TabIndicator left={selectedLayout.x} width={selectedLayout.width} />}
+        </View>
+      </ScrollView>
+      {isOverflowing && (
+        <Touchable
+          label={t('leagues.moreTabs')}
+          onPress={() =>
+            scrollRef.current?.scrollTo({ x: isAtEnd ? 0 : contentWidth - width, animated: !isMotionReduced })
+          }
+          style={styles.more}
+        >
+          <View style={styles.moreIcon}>
+            <Icon name={isAtEnd ? 'chevron-left' : 'chevron-right'} size={20} />
+          </View>
+        </Touchable>
+      )}
+    </View>
   );
 }
 
@@ -72,7 +104,9 @@ function TabIndicator({ left, width }: { left: number; width: number }): ReactEl
 }
 
 const useStyles = createStylesHook(colors => ({
-  strip: { flexGrow: 0, flexShrink: 0, borderBottomWidth: 1, borderBottomColor: colors.border },
+  strip: { flexDirection: 'row', borderBottomWidth: 1, borderBottomColor: colors.border },
+  more: { alignItems: 'center', justifyContent: 'center' },
+  moreIcon: { padding: spacing.xs, borderRadius: radii.pill, backgroundColor: colors.surfaceRaised },
   tabs: { flexDirection: 'row', gap: spacing.xl, paddingHorizontal: spacing.gutter },
   tab: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.xs + 2 },
   count: {

@@ -18,10 +18,16 @@ const TERM_PATTERNS = [
   [/^tie-?breakers?$/i, 'tiebreaker'],
   [/^elimination$/i, 'elimination'],
   [/^qualifying$/i, 'qualifying'],
+  [/^placements$/i, 'placements'],
+  [/^qualification match$/i, 'qualificationMatch'],
+  [/^winners match$/i, 'winnersMatch'],
+  [/^elimination match$/i, 'eliminationMatch'],
+  [/^decider match$/i, 'deciderMatch'],
 ] as const;
 
 // A term with an optional bracket side, number or letter, and match number: "Lower bracket round 1 match 2".
-const NAME_PATTERN = /^(?:(upper|lower) bracket )?(.+?)( \d+| [a-z])?(?: match (\d+))?$/i;
+const NAME_PATTERN =
+  /^(?:(upper|lower) bracket )?(qualification match|elimination match|.+?)( \d+| [a-z])?(?: match (\d+))?$/i;
 
 /** The feed names stages and rounds in English. A `name` with an unknown term is returned unchanged. */
 export function translateStageName(t: TFunction, name: string): string {

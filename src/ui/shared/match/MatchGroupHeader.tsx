@@ -21,7 +21,7 @@ export function MatchGroupHeader({ match }: { match: Match }): ReactElement {
     <Touchable
       role="link"
       label={`${match.league.code}, ${stage}`}
-      onPress={() => openScreen('League', { leagueId: match.leagueId })}
+      onPress={() => openScreen('League', { leagueId: match.leagueId, splitId: match.splitId })}
       style={styles.header}
     >
       <LogoTile owner={match.league} size={24} />

@@ -3,18 +3,24 @@ import type { TFunction } from 'i18next';
 import type { FormResult, StandingRow } from '@domain/types';
 
 import { joinDetails } from '../i18n/joinDetails';
+import { translateStageName } from '../i18n/stageName';
 
-export function formatRank(t: TFunction, { rank }: StandingRow): string {
-  return t('common.rank', { count: rank, ordinal: true });
+/** Null before the table's first result. */
+export function formatRank(t: TFunction, { rank, isRanked }: StandingRow): string | null {
+  return isRanked ? t('common.rank', { count: rank, ordinal: true }) : null;
 }
 
-export function formatRecord({ wins, losses }: StandingRow): string {
+export function formatRecord({ wins, losses }: Pick<StandingRow, 'wins' | 'losses'>): string {
   return `${wins}–${losses}`;
 }
 
-/** "1st · 5–2". */
+/** "1st · 5–2", or "1st · Group A · 5–2". */
 export function describeStanding(t: TFunction, standing: StandingRow): string {
-  return joinDetails(formatRank(t, standing), formatRecord(standing));
+  return joinDetails(
+    formatRank(t, standing),
+    standing.groupName && translateStageName(t, standing.groupName),
+    formatRecord(standing),
+  );
 }
 
 /** The spoken text of a form strip: "Form: win, loss". */

@@ -3,75 +3,107 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { getLosingSide } from '@domain/matchPhase';
-import type { Match } from '@domain/types';
+import type { KnockoutMatch } from '@domain/types';
 import { LogoTile } from '@ui/shared/artwork/LogoTile';
+import { Icon } from '@ui/shared/components/Icon';
 import { PopOnChange } from '@ui/shared/components/PopOnChange';
 import { Text } from '@ui/shared/components/Text';
 import { Touchable } from '@ui/shared/components/Touchable';
 import { translateStageName } from '@ui/shared/i18n/stageName';
 import { getTeamText } from '@ui/shared/match/matchText';
+import { describeSlot } from '@ui/shared/match/slotText';
 import { useMatchView, type MatchView } from '@ui/shared/match/useMatchView';
 import { useOpenScreen } from '@ui/shared/navigation/useOpenScreen';
-import { RevealButton } from '@ui/shared/spoilers/RevealButton';
 import { createStylesHook } from '@ui/shared/theme/theme';
 import { radii, spacing } from '@ui/shared/theme/tokens';
 import { useTimeFormatter } from '@ui/shared/time/useTimeFormatter';
 
+import { formatShortRound } from '../leagueText';
+
 export const BRACKET_MAX_FONT_SCALE = 1.6;
 
-/** One match of a bracket. It fills its parent. */
-export function BracketCard({ match: fullMatch }: { match: Match }): ReactElement {
+/** In points at the default text size: the round above a card, the card, and the start time below it. */
+export const BRACKET_HEIGHTS = { label: 18, card: 88, footer: 22 };
+
+const CAPTION = { variant: 'tabLabel', maxFontSizeMultiplier: BRACKET_MAX_FONT_SCALE } as const;
+
+/** One match of a bracket, with its round and start time. It fills its parent. */
+export function BracketCard({ match: fullMatch }: { match: KnockoutMatch }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const openScreen = useOpenScreen();
   const view = useMatchView(fullMatch);
   const round = fullMatch.round && translateStageName(t, fullMatch.round);
-  const hasScore = !view.isHidden && (view.phase === 'live' || view.phase === 'completed');
+  const slots = [describeSlot(t, view.match, 'A'), describeSlot(t, view.match, 'B')];
   return (
-    <View style={[styles.card, view.phase === 'live' && styles.liveCard]}>
-      <Touchable
-        label={[round, view.description].filter(Boolean).join(', ')}
-        onPress={() => openScreen('Match', { matchId: fullMatch.id })}
-        style={styles.target}
-      >
-        <View style={styles.teams}>
-          <TeamLine view={view} side="A" hasScore={hasScore} />
-          {hasScore && <View style={styles.divider} />}
-          <TeamLine view={view} side="B" hasScore={hasScore} />
-        </View>
-        {!hasScore && !view.isHidden && <Schedule view={view} />}
-      </Touchable>
-      {view.isHidden && (
-        <View style={styles.reveal}>
-          <RevealButton subject={[round, view.title].filter(Boolean).join(', ')} onPress={view.reveal} />
-        </View>
-      )}
-    </View>
+    <>
+      <View aria-hidden style={styles.label}>
+        <Text {...CAPTION} color="textMuted" numberOfLines={1}>
+          {fullMatch.round && formatShortRound(t, fullMatch.round)}
+        </Text>
+      </View>
+      <View style={[styles.card, view.phase === 'live' && styles.liveCard]}>
+        <Touchable
+          label={[round, view.description, ...slots].filter(Boolean).join(', ')}
+          onPress={() => openScreen('Match', { matchId: fullMatch.id })}
+          style={styles.fill}
+        >
+          <TeamLine view={view} side="A" />
+          <View style={!view.isHidden && styles.divider} />
+          <TeamLine view={view} side="B" />
+        </Touchable>
+        {view.isHidden && (
+          <Touchable
+            label={t('common.spoilers.showLabel', {
+              subject: [round, view.title].filter(Boolean).join(', '),
+            })}
+            onPress={view.reveal}
+            style={styles.reveal}
+          >
+            <View style={styles.revealIcon}>
+              <Icon name="eye-outline" size={16} />
+            </View>
+          </Touchable>
+        )}
+      </View>
+      <Schedule view={view} />
+    </>
   );
 }
 
-type TeamLineProps = { view: MatchView; side: 'A' | 'B'; hasScore: boolean };
-
-function TeamLine({ view: { match, phase }, side, hasScore }: TeamLineProps): ReactElement {
+function TeamLine({ view, side }: { view: MatchView<KnockoutMatch>; side: 'A' | 'B' }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { match, phase } = view;
+  const slot = describeSlot(t, match, side, formatShortRound);
+  if (slot !== null) {
+    return (
+      <View style={styles.teamLine}>
+        <Text {...CAPTION} color="textMuted" numberOfLines={3} style={styles.fill}>
+          {slot}
+        </Text>
+      </View>
+    );
+  }
+
   const [team, score] = side === 'A' ? [match.teamA, match.scoreA] : [match.teamB, match.scoreB];
   const color = team === null || getLosingSide(match) === side ? 'textMuted' : 'text';
+  const code = match.areTeamsHidden ? '' : getTeamText(t, match, team, 'code');
   return (
     <View style={styles.teamLine}>
-      <LogoTile owner={team} size={22} isHidden={match.areTeamsHidden} />
+      <LogoTile owner={team} size={20} isHidden={match.areTeamsHidden} />
       <Text
-        variant="smallStrong"
+        {...CAPTION}
+        variant={code.length > 3 ? 'tabLabel' : 'smallStrong'}
         color={color}
         numberOfLines={1}
-        maxFontSizeMultiplier={BRACKET_MAX_FONT_SCALE}
         style={styles.code}
       >
-        {match.areTeamsHidden ? '' : getTeamText(t, match, team, 'code')}
+        {code}
       </Text>
-      {hasScore && (
+      {!view.isHidden && (phase === 'live' || phase === 'completed') && (
         <PopOnChange recordId={match.id} value={String(score)}>
-          <Text variant="score" color={phase === 'live' ? 'live' : color} style={styles.score}>
+          <Text variant="score" color={phase === 'live' ? 'live' : color}>
             {score}
           </Text>
         </PopOnChange>
@@ -83,38 +115,46 @@ function TeamLine({ view: { match, phase }, side, hasScore }: TeamLineProps): Re
 function Schedule({ view: { match, phase } }: { view: MatchView }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { formatDay, formatTime } = useTimeFormatter();
-  const caption = {
-    variant: 'caption',
-    align: 'right',
-    maxFontSizeMultiplier: BRACKET_MAX_FONT_SCALE,
-  } as const;
+  const { formatDay } = useTimeFormatter();
   return (
-    <View style={styles.schedule}>
-      <Text {...caption} color="textMuted">
-        {phase === 'scheduled' ? formatDay(match.startTime) : t(`common.phase.${phase}`)}
-      </Text>
-      {phase === 'scheduled' && <Text {...caption}>{formatTime(match.startTime)}</Text>}
+    <View aria-hidden style={styles.footer}>
+      {phase !== 'completed' && (
+        <Text {...CAPTION} color={phase === 'live' ? 'live' : 'text'} numberOfLines={1}>
+          {phase === 'scheduled' ? formatDay(match.startTime) : t(`common.phase.${phase}`)}
+        </Text>
+      )}
     </View>
   );
 }
 
 const useStyles = createStylesHook(colors => ({
+  label: { flex: BRACKET_HEIGHTS.label, paddingHorizontal: 2 },
   card: {
-    flex: 1,
+    flex: BRACKET_HEIGHTS.card,
     borderRadius: radii.field,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  footer: { flex: BRACKET_HEIGHTS.footer, justifyContent: 'center', paddingHorizontal: 2 },
   liveCard: { borderColor: colors.live },
-  target: { flex: 1, flexDirection: 'row' },
-  teams: { flex: 1 },
-  teamLine: { flex: 1, flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.sm },
+  fill: { flex: 1 },
+  teamLine: { flex: 1, flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.xs + 2 },
   divider: { height: 1, backgroundColor: colors.border },
-  code: { flex: 1, paddingLeft: spacing.xs + 2 },
-  score: { paddingRight: spacing.md },
-  schedule: { maxWidth: '50%', justifyContent: 'center', paddingRight: spacing.sm },
+  code: { flex: 1, paddingLeft: spacing.xs },
   // The button overlays the card, because a screen reader cannot reach nested controls.
-  reveal: { position: 'absolute', top: 0, right: spacing.xs + 2, bottom: 0, justifyContent: 'center' },
+  reveal: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+  },
+  revealIcon: {
+    marginRight: spacing.xs,
+    padding: spacing.xs + 1,
+    borderRadius: radii.pill,
+    backgroundColor: colors.surfaceRaised,
+  },
 }));

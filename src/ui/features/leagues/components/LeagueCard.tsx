@@ -14,10 +14,12 @@ import { getRegionName } from '@ui/shared/i18n/regionName';
 import { ProfileBannerSkeleton } from '@ui/shared/layout/ProfileBanner';
 import { StatusPill } from '@ui/shared/match/StatusPill';
 import { useOpenScreen } from '@ui/shared/navigation/useOpenScreen';
+import { useTableConcealment } from '@ui/shared/spoilers/useSpoilers';
 import { createStylesHook } from '@ui/shared/theme/theme';
 import { radii, spacing, TOUCH_SIZE } from '@ui/shared/theme/tokens';
 
 import { getLeagueSubtitle } from '../leagueText';
+import { ChampionRow } from './ChampionRow';
 import { FeaturedMatchRow } from './FeaturedMatchRow';
 
 const LOGO_SIZE = 52;
@@ -26,9 +28,16 @@ export function LeagueCard({ league }: { league: LeagueOverview }): ReactElement
   const { t } = useTranslation();
   const styles = useStyles();
   const openScreen = useOpenScreen();
+  const { isHidden } = useTableConcealment(league.id);
+  // An international event has one split a year, so its next match matters more than last year's result.
+  const split =
+    league.kind === 'international' && league.featuredMatch
+      ? { id: league.featuredMatch.splitId, name: league.featuredMatch.splitName, champion: null }
+      : league.currentSplit;
+  const champion = isHidden ? null : split?.champion;
   const subtitle = joinDetails(
     league.kind === 'regional' ? getRegionName(t, league.region) : getLeagueSubtitle(t, league),
-    league.currentSplit?.name,
+    split?.name,
   );
   return (
     <Card>
@@ -36,7 +45,12 @@ export function LeagueCard({ league }: { league: LeagueOverview }): ReactElement
       <View style={styles.header}>
         <Touchable
           label={`${league.code}, ${subtitle}`}
-          onPress={() => openScreen('League', { leagueId: league.id })}
+          onPress={() =>
+            openScreen('League', {
+              leagueId: league.id,
+              splitId: split?.id === league.currentSplitId ? undefined : split?.id,
+            })
+          }
           style={styles.identity}
         >
           <LogoTile owner={league} size={LOGO_SIZE} />
@@ -52,15 +66,23 @@ export function LeagueCard({ league }: { league: LeagueOverview }): ReactElement
         </Touchable>
         <FavouriteStar target={{ kind: 'league', league }} />
       </View>
-      <View style={styles.footer}>
-        {league.featuredMatch ? (
+      {champion && (
+        <View style={styles.footer}>
+          <ChampionRow team={champion} />
+        </View>
+      )}
+      {league.featuredMatch && (
+        <View style={styles.footer}>
           <FeaturedMatchRow match={league.featuredMatch} />
-        ) : (
+        </View>
+      )}
+      {!champion && !league.featuredMatch && (
+        <View style={styles.footer}>
           <Text variant="small" color="textMuted" style={styles.noMatch}>
             {t('leagues.noNextMatch')}
           </Text>
-        )}
-      </View>
+        </View>
+      )}
     </Card>
   );
 }

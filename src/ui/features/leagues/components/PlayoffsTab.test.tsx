@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { buildLeagueDetail, buildMatchDetail } from '@testing/builders';
+import { buildLeagueDetail, buildMatchDetail, buildSplit } from '@testing/builders';
 import { buildKnockoutMatch, buildPlayoffs, wolves } from '@testing/knockoutBuilders';
 import { renderApp } from '@testing/renderApp';
 
@@ -57,4 +57,34 @@ it('names the finalists once the match before is revealed', async () => {
   fireEvent.press(screen.getByRole('button', { name: /^Show Semifinal/ }));
 
   expect(screen.getByRole('button', { name: /^Final, Sample Wolves vs Ember Foxes/ })).toBeOnTheScreen();
+});
+
+it('names the source of an undecided slot', async () => {
+  const sources = [{ matchId: 'semifinal', outcome: 'winner', round: 'Semifinal 1', isPlayed: false }];
+  await renderPlayoffs([semifinal, { ...buildKnockoutMatch('final', { teamB: null }), sources }]);
+
+  expect(await screen.findByText('Winner of Semifinal 1')).toBeOnTheScreen();
+});
+
+it('opens on the bracket that is still to be played', async () => {
+  const brackets = [
+    { stageId: 'road', name: 'Road to MSI', matches: [semifinal] },
+    { stageId: 'playoffs', name: 'Play-In', matches: [final] },
+  ];
+  await renderApp('leagues/lec', { routes: { 'GET /leagues/lec': buildLeagueDetail({ brackets }) } });
+
+  expect(await screen.findByRole('radio', { name: 'Play-In', checked: true })).toBeOnTheScreen();
+});
+
+it("shows the champion with the final's result", async () => {
+  const matches = [{ ...semifinal, stakes: { winner: { kind: 'title' }, loser: null } }];
+  const league = buildLeagueDetail({
+    split: buildSplit({ champion: wolves }),
+    brackets: [{ stageId: 'playoffs', name: 'Playoffs', matches }],
+  });
+  await renderApp('leagues/lec', { routes: { 'GET /leagues/lec': league } });
+
+  expect(
+    await screen.findByRole('button', { name: 'Champions, Sample Wolves, Beat Lisbon Ravens 3–1' }),
+  ).toBeOnTheScreen();
 });

@@ -1,22 +1,27 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { findCurrentBracket } from '@domain/brackets';
 import { layOutBracket } from '@domain/bracketLayout';
 import { getRoundName, groupAdjacentMatches } from '@domain/matchGroups';
-import type { Bracket } from '@domain/types';
-import { Text } from '@ui/shared/components/Text';
+import type { Bracket, LeagueDetail } from '@domain/types';
 import { translateStageName } from '@ui/shared/i18n/stageName';
 import { ScreenScroll } from '@ui/shared/layout/ScreenScroll';
 import { MatchListSection } from '@ui/shared/match/MatchListSection';
 
 import { BracketDiagram } from './BracketDiagram';
+import { ChampionCard } from './ChampionCard';
 import { EmptyTab } from './EmptyTab';
+import { StagePicker } from './StagePicker';
 
-type Props = { brackets: Bracket[]; onRefresh: () => Promise<void> };
+type Props = { league: LeagueDetail; onRefresh: () => Promise<void> };
 
-export function PlayoffsTab({ brackets, onRefresh }: Props): ReactElement {
+export function PlayoffsTab({ league, onRefresh }: Props): ReactElement {
   const { t } = useTranslation();
-  if (brackets.length === 0) {
+  const [stageId, setStageId] = useState<string>();
+  const { brackets } = league;
+  const bracket = brackets.find(option => option.stageId === stageId) ?? findCurrentBracket(brackets);
+  if (bracket === undefined) {
     return (
       <EmptyTab
         icon="tournament"
@@ -28,23 +33,26 @@ export function PlayoffsTab({ brackets, onRefresh }: Props): ReactElement {
   }
   return (
     <ScreenScroll onRefresh={onRefresh}>
-      {brackets.map(bracket => (
-        <KnockoutStage key={bracket.stageId} bracket={bracket} hasTitle={brackets.length > 1} />
-      ))}
+      <ChampionCard league={league} />
+      <StagePicker
+        label={t('leagues.tabs.playoffs')}
+        options={brackets.map(option => ({
+          value: option.stageId,
+          text: translateStageName(t, option.name),
+        }))}
+        value={bracket.stageId}
+        onChange={setStageId}
+      />
+      <KnockoutStage key={bracket.stageId} bracket={bracket} />
     </ScreenScroll>
   );
 }
 
-function KnockoutStage({ bracket, hasTitle }: { bracket: Bracket; hasTitle: boolean }): ReactElement {
+function KnockoutStage({ bracket }: { bracket: Bracket }): ReactElement {
   const { t } = useTranslation();
   const layout = layOutBracket(bracket.matches);
   return (
     <>
-      {hasTitle && (
-        <Text variant="display" role="heading">
-          {translateStageName(t, bracket.name)}
-        </Text>
-      )}
       {layout.nodes.length > 0 && <BracketDiagram layout={layout} />}
       {groupAdjacentMatches(layout.unlinkedMatches, match => getRoundName(match) ?? bracket.name).map(
         ({ key, matches }) => (

@@ -1,10 +1,10 @@
+import type { TFunction } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { listSplitTables } from '@domain/standingsTables';
-import type { LeagueDetail, StandingRow } from '@domain/types';
-import { Chip, ChipRow } from '@ui/shared/components/Chip';
+import { listTablePhases, type TablePhase } from '@domain/standingsTables';
+import type { LeagueDetail, StageTable } from '@domain/types';
 import { Footnote } from '@ui/shared/components/Footnote';
 import { Text } from '@ui/shared/components/Text';
 import { translateStageName } from '@ui/shared/i18n/stageName';
@@ -13,18 +13,30 @@ import { useTableConcealment } from '@ui/shared/spoilers/useSpoilers';
 import { MessageState } from '@ui/shared/states/MessageState';
 import { spacing } from '@ui/shared/theme/tokens';
 
+import { ChampionCard } from './ChampionCard';
 import { EmptyTab } from './EmptyTab';
+import { QualificationMark, QUALIFICATIONS } from './QualificationMark';
+import { StagePicker } from './StagePicker';
 import { StandingsTable } from './StandingsTable';
+import { SwissStage } from './SwissStage';
 
 type Props = { league: LeagueDetail; onRefresh: () => Promise<void> };
 
+function getPhaseLabel(t: TFunction, phase: TablePhase, phases: TablePhase[]): string {
+  const name = phase.name === null ? t('leagues.standings.groups') : translateStageName(t, phase.name);
+  const isAmbiguous = phases.some(other => other !== phase && other.name === phase.name);
+  return isAmbiguous ? t('leagues.standings.numberedPhase', { name, number: phase.number }) : name;
+}
+
 export function StandingsTab({ league, onRefresh }: Props): ReactElement {
   const { t } = useTranslation();
-  const [stageId, setStageId] = useState<string | null>(null);
-  const tables = listSplitTables(league);
-  const table = tables.find(option => option.stageId === stageId) ?? tables[0];
+  const { isHidden, reveal } = useTableConcealment(league.id);
+  const [phaseNumber, setPhaseNumber] = useState<number>();
+  const phases = listTablePhases(league.stageTables);
+  const phase =
+    phases.find(option => option.number === phaseNumber) ?? phases.find(option => option.isDefault);
 
-  if (league.standings.length === 0) {
+  if (phase === undefined) {
     return (
       <EmptyTab
         icon="format-list-numbered"
@@ -34,58 +46,63 @@ export function StandingsTab({ league, onRefresh }: Props): ReactElement {
       />
     );
   }
+  if (isHidden) {
+    return (
+      <ScreenScroll onRefresh={onRefresh}>
+        <MessageState
+          icon="eye-off-outline"
+          title={t('leagues.standings.hiddenTitle')}
+          hint={t('leagues.standings.hiddenHint')}
+          action={{ label: t('leagues.standings.reveal'), onPress: reveal }}
+        />
+      </ScreenScroll>
+    );
+  }
   return (
     <ScreenScroll onRefresh={onRefresh}>
-      {tables.length > 1 && (
-        <View role="radiogroup" aria-label={t('leagues.tabs.standings')} style={styles.stages}>
-          <ChipRow>
-            {tables.map(option => (
-              <Chip
-                key={option.stageId}
-                role="radio"
-                text={
-                  option.name === null ? t('leagues.standings.overall') : translateStageName(t, option.name)
-                }
-                isSelected={option === table}
-                onPress={() => setStageId(option.stageId)}
-              />
-            ))}
-          </ChipRow>
-        </View>
-      )}
-      {tables.length === 1 && table.name !== null && (
-        <Text variant="title" role="heading" style={styles.stageName}>
-          {translateStageName(t, table.name)}
-        </Text>
-      )}
-      <ProtectedTable key={table.stageId} leagueId={league.id} rows={table.rows} />
+      <ChampionCard league={league} />
+      <StagePicker
+        label={t('leagues.tabs.standings')}
+        options={phases.map(option => ({ value: option.number, text: getPhaseLabel(t, option, phases) }))}
+        value={phase.number}
+        onChange={setPhaseNumber}
+      />
+      <PhaseTables tables={phase.tables} />
     </ScreenScroll>
   );
 }
 
-function ProtectedTable({ leagueId, rows }: { leagueId: string; rows: StandingRow[] }): ReactElement {
+function PhaseTables({ tables }: { tables: StageTable[] }): ReactElement {
   const { t } = useTranslation();
-  const { isHidden, reveal } = useTableConcealment(leagueId);
-  if (isHidden) {
-    return (
-      <MessageState
-        icon="eye-off-outline"
-        title={t('leagues.standings.hiddenTitle')}
-        hint={t('leagues.standings.hiddenHint')}
-        action={{ label: t('leagues.standings.reveal'), onPress: reveal }}
-      />
-    );
-  }
+  const [firstTable] = tables;
+  if (firstTable?.swissRound) return <SwissStage rows={firstTable.rows} round={firstTable.swissRound} />;
+
+  const rows = tables.flatMap(table => table.rows);
+  const marks = QUALIFICATIONS.filter(mark => rows.some(row => row.qualification === mark));
   return (
-    <View style={styles.table}>
-      <StandingsTable rows={rows} />
+    <View style={styles.tables}>
+      {tables.map(table => (
+        <StandingsTable key={table.stageId} table={table} />
+      ))}
+      {marks.length > 0 && (
+        <View aria-hidden style={styles.legend}>
+          {marks.map(mark => (
+            <View key={mark} style={styles.legendEntry}>
+              <QualificationMark qualification={mark} />
+              <Text variant="caption" color="textMuted">
+                {t(`leagues.standings.${mark}`)}
+              </Text>
+            </View>
+          ))}
+        </View>
+      )}
       <Footnote icon="information-outline" text={t('leagues.standings.footnote')} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  stages: { marginHorizontal: -spacing.gutter, marginTop: -spacing.xs, marginBottom: -spacing.md },
-  stageName: { marginBottom: -spacing.md },
-  table: { gap: spacing.md },
+  tables: { gap: spacing.md },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg, paddingHorizontal: spacing.xs },
+  legendEntry: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

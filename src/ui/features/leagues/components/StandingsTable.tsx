@@ -1,167 +1,87 @@
-import type { TFunction } from 'i18next';
-import type { ComponentProps, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useFavouriteIds } from '@data/queries/favourites';
-import type { StandingRow } from '@domain/types';
-import { LogoTile } from '@ui/shared/artwork/LogoTile';
+import { getShownQualifyingLine } from '@domain/standingsTables';
+import type { StageTable } from '@domain/types';
 import { CardList } from '@ui/shared/components/Card';
+import { Icon } from '@ui/shared/components/Icon';
 import { Text } from '@ui/shared/components/Text';
-import { Touchable } from '@ui/shared/components/Touchable';
-import { FormStrip } from '@ui/shared/match/FormStrip';
-import { describeForm, formatRank } from '@ui/shared/match/standingText';
-import { useOpenScreen } from '@ui/shared/navigation/useOpenScreen';
+import { translateStageName } from '@ui/shared/i18n/stageName';
 import { createStylesHook } from '@ui/shared/theme/theme';
-import { maxFontScales, spacing } from '@ui/shared/theme/tokens';
-import { useFontScale } from '@ui/shared/theme/useFontScale';
-import { useIsCompact } from '@ui/shared/theme/useIsCompact';
+import { spacing } from '@ui/shared/theme/tokens';
 
-const FORM_LENGTH = 3;
+import { StandingsCell } from './StandingsCell';
+import { StandingsRow } from './StandingsRow';
 
-const COLUMN_WIDTHS = { rank: 24, wins: 24, losses: 24, gameDiff: 34 };
-
-export function StandingsTable({ rows }: { rows: StandingRow[] }): ReactElement {
+export function StandingsTable({ table }: { table: StageTable }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const hasForm = !useIsCompact();
   const favouriteIds = useFavouriteIds('team');
-  const heading = {
-    variant: 'caption',
-    color: 'textMuted',
-    maxFontSizeMultiplier: maxFontScales.dense,
-  } as const;
+  const line = getShownQualifyingLine(table);
+  const qualifyingCount = line?.teamCount ?? 0;
+  const hasRemaining = table.rows.some(row => row.remainingMatchCount > 0);
+  const rows = table.rows.map((row, index) => (
+    <StandingsRow
+      key={row.teamId}
+      row={row}
+      hasRemaining={hasRemaining}
+      isAboveLine={index < qualifyingCount}
+      isFavourite={favouriteIds.includes(row.teamId)}
+    />
+  ));
+  // Each row's label names its columns.
+  const heading = { variant: 'caption', color: 'textMuted', 'aria-hidden': true } as const;
   return (
     <CardList>
-      {/* Each row's label names its columns. */}
-      <View aria-hidden style={[styles.row, styles.header]}>
-        <Cell column="rank" {...heading}>
-          #
-        </Cell>
-        <Text {...heading} style={styles.fill}>
-          {t('leagues.standings.team')}
+      <View style={styles.header}>
+        <Text variant="title" role="heading" style={styles.fill}>
+          {translateStageName(t, table.name)}
         </Text>
-        <Cell column="wins" {...heading}>
-          {t('leagues.standings.wins')}
-        </Cell>
-        <Cell column="losses" {...heading}>
-          {t('leagues.standings.losses')}
-        </Cell>
-        <Cell column="gameDiff" {...heading}>
+        <StandingsCell column="record" {...heading}>
+          {t('leagues.standings.record')}
+        </StandingsCell>
+        <StandingsCell column="gameDiff" {...heading}>
           +/−
-        </Cell>
-        {hasForm && (
-          <View style={styles.form}>
-            <Text {...heading}>{t('common.form.title')}</Text>
-          </View>
+        </StandingsCell>
+        {hasRemaining && (
+          <StandingsCell column="remaining" {...heading}>
+            {t('leagues.standings.remaining')}
+          </StandingsCell>
         )}
       </View>
-      {rows.map(row => (
-        <TableRow
-          key={row.teamId}
-          row={row}
-          hasForm={hasForm}
-          isFavourite={favouriteIds.includes(row.teamId)}
-        />
-      ))}
+      {rows.slice(0, qualifyingCount)}
+      {line && (
+        <View style={styles.line}>
+          <Icon name="arrow-up" size={14} color="primary" />
+          <Text variant="overline" color="primary" style={styles.fill}>
+            {t('leagues.standings.qualifyingLine', {
+              teamCount: line.teamCount,
+              stage: translateStageName(t, line.stageName),
+            })}
+          </Text>
+        </View>
+      )}
+      {rows.slice(qualifyingCount)}
     </CardList>
   );
 }
 
-function formatGameDiff(gameDiff: number): string {
-  if (gameDiff === 0) return '0';
-  return gameDiff > 0 ? `+${gameDiff}` : `−${-gameDiff}`;
-}
-
-function describeRow(t: TFunction, row: StandingRow, isFavourite: boolean): string {
-  const record = t('leagues.standings.spokenRow', {
-    rank: formatRank(t, row),
-    team: row.team.name,
-    wins: row.wins,
-    losses: row.losses,
-    gameDiff: formatGameDiff(row.gameDiff),
-  });
-  return [
-    record,
-    isFavourite && t('leagues.standings.favourite'),
-    row.form.length > 0 && describeForm(t, row.form.slice(-FORM_LENGTH)),
-  ]
-    .filter(Boolean)
-    .join(', ');
-}
-
-type RowProps = { row: StandingRow; hasForm: boolean; isFavourite: boolean };
-
-function TableRow({ row, hasForm, isFavourite }: RowProps): ReactElement {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const openScreen = useOpenScreen();
-  const signColor = row.gameDiff > 0 ? 'win' : 'loss';
-  return (
-    <Touchable
-      label={describeRow(t, row, isFavourite)}
-      onPress={() => openScreen('Team', { teamId: row.teamId })}
-      style={[styles.row, isFavourite && styles.favourite]}
-    >
-      {isFavourite && <View style={styles.favouriteBar} />}
-      <Cell column="rank" variant="small" color="textMuted">
-        {row.rank}
-      </Cell>
-      <LogoTile owner={row.team} size={26} />
-      <Text variant="smallStrong" maxFontSizeMultiplier={maxFontScales.dense} style={styles.name}>
-        {row.team.name}
-      </Text>
-      <Cell column="wins" variant="bodyStrong">
-        {row.wins}
-      </Cell>
-      <Cell column="losses">{row.losses}</Cell>
-      <Cell column="gameDiff" color={row.gameDiff === 0 ? 'textMuted' : signColor}>
-        {formatGameDiff(row.gameDiff)}
-      </Cell>
-      {hasForm && (
-        <View style={styles.form}>
-          <FormStrip form={row.form.slice(-FORM_LENGTH)} />
-        </View>
-      )}
-    </Touchable>
-  );
-}
-
-type CellProps = ComponentProps<typeof Text> & { column: keyof typeof COLUMN_WIDTHS };
-
-function Cell({ column, ...textProps }: CellProps): ReactElement {
-  const styles = useStyles();
-  const scale = useFontScale(maxFontScales.dense);
-  return (
-    <Text
-      align={column === 'rank' ? 'left' : 'center'}
-      maxFontSizeMultiplier={maxFontScales.dense}
-      style={[styles.cell, { width: COLUMN_WIDTHS[column] * scale }]}
-      {...textProps}
-    />
-  );
-}
-
 const useStyles = createStylesHook(colors => ({
-  row: {
-    minHeight: 48,
+  header: {
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: spacing.md,
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.sm,
   },
-  header: { minHeight: 36 },
-  favourite: { backgroundColor: colors.primarySoft },
-  favouriteBar: {
-    position: 'absolute',
-    top: 0,
-    bottom: 0,
-    left: 0,
-    width: 3,
-    backgroundColor: colors.primary,
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    backgroundColor: colors.background,
   },
   fill: { flex: 1 },
-  name: { flex: 1, paddingLeft: spacing.sm, paddingRight: 2 },
-  cell: { fontVariant: ['tabular-nums'] },
-  form: { width: 74, alignItems: 'flex-end' },
 }));

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useLeague } from '@data/queries/leagues';
 import type { Resource } from '@data/queries/resource';
 import type { LeagueDetail, Split } from '@domain/types';
+import type { StackRoutes } from '@ui/shared/navigation/routes';
 
 export const LEAGUE_TABS = ['standings', 'results', 'upcoming', 'playoffs'] as const;
 export type LeagueTab = (typeof LEAGUE_TABS)[number];
@@ -17,12 +18,14 @@ type LeagueScreenState = {
   selectTab: (tab: LeagueTab) => void;
 };
 
-export function useLeagueScreen(leagueId: string): LeagueScreenState {
+export function useLeagueScreen({
+  leagueId,
+  splitId: linkedSplitId,
+  tab: linkedTab,
+}: StackRoutes['League']): LeagueScreenState {
   const [selection, setSelection] = useState<{ splitId: string; league: LeagueDetail | undefined }>();
   const [selectedTab, selectTab] = useState<LeagueTab>();
-  // The current split is cached under the request that has no splitId.
-  const isCurrentSplit = selection?.splitId === selection?.league?.currentSplitId;
-  const resource = useLeague(leagueId, isCurrentSplit ? undefined : selection?.splitId);
+  const resource = useLeague(leagueId, selection?.splitId ?? linkedSplitId);
 
   const league = resource.data ?? selection?.league;
   const splitId = resource.data?.split?.id ?? selection?.splitId;
@@ -32,7 +35,7 @@ export function useLeagueScreen(leagueId: string): LeagueScreenState {
     league,
     split: league?.splits.find(split => split.id === splitId),
     selectSplit: selectedId => setSelection({ splitId: selectedId, league }),
-    tab: selectedTab ?? (isKnockoutOnly ? 'playoffs' : 'standings'),
+    tab: selectedTab ?? (isKnockoutOnly || linkedTab === 'playoffs' ? 'playoffs' : 'standings'),
     selectTab,
   };
 }

@@ -22,7 +22,7 @@ import { LEAGUE_TABS, useLeagueScreen, type LeagueTab } from '../hooks/useLeague
 
 export function LeagueScreen({ route }: ScreenProps<'League'>): ReactElement {
   const { t } = useTranslation();
-  const { resource, league, split, selectSplit, tab, selectTab } = useLeagueScreen(route.params.leagueId);
+  const { resource, league, split, selectSplit, tab, selectTab } = useLeagueScreen(route.params);
   const skeleton = (
     <>
       {!league && <ProfileBannerSkeleton size={LEAGUE_LOGO_SIZE} radius={radii.card} />}
@@ -67,7 +67,7 @@ function TabContent({ league, tab, onRefresh }: TabContentProps): ReactElement {
     );
   }
   if (tab === 'standings') return <StandingsTab league={league} onRefresh={onRefresh} />;
-  if (tab === 'playoffs') return <PlayoffsTab brackets={league.brackets} onRefresh={onRefresh} />;
+  if (tab === 'playoffs') return <PlayoffsTab league={league} onRefresh={onRefresh} />;
   return (
     <SplitMatchesTab splitId={league.split.id} list={tab} firstPage={league[tab]} onRefresh={onRefresh} />
   );

@@ -16,6 +16,7 @@ import { HeadToHeadSection } from './HeadToHeadSection';
 import { MatchHero } from './MatchHero';
 import { MatchNotice } from './MatchNotice';
 import { RostersSection } from './RostersSection';
+import { StakesSection } from './StakesSection';
 
 type Props = { match: MatchDetail; isWatchDisabled: boolean; onWatch: () => void };
 
@@ -45,6 +46,7 @@ export function MatchContent({ match: fullMatch, isWatchDisabled, onWatch }: Pro
         <Button icon="play" label={t('match.watch')} isDisabled={isWatchDisabled} onPress={onWatch} />
       )}
       <MatchNotice view={view} />
+      <StakesSection match={match} />
       {!match.isScoreHidden && <GamesSection match={match} />}
       {teamA && teamB && (
         <HeadToHeadSection

@@ -11,6 +11,7 @@ import { Touchable } from '@ui/shared/components/Touchable';
 import { joinDetails } from '@ui/shared/i18n/joinDetails';
 import { translateStageName } from '@ui/shared/i18n/stageName';
 import { describeStage, getTeamText } from '@ui/shared/match/matchText';
+import { describeSlot } from '@ui/shared/match/slotText';
 import { describeStanding } from '@ui/shared/match/standingText';
 import type { MatchView } from '@ui/shared/match/useMatchView';
 import { useOpenScreen } from '@ui/shared/navigation/useOpenScreen';
@@ -42,7 +43,7 @@ function LeagueLink({ match }: { match: Match }): ReactElement {
     <Touchable
       role="link"
       label={`${match.league.code}, ${joinDetails(describeStage(t, match.stage, match.round), bestOf)}`}
-      onPress={() => openScreen('League', { leagueId: match.leagueId })}
+      onPress={() => openScreen('League', { leagueId: match.leagueId, splitId: match.splitId })}
       style={styles.league}
     >
       <View style={styles.leagueName}>
@@ -68,7 +69,7 @@ function HeroTeam({ match, side, showsStanding }: TeamProps): ReactElement {
   const openScreen = useOpenScreen();
   const isCompact = useIsCompact();
   const team = match[`team${side}`];
-  const name = getTeamText(t, match, team, 'name');
+  const name = describeSlot(t, match, side) ?? getTeamText(t, match, team, 'name');
   // At an international event, a group-stage rank would read as the team's final rank.
   const standing = showsStanding && match.league.kind === 'regional' && match[`side${side}`]?.standing;
   const record = standing && describeStanding(t, standing);

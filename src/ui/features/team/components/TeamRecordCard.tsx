@@ -5,8 +5,10 @@ import { View } from 'react-native';
 import type { TeamDetail } from '@domain/types';
 import { Card } from '@ui/shared/components/Card';
 import { Text } from '@ui/shared/components/Text';
+import { translateStageName } from '@ui/shared/i18n/stageName';
 import { FormStrip } from '@ui/shared/match/FormStrip';
 import { formatRank, formatRecord } from '@ui/shared/match/standingText';
+import { HiddenCard } from '@ui/shared/spoilers/HiddenCard';
 import { RevealButton } from '@ui/shared/spoilers/RevealButton';
 import { useTableConcealment, useTeamHistoryConcealment } from '@ui/shared/spoilers/useSpoilers';
 import { createStylesHook } from '@ui/shared/theme/theme';
@@ -27,21 +29,16 @@ export function TeamRecordCard({ team }: { team: TeamDetail }): ReactElement | n
 
   if (standing === null && form.length === 0) return null;
   if (table.isHidden) {
-    return (
-      <Card style={[styles.card, styles.hiddenCard]}>
-        <Text color="textMuted" style={styles.hiddenText}>
-          {t('team.summaryHidden')}
-        </Text>
-        <RevealButton subject={t('team.summary')} onPress={revealAll} />
-      </Card>
-    );
+    return <HiddenCard text={t('team.summaryHidden')} subject={t('team.summary')} onReveal={revealAll} />;
   }
   return (
     <Card style={styles.card}>
       {standing && (
         <>
-          <Statistic label={t('team.standing')}>
-            <Text variant="score">{formatRank(t, standing)}</Text>
+          <Statistic
+            label={standing.groupName ? translateStageName(t, standing.groupName) : t('team.standing')}
+          >
+            <Text variant="score">{formatRank(t, standing) ?? '–'}</Text>
           </Statistic>
           <View style={styles.divider} />
           <Statistic label={t('team.series')}>
@@ -81,14 +78,6 @@ const useStyles = createStylesHook(colors => ({
     rowGap: spacing.sm,
     paddingVertical: spacing.md,
   },
-  hiddenCard: {
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
-    alignContent: 'center',
-  },
-  hiddenText: { flex: 1 },
   statistic: { flexGrow: 1, alignItems: 'center', paddingHorizontal: spacing.sm },
   value: { flexGrow: 1, minHeight: 26, justifyContent: 'center' },
   divider: { width: 1, backgroundColor: colors.border },

@@ -11,7 +11,7 @@ type TeamMatchesScreenState = {
   /** Taken from the matches, so that the screen needs no second request. */
   team: Team | null | undefined;
   splitGroups: MatchGroup[];
-  openLeague: (leagueId: string) => void;
+  openLeague: (match: Match) => void;
 };
 
 export function useTeamMatchesScreen({ teamId, list }: StackRoutes['TeamMatches']): TeamMatchesScreenState {
@@ -22,6 +22,6 @@ export function useTeamMatchesScreen({ teamId, list }: StackRoutes['TeamMatches'
     resource,
     team: matches.flatMap(match => [match.teamA, match.teamB]).find(team => team?.id === teamId),
     splitGroups: groupAdjacentMatches(matches, match => match.splitId),
-    openLeague: leagueId => openScreen('League', { leagueId }),
+    openLeague: ({ leagueId, splitId }) => openScreen('League', { leagueId, splitId }),
   };
 }

@@ -37,7 +37,7 @@ export function TeamMatchesScreen({ route }: ScreenProps<'TeamMatches'>): ReactE
               getHeading={({ matches: [match] }) => ({
                 title: match.league.code,
                 subtitle: match.splitName,
-                onPress: () => openLeague(match.leagueId),
+                onPress: () => openLeague(match),
               })}
               detail="day"
               paging={resource}

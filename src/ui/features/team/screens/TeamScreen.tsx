@@ -15,6 +15,7 @@ import { radii } from '@ui/shared/theme/tokens';
 import { RosterSection } from '../components/RosterSection';
 import { TEAM_LOGO_SIZE, TeamBanner } from '../components/TeamBanner';
 import { TeamRecordCard } from '../components/TeamRecordCard';
+import { TitlesSection } from '../components/TitlesSection';
 import { useTeamScreen } from '../hooks/useTeamScreen';
 
 export function TeamScreen({ route }: ScreenProps<'Team'>): ReactElement {
@@ -57,6 +58,7 @@ export function TeamScreen({ route }: ScreenProps<'Team'>): ReactElement {
             emptyMessage={t('team.results.emptyHint')}
           />
           <OmittedMatchesNote homeLeagueId={team.leagueId} />
+          <TitlesSection team={team} />
           <NewsListSection title={t('team.news')} items={team.news} />
         </>
       )}

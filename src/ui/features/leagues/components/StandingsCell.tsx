@@ -1,0 +1,27 @@
+import type { ComponentProps, ReactElement } from 'react';
+
+import { Text } from '@ui/shared/components/Text';
+import { maxFontScales } from '@ui/shared/theme/tokens';
+import { useFontScale } from '@ui/shared/theme/useFontScale';
+
+const COLUMNS = {
+  rank: { width: 22, align: 'left' },
+  record: { width: 54, align: 'center' },
+  gameDiff: { width: 34, align: 'right' },
+  remaining: { width: 42, align: 'right' },
+} as const;
+
+type Props = ComponentProps<typeof Text> & { column: keyof typeof COLUMNS };
+
+export function StandingsCell({ column, ...textProps }: Props): ReactElement {
+  const { width, align } = COLUMNS[column];
+  const scale = useFontScale(maxFontScales.dense);
+  return (
+    <Text
+      align={align}
+      maxFontSizeMultiplier={maxFontScales.dense}
+      style={{ width: width * scale, fontVariant: ['tabular-nums'] }}
+      {...textProps}
+    />
+  );
+}
