@@ -13,6 +13,7 @@ const SHORT_INTERVALS = {
   ...DEFAULT_NOTIFICATION_INTERVALS,
   liveMs: 1000,
   idleMs: 1000,
+  maxScoreAgeMs: 20_000,
   changesMs: 1000,
   newsMs: 2000,
   rostersMs: 3000,

@@ -22,7 +22,15 @@ create table orphaned_reminders (
 
 create index orphaned_reminders_user_index on orphaned_reminders (user_id);
 
+alter table matches
+  add started_at timestamptz,
+  add is_score_delayed boolean not null default false;
+
+create index matches_result_index on matches (coalesce(ended_at, start_time), id) where status = 'completed';
+
 -- Down Migration
 
+drop index matches_result_index;
+alter table matches drop is_score_delayed, drop started_at;
 drop table orphaned_reminders;
 alter table matches drop pairing_key, drop created_at;

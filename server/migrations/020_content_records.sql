@@ -199,6 +199,13 @@ create function is_overdue(match matches, now timestamptz) returns boolean
   language sql stable parallel safe
   return match.start_time < now - get_overdue_interval();
 
+-- True from a match's start time until an hour after its end.
+create function is_ongoing(match matches, now timestamptz) returns boolean
+  language sql stable parallel safe
+  return match.status = 'live'
+      or match.status = 'scheduled' and match.start_time <= now and not is_overdue(match, now)
+      or match.status = 'completed' and match.ended_at > now - interval '1 hour';
+
 -- True for a match of any of the teams or leagues. Null team_ids stand for no restriction.
 create function is_in_scope(match matches, team_ids text[], league_ids text[]) returns boolean
   language sql immutable parallel safe
@@ -238,6 +245,7 @@ create function build_match_json(match matches) returns jsonb
     'teamAId', match.team_a_id,
     'teamBId', match.team_b_id,
     'startTime', format_timestamp(match.start_time),
+    'actualStartTime', format_timestamp(match.started_at),
     'overdueAt', format_timestamp(match.start_time + get_overdue_interval()),
     'bestOf', match.best_of,
     'status', match.status,
@@ -248,6 +256,7 @@ create function build_match_json(match matches) returns jsonb
     'liveGameStartTime', jsonb_path_query_first(match.games, '$[*] ? (@.status == "live").startTime'),
     'twitchChannel', match.twitch_channel,
     'isForfeit', match.is_forfeit,
+    'isScoreDelayed', match.status = 'live' and match.is_score_delayed,
     'isUpNext', is_up_next(match),
     'previousMatchIds', match.previous_match_ids,
     'hasSeededTeam', match.has_seeded_team,
@@ -341,7 +350,7 @@ drop view player_split_totals, player_games, decided_games, games;
 drop function compute_kda, build_game_team_json, build_game_player_json, build_champion_json;
 drop function build_knockout_match_json,
   rank_search_hit, build_favourite_json, build_news_json, list_news_league_ids, build_match_json,
-  is_up_next, is_in_scope, is_overdue, get_overdue_interval, build_standing_json, build_player_with_team_json,
+  is_up_next, is_in_scope, is_ongoing, is_overdue, get_overdue_interval, build_standing_json, build_player_with_team_json,
   build_player_json, build_team_json, build_split_json, build_league_json, build_league_summary_json,
   format_timestamp;
 drop view split_champions, standing_rows;

@@ -5,6 +5,8 @@ export interface FeedIntervals {
   liveMs: number;
   /** Between live requests otherwise. */
   idleMs: number;
+  /** How long after the last successful live request a live score counts as delayed. */
+  maxScoreAgeMs: number;
   changesMs: number;
   /** Between full reads of the current and coming splits, brackets included. */
   reconciliationMs: number;
@@ -30,6 +32,7 @@ export interface FeedIntervals {
 export const DEFAULT_FEED_INTERVALS: FeedIntervals = {
   liveMs: 5 * SECOND_MS,
   idleMs: MINUTE_MS,
+  maxScoreAgeMs: 90 * SECOND_MS,
   changesMs: 5 * MINUTE_MS,
   reconciliationMs: HOUR_MS,
   rostersMs: HOUR_MS,

@@ -4,6 +4,7 @@ import { syncNews } from './news/sync.js';
 import { createProviderClient } from './provider/client.js';
 import { createRequestQuota, type RequestPriority } from './provider/quota.js';
 import { createMonitoredJob, type FeedDependencies, type FeedJob, type JobContext } from './scheduler.js';
+import { createScoreDelayJob } from './scoreDelay.js';
 import { createStatisticsSync } from './statistics/sync.js';
 import type { JobName } from './status.js';
 import type { SyncContext } from './sync/context.js';
@@ -50,7 +51,8 @@ export function createFeedJobs(dependencies: FeedDependencies, signal: AbortSign
     reconciliation: context => reconcileOpenSplits(addClient(context, 'background')),
     statistics: context => syncStatistics(addClient(context, 'backlog')),
   };
-  return listJobIntervals(dependencies).map(job =>
+  const monitoredJobs = listJobIntervals(dependencies).map(job =>
     createMonitoredJob({ ...job, run: implementations[job.name] }, dependencies),
   );
+  return [createScoreDelayJob(dependencies), ...monitoredJobs];
 }

@@ -66,6 +66,7 @@ export interface MatchRecord {
   teamBId: string | null;
   /** Null when the provider has no time: the stored one is kept. */
   startTime: Date | null;
+  startedAt: Date | null;
   endedAt: Date | null;
   /** Null for a format that the app does not support: the stored one is kept. */
   bestOf: BestOf | null;

@@ -18,7 +18,7 @@ function asksForFavourites({ query }: FastifyRequest<{ Querystring: { favourites
   return query.favourites === 'true';
 }
 
-export function registerMatchRoutes(app: Api, { pool }: Dependencies): void {
+export function registerMatchRoutes(app: Api, { pool, clock }: Dependencies): void {
   app.get(
     '/matches',
     {
@@ -32,11 +32,13 @@ export function registerMatchRoutes(app: Api, { pool }: Dependencies): void {
       },
     },
     request => {
-      if (request.query.favourites !== 'true') return listMatchPage(pool, request.query);
+      const { favourites, includeOngoing, ...query } = request.query;
+      const filter = { ...query, ongoingAt: includeOngoing === 'true' ? clock.now() : undefined };
+      if (favourites !== 'true') return listMatchPage(pool, filter);
 
       const session = findSession(request);
       if (!session) throw createInvalidSessionError();
-      return listFavouriteMatchPage(pool, session.userId, request.query);
+      return listFavouriteMatchPage(pool, session.userId, filter);
     },
   );
 

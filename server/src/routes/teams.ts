@@ -2,13 +2,14 @@ import { z } from 'zod';
 import type { Dependencies } from '../dependencies.js';
 import type { Api } from './api.js';
 import { leagueIdListSchema } from '../content/leagues/schemas.js';
+import { matchSchema } from '../content/matches/schemas.js';
 import { createLimitSchema } from '../content/paging.js';
 import { createPageSchema, errorResponses, idParamsSchema, idSchema } from '../schemas.js';
 import { statisticsQuerySchema } from '../content/statistics/schemas.js';
-import { teamDetailSchema } from '../content/teams/detailSchemas.js';
+import { teamDetailSchema, teamMatchQuerySchema } from '../content/teams/detailSchemas.js';
 import { listTeamPage } from '../content/teams/queries.js';
 import { teamSchema } from '../content/teams/schemas.js';
-import { loadTeamDetail } from '../content/teams/teamDetail.js';
+import { loadTeamDetail, loadTeamMatchPage } from '../content/teams/teamDetail.js';
 
 export function registerTeamRoutes(app: Api, { pool, clock }: Dependencies): void {
   app.get(
@@ -42,5 +43,20 @@ export function registerTeamRoutes(app: Api, { pool, clock }: Dependencies): voi
       },
     },
     ({ params, query }) => loadTeamDetail(pool, params.id, query.splitId, clock.now()),
+  );
+
+  app.get(
+    '/teams/:id/matches',
+    {
+      config: { isCacheable: true },
+      schema: {
+        operationId: 'listTeamMatches',
+        summary: "All of a team's upcoming matches or results, in the order of its profile",
+        params: idParamsSchema,
+        querystring: teamMatchQuerySchema,
+        response: { 200: createPageSchema(matchSchema), ...errorResponses },
+      },
+    },
+    ({ params, query }) => loadTeamMatchPage(pool, params.id, query, clock.now()),
   );
 }

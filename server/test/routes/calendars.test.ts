@@ -125,6 +125,29 @@ describe('calendar feeds', () => {
       .toEqual([before, expect.objectContaining({ uid: 'laneside-match-second' })]);
   });
 
+  it("cancels the event of tomorrow's forfeit, without naming the winner", async () => {
+    const { app, pool } = await createTeams();
+    const forfeit = { is_forfeit: true, start_time: '2027-01-21T17:00Z', twitch_channel: 'lec' };
+    await insertResult(pool, 'wolves', 'owls', forfeit);
+
+    expect(await readEvents(app, '/calendars/teams/wolves.ics')).toMatchObject([
+      { status: 'CANCELLED', summary: 'Forfeit: Sample Wolves vs Night Owls (LEC)', url: null },
+    ]);
+  });
+
+  it.each([
+    ['at the next match of the league', {}, '2027-01-21T19:00:00Z'],
+    ['regardless of a cancelled match', { status: 'cancelled' }, '2027-01-21T20:00:00Z'],
+    ['regardless of another league', { league_id: 'lck' }, '2027-01-21T20:00:00Z'],
+    ['regardless of a parallel match', { start_time: '2027-01-21T17:15Z' }, '2027-01-21T20:00:00Z'],
+  ])('ends a best of 3 %s', async (_name, overrides, end) => {
+    const { app, pool } = await createTeams();
+    await insertMatch(pool, { team_a_id: 'wolves' });
+    await insertMatch(pool, { start_time: '2027-01-21T19:00Z', ...overrides });
+
+    expect(await readEvents(app, '/calendars/teams/wolves.ics')).toMatchObject([{ end }]);
+  });
+
   it('shows two opposite results identically', async () => {
     const { app, pool } = await createTeams();
     await insertResult(pool, 'wolves', 'owls');

@@ -2,18 +2,17 @@ import type { Queryable } from '../../db/pool.js';
 import { createNotFoundError } from '../../errors.js';
 import { addMilliseconds, DAY_MS } from '../../time.js';
 import { findLeague } from '../leagues/queries.js';
-import { listMatchPage } from '../matches/matchPage.js';
 import type { MatchScope } from '../matches/queries.js';
 import { findTeam } from '../teams/queries.js';
 import { renderCalendar } from './calendar.js';
+import { listCalendarMatches } from './queries.js';
 
 const HISTORY_MS = 30 * DAY_MS;
 const MAX_EVENT_COUNT = 500;
 
 async function loadCalendar(db: Queryable, name: string, scope: MatchScope, now: Date): Promise<string> {
   const from = addMilliseconds(now, -HISTORY_MS);
-  const { items } = await listMatchPage(db, { from, order: 'asc', limit: MAX_EVENT_COUNT }, scope);
-  return renderCalendar(name, items);
+  return renderCalendar(name, await listCalendarMatches(db, scope, from, MAX_EVENT_COUNT));
 }
 
 export async function loadTeamCalendar(db: Queryable, id: string, now: Date): Promise<string> {

@@ -1,12 +1,11 @@
 import type { Queryable } from '../../db/pool.js';
 import { createNotFoundError } from '../../errors.js';
-import { getMatchCursor, listMatchPage } from '../matches/matchPage.js';
-import type { Match } from '../matches/schemas.js';
-import { createPage, type Page } from '../paging.js';
+import { listMatchPage } from '../matches/matchPage.js';
+import { listUpcomingPage } from '../matches/upcomingMatches.js';
 import { loadSplitStatistics } from '../statistics/splitStatistics.js';
 import type { LeagueDetail } from './detailSchemas.js';
 import { findLeague, listSplits } from './queries.js';
-import { listBrackets, listLiveAndOverduePostponedMatches, listScheduledMatches } from './splitMatches.js';
+import { listBrackets } from './brackets.js';
 import { listStageTables } from './stageTables.js';
 
 const PAGE_SIZE = 20;
@@ -25,24 +24,11 @@ const EMPTY_SPLIT_CONTENT: SplitContent = {
   statistics: null,
 };
 
-/**
- * Live matches, then postponed ones whatever their date, then scheduled ones that are not overdue.
- * The cursor lies after the overdue matches, so later pages have none; they may repeat a live match.
- */
-async function listUpcomingPage(db: Queryable, splitId: string, now: Date): Promise<Page<Match>> {
-  const [leadingMatches, scheduledMatches] = await Promise.all([
-    listLiveAndOverduePostponedMatches(db, splitId, now),
-    listScheduledMatches(db, splitId, now, PAGE_SIZE + 1),
-  ]);
-  const { items, nextCursor } = createPage(scheduledMatches, PAGE_SIZE, getMatchCursor);
-  return { items: [...leadingMatches, ...items], nextCursor };
-}
-
 async function loadSplitContent(db: Queryable, splitId: string, now: Date): Promise<SplitContent> {
   const [stageTables, results, upcoming, brackets, statistics] = await Promise.all([
     listStageTables(db, splitId),
     listMatchPage(db, { splitId, status: ['completed'], order: 'desc', limit: PAGE_SIZE }),
-    listUpcomingPage(db, splitId, now),
+    listUpcomingPage(db, { splitId, limit: PAGE_SIZE }, now),
     listBrackets(db, splitId),
     loadSplitStatistics(db, splitId),
   ]);

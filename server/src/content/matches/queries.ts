@@ -62,13 +62,13 @@ export async function listNextMatches(
   return rows.map(row => row.match);
 }
 
-/** Newest first. */
+/** The last to end comes first. */
 export async function listResults(db: Queryable, limit: number, scope?: MatchScope): Promise<Match[]> {
   const { rows } = await db.query<{ match: Match }>(
     `select build_match_json(matches) as match
        from matches
       where status = 'completed' and is_in_scope(matches, $1, $2)
-      order by start_time desc, id desc
+      order by coalesce(ended_at, start_time) desc, id desc
       limit $3`,
     [scope?.teamIds, scope?.leagueIds, limit],
   );
@@ -86,25 +86,6 @@ export async function listHeadToHead(db: Queryable, match: Match, limit: number)
       order by start_time desc, id desc
       limit $4`,
     [match.teamAId, match.teamBId, match.startTime, limit],
-  );
-  return rows.map(row => row.match);
-}
-
-/** Live matches first. */
-export async function listTeamUpcomingMatches(
-  db: Queryable,
-  teamId: string,
-  now: Date,
-  limit: number,
-): Promise<Match[]> {
-  const { rows } = await db.query<{ match: Match }>(
-    `select build_match_json(matches) as match
-       from matches
-      where $1 in (team_a_id, team_b_id)
-        and (status = 'live' or status in ('scheduled', 'postponed') and not is_overdue(matches, $2))
-      order by status <> 'live', start_time, id
-      limit $3`,
-    [teamId, now, limit],
   );
   return rows.map(row => row.match);
 }

@@ -21,7 +21,8 @@ export const matchSchema = z
     round: z.string().nullable(),
     teamAId: z.string().nullable(),
     teamBId: z.string().nullable(),
-    startTime: timestampSchema,
+    startTime: timestampSchema.describe('As scheduled'),
+    actualStartTime: timestampSchema.nullable().describe('When a live or played series began'),
     overdueAt: timestampSchema.describe(
       'After this time, a match that is still scheduled is not a next match',
     ),
@@ -33,6 +34,7 @@ export const matchSchema = z
     liveGameStartTime: timestampSchema.nullable().describe('The start of the live game, draft included'),
     twitchChannel: z.string().nullable(),
     isForfeit: z.boolean(),
+    isScoreDelayed: z.boolean().describe('The series is live and the feed is not answering'),
     isUpNext: z.boolean().describe('Follows a live series of its league, so startTime is an estimate'),
     previousMatchIds: z
       .array(z.string())
@@ -114,6 +116,10 @@ export const matchListQuerySchema = z
     team: idSchema.optional().describe('Leaves out matches whose other team is not decided'),
     from: timestampInputSchema.optional().describe('Inclusive'),
     to: timestampInputSchema.optional().describe('Exclusive'),
+    includeOngoing: z
+      .enum(['true', 'false'])
+      .optional()
+      .describe('true adds the matches of the day before from that are due, live or ended within the hour'),
     splitId: idSchema.optional(),
     status: createEnumListSchema(MATCH_STATUSES).optional(),
     order: z.enum(['asc', 'desc']).default('asc'),

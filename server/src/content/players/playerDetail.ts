@@ -1,6 +1,7 @@
 import type { Queryable } from '../../db/pool.js';
 import { createNotFoundError } from '../../errors.js';
-import { listLiveMatches, listResults } from '../matches/queries.js';
+import { listTeamResultPage } from '../matches/matchPage.js';
+import { listLiveMatches } from '../matches/queries.js';
 import type { Match } from '../matches/schemas.js';
 import { listRelatedNews } from '../news/queries.js';
 import { findCurrentStandingRow } from '../standings/queries.js';
@@ -14,9 +15,9 @@ async function listRecentMatches(db: Queryable, teamId: string): Promise<Match[]
   const scope = { teamIds: [teamId], leagueIds: [] };
   const [liveMatches, results] = await Promise.all([
     listLiveMatches(db, scope),
-    listResults(db, RECENT_MATCH_COUNT, scope),
+    listTeamResultPage(db, teamId, { limit: RECENT_MATCH_COUNT }),
   ]);
-  return [...liveMatches, ...results].slice(0, RECENT_MATCH_COUNT);
+  return [...liveMatches, ...results.items].slice(0, RECENT_MATCH_COUNT);
 }
 
 export async function loadPlayerDetail(

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { leagueSchema, leagueSummarySchema } from '../leagues/schemas.js';
 import { matchSchema } from '../matches/schemas.js';
 import { newsItemSchema } from '../news/schemas.js';
+import { createLimitSchema, timeCursorSchema } from '../paging.js';
 import { playerSchema } from '../players/schemas.js';
 import { formSchema, standingRowSchema } from '../standings/schemas.js';
 import { teamStatisticsSchema } from '../statistics/schemas.js';
@@ -32,5 +33,12 @@ export const teamDetailSchema = teamSchema
   })
   .meta({ id: 'TeamDetail' });
 
+export const teamMatchQuerySchema = z.object({
+  list: z.enum(['upcoming', 'results']),
+  cursor: timeCursorSchema.optional(),
+  limit: createLimitSchema(50),
+});
+
 export type Title = z.infer<typeof titleSchema>;
 export type TeamDetail = z.infer<typeof teamDetailSchema>;
+export type TeamMatchQuery = z.infer<typeof teamMatchQuerySchema>;

@@ -53,6 +53,8 @@ function mapOutcome(match: ProviderMatch): MatchOutcome {
 export function mapMatch(match: ProviderMatch, leagueId: string): MatchBundle {
   const split = mapSplit(match.serie, leagueId);
   const outcome = mapOutcome(match);
+  // Until a match begins, begin_at repeats its scheduled time.
+  const hasPlayBegun = outcome.status === 'live' || (outcome.status === 'completed' && !outcome.isForfeit);
   const name = match.name ?? '';
   const streams = mapStreams(match.streams_list);
   return {
@@ -69,6 +71,7 @@ export function mapMatch(match: ProviderMatch, leagueId: string): MatchBundle {
       teamAId: match.opponents[0]?.id ?? null,
       teamBId: match.opponents[1]?.id ?? null,
       startTime: match.scheduled_at ?? match.begin_at ?? null,
+      startedAt: hasPlayBegun ? (match.begin_at ?? null) : null,
       // A forfeit, and a series that its score completes, have no end_at.
       endedAt: outcome.status === 'completed' ? (match.end_at ?? match.modified_at) : null,
       bestOf: mapBestOf(match),

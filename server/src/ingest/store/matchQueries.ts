@@ -40,18 +40,18 @@ export async function upsertMatches(db: Queryable, matches: CompleteMatch[]): Pr
   const { rows } = await db.query<{ id: string }>(
     `insert into matches (
               id, league_id, split_id, stage_id, round,
-              team_a_id, team_b_id, start_time, ended_at,
+              team_a_id, team_b_id, start_time, started_at, ended_at,
               best_of, status, score_a, score_b, games, patch, streams,
               twitch_channel, is_forfeit, is_tiebreaker, updated_at)
      select *
        from jsonb_to_recordset($1) as incoming (
               id text, "leagueId" text, "splitId" text, "stageId" text, round text,
-              "teamAId" text, "teamBId" text, "startTime" timestamptz, "endedAt" timestamptz,
+              "teamAId" text, "teamBId" text, "startTime" timestamptz, "startedAt" timestamptz, "endedAt" timestamptz,
               "bestOf" smallint, status text, "scoreA" smallint, "scoreB" smallint, games jsonb, patch text, streams jsonb,
               "twitchChannel" text, "isForfeit" boolean, "isTiebreaker" boolean, "updatedAt" timestamptz)
      except
      select id, league_id, split_id, stage_id, round,
-            team_a_id, team_b_id, start_time, ended_at,
+            team_a_id, team_b_id, start_time, started_at, ended_at,
             best_of, status, score_a, score_b, games, patch, streams,
             twitch_channel, is_forfeit, is_tiebreaker, updated_at
        from matches
@@ -64,6 +64,7 @@ export async function upsertMatches(db: Queryable, matches: CompleteMatch[]): Pr
             team_a_id = excluded.team_a_id,
             team_b_id = excluded.team_b_id,
             start_time = excluded.start_time,
+            started_at = excluded.started_at,
             ended_at = excluded.ended_at,
             best_of = excluded.best_of,
             status = excluded.status,
@@ -107,6 +108,18 @@ export async function resetLiveMatches(
       where id = any($1) and status = 'live' and start_time < $2
      returning id`,
     [matchIds, startedBefore],
+  );
+  return rows.map(row => row.id);
+}
+
+/** Returns the ids of the live matches that changed. */
+export async function updateScoreDelays(db: Queryable, isDelayed: boolean): Promise<string[]> {
+  const { rows } = await db.query<{ id: string }>(
+    `update matches
+        set is_score_delayed = $1
+      where status = 'live' and is_score_delayed <> $1
+     returning id`,
+    [isDelayed],
   );
   return rows.map(row => row.id);
 }

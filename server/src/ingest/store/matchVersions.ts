@@ -39,6 +39,7 @@ export function mergeMatch(
     ...match,
     startTime,
     bestOf,
+    startedAt: match.startedAt && !isFutureTime(match.startedAt, now) ? match.startedAt : null,
     endedAt: match.endedAt && replaceFutureTime(match.endedAt, stored?.endedAt, now),
     updatedAt: replaceFutureTime(match.updatedAt, stored?.updatedAt, now),
   };

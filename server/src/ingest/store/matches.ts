@@ -15,6 +15,7 @@ import {
   listStoredMatches,
   resetLiveMatches,
   updateMatchSources,
+  updateScoreDelays,
   upsertMatches,
   type BracketEntry,
   type CompleteMatch,
@@ -118,6 +119,10 @@ export async function expireLiveMatches(db: Queryable, unusableIds: string[], no
   if (unusableIds.length === 0) return;
   const changedIds = await resetLiveMatches(db, unusableIds, addMilliseconds(now, -MAX_SERIES_DURATION_MS));
   await propagateChanges(db, await listStoredMatches(db, changedIds), changedIds);
+}
+
+export async function storeScoreDelay(db: Queryable, isDelayed: boolean): Promise<void> {
+  await publishMatchIds(db, 'match_changed', await updateScoreDelays(db, isDelayed));
 }
 
 export async function storeBracket(db: Queryable, entries: BracketEntry[]): Promise<void> {

@@ -50,7 +50,7 @@ export async function createFeedContext(intervals: Partial<FeedIntervals> = {}, 
     getHealth: async () => (await app.inject('/health')).json(),
 
     /** Runs the jobs in order, and returns the delay that the last one asks for. */
-    async runJobs(...names: JobName[]) {
+    async runJobs(...names: (JobName | 'score-delay')[]) {
       let delayMs;
       for (const name of names) delayMs = await runners.get(name)?.();
       return delayMs;
