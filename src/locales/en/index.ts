@@ -16,6 +16,7 @@ import { onboarding } from './onboarding';
 import { player } from './player';
 import { privacy } from './privacy';
 import { search } from './search';
+import { spoilers } from './spoilers';
 import { stages } from './stages';
 import { stream } from './stream';
 import { team } from './team';
@@ -41,6 +42,7 @@ export const en = {
     player,
     privacy,
     search,
+    spoilers,
     stages,
     stream,
     team,

@@ -17,6 +17,7 @@ import { onboarding } from './onboarding';
 import { player } from './player';
 import { privacy } from './privacy';
 import { search } from './search';
+import { spoilers } from './spoilers';
 import { stages } from './stages';
 import { stream } from './stream';
 import { team } from './team';
@@ -42,6 +43,7 @@ export const fr: Locale = {
     player,
     privacy,
     search,
+    spoilers,
     stages,
     stream,
     team,

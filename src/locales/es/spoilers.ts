@@ -1,0 +1,15 @@
+import type { Translation } from '../translation';
+
+export const spoilers: Translation<'spoilers'> = {
+  revealed: 'Desvelado',
+  undo: 'Deshacer',
+  hideAgain: 'Volver a ocultar',
+  teams: 'los equipos',
+  omitted:
+    'Se omiten los partidos de playoffs y de fase suiza que desvelarían un resultado, y también sus avisos.',
+  omittedSubject: 'los partidos omitidos',
+  noneOmitted: 'No se omite ningún partido',
+  international: 'Puede incluir partidos internacionales, que tienes ocultos.',
+  internationalHint:
+    'Cualquier equipo puede jugar torneos internacionales. Mientras estén marcados, se ocultan la forma, el palmarés, las estadísticas y los titulares de resultados de todos los equipos.',
+};
