@@ -23,7 +23,7 @@ import { formatShortRound } from '../leagueText';
 export const BRACKET_MAX_FONT_SCALE = 1.6;
 
 /** In points at the default text size: the round above a card, the card, and the start time below it. */
-export const BRACKET_HEIGHTS = { label: 18, card: 88, footer: 22 };
+export const BRACKET_HEIGHTS = { label: 30, card: 88, footer: 17 };
 
 const CAPTION = { variant: 'tabLabel', maxFontSizeMultiplier: BRACKET_MAX_FONT_SCALE } as const;
 
@@ -38,7 +38,7 @@ export function BracketCard({ match: fullMatch }: { match: KnockoutMatch }): Rea
   return (
     <>
       <View aria-hidden style={styles.label}>
-        <Text {...CAPTION} color="textMuted" numberOfLines={1}>
+        <Text {...CAPTION} color="textMuted" numberOfLines={2}>
           {fullMatch.round && formatShortRound(t, fullMatch.round)}
         </Text>
       </View>
@@ -128,7 +128,7 @@ function Schedule({ view: { match, phase } }: { view: MatchView }): ReactElement
 }
 
 const useStyles = createStylesHook(colors => ({
-  label: { flex: BRACKET_HEIGHTS.label, paddingHorizontal: 2 },
+  label: { flex: BRACKET_HEIGHTS.label, justifyContent: 'flex-end', paddingHorizontal: 2, paddingBottom: 2 },
   card: {
     flex: BRACKET_HEIGHTS.card,
     borderRadius: radii.field,
@@ -136,7 +136,7 @@ const useStyles = createStylesHook(colors => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  footer: { flex: BRACKET_HEIGHTS.footer, justifyContent: 'center', paddingHorizontal: 2 },
+  footer: { flex: BRACKET_HEIGHTS.footer, justifyContent: 'flex-end', paddingHorizontal: 2 },
   liveCard: { borderColor: colors.live },
   fill: { flex: 1 },
   teamLine: { flex: 1, flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.xs + 2 },

@@ -42,10 +42,10 @@ const styles = StyleSheet.create({
   record: { minWidth: 52 },
   teams: { flex: 1, flexDirection: 'row', flexWrap: 'wrap' },
   team: {
-    minWidth: 92,
+    minWidth: '33%',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
+    gap: spacing.xs + 2,
     paddingRight: spacing.xs,
   },
 });
