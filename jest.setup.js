@@ -9,6 +9,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
+jest.mock('expo-crypto', () => ({ getRandomValues: array => require('node:crypto').getRandomValues(array) }));
 jest.mock('react-native-localize', () => require('react-native-localize/mock/jest'));
 jest.mock(
   'react-native-safe-area-context',

@@ -1,9 +1,10 @@
-// Fails when a generated API file differs from what the server's route schemas produce.
+// Fails when a file that `generate:api` writes is out of date.
 import { execSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 
 const GENERATED_FILES = [
   'server/openapi.json',
+  'server/src/accounts/locales/privacyPolicies.generated.ts',
   'src/data/api/schema.generated.ts',
   'src/data/api/responseSchemas.generated.json',
 ];

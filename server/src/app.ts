@@ -13,6 +13,7 @@ import { registerContentRoutes } from './routes/contentRoutes.js';
 import { registerEventRoutes } from './routes/events.js';
 import { registerHealthRoutes } from './routes/health.js';
 import { registerMediaRoutes } from './routes/media.js';
+import { registerPageRoutes } from './routes/pages.js';
 import { registerUserRoutes } from './routes/userRoutes.js';
 import { MINUTE_MS } from './time.js';
 
@@ -67,6 +68,7 @@ export async function createApp(dependencies: Dependencies): Promise<Api> {
 
   await app.register(scope => registerContentRoutes(scope.withTypeProvider(), dependencies));
   registerMediaRoutes(app, dependencies);
+  registerPageRoutes(app, dependencies);
   registerHealthRoutes(app, dependencies);
   registerEventRoutes(app, dependencies);
   await app.register(scope => registerUserRoutes(scope.withTypeProvider(), dependencies));

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { selectLanguage } from './locales/registry.js';
 import type { User } from './users.js';
 import { timestampSchema } from '../schemas.js';
 
@@ -8,6 +9,16 @@ export const newPasswordSchema = z.string().min(8, PASSWORD_RULE).max(128, PASSW
 /** A password that is too short is wrong rather than malformed. */
 export const enteredPasswordSchema = z.string().max(128, PASSWORD_RULE);
 
+/** Any token is accepted, so that a truncated link is reported as expired. */
+export const linkTokenSchema = z.string().max(256);
+
+export const mailLanguageSchema = z
+  .string()
+  .max(35)
+  .optional()
+  .transform(languageTag => selectLanguage(languageTag))
+  .describe("The mail's language tag; English when absent or unsupported");
+
 export const passwordChangeBodySchema = z.object({
   password: newPasswordSchema,
   currentPassword: enteredPasswordSchema.optional(),
@@ -16,6 +27,14 @@ export const passwordChangeBodySchema = z.object({
 export const userProfileSchema = z
   .object({ userId: z.string(), email: z.string(), createdAt: timestampSchema, hasPassword: z.boolean() })
   .meta({ id: 'UserProfile' });
+
+export const accountSchema = z
+  .object({
+    ...userProfileSchema.shape,
+    isEmailVerified: z.boolean(),
+    needsCurrentPassword: z.boolean().describe('Whether this session must send it to set a password'),
+  })
+  .meta({ id: 'Account' });
 
 export function toUserProfile(user: User): z.infer<typeof userProfileSchema> {
   return {

@@ -2,16 +2,20 @@ import { normalizeIP } from '@fastify/rate-limit';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import type { Queryable } from '../db/pool.js';
 import { HttpError } from '../errors.js';
+import { verifyPassword } from './passwords.js';
 import { computeSha256 } from './tokens.js';
 
 const WINDOW_SECONDS = 15 * 60;
 /** Many phones can share a carrier's address. */
 const MAX_ATTEMPTS_PER_CLIENT = 200;
-const MAX_ATTEMPTS_PER_EMAIL = { password: 10, 'sign-up': 10, 'magic-link': 5 };
+const MAX_ATTEMPTS_PER_SUBJECT_AND_CLIENT = { password: 10, 'sign-up': 10, 'magic-link': 5 };
+/** One client cannot lock a subject's owner out: the subject's own limit takes this many to reach. */
+const CLIENT_COUNT_PER_SUBJECT = 10;
 
 export interface Attempt {
-  action: keyof typeof MAX_ATTEMPTS_PER_EMAIL;
-  email: string;
+  action: keyof typeof MAX_ATTEMPTS_PER_SUBJECT_AND_CLIENT;
+  /** What the attempt is aimed at, such as an email address. */
+  subject: string;
   clientAddress: string;
 }
 
@@ -20,7 +24,7 @@ interface Counter {
   key: string;
 }
 
-function createCounter(db: Queryable, subject: string, maxAttemptCount: number): Counter {
+function createCounter(db: Queryable, name: string, maxAttemptCount: number): Counter {
   const limiter = new RateLimiterPostgres({
     storeClient: db,
     storeType: 'pool',
@@ -31,13 +35,16 @@ function createCounter(db: Queryable, subject: string, maxAttemptCount: number):
     points: maxAttemptCount,
     duration: WINDOW_SECONDS,
   });
-  return { limiter, key: computeSha256(subject).toString('base64url') };
+  return { limiter, key: computeSha256(name).toString('base64url') };
 }
 
-function listCounters(db: Queryable, { action, email, clientAddress }: Attempt): Counter[] {
+function listCounters(db: Queryable, { action, subject, clientAddress }: Attempt): Counter[] {
+  const client = normalizeIP(clientAddress);
+  const maxAttemptCount = MAX_ATTEMPTS_PER_SUBJECT_AND_CLIENT[action];
   return [
-    createCounter(db, `${action}:client:${normalizeIP(clientAddress)}`, MAX_ATTEMPTS_PER_CLIENT),
-    createCounter(db, `${action}:email:${email}`, MAX_ATTEMPTS_PER_EMAIL[action]),
+    createCounter(db, `${action} client ${client} subject ${subject}`, maxAttemptCount),
+    createCounter(db, `${action} client ${client}`, MAX_ATTEMPTS_PER_CLIENT),
+    createCounter(db, `${action} subject ${subject}`, maxAttemptCount * CLIENT_COUNT_PER_SUBJECT),
   ];
 }
 
@@ -45,7 +52,7 @@ async function refundAttempt(counters: Counter[]): Promise<void> {
   for (const { limiter, key } of counters) await limiter.reward(key);
 }
 
-/** Counts the attempt against its client and its email address, or throws 429 and counts nothing. */
+/** Counts the attempt against its client and its subject, or throws 429 and counts nothing. */
 export async function countAttempt(db: Queryable, attempt: Attempt): Promise<void> {
   const counters = listCounters(db, attempt);
   for (const [index, { limiter, key }] of counters.entries()) {
@@ -60,21 +67,24 @@ export async function countAttempt(db: Queryable, attempt: Attempt): Promise<voi
 }
 
 /**
- * Counts the attempt only when `check` resolves to false. It is counted first and refunded afterwards,
+ * Verifies a password, and counts the attempt when it is wrong. It is counted first and refunded afterwards,
  * so concurrent guesses cannot exceed the limit.
  */
-export async function limitFailedAttempts(
+export async function verifyPasswordAttempt(
   db: Queryable,
-  attempt: Attempt,
-  check: () => Promise<boolean>,
+  { email, passwordHash }: { email: string; passwordHash: string | null },
+  password: string,
+  clientAddress: string,
 ): Promise<boolean> {
+  // The subject includes the hash, so a new password starts with no failed attempts.
+  const attempt: Attempt = { action: 'password', subject: `${email} ${passwordHash}`, clientAddress };
   await countAttempt(db, attempt);
-  let isRejected = false;
+  let isWrong = false;
   try {
-    isRejected = !(await check());
-    return !isRejected;
+    isWrong = !(await verifyPassword(passwordHash, password));
+    return !isWrong;
   } finally {
-    if (!isRejected) await refundAttempt(listCounters(db, attempt));
+    if (!isWrong) await refundAttempt(listCounters(db, attempt));
   }
 }
 

@@ -1,21 +1,25 @@
 import type { Queryable } from '../db/pool.js';
+import type { Language } from './locales/registry.js';
 
-export const LINK_LIFETIME_MINUTES = 15;
+/** The intents of links that create a session. */
+export const SIGN_IN_INTENTS = ['sign-in', 'sign-up', 'reset-password'] as const;
 
-export type MagicLinkIntent = 'sign-in' | 'sign-up';
+export type MagicLinkIntent = (typeof SIGN_IN_INTENTS)[number] | 'confirm-email';
 
 interface MagicLink {
   email: string;
   intent: MagicLinkIntent;
-  requestSecretHash: Buffer;
+  /** Null for the intent `confirm-email`. */
+  requestSecretHash: Buffer | null;
+  language: Language;
 }
 
 /** The link has no token yet. The mail job finds the row, creates the token and sends it. */
 export async function insertMagicLink(db: Queryable, link: MagicLink, now: Date): Promise<void> {
   await db.query(
-    `insert into magic_links (id, email, intent, request_secret_hash, requested_at, next_attempt_at)
-     values (gen_random_uuid(), $1, $2, $3, $4, $4)`,
-    [link.email, link.intent, link.requestSecretHash, now],
+    `insert into magic_links (id, email, intent, request_secret_hash, language, requested_at, next_attempt_at)
+     values (gen_random_uuid(), $1, $2, $3, $4, $5, $5)`,
+    [link.email, link.intent, link.requestSecretHash, link.language, now],
   );
 }
 
@@ -25,7 +29,7 @@ export async function lockValidMagicLink(
   now: Date,
 ): Promise<MagicLink | undefined> {
   const { rows } = await db.query<MagicLink>(
-    `select email, intent, request_secret_hash as "requestSecretHash"
+    `select email, intent, request_secret_hash as "requestSecretHash", language
        from magic_links
       where token_hash = $1 and token_expires_at > $2
         for update`,
@@ -47,6 +51,18 @@ export async function deleteLinksOfRequest(db: Queryable, link: MagicLink): Prom
                     where email = $1 and request_secret_hash = $2
                       for update skip locked)`,
     [link.email, link.requestSecretHash],
+  );
+}
+
+/** Skips a link that a concurrent request holds, as that request waits for the user's row. */
+export async function deleteConfirmationLinks(db: Queryable, email: string): Promise<void> {
+  await db.query(
+    `delete from magic_links
+      where id in (select id
+                     from magic_links
+                    where email = $1 and intent = 'confirm-email'
+                      for update skip locked)`,
+    [email],
   );
 }
 

@@ -4,6 +4,7 @@ import type { BaseDependencies } from '../baseDependencies.js';
 import { HttpError } from '../errors.js';
 import { addMilliseconds, HOUR_MS } from '../time.js';
 import { countAttempt } from './attemptLimits.js';
+import type { Language } from './locales/registry.js';
 import {
   deleteLinksOfRequest,
   insertMagicLink,
@@ -18,23 +19,24 @@ import { insertUser, lockUserByEmail, updateCredentials, type User } from './use
 const PASSWORD_RESET_WINDOW_MS = HOUR_MS;
 
 interface Redemption extends SignInResult {
+  isPasswordReset: boolean;
   isNewAccount: boolean;
   wasPasswordCleared: boolean;
 }
 
-function createLinkExpiredError(): HttpError {
+export function createLinkExpiredError(): HttpError {
   return new HttpError(410, 'link_expired', 'This link has expired or was already used. Request a new one.');
 }
 
 /** Does the same work for every address, and returns the secret that the redemption must present. */
 export async function requestMagicLink(
   dependencies: BaseDependencies,
-  request: { email: string; intent: MagicLinkIntent; requestSecret?: string },
+  request: { email: string; intent: MagicLinkIntent; language: Language; requestSecret?: string },
   clientAddress: string,
 ): Promise<string> {
-  const { email, intent, requestSecret = generateToken() } = request;
-  await countAttempt(dependencies.pool, { action: 'magic-link', email, clientAddress });
-  const link = { email, intent, requestSecretHash: computeSha256(requestSecret) };
+  const { email, intent, language, requestSecret = generateToken() } = request;
+  await countAttempt(dependencies.pool, { action: 'magic-link', subject: email, clientAddress });
+  const link = { email, intent, language, requestSecretHash: computeSha256(requestSecret) };
   await insertMagicLink(dependencies.pool, link, dependencies.clock.now());
   return requestSecret;
 }
@@ -55,6 +57,9 @@ export function redeemMagicLink(
   return withTransaction(pool, async client => {
     const link = await lockValidMagicLink(client, computeSha256(token), now);
     if (!link) throw createLinkExpiredError();
+    if (link.requestSecretHash === null) {
+      throw new HttpError(403, 'link_needs_session', 'Sign in, then open this link to confirm your email.');
+    }
     if (!link.requestSecretHash.equals(computeSha256(requestSecret))) {
       throw new HttpError(403, 'link_other_device', 'Open this link on the phone that asked for it.');
     }
@@ -73,6 +78,7 @@ export function redeemMagicLink(
     return {
       token: await createSession(client, user.id, now, passwordResetExpiresAt),
       user,
+      isPasswordReset: intent === 'reset-password',
       isNewAccount: newUser !== undefined,
       wasPasswordCleared: user.passwordHash !== storedUser.passwordHash,
     };

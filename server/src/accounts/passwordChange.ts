@@ -1,23 +1,27 @@
 import type { Queryable } from '../db/pool.js';
 import type { BaseDependencies } from '../baseDependencies.js';
 import { HttpError } from '../errors.js';
-import { limitFailedAttempts } from './attemptLimits.js';
-import { hashPassword, verifyPassword } from './passwords.js';
+import { verifyPasswordAttempt } from './attemptLimits.js';
+import { hashPassword } from './passwords.js';
 import { endUserSessions, withUserLock, type UserSession } from './sessions.js';
-import { getSessionUser, updateCredentials } from './users.js';
+import { getSessionUser, updateCredentials, type User } from './users.js';
 
-async function canResetPassword(db: Queryable, sessionId: string, now: Date): Promise<boolean> {
+/** False for an account without a password, and for a session that a link has just created. */
+export async function needsCurrentPassword(
+  db: Queryable,
+  user: User,
+  session: UserSession,
+  now: Date,
+): Promise<boolean> {
+  if (user.passwordHash === null) return false;
   const { rowCount } = await db.query(
     'select from sessions where id = $1 and password_reset_expires_at > $2',
-    [sessionId, now],
+    [session.sessionId, now],
   );
-  return rowCount === 1;
+  return rowCount === 0;
 }
 
-/**
- * Needs `currentPassword` unless the account has none or the session was just created by a link.
- * Replacing a password ends the user's other sessions.
- */
+/** Replacing a password ends the user's other sessions. */
 export async function changePassword(
   dependencies: BaseDependencies,
   session: UserSession,
@@ -25,21 +29,18 @@ export async function changePassword(
   clientAddress: string,
 ): Promise<void> {
   const { pool, clock } = dependencies;
-  const { email, passwordHash } = await getSessionUser(pool, session);
+  const user = await getSessionUser(pool, session);
 
   const isAllowed =
-    passwordHash === null ||
-    (await canResetPassword(pool, session.sessionId, clock.now())) ||
+    !(await needsCurrentPassword(pool, user, session, clock.now())) ||
     (currentPassword !== undefined &&
-      (await limitFailedAttempts(pool, { action: 'password', email, clientAddress }, () =>
-        verifyPassword(passwordHash, currentPassword),
-      )));
+      (await verifyPasswordAttempt(pool, user, currentPassword, clientAddress)));
   if (!isAllowed) throw new HttpError(403, 'wrong_password', 'The current password is missing or wrong.');
 
   const newPasswordHash = await hashPassword(password);
   await withUserLock(pool, session, async client => {
-    const user = await getSessionUser(client, session);
-    await updateCredentials(client, { ...user, passwordHash: newPasswordHash });
-    if (user.passwordHash !== null) await endUserSessions(client, user.id, session.sessionId);
+    const lockedUser = await getSessionUser(client, session);
+    await updateCredentials(client, { ...lockedUser, passwordHash: newPasswordHash });
+    if (lockedUser.passwordHash !== null) await endUserSessions(client, user.id, session.sessionId);
   });
 }

@@ -1,8 +1,10 @@
 import { withTransaction } from '../db/transaction.js';
 import type { BaseDependencies } from '../baseDependencies.js';
 import { HttpError } from '../errors.js';
-import { countAttempt, limitFailedAttempts } from './attemptLimits.js';
-import { hashPassword, verifyPassword } from './passwords.js';
+import { countAttempt, verifyPasswordAttempt } from './attemptLimits.js';
+import type { Language } from './locales/registry.js';
+import { insertMagicLink } from './magicLinkQueries.js';
+import { hashPassword } from './passwords.js';
 import { createSession } from './sessions.js';
 import { findUserByEmail, insertUser, lockUserByEmail, type User } from './users.js';
 
@@ -20,18 +22,20 @@ function createInvalidCredentialsError(): HttpError {
   return new HttpError(401, 'invalid_credentials', 'No account matches this email and password.');
 }
 
+/** Signs in at once, and mails a link that confirms the address. */
 export async function signUp(
   dependencies: BaseDependencies,
-  { email, password }: Credentials,
+  { email, password, language }: Credentials & { language: Language },
   clientAddress: string,
 ): Promise<SignInResult> {
-  await countAttempt(dependencies.pool, { action: 'sign-up', email, clientAddress });
+  await countAttempt(dependencies.pool, { action: 'sign-up', subject: email, clientAddress });
   const passwordHash = await hashPassword(password);
   const now = dependencies.clock.now();
 
   return withTransaction(dependencies.pool, async client => {
     const user = await insertUser(client, { email, passwordHash, isEmailVerified: false, createdAt: now });
     if (!user) throw new HttpError(409, 'email_taken', 'An account with this email already exists.');
+    await insertMagicLink(client, { email, intent: 'confirm-email', requestSecretHash: null, language }, now);
     return { token: await createSession(client, user.id, now), user };
   });
 }
@@ -42,10 +46,11 @@ export async function logIn(
   clientAddress: string,
 ): Promise<SignInResult> {
   const passwordHash = (await findUserByEmail(dependencies.pool, email))?.passwordHash ?? null;
-  const isValid = await limitFailedAttempts(
+  const isValid = await verifyPasswordAttempt(
     dependencies.pool,
-    { action: 'password', email, clientAddress },
-    () => verifyPassword(passwordHash, password),
+    { email, passwordHash },
+    password,
+    clientAddress,
   );
   if (!isValid) throw createInvalidCredentialsError();
 

@@ -75,17 +75,22 @@ export async function authenticateRequest(
 }
 
 /**
- * Runs `work` in a transaction that holds the user's row, so one user's writes are serial.
+ * Holds the user's row until the transaction ends, so one user's writes are serial.
  * Throws 401 when the session has ended since the request was authenticated.
  */
+export async function lockSessionUser(client: PoolClient, session: UserSession): Promise<void> {
+  await client.query('select from users where id = $1 for no key update', [session.userId]);
+  if (!(await hasSession(client, session.sessionId))) throw createInvalidSessionError();
+}
+
+/** Runs `work` in a transaction that begins with `lockSessionUser`. */
 export function withUserLock<Result>(
   pool: Pool,
   session: UserSession,
   work: (client: PoolClient, userId: string) => Promise<Result>,
 ): Promise<Result> {
   return withTransaction(pool, async client => {
-    await client.query('select from users where id = $1 for no key update', [session.userId]);
-    if (!(await hasSession(client, session.sessionId))) throw createInvalidSessionError();
+    await lockSessionUser(client, session);
     return work(client, session.userId);
   });
 }

@@ -1,8 +1,5 @@
 import { hash, randomBytes } from 'node:crypto';
 
-/** Matches the output of `generateToken`. */
-export const TOKEN_PATTERN = /^[\w-]{43}$/;
-
 /** Returns 256 random bits as base64url. */
 export function generateToken(): string {
   return randomBytes(32).toString('base64url');

@@ -53,3 +53,8 @@ export async function updateCredentials(db: Queryable, user: User): Promise<void
     user.isEmailVerified,
   ]);
 }
+
+export async function hasUser(db: Queryable, userId: string): Promise<boolean> {
+  const { rowCount } = await db.query('select from users where id = $1', [userId]);
+  return rowCount === 1;
+}

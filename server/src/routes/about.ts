@@ -3,7 +3,13 @@ import type { Dependencies } from '../dependencies.js';
 import type { Api } from './api.js';
 import { errorResponses } from '../schemas.js';
 
-const aboutSchema = z.object({ feedAttribution: z.string().nullable() }).meta({ id: 'About' });
+const aboutSchema = z
+  .object({
+    feedAttribution: z.string().nullable(),
+    operatorName: z.string().optional(),
+    operatorEmail: z.string().optional(),
+  })
+  .meta({ id: 'About' });
 
 export function registerAboutRoutes(app: Api, { config }: Dependencies): void {
   app.get(
@@ -12,10 +18,14 @@ export function registerAboutRoutes(app: Api, { config }: Dependencies): void {
       config: { isCacheable: true },
       schema: {
         operationId: 'getAbout',
-        summary: "The feed provider's credit line",
+        summary: "The feed provider's credit line, and the operator's name and address",
         response: { 200: aboutSchema, ...errorResponses },
       },
     },
-    async () => ({ feedAttribution: config.feedAttribution ?? null }),
+    async () => ({
+      feedAttribution: config.feedAttribution ?? null,
+      operatorName: config.operatorName,
+      operatorEmail: config.operatorEmail,
+    }),
   );
 }

@@ -1,20 +1,36 @@
+import { z } from 'zod';
 import { deleteAccount } from '../accountDeletion.js';
-import { changePassword } from '../accounts/passwordChange.js';
+import { confirmEmail, requestEmailConfirmation } from '../accounts/emailConfirmation.js';
+import { changePassword, needsCurrentPassword } from '../accounts/passwordChange.js';
 import { endSession, withUserLock } from '../accounts/sessions.js';
 import { getSessionUser } from '../accounts/users.js';
 import type { Dependencies } from '../dependencies.js';
 import type { Api } from './api.js';
 import { getSession } from './sessionHooks.js';
 import { errorResponses, noContentResponses } from '../schemas.js';
-import { passwordChangeBodySchema, toUserProfile, userProfileSchema } from '../accounts/accountSchemas.js';
+import {
+  accountSchema,
+  linkTokenSchema,
+  mailLanguageSchema,
+  passwordChangeBodySchema,
+  toUserProfile,
+} from '../accounts/accountSchemas.js';
 
 export function registerAccountRoutes(app: Api, dependencies: Dependencies): void {
-  const { pool } = dependencies;
+  const { pool, clock } = dependencies;
 
   app.get(
     '/account',
-    { schema: { operationId: 'getAccount', response: { 200: userProfileSchema, ...errorResponses } } },
-    async request => toUserProfile(await getSessionUser(pool, getSession(request))),
+    { schema: { operationId: 'getAccount', response: { 200: accountSchema, ...errorResponses } } },
+    async request => {
+      const session = getSession(request);
+      const user = await getSessionUser(pool, session);
+      return {
+        ...toUserProfile(user),
+        isEmailVerified: user.isEmailVerified,
+        needsCurrentPassword: await needsCurrentPassword(pool, user, session, clock.now()),
+      };
+    },
   );
 
   app.delete(
@@ -31,6 +47,36 @@ export function registerAccountRoutes(app: Api, dependencies: Dependencies): voi
     { schema: { operationId: 'setPassword', body: passwordChangeBodySchema, response: noContentResponses } },
     async (request, reply) => {
       await changePassword(dependencies, getSession(request), request.body, request.ip);
+      return reply.code(204).send(null);
+    },
+  );
+
+  app.post(
+    '/account/confirmation-link',
+    {
+      schema: {
+        operationId: 'requestEmailConfirmation',
+        body: z.object({ language: mailLanguageSchema }),
+        response: noContentResponses,
+      },
+    },
+    async (request, reply) => {
+      await requestEmailConfirmation(dependencies, getSession(request), request.body.language, request.ip);
+      return reply.code(204).send(null);
+    },
+  );
+
+  app.post(
+    '/account/confirmation',
+    {
+      schema: {
+        operationId: 'confirmEmail',
+        body: z.object({ token: linkTokenSchema }),
+        response: noContentResponses,
+      },
+    },
+    async (request, reply) => {
+      await confirmEmail(dependencies, getSession(request), request.body.token);
       return reply.code(204).send(null);
     },
   );

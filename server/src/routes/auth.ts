@@ -1,10 +1,11 @@
+import { z } from 'zod';
 import { redeemMagicLink, requestMagicLink } from '../accounts/magicLinks.js';
 import { logIn, signUp } from '../accounts/passwordSignIn.js';
 import type { Dependencies } from '../dependencies.js';
 import { toUserProfile } from '../accounts/accountSchemas.js';
 import type { Api } from './api.js';
-import { describeContent, errorResponses } from '../schemas.js';
-import { LINK_PAGE_POLICY, renderLinkPage } from '../accounts/linkPage.js';
+import { errorResponses } from '../schemas.js';
+import { hasUser } from '../accounts/users.js';
 import {
   loginBodySchema,
   magicLinkBodySchema,
@@ -16,8 +17,6 @@ import {
 } from '../accounts/signInSchemas.js';
 
 export function registerAuthRoutes(app: Api, dependencies: Dependencies): void {
-  const linkPage = renderLinkPage(dependencies.appLinkPrefix);
-
   app.post(
     '/auth/signup',
     {
@@ -63,20 +62,6 @@ export function registerAuthRoutes(app: Api, dependencies: Dependencies): void {
     },
   );
 
-  app.get(
-    '/auth/magic',
-    {
-      schema: {
-        operationId: 'getMagicLinkPage',
-        response: { 200: describeContent('text/html'), ...errorResponses },
-      },
-    },
-    (_request, reply) => {
-      reply.header('content-security-policy', LINK_PAGE_POLICY).type('text/html; charset=utf-8');
-      return linkPage;
-    },
-  );
-
   app.post(
     '/auth/magic/redeem',
     {
@@ -90,5 +75,18 @@ export function registerAuthRoutes(app: Api, dependencies: Dependencies): void {
       const redemption = await redeemMagicLink(dependencies, request.body);
       return { ...redemption, user: toUserProfile(redemption.user) };
     },
+  );
+
+  app.get(
+    '/auth/account-status',
+    {
+      schema: {
+        operationId: 'getAccountStatus',
+        summary: 'Tells a phone whose session has ended whether to keep the unsent changes of that user',
+        querystring: z.object({ userId: z.uuid() }),
+        response: { 200: z.object({ isDeleted: z.boolean() }), ...errorResponses },
+      },
+    },
+    async ({ query }) => ({ isDeleted: !(await hasUser(dependencies.pool, query.userId)) }),
   );
 }

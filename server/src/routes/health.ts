@@ -1,3 +1,4 @@
+import { countPendingMail } from '../accounts/mail/mailQueries.js';
 import type { Dependencies } from '../dependencies.js';
 import { listJobIntervals } from '../ingest/jobs.js';
 import { MINUTE_MS } from '../time.js';
@@ -47,13 +48,18 @@ async function getHealth(dependencies: Dependencies): Promise<Health> {
     }),
   );
   const stuckLiveMatchIds = await listStuckLiveMatchIds(pool, now);
-  const isHealthy = Object.values(jobs).every(job => job.status === 'ok') && stuckLiveMatchIds.length === 0;
+  const mail = await countPendingMail(pool);
+  const isHealthy =
+    Object.values(jobs).every(job => job.status === 'ok') &&
+    stuckLiveMatchIds.length === 0 &&
+    mail.failingCount === 0;
   return {
     status: isHealthy ? 'ok' : 'degraded',
     database: 'ok',
     jobs,
     leagues: await listLeagueHealth(pool, now),
     stuckLiveMatchIds,
+    mail,
     images: await countMissingImages(pool),
   };
 }
@@ -65,7 +71,7 @@ export function registerHealthRoutes(app: Api, dependencies: Dependencies): void
       schema: {
         operationId: 'getHealth',
         description:
-          'Answers 200 while the database is reachable, even when ingest is degraded, and 503 otherwise.',
+          'Answers 200 while the database is reachable, even when ingest or mail is degraded, and 503 otherwise.',
         response: { 200: healthSchema, ...errorResponses },
       },
     },

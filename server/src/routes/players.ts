@@ -1,11 +1,44 @@
+import { z } from 'zod';
 import type { Dependencies } from '../dependencies.js';
 import type { Api } from './api.js';
-import { errorResponses, idParamsSchema } from '../schemas.js';
+import { createPageSchema, errorResponses, idParamsSchema, idSchema } from '../schemas.js';
 import { playerDetailSchema } from '../content/players/detailSchemas.js';
 import { loadPlayerDetail } from '../content/players/playerDetail.js';
+import { createLimitSchema } from '../content/paging.js';
+import { leagueIdListSchema } from '../content/leagues/schemas.js';
+import { listTeamPage } from '../content/teams/queries.js';
+import { listPlayersOfTeams } from '../content/players/queries.js';
+import { playerWithTeamSchema } from '../content/players/schemas.js';
 import { statisticsQuerySchema } from '../content/statistics/schemas.js';
 
 export function registerPlayerRoutes(app: Api, { pool, clock }: Dependencies): void {
+  app.get(
+    '/players',
+    {
+      config: { isCacheable: true },
+      schema: {
+        operationId: 'listPlayers',
+        summary: 'The players of the teams that /teams lists, by team and role; `limit` counts teams',
+        querystring: z.object({
+          league: leagueIdListSchema.optional(),
+          cursor: idSchema.optional(),
+          limit: createLimitSchema(30),
+        }),
+        response: { 200: createPageSchema(playerWithTeamSchema), ...errorResponses },
+      },
+    },
+    async ({ query }) => {
+      const { items: teams, nextCursor } = await listTeamPage(pool, query);
+      return {
+        items: await listPlayersOfTeams(
+          pool,
+          teams.map(team => team.id),
+        ),
+        nextCursor,
+      };
+    },
+  );
+
   app.get(
     '/players/:id',
     {

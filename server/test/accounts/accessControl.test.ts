@@ -10,6 +10,8 @@ const PERSONAL_ROUTES = [
   'GET /account',
   'DELETE /account',
   'PUT /account/password',
+  'POST /account/confirmation',
+  'POST /account/confirmation-link',
   'POST /auth/logout',
   'GET /favourites',
   'PUT /favourites',

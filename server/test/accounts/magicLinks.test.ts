@@ -1,13 +1,13 @@
 import { describe, expect, it } from 'vitest';
-import { countStatuses, createClient, EMAIL, postLogin, signUpClient } from '../support/accounts.js';
+import { countStatuses, createClient, EMAIL, postLogin } from '../support/accounts.js';
 import { countRows, listTablesContaining } from '../support/databaseSearch.js';
 import { createMailApp } from '../support/magicLinks.js';
 import { createTestApp } from '../support/testApp.js';
 
 describe('POST /auth/magic', () => {
   it('mails the link in a text part and an HTML part', async () => {
-    const { app, smtp, postMagic } = await createMailApp();
-    await signUpClient(app);
+    const { smtp, postMagic, signUpUser } = await createMailApp();
+    await signUpUser();
 
     const response = await postMagic();
     const mail = await smtp.waitForMail();
@@ -67,6 +67,27 @@ describe('POST /auth/magic', () => {
     expect(logLines.join('')).not.toContain(token);
   });
 
+  it("redeems with a secret of the client's choice", async () => {
+    const { requestLink, redeemLink } = await createMailApp();
+    const requestSecret = '0f'.repeat(32);
+
+    const { token } = await requestLink({ intent: 'sign-up', requestSecret });
+
+    expect((await redeemLink({ token, requestSecret })).statusCode).toBe(200);
+  });
+
+  it.each([
+    ['fr', 'Terminez la création de votre compte Laneside'],
+    ['es-MX', 'Termina de crear tu cuenta de Laneside'],
+    ['ko', 'Finish creating your Laneside account'],
+  ])('writes to the language %s', async (language, subject) => {
+    const { smtp, postMagic } = await createMailApp();
+
+    await postMagic({ intent: 'sign-up', language });
+
+    expect((await smtp.waitForMail()).subject).toBe(subject);
+  });
+
   it('allows five mails to one address in a window', async () => {
     const { postMagic } = await createMailApp();
 
@@ -112,8 +133,8 @@ describe('POST /auth/magic/redeem', () => {
   });
 
   it('signs in to the existing account when the intent is sign-up', async () => {
-    const { app, requestLink, redeemLink } = await createMailApp();
-    const { userId } = await signUpClient(app);
+    const { requestLink, signUpUser, redeemLink } = await createMailApp();
+    const { userId } = (await signUpUser()).user;
 
     const response = await redeemLink(await requestLink({ intent: 'sign-up' }));
 
@@ -188,8 +209,8 @@ describe('POST /auth/magic/redeem', () => {
   });
 
   it('creates no account from a sign-in link', async () => {
-    const { app, pool, requestLink, redeemLink } = await createMailApp();
-    await signUpClient(app);
+    const { pool, requestLink, signUpUser, redeemLink } = await createMailApp();
+    await signUpUser();
     const link = await requestLink();
     await pool.query('delete from users');
 
@@ -197,8 +218,8 @@ describe('POST /auth/magic/redeem', () => {
   });
 
   it('ends the password, sessions and devices of an unverified account', async () => {
-    const { app, pool, requestLink, redeemLink } = await createMailApp();
-    const earlierClient = await signUpClient(app);
+    const { app, pool, requestLink, signUpUser, redeemLink } = await createMailApp();
+    const { user: earlierClient } = await signUpUser();
     await earlierClient.put('/devices', { channelId: 'earlier-phone', platform: 'android' });
 
     const response = await redeemLink(await requestLink());

@@ -63,3 +63,14 @@ it.each([
 
   expect(await feed.getHealth()).toMatchObject(expected);
 });
+
+it('is degraded while the relay holds mail back', async () => {
+  const feed = await createImportedFeed();
+
+  await feed.pool.query(
+    `insert into magic_links (id, email, intent, requested_at, next_attempt_at, has_relay_failed)
+     values (gen_random_uuid(), 'fan@example.com', 'confirm-email', now(), now(), true)`,
+  );
+
+  expect(await feed.getHealth()).toMatchObject({ status: 'degraded', mail: { failingCount: 1 } });
+});

@@ -14,7 +14,7 @@ export function createClient(app: FastifyInstance, session: { token: string; use
     send,
     get: (url: string) => send({ url }),
     put: (url: string, body: object) => send({ method: 'PUT', url, body }),
-    post: (url: string) => send({ method: 'POST', url }),
+    post: (url: string, body?: object) => send({ method: 'POST', url, body }),
     delete: (url: string, query: Record<string, string> = {}) => send({ method: 'DELETE', url, query }),
     listItems: async (url: string) => (await send({ url })).json().items,
   };

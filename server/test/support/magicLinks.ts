@@ -1,6 +1,6 @@
 import { onTestFinished } from 'vitest';
 import { startWorker } from '../../src/worker.js';
-import { EMAIL } from './accounts.js';
+import { EMAIL, signUpClient } from './accounts.js';
 import { startSmtpServer } from './smtpServer.js';
 import { createTestApp } from './testApp.js';
 
@@ -24,9 +24,15 @@ export async function createMailApp() {
     return { token: extractToken(await smtp.waitForMail()), requestSecret };
   }
 
+  /** Signs up by password, and reads the confirmation mail that follows. */
+  async function signUpUser(email?: string) {
+    const user = await signUpClient(context.app, email);
+    return { user, confirmationToken: extractToken(await smtp.waitForMail()) };
+  }
+
   function redeemLink(body: object) {
     return context.app.inject({ method: 'POST', url: '/auth/magic/redeem', body });
   }
 
-  return { ...context, smtp, postMagic, requestLink, redeemLink };
+  return { ...context, smtp, postMagic, requestLink, signUpUser, redeemLink };
 }

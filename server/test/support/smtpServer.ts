@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { simpleParser } from 'mailparser';
-import { SMTPServer } from 'smtp-server';
+import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
 import { expect, onTestFinished } from 'vitest';
 
 interface ReceivedMail {
@@ -11,16 +11,17 @@ interface ReceivedMail {
 }
 
 /** A real SMTP server on loopback. `state` makes it drop connections or refuse recipients. */
-export async function startSmtpServer() {
+export async function startSmtpServer(options: SMTPServerOptions = {}) {
   const mails: ReceivedMail[] = [];
-  const state: { isDown: boolean; recipientResponseCode?: number; onMail?: () => void } = { isDown: false };
+  const state: { isDown: boolean; recipientReply?: string; onMail?: () => void } = { isDown: false };
   const server = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
     onRcptTo({ address }, _session, callback) {
-      const responseCode = state.recipientResponseCode;
-      callback(responseCode ? Object.assign(new Error(`<${address}> refused`), { responseCode }) : undefined);
+      if (!state.recipientReply) return callback();
+      const error = new Error(`${state.recipientReply.slice(4)} <${address}>`);
+      callback(Object.assign(error, { responseCode: parseInt(state.recipientReply) }));
     },
     async onData(stream, session, callback) {
       const { subject = '', text = '', html } = await simpleParser(stream);
@@ -33,6 +34,7 @@ export async function startSmtpServer() {
       state.onMail?.();
       callback();
     },
+    ...options,
   });
   server.on('error', () => {});
   server.server.prependListener('connection', socket => state.isDown && socket.destroy());

@@ -44,7 +44,7 @@ export async function signInWithPassword(
     .POST(isNewAccount ? '/auth/signup' : '/auth/login', { body: credentials });
   return startSession(
     dataLayer,
-    { ...session, isNewAccount, wasPasswordCleared: false },
+    { ...session, isNewAccount, isPasswordReset: false, wasPasswordCleared: false },
     getPromptTarget(dataLayer),
   );
 }

@@ -2,6 +2,7 @@ export const account = {
   memberSince: 'Member since {{month}}',
   preferences: 'Preferences',
   aboutSection: 'About',
+  operator: 'Who runs Laneside',
   notifications: 'Notification settings',
   on: 'On',
   off: 'Off',

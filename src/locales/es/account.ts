@@ -4,6 +4,7 @@ export const account: Translation<'account'> = {
   memberSince: 'Miembro desde {{month}}',
   preferences: 'Preferencias',
   aboutSection: 'Información',
+  operator: 'Responsable de Laneside',
   notifications: 'Notificaciones',
   on: 'Activadas',
   off: 'Desactivadas',

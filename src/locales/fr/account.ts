@@ -4,6 +4,7 @@ export const account: Translation<'account'> = {
   memberSince: 'Membre depuis {{month}}',
   preferences: 'Préférences',
   aboutSection: 'À propos',
+  operator: 'Responsable de Laneside',
   notifications: 'Notifications',
   on: 'Activées',
   off: 'Désactivées',

@@ -27,3 +27,15 @@ export async function listRoster(db: Queryable, teamId: string): Promise<Player[
   );
   return rows.map(row => row.player);
 }
+
+/** In the order of `teamIds`, then by role. */
+export async function listPlayersOfTeams(db: Queryable, teamIds: string[]): Promise<PlayerWithTeam[]> {
+  const { rows } = await db.query<{ player: PlayerWithTeam }>(
+    `select build_player_with_team_json(players) as player
+       from players
+      where team_id = any ($1)
+      order by array_position($1, team_id), array_position($2, role), search_handle, id`,
+    [teamIds, PLAYER_ROLES],
+  );
+  return rows.map(row => row.player);
+}

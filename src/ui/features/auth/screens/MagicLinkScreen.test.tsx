@@ -15,6 +15,7 @@ function buildRedemption(overrides = {}) {
     token: 'session-token',
     user: buildUser(),
     isNewAccount: false,
+    isPasswordReset: false,
     wasPasswordCleared: false,
     ...overrides,
   };

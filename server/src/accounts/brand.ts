@@ -1,4 +1,4 @@
-/** The brand's colours, shared by the mails and the link's page. */
+/** The brand's colours, shared by the mails and the pages. */
 export const COLORS = {
   light: {
     background: '#F4F6FA',
