@@ -255,6 +255,7 @@ export function buildNewsDetail(overrides: Partial<NewsDetail> = {}): NewsDetail
 export function buildHome(overrides: Partial<Home> = {}): Home {
   return {
     isPersonalised: false,
+    listedTeamIds: [],
     listedLeagueIds: [],
     liveMatches: [],
     nextMatches: [],

@@ -46,8 +46,9 @@ export function createFakeEventStream() {
     connections,
     fetchStream,
     getOpenConnections,
-    sendEvent: (event: 'match' | 'notification', data: object) =>
+    sendEvent: (event: string, data: object) =>
       writeText(`event: ${event}\ndata: ${JSON.stringify(data)}\n\n`),
+    sendRetryField: (spreadMs: number) => writeText(`retry: ${spreadMs}\n\n`),
     disconnect: () => connections.forEach(endConnection),
   };
 }

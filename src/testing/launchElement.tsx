@@ -33,8 +33,7 @@ export async function launchElement(
     services,
     setOnline: (isOnline: boolean) => act(async () => setOnline(isOnline)),
     setAppState: (state: AppStateStatus) => act(async () => setAppState(state)),
-    sendEvent: (event: 'match' | 'notification', data: object) =>
-      act(async () => api.stream.sendEvent(event, data)),
+    sendEvent: (event: string, data: object) => act(async () => api.stream.sendEvent(event, data)),
     /** Kills the app once the cache is written. Pass the result to the next launch. */
     async kill(): Promise<Pick<DeviceOptions, 'api' | 'storage'>> {
       await advanceTime(CACHE_WRITE_DELAY_MS);

@@ -135,6 +135,18 @@ describe('GET /home with a bearer', () => {
     expect(home.listedLeagueIds).toEqual(expectedIds);
   });
 
+  it('names the teams that select the matches', async () => {
+    const { app, pool } = await createContent();
+
+    const home = await getJson(
+      app,
+      '/home',
+      await insertFan(pool, { team: ['owls'], player: ['tiger-mid'] }),
+    );
+
+    expect(home.listedTeamIds).toEqual(['owls']);
+  });
+
   it('conforms to the response schema', async () => {
     const { app, pool } = await createContent();
 

@@ -10,6 +10,7 @@ import { z } from 'zod';
 
 import { RESPONSE_SCHEMA_HASH } from '../api/validation';
 import { QUERY_CACHE_STORAGE_KEY } from '../storage/keys';
+import { isOutdatedByMissedEvents } from '../stream/refreshPolicy';
 
 type StoredQuery = DehydratedState['queries'][number];
 
@@ -74,6 +75,7 @@ export async function restoreQueryCache(queryClient: QueryClient): Promise<void>
     // The library has discarded the unreadable row; queries restored before the failure are removed too.
     queryClient.clear();
   }
+  await queryClient.invalidateQueries({ predicate: isOutdatedByMissedEvents });
 }
 
 /** Stores the cache after each change, least recently used query first, which is also the order of restoration. */

@@ -7,11 +7,16 @@ import { useViewer } from '../dataContext';
 import { useStoreSelector } from '../store/hooks';
 import { selectQueue } from '../store/queue';
 import { getFollowsQuery } from './follows';
+import { getPollDelayMs } from './polling';
 import { useResource, type Resource } from './resource';
 
 /** The signed-in user's favourites, queued changes included. */
 export function useFavourites(): Resource<FavouriteTarget[]> {
-  const resource = useResource(getFollowsQuery(useViewer()));
+  const resource = useResource({
+    ...getFollowsQuery(useViewer()),
+    // A live event marks the teams' next matches as outdated, and leaves the request to this screen.
+    refetchInterval: query => query.state.isInvalidated && getPollDelayMs(query),
+  });
   const queue = useStoreSelector(selectQueue);
   const favourites = applyQueuedChanges(resource.data ?? [], queue);
   if (resource.data) return { ...resource, data: favourites };

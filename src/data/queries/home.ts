@@ -4,8 +4,9 @@ import type { Home } from '@domain/types';
 
 import { useViewer } from '../dataContext';
 import { PINNED_QUERY_META } from './cachePersistence';
+import { getPollDelayMs } from './polling';
 import { ALWAYS_STALE, createQueryKey } from './queryClient';
-import { POLL_INTERVAL_MS, useResource, type Resource } from './resource';
+import { useResource, type Resource } from './resource';
 
 export function useHome(): Resource<Home> {
   const { api, userId } = useViewer();
@@ -14,7 +15,7 @@ export function useHome(): Resource<Home> {
       queryKey: createQueryKey(userId, 'home'),
       queryFn: () => api.GET('/home'),
       staleTime: ALWAYS_STALE,
-      refetchInterval: POLL_INTERVAL_MS,
+      refetchInterval: getPollDelayMs,
       meta: PINNED_QUERY_META,
     }),
   );

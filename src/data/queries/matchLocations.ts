@@ -1,6 +1,6 @@
-import type { InfiniteData, Query } from '@tanstack/react-query';
+import type { InfiniteData } from '@tanstack/react-query';
 
-import type { FavouriteTarget } from '@domain/followChanges';
+import type { FollowTarget } from '@domain/followChanges';
 import type {
   Home,
   LeagueDetail,
@@ -13,7 +13,7 @@ import type {
   TeamDetail,
 } from '@domain/types';
 
-import { getResourceName, type ResourceName } from './queryClient';
+import { getResourceName, isPersonal, type CachedQuery, type ResourceName } from './queryClient';
 
 type MatchLocation = Match | Match[] | null | undefined;
 
@@ -31,17 +31,17 @@ const MATCH_LOCATIONS: Partial<Record<ResourceName, (data: never) => MatchLocati
   match: (match: MatchDetail) => [match, match.headToHead, match.otherLiveMatches],
   team: (team: TeamDetail) => [team.upcomingMatches, team.recentResults],
   player: (player: PlayerDetail) => [player.recentMatches],
-  favourites: (favourites: FavouriteTarget[]) =>
-    favourites.map(favourite => (favourite.kind === 'team' ? favourite.nextMatch : null)),
+  favourites: (follows: FollowTarget[]) =>
+    follows.map(target => (target.kind === 'team' ? target.nextMatch : null)),
   'scheduled-alerts': (alerts: ScheduledAlert[]) => alerts.map(alert => alert.match),
 };
 
-export function containsMatches(query: Query): boolean {
+export function containsMatches(query: CachedQuery): boolean {
   return getResourceName(query) in MATCH_LOCATIONS;
 }
 
-export function containsPersonalMatches(query: Query): boolean {
-  return query.queryKey[0] !== null && containsMatches(query);
+export function containsPersonalMatches(query: CachedQuery): boolean {
+  return isPersonal(query) && containsMatches(query);
 }
 
 /** The matches inside `data`, which is the data of a query of `resource`. */
@@ -49,4 +49,8 @@ export function listMatches(resource: ResourceName, data: unknown): Match[] {
   if (data === undefined) return [];
   const locations = MATCH_LOCATIONS[resource]?.(data as never) ?? [];
   return locations.flatMap(location => location ?? []);
+}
+
+export function listCopies(query: CachedQuery, matchId: string): Match[] {
+  return listMatches(getResourceName(query), query.state.data).filter(match => match.id === matchId);
 }

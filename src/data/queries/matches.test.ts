@@ -1,7 +1,15 @@
-import { buildMatch, buildMatchDetail, buildPage, buildUser, getTimeFromNow } from '@testing/builders';
+import {
+  buildLeagueDetail,
+  buildMatch,
+  buildMatchDetail,
+  buildPage,
+  buildUser,
+  getTimeFromNow,
+} from '@testing/builders';
 import { advanceTime } from '@testing/launchElement';
 import { renderDataHook } from '@testing/renderDataHook';
 
+import { useLeague } from './leagues';
 import { useMatch, useMatches, useSplitMatches } from './matches';
 
 const YESTERDAY = '2027-01-22T23:00:00.000Z';
@@ -68,11 +76,54 @@ describe('useMatches', () => {
     expect(app.getValue().failure.updatedAt).toBeGreaterThan(0);
   });
 
-  it.each([
-    ['a chosen date', { from: TODAY }],
-    ['another league', { from: TODAY, isDefaultRange: true, leagueIds: ['lck'] }],
-  ])('does not show that list for %s', async (_description, filter) => {
+  it('does not show that list for an earlier date', async () => {
+    const filter = { from: '2027-01-21T23:00:00.000Z', to: YESTERDAY };
+
     const app = await renderDataHook(() => useMatches(filter), await cacheYesterdaysList());
+
+    expect(app.getValue().data).toBeUndefined();
+  });
+});
+
+describe('a day offline', () => {
+  const TOMORROW = '2027-01-24T23:00:00.000Z';
+  const [early, onDay, otherLeague, late] = [
+    { id: 'early', startTime: '2027-01-23T12:00:00.000Z' },
+    { id: 'on-day', startTime: '2027-01-24T12:00:00.000Z' },
+    { id: 'other-league', startTime: '2027-01-24T14:00:00.000Z', leagueId: 'lck' },
+    { id: 'late', startTime: '2027-01-25T12:00:00.000Z' },
+  ].map(fields => buildMatch(fields));
+  const day = { from: TODAY, to: TOMORROW };
+
+  async function renderOffline(filter, storedPage, storedFilter = {}) {
+    const app = await renderDataHook(
+      () => useMatches({ from: YESTERDAY, isDefaultRange: true, ...storedFilter }),
+      {
+        routes: { 'GET /matches': storedPage },
+      },
+    );
+    return renderDataHook(() => useMatches(filter), { ...(await app.kill()), isOnline: false });
+  }
+
+  it.each([
+    ['the day', day, [onDay, otherLeague]],
+    ['the day in one league', { ...day, leagueIds: ['lck'] }, [otherLeague]],
+    ['the day of a team that does not play', { ...day, teamId: 'foxes' }, []],
+    ['the following days', { from: TODAY }, [onDay, otherLeague, late]],
+  ])('answers %s from the stored list', async (_description, filter, expected) => {
+    const app = await renderOffline(filter, buildPage([early, onDay, otherLeague, late], 'next'));
+
+    expect(app.getValue()).toMatchObject({ data: expected, failure: { kind: 'offline' } });
+  });
+
+  it('has no answer when the stored list ends within the day', async () => {
+    const app = await renderOffline(day, buildPage([early, onDay], 'next'));
+
+    expect(app.getValue().data).toBeUndefined();
+  });
+
+  it('has no answer from the list of one league', async () => {
+    const app = await renderOffline(day, buildPage([early, onDay, late]), { leagueIds: ['lec'] });
 
     expect(app.getValue().data).toBeUndefined();
   });
@@ -93,6 +144,26 @@ describe('useSplitMatches', () => {
 
     expect(app.getValue()).toMatchObject({ data: [match], hasMore: true });
     expect(app.api.getRequests('GET /matches')).toEqual([]);
+  });
+
+  it('keeps the later pages when a new result moves the cursor', async () => {
+    const newest = buildMatch({ id: 'newest', status: 'completed' });
+    const routes = {
+      'GET /leagues/lec': buildLeagueDetail({ results: firstPage }),
+      'GET /matches': ({ query }) =>
+        buildPage(query.cursor === 'cursor-1' ? [olderMatch] : [match, olderMatch]),
+    };
+    const app = await renderDataHook(
+      () => useSplitMatches('winter', 'results', useLeague('lec').data?.results ?? firstPage),
+      { routes },
+    );
+    await app.runAction(app.getValue().loadMore);
+    app.api.setRoute('GET /leagues/lec', buildLeagueDetail({ results: buildPage([newest], 'cursor-0') }));
+
+    await app.sendEvent('match', newest);
+    await advanceTime(2_000);
+
+    expect(app.getValue().data).toEqual([newest, match, olderMatch]);
   });
 
   it("continues from the first page's cursor", async () => {

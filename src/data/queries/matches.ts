@@ -1,25 +1,15 @@
-import {
-  queryOptions,
-  useQueryClient,
-  type InfiniteData,
-  type QueryClient,
-  type QueryKey,
-} from '@tanstack/react-query';
+import { queryOptions, useQueryClient } from '@tanstack/react-query';
 
 import type { Match, MatchDetail, Page } from '@domain/types';
 
 import { usePublicApi, useViewer } from '../dataContext';
 import { selectClockOffsetMs } from '../store/clock';
 import { useStoreSelector } from '../store/hooks';
+import { usePagedResource } from './pagedResource';
+import { getPollDelayMs, POLL_INTERVAL_MS } from './polling';
 import { ALWAYS_STALE, createQueryKey, getListStaleTime } from './queryClient';
-import {
-  mergePages,
-  POLL_INTERVAL_MS,
-  usePagedResource,
-  useResource,
-  type PagedResource,
-  type Resource,
-} from './resource';
+import { useResource, type PagedResource, type Resource } from './resource';
+import { createCalendarKey, findStoredCalendar } from './storedCalendar';
 
 // A series often starts early when the previous one ends quickly.
 const POLL_LEAD_MS = 60 * 60_000;
@@ -44,40 +34,30 @@ const LIST_QUERIES = {
 
 type MatchListName = keyof typeof LIST_QUERIES;
 
-function findLatestList(
-  queryClient: QueryClient,
-  keyPrefix: QueryKey,
-): { matches: Match[]; updatedAt: number } | undefined {
-  const [latest] = queryClient
-    .getQueriesData<InfiniteData<Page<Match>>>({ queryKey: keyPrefix })
-    .flatMap(([queryKey, data]) =>
-      data ? [{ data, updatedAt: queryClient.getQueryState(queryKey)?.dataUpdatedAt ?? 0 }] : [],
-    )
-    .sort((first, second) => second.updatedAt - first.updatedAt);
-  return latest && { matches: mergePages(latest.data), updatedAt: latest.updatedAt };
-}
-
+/** When the list cannot load, it is answered from a cached list that contains it. */
 export function useMatches(filter: MatchFilter): PagedResource<Match> {
-  const { leagueIds = [], teamId, from, to, favouritesOnly, isDefaultRange = false } = filter;
+  const { from, to, favouritesOnly, isDefaultRange = false } = filter;
   const queryClient = useQueryClient();
   const publicApi = usePublicApi();
   const viewer = useViewer();
 
   const { api, userId } = favouritesOnly ? viewer : { api: publicApi, userId: null };
-  const league = [...leagueIds].sort().join(',') || undefined;
-  const team = teamId ?? undefined;
+  const leagueIds = [...(filter.leagueIds ?? [])].sort();
+  const teamId = filter.teamId ?? undefined;
+  const parameters = { leagueIds, teamId, from, to, isDefaultRange };
+  const league = leagueIds.join(',') || undefined;
   const favourites = userId ? 'true' : undefined;
-  const keyPrefix = createQueryKey(userId, 'matches', league ?? null, team ?? null, isDefaultRange);
   const resource = usePagedResource({
-    queryKey: [...keyPrefix, from ?? null, to ?? null],
+    queryKey: createCalendarKey(userId, parameters),
     fetchPage: cursor =>
-      api.GET('/matches', { params: { query: { league, team, from, to, favourites, cursor } } }),
+      api.GET('/matches', { params: { query: { league, team: teamId, from, to, favourites, cursor } } }),
   });
 
-  if (!isDefaultRange || resource.data || !resource.failure) return resource;
-  const latest = findLatestList(queryClient, keyPrefix);
-  if (!latest) return resource;
-  return { ...resource, data: latest.matches, failure: { ...resource.failure, updatedAt: latest.updatedAt } };
+  if (resource.data || !resource.failure) return resource;
+  const stored = findStoredCalendar(queryClient, userId, parameters);
+  if (!stored) return resource;
+  const failure = { ...resource.failure, updatedAt: stored.updatedAt };
+  return { ...resource, data: stored.matches, hasMore: stored.hasMore, failure };
 }
 
 /** Continues the results or upcoming matches whose first page came with the league. */
@@ -87,16 +67,20 @@ export function useSplitMatches(
   firstPage: Page<Match>,
 ): PagedResource<Match> {
   const api = usePublicApi();
-  const resource = usePagedResource({
-    queryKey: createQueryKey(null, 'matches', { splitId, list }, firstPage.nextCursor),
-    startCursor: firstPage.nextCursor,
-    fetchPage: cursor =>
-      api.GET('/matches', { params: { query: { splitId, ...LIST_QUERIES[list], cursor } } }),
+  const leagueId = firstPage.items[0]?.leagueId ?? '';
+
+  // A refetch starts from the league's own first page, because a live change moves the cursor that follows it.
+  async function fetchPage(cursor: string | undefined): Promise<Page<Match>> {
+    if (cursor) return api.GET('/matches', { params: { query: { splitId, ...LIST_QUERIES[list], cursor } } });
+    const league = await api.GET('/leagues/{id}', { params: { path: { id: leagueId }, query: { splitId } } });
+    return league[list];
+  }
+
+  return usePagedResource({
+    queryKey: createQueryKey(null, 'matches', { leagueId, splitId, list }),
+    fetchPage,
+    firstPage,
   });
-  return {
-    ...resource,
-    data: mergePages({ pages: [firstPage, { items: resource.data ?? [], nextCursor: null }] }),
-  };
 }
 
 export function useTeamMatchList(teamId: string, list: MatchListName): PagedResource<Match> {
@@ -128,7 +112,8 @@ export function useMatch(id: string): Resource<MatchDetail> {
           : getListStaleTime(query),
       refetchInterval: query => {
         const delayMs = getDelayUntilPollingMs(query.state.data, clockOffsetMs);
-        return delayMs !== Infinity && Math.min(Math.max(delayMs, POLL_INTERVAL_MS), POLL_LEAD_MS);
+        if (delayMs < POLL_INTERVAL_MS) return getPollDelayMs(query);
+        return delayMs !== Infinity && Math.min(delayMs, POLL_LEAD_MS);
       },
     }),
   );

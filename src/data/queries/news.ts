@@ -3,8 +3,9 @@ import { queryOptions } from '@tanstack/react-query';
 import type { NewsDetail, NewsItem } from '@domain/types';
 
 import { usePublicApi } from '../dataContext';
+import { usePagedResource } from './pagedResource';
 import { createQueryKey } from './queryClient';
-import { usePagedResource, useResource, type PagedResource, type Resource } from './resource';
+import { useResource, type PagedResource, type Resource } from './resource';
 
 export function useNewsList(category?: NewsItem['category']): PagedResource<NewsItem> {
   const api = usePublicApi();

@@ -4,12 +4,14 @@ import type { PushMessage, ScheduledAlert } from '@domain/types';
 
 import type { Viewer } from '../dataContext';
 import { TRANSIENT_QUERY_META } from './cachePersistence';
+import { getPollDelayMs } from './polling';
 import { ALWAYS_STALE, createQueryKey, type TypedQuery } from './queryClient';
+
+// Covers a blocked event stream and a failed request.
+const SYNC_INTERVAL_MS = 5 * 60_000;
 
 const SHARED_OPTIONS = {
   staleTime: ALWAYS_STALE,
-  // Covers a blocked event stream and a failed request.
-  refetchInterval: 5 * 60_000,
   // A paused request would hang the background task, in which the known connectivity can be out of date.
   networkMode: 'always',
   // A stored copy would be older than what the background task has since scheduled.
@@ -20,6 +22,7 @@ const SHARED_OPTIONS = {
 export function getMessagesQuery({ api, userId }: Viewer): TypedQuery<PushMessage[]> {
   return queryOptions({
     ...SHARED_OPTIONS,
+    refetchInterval: query => getPollDelayMs(query, SYNC_INTERVAL_MS),
     queryKey: createQueryKey(userId, 'messages'),
     queryFn: async () => (await api.GET('/notifications')).items,
   });
@@ -28,6 +31,7 @@ export function getMessagesQuery({ api, userId }: Viewer): TypedQuery<PushMessag
 export function getScheduledAlertsQuery({ api, userId }: Viewer): TypedQuery<ScheduledAlert[]> {
   return queryOptions({
     ...SHARED_OPTIONS,
+    refetchInterval: query => getPollDelayMs(query, SYNC_INTERVAL_MS),
     queryKey: createQueryKey(userId, 'scheduled-alerts'),
     queryFn: async () => (await api.GET('/notifications/scheduled')).items,
   });

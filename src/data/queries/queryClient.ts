@@ -23,6 +23,12 @@ export type ResourceName =
   | 'scheduled-alerts'
   | 'notification-prefs';
 
+/** The part of a query that the cache's rules read. */
+export interface CachedQuery {
+  queryKey: QueryKey;
+  state: { data: unknown };
+}
+
 /** The result of `queryOptions()`, whose key carries the type of its data. */
 export type TypedQuery<Data> = ReturnType<typeof queryOptions<Data>>;
 
@@ -31,8 +37,12 @@ export function createQueryKey(userId: string | null, resource: ResourceName, ..
   return [userId, resource, ...parts];
 }
 
-export function getResourceName({ queryKey }: { queryKey: QueryKey }): ResourceName {
+export function getResourceName({ queryKey }: CachedQuery): ResourceName {
   return queryKey[1] as ResourceName;
+}
+
+export function isPersonal({ queryKey }: CachedQuery): boolean {
+  return queryKey[0] !== null;
 }
 
 export function getListStaleTime({ state }: { state: { dataUpdatedAt: number } }): number {

@@ -1,3 +1,5 @@
+import { screen } from '@testing-library/react-native';
+
 import { buildHome, buildMatch, buildNewsItem, buildPage, buildTeamDetail } from '@testing/builders';
 import { buildFailure, neverRespond } from '@testing/fakeResponses';
 import { advanceTime } from '@testing/launchElement';
@@ -147,6 +149,38 @@ describe('paging', () => {
     await app.runAction(app.getValue().loadMore);
 
     expect(app.getValue()).toMatchObject({ data: [first, second], hasMore: false });
+  });
+
+  it('loads a page that was requested offline when the connection returns', async () => {
+    const app = await renderDataHook(useNewsList, { routes: { 'GET /news': getPage } });
+    await app.setOnline(false);
+    await app.runAction(app.getValue().loadMore);
+
+    await app.setOnline(true);
+    await advanceTime(50);
+
+    expect(app.getValue().data).toEqual([first, second]);
+  });
+
+  it('loads a page that failed as the connection dropped when the connection returns', async () => {
+    const app = await renderDataHook(useNewsList, { routes: { 'GET /news': getPage } });
+    app.api.state.isReachable = false;
+    await app.runAction(app.getValue().loadMore);
+    await app.setOnline(false);
+
+    await app.setOnline(true);
+    await advanceTime(50);
+    await advanceTime(50);
+
+    expect(app.getValue().data).toEqual([first, second]);
+  });
+
+  it('says at the end of an offline list that it has more', async () => {
+    const app = await renderApp('news', { routes: { 'GET /news': getPage } });
+
+    await app.setOnline(false);
+
+    expect(await screen.findByText("More will load when you're back online.")).toBeOnTheScreen();
   });
 
   it('retries the page that failed', async () => {

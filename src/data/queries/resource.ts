@@ -1,19 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
-import {
-  onlineManager,
-  useInfiniteQuery,
-  useQuery,
-  useQueryClient,
-  type QueryKey,
-} from '@tanstack/react-query';
-
-import type { Page } from '@domain/types';
+import { onlineManager, useQuery, useQueryClient, type QueryKey } from '@tanstack/react-query';
 
 import { getErrorCode } from '../api/errors';
 import { useIsOnline } from '../useIsOnline';
 import type { TypedQuery } from './queryClient';
-
-export const POLL_INTERVAL_MS = 30_000;
 
 export interface ResourceFailure {
   /** `offline`: no connection. `unreachable`: a request failed on a connected device. */
@@ -43,13 +33,6 @@ interface QueryResult<Data> {
   error: Error | null;
 }
 
-interface PagedResourceOptions<Item> {
-  queryKey: QueryKey;
-  fetchPage(cursor: string | undefined): Promise<Page<Item>>;
-  /** Continues a list whose first page came with another resource. Nothing is fetched before `loadMore`. */
-  startCursor?: string | null;
-}
-
 function getFailureKind(isOnline: boolean, error: Error | null): ResourceFailure['kind'] | null {
   if (!isOnline) return 'offline';
   if (!error) return null;
@@ -68,7 +51,7 @@ function fetchWhileOnline(startFetch: () => Promise<unknown>): Promise<void> {
   });
 }
 
-function useQueryResource<Data>(
+export function useQueryResource<Data>(
   queryKey: QueryKey,
   { data, dataUpdatedAt, error }: QueryResult<Data>,
   refetch: () => Promise<unknown>,
@@ -93,39 +76,4 @@ function useQueryResource<Data>(
 export function useResource<Data>(options: TypedQuery<Data>): Resource<Data> {
   const result = useQuery({ ...options, subscribed: useIsFocused(), notifyOnChangeProps: ['data', 'error'] });
   return useQueryResource(options.queryKey, result, () => result.refetch({ cancelRefetch: false }));
-}
-
-/** A rescheduled item can appear on two pages that were fetched at different times. */
-export function mergePages<Item extends { id: string }>({ pages }: { pages: Page<Item>[] }): Item[] {
-  return [...new Map(pages.flatMap(page => page.items).map(item => [item.id, item])).values()];
-}
-
-export function usePagedResource<Item extends { id: string }>({
-  queryKey,
-  fetchPage,
-  startCursor,
-}: PagedResourceOptions<Item>): PagedResource<Item> {
-  const result = useInfiniteQuery<Page<Item>, Error, Item[], QueryKey, string | null>({
-    queryKey,
-    queryFn: ({ pageParam }) => fetchPage(pageParam ?? undefined),
-    initialPageParam: startCursor ?? null,
-    getNextPageParam: page => page.nextCursor,
-    select: mergePages,
-    enabled: query => startCursor === undefined || query.state.data !== undefined,
-    subscribed: useIsFocused(),
-    notifyOnChangeProps: ['data', 'error', 'hasNextPage', 'isFetchingNextPage'],
-  });
-  const resource = useQueryResource(queryKey, result, () =>
-    result.isFetchNextPageError ? result.fetchNextPage() : result.refetch({ cancelRefetch: false }),
-  );
-  const hasMore = result.data ? result.hasNextPage : Boolean(startCursor);
-
-  return {
-    ...resource,
-    hasMore,
-    isLoadingMore: result.isFetchingNextPage,
-    loadMore: () => {
-      if (hasMore && !result.isFetchingNextPage) void fetchWhileOnline(result.fetchNextPage);
-    },
-  };
 }

@@ -3,7 +3,6 @@ import { createParser, type EventSourceMessage } from 'eventsource-parser';
 import type { Services } from '@platform/services';
 
 import { getAuthorizationHeaders } from '../api/client';
-import { getBackoffDelayMs } from '../backoff';
 
 const HEARTBEAT_INTERVAL_MS = 20_000;
 const IDLE_TIMEOUT_MS = 2.5 * HEARTBEAT_INTERVAL_MS;
@@ -12,15 +11,20 @@ interface ConnectionOptions {
   url: string;
   token: string | undefined;
   fetchStream: Services['fetchStream'];
-  onOpen(): void;
-  /** Called whenever an attempt fails or a connection ends. */
-  onEnd(): void;
+  getReconnectDelayMs(failureCount: number): number;
+  /** Called when any attempt but the first succeeds. Events sent before this moment were missed. */
+  onReconnect(): void;
+  onRetryField(retryMs: number): void;
   onEvent(event: EventSourceMessage): void;
   onUnauthorized(): void;
 }
 
 /** Reads one connection until the server ends it, it fails, it stays idle or `controller` aborts. */
-async function readEvents(options: ConnectionOptions, controller: AbortController): Promise<void> {
+async function readEvents(
+  options: ConnectionOptions,
+  controller: AbortController,
+  isRetry: boolean,
+): Promise<void> {
   const { signal } = controller;
   const startIdleTimer = (): ReturnType<typeof setTimeout> =>
     setTimeout(() => controller.abort(), IDLE_TIMEOUT_MS);
@@ -30,11 +34,11 @@ async function readEvents(options: ConnectionOptions, controller: AbortControlle
     const response = await options.fetchStream(options.url, { headers, signal });
     if (response.status === 401) options.onUnauthorized();
     if (!response.ok || !response.body || signal.aborted) return;
-    options.onOpen();
+    if (isRetry) options.onReconnect();
 
     const reader = response.body.getReader();
     const decoder = new TextDecoder();
-    const parser = createParser({ onEvent: options.onEvent });
+    const parser = createParser({ onEvent: options.onEvent, onRetry: options.onRetryField });
     for (let chunk = await reader.read(); !chunk.done && !signal.aborted; chunk = await reader.read()) {
       clearTimeout(idleTimer);
       idleTimer = startIdleTimer();
@@ -53,19 +57,18 @@ export function openConnection(options: ConnectionOptions): () => void {
   let failureCount = 0;
   let isClosed = false;
 
-  async function runConnectionAttempt(): Promise<void> {
+  async function runConnectionAttempt(isRetry: boolean): Promise<void> {
     controller = new AbortController();
     const startedAt = Date.now();
     // Polling keeps the screens current meanwhile, so a failure only schedules the next attempt.
-    await readEvents(options, controller).catch(() => undefined);
-    options.onEnd();
+    await readEvents(options, controller, isRetry).catch(() => undefined);
     if (isClosed) return;
     // A connection that is cut soon after opening counts as a failure, so the delay keeps growing.
     if (Date.now() - startedAt > HEARTBEAT_INTERVAL_MS) failureCount = 0;
-    retryTimer = setTimeout(runConnectionAttempt, getBackoffDelayMs(failureCount++));
+    retryTimer = setTimeout(() => runConnectionAttempt(true), options.getReconnectDelayMs(failureCount++));
   }
 
-  void runConnectionAttempt();
+  void runConnectionAttempt(false);
   return () => {
     isClosed = true;
     clearTimeout(retryTimer);

@@ -1,79 +1,90 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import type { EventSourceMessage } from 'eventsource-parser';
+import { z } from 'zod';
+
+import type { FollowTarget } from '@domain/followChanges';
 
 import { parseComponent } from '../api/validation';
-import type { DataLayer } from '../dataContext';
+import { getViewer, type DataLayer } from '../dataContext';
 import { subscribeToDeviceState } from '../deviceState';
-import { invalidateQueries, invalidateResources } from '../queries/invalidation';
-import { containsMatches } from '../queries/matchLocations';
+import { getFollowsQuery } from '../queries/follows';
+import { invalidateQueries } from '../queries/invalidation';
+import { combineStopFunctions, type StopFunction } from '../stopFunction';
 import { expireSession, selectSession } from '../store/session';
+import { subscribeToSelection, type StoreState } from '../store/store';
+import { createCacheUpdater } from './cacheUpdater';
 import { openConnection } from './connection';
-import { patchMatch } from './patchMatch';
+import { DEFAULT_SPREAD_MS, getReconnectDelayMs, isOutdatedByMissedEvents } from './refreshPolicy';
 
-const MIN_REFRESH_DELAY_MS = 250;
-const REFRESH_JITTER_MS = 1_500;
+const deletionSchema = z.object({ id: z.string() });
+
+function selectToken(state: StoreState): string | undefined {
+  return selectSession(state)?.token;
+}
+
+function getConfirmedFollows(dataLayer: DataLayer): FollowTarget[] {
+  const viewer = getViewer(dataLayer, selectSession(dataLayer.store.getState()));
+  return dataLayer.queryClient.getQueryData(getFollowsQuery(viewer).queryKey) ?? [];
+}
+
+function canConnect(): boolean {
+  return onlineManager.isOnline() && focusManager.isFocused();
+}
 
 /** Holds one connection, as the current user, while the app is online and in the foreground. */
-export function startEventStream({ store, queryClient, services, notifier }: DataLayer): () => void {
-  let connection: { token: string | undefined; close(): void } | undefined;
-  let refreshTimer: ReturnType<typeof setTimeout> | undefined;
-  let mayHaveMissedEvents = false;
-
-  /** The delay merges a burst of events into one refetch, and spreads the refetches of all devices. */
-  function scheduleListRefresh(): void {
-    refreshTimer ??= setTimeout(
-      () => {
-        refreshTimer = undefined;
-        invalidateQueries(queryClient, containsMatches);
-      },
-      MIN_REFRESH_DELAY_MS + Math.random() * REFRESH_JITTER_MS,
-    );
-  }
-
-  function handleOpen(): void {
-    if (!mayHaveMissedEvents) return;
-    scheduleListRefresh();
-    invalidateResources(queryClient, ['messages']);
-  }
+export function startEventStream(dataLayer: DataLayer): StopFunction {
+  const { store, queryClient, services, notifier } = dataLayer;
+  let spreadMs = DEFAULT_SPREAD_MS;
+  let closeConnection: StopFunction | undefined;
+  const cacheUpdater = createCacheUpdater({
+    queryClient,
+    getFollows: () => getConfirmedFollows(dataLayer),
+    getSpreadMs: () => spreadMs,
+  });
 
   // An event of the wrong shape throws, which ends the connection; the next one catches up.
   function handleEvent({ event, data }: EventSourceMessage): void {
+    if (event === 'match') {
+      const match = parseComponent('Match', data);
+      if (match) cacheUpdater.applyMatch(match);
+    }
     if (event === 'notification') {
       const message = parseComponent('PushMessage', data);
       if (message) void notifier.showMessages([message]);
     }
-    if (event === 'match') {
-      const match = parseComponent('Match', data);
-      if (match && patchMatch(queryClient, match).areListsOutdated) scheduleListRefresh();
-    }
+    if (event === 'match-deleted') cacheUpdater.applyDeletion(deletionSchema.parse(JSON.parse(data)).id);
+    if (event === 'follows-changed') cacheUpdater.applyFollowChange();
   }
 
-  function updateConnection(): void {
-    const token = selectSession(store.getState())?.token;
-    const shouldConnect = onlineManager.isOnline() && focusManager.isFocused();
-    if (shouldConnect && connection && connection.token === token) return;
+  function replaceConnection(): void {
+    closeConnection?.();
+    closeConnection = undefined;
+    if (!canConnect()) return;
 
-    connection?.close();
-    connection = undefined;
-    if (!shouldConnect) return;
-    const close = openConnection({
+    const token = selectToken(store.getState());
+    closeConnection = openConnection({
       url: `${services.apiBaseUrl}/events`,
       token,
       fetchStream: services.fetchStream,
-      onOpen: handleOpen,
-      onEnd: () => (mayHaveMissedEvents = true),
+      getReconnectDelayMs: failureCount => getReconnectDelayMs(spreadMs, failureCount),
+      onReconnect: cacheUpdater.applyMissedEvents,
+      onRetryField: retryMs => (spreadMs = retryMs),
       onEvent: handleEvent,
       onUnauthorized: () => token && store.dispatch(expireSession(token)),
     });
-    connection = { token, close };
   }
 
-  const stopFunctions = [store.subscribe(updateConnection), subscribeToDeviceState(updateConnection)];
-  updateConnection();
+  function handleDeviceState(): void {
+    replaceConnection();
+    // Users return at different times, so this needs no delay. It also works where the stream is blocked.
+    if (canConnect()) invalidateQueries(queryClient, isOutdatedByMissedEvents);
+  }
 
-  return () => {
-    stopFunctions.forEach(stop => stop());
-    clearTimeout(refreshTimer);
-    connection?.close();
-  };
+  replaceConnection();
+  return combineStopFunctions(
+    subscribeToSelection(store, selectToken, replaceConnection),
+    subscribeToDeviceState(handleDeviceState),
+    cacheUpdater.stop,
+    () => closeConnection?.(),
+  );
 }

@@ -2,7 +2,7 @@ import { QueryObserver } from '@tanstack/react-query';
 
 import type { DataLayer } from '../dataContext';
 import { getFollowsQuery } from '../queries/follows';
-import { POLL_INTERVAL_MS } from '../queries/resource';
+import { getPollDelayMs } from '../queries/polling';
 import type { StopFunction } from '../stopFunction';
 import { startForEachSession } from './sessionScope';
 
@@ -11,9 +11,7 @@ export function startFollowListSync(dataLayer: DataLayer): StopFunction {
   return startForEachSession(dataLayer, viewer =>
     new QueryObserver(dataLayer.queryClient, {
       ...getFollowsQuery(viewer),
-      // The stored list can lag behind a change that was sent just before the app was killed.
-      refetchOnMount: 'always',
-      refetchInterval: query => (query.state.error ? POLL_INTERVAL_MS : false),
+      refetchInterval: query => query.state.error !== null && getPollDelayMs(query),
     }).subscribe(() => undefined),
   );
 }

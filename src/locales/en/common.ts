@@ -18,6 +18,7 @@ export const common = {
     loadFailedHint: 'Check your connection and try again.',
     retry: 'Retry',
     offlineHint: "You're offline, and this page isn't saved on your phone yet.",
+    moreWhenOnline: "More will load when you're back online.",
     offlineSince: 'Offline – last updated {{time}}',
     notFound: 'Nothing here',
     notFoundHint: 'This page has been removed, or the link is wrong.',

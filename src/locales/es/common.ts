@@ -26,6 +26,7 @@ export const common: Translation<'common'> = {
     loadFailedHint: 'Comprueba tu conexión y vuelve a intentarlo.',
     retry: 'Reintentar',
     offlineHint: 'No tienes conexión y esta página aún no está guardada en tu teléfono.',
+    moreWhenOnline: 'Se cargará más cuando vuelva la conexión.',
     offlineSince: 'Sin conexión – actualizado: {{time}}',
     notFound: 'Página no encontrada',
     notFoundHint: 'Esta página se ha eliminado o el enlace es incorrecto.',

@@ -26,6 +26,7 @@ export const common: Translation<'common'> = {
     loadFailedHint: 'Vérifiez votre connexion, puis réessayez.',
     retry: 'Réessayer',
     offlineHint: 'Vous êtes hors ligne et cette page n’est pas encore sur votre téléphone.',
+    moreWhenOnline: 'La suite se chargera au retour de la connexion.',
     offlineSince: 'Hors ligne – mise à jour : {{time}}',
     notFound: 'Page introuvable',
     notFoundHint: 'Cette page a été supprimée, ou le lien est incorrect.',

@@ -13,7 +13,15 @@ export async function loadGuestHome(db: Queryable, now: Date): Promise<Home> {
     listResults(db, MATCH_COUNT),
     listNewsPage(db, { limit: RELATED_NEWS_COUNT }),
   ]);
-  return { isPersonalised: false, listedLeagueIds: [], liveMatches, nextMatches, recentResults, news };
+  return {
+    isPersonalised: false,
+    listedTeamIds: [],
+    listedLeagueIds: [],
+    liveMatches,
+    nextMatches,
+    recentResults,
+    news,
+  };
 }
 
 /** Live matches are the same for everyone, whatever the scope. */
@@ -29,6 +37,14 @@ export async function loadPersonalisedHome(
     listResults(db, MATCH_COUNT, matchScope),
     listRelatedNews(db, newsScope),
   ]);
-  const listedLeagueIds = matchScope.leagueIds;
-  return { isPersonalised: true, listedLeagueIds, liveMatches, nextMatches, recentResults, news };
+  const { teamIds: listedTeamIds, leagueIds: listedLeagueIds } = matchScope;
+  return {
+    isPersonalised: true,
+    listedTeamIds,
+    listedLeagueIds,
+    liveMatches,
+    nextMatches,
+    recentResults,
+    news,
+  };
 }

@@ -5,6 +5,7 @@ import { newsItemSchema } from '../news/schemas.js';
 export const homeSchema = z
   .object({
     isPersonalised: z.boolean().describe('The user has a favourite'),
+    listedTeamIds: z.array(z.string()).describe('The teams that select nextMatches and recentResults'),
     listedLeagueIds: z
       .array(z.string())
       .describe('The favourite leagues that select nextMatches and recentResults, whichever teams play'),

@@ -6,13 +6,14 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import type { PagedResource } from '@data/queries/resource';
 
+import { Text } from '../components/Text';
 import { useTheme } from '../theme/theme';
 import { spacing } from '../theme/tokens';
 import { useContentPadding } from './useContentPadding';
 import { usePullToRefresh } from './usePullToRefresh';
 
 type Props<Item> = FlashListProps<Item> & {
-  paging: Pick<PagedResource<unknown>, 'refresh' | 'loadMore' | 'isLoadingMore'>;
+  paging: Pick<PagedResource<unknown>, 'refresh' | 'loadMore' | 'isLoadingMore' | 'hasMore' | 'failure'>;
 };
 
 /** A virtualised list with pull-to-refresh that loads the next page near its end. */
@@ -34,7 +35,11 @@ export function PagedList<Item>({ paging, ListFooterComponent, ...listProps }: P
       contentContainerStyle={padding}
       ListFooterComponent={
         paging.isLoadingMore ? (
-          <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} style={styles.spinner} />
+          <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} style={styles.footer} />
+        ) : paging.hasMore && paging.failure?.kind === 'offline' ? (
+          <Text variant="small" color="textMuted" align="center" style={styles.footer}>
+            {t('common.states.moreWhenOnline')}
+          </Text>
         ) : (
           ListFooterComponent
         )
@@ -44,4 +49,4 @@ export function PagedList<Item>({ paging, ListFooterComponent, ...listProps }: P
   );
 }
 
-const styles = StyleSheet.create({ spinner: { padding: spacing.xl } });
+const styles = StyleSheet.create({ footer: { padding: spacing.xl } });

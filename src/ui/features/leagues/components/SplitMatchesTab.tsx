@@ -35,6 +35,10 @@ export function SplitMatchesTab({ splitId, list, firstPage, onRefresh }: Props):
   const pages = useSplitMatches(splitId, list, firstPage);
   const groups = groupAdjacentMatches(pages.data ?? [], match => getDayKey(match.startTime, timeZone));
 
+  async function refreshWithLeague(): Promise<void> {
+    await Promise.all([onRefresh(), pages.refresh()]);
+  }
+
   if (groups.length === 0) {
     return (
       <EmptyTab
@@ -55,7 +59,7 @@ export function SplitMatchesTab({ splitId, list, firstPage, onRefresh }: Props):
         subtitle: describeStages(t, matches),
       })}
       detail="none"
-      paging={{ ...pages, refresh: onRefresh }}
+      paging={{ ...pages, refresh: refreshWithLeague }}
       footer={
         hasFailedPage ? <Button variant="secondary" label={retryLabel} onPress={pages.loadMore} /> : null
       }

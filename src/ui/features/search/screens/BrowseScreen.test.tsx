@@ -114,3 +114,37 @@ it('says that a new search needs a connection', async () => {
 
   expect(screen.getByText(/You're offline/)).toBeOnTheScreen();
 });
+
+it('does not report the previous answer as the answer to a text that is loading', async () => {
+  const app = await renderBrowse();
+  await typeQuery('zz');
+  app.api.setRoute('GET /search', neverRespond);
+
+  await typeQuery('Fenrir');
+
+  expect(screen.queryByText(/No results/)).toBeNull();
+});
+
+it('hides a previous result that does not match the text that is loading', async () => {
+  const app = await renderBrowse({ 'GET /search': { teams: [], players: [freeAgent] } });
+  await typeQuery('ra');
+  app.api.setRoute('GET /search', neverRespond);
+
+  await typeQuery('Fenrir');
+
+  expect(screen.queryByText('Ráfaga')).toBeNull();
+});
+
+it.each([
+  ['a team by name', 'seoul', /^Seoul Tigers,/],
+  ['a team by code', 'tgr', /^Seoul Tigers,/],
+  ['a player of an earlier search', 'rafa', /^Ráfaga,/],
+])('finds %s offline', async (_description, text, name) => {
+  const app = await renderBrowse({ 'GET /search': { teams: [], players: [freeAgent] } });
+  await typeQuery('ra');
+  await app.setOnline(false);
+
+  await typeQuery(text);
+
+  expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+});

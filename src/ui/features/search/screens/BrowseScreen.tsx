@@ -24,9 +24,7 @@ export function BrowseScreen(): ReactElement {
   const [text, setText] = useState('');
   const teams = useTeams();
   const results = useSearch(text);
-  // The teams stay until the first results arrive, so that no skeleton flashes between them.
-  const hasResponse = results.data !== undefined || results.failure !== null;
-  const showsResults = text.trim().length >= MIN_SEARCH_LENGTH && hasResponse;
+  const showsResults = text.trim().length >= MIN_SEARCH_LENGTH;
   return (
     <Screen>
       <BackHeader>

@@ -1,0 +1,58 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import type { FollowTarget } from '@domain/followChanges';
+import { splitAtMatch } from '@domain/textMatch';
+import type { PlayerDetail, SearchResults, Team, TeamDetail } from '@domain/types';
+
+import { getResourceName, type ResourceName } from './queryClient';
+
+const MAX_RESULT_COUNT = 30;
+
+/** Where the data of each resource holds teams and players. */
+const RECORD_LOCATIONS: Partial<Record<ResourceName, (data: never) => SearchResults>> = {
+  search: (results: SearchResults) => results,
+  teams: (teams: Team[]) => ({ teams, players: [] }),
+  team: (team: TeamDetail) => ({ teams: [team], players: team.roster.map(player => ({ ...player, team })) }),
+  player: (player: PlayerDetail) => ({ teams: [], players: [player] }),
+  favourites: (follows: FollowTarget[]) => ({
+    teams: follows.flatMap(target => (target.kind === 'team' ? [target.team] : [])),
+    players: follows.flatMap(target => (target.kind === 'player' ? [target.player] : [])),
+  }),
+};
+
+function containsText(name: string, text: string): boolean {
+  return splitAtMatch(name, text).match !== '';
+}
+
+/** Keeps the last record of each id. */
+function listDistinct<Item extends { id: string }>(items: Item[]): Item[] {
+  return [...new Map(items.map(item => [item.id, item])).values()].slice(0, MAX_RESULT_COUNT);
+}
+
+/** Searches the cached teams and players. Undefined without a hit, since the cache cannot tell that none exists. */
+export function searchStoredRecords(
+  queryClient: QueryClient,
+  text: string,
+): { results: SearchResults; updatedAt: number } | undefined {
+  const sources = queryClient
+    .getQueryCache()
+    .findAll({ predicate: query => query.state.data !== undefined })
+    .map(query => {
+      const records = RECORD_LOCATIONS[getResourceName(query)]?.(query.state.data as never);
+      return {
+        teams:
+          records?.teams.filter(team => containsText(team.name, text) || containsText(team.code, text)) ?? [],
+        players: records?.players.filter(player => containsText(player.handle, text)) ?? [],
+        updatedAt: query.state.dataUpdatedAt,
+      };
+    })
+    .filter(({ teams, players }) => teams.length + players.length > 0)
+    .sort((first, second) => first.updatedAt - second.updatedAt);
+
+  const latest = sources.at(-1);
+  const results = {
+    teams: listDistinct(sources.flatMap(source => source.teams)),
+    players: listDistinct(sources.flatMap(source => source.players)),
+  };
+  return latest && { results, updatedAt: latest.updatedAt };
+}

@@ -1,0 +1,89 @@
+import type { Query, QueryClient } from '@tanstack/react-query';
+
+import type { FollowTarget } from '@domain/followChanges';
+import type { Match } from '@domain/types';
+
+import { listCopies } from '../queries/matchLocations';
+import { patchMatch } from './patchMatch';
+import * as policy from './refreshPolicy';
+
+/** Applies the stream's events to the query cache, by the rules of `refreshPolicy.ts`. */
+export interface CacheUpdater {
+  applyMatch(match: Match): void;
+  applyDeletion(matchId: string): void;
+  applyFollowChange(): void;
+  applyMissedEvents(): void;
+  stop(): void;
+}
+
+interface CacheUpdaterOptions {
+  queryClient: QueryClient;
+  getFollows(): FollowTarget[];
+  getSpreadMs(): number;
+}
+
+export function createCacheUpdater({
+  queryClient,
+  getFollows,
+  getSpreadMs,
+}: CacheUpdaterOptions): CacheUpdater {
+  const queryCache = queryClient.getQueryCache();
+  const pendingQueries = new Set<Query>();
+  let refetchTimer: ReturnType<typeof setTimeout> | undefined;
+
+  /** Skips a query that a poll has since refetched. One that is not in use is refetched when its screen opens. */
+  function refetchPendingQueries(): void {
+    refetchTimer = undefined;
+    void queryClient.refetchQueries(
+      { type: 'active', predicate: query => pendingQueries.has(query) && query.state.isInvalidated },
+      { cancelRefetch: false },
+    );
+    pendingQueries.clear();
+  }
+
+  function scheduleRefetch(query: Query, getDelayMs = policy.getRefetchDelayMs): void {
+    query.invalidate();
+    pendingQueries.add(query);
+    refetchTimer ??= setTimeout(refetchPendingQueries, getDelayMs(getSpreadMs()));
+  }
+
+  /** A response in flight may predate the event, so `update` runs again once that response is stored. */
+  function updateQueries(update: (query: Query) => void): void {
+    for (const query of queryCache.getAll()) {
+      update(query);
+      if (query.state.fetchStatus === 'fetching')
+        query.promise?.then(
+          () => update(query),
+          () => undefined,
+        );
+    }
+  }
+
+  function applyMatch(match: Match): void {
+    const cachedCopies = queryCache.getAll().flatMap(query => listCopies(query, match.id));
+    const mayChangeLists = policy.mayChangeLists(match, cachedCopies);
+
+    updateQueries(query => {
+      if (mayChangeLists && policy.isOutdatedByMatch(query, match, getFollows())) {
+        if (policy.isRefetchedAfterMatch(query)) scheduleRefetch(query);
+        else query.invalidate();
+      }
+      const data = patchMatch(query, match);
+      // Unlike setQueryData, this keeps the fetch time and the error, which describe the rest of the data.
+      if (data !== query.state.data) query.setState({ data });
+    });
+  }
+
+  return {
+    applyMatch,
+    applyDeletion: matchId =>
+      updateQueries(query => policy.isOutdatedByDeletion(query, matchId) && scheduleRefetch(query)),
+    applyFollowChange: () =>
+      updateQueries(query => policy.isOutdatedByFollowChange(query) && scheduleRefetch(query)),
+    applyMissedEvents: () =>
+      updateQueries(
+        query => policy.isOutdatedByMissedEvents(query) && scheduleRefetch(query, policy.getCatchUpDelayMs),
+      ),
+    stop: () => clearTimeout(refetchTimer),
+  };
+}
