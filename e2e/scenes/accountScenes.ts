@@ -43,6 +43,16 @@ export const ACCOUNT_SCENES: Scene[] = [
   createScene('account-about', 'guest', '/account/about'),
   createScene('onboarding', 'newUser', '/onboarding', () => ['Sample Wolves', 'Ember Foxes']),
   createScene('notifications', 'user', '/account/notifications'),
+  {
+    name: 'notifications-quiet-hours',
+    viewer: 'user',
+    async show({ page, openPath, waitForText, t }) {
+      await openPath('/account/notifications');
+      await page.getByRole('button', { name: /\b0?8:00/ }).click();
+      await waitForText(t('notifications.quietHours.scope'));
+    },
+  },
+  createScene('notifications-alert-level', 'user', '/account/notifications', () => ['LEC']),
   createScene('notifications-guest', 'guest', '/account/notifications'),
   {
     name: 'notifications-blocked',

@@ -6,6 +6,7 @@ import { startDeviceStateTracking } from './deviceState';
 import { startNotificationSync } from './notifications/notificationSync';
 import { createNotifier, type ComposerFactory } from './notifications/notifier';
 import { persistQueryCache, restoreQueryCache } from './queries/cachePersistence';
+import { isFollowed } from './queries/follows';
 import { createQueryClient, removeOtherUsersQueries } from './queries/queryClient';
 import { combineStopFunctions, type StopFunction } from './stopFunction';
 import { loadStore, persistStore } from './store/persistence';
@@ -34,8 +35,11 @@ export async function loadDataLayer(services: Services, createComposer: Composer
     removeOtherUsersQueries(queryClient, selectUserId(store.getState()));
   });
 
-  const notifier = createNotifier(store, services.pushChannel, createComposer);
-  return { store, queryClient, services, notifier, getApi };
+  const notifier = createNotifier(store, services.pushChannel, createComposer, matchId =>
+    isFollowed(dataLayer, { kind: 'reminder', matchId }),
+  );
+  const dataLayer: DataLayer = { store, queryClient, services, notifier, getApi };
+  return dataLayer;
 }
 
 /** Starts everything that runs while the app is mounted. */

@@ -1,12 +1,18 @@
-import type { FavouriteKind, League, Match, PlayerWithTeam, Team } from './types';
+import type { Favourite, FavouriteKind, League, Match, PlayerWithTeam, Team } from './types';
 
 export const FAVOURITE_LIMIT_PER_KIND = 50;
 
+export type AlertLevel = Favourite['alertLevel'];
+
 /** A favourite with the record that names it, so that it can be listed before the server has it. */
-export type FavouriteTarget =
+export type FavouriteTarget = (
   | { kind: 'team'; team: Team; nextMatch?: Match | null }
   | { kind: 'league'; league: League }
-  | { kind: 'player'; player: PlayerWithTeam };
+  | { kind: 'player'; player: PlayerWithTeam }
+) & {
+  /** A change without one keeps the stored level, which is `all` for a new favourite. */
+  alertLevel?: AlertLevel;
+};
 
 export type FollowTarget = FavouriteTarget | { kind: 'reminder'; matchId: string };
 
@@ -73,6 +79,11 @@ export function findNextChange(queue: FollowChange[]): FollowChange | undefined 
   return queue.find(change => !change.isActive) ?? queue[0];
 }
 
+function applyQueuedLevel(favourite: FavouriteTarget, queue: FollowChange[]): FavouriteTarget {
+  const queued = queue.find(change => isSameTarget(change.target, favourite))?.target;
+  return queued && 'alertLevel' in queued ? { ...favourite, alertLevel: queued.alertLevel } : favourite;
+}
+
 /** The favourites as they will be once the server has accepted `queue`. */
 export function applyQueuedChanges(confirmed: FollowTarget[], queue: FollowChange[]): FavouriteTarget[] {
   const favourites = confirmed.filter(target => target.kind !== 'reminder');
@@ -84,7 +95,7 @@ export function applyQueuedChanges(confirmed: FollowTarget[], queue: FollowChang
       ? [target]
       : [],
   );
-  return [...retained, ...added];
+  return [...retained.map(favourite => applyQueuedLevel(favourite, queue)), ...added];
 }
 
 export function filterByKind(favourites: FavouriteTarget[], kind: FavouriteKind): FavouriteTarget[] {

@@ -1,4 +1,9 @@
-import notifee, { AlarmType, AndroidNotificationSetting, AuthorizationStatus } from '@notifee/react-native';
+import notifee, {
+  AndroidImportance,
+  AlarmType,
+  AndroidNotificationSetting,
+  AuthorizationStatus,
+} from '@notifee/react-native';
 import { waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
@@ -77,4 +82,12 @@ it('reports the notification that launched the app', async () => {
   createNotifeePushChannel().onOpen(listener);
 
   await waitFor(() => expect(listener).toHaveBeenCalledWith('/news/7'));
+});
+
+it('creates the quiet channel without sound, vibration or banner', async () => {
+  await createNotifeePushChannel().setCategoryNames({ quiet: 'Quiet hours' });
+
+  expect(notifee.createChannels).toHaveBeenCalledWith([
+    { id: 'quiet', name: 'Quiet hours', importance: AndroidImportance.LOW, vibration: false },
+  ]);
 });

@@ -1,4 +1,5 @@
 import notifee, { AuthorizationStatus } from '@notifee/react-native';
+import validateNotification from '@notifee/react-native/dist/validators/validateNotification';
 import { Linking } from 'react-native';
 
 import { resetNotifee, setNotifeeSettings, START_ALERT } from '@testing/notifee';
@@ -28,4 +29,15 @@ it('displays text unchanged', async () => {
   await createNotifeePushChannel().display({ ...START_ALERT, title: 'Q&A <live>' });
 
   expect(notifee.displayNotification.mock.lastCall[0].title).toBe('Q&A <live>');
+});
+
+it('displays a quiet notification at the passive level, without sound or banner', async () => {
+  await createNotifeePushChannel().display({ ...START_ALERT, category: 'quiet' });
+
+  const { ios } = validateNotification(notifee.displayNotification.mock.lastCall[0]);
+  expect(ios).toMatchObject({
+    interruptionLevel: 'passive',
+    foregroundPresentationOptions: { banner: false, sound: false, list: true },
+  });
+  expect(ios.sound).toBeUndefined();
 });

@@ -6,8 +6,10 @@ import notifee, {
   AuthorizationStatus,
   EventType,
   TriggerType,
+  type AndroidChannel,
   type Event,
   type Notification,
+  type NotificationIOS,
 } from '@notifee/react-native';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { nanoid } from '@reduxjs/toolkit';
@@ -24,6 +26,11 @@ import type {
 const CHANNEL_ID_KEY = 'laneside/push/channel-id';
 const PERMISSION_REQUESTED_KEY = 'laneside/push/permission-requested';
 const FIRST_ANDROID_VERSION_WITH_PROMPT = 33;
+const QUIET_IOS_OPTIONS: NotificationIOS = {
+  interruptionLevel: 'passive',
+  // The level does not apply while the app is in the foreground.
+  foregroundPresentationOptions: { alert: false, banner: false, sound: false, list: true },
+};
 
 function toNotifeeNotification({ id, category, title, body, path }: LocalNotification): Notification {
   // Android renders notification text as HTML.
@@ -42,12 +49,22 @@ function toNotifeeNotification({ id, category, title, body, path }: LocalNotific
       pressAction: { id: 'default' },
       style: { type: AndroidStyle.BIGTEXT, text: formatText(body) },
     },
-    ios: { sound: 'default', threadId: category },
+    ios: { threadId: category, ...(category === 'quiet' ? QUIET_IOS_OPTIONS : { sound: 'default' }) },
+  };
+}
+
+function toAndroidChannel(id: string, name: string): AndroidChannel {
+  if (id === 'quiet') return { id, name, importance: AndroidImportance.LOW, vibration: false };
+  return {
+    id,
+    name,
+    sound: 'default',
+    importance: id === 'news' ? AndroidImportance.DEFAULT : AndroidImportance.HIGH,
   };
 }
 
 function escapeHtml(text: string): string {
-  return text.replaceAll('&', '&amp;').replaceAll('<', '&lt;');
+  return text.replaceAll('&', '&amp;').replaceAll('<', '&lt;').replaceAll('\n', '<br>');
 }
 
 async function getPermissionStatus(): Promise<PermissionStatus> {
@@ -136,14 +153,7 @@ export function createNotifeePushChannel(): PushChannel {
     openExactAlarmSettings: () => notifee.openAlarmPermissionSettings(),
 
     setCategoryNames: names =>
-      notifee.createChannels(
-        Object.entries(names).map(([id, name]) => ({
-          id,
-          name,
-          sound: 'default',
-          importance: id === 'news' ? AndroidImportance.DEFAULT : AndroidImportance.HIGH,
-        })),
-      ),
+      notifee.createChannels(Object.entries(names).map(([id, name]) => toAndroidChannel(id, name))),
 
     async display(notification) {
       await notifee.displayNotification(toNotifeeNotification(notification));

@@ -1,7 +1,7 @@
 export type PermissionStatus = 'granted' | 'denied' | 'undetermined';
 
-/** The groups that the system settings list; Android calls them channels. */
-export type NotificationCategory = 'match-start' | 'match-result' | 'news';
+/** The groups that the system settings list; Android calls them channels. `quiet` has no sound and no banner. */
+export type NotificationCategory = 'match-start' | 'match-result' | 'news' | 'quiet';
 
 export interface LocalNotification {
   /** The event key. A notification replaces a displayed or scheduled one with the same id. */

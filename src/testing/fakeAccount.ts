@@ -72,8 +72,9 @@ export function createAccountRoutes(initialAccount: Partial<FakeAccount>) {
     'GET /favourites': () => buildFavouriteList(account.favourites, account.reminderMatchIds),
     'PUT /favourites': ({ body }) => {
       removeFavourite(body);
-      const favourite =
+      const known =
         knownFavourites.find(isTarget(body)) ?? buildFavourite(buildTarget(body.kind, body.targetId));
+      const favourite = { ...known, alertLevel: body.alertLevel ?? known.alertLevel };
       account.favourites.push(favourite);
       return { favourite };
     },

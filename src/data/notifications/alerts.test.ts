@@ -7,6 +7,7 @@ import { resetNotifee, setNotifeeSettings, START_ALERT } from '@testing/notifee'
 import { displayOnce, removeAllAlerts, replaceScheduledAlerts } from './alerts';
 
 const NOW = Date.parse('2027-01-23T16:00:00Z');
+const DAY_MS = 86_400_000;
 const FIRE_AT = NOW + 5 * 60_000;
 const PLANNED_ALERT = { notification: START_ALERT, fireAt: FIRE_AT };
 
@@ -82,6 +83,15 @@ describe('replaceScheduledAlerts', () => {
     expect(triggers.size).toBe(0);
   });
 
+  it('schedules the new time of a match whose trigger fired before the phone knew of the delay', async () => {
+    await replaceScheduledAlerts(channel, [PLANNED_ALERT]);
+    fireTrigger();
+
+    await replaceScheduledAlerts(channel, [{ ...PLANNED_ALERT, fireAt: FIRE_AT + DAY_MS }]);
+
+    expect([...triggers]).toEqual([[START_ALERT.id, FIRE_AT + DAY_MS]]);
+  });
+
   it('does not schedule an alert that was displayed', async () => {
     await displayOnce(channel, [START_ALERT]);
 
@@ -128,6 +138,16 @@ describe('displayOnce', () => {
 
     expect(notifee.displayNotification).toHaveBeenCalledTimes(1);
     expect(triggers.size).toBe(0);
+  });
+
+  it('displays the start of a match whose outdated trigger fired a day earlier', async () => {
+    await replaceScheduledAlerts(channel, [PLANNED_ALERT]);
+    fireTrigger();
+    jest.setSystemTime(FIRE_AT + DAY_MS);
+
+    await displayOnce(channel, [START_ALERT]);
+
+    expect(notifee.displayNotification).toHaveBeenCalledTimes(1);
   });
 
   it('displays a message whose trigger was cancelled before its time', async () => {

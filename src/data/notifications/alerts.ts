@@ -4,6 +4,8 @@ import { clearAlertLog, readAlertLog, writeAlertLog, type AlertLog } from './ale
 
 // Notifee rejects a trigger whose time has passed when it is validated.
 const MIN_SCHEDULING_LEAD_MS = 1_000;
+// The longest lead time (1 h), the drift that is not announced again (2 h) and a start alert's lifetime (30 min).
+const MAX_SAME_START_GAP_MS = 3.5 * 3_600_000;
 
 export interface PlannedAlert {
   notification: LocalNotification;
@@ -17,26 +19,39 @@ function isDue(id: string, log: AlertLog): boolean {
 
 /**
  * The system fires a trigger without running the app, so a logged time in the past counts as shown,
- * unless the trigger is still pending, as an inexact alarm can be.
+ * unless the trigger is still pending, as an inexact alarm can be. A trigger that fired long before
+ * `alertAt` announced a start time that has since changed.
  */
-function wasShown(id: string, log: AlertLog, pendingIds: string[]): boolean {
-  return log.get(id)?.state === 'shown' || (isDue(id, log) && !pendingIds.includes(id));
+function wasShown(id: string, alertAt: number, log: AlertLog, pendingIds: string[]): boolean {
+  const entry = log.get(id);
+  if (entry?.state !== 'scheduled') return entry !== undefined;
+  return isDue(id, log) && !pendingIds.includes(id) && alertAt - entry.alertAt <= MAX_SAME_START_GAP_MS;
 }
 
-/** Displays each notification that has not been shown, and cancels its trigger. */
-export async function displayOnce(channel: PushChannel, notifications: LocalNotification[]): Promise<void> {
+/** Displays the notifications that have not been shown, as `summarize` groups them, and cancels their triggers. */
+export async function displayOnce(
+  channel: PushChannel,
+  notifications: LocalNotification[],
+  summarize = (unshown: LocalNotification[]): LocalNotification[] => unshown,
+): Promise<void> {
   const permission = await channel.permissionStatus();
   // These are read again once the user has answered the prompt.
   if (permission === 'undetermined') return;
 
   const [log, pendingIds] = await Promise.all([readAlertLog(), channel.listScheduledIds()]);
+  const unshown: LocalNotification[] = [];
   for (const notification of notifications) {
-    if (wasShown(notification.id, log, pendingIds)) continue;
+    if (wasShown(notification.id, Date.now(), log, pendingIds)) continue;
     await channel.cancelScheduled(notification.id);
-    // A blocked notification is logged too, so that it is not displayed once notifications are allowed.
-    await writeAlertLog(log.set(notification.id, { state: 'shown', alertAt: Date.now() }));
-    if (permission === 'granted') await channel.display(notification);
+    log.set(notification.id, { state: 'shown', alertAt: Date.now() });
+    unshown.push(notification);
   }
+  if (unshown.length === 0) return;
+
+  // A blocked notification is logged too, so that it is not displayed once notifications are allowed.
+  await writeAlertLog(log);
+  if (permission !== 'granted') return;
+  for (const notification of summarize(unshown)) await channel.display(notification);
 }
 
 /** Makes the channel's triggers equal to `alerts`, leaving out those already shown. */
@@ -54,7 +69,7 @@ export async function replaceScheduledAlerts(channel: PushChannel, alerts: Plann
 
     // An unchanged alert is scheduled again: its text, the time zone or the alarm permission may differ.
     for (const { notification, fireAt } of allowedAlerts) {
-      if (wasShown(notification.id, log, pendingIds) || fireAt < Date.now() + MIN_SCHEDULING_LEAD_MS)
+      if (wasShown(notification.id, fireAt, log, pendingIds) || fireAt < Date.now() + MIN_SCHEDULING_LEAD_MS)
         continue;
       await channel.schedule(notification, fireAt);
       log.set(notification.id, { state: 'scheduled', alertAt: fireAt });

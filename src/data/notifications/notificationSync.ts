@@ -1,9 +1,11 @@
 import { getViewer, type DataLayer, type Viewer } from '../dataContext';
 import { subscribeToDeviceState } from '../deviceState';
+import { getFollowsQuery } from '../queries/follows';
 import { invalidateResources } from '../queries/invalidation';
 import { getMessagesQuery, getScheduledAlertsQuery } from '../queries/notifications';
 import { subscribeToQuery } from '../queries/queryClient';
 import { combineStopFunctions, type StopFunction } from '../stopFunction';
+import { changeQueued } from '../store/queue';
 import { selectSession, sessionEnded } from '../store/session';
 import { subscribeToAction, subscribeToSelection } from '../store/store';
 import { startForEachSession } from '../sync/sessionScope';
@@ -26,8 +28,14 @@ function startDelivery({ store, queryClient, notifier }: DataLayer, viewer: View
     subscribeToDeviceState(notifier.rescheduleIfZoneChanged),
     subscribeToQuery(queryClient, getMessagesQuery(viewer), notifier.showMessages),
     subscribeToQuery(queryClient, alertsQuery, notifier.scheduleAlerts),
-    // An alert's text depends on the language and on spoiler protection.
+    // An alert's text depends on the language and on spoiler protection, and its sound on quiet hours and reminders.
     subscribeToSelection(store, state => state.preferences, rewriteAlerts),
+    subscribeToQuery(queryClient, { ...getFollowsQuery(viewer), enabled: false }, rewriteAlerts),
+    subscribeToAction(
+      store,
+      changeQueued,
+      ({ payload }) => payload.change.target.kind === 'reminder' && rewriteAlerts(),
+    ),
     subscribeToAction(store, permissionAnswered, () =>
       invalidateResources(queryClient, ['messages', 'scheduled-alerts']),
     ),
@@ -58,6 +66,10 @@ export async function syncNotificationsOnce(dataLayer: DataLayer): Promise<void>
   const session = selectSession(store.getState());
   if (session) {
     const viewer = getViewer(dataLayer, session);
+    // A reminder rings within quiet hours, and can have been set on another device.
+    if (store.getState().preferences.quietHours.isEnabled) {
+      await queryClient.prefetchQuery({ ...getFollowsQuery(viewer), networkMode: 'always', retry: false });
+    }
     await Promise.allSettled([
       notifier.rescheduleIfZoneChanged(),
       queryClient.fetchQuery(getMessagesQuery(viewer)).then(notifier.showMessages),

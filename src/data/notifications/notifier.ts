@@ -1,3 +1,4 @@
+import { isQuietTime } from '@domain/quietHours';
 import type { PushMessage, ScheduledAlert } from '@domain/types';
 import type { LocalNotification, NotificationCategory, PushChannel } from '@platform/pushChannel';
 
@@ -7,12 +8,17 @@ import type { AppStore } from '../store/store';
 import { displayOnce, removeAllAlerts, replaceScheduledAlerts } from './alerts';
 import { clearSavedAlerts, readSavedAlerts, writeSavedAlerts } from './savedAlerts';
 
+/** A longer backlog arrives as one summary. */
+const MAX_SEPARATE_MESSAGE_COUNT = 3;
+
 export interface NotificationComposer {
   /** The zone in which times are written. */
   timeZone: string;
   categoryNames: Record<NotificationCategory, string>;
   composeMessage(message: PushMessage): LocalNotification;
   composeStartAlert(alert: ScheduledAlert): LocalNotification;
+  /** `notifications` are oldest first. */
+  composeSummary(notifications: LocalNotification[]): LocalNotification;
 }
 
 /** The user interface owns the text, so it supplies the composer. */
@@ -28,10 +34,15 @@ export interface Notifier {
   clearNotifications(): Promise<void>;
 }
 
+function makeQuiet(notification: LocalNotification): LocalNotification {
+  return { ...notification, category: 'quiet' };
+}
+
 export function createNotifier(
   store: AppStore,
   channel: PushChannel,
   createComposer: ComposerFactory,
+  hasReminder: (matchId: string) => boolean,
 ): Notifier {
   let lastOperation = Promise.resolve();
 
@@ -49,22 +60,46 @@ export function createNotifier(
     });
   }
 
+  /** Within quiet hours, only a match with a reminder rings. */
+  function shouldBeQuiet(subject: PushMessage | ScheduledAlert, alertAt: number, timeZone: string): boolean {
+    const isExempt = 'match' in subject && hasReminder(subject.match.id);
+    return !isExempt && isQuietTime(store.getState().preferences.quietHours, alertAt, timeZone);
+  }
+
+  function displayMessages(composer: NotificationComposer, messages: PushMessage[]): Promise<void> {
+    const notifications = messages.map(message => {
+      const notification = composer.composeMessage(message);
+      return shouldBeQuiet(message, Date.now(), composer.timeZone) ? makeQuiet(notification) : notification;
+    });
+    const startIds = messages
+      .filter(message => message.type === 'match-start')
+      .map(message => message.eventKey);
+
+    // A match that is starting is no backlog.
+    return displayOnce(channel, notifications, unshown => {
+      const backlog = unshown.filter(({ id }) => !startIds.includes(id));
+      if (backlog.length <= MAX_SEPARATE_MESSAGE_COUNT) return unshown;
+      return [composer.composeSummary(backlog), ...unshown.filter(({ id }) => startIds.includes(id))];
+    });
+  }
+
   async function writeAlerts(composer: NotificationComposer, alerts: ScheduledAlert[]): Promise<void> {
     const clockOffsetMs = selectClockOffsetMs(store.getState());
     // A live event can change a listed match before the list is fetched again.
     const plannedAlerts = alerts
       .filter(alert => alert.match.status === 'scheduled')
-      .map(alert => ({
-        notification: composer.composeStartAlert(alert),
-        fireAt: Date.parse(alert.fireAt) - clockOffsetMs,
-      }));
+      .map(alert => {
+        const notification = composer.composeStartAlert(alert);
+        const fireAt = Date.parse(alert.fireAt) - clockOffsetMs;
+        const isQuiet = shouldBeQuiet(alert, fireAt, composer.timeZone);
+        return { notification: isQuiet ? makeQuiet(notification) : notification, fireAt };
+      });
     await replaceScheduledAlerts(channel, plannedAlerts);
     await writeSavedAlerts({ alerts, timeZone: composer.timeZone });
   }
 
   return {
-    showMessages: messages =>
-      runWithComposer(composer => displayOnce(channel, messages.map(composer.composeMessage))),
+    showMessages: messages => runWithComposer(composer => displayMessages(composer, messages)),
     scheduleAlerts: alerts => runWithComposer(composer => writeAlerts(composer, alerts)),
     rescheduleIfZoneChanged: () =>
       runWithComposer(async composer => {

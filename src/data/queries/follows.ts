@@ -2,9 +2,10 @@ import { queryOptions, useQuery } from '@tanstack/react-query';
 
 import { isSameTarget, type FollowTarget } from '@domain/followChanges';
 
-import { useViewer, type Viewer } from '../dataContext';
+import { getViewer, useViewer, type DataLayer, type Viewer } from '../dataContext';
 import { useStoreSelector } from '../store/hooks';
 import { selectQueue } from '../store/queue';
+import { selectSession } from '../store/session';
 import { PINNED_QUERY_META } from './cachePersistence';
 import { createQueryKey, type TypedQuery } from './queryClient';
 
@@ -21,7 +22,16 @@ export function getFollowsQuery({ api, userId }: Viewer): TypedQuery<FollowTarge
   });
 }
 
-/** Whether the favourite or reminder is set, queued changes included. Renders only when the answer changes. */
+/** Whether the favourite or reminder is set, queued changes included. Sends no request. */
+export function isFollowed(dataLayer: DataLayer, target: FollowTarget): boolean {
+  const state = dataLayer.store.getState();
+  const { queryKey } = getFollowsQuery(getViewer(dataLayer, selectSession(state)));
+  const confirmedTargets = dataLayer.queryClient.getQueryData(queryKey) ?? [];
+  const queuedChange = selectQueue(state).find(change => isSameTarget(change.target, target));
+  return queuedChange?.isActive ?? confirmedTargets.some(confirmed => isSameTarget(confirmed, target));
+}
+
+/** `isFollowed` for a component. Renders only when the answer changes. */
 export function useIsFollowed(target: FollowTarget): boolean {
   const isQueuedActive = useStoreSelector(
     state => selectQueue(state).find(change => isSameTarget(change.target, target))?.isActive,

@@ -1,5 +1,15 @@
+import { getSliceStorageKey } from './keys';
+
 /** Converts the state stored under `key` to the next format version. Returns `state` for a key that it does not change. */
 type Migration = (key: string, state: unknown) => unknown;
 
+/** Version 1 had no quiet hours, so they start off for whoever has preferences from it. */
+function addQuietHours(key: string, state: unknown): unknown {
+  if (key !== getSliceStorageKey('preferences')) return state;
+  return Object.assign({}, state, {
+    quietHours: { isEnabled: false, startMinute: 23 * 60, endMinute: 8 * 60 },
+  });
+}
+
 /** The migration at index n converts version n + 1. Appending one raises the format version. */
-export const MIGRATIONS: Migration[] = [];
+export const MIGRATIONS: Migration[] = [addQuietHours];

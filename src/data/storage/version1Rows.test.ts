@@ -27,6 +27,10 @@ it.each([
   expect(store.getState()[sliceName]).toMatchObject(expected);
 });
 
+it('leaves quiet hours off, since alerts used to ring at any hour', async () => {
+  expect((await loadStore()).getState().preferences.quietHours.isEnabled).toBe(false);
+});
+
 it('restores the queued change of every kind', async () => {
   const queue = selectQueue((await loadStore()).getState());
 

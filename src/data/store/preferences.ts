@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import { DEFAULT_QUIET_HOURS, type QuietHours } from '@domain/quietHours';
 import { DEFAULT_SPOILER_SETTINGS, type SpoilerSettings } from '@domain/spoilers';
 import { LANGUAGES } from '@locales/registry';
 
@@ -13,9 +14,15 @@ export interface Preferences {
   theme: (typeof THEME_PREFERENCES)[number];
   language: (typeof LANGUAGE_PREFERENCES)[number];
   spoilers: SpoilerSettings;
+  quietHours: QuietHours;
 }
 
-const initialState: Preferences = { theme: 'system', language: 'system', spoilers: DEFAULT_SPOILER_SETTINGS };
+const initialState: Preferences = {
+  theme: 'system',
+  language: 'system',
+  spoilers: DEFAULT_SPOILER_SETTINGS,
+  quietHours: DEFAULT_QUIET_HOURS,
+};
 
 export const preferencesSlice = createSlice({
   name: 'preferences',
@@ -26,6 +33,9 @@ export const preferencesSlice = createSlice({
     },
     languageChosen(state, { payload }: PayloadAction<Preferences['language']>) {
       state.language = payload;
+    },
+    quietHoursChanged(state, { payload }: PayloadAction<QuietHours>) {
+      state.quietHours = payload;
     },
     spoilerProtectionSwitched(state, { payload }: PayloadAction<boolean>) {
       state.spoilers.isEnabled = payload;
@@ -41,6 +51,7 @@ export const preferencesSlice = createSlice({
   selectors: {
     selectThemePreference: state => state.theme,
     selectLanguagePreference: state => state.language,
+    selectQuietHours: state => state.quietHours,
     selectSpoilerSettings: state => state.spoilers,
   },
 });
@@ -48,9 +59,10 @@ export const preferencesSlice = createSlice({
 export const {
   themeChosen,
   languageChosen,
+  quietHoursChanged,
   spoilerProtectionSwitched,
   spoilerLeaguesChosen,
   spoilerRevealed,
 } = preferencesSlice.actions;
-export const { selectThemePreference, selectLanguagePreference, selectSpoilerSettings } =
+export const { selectThemePreference, selectLanguagePreference, selectQuietHours, selectSpoilerSettings } =
   preferencesSlice.selectors;

@@ -21,6 +21,7 @@ export const storedSliceSchemas: { [Name in keyof StoreState]: z.ZodType<StoreSt
   preferences: z.object({
     theme: z.enum(THEME_PREFERENCES),
     language: z.enum(LANGUAGE_PREFERENCES),
+    quietHours: z.object({ isEnabled: z.boolean(), startMinute: z.int(), endMinute: z.int() }),
     spoilers: z.object({
       isEnabled: z.boolean(),
       leagueIds: z.array(z.string()).nullable(),

@@ -17,7 +17,7 @@ export async function sendChange(api: ApiClient, change: FollowChange): Promise<
 
   const fields = { kind: target.kind, targetId: getTargetId(target), changedAt };
   const { favourite } = await (isActive
-    ? api.PUT('/favourites', { body: fields })
+    ? api.PUT('/favourites', { body: { ...fields, alertLevel: target.alertLevel } })
     : api.DELETE('/favourites', { params: { query: fields } }));
   return favourite;
 }

@@ -13,6 +13,7 @@ export const favourites = {
     add: 'Remind me about {{match}}',
     remove: 'Remove the reminder for {{match}}',
     set: 'Reminder set',
+    blocked: 'Reminder set, but notifications are blocked',
     alertsOff: 'Reminder set, but match start alerts are off',
     settings: 'Settings',
     unavailable: "Couldn't set the reminder",

@@ -1,6 +1,6 @@
 export const notifications = {
   title: 'Notification settings',
-  sections: { matches: 'Matches', news: 'News' },
+  sections: { favourites: 'Your favourites', matches: 'Matches', news: 'News' },
   prefs: {
     enabled: 'Allow notifications',
     matchStart: 'Match start',
@@ -10,11 +10,27 @@ export const notifications = {
     players: 'Player updates',
   },
   leadTime: { label: 'When to alert you', atStart: 'At start', before: '{{minutes}} min before' },
+  quietHours: {
+    title: 'Quiet hours',
+    hint: 'Alerts arrive without sound. Bells still ring.',
+    period: 'From {{start}} to {{end}}',
+    scope: 'Every day, on this phone, in its time zone.',
+    startMinute: { label: 'Start', earlier: 'Start earlier', later: 'Start later' },
+    endMinute: { label: 'End', earlier: 'End earlier', later: 'End later' },
+    done: 'Done',
+  },
+  alertLevel: {
+    all: 'All alerts',
+    results: 'Results only',
+    playoffs: 'Playoff matches only',
+    muted: 'Muted',
+  },
   footnote:
     'For your favourites and the matches with a bell. While Laneside is closed, results and news can arrive late.',
   saveFailed: "Couldn't save that setting. Try again.",
   saveOffline: "You're offline, so that setting wasn't saved.",
   blocked: {
+    status: 'Blocked',
     title: 'Notifications blocked',
     hint: 'Your phone is not letting Laneside send alerts.',
     action: 'Open system settings',
@@ -42,6 +58,8 @@ export const notifications = {
     wonByForfeit: '{{team}} win by forfeit',
     finished: 'The series is over',
     cancelled: 'Match cancelled',
+    correction: 'Correction: {{result}}',
+    summary: '{{total}} updates while you were away',
     playerUpdate: 'Player update',
     joinedTeam: '{{handle}} joins {{team}}',
     leftTeam: '{{handle}} is now a free agent',

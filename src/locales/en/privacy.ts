@@ -4,7 +4,7 @@ export const privacy = {
     'Laneside has no ads and no analytics, and shares your data with nobody. You can browse without an account.',
   account: {
     title: 'In your account',
-    body: 'Your email, the date you joined, your favourites, reminders and notification settings, and an identifier for each phone that gets your notifications.',
+    body: 'Your email, the date you joined, your favourites and the alert level of each, your reminders and notification settings, and an identifier for each phone that gets your notifications.',
   },
   technical: {
     title: 'To make it work',

@@ -15,6 +15,7 @@ export const favourites: Translation<'favourites'> = {
     add: 'Recordarme {{match}}',
     remove: 'Quitar el recordatorio de {{match}}',
     set: 'Recordatorio activado',
+    blocked: 'Recordatorio activado, pero las notificaciones están bloqueadas',
     alertsOff: 'Recordatorio activado, pero los avisos de inicio están desactivados',
     settings: 'Ajustes',
     unavailable: 'No se pudo activar el recordatorio',

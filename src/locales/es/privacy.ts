@@ -6,7 +6,7 @@ export const privacy: Translation<'privacy'> = {
     'Laneside no tiene anuncios ni analítica, y no comparte tus datos con nadie. Puedes usarla sin cuenta.',
   account: {
     title: 'En tu cuenta',
-    body: 'Tu correo, tu fecha de alta, tus favoritos, recordatorios y ajustes de notificaciones, y un identificador por cada teléfono que recibe tus notificaciones.',
+    body: 'Tu correo, tu fecha de alta, tus favoritos y el nivel de avisos de cada uno, tus recordatorios y ajustes de notificaciones, y un identificador por cada teléfono que recibe tus notificaciones.',
   },
   technical: {
     title: 'Para que funcione',

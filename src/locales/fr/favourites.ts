@@ -15,6 +15,7 @@ export const favourites: Translation<'favourites'> = {
     add: 'Me rappeler {{match}}',
     remove: 'Supprimer le rappel pour {{match}}',
     set: 'Rappel activé',
+    blocked: 'Rappel activé, mais les notifications sont bloquées',
     alertsOff: 'Rappel activé, mais les alertes de début de match sont désactivées',
     settings: 'Réglages',
     unavailable: 'Impossible d’activer le rappel',

@@ -2,7 +2,7 @@ import type { Translation } from '../translation';
 
 export const notifications: Translation<'notifications'> = {
   title: 'Réglages des notifications',
-  sections: { matches: 'Matchs', news: 'Actualités' },
+  sections: { favourites: 'Vos favoris', matches: 'Matchs', news: 'Actualités' },
   prefs: {
     enabled: 'Autoriser les notifications',
     matchStart: 'Début de match',
@@ -12,11 +12,27 @@ export const notifications: Translation<'notifications'> = {
     players: 'Actualités des joueurs',
   },
   leadTime: { label: 'Quand vous prévenir', atStart: 'Au début', before: '{{minutes}} min avant' },
+  quietHours: {
+    title: 'Heures silencieuses',
+    hint: 'Les alertes arrivent sans son. Les rappels sonnent toujours.',
+    period: 'De {{start}} à {{end}}',
+    scope: 'Tous les jours, sur ce téléphone, à son heure locale.',
+    startMinute: { label: 'Début', earlier: 'Commencer plus tôt', later: 'Commencer plus tard' },
+    endMinute: { label: 'Fin', earlier: 'Finir plus tôt', later: 'Finir plus tard' },
+    done: 'Terminé',
+  },
+  alertLevel: {
+    all: 'Toutes les alertes',
+    results: 'Résultats uniquement',
+    playoffs: 'Playoffs uniquement',
+    muted: 'Aucune alerte',
+  },
   footnote:
     'Pour vos favoris et les matchs avec une cloche. Quand Laneside est fermée, les résultats et les actualités peuvent arriver en retard.',
   saveFailed: 'Impossible d’enregistrer ce réglage. Réessayez.',
   saveOffline: 'Vous êtes hors ligne : ce réglage n’a pas été enregistré.',
   blocked: {
+    status: 'Bloquées',
     title: 'Notifications bloquées',
     hint: 'Votre téléphone empêche Laneside d’envoyer des alertes.',
     action: 'Ouvrir les réglages système',
@@ -44,6 +60,8 @@ export const notifications: Translation<'notifications'> = {
     wonByForfeit: 'Victoire de {{team}} par forfait',
     finished: 'La série est terminée',
     cancelled: 'Match annulé',
+    correction: 'Correction : {{result}}',
+    summary: '{{total}} alertes pendant votre absence',
     playerUpdate: 'Transfert',
     joinedTeam: '{{handle}} rejoint {{team}}',
     leftTeam: '{{handle}} est désormais agent libre',

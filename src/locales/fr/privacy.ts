@@ -6,7 +6,7 @@ export const privacy: Translation<'privacy'> = {
     'Laneside ne contient ni publicité ni mesure d’audience, et ne partage vos données avec personne. Vous pouvez l’utiliser sans compte.',
   account: {
     title: 'Dans votre compte',
-    body: 'Votre e-mail, votre date d’inscription, vos favoris, rappels et réglages de notification, et un identifiant par téléphone qui reçoit vos notifications.',
+    body: 'Votre e-mail, votre date d’inscription, vos favoris et le niveau d’alerte de chacun, vos rappels et réglages de notification, et un identifiant par téléphone qui reçoit vos notifications.',
   },
   technical: {
     title: 'Pour son fonctionnement',

@@ -1,4 +1,9 @@
-import { DefaultTheme, NavigationContainer, type Theme as NavigationTheme } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+  type Theme as NavigationTheme,
+} from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
 
@@ -9,7 +14,7 @@ import { SheetHost } from '@ui/shared/components/SheetHost';
 import { SyncNotices } from '@ui/shared/follow/SyncNotices';
 import { useTheme, type Theme } from '@ui/shared/theme/theme';
 
-import { deepLinkConfig } from './deepLinks';
+import { deepLinkConfig, getLinkAction } from './deepLinks';
 import { ScreenStack } from './ScreenStack';
 
 function toNavigationTheme({ scheme, colors }: Theme): NavigationTheme {
@@ -30,12 +35,15 @@ function toNavigationTheme({ scheme, colors }: Theme): NavigationTheme {
 export function NavigationRoot({ ignoresLaunchLink }: { ignoresLaunchLink: boolean }): ReactElement {
   const theme = useTheme();
   const { linkPrefixes } = useServices();
+  const navigationRef = useNavigationContainerRef();
   return (
     <NavigationContainer
+      ref={navigationRef}
       theme={toNavigationTheme(theme)}
       linking={{
         prefixes: linkPrefixes,
         config: deepLinkConfig,
+        getActionFromState: state => getLinkAction(state, navigationRef.getCurrentRoute()),
         // The default discards the launch link after 150 ms, which a slow cold start exceeds.
         getInitialURL: () => (ignoresLaunchLink ? null : Linking.getInitialURL()),
       }}

@@ -56,6 +56,15 @@ it('leads back from a link to the screen that it covered', async () => {
   expect(screen.getByRole('tab', { name: 'Calendar', selected: true })).toBeOnTheScreen();
 });
 
+it('leads back from a link to a covered record of the same kind', async () => {
+  await renderApp('teams/wolves', { routes });
+  await sendLink('laneside://teams/tigers');
+
+  await pressControl('Back');
+
+  expect(screen.getByRole('heading', { name: 'Sample Wolves' })).toBeOnTheScreen();
+});
+
 it('redeems a sign-in link while the app is running', async () => {
   const app = await renderApp('', { routes });
 

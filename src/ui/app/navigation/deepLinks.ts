@@ -1,4 +1,10 @@
-import type { LinkingOptions } from '@react-navigation/native';
+import {
+  getActionFromState,
+  StackActions,
+  type LinkingOptions,
+  type NavigationAction,
+  type Route,
+} from '@react-navigation/native';
 
 import type { StackRoutes } from '@ui/shared/navigation/routes';
 
@@ -27,3 +33,24 @@ export const deepLinkConfig: LinkingOptions<StackRoutes>['config'] = {
     NotFound: '*',
   },
 };
+
+type LinkAction = ReturnType<typeof getActionFromState>;
+
+const RECORD_ROUTE_NAMES = ['Match', 'League', 'Team', 'TeamMatches', 'Player', 'NewsDetail'];
+
+/** The default action replaces the record of an open screen of the same kind, so another record is pushed. */
+export function getLinkAction(
+  state: Parameters<typeof getActionFromState>[0],
+  openRoute: Route<string> | undefined,
+): LinkAction {
+  const linked = state.routes.at(-1);
+  const openParams: Record<string, unknown> = { ...openRoute?.params };
+  const isAnotherRecord = Object.entries(linked?.params ?? {}).some(
+    ([name, value]) => openParams[name] !== value,
+  );
+  if (!linked || !RECORD_ROUTE_NAMES.includes(linked.name) || !isAnotherRecord) {
+    return getActionFromState(state, deepLinkConfig);
+  }
+  // The library dispatches any action, though its type lists only those common to all navigators.
+  return StackActions.push(linked.name, linked.params) as NavigationAction as LinkAction;
+}

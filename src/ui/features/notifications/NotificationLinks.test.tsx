@@ -1,8 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { buildMatchDetail, buildUser } from '@testing/builders';
+import { buildMatchDetail, buildTeam, buildUser } from '@testing/builders';
 import { createFakePushChannel } from '@testing/fakePushChannel';
 import { renderApp } from '@testing/renderApp';
+import { pressControl } from '@testing/userActions';
 
 const user = buildUser();
 
@@ -15,6 +16,28 @@ describe('a tap', () => {
     await act(async () => services.pushChannel.tapNotification('/matches/match-1'));
 
     expect(await screen.findByText('Lisbon Ravens')).toBeOnTheScreen();
+  });
+
+  it('stacks on the open match', async () => {
+    const otherMatch = buildMatchDetail({ id: 'match-2', teamB: buildTeam({ name: 'Seoul Tigers' }) });
+    const { services } = await renderApp('matches/match-2', {
+      user,
+      routes: { ...routes, 'GET /matches/match-2': otherMatch },
+    });
+    await act(async () => services.pushChannel.tapNotification('/matches/match-1'));
+
+    await pressControl('Back');
+
+    expect(screen.getByText('Seoul Tigers')).toBeOnTheScreen();
+  });
+
+  it('does not stack the open match on itself', async () => {
+    const { services } = await renderApp('matches/match-1', { user, routes });
+    await act(async () => services.pushChannel.tapNotification('/matches/match-1'));
+
+    await pressControl('Back');
+
+    expect(screen.getByRole('tab', { name: 'Home', selected: true })).toBeOnTheScreen();
   });
 
   it('opens the match from a cold start', async () => {

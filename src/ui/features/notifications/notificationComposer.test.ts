@@ -83,3 +83,26 @@ describe('with spoilers hidden', () => {
     expect(composeMessage({ type: 'news', news }, options).body).toBe('Headline hidden to avoid spoilers');
   });
 });
+
+describe('a corrected result', () => {
+  const correction = {
+    type: 'match-result',
+    eventKey: 'match-result:match-1:2',
+    match: WIN_B,
+    isCorrection: true,
+  };
+
+  it('says that it is a correction', () => {
+    expect(composeMessage(correction).body).toBe(
+      'Correction: Lisbon Ravens win 2–0 · LEC · Playoffs · Final',
+    );
+  });
+
+  it('cannot be told from the first result while the score is hidden', () => {
+    const firstResult = { type: 'match-result', eventKey: 'match-result:match-1', match: WIN_A };
+
+    expect(composeMessage(correction, { hidesSpoilers: true })).toEqual(
+      composeMessage(firstResult, { hidesSpoilers: true }),
+    );
+  });
+});

@@ -12,6 +12,8 @@ import type { TimeFormatter } from '@ui/shared/time/timeFormatter';
 type Content = Omit<LocalNotification, 'id'>;
 type MatchEvent = Extract<PushMessage, { match: Match }>['type'];
 
+const MAX_SUMMARY_LINE_COUNT = 5;
+
 interface ComposerOptions {
   t: TFunction;
   formatter: TimeFormatter;
@@ -81,14 +83,36 @@ export function createNotificationComposer({
     return composeMatch(message.type, message.match);
   }
 
+  function composeMessage(message: PushMessage): LocalNotification {
+    const notification = { id: message.eventKey, ...composeContent(message) };
+    if (message.type !== 'match-result' || !message.isCorrection) return notification;
+    // A second alert would tell that the winner changed, so a hidden result keeps the id of the first.
+    return concealMatch(spoilers, message.match).isScoreHidden
+      ? { ...notification, id: `match-result:${message.match.id}` }
+      : { ...notification, body: t('notifications.text.correction', { result: notification.body }) };
+  }
+
+  function composeSummary(notifications: LocalNotification[]): LocalNotification {
+    const latest = notifications.slice(-MAX_SUMMARY_LINE_COUNT).reverse();
+    return {
+      id: `summary:${notifications[0]?.id}`,
+      category: notifications.find(({ category }) => category !== 'quiet')?.category ?? 'quiet',
+      title: t('notifications.text.summary', { total: notifications.length }),
+      body: latest.map(({ title, body }) => joinDetails(title, body)).join('\n'),
+      path: '/',
+    };
+  }
+
   return {
     timeZone: formatter.timeZone,
     categoryNames: {
       'match-start': t('notifications.prefs.matchStart'),
       'match-result': t('notifications.prefs.results'),
       news: t('notifications.sections.news'),
+      quiet: t('notifications.quietHours.title'),
     },
-    composeMessage: message => ({ id: message.eventKey, ...composeContent(message) }),
+    composeMessage,
+    composeSummary,
     composeStartAlert: ({ eventKey, match }) => ({ id: eventKey, ...composeMatch('match-start', match) }),
   };
 }

@@ -10,6 +10,7 @@ import {
   buildUser,
 } from '@testing/builders';
 import { buildFailure } from '@testing/fakeResponses';
+import { createFakePushChannel } from '@testing/fakePushChannel';
 import { renderApp } from '@testing/renderApp';
 import { pressControl } from '@testing/userActions';
 
@@ -86,6 +87,27 @@ describe('the bell', () => {
 
     expect(screen.getByText('Reminder set')).toBeOnTheScreen();
     expect(app.api.account.reminderMatchIds).toEqual(['match-1']);
+  });
+
+  it('says that notifications are blocked', async () => {
+    await renderApp('', { user, routes, services: { pushChannel: createFakePushChannel('denied') } });
+
+    await pressControl(/^Remind me/);
+
+    expect(screen.getByText('Reminder set, but notifications are blocked')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['denied', 'Reminder set, but notifications are blocked'],
+    ['granted', 'Reminder set'],
+  ])('waits for the system prompt to be %s', async (answer, expected) => {
+    const pushChannel = createFakePushChannel('undetermined');
+    pushChannel.requestPermission.mockImplementation(async () => pushChannel.setPermission(answer));
+    await renderApp('', { user, routes, services: { pushChannel } });
+
+    await pressControl(/^Remind me/);
+
+    expect(screen.getByText(expected)).toBeOnTheScreen();
   });
 
   it('removes a reminder', async () => {

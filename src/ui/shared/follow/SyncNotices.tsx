@@ -1,21 +1,19 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useNotificationPrefs } from '@data/queries/notificationPrefs';
 import { useActionListener, useStoreDispatch } from '@data/store/hooks';
-import { additionRefused, changeQueued } from '@data/store/queue';
+import { additionRefused } from '@data/store/queue';
 import { sessionEnded } from '@data/store/session';
 import { signInPrompted } from '@data/store/signIn';
 import { FAVOURITE_LIMIT_PER_KIND, getTargetName } from '@domain/followChanges';
 
 import { showToast } from '../components/toast';
+import { useReminderNotice } from './useReminderNotice';
 
 /** Shows the toasts for outcomes that can arrive after their star, bell or screen is gone. Mounted once. */
 export function SyncNotices(): null {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const dispatch = useStoreDispatch();
-  const { data: prefs } = useNotificationPrefs();
+  useReminderNotice();
 
   useActionListener(additionRefused, ({ payload: { target, reason } }) => {
     if (target.kind === 'reminder') return showToast({ message: t('favourites.bell.unavailable') });
@@ -25,19 +23,6 @@ export function SyncNotices(): null {
         reason === 'limit' ? `favourites.limit.${target.kind}` : 'favourites.star.unavailable',
         values,
       ),
-    });
-  });
-
-  useActionListener(changeQueued, ({ payload: { change } }) => {
-    if (change.target.kind !== 'reminder' || !change.isActive) return;
-    if (!prefs || (prefs.enabled && prefs.matchStart))
-      return showToast({ message: t('favourites.bell.set') });
-    showToast({
-      message: t('favourites.bell.alertsOff'),
-      action: {
-        label: t('favourites.bell.settings'),
-        onPress: () => navigation.navigate('NotificationSettings'),
-      },
     });
   });
 

@@ -20,6 +20,8 @@ export type TimeFormatter = {
   today: DayKey;
   /** "20:30" or "8:30 PM". */
   formatTime: (instant: Instant) => string;
+  /** Like `formatTime`, for minutes after midnight. */
+  formatMinuteOfDay: (minute: number) => string;
   /** "Today", "Tomorrow", "Yesterday", "Sun 17 Jan", or "17 Jan 2025" for a distant day. */
   formatDay: (instant: Instant) => string;
   /** "Tomorrow 20:30". */
@@ -45,9 +47,14 @@ export function createTimeFormatter({
   today,
 }: TimeSettings): TimeFormatter {
   const locale = LOCALES[language].dateLocale;
+  const timePattern = is24HourClock ? 'HH:mm' : 'h:mm a';
 
   function formatTime(instant: Instant): string {
-    return format(toZonedTime(new Date(instant), timeZone), is24HourClock ? 'HH:mm' : 'h:mm a', { locale });
+    return format(toZonedTime(new Date(instant), timeZone), timePattern, { locale });
+  }
+
+  function formatMinuteOfDay(minute: number): string {
+    return format(new Date(2000, 0, 1, 0, minute), timePattern, { locale });
   }
 
   function formatDayKey(day: DayKey, pattern: string): string {
@@ -88,6 +95,7 @@ export function createTimeFormatter({
     timeZone,
     today,
     formatTime,
+    formatMinuteOfDay,
     formatDay,
     formatDayAndTime: instant => `${formatDay(instant)} ${formatTime(instant)}`,
     getRelativeDayName,

@@ -16,6 +16,7 @@ import {
 import { LOCALES } from '@locales/registry';
 import { CardList } from '@ui/shared/components/Card';
 import { PreferenceRow } from '@ui/shared/components/PreferenceRow';
+import { useSystemPermissions } from '@ui/shared/notifications/useSystemPermissions';
 
 import { describeSelection } from '../spoilerLeagues';
 import { ChoiceRow } from './ChoiceRow';
@@ -29,6 +30,13 @@ export function PreferencesCard({ isSignedIn }: { isSignedIn: boolean }): ReactE
   const language = useStoreSelector(selectLanguagePreference);
   const spoilers = useStoreSelector(selectSpoilerSettings);
   const { data: prefs } = useNotificationPrefs();
+  const permission = useSystemPermissions()?.status;
+
+  function describeNotifications(): string | undefined {
+    if (permission === 'denied') return t('notifications.blocked.status');
+    if (!prefs || !permission) return undefined;
+    return t(prefs.enabled && permission === 'granted' ? 'account.on' : 'account.off');
+  }
 
   return (
     <CardList>
@@ -37,7 +45,7 @@ export function PreferencesCard({ isSignedIn }: { isSignedIn: boolean }): ReactE
           kind="link"
           icon="bell-outline"
           title={t('account.notifications')}
-          value={prefs && t(prefs.enabled ? 'account.on' : 'account.off')}
+          value={describeNotifications()}
           onPress={() => navigation.navigate('NotificationSettings')}
         />
       )}

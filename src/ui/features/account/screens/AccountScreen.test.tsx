@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildFavourite, buildNotificationPrefs, buildTeamDetail, buildUser } from '@testing/builders';
 import { buildFailure } from '@testing/fakeResponses';
+import { createFakePushChannel } from '@testing/fakePushChannel';
 import { renderApp } from '@testing/renderApp';
 import { enterCredentials, fillField, pressControl } from '@testing/userActions';
 
@@ -186,4 +187,16 @@ describe('deleting the account', () => {
     expect(screen.getByText(message)).toBeOnTheScreen();
     expect(screen.queryByText('Your account has been deleted')).toBeNull();
   });
+});
+
+it.each([
+  ['granted', 'On'],
+  ['denied', 'Blocked'],
+  ['undetermined', 'Off'],
+])('shows notifications whose permission is %s as %s', async (permission, expected) => {
+  const services = { pushChannel: createFakePushChannel(permission) };
+
+  await renderApp('account', { user: buildUser(), services });
+
+  expect(await screen.findByRole('button', { name: `Notification settings, ${expected}` })).toBeOnTheScreen();
 });

@@ -8,10 +8,9 @@ import { useServices } from '@platform/services';
 import { Icon, type IconName } from '@ui/shared/components/Icon';
 import { Text } from '@ui/shared/components/Text';
 import { Touchable } from '@ui/shared/components/Touchable';
+import type { SystemPermissions } from '@ui/shared/notifications/useSystemPermissions';
 import { createStylesHook } from '@ui/shared/theme/theme';
 import { radii, spacing } from '@ui/shared/theme/tokens';
-
-import { useSystemPermissions } from '../hooks/useSystemPermissions';
 
 type BannerProps = { kind: 'blocked' | 'notAsked' | 'inexact'; icon: IconName; onPress: () => void };
 
@@ -35,11 +34,12 @@ function Banner({ kind, icon, onPress }: BannerProps): ReactElement {
   );
 }
 
+type Props = { permissions: SystemPermissions | null; usesStartAlerts: boolean };
+
 /** Names the system setting that blocks or delays notifications, if there is one, and links to it. */
-export function PermissionBanner({ usesStartAlerts }: { usesStartAlerts: boolean }): ReactElement | null {
+export function PermissionBanner({ permissions, usesStartAlerts }: Props): ReactElement | null {
   const { pushChannel } = useServices();
   const dataLayer = useDataLayer();
-  const permissions = useSystemPermissions();
 
   if (permissions?.status === 'denied') {
     return (

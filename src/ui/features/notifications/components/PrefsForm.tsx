@@ -14,6 +14,9 @@ import { Text } from '@ui/shared/components/Text';
 import { showToast } from '@ui/shared/components/toast';
 import { spacing } from '@ui/shared/theme/tokens';
 
+import { AlertLevelSection } from './AlertLevelSection';
+import { QuietHoursSection } from './QuietHoursSection';
+
 const SWITCH_ICONS = {
   enabled: 'bell-outline',
   matchStart: 'timer-outline',
@@ -54,6 +57,8 @@ export function PrefsForm({ prefs }: { prefs: NotificationPrefs }): ReactElement
   return (
     <>
       <Card>{renderSwitch('enabled')}</Card>
+      <QuietHoursSection isDisabled={!prefs.enabled} />
+      {prefs.enabled && <AlertLevelSection />}
       <Section variant="overline" title={t('notifications.sections.matches')}>
         <CardList>
           <View>

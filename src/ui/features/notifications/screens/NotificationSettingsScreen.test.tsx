@@ -103,6 +103,17 @@ it('leads to the system settings when notifications are blocked', async () => {
   expect(pushChannel.openPermissionSettings).toHaveBeenCalledTimes(1);
 });
 
+it.each([
+  ['fail to load', buildFailure(503)],
+  ['are loading', neverRespond],
+])('shows the blocked banner while the settings %s', async (_case, response) => {
+  const services = { pushChannel: createFakePushChannel('denied') };
+
+  await renderSettings({ services, routes: { 'GET /notification-prefs': response } });
+
+  expect(await screen.findByText('Notifications blocked')).toBeOnTheScreen();
+});
+
 it('removes the blocked banner on return from the system settings', async () => {
   const pushChannel = createFakePushChannel('denied');
   const app = await renderSettings({ services: { pushChannel } });
