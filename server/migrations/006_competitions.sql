@@ -70,7 +70,24 @@ create table standings (
 
 create index standings_team_index on standings (team_id);
 
+-- Search ignores punctuation: "xian" finds Xi'an. The colon stays, since news tags such as "team:1" use it.
+create or replace function normalize_search_text(input text) returns text
+  language sql immutable strict parallel safe
+  return translate(
+    lower(public.unaccent('public.unaccent'::regdictionary, normalize(input, nfkc)) collate "und-x-icu"), '''".,!?-', '');
+
+-- Writing a column computes the search columns that are generated from it again.
+update teams set name = name, code = code;
+update players set handle = handle;
+
 -- Down Migration
+
+create or replace function normalize_search_text(input text) returns text
+  language sql immutable strict parallel safe
+  return lower(public.unaccent('public.unaccent'::regdictionary, normalize(input, nfkc)) collate "und-x-icu");
+
+update teams set name = name, code = code;
+update players set handle = handle;
 
 drop table standings, standing_tables, split_winners;
 

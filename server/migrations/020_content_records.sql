@@ -273,7 +273,7 @@ create function build_knockout_match_json(match matches) returns jsonb
       select link || jsonb_build_object('round', source.round, 'isPlayed', source.status is not distinct from 'completed')
         from jsonb_array_elements(match.sources) with ordinality as links (link, link_number)
         left join matches source on source.id = link ->> 'matchId'
-       order by link_number));
+       order by source.start_time, link_number));
 
 -- News
 

@@ -1,5 +1,7 @@
 export type TextParts = { before: string; match: string; after: string };
 
+const PUNCTUATION = `'’".,!?-`;
+
 // Recomposing keeps a Hangul syllable one character.
 function foldCharacter(character: string): string {
   return character
@@ -9,19 +11,26 @@ function foldCharacter(character: string): string {
     .toLowerCase();
 }
 
-/** Splits `text` around the first occurrence of `query`, without regard to case or accents. */
+function listSearchableCharacters(text: string): { folded: string; index: number }[] {
+  return [...text.normalize('NFC')]
+    .map((character, index) => ({ folded: foldCharacter(character), index }))
+    .filter(({ folded }) => !PUNCTUATION.includes(folded));
+}
+
+/** Splits `text` around the first occurrence of `query`, without regard to case, accents or punctuation. */
 export function splitAtMatch(text: string, query: string): TextParts {
   const characters = [...text.normalize('NFC')];
-  const folded = characters.map(foldCharacter);
-  const foldedQuery = [...query.trim().normalize('NFC')].map(foldCharacter);
-  const start = folded.findIndex((_, index) =>
-    foldedQuery.every((character, offset) => folded[index + offset] === character),
+  const searchable = listSearchableCharacters(text);
+  const queryCharacters = listSearchableCharacters(query.trim());
+  const offset = searchable.findIndex((_, start) =>
+    queryCharacters.every(({ folded }, index) => searchable[start + index]?.folded === folded),
   );
-  if (start === -1) return { before: text, match: '', after: '' };
-  const end = start + foldedQuery.length;
+  const first = searchable[offset];
+  const last = searchable[offset + queryCharacters.length - 1];
+  if (!first || !last) return { before: text, match: '', after: '' };
   return {
-    before: characters.slice(0, start).join(''),
-    match: characters.slice(start, end).join(''),
-    after: characters.slice(end).join(''),
+    before: characters.slice(0, first.index).join(''),
+    match: characters.slice(first.index, last.index + 1).join(''),
+    after: characters.slice(last.index + 1).join(''),
   };
 }
