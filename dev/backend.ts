@@ -5,6 +5,7 @@ import { NEWS_PATH } from './feed/news/routes';
 import { FEED_TOKEN } from './feed/provider/routes';
 import { createFeedServer, TWITCH_SCRIPT_PATH } from './feed/server';
 import { createFeedState, type FeedState, type SeasonOptions } from './feed/state';
+import { TWITCH_CLIENT_ID, TWITCH_CLIENT_SECRET, TWITCH_PATH } from './feed/twitch/routes';
 import { startMailServer } from './mail/server';
 
 export interface BackendOptions {
@@ -15,6 +16,8 @@ export interface BackendOptions {
   /** The origins that serve the preview. Links in mail open the first. */
   previewOrigins: [string, ...string[]];
   season: SeasonOptions;
+  /** Gives the server credentials for the stand-in of Twitch's API. */
+  hasReplays?: boolean;
   usesProductionIntervals?: boolean;
 }
 
@@ -40,6 +43,7 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
 
   const serverArguments = [
     `--twitch-script-url=${controlUrl}${TWITCH_SCRIPT_PATH}`,
+    `--twitch-url=${controlUrl}${TWITCH_PATH}`,
     `--app-link-prefix=${previewOrigins[0]}/`,
     ...(options.usesProductionIntervals ? ['--production-intervals'] : []),
   ];
@@ -62,6 +66,8 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
       FEED_ATTRIBUTION: 'Fictional season. Logos by game-icons.net, CC BY 3.0.',
       NEWS_FEED_URL: `${controlUrl}${NEWS_PATH}`,
       MEDIA_HOSTS: host,
+      TWITCH_CLIENT_ID: options.hasReplays ? TWITCH_CLIENT_ID : '',
+      TWITCH_CLIENT_SECRET: options.hasReplays ? TWITCH_CLIENT_SECRET : '',
     },
   });
   const exit = once(serverProcess, 'exit');

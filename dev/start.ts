@@ -81,6 +81,7 @@ async function runDevelopmentStack(): Promise<void> {
     apiPort,
     feedPort,
     previewOrigins: [previewUrl, `http://${host}:${metroPort}`],
+    hasReplays: true,
     season: { getSeasonTime: Date.now, pastSplitCount: PAST_SPLIT_COUNT },
   });
   const metro = skipsMetro ? undefined : startMetro({ port: metroPort, apiUrl: backend.apiUrl, lanHost });

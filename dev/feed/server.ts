@@ -6,8 +6,9 @@ import { registerControlRoutes } from './control/routes';
 import { registerNewsRoutes } from './news/routes';
 import { registerProviderRoutes } from './provider/routes';
 import type { FeedState } from './state';
+import { registerTwitchRoutes, TWITCH_PATH } from './twitch/routes';
 
-export const TWITCH_SCRIPT_PATH = '/twitch/embed.js';
+export const TWITCH_SCRIPT_PATH = `${TWITCH_PATH}/embed.js`;
 
 const CONTROL_PAGE_FILES = [
   { url: '/', fileName: 'control.html', type: 'text/html' },
@@ -25,6 +26,7 @@ export function createFeedServer(state: FeedState): FastifyInstance {
   app.register(registerProviderRoutes, { state });
   app.register(registerNewsRoutes, { state });
   app.register(registerArtworkRoutes);
+  app.register(registerTwitchRoutes, { state, prefix: TWITCH_PATH });
   app.register(registerControlRoutes, { state, prefix: '/control' });
 
   app.get(TWITCH_SCRIPT_PATH, async (_request, reply) => {

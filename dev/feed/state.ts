@@ -16,7 +16,7 @@ export const FEED_FAULTS = [
   'empty',
 ] as const;
 export const FEED_PLANS = ['historical', 'free'] as const;
-export const TWITCH_MODES = ['online', 'offline', 'broken'] as const;
+export const TWITCH_MODES = ['online', 'offline', 'broken', 'expired'] as const;
 
 export interface SeasonOptions {
   /** The time at which the generated season is observed. A constant stops the season. */

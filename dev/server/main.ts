@@ -21,6 +21,8 @@ const SHORT_INTERVALS = {
   imagesMs: 1000,
   statisticsMs: 1000,
   planCheckMs: 2000,
+  replaysMs: 2000,
+  idleChannelMs: 10_000,
   retryMs: 1000,
   rateLimitPauseMs: 2000,
 };
@@ -28,6 +30,7 @@ const SHORT_INTERVALS = {
 const { values: options } = parseArgs({
   options: {
     'twitch-script-url': { type: 'string', default: '' },
+    'twitch-url': { type: 'string', default: '' },
     'app-link-prefix': { type: 'string', default: '' },
     'production-intervals': { type: 'boolean', default: false },
   },
@@ -50,6 +53,7 @@ try {
     ...(!options['production-intervals'] && { intervals: SHORT_INTERVALS }),
     pushDelivery: createRecordingPushDelivery(`${config.feedUrl}/control/pushes`),
     twitchScriptUrl: options['twitch-script-url'],
+    twitchUrls: { token: `${options['twitch-url']}/oauth2/token`, api: `${options['twitch-url']}/helix` },
     appLinkPrefix: options['app-link-prefix'],
   });
   if (process.connected) process.send?.('listening');

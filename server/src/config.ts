@@ -21,6 +21,15 @@ function createIntegerSchema(minimum: number, maximum: number): z.ZodType<number
   return z.coerce.number({ error }).int(error).min(minimum, error).max(maximum, error);
 }
 
+export interface TwitchCredentials {
+  clientId: string;
+  clientSecret: string;
+}
+
+function toTwitchCredentials(clientId?: string, clientSecret?: string): TwitchCredentials | null {
+  return clientId && clientSecret ? { clientId, clientSecret } : null;
+}
+
 const configSchema = z
   .object({
     DATABASE_URL: databaseUrl,
@@ -35,6 +44,8 @@ const configSchema = z
     FEED_ATTRIBUTION: z.string().optional(),
     OPERATOR_NAME: z.string().optional(),
     OPERATOR_EMAIL: z.email('expected an email address').optional(),
+    TWITCH_CLIENT_ID: z.string().optional(),
+    TWITCH_CLIENT_SECRET: z.string().optional(),
     HOST: z.string().default('127.0.0.1'),
     PORT: createIntegerSchema(0, 65_535).default(3000),
     LOG_LEVEL: z.enum(['fatal', 'error', 'warn', 'info', 'debug', 'trace', 'silent']).default('info'),
@@ -42,6 +53,12 @@ const configSchema = z
     CORS_ORIGINS: createListSchema(origin).default([]),
     RATE_LIMIT_PER_MINUTE: createIntegerSchema(1, 1_000_000_000).default(6000),
     MAX_EVENT_STREAMS: createIntegerSchema(1, 1_000_000).default(20_000),
+  })
+  .refine(variables => variables.TWITCH_CLIENT_ID || !variables.TWITCH_CLIENT_SECRET, {
+    path: ['TWITCH_CLIENT_ID'],
+  })
+  .refine(variables => variables.TWITCH_CLIENT_SECRET || !variables.TWITCH_CLIENT_ID, {
+    path: ['TWITCH_CLIENT_SECRET'],
   })
   .transform(variables => ({
     databaseUrl: variables.DATABASE_URL,
@@ -56,6 +73,7 @@ const configSchema = z
     feedAttribution: variables.FEED_ATTRIBUTION,
     operatorName: variables.OPERATOR_NAME,
     operatorEmail: variables.OPERATOR_EMAIL,
+    twitchCredentials: toTwitchCredentials(variables.TWITCH_CLIENT_ID, variables.TWITCH_CLIENT_SECRET),
     host: variables.HOST,
     port: variables.PORT,
     logLevel: variables.LOG_LEVEL,
@@ -68,7 +86,7 @@ const configSchema = z
 export type Config = z.output<typeof configSchema>;
 type Environment = Record<string, string | undefined>;
 
-const SECRET_VARIABLES = new Set(['DATABASE_URL', 'SMTP_URL', 'FEED_TOKEN']);
+const SECRET_VARIABLES = new Set(['DATABASE_URL', 'SMTP_URL', 'FEED_TOKEN', 'TWITCH_CLIENT_SECRET']);
 
 function describeIssue(name: string, value: string | undefined, reason: string): string {
   if (value === undefined) return `Missing ${name}: see .env.example`;

@@ -3,6 +3,7 @@ import type { Config } from './config.js';
 import { createPubSub } from './db/pubSub.js';
 import { createPool } from './db/pool.js';
 import { DEFAULT_FEED_INTERVALS, type FeedIntervals } from './ingest/intervals.js';
+import { TWITCH_URLS, type TwitchUrls } from './ingest/replays/twitchClient.js';
 import { createLogger } from './logger.js';
 import { DEFAULT_NOTIFICATION_INTERVALS, type NotificationIntervals } from './notifications/intervals.js';
 import { streamPushDelivery, type PushDelivery } from './notifications/pushDelivery.js';
@@ -12,6 +13,8 @@ export interface Dependencies extends BaseDependencies {
   pushDelivery: PushDelivery;
   /** The script that defines `Twitch.Player` on the stream page. */
   twitchScriptUrl: string;
+  /** Contacted only when the operator has set Twitch credentials. */
+  twitchUrls: TwitchUrls;
   /** What precedes a path in a link that opens the app. */
   appLinkPrefix: string;
 }
@@ -31,6 +34,7 @@ export function createDependencies(config: Config, overrides: DependencyOverride
     pushDelivery: streamPushDelivery,
     pubSub: createPubSub(config.databaseUrl, logger),
     twitchScriptUrl: 'https://player.twitch.tv/js/embed/v1.js',
+    twitchUrls: TWITCH_URLS,
     appLinkPrefix: 'laneside://',
     ...overrides,
   };

@@ -44,6 +44,8 @@ describe('parseConfig', () => {
       { TRUST_PROXY: 'true' },
       'Invalid TRUST_PROXY "true": expected comma-separated IP addresses or CIDR ranges',
     ],
+    [{ TWITCH_CLIENT_ID: 'client' }, 'Missing TWITCH_CLIENT_SECRET: see .env.example'],
+    [{ TWITCH_CLIENT_SECRET: 'secret' }, 'Missing TWITCH_CLIENT_ID: see .env.example'],
     [{ SMTP_URL: 'user:secret@mail.example' }, 'Invalid SMTP_URL: expected an smtp(s) URL'],
     [{ DATABASE_URL: 'mysql://user:secret@db' }, 'Invalid DATABASE_URL: expected a postgres:// URL'],
     [

@@ -1,6 +1,7 @@
 import { formatPatchName, getPatchIndex } from '../games/patches';
 import { countWins } from '../season/series';
 import type { MatchState, Team } from '../season/types';
+import { CO_STREAMS } from '../twitch/channels';
 import { formatGame, listGameIndexes } from './gameRecords';
 import {
   formatLeague,
@@ -25,10 +26,8 @@ function formatStream(channel: string, language: string): ProviderRecord {
 function formatStreams(channel: string): ProviderRecord[] {
   return [
     { raw_url: 'http://video.example/live', embed_url: null, language: 'zh', main: false, official: false },
-    formatStream('sample_fr', 'fr'),
+    ...CO_STREAMS.map(stream => formatStream(stream.channel, stream.language)),
     formatStream(channel, 'en'),
-    formatStream('sample_es', 'es'),
-    formatStream('sample_ko', 'ko'),
   ];
 }
 

@@ -1,4 +1,4 @@
-interface DownloadOptions extends Pick<RequestInit, 'headers' | 'redirect'> {
+interface DownloadOptions extends Pick<RequestInit, 'method' | 'headers' | 'body' | 'redirect'> {
   signal: AbortSignal;
   /** Covers the whole exchange, the body included. */
   timeoutMs: number;

@@ -19,6 +19,10 @@ export interface FeedIntervals {
   statisticsMs: number;
   /** How long no statistics are requested after a 403. */
   planCheckMs: number;
+  /** Between reads of the past broadcasts of a channel with a recent match. */
+  replaysMs: number;
+  /** Between reads of any other channel, which find the broadcasts that Twitch has dropped. */
+  idleChannelMs: number;
   /** The delay after a job's first failure. It doubles with each further failure. */
   retryMs: number;
   /** How long no request is sent after a 429 without Retry-After. */
@@ -41,6 +45,8 @@ export const DEFAULT_FEED_INTERVALS: FeedIntervals = {
   imagesMs: 10 * SECOND_MS,
   statisticsMs: 15 * SECOND_MS,
   planCheckMs: 6 * HOUR_MS,
+  replaysMs: 2 * MINUTE_MS,
+  idleChannelMs: HOUR_MS,
   retryMs: 5 * SECOND_MS,
   rateLimitPauseMs: MINUTE_MS,
   requestTimeoutMs: 10 * SECOND_MS,

@@ -3,6 +3,7 @@ import { syncImages } from './images/sync.js';
 import { syncNews } from './news/sync.js';
 import { createProviderClient } from './provider/client.js';
 import { createRequestQuota, type RequestPriority } from './provider/quota.js';
+import { createReplaySync } from './replays/sync.js';
 import { createMonitoredJob, type FeedDependencies, type FeedJob, type JobContext } from './scheduler.js';
 import { createScoreDelayJob } from './scoreDelay.js';
 import { createStatisticsSync } from './statistics/sync.js';
@@ -28,8 +29,11 @@ export function listJobIntervals({
     { name: 'images', intervalMs: intervals.imagesMs },
     { name: 'reconciliation', intervalMs: intervals.reconciliationMs },
     { name: 'statistics', intervalMs: intervals.statisticsMs },
+    { name: 'replays', intervalMs: intervals.replaysMs },
   ];
-  return jobs.filter(job => job.name !== 'news' || config.newsFeedUrl);
+  return jobs
+    .filter(job => job.name !== 'news' || config.newsFeedUrl)
+    .filter(job => job.name !== 'replays' || config.twitchCredentials);
 }
 
 export function createFeedJobs(dependencies: FeedDependencies, signal: AbortSignal): Job[] {
@@ -41,6 +45,7 @@ export function createFeedJobs(dependencies: FeedDependencies, signal: AbortSign
     readTimesByMatchId,
   });
   const syncStatistics = createStatisticsSync();
+  const syncReplays = createReplaySync(dependencies, signal);
   const implementations: Record<JobName, FeedJob['run']> = {
     live: context => syncLiveMatches(addClient(context, 'live')),
     changes: context => syncChangedMatches(addClient(context, 'background')),
@@ -50,6 +55,7 @@ export function createFeedJobs(dependencies: FeedDependencies, signal: AbortSign
     images: syncImages,
     reconciliation: context => reconcileOpenSplits(addClient(context, 'background')),
     statistics: context => syncStatistics(addClient(context, 'backlog')),
+    replays: syncReplays,
   };
   const monitoredJobs = listJobIntervals(dependencies).map(job =>
     createMonitoredJob({ ...job, run: implementations[job.name] }, dependencies),

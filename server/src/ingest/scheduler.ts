@@ -2,12 +2,14 @@ import type { BaseDependencies } from '../baseDependencies.js';
 import type { Job, JobResult } from '../jobs/runner.js';
 import { describeError } from './errors.js';
 import type { FeedIntervals } from './intervals.js';
+import type { TwitchUrls } from './replays/twitchClient.js';
 import { recordJobFailure, recordJobSuccess, type JobName } from './status.js';
 
 export type { JobResult };
 
 export interface FeedDependencies extends Omit<BaseDependencies, 'pubSub'> {
   intervals: FeedIntervals;
+  twitchUrls: TwitchUrls;
 }
 
 export interface JobContext extends FeedDependencies {

@@ -1,7 +1,15 @@
 import type { Queryable } from '../db/pool.js';
 
 export type JobName =
-  'live' | 'changes' | 'catalog' | 'reconciliation' | 'rosters' | 'news' | 'images' | 'statistics';
+  | 'live'
+  | 'changes'
+  | 'catalog'
+  | 'reconciliation'
+  | 'rosters'
+  | 'news'
+  | 'images'
+  | 'statistics'
+  | 'replays';
 
 export async function recordJobSuccess(
   db: Queryable,

@@ -12,6 +12,7 @@ import { registerNewsRoutes } from './news.js';
 import { registerPlayerRoutes } from './players.js';
 import { registerDirectorySearchRoutes } from './search.js';
 import { acceptSession } from './sessionHooks.js';
+import { registerReplayRoutes } from './replays.js';
 import { registerStandingsRoutes } from './standings.js';
 import { registerStreamRoutes } from './streams.js';
 import { registerTeamRoutes } from './teams.js';
@@ -26,6 +27,7 @@ export async function registerContentRoutes(app: Api, dependencies: Dependencies
   registerHomeRoutes(app, dependencies);
   registerLeagueRoutes(app, dependencies);
   registerMatchRoutes(app, dependencies);
+  registerReplayRoutes(app, dependencies);
   registerStandingsRoutes(app, dependencies);
   registerTeamRoutes(app, dependencies);
   registerPlayerRoutes(app, dependencies);

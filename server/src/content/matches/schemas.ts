@@ -86,7 +86,7 @@ const matchSideSchema = z
   })
   .meta({ id: 'MatchSide' });
 
-const streamSchema = z
+export const streamSchema = z
   .object({
     channel: z.string().describe('On Twitch'),
     language: z.string().nullable().describe('ISO 639-1'),

@@ -24,7 +24,11 @@ const CONTENT_TABLES = [
 export type FeedContext = Awaited<ReturnType<typeof createFeedContext>>;
 
 /** The real jobs and app on a database of their own, against a provider with one LEC split and four teams. */
-export async function createFeedContext(intervals: Partial<FeedIntervals> = {}, environment = {}) {
+export async function createFeedContext(
+  intervals: Partial<FeedIntervals> = {},
+  environment = {},
+  overrides = {},
+) {
   const provider = await startFakeProvider();
   onTestFinished(provider.stop);
   provider.leagues = [buildLeague(LEC_ID, [buildSerie()])];
@@ -33,6 +37,7 @@ export async function createFeedContext(intervals: Partial<FeedIntervals> = {}, 
   const context = await createTestApp({
     environment: { FEED_URL: provider.url, NEWS_FEED_URL: `${provider.url}/news`, ...environment },
     intervals: { ...DEFAULT_FEED_INTERVALS, ...intervals },
+    ...overrides,
   });
   const { dependencies, pool, app } = context;
   const { signal } = new AbortController();

@@ -1,0 +1,257 @@
+import { describe, expect, it, vi } from 'vitest';
+import { HOUR_MS, waitUnlessAborted } from '../../src/time.js';
+import { insertMatch } from '../support/rows.js';
+import { TEST_NOW } from '../support/testApp.js';
+import { createFeedContext } from './support/feedContext.js';
+import { respondWith } from './support/provider.js';
+import { buildVideo, startFakeTwitch } from './support/twitch.js';
+
+// Pauses are recorded instead of waited for.
+vi.mock('../../src/time.js', async importOriginal => ({
+  ...(await importOriginal()),
+  waitUnlessAborted: vi.fn(async () => {}),
+}));
+
+const CREDENTIALS = { TWITCH_CLIENT_ID: 'client', TWITCH_CLIENT_SECRET: 'secret' };
+const ENGLISH_STREAM = { channel: 'lec', language: 'en', isOfficial: true };
+const FRENCH_STREAM = { channel: 'sample_fr', language: 'fr', isOfficial: false };
+const FIRST_GAME = { number: 1, status: 'completed', winnerTeamId: null, startTime: '2027-01-18T17:00:00Z' };
+const SECOND_GAME = { ...FIRST_GAME, number: 2, startTime: '2027-01-18T18:00:00Z' };
+const RESET_IN_20_SECONDS = String(TEST_NOW.getTime() / 1000 + 20);
+
+/** A match of two days ago with one game, which is in the only video of its channel. */
+async function createReplayContext(matchOverrides = {}, environment = CREDENTIALS) {
+  vi.mocked(waitUnlessAborted).mockClear();
+  const twitch = await startFakeTwitch();
+  twitch.videosByChannel.lec = [buildVideo()];
+  const context = await createFeedContext({}, environment, { twitchUrls: twitch.urls });
+  const matchId = await insertMatch(context.pool, {
+    status: 'completed',
+    start_time: '2027-01-18T17:00:00Z',
+    games: [FIRST_GAME],
+    streams: [ENGLISH_STREAM],
+    ...matchOverrides,
+  });
+  const getMatchReplays = async () => (await context.app.inject(`/matches/${matchId}/replays`)).json();
+  async function syncReplays() {
+    await context.runJobs('replays');
+    return (await getMatchReplays()).replays;
+  }
+  return { ...context, twitch, getMatchReplays, syncReplays };
+}
+
+describe('finding a game in the broadcasts', () => {
+  it('starts each game at its offset in the video', async () => {
+    const { syncReplays } = await createReplayContext({ games: [FIRST_GAME, SECOND_GAME] });
+
+    expect(await syncReplays()).toEqual([
+      { gameNumber: 1, channel: 'lec', videoId: '7001', startSeconds: 1800 },
+      { gameNumber: 2, channel: 'lec', videoId: '7001', startSeconds: 5400 },
+    ]);
+  });
+
+  it('finds the game on the channel of each language', async () => {
+    const { twitch, syncReplays } = await createReplayContext({ streams: [ENGLISH_STREAM, FRENCH_STREAM] });
+    twitch.videosByChannel.sample_fr = [buildVideo({ id: '8001', created_at: '2027-01-18T16:55:00Z' })];
+
+    expect(await syncReplays()).toMatchObject([
+      { channel: 'lec', videoId: '7001' },
+      { channel: 'sample_fr', videoId: '8001', startSeconds: 300 },
+    ]);
+  });
+
+  it('takes the second video when the broadcast restarted during the draft', async () => {
+    const { twitch, syncReplays } = await createReplayContext();
+    twitch.videosByChannel.lec = [
+      buildVideo({ id: '7002', created_at: '2027-01-18T17:04:00Z' }),
+      buildVideo({ duration: '32m' }),
+    ];
+
+    expect(await syncReplays()).toMatchObject([{ videoId: '7002', startSeconds: 0 }]);
+  });
+
+  it('has no replay when the video ended before the game', async () => {
+    const { twitch, syncReplays } = await createReplayContext();
+    twitch.videosByChannel.lec = [buildVideo({ duration: '25m10s' })];
+
+    expect(await syncReplays()).toEqual([]);
+  });
+
+  it('has no replay of a game that is still running', async () => {
+    const { syncReplays } = await createReplayContext({
+      status: 'live',
+      games: [FIRST_GAME, { ...SECOND_GAME, status: 'live' }],
+    });
+
+    expect(await syncReplays()).toMatchObject([{ gameNumber: 1 }]);
+  });
+
+  it('follows the cursor to an older page', async () => {
+    const { twitch, syncReplays } = await createReplayContext();
+    twitch.videosByChannel.lec = [
+      buildVideo({ id: '7003', created_at: '2027-01-19T20:00:00Z' }),
+      buildVideo({ id: '7002', created_at: '2027-01-19T10:00:00Z' }),
+      buildVideo(),
+    ];
+
+    expect(await syncReplays()).toMatchObject([{ videoId: '7001' }]);
+  });
+
+  it('requests no page that is older than the first stored match', async () => {
+    const { twitch, runJobs } = await createReplayContext();
+    twitch.videosByChannel.lec = [
+      buildVideo(),
+      buildVideo({ id: '6002', created_at: '2026-12-02T10:00:00Z' }),
+      buildVideo({ id: '6001', created_at: '2026-12-01T10:00:00Z' }),
+    ];
+
+    await runJobs('replays');
+
+    expect(twitch.requests.at(-1)?.path).toBe('/helix/videos?user_id=lec&type=archive&first=100');
+  });
+
+  it('keeps the valid videos beside an invalid one', async () => {
+    const { twitch, syncReplays } = await createReplayContext();
+    twitch.videosByChannel.lec = [buildVideo({ id: '"><script>' }), buildVideo()];
+
+    expect(await syncReplays()).toMatchObject([{ videoId: '7001' }]);
+  });
+
+  it('reads the other channels when Twitch refuses one name', async () => {
+    const streams = [{ ...FRENCH_STREAM, channel: 'a' }, ENGLISH_STREAM];
+    const { twitch, syncReplays } = await createReplayContext({ streams });
+    twitch.nextResponses.push(respondWith('{"status":400,"message":"Bad Identifiers."}', 400));
+
+    expect(await syncReplays()).toMatchObject([{ channel: 'lec' }]);
+  });
+
+  it('answers 404 for an unknown match', async () => {
+    const { app } = await createReplayContext();
+
+    expect((await app.inject('/matches/404/replays')).statusCode).toBe(404);
+  });
+});
+
+describe('keeping the broadcasts current', () => {
+  it('drops a replay when Twitch drops its video', async () => {
+    const { twitch, clock, runJobs, syncReplays } = await createReplayContext();
+    await runJobs('replays');
+    twitch.videosByChannel.lec = [];
+    clock.advance(HOUR_MS);
+
+    expect(await syncReplays()).toEqual([]);
+  });
+
+  it('keeps a replay while Twitch fails', async () => {
+    const { twitch, clock, runJobs, syncReplays } = await createReplayContext();
+    await runJobs('replays');
+    twitch.nextResponses.push(respondWith('', 503));
+    clock.advance(HOUR_MS);
+
+    expect(await syncReplays()).toHaveLength(1);
+  });
+
+  it('does not read an idle channel again within the hour', async () => {
+    const { twitch, runJobs } = await createReplayContext();
+    await runJobs('replays');
+    twitch.requests = [];
+
+    await runJobs('replays');
+
+    expect(twitch.requests).toEqual([]);
+  });
+
+  it('reads the growing video of a recent match at every run', async () => {
+    const { twitch, clock, runJobs, syncReplays } = await createReplayContext();
+    clock.set('2027-01-18T18:00:00Z');
+    twitch.videosByChannel.lec = [buildVideo({ duration: '20m' })];
+    await runJobs('replays');
+    twitch.videosByChannel.lec = [buildVideo({ duration: '1h30m' })];
+
+    expect(await syncReplays()).toHaveLength(1);
+  });
+});
+
+describe("Twitch's token and limits", () => {
+  it('uses one token for all requests', async () => {
+    const { twitch, runJobs } = await createReplayContext({ streams: [ENGLISH_STREAM, FRENCH_STREAM] });
+
+    await runJobs('replays');
+
+    expect(twitch.tokenCount).toBe(1);
+  });
+
+  it('renews the token before it expires', async () => {
+    const { twitch, clock, runJobs } = await createReplayContext();
+    await runJobs('replays');
+    clock.advance(HOUR_MS);
+
+    await runJobs('replays');
+
+    expect(twitch.tokenCount).toBe(2);
+  });
+
+  it('replaces a revoked token within the run', async () => {
+    const { twitch, syncReplays } = await createReplayContext();
+    twitch.nextResponses.push(respondWith('', 401));
+
+    expect(await syncReplays()).toHaveLength(1);
+  });
+
+  it.each([
+    ['a 429', 429, ''],
+    ['the last request of the bucket', 200, '{"data":[{"id":"lec"}]}'],
+  ])('waits for Ratelimit-Reset after %s', async (_case, status, body) => {
+    const { twitch, runJobs } = await createReplayContext();
+    const headers = { 'ratelimit-remaining': '0', 'ratelimit-reset': RESET_IN_20_SECONDS };
+    twitch.nextResponses.push(respondWith(body, status, headers));
+
+    await runJobs('replays');
+
+    expect(waitUnlessAborted).toHaveBeenCalledWith(20_000, expect.anything());
+  });
+
+  it('reports a successful run in /health', async () => {
+    const { runJobs, getHealth } = await createReplayContext();
+
+    await runJobs('replays');
+
+    expect((await getHealth()).jobs.replays.status).toBe('ok');
+  });
+
+  it('names the variables in /health when Twitch refuses them', async () => {
+    const { runJobs, getHealth } = await createReplayContext(
+      {},
+      { ...CREDENTIALS, TWITCH_CLIENT_SECRET: 'invalid' },
+    );
+
+    await runJobs('replays');
+
+    expect((await getHealth()).jobs.replays).toMatchObject({
+      status: 'failing',
+      lastError: 'Twitch answered TWITCH_CLIENT_ID and TWITCH_CLIENT_SECRET with status 403',
+    });
+  });
+});
+
+describe('without credentials', () => {
+  it('sends no request to Twitch', async () => {
+    const { twitch, runJobs } = await createReplayContext({}, {});
+
+    await runJobs('replays');
+
+    expect(twitch.requests).toEqual([]);
+  });
+
+  it('has no replay job in /health', async () => {
+    const { getHealth } = await createReplayContext({}, {});
+
+    expect((await getHealth()).jobs).not.toHaveProperty('replays');
+  });
+
+  it("still names the match's channels", async () => {
+    const { getMatchReplays } = await createReplayContext({}, {});
+
+    expect(await getMatchReplays()).toMatchObject({ areReplaysEnabled: false, streams: [ENGLISH_STREAM] });
+  });
+});
