@@ -1,5 +1,5 @@
 import type { Queryable } from '../db/pool.js';
-import { START_ALERT_LIFETIME_MINUTES } from './events.js';
+import { START_ALERT_LIFETIME_MINUTES } from './matchEvents.js';
 import type { PushMessage } from './schemas.js';
 
 /** A current event that can still gain recipients: a start alert, or another that is not fanned out yet. */

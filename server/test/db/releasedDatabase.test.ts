@@ -7,6 +7,7 @@ import pg from 'pg';
 import { beforeAll, beforeEach, describe, expect, it, vi } from 'vitest';
 import { createMailSender } from '../../src/accounts/mail/magicLinkJob.js';
 import { migrateDatabase } from '../../src/db/migrate.js';
+import { findLatestEvent } from '../../src/notifications/eventQueries.js';
 import { pushNextBatch } from '../../src/notifications/pushOutbox.js';
 import { refreshOutdatedSplits } from '../../src/ingest/store/derivedData.js';
 import { createTemporaryDatabase } from '../support/databases.js';
@@ -151,6 +152,16 @@ describe('a database of version 1.0.0, after all migrations', () => {
     await createMailSender({ ...context.dependencies, config })();
 
     expect(smtp.mails).toMatchObject([{ recipients: ['new@example.com'] }]);
+  });
+
+  it('leaves every favourite with all its alerts', async () => {
+    const { items } = await getJson(context.app, '/favourites', HEADERS);
+
+    expect(items.map(favourite => favourite.alertLevel)).toEqual(['all', 'all', 'all']);
+  });
+
+  it('knows the winner that it announced, so that an unchanged result is no correction', async () => {
+    expect(await findLatestEvent(context.pool, 'match-result', '1')).toMatchObject({ teamId: '1' });
   });
 
   it('sends the push batch that was pending', async () => {

@@ -1,6 +1,6 @@
 import pg from 'pg';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
-import { recordMatchEvents } from '../../src/notifications/events.js';
+import { recordMatchEvents } from '../../src/notifications/matchEvents.js';
 import type { PushBatch } from '../../src/notifications/pushDelivery.js';
 import { countRows } from '../support/databaseSearch.js';
 import { insertFollowers, runDispatcher } from '../support/notificationFixture.js';

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { recordMatchEvents, recordNewsEvents } from '../../src/notifications/events.js';
+import { recordNewsEvents } from '../../src/notifications/events.js';
+import { recordMatchEvents } from '../../src/notifications/matchEvents.js';
 import { logInClient } from '../support/accounts.js';
 import { createNotificationFixture, getTimeAfter } from '../support/notificationFixture.js';
 import { insertNews } from '../support/rows.js';

@@ -1,6 +1,7 @@
 import type { Queryable } from '../../src/db/pool.js';
 import type { Dependencies } from '../../src/dependencies.js';
-import { recordMatchEvents, recordTransferEvents } from '../../src/notifications/events.js';
+import { recordTransferEvents } from '../../src/notifications/events.js';
+import { recordMatchEvents } from '../../src/notifications/matchEvents.js';
 import { fanOutNext } from '../../src/notifications/fanOut.js';
 import { streamPushDelivery, type PushBatch } from '../../src/notifications/pushDelivery.js';
 import { pushNextBatch } from '../../src/notifications/pushOutbox.js';

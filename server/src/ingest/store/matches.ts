@@ -3,7 +3,7 @@ import type { Queryable } from '../../db/pool.js';
 import { announceFollowChange } from '../../follows/announcement.js';
 import { publishMessage, type Topic } from '../../db/pubSub.js';
 import { insertOrphanedReminders, restoreOrphanedReminders } from '../../follows/reminders/orphans.js';
-import { recordMatchEvents } from '../../notifications/events.js';
+import { recordMatchEvents } from '../../notifications/matchEvents.js';
 import { requestStartAlertCheck } from '../../notifications/fanOut.js';
 import { addMilliseconds, HOUR_MS } from '../../time.js';
 import type { MatchBundle } from '../records.js';
