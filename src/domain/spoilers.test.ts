@@ -1,9 +1,10 @@
 import { buildMatch, buildNewsItem } from '@testing/builders';
 
+import { findMatchRevealKeys, listGameRevealKeys, listMatchRevealKeys } from './reveals';
 import {
   concealMatch,
   DEFAULT_SPOILER_SETTINGS,
-  getMatchRevealKey,
+  isGameHidden,
   isNewsHidden,
   omitRevealingMatches,
 } from './spoilers';
@@ -17,6 +18,10 @@ const result = buildMatch({
   games: [{ number: 1, winnerTeamId: 'wolves' }],
 });
 const final = buildMatch({ id: 'final', previousMatchIds: ['semi', 'other-semi'] });
+
+function withReveals(revealedKeys) {
+  return { ...enabled, revealedKeys };
+}
 
 describe('concealMatch', () => {
   it('hides nothing by default', () => {
@@ -37,7 +42,7 @@ describe('concealMatch', () => {
   });
 
   it('shows a revealed score', () => {
-    expect(concealMatch({ ...enabled, revealedKeys: [getMatchRevealKey(result)] }, result).scoreA).toBe(2);
+    expect(concealMatch({ ...enabled, revealedKeys: listMatchRevealKeys(result) }, result).scoreA).toBe(2);
   });
 
   it('hides the teams while one previous match is hidden', () => {
@@ -55,13 +60,94 @@ describe('concealMatch', () => {
   });
 
   it('hides the later result of a match whose teams were revealed before it started', () => {
-    const settings = { ...enabled, revealedKeys: [getMatchRevealKey(final)] };
+    const settings = { ...enabled, revealedKeys: listMatchRevealKeys(final) };
 
     expect(concealMatch(settings, { ...final, status: 'completed', scoreA: 2 })).toMatchObject({
       isScoreHidden: true,
       areTeamsHidden: false,
     });
   });
+});
+
+describe('the teams of a match', () => {
+  it('are hidden in a first round, which has no previous match', () => {
+    expect(concealMatch(enabled, buildMatch({ hasSeededTeam: true })).areTeamsHidden).toBe(true);
+  });
+
+  it('are hidden when one is seeded, although the previous match is revealed', () => {
+    const match = buildMatch({ hasSeededTeam: true, previousMatchIds: ['semi'] });
+
+    expect(concealMatch(withReveals(['match:semi']), match).areTeamsHidden).toBe(true);
+  });
+
+  it('include the team whose own previous result is revealed, and not its opponent', () => {
+    const settings = withReveals(listMatchRevealKeys({ ...result, hasSeededTeam: true, teamBId: 'owls' }));
+
+    expect(concealMatch(settings, final)).toMatchObject({ teamA: final.teamA, teamB: null });
+  });
+
+  it('exclude an opponent that was decided after the reveal', () => {
+    const settings = withReveals(listMatchRevealKeys({ ...final, teamB: null, teamBId: null }));
+
+    expect(concealMatch(settings, final)).toMatchObject({ teamA: final.teamA, teamB: null });
+  });
+
+  it('stay revealed by the key that version 1.0 stored', () => {
+    expect(concealMatch(withReveals(['teams:final']), final).areTeamsHidden).toBe(false);
+  });
+});
+
+describe('a revealed live score', () => {
+  const live = { ...result, status: 'live', scoreA: 1, scoreB: 0 };
+  const settings = withReveals(listMatchRevealKeys(live));
+
+  it('is shown', () => {
+    expect(concealMatch(settings, live)).toMatchObject({ scoreA: 1, isScoreHidden: false });
+  });
+
+  it('does not reveal the score after the next game', () => {
+    expect(concealMatch(settings, { ...live, scoreB: 1 }).isScoreHidden).toBe(true);
+  });
+
+  it('does not reveal the final score', () => {
+    expect(concealMatch(settings, result).isScoreHidden).toBe(true);
+  });
+
+  it('keeps its games revealed after the series', () => {
+    expect(concealMatch(settings, result).games).toEqual(result.games);
+  });
+});
+
+describe('a revealed game', () => {
+  it.each([
+    [1, true],
+    [2, false],
+    [3, true],
+  ])('2 leaves game %i hidden: %s', (gameNumber, expected) => {
+    expect(isGameHidden(withReveals(listGameRevealKeys(result, 2)), result, gameNumber)).toBe(expected);
+  });
+
+  it.each([
+    [2, true],
+    [3, false],
+    [4, false],
+  ])('%i of a 2–1 series leaves the score hidden: %s', (gameNumber, expected) => {
+    const settings = withReveals(listGameRevealKeys({ ...result, bestOf: 5 }, gameNumber));
+
+    expect(concealMatch(settings, result).isScoreHidden).toBe(expected);
+  });
+
+  it('is not stored while it is undecided', () => {
+    const live = { ...result, status: 'live', scoreA: 1, scoreB: 0 };
+
+    expect(isGameHidden(withReveals(listGameRevealKeys(live, 2)), result, 2)).toBe(true);
+  });
+});
+
+it("finds a match's keys, and not those of a story with the same id", () => {
+  const keys = ['match:1', 'game:1:2', 'match:12', 'news:1'];
+
+  expect(findMatchRevealKeys(keys, '1')).toEqual(['match:1', 'game:1:2']);
 });
 
 it('omits a match with hidden teams from a list selected by team', () => {

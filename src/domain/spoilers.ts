@@ -1,4 +1,5 @@
 import { INTERNATIONAL_LEAGUE_IDS } from './leagues';
+import { countDecidedGames, revealKeys } from './reveals';
 import type { Match, NewsItem } from './types';
 
 export type SpoilerSettings = {
@@ -14,7 +15,10 @@ export const DEFAULT_SPOILER_SETTINGS: SpoilerSettings = {
   revealedKeys: [],
 };
 
-/** A match with every hidden field blanked, so that no component can show one by mistake. */
+/**
+ * A match with every hidden field blanked, so that no component can show one by mistake.
+ * `areTeamsHidden` is true when either team is.
+ */
 export type ShownMatch<T extends Match = Match> = T & { isScoreHidden: boolean; areTeamsHidden: boolean };
 
 export function isLeagueProtected(settings: SpoilerSettings, leagueId: string): boolean {
@@ -31,41 +35,52 @@ export function isTeamHistoryProtected(settings: SpoilerSettings, homeLeagueIds:
   return [...knownLeagueIds, ...INTERNATIONAL_LEAGUE_IDS].some(id => isLeagueProtected(settings, id));
 }
 
-function hasStarted(match: Match): boolean {
-  return match.status === 'live' || match.status === 'completed';
+function isRevealed(settings: SpoilerSettings, key: string): boolean {
+  return settings.revealedKeys.includes(key);
 }
 
-/** Revealing the teams of a future match has its own key, so that its result is hidden when it comes. */
-export function getMatchRevealKey(match: Match): string {
-  return hasStarted(match) ? `match:${match.id}` : `teams:${match.id}`;
+function isResultHidden(settings: SpoilerSettings, match: Match): boolean {
+  return isLeagueProtected(settings, match.leagueId) && !isRevealed(settings, revealKeys.result(match.id));
 }
 
-export function getNewsRevealKey(item: NewsItem): string {
-  return `news:${item.id}`;
+function isScoreHidden(settings: SpoilerSettings, match: Match): boolean {
+  const liveScoreKey = revealKeys.liveScore(match.id, countDecidedGames(match));
+  return isResultHidden(settings, match) && !(match.status === 'live' && isRevealed(settings, liveScoreKey));
 }
 
-function isResultHidden(settings: SpoilerSettings, leagueId: string, matchId: string): boolean {
-  return isLeagueProtected(settings, leagueId) && !settings.revealedKeys.includes(`match:${matchId}`);
+/** Also true for a game that was never played, so that the answer does not tell the length of the series. */
+export function isGameHidden(settings: SpoilerSettings, match: Match, gameNumber: number): boolean {
+  return isScoreHidden(settings, match) && !isRevealed(settings, revealKeys.game(match.id, gameNumber));
 }
 
-function areTeamsHidden(settings: SpoilerSettings, match: Match): boolean {
+/** A team is known from every result that decides the match, or from its own previous result. */
+function isTeamHidden(settings: SpoilerSettings, match: Match, teamId: string | null): boolean {
+  if (teamId === null || !isResultHidden(settings, match)) return false;
+  const knownMatchIds = match.previousMatchIds.filter(id => isRevealed(settings, revealKeys.result(id)));
+  if (!match.hasSeededTeam && knownMatchIds.length === match.previousMatchIds.length) return false;
   return (
-    (match.teamA !== null || match.teamB !== null) &&
-    isResultHidden(settings, match.leagueId, match.id) &&
-    !settings.revealedKeys.includes(`teams:${match.id}`) &&
-    match.previousMatchIds.some(matchId => isResultHidden(settings, match.leagueId, matchId))
+    !isRevealed(settings, revealKeys.bothTeams(match.id)) &&
+    ![match.id, ...knownMatchIds].some(id => isRevealed(settings, revealKeys.team(id, teamId)))
   );
 }
 
 export function concealMatch<T extends Match>(settings: SpoilerSettings, match: T): ShownMatch<T> {
-  const isProtected = isResultHidden(settings, match.leagueId, match.id);
-  const hidesTeams = areTeamsHidden(settings, match);
+  const hidesScore = isScoreHidden(settings, match);
+  const hidesTeamA = isTeamHidden(settings, match, match.teamAId);
+  const hidesTeamB = isTeamHidden(settings, match, match.teamBId);
   return {
     ...match,
-    ...(isProtected && { scoreA: 0, scoreB: 0, games: [], isForfeit: false }),
-    ...(hidesTeams && { teamA: null, teamB: null, teamAId: null, teamBId: null }),
-    isScoreHidden: isProtected && hasStarted(match),
-    areTeamsHidden: hidesTeams,
+    ...(hidesScore && {
+      scoreA: 0,
+      scoreB: 0,
+      games: match.games.filter(game => !isGameHidden(settings, match, game.number)),
+      liveGameStartTime: null,
+      isForfeit: false,
+    }),
+    ...(hidesTeamA && { teamA: null, teamAId: null }),
+    ...(hidesTeamB && { teamB: null, teamBId: null }),
+    isScoreHidden: hidesScore && (match.status === 'live' || match.status === 'completed'),
+    areTeamsHidden: hidesTeamA || hidesTeamB,
   };
 }
 
@@ -79,7 +94,7 @@ export function omitRevealingMatches<T extends Match>(
   selectedLeagueIds: string[] = [],
 ): T[] {
   return matches.filter(
-    match => selectedLeagueIds.includes(match.leagueId) || !areTeamsHidden(settings, match),
+    match => selectedLeagueIds.includes(match.leagueId) || !concealMatch(settings, match).areTeamsHidden,
   );
 }
 
@@ -87,6 +102,6 @@ export function isNewsHidden(settings: SpoilerSettings, item: NewsItem): boolean
   return (
     (item.category === 'result' || item.category === 'highlight') &&
     isTeamHistoryProtected(settings, item.leagueIds) &&
-    !settings.revealedKeys.includes(getNewsRevealKey(item))
+    !isRevealed(settings, revealKeys.news(item))
   );
 }

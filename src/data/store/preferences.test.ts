@@ -1,6 +1,6 @@
 import { DEFAULT_SPOILER_SETTINGS } from '@domain/spoilers';
 
-import { preferencesSlice, spoilerRevealed } from './preferences';
+import { preferencesSlice, spoilersRevealed } from './preferences';
 
 it('keeps only the latest 5,000 reveals', () => {
   const revealedKeys = Array.from({ length: 5_000 }, (_, index) => `match:${index}`);
@@ -9,7 +9,7 @@ it('keeps only the latest 5,000 reveals', () => {
     spoilers: { ...DEFAULT_SPOILER_SETTINGS, revealedKeys },
   };
 
-  const { spoilers } = preferencesSlice.reducer(state, spoilerRevealed('match:latest'));
+  const { spoilers } = preferencesSlice.reducer(state, spoilersRevealed(['match:latest']));
 
   expect(spoilers.revealedKeys).toEqual([...revealedKeys.slice(1), 'match:latest']);
 });

@@ -7,13 +7,15 @@ import { LANGUAGES } from '@locales/registry';
 export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
 export const LANGUAGE_PREFERENCES = ['system', ...LANGUAGES] as const;
 
-// More than two seasons of matches in every league, and about 100 kB in storage.
+// About a season of matches in every league, and about 100 kB in storage.
 const MAX_REVEALED_KEY_COUNT = 5_000;
 
 export interface Preferences {
   theme: (typeof THEME_PREFERENCES)[number];
   language: (typeof LANGUAGE_PREFERENCES)[number];
   spoilers: SpoilerSettings;
+  /** The series that the user has cleared from "While you were away". */
+  clearedMatchIds: string[];
   quietHours: QuietHours;
 }
 
@@ -21,6 +23,7 @@ const initialState: Preferences = {
   theme: 'system',
   language: 'system',
   spoilers: DEFAULT_SPOILER_SETTINGS,
+  clearedMatchIds: [],
   quietHours: DEFAULT_QUIET_HOURS,
 };
 
@@ -43,9 +46,14 @@ export const preferencesSlice = createSlice({
     spoilerLeaguesChosen(state, { payload }: PayloadAction<SpoilerSettings['leagueIds']>) {
       state.spoilers.leagueIds = payload;
     },
-    spoilerRevealed({ spoilers }, { payload: key }: PayloadAction<string>) {
-      if (spoilers.revealedKeys.includes(key)) return;
-      spoilers.revealedKeys = [...spoilers.revealedKeys, key].slice(-MAX_REVEALED_KEY_COUNT);
+    spoilersRevealed({ spoilers }, { payload: keys }: PayloadAction<string[]>) {
+      spoilers.revealedKeys = [...spoilers.revealedKeys, ...keys].slice(-MAX_REVEALED_KEY_COUNT);
+    },
+    spoilersConcealed({ spoilers }, { payload: keys }: PayloadAction<string[]>) {
+      spoilers.revealedKeys = spoilers.revealedKeys.filter(key => !keys.includes(key));
+    },
+    clearedSeriesChanged(state, { payload: matchIds }: PayloadAction<string[]>) {
+      state.clearedMatchIds = matchIds;
     },
   },
   selectors: {
@@ -53,6 +61,7 @@ export const preferencesSlice = createSlice({
     selectLanguagePreference: state => state.language,
     selectQuietHours: state => state.quietHours,
     selectSpoilerSettings: state => state.spoilers,
+    selectClearedMatchIds: state => state.clearedMatchIds,
   },
 });
 
@@ -62,7 +71,9 @@ export const {
   quietHoursChanged,
   spoilerProtectionSwitched,
   spoilerLeaguesChosen,
-  spoilerRevealed,
+  spoilersRevealed,
+  spoilersConcealed,
+  clearedSeriesChanged,
 } = preferencesSlice.actions;
 export const { selectThemePreference, selectLanguagePreference, selectQuietHours, selectSpoilerSettings } =
   preferencesSlice.selectors;

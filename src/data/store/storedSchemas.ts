@@ -27,6 +27,7 @@ export const storedSliceSchemas: { [Name in keyof StoreState]: z.ZodType<StoreSt
       leagueIds: z.array(z.string()).nullable(),
       revealedKeys: z.array(z.string()),
     }),
+    clearedMatchIds: z.array(z.string()).default([]),
   }),
   queue: z.record(
     z.string(),

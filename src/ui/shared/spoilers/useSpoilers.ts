@@ -1,11 +1,11 @@
 import { useState } from 'react';
 
-import { useStoreDispatch, useStoreSelector } from '@data/store/hooks';
-import { selectSpoilerSettings, spoilerRevealed } from '@data/store/preferences';
+import { useStoreSelector } from '@data/store/hooks';
+import { selectSpoilerSettings } from '@data/store/preferences';
+import { listGameRevealKeys, listMatchRevealKeys, revealKeys } from '@domain/reveals';
 import {
   concealMatch,
-  getMatchRevealKey,
-  getNewsRevealKey,
+  isGameHidden,
   isLeagueProtected,
   isNewsHidden,
   isTeamHistoryProtected,
@@ -14,15 +14,21 @@ import {
 } from '@domain/spoilers';
 import type { Match, NewsItem } from '@domain/types';
 
+import { useReveal } from './useReveal';
+
 export type Concealment = { isHidden: boolean; reveal: () => void };
 
 export function useShownMatch<T extends Match>(match: T): { match: ShownMatch<T>; reveal: () => void } {
   const settings = useStoreSelector(selectSpoilerSettings);
-  const dispatch = useStoreDispatch();
-  return {
-    match: concealMatch(settings, match),
-    reveal: () => dispatch(spoilerRevealed(getMatchRevealKey(match))),
-  };
+  const reveal = useReveal();
+  return { match: concealMatch(settings, match), reveal: () => reveal(listMatchRevealKeys(match)) };
+}
+
+/** For one game's winner and statistics. `match` is the API's record, not a `ShownMatch`. */
+export function useGameConcealment(match: Match, gameNumber: number): Concealment {
+  const isHidden = useStoreSelector(state => isGameHidden(selectSpoilerSettings(state), match, gameNumber));
+  const reveal = useReveal();
+  return { isHidden, reveal: () => reveal(listGameRevealKeys(match, gameNumber)) };
 }
 
 /** Filters a list that was selected by team or by favourite. */
@@ -33,26 +39,32 @@ export function useSpoilerFreeMatches<T extends Match>(matches: T[], selectedLea
 
 export function useNewsConcealment(item: NewsItem): Concealment {
   const isHidden = useStoreSelector(state => isNewsHidden(selectSpoilerSettings(state), item));
-  const dispatch = useStoreDispatch();
-  return { isHidden, reveal: () => dispatch(spoilerRevealed(getNewsRevealKey(item))) };
+  const reveal = useReveal();
+  return { isHidden, reveal: () => reveal([revealKeys.news(item)]) };
 }
 
-// Tables and form change with every result, so a reveal lasts only while the component is mounted.
-function useTemporaryReveal(isProtected: boolean): Concealment {
-  const [isRevealed, setIsRevealed] = useState(false);
-  return { isHidden: isProtected && !isRevealed, reveal: () => setIsRevealed(true) };
+// An aggregate changes with every result, so its reveal ends when `content` changes or the component unmounts.
+function useTemporaryReveal(isProtected: boolean, content: unknown): Concealment {
+  const [revealedJson, setRevealedJson] = useState<string>();
+  const contentJson = JSON.stringify([content]);
+  return {
+    isHidden: isProtected && revealedJson !== contentJson,
+    reveal: () => setRevealedJson(contentJson),
+  };
 }
 
-/** For a league's table, and a rank or record taken from it. */
-export function useTableConcealment(leagueId: string): Concealment {
+/** For an aggregate of one league's results: a table, rank, champion or statistics. `content` is that data. */
+export function useTableConcealment(leagueId: string, content?: unknown): Concealment {
   return useTemporaryReveal(
     useStoreSelector(state => isLeagueProtected(selectSpoilerSettings(state), leagueId)),
+    content,
   );
 }
 
-/** For form and head-to-head, which span the teams' home leagues and international events. */
-export function useTeamHistoryConcealment(homeLeagueIds: (string | null)[]): Concealment {
+/** For an aggregate of teams' home leagues and international events: form, head-to-head, titles, statistics. */
+export function useTeamHistoryConcealment(homeLeagueIds: (string | null)[], content?: unknown): Concealment {
   return useTemporaryReveal(
     useStoreSelector(state => isTeamHistoryProtected(selectSpoilerSettings(state), homeLeagueIds)),
+    content,
   );
 }
