@@ -75,5 +75,10 @@ export const {
   spoilersConcealed,
   clearedSeriesChanged,
 } = preferencesSlice.actions;
-export const { selectThemePreference, selectLanguagePreference, selectQuietHours, selectSpoilerSettings } =
-  preferencesSlice.selectors;
+export const {
+  selectThemePreference,
+  selectLanguagePreference,
+  selectClearedMatchIds,
+  selectQuietHours,
+  selectSpoilerSettings,
+} = preferencesSlice.selectors;
