@@ -29,7 +29,10 @@ alter table stages
 alter table matches
   add has_seeded_team boolean not null default false,
   -- Knockout stages only: {"winner": destination | null, "loser": destination | null}.
-  add stakes jsonb;
+  add stakes jsonb,
+  -- Completed table matches only: the teams' ranks when the match began.
+  add prior_rank_a smallint,
+  add prior_rank_b smallint;
 
 drop table standings, stage_standings;
 
@@ -91,7 +94,7 @@ update players set handle = handle;
 
 drop table standings, standing_tables, split_winners;
 
-alter table matches drop has_seeded_team, drop stakes;
+alter table matches drop has_seeded_team, drop stakes, drop prior_rank_a, drop prior_rank_b;
 alter table stages alter kind drop default, drop has_bracket;
 alter table splits drop is_post_season, drop final_winner_team_id, drop is_outdated;
 

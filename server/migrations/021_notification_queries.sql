@@ -51,9 +51,11 @@ create function build_message_json(event notification_events) returns jsonb
          when 'player-team' then
            (select jsonb_build_object('player', build_player_with_team_json(players)) from players where id = event.subject_id)
          else
-           (select jsonb_build_object('match', build_match_json(matches), 'isCorrection', event.is_correction)
+           (select jsonb_build_object('match', build_match_json(matches), 'isCorrection', event.is_correction,
+                                      'isPlayoff', stages.kind = 'knockout')
               from matches
-             where id = event.subject_id)
+              join stages on stages.id = matches.stage_id
+             where matches.id = event.subject_id)
        end;
 
 -- Recipients

@@ -260,6 +260,7 @@ export function buildHome(overrides: Partial<Home> = {}): Home {
     liveMatches: [],
     nextMatches: [],
     recentResults: [],
+    catchUp: [],
     news: [],
     ...overrides,
   };

@@ -1,5 +1,6 @@
 import { loadGuestHome, loadPersonalisedHome } from '../content/home/home.js';
 import type { Home } from '../content/home/schemas.js';
+import type { MatchLoader } from '../content/matches/matchCache.js';
 import { listMatchPage, type MatchFilter } from '../content/matches/matchPage.js';
 import type { MatchScope } from '../content/matches/queries.js';
 import type { Match } from '../content/matches/schemas.js';
@@ -12,11 +13,25 @@ function getHomeMatchScope({ teamIds, playerTeamIds, leagueIds }: FavouriteIds):
   return teamIds.length > 0 ? { teamIds, leagueIds: [] } : { teamIds: playerTeamIds, leagueIds };
 }
 
-export async function loadUserHome(db: Queryable, userId: string, now: Date): Promise<Home> {
-  const favouriteIds = await findFavouriteIds(db, userId);
-  if (!favouriteIds) return loadGuestHome(db, now);
+function getFullMatchScope({ teamIds, playerTeamIds, leagueIds }: FavouriteIds): MatchScope {
+  return { teamIds: [...teamIds, ...playerTeamIds], leagueIds };
+}
 
-  return loadPersonalisedHome(db, getHomeMatchScope(favouriteIds), favouriteIds, now);
+export async function loadUserHome(
+  db: Queryable,
+  loadMatches: MatchLoader,
+  userId: string,
+  now: Date,
+): Promise<Home> {
+  const favouriteIds = await findFavouriteIds(db, userId);
+  if (!favouriteIds) return loadGuestHome(db, loadMatches, now);
+
+  const scopes = {
+    matches: getHomeMatchScope(favouriteIds),
+    catchUp: getFullMatchScope(favouriteIds),
+    news: favouriteIds,
+  };
+  return loadPersonalisedHome(db, loadMatches, scopes, now);
 }
 
 /** The matches of the favourite teams, the favourite players' teams and the favourite leagues. */
@@ -28,6 +43,5 @@ export async function listFavouriteMatchPage(
   const favouriteIds = await findFavouriteIds(db, userId);
   if (!favouriteIds) return { items: [], nextCursor: null };
 
-  const { teamIds, playerTeamIds, leagueIds } = favouriteIds;
-  return listMatchPage(db, filter, { teamIds: [...teamIds, ...playerTeamIds], leagueIds });
+  return listMatchPage(db, filter, getFullMatchScope(favouriteIds));
 }

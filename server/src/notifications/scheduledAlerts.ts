@@ -11,6 +11,7 @@ interface UndeliveredStart {
   eventKey: string;
   matchId: string;
   startTime: Date;
+  isPlayoff: boolean;
 }
 
 async function listUndeliveredStarts(
@@ -21,7 +22,11 @@ async function listUndeliveredStarts(
   const { rows } = await db.query<UndeliveredStart>({
     name: 'list-undelivered-starts',
     text: `select distinct coalesce(event.event_key, 'match-start:' || match_id) as "eventKey",
-                  match_id as "matchId", start_time as "startTime"
+                  match_id as "matchId", start_time as "startTime",
+                  exists (select
+                            from matches
+                            join stages on stages.id = matches.stage_id
+                           where matches.id = match_id and stages.kind = 'knockout') as "isPlayoff"
              from match_followers
              left join latest_events event on event.type = 'match-start' and event.subject_id = match_id
             where user_id = $1 and alert_level = 'all' and status = 'scheduled' and start_time > $2
@@ -46,8 +51,10 @@ export async function listScheduledAlerts(
   const leadMs = matchStartLeadMin * MINUTE_MS;
   const starts = await listUndeliveredStarts(db, userId, addMilliseconds(now, leadMs));
   const matchesById = await loadMatches(starts.map(start => start.matchId));
-  return starts.flatMap(({ eventKey, matchId, startTime }) => {
+  return starts.flatMap(({ eventKey, matchId, startTime, isPlayoff }) => {
     const match = matchesById.get(matchId);
-    return match ? [{ eventKey, fireAt: addMilliseconds(startTime, -leadMs).toISOString(), match }] : [];
+    return match
+      ? [{ eventKey, fireAt: addMilliseconds(startTime, -leadMs).toISOString(), match, isPlayoff }]
+      : [];
   });
 }

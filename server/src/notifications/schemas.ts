@@ -6,12 +6,15 @@ import { timestampSchema } from '../schemas.js';
 
 const eventShape = { eventKey: z.string(), createdAt: timestampSchema, expiresAt: timestampSchema };
 
+const isPlayoffSchema = z.boolean().describe('The alert level "playoffs" includes the match');
+
 export const pushMessageSchema = z
   .discriminatedUnion('type', [
     z.object({
       ...eventShape,
       type: z.enum(['match-start', 'match-result', 'match-cancelled']),
       match: matchSchema,
+      isPlayoff: isPlayoffSchema,
       isCorrection: z.boolean().describe('True for a result that follows the announcement of another winner'),
     }),
     z.object({ ...eventShape, type: z.literal('news'), news: newsItemSchema }),
@@ -20,7 +23,7 @@ export const pushMessageSchema = z
   .meta({ id: 'PushMessage' });
 
 export const scheduledAlertSchema = z
-  .object({ eventKey: z.string(), fireAt: timestampSchema, match: matchSchema })
+  .object({ eventKey: z.string(), fireAt: timestampSchema, match: matchSchema, isPlayoff: isPlayoffSchema })
   .meta({ id: 'ScheduledAlert' });
 
 export type PushMessage = z.infer<typeof pushMessageSchema>;

@@ -1,12 +1,15 @@
 import { loadGuestHome } from '../content/home/home.js';
 import { homeSchema } from '../content/home/schemas.js';
+import { createCachedMatchLoader } from '../content/matches/matchCache.js';
 import type { Dependencies } from '../dependencies.js';
 import { loadUserHome } from '../follows/followedContent.js';
 import { errorResponses } from '../schemas.js';
 import type { Api } from './api.js';
 import { findSession } from './sessionHooks.js';
 
-export function registerHomeRoutes(app: Api, { pool, clock }: Dependencies): void {
+export function registerHomeRoutes(app: Api, { pool, pubSub, clock }: Dependencies): void {
+  const loadMatches = createCachedMatchLoader({ pool, pubSub });
+
   app.get(
     '/home',
     {
@@ -20,7 +23,9 @@ export function registerHomeRoutes(app: Api, { pool, clock }: Dependencies): voi
     },
     request => {
       const session = findSession(request);
-      return session ? loadUserHome(pool, session.userId, clock.now()) : loadGuestHome(pool, clock.now());
+      return session
+        ? loadUserHome(pool, loadMatches, session.userId, clock.now())
+        : loadGuestHome(pool, loadMatches, clock.now());
     },
   );
 }

@@ -19,7 +19,12 @@ type MatchLocation = Match | Match[] | null | undefined;
 
 /** Where the data of each resource holds matches. Live events update the matches that are listed here. */
 const MATCH_LOCATIONS: Partial<Record<ResourceName, (data: never) => MatchLocation[]>> = {
-  home: (home: Home) => [home.liveMatches, home.nextMatches, home.recentResults],
+  home: (home: Home) => [
+    home.liveMatches,
+    home.nextMatches,
+    home.recentResults,
+    home.catchUp.map(series => series.match),
+  ],
   leagues: (leagues: LeagueOverview[]) => leagues.map(league => league.featuredMatch),
   league: (league: LeagueDetail) => [
     league.results.items,

@@ -1,16 +1,26 @@
 import type { Queryable } from '../../db/pool.js';
+import type { MatchLoader } from '../matches/matchCache.js';
 import { listLiveMatches, listNextMatches, listResults, type MatchScope } from '../matches/queries.js';
 import { listNewsPage, listRelatedNews, RELATED_NEWS_COUNT, type NewsScope } from '../news/queries.js';
+import { listCatchUpSeries } from './catchUp.js';
 import type { Home } from './schemas.js';
 
 /** More than the app shows: the spare rows replace those that spoiler protection removes. */
 const MATCH_COUNT = 10;
 
-export async function loadGuestHome(db: Queryable, now: Date): Promise<Home> {
-  const [liveMatches, nextMatches, recentResults, { items: news }] = await Promise.all([
+interface HomeScopes {
+  /** Selects the next matches and the recent results. */
+  matches: MatchScope;
+  catchUp: MatchScope;
+  news: NewsScope;
+}
+
+export async function loadGuestHome(db: Queryable, loadMatches: MatchLoader, now: Date): Promise<Home> {
+  const [liveMatches, nextMatches, recentResults, catchUp, { items: news }] = await Promise.all([
     listLiveMatches(db),
     listNextMatches(db, now, MATCH_COUNT),
     listResults(db, MATCH_COUNT),
+    listCatchUpSeries(db, loadMatches, now),
     listNewsPage(db, { limit: RELATED_NEWS_COUNT }),
   ]);
   return {
@@ -20,6 +30,7 @@ export async function loadGuestHome(db: Queryable, now: Date): Promise<Home> {
     liveMatches,
     nextMatches,
     recentResults,
+    catchUp,
     news,
   };
 }
@@ -27,17 +38,18 @@ export async function loadGuestHome(db: Queryable, now: Date): Promise<Home> {
 /** Live matches are the same for everyone, whatever the scope. */
 export async function loadPersonalisedHome(
   db: Queryable,
-  matchScope: MatchScope,
-  newsScope: NewsScope,
+  loadMatches: MatchLoader,
+  scopes: HomeScopes,
   now: Date,
 ): Promise<Home> {
-  const [liveMatches, nextMatches, recentResults, news] = await Promise.all([
+  const [liveMatches, nextMatches, recentResults, catchUp, news] = await Promise.all([
     listLiveMatches(db),
-    listNextMatches(db, now, MATCH_COUNT, matchScope),
-    listResults(db, MATCH_COUNT, matchScope),
-    listRelatedNews(db, newsScope),
+    listNextMatches(db, now, MATCH_COUNT, scopes.matches),
+    listResults(db, MATCH_COUNT, scopes.matches),
+    listCatchUpSeries(db, loadMatches, now, scopes.catchUp),
+    listRelatedNews(db, scopes.news),
   ]);
-  const { teamIds: listedTeamIds, leagueIds: listedLeagueIds } = matchScope;
+  const { teamIds: listedTeamIds, leagueIds: listedLeagueIds } = scopes.matches;
   return {
     isPersonalised: true,
     listedTeamIds,
@@ -45,6 +57,7 @@ export async function loadPersonalisedHome(
     liveMatches,
     nextMatches,
     recentResults,
+    catchUp,
     news,
   };
 }

@@ -1,6 +1,7 @@
 import { findCutoff, type LaterSchedule } from './cutoff.js';
 import { listGroups } from './groups.js';
 import { isPending, isTableMatch, listTeamIds } from './matches.js';
+import { listPriorRanks, type PriorRanks } from './priorRanks.js';
 import { deriveQualification } from './qualification.js';
 import { compareByGameDiff, compareByLosses, computeStandings, type Standing } from './standings.js';
 import { listRounds } from './swiss.js';
@@ -34,6 +35,7 @@ export interface Table extends Omit<Group, 'teamIds'> {
   isRanked: boolean;
   qualifyingLine: { teamCount: number; stageName: string } | null;
   swissRound: SwissRound | null;
+  priorRanks: PriorRanks[];
   rows: (Standing & { qualification: Qualification })[];
 }
 
@@ -106,6 +108,7 @@ function derivePhaseTables(
       phaseName: phase.stages.length === 1 ? phase.stages[0].name : null,
       qualifyingLine: cutoff?.isExact ? { teamCount: cutoff.teamCount, stageName: cutoff.stageName } : null,
       swissRound: isSwiss ? findSwissRound(phase) : null,
+      priorRanks: isSwiss ? [] : listPriorRanks(teamIds, listCountedMatches(phase), matches),
       rows: rows.map(row => ({
         ...row,
         qualification: deriveQualification(row, rows, phase, later, cutoff),

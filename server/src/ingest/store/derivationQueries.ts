@@ -1,4 +1,5 @@
 import type { Queryable } from '../../db/pool.js';
+import type { PriorRanks } from '../derivation/priorRanks.js';
 import type { DerivedSplit, SplitSchedule } from '../derivation/split.js';
 import type { SplitMatch } from '../derivation/types.js';
 
@@ -51,6 +52,20 @@ export async function updateStageKinds(db: Queryable, stages: DerivedSplit['stag
        from jsonb_to_recordset($1) as incoming (id text, kind text)
       where stages.id = incoming.id and stages.kind <> incoming.kind`,
     [JSON.stringify(stages)],
+  );
+}
+
+/** Clears the ranks of the split's other matches. */
+export async function updatePriorRanks(db: Queryable, splitId: string, ranks: PriorRanks[]): Promise<void> {
+  await db.query(
+    `update matches
+        set prior_rank_a = incoming."rankA", prior_rank_b = incoming."rankB"
+       from matches stored
+       left join jsonb_to_recordset($2) as incoming ("matchId" text, "rankA" smallint, "rankB" smallint)
+              on incoming."matchId" = stored.id
+      where stored.split_id = $1 and matches.id = stored.id
+        and (stored.prior_rank_a, stored.prior_rank_b) is distinct from (incoming."rankA", incoming."rankB")`,
+    [splitId, JSON.stringify(ranks)],
   );
 }
 

@@ -7,6 +7,7 @@ import {
   listSplitMatches,
   updateDerivedMatches,
   updateDerivedSplit,
+  updatePriorRanks,
   updateStageKinds,
 } from './derivationQueries.js';
 import { replaceStandings } from './standingQueries.js';
@@ -19,6 +20,11 @@ export async function refreshSplit(db: Queryable, splitId: string): Promise<stri
   await updateDerivedSplit(db, splitId, split);
   await updateStageKinds(db, split.stages);
   await replaceStandings(db, splitId, split.tables);
+  await updatePriorRanks(
+    db,
+    splitId,
+    split.tables.flatMap(table => table.priorRanks),
+  );
   return updateDerivedMatches(db, split.matches);
 }
 
