@@ -299,7 +299,7 @@ create function build_news_json(item news) returns jsonb
   return jsonb_build_object(
     'id', item.id,
     'title', item.title,
-    'body', item.body,
+    'body', case when char_length(left(item.body, 301)) > 300 then left(item.body, 299) || '…' else item.body end,
     'imageUrl', '/media/' || item.image_hash,
     'category', item.category,
     'sourceUrl', item.source_url,

@@ -33,6 +33,27 @@ describe('GET /news', () => {
   });
 });
 
+describe('a long article', () => {
+  const body = 'é'.repeat(1000);
+
+  it.each([
+    ['/news', 'items'],
+    ['/home', 'news'],
+  ])('is cut to 300 characters in %s', async (url, field) => {
+    const { app, pool } = await createTestApp();
+    await insertNews(pool, { body });
+
+    expect((await getJson(app, url))[field][0].body).toBe(`${'é'.repeat(299)}…`);
+  });
+
+  it('is whole in its own response', async () => {
+    const { app, pool } = await createTestApp();
+    const id = await insertNews(pool, { body });
+
+    expect((await getJson(app, `/news/${id}`)).body).toBe(body);
+  });
+});
+
 describe('GET /news/:id', () => {
   it('has the tagged teams and players, and the leagues of both', async () => {
     const { app, pool } = await createTestApp();

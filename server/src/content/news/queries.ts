@@ -61,7 +61,7 @@ export async function listRelatedNews(
 
 export async function loadNewsDetail(db: Queryable, id: string): Promise<NewsDetail> {
   const { rows } = await db.query<{ item: NewsItem; teams: Team[]; players: PlayerWithTeam[] }>(
-    `select build_news_json(news) as item,
+    `select build_news_json(news) || jsonb_build_object('body', body) as item,
             array(select build_team_json(teams)
                     from news_teams
                     join teams on teams.id = news_teams.team_id

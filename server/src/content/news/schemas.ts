@@ -9,7 +9,11 @@ export const newsItemSchema = z
   .object({
     id: z.string(),
     title: z.string(),
-    body: z.string().describe('Plain paragraphs separated by an empty line'),
+    body: z
+      .string()
+      .describe(
+        'Plain paragraphs separated by an empty line. Cut to 300 characters, except in GET /news/{id}',
+      ),
     imageUrl: z.string().nullable().describe('Relative to the API'),
     category: newsCategorySchema,
     sourceUrl: z.string().nullable(),
