@@ -1,6 +1,10 @@
+import { execFile } from 'node:child_process';
+import { extname } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
 import sharp from 'sharp';
 import { analyzeLogoColors, type LogoColors } from './colors.js';
-import { openImage } from './decoding.js';
+import { readPixelCount, resizeImage } from './decoding.js';
 
 export type ImageKind = 'logo' | 'photo' | 'news' | 'champion';
 
@@ -8,19 +12,28 @@ export interface EncodedImage extends LogoColors {
   content: Buffer;
 }
 
-const ENCODING_TIMEOUT_SECONDS = 10;
+const MAX_IN_PROCESS_PIXEL_COUNT = 1_000_000;
+const RESIZE_SCRIPT_PATH = fileURLToPath(
+  new URL(`resizeProcess${extname(import.meta.url)}`, import.meta.url),
+);
+const RESIZE_PROCESS_OPTIONS = { encoding: 'buffer', maxBuffer: Infinity, timeout: 20_000 } as const;
 const COLOR_SAMPLE_SIZE = 48;
 /** The longest side in pixels: three times the largest size at which the app draws each kind. */
 const MAX_SIZES: Record<ImageKind, number> = { logo: 288, photo: 384, news: 1200, champion: 144 };
 
+/** The allocator keeps most of what a decoder frees, so only a process that exits gives the memory back. */
+async function resizeInChildProcess(source: Buffer, maxSize: number): Promise<Buffer> {
+  const nodeArguments = [...process.execArgv, RESIZE_SCRIPT_PATH, String(maxSize)];
+  const execution = promisify(execFile)(process.execPath, nodeArguments, RESIZE_PROCESS_OPTIONS);
+  // A child that exits early breaks the pipe, and its exit status rejects `execution`.
+  execution.child.stdin?.on('error', () => {}).end(source);
+  return (await execution).stdout;
+}
+
 /** Rejects when `source` is not an image. The format is detected from the content, as many URLs have no extension. */
 export async function encodeImage(source: Buffer, kind: ImageKind): Promise<EncodedImage> {
-  const image = await openImage(source);
-  const content = await image
-    .resize(MAX_SIZES[kind], MAX_SIZES[kind], { fit: 'inside', withoutEnlargement: true })
-    .timeout({ seconds: ENCODING_TIMEOUT_SECONDS })
-    .webp({ quality: 85 })
-    .toBuffer();
+  const isLarge = (await readPixelCount(source)) > MAX_IN_PROCESS_PIXEL_COUNT;
+  const content = await (isLarge ? resizeInChildProcess : resizeImage)(source, MAX_SIZES[kind]);
   if (kind !== 'logo') return { content, accentColor: null, logoBackground: 'dark' };
 
   const pixels = await sharp(content)
