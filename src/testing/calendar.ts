@@ -7,10 +7,10 @@ import type { DeviceOptions } from './fakeDevice';
 import type { FakeRequest } from './fakeResponses';
 import { renderApp } from './renderApp';
 
-function isRequested(match: Match, { league, team, from, to }: FakeRequest['query']) {
+function isRequested(match: Match, { league, team, from, to, includeOngoing }: FakeRequest['query']) {
   const startTime = Date.parse(match.startTime);
   return (
-    startTime >= Date.parse(from) &&
+    (startTime >= Date.parse(from) || (includeOngoing === 'true' && match.status === 'live')) &&
     (to === undefined || startTime < Date.parse(to)) &&
     (league === undefined || league.split(',').includes(match.leagueId)) &&
     (team === undefined || [match.teamAId, match.teamBId].includes(team))

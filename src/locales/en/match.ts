@@ -19,7 +19,14 @@ export const match = {
   rosters: 'Rosters',
   currentRosters: 'Current rosters',
   unknownRole: 'Player',
+  scoreDelayed: 'Score delayed',
+  share: {
+    forfeit: 'Forfeit: this match will not be played',
+    postponed: 'Postponed: the new time is to be announced',
+    cancelled: 'Cancelled: this match will not be played',
+  },
   notice: {
+    scoreDelayed: 'Scores may be late: our data source is not responding.',
     teamsHidden: 'The teams are hidden, because they would give away an earlier result.',
     forfeit: 'This series was awarded by forfeit.',
     postponed: 'This match has been postponed. Its new time will appear here once it is announced.',

@@ -21,7 +21,14 @@ export const match: Translation<'match'> = {
   rosters: 'Plantillas',
   currentRosters: 'Plantillas actuales',
   unknownRole: 'Jugador',
+  scoreDelayed: 'Con retraso',
+  share: {
+    forfeit: 'Incomparecencia: este partido no se jugará',
+    postponed: 'Aplazado: la nueva hora está por anunciar',
+    cancelled: 'Cancelado: este partido no se jugará',
+  },
   notice: {
+    scoreDelayed: 'Los marcadores pueden ir con retraso: nuestra fuente de datos no responde.',
     teamsHidden: 'Los equipos están ocultos porque revelarían un resultado anterior.',
     forfeit: 'Esta serie se decidió por incomparecencia.',
     postponed: 'Este partido se ha aplazado. La nueva hora aparecerá aquí en cuanto se anuncie.',

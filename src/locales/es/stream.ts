@@ -4,6 +4,8 @@ export const stream: Translation<'stream'> = {
   loading: 'Cargando la emisión',
   offline: 'La emisión aún no ha empezado',
   offlineHint: 'Empezará aquí cuando el canal esté en directo.',
+  ended: 'La emisión ha terminado',
+  endedHint: 'El canal ya no está en directo.',
   failed: 'No se pudo reproducir',
   failedHint: 'Vuelve a intentarlo o mírala en Twitch.',
   noChannel: 'Este partido no tiene emisión',

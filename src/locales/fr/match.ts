@@ -21,7 +21,14 @@ export const match: Translation<'match'> = {
   rosters: 'Effectifs',
   currentRosters: 'Effectifs actuels',
   unknownRole: 'Joueur',
+  scoreDelayed: 'Score en retard',
+  share: {
+    forfeit: 'Forfait : ce match ne sera pas joué',
+    postponed: 'Reporté : le nouvel horaire reste à annoncer',
+    cancelled: 'Annulé : ce match ne sera pas joué',
+  },
   notice: {
+    scoreDelayed: 'Les scores peuvent être en retard : notre source de données ne répond pas.',
     teamsHidden: 'Les équipes sont masquées, car elles dévoileraient un résultat précédent.',
     forfeit: 'Cette série a été remportée par forfait.',
     postponed: 'Ce match est reporté. Son nouvel horaire s’affichera ici dès son annonce.',

@@ -21,5 +21,5 @@ it.each([
   });
   const match = concealMatch(DEFAULT_SPOILER_SETTINGS, buildMatch({ startTime }));
 
-  expect(getShareMessage(t, formatter, match)).toContain(expected);
+  expect(getShareMessage(t, formatter, match, 'scheduled')).toContain(expected);
 });

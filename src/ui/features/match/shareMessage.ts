@@ -3,11 +3,11 @@ import { toZonedTime } from 'date-fns-tz/toZonedTime';
 import type { TFunction } from 'i18next';
 
 import { getDayKey } from '@domain/days';
-import { isPostponedOrCancelled } from '@domain/matchPhase';
+import { getStartTime, isPostponedOrCancelled, PHASE_TRAITS, type MatchPhase } from '@domain/matchPhase';
 import type { ShownMatch } from '@domain/spoilers';
 import { getTwitchUrls } from '@domain/twitch';
 import { joinDetails } from '@ui/shared/i18n/joinDetails';
-import { getMatchTitle } from '@ui/shared/match/matchText';
+import { formatStartTime, getMatchTitle, getPhaseText } from '@ui/shared/match/matchText';
 import type { TimeFormatter } from '@ui/shared/time/timeFormatter';
 
 /** "UTC+1", "UTC-8" or "UTC+5:30". */
@@ -19,19 +19,27 @@ function formatUtcOffset(instant: string, timeZone: string): string {
   return `UTC${offsetMinutes < 0 ? '-' : '+'}${hours}${minutes === 0 ? '' : `:${minutes}`}`;
 }
 
-/** The recipient may be elsewhere and read it later, so the time has its date and UTC offset. It has no score. */
-export function getShareMessage(t: TFunction, formatter: TimeFormatter, match: ShownMatch): string {
-  const { startTime, status, twitchChannel } = match;
+/** The recipient may be elsewhere and read it later, so the time has its date and UTC offset. */
+function describeState(t: TFunction, formatter: TimeFormatter, match: ShownMatch, phase: MatchPhase): string {
+  if (phase === 'forfeit' || isPostponedOrCancelled(phase)) return t(`match.share.${phase}`);
+  const startTime = getStartTime(match);
   const day = formatter.formatLongDay(getDayKey(startTime, formatter.timeZone));
-  const time = `${formatter.formatTime(startTime)} (${formatUtcOffset(startTime, formatter.timeZone)})`;
+  const time = `${formatStartTime(formatter, match, phase)} (${formatUtcOffset(startTime, formatter.timeZone)})`;
+  return joinDetails(t('match.dayAndTime', { day, time }), phase !== 'scheduled' && getPhaseText(t, phase));
+}
+
+/** It has no score. */
+export function getShareMessage(
+  t: TFunction,
+  formatter: TimeFormatter,
+  match: ShownMatch,
+  phase: MatchPhase,
+): string {
+  const channel = PHASE_TRAITS[phase].hasStream && match.twitchChannel;
   return [
     getMatchTitle(t, match),
-    joinDetails(
-      match.league.code,
-      t('match.dayAndTime', { day, time }),
-      isPostponedOrCancelled(status) && t(`common.phase.${status}`),
-    ),
-    twitchChannel && getTwitchUrls(twitchChannel).websiteUrl,
+    joinDetails(match.league.code, describeState(t, formatter, match, phase)),
+    channel && getTwitchUrls(channel).websiteUrl,
   ]
     .filter(Boolean)
     .join('\n');

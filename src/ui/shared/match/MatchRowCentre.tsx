@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getCurrentGameNumber, isPostponedOrCancelled } from '@domain/matchPhase';
+import { getCurrentGameNumber, isPostponedOrCancelled, PHASE_TRAITS } from '@domain/matchPhase';
 
 import { Text } from '../components/Text';
 import { joinDetails } from '../i18n/joinDetails';
@@ -21,18 +21,20 @@ export type MatchRowDetail = 'none' | 'day' | 'league';
 type Props = { view: MatchView; detail: MatchRowDetail };
 
 function getCaption(t: TFunction, { view: { match, phase }, detail }: Props, day: string): string {
-  const phaseText = getPhaseText(t, match, phase);
+  const phaseText = getPhaseText(t, phase);
   const bestOf = t('common.match.bestOfShort', { bestOf: match.bestOf });
   const league = detail === 'league' && match.league.code;
   switch (phase) {
     case 'live': {
+      if (match.isScoreDelayed) return t('match.scoreDelayed');
       const game = t('common.match.game', { number: getCurrentGameNumber(match) });
       const live = t('common.phase.liveShort');
       return match.isScoreHidden ? joinDetails(live, league) : joinDetails(league || live, game);
     }
     case 'completed':
-      if (detail === 'none') return phaseText;
-      return joinDetails(day, match.isForfeit ? phaseText : league);
+      return detail === 'none' ? phaseText : joinDetails(day, league);
+    case 'forfeit':
+      return joinDetails(detail !== 'none' && day, phaseText);
     case 'scheduled':
       return joinDetails(detail !== 'none' && day, league || bestOf);
     case 'postponed':
@@ -43,12 +45,15 @@ function getCaption(t: TFunction, { view: { match, phase }, detail }: Props, day
   }
 }
 
+function getCaptionColor({ match, phase }: MatchView): 'warning' | 'live' | 'primary' | 'textMuted' {
+  if (phase === 'live') return match.isScoreDelayed ? 'warning' : 'live';
+  return phase === 'upNext' || phase === 'startingSoon' ? 'primary' : 'textMuted';
+}
+
 export function MatchRowCentre({ view, detail }: Props): ReactElement {
   const { t } = useTranslation();
   const { formatDay } = useTimeFormatter();
   const headlineHeight = textStyles.score.lineHeight * useFontScale(maxFontScales.dense);
-  const { match, phase } = view;
-  const accentColor = phase === 'upNext' || phase === 'startingSoon' ? 'primary' : 'textMuted';
   return (
     <>
       {/* The height is kept for a hidden score, whose reveal button covers this area. */}
@@ -57,11 +62,11 @@ export function MatchRowCentre({ view, detail }: Props): ReactElement {
       </View>
       <Text
         variant="caption"
-        color={phase === 'live' ? 'live' : accentColor}
+        color={getCaptionColor(view)}
         align="center"
         maxFontSizeMultiplier={maxFontScales.dense}
       >
-        {getCaption(t, { view, detail }, formatDay(match.startTime))}
+        {getCaption(t, { view, detail }, formatDay(view.match.startTime))}
       </Text>
     </>
   );
@@ -70,7 +75,7 @@ export function MatchRowCentre({ view, detail }: Props): ReactElement {
 function Headline({ view: { match, phase } }: { view: MatchView }): ReactElement | null {
   const formatter = useTimeFormatter();
   if (match.isScoreHidden) return null;
-  if (phase === 'live' || phase === 'completed') {
+  if (PHASE_TRAITS[phase].hasScore) {
     return <SeriesScore match={match} variant="score" color={phase === 'live' ? 'live' : 'text'} />;
   }
   if (isPostponedOrCancelled(phase)) return <StatusPill status={phase} />;

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import type { MatchPhase } from '@domain/matchPhase';
+import { getStartTime, PHASE_TRAITS, type MatchPhase } from '@domain/matchPhase';
 import type { ShownMatch } from '@domain/spoilers';
 import type { Match, Team } from '@domain/types';
 
@@ -32,11 +32,11 @@ export function describeStage(t: TFunction, stage: string, round: string | null)
 
 /** The start time, with a tilde when it is an estimate. */
 export function formatStartTime(formatter: TimeFormatter, match: Match, phase: MatchPhase): string {
-  return `${phase === 'upNext' ? '~' : ''}${formatter.formatTime(match.startTime)}`;
+  return `${phase === 'upNext' ? '~' : ''}${formatter.formatTime(getStartTime(match))}`;
 }
 
-export function getPhaseText(t: TFunction, match: ShownMatch, phase: MatchPhase): string {
-  return t(match.isForfeit ? 'common.match.forfeit' : `common.phase.${phase}`);
+export function getPhaseText(t: TFunction, phase: MatchPhase): string {
+  return t(phase === 'forfeit' ? 'common.match.forfeit' : `common.phase.${phase}`);
 }
 
 function describeProgress(
@@ -44,11 +44,12 @@ function describeProgress(
   formatter: TimeFormatter,
   match: ShownMatch,
   phase: MatchPhase,
-): string {
+): string | null {
   if (match.isScoreHidden) return t('common.spoilers.hiddenScore');
-  if (phase === 'live' || phase === 'completed') {
+  if (PHASE_TRAITS[phase].hasScore) {
     return t('common.match.spokenScore', { scoreA: match.scoreA, scoreB: match.scoreB });
   }
+  if (!PHASE_TRAITS[phase].hasStartTime) return null;
   if (phase !== 'upNext') return formatter.formatDayAndTime(match.startTime);
   return t('common.match.estimatedTime', { time: formatter.formatTime(match.startTime) });
 }
@@ -63,7 +64,10 @@ export function describeMatch(
   return [
     getMatchTitle(t, match),
     match.league.code,
-    getPhaseText(t, match, phase),
+    getPhaseText(t, phase),
     describeProgress(t, formatter, match, phase),
-  ].join(', ');
+    match.isScoreDelayed && t('match.scoreDelayed'),
+  ]
+    .filter(Boolean)
+    .join(', ');
 }

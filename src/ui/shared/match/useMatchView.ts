@@ -23,7 +23,7 @@ export function useMatchView<T extends Match>(fullMatch: T): MatchView<T> {
   const { t } = useTranslation();
   const formatter = useTimeFormatter();
   const { match, reveal } = useShownMatch(fullMatch);
-  const phase = useClock(now => getMatchPhase(fullMatch, now));
+  const phase = useClock(now => getMatchPhase(match, now));
   return {
     match,
     phase,

@@ -48,6 +48,15 @@ describe('when midnight passes', () => {
 
   beforeEach(() => setDevice('Europe/Berlin', '2027-01-23T22:59:40Z'));
 
+  it('keeps a series that is still live', async () => {
+    await renderCalendar([{ ...buildMatchAt('LIV', '2027-01-23T22:00:00Z'), status: 'live' }, ...matches]);
+    await findListedCodes();
+
+    await advanceTime(MINUTE_MS);
+
+    expect(await findListedCodes()).toEqual(['LIV', 'SUN', 'MON']);
+  });
+
   it('starts the default list at the new day', async () => {
     await renderCalendar(matches);
     await findListedCodes();

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { FavouriteTarget } from '@domain/followChanges';
 import { getMatchPhase } from '@domain/matchPhase';
 import { getPlayerSubtitle, getTeamSubtitle } from '@ui/shared/directory/subtitles';
+import { getPhaseText } from '@ui/shared/match/matchText';
 import { useSpoilerFreeMatches } from '@ui/shared/spoilers/useSpoilers';
 import { useClock } from '@ui/shared/time/useClock';
 import { useTimeFormatter } from '@ui/shared/time/useTimeFormatter';
@@ -28,13 +29,13 @@ export function useFavouriteSubtitle(favourite: FavouriteTarget): { text: string
   );
   const phase = useClock(now => (match ? getMatchPhase(match, now) : null));
 
-  const isOver = phase === 'completed' || phase === 'cancelled' || phase === 'awaitingUpdate';
+  const isOver = match?.status === 'completed' || phase === 'cancelled' || phase === 'awaitingUpdate';
   if (favourite.kind !== 'team' || !match || !phase || isOver) {
     return { text: describeFavourite(t, favourite), isLive: false };
   }
 
   const opponent = match.teamAId === favourite.team.id ? match.teamB : match.teamA;
-  const when = phase === 'scheduled' ? formatDayAndTime(match.startTime) : t(`common.phase.${phase}`);
+  const when = phase === 'scheduled' ? formatDayAndTime(match.startTime) : getPhaseText(t, phase);
   return {
     text: t('favourites.nextMatch', { when, opponent: opponent?.code ?? t('common.match.tbd') }),
     isLive: phase === 'live',

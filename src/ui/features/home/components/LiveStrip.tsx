@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { Match } from '@domain/types';
 import { Section } from '@ui/shared/components/Section';
+import { DelayedScoresNotice } from '@ui/shared/match/DelayedScoresNotice';
 import { spacing } from '@ui/shared/theme/tokens';
 
 import { LiveSeriesCard } from './LiveSeriesCard';
@@ -34,6 +35,7 @@ export function LiveStrip({ matches }: { matches: Match[] }): ReactElement | nul
           <LiveSeriesCard key={match.id} match={match} width={cardWidth} />
         ))}
       </ScrollView>
+      {matches.some(match => match.isScoreDelayed) && <DelayedScoresNotice />}
     </Section>
   );
 }

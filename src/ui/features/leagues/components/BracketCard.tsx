@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getLosingSide } from '@domain/matchPhase';
+import { getLosingSide, PHASE_TRAITS } from '@domain/matchPhase';
 import type { KnockoutMatch } from '@domain/types';
 import { LogoTile } from '@ui/shared/artwork/LogoTile';
 import { Icon } from '@ui/shared/components/Icon';
@@ -10,7 +10,7 @@ import { PopOnChange } from '@ui/shared/components/PopOnChange';
 import { Text } from '@ui/shared/components/Text';
 import { Touchable } from '@ui/shared/components/Touchable';
 import { translateStageName } from '@ui/shared/i18n/stageName';
-import { getTeamText } from '@ui/shared/match/matchText';
+import { getPhaseText, getTeamText } from '@ui/shared/match/matchText';
 import { describeSlot } from '@ui/shared/match/slotText';
 import { useMatchView, type MatchView } from '@ui/shared/match/useMatchView';
 import { useOpenScreen } from '@ui/shared/navigation/useOpenScreen';
@@ -101,7 +101,7 @@ function TeamLine({ view, side }: { view: MatchView<KnockoutMatch>; side: 'A' | 
       >
         {code}
       </Text>
-      {!view.isHidden && (phase === 'live' || phase === 'completed') && (
+      {!view.isHidden && PHASE_TRAITS[phase].hasScore && (
         <PopOnChange recordId={match.id} value={String(score)}>
           <Text variant="score" color={phase === 'live' ? 'live' : color}>
             {score}
@@ -116,11 +116,12 @@ function Schedule({ view: { match, phase } }: { view: MatchView }): ReactElement
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatDay } = useTimeFormatter();
+  const phaseText = match.isScoreDelayed ? t('match.scoreDelayed') : getPhaseText(t, phase);
   return (
     <View aria-hidden style={styles.footer}>
       {phase !== 'completed' && (
         <Text {...CAPTION} color={phase === 'live' ? 'live' : 'text'} numberOfLines={1}>
-          {phase === 'scheduled' ? formatDay(match.startTime) : t(`common.phase.${phase}`)}
+          {phase === 'scheduled' ? formatDay(match.startTime) : phaseText}
         </Text>
       )}
     </View>

@@ -28,6 +28,20 @@ it('shows the day and the round above a group of matches', async () => {
   expect(screen.getByText('Regular Season · Week 3')).toBeOnTheScreen();
 });
 
+it('heads live and overdue postponed matches by their state, so that the days stay in order', async () => {
+  const upcoming = buildPage([
+    buildMatch({ id: 'live', status: 'live', startTime: '2027-01-23T11:00:00Z' }),
+    buildMatch({ id: 'postponed', status: 'postponed', startTime: '2027-01-22T20:00:00Z' }),
+    buildMatch({ id: 'next', startTime: '2027-01-23T14:00:00Z' }),
+  ]);
+  await renderApp('leagues/lec', { routes: { 'GET /leagues/lec': buildLeagueDetail({ upcoming }) } });
+
+  fireEvent.press(await screen.findByRole('tab', { name: 'Upcoming' }));
+
+  const headings = await screen.findAllByRole('heading', { name: /^(Live|Postponed|Today|Yesterday)$/ });
+  expect(headings.map(heading => heading.props.children)).toEqual(['Live', 'Postponed', 'Today']);
+});
+
 it('loads the next page at the end of the list', async () => {
   await renderUpcoming(({ query }) => (query.cursor === 'next' ? nextPage : buildFailure()));
 

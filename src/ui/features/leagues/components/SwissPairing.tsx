@@ -17,9 +17,9 @@ export function SwissPairing({ match }: { match: Match }): ReactElement {
   const { t } = useTranslation();
   const openScreen = useOpenScreen();
   const { formatDay, formatTime, formatDayAndTime } = useTimeFormatter();
-  const { match: shownMatch, phase } = useMatchView(match);
+  const { phase } = useMatchView(match);
   const title = t('common.match.versus', { teamA: match.teamA?.name, teamB: match.teamB?.name });
-  const phaseText = getPhaseText(t, shownMatch, phase);
+  const phaseText = getPhaseText(t, phase);
   const isScheduled = phase === 'scheduled';
   return (
     <Touchable

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getDayKey } from '@domain/days';
-import { isPostponedOrCancelled } from '@domain/matchPhase';
-import type { Match } from '@domain/types';
+import { getStartTime, isPostponedOrCancelled, PHASE_TRAITS } from '@domain/matchPhase';
 import { Text } from '@ui/shared/components/Text';
 import { formatStartTime, getPhaseText } from '@ui/shared/match/matchText';
 import { SeriesScore } from '@ui/shared/match/SeriesScore';
@@ -36,7 +35,7 @@ export function HeroStatus({ view }: Props): ReactElement {
         {match.status === 'scheduled' ? <TimeSummary view={view} /> : <ScoreSummary view={view} />}
       </View>
       {phase === 'scheduled' && <Countdown startTime={match.startTime} />}
-      {match.status !== 'scheduled' && <StartCaption match={match} />}
+      {match.status !== 'scheduled' && <StartCaption view={view} />}
     </View>
   );
 }
@@ -62,7 +61,7 @@ function TimeSummary({ view: { match, phase } }: Props): ReactElement {
           color={phase === 'awaitingUpdate' ? 'warning' : 'primary'}
           align="center"
         >
-          {getPhaseText(t, match, phase)}
+          {getPhaseText(t, phase)}
         </Text>
       )}
     </>
@@ -90,24 +89,26 @@ function ScoreSummary({ view: { match, phase } }: Props): ReactElement {
         <StatusPill status={status} />
       ) : (
         <Text variant="smallStrong" maxFontSizeMultiplier={maxFontScales.dense} align="center">
-          {getPhaseText(t, match, phase)}
+          {getPhaseText(t, phase)}
         </Text>
       )}
     </>
   );
 }
 
-function StartCaption({ match: { status, startTime } }: { match: Match }): ReactElement {
+function StartCaption({ view: { match, phase } }: Props): ReactElement {
   const { t } = useTranslation();
   const { formatTime, formatDay, timeZone, today } = useTimeFormatter();
+  const startTime = getStartTime(match);
   const time = formatTime(startTime);
-  const isLiveSinceToday = status === 'live' && getDayKey(startTime, timeZone) === today;
+  const isLiveSinceToday =
+    phase === 'live' && match.actualStartTime !== null && getDayKey(startTime, timeZone) === today;
   return (
     <Text
       variant="caption"
       color="textMuted"
       align="center"
-      style={isPostponedOrCancelled(status) && styles.obsoleteTime}
+      style={!PHASE_TRAITS[phase].hasStartTime && styles.obsoleteTime}
     >
       {isLiveSinceToday
         ? t('match.started', { time })

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DelayedScoresNotice } from '@ui/shared/match/DelayedScoresNotice';
 import type { MatchView } from '@ui/shared/match/useMatchView';
 import { RevealButton } from '@ui/shared/spoilers/RevealButton';
 import type { IconName } from '@ui/shared/components/Icon';
@@ -20,7 +21,6 @@ const NOTICE_ICONS = {
 
 function getNoticeKind({ match, phase }: MatchView): keyof typeof NOTICE_ICONS | null {
   if (match.areTeamsHidden) return 'teamsHidden';
-  if (match.isForfeit) return 'forfeit';
   switch (phase) {
     case 'live':
       return match.twitchChannel === null ? 'noStream' : null;
@@ -38,6 +38,7 @@ function getNoticeKind({ match, phase }: MatchView): keyof typeof NOTICE_ICONS |
 export function MatchNotice({ view }: { view: MatchView }): ReactElement | null {
   const { t } = useTranslation();
   const kind = getNoticeKind(view);
+  if (view.match.isScoreDelayed) return <DelayedScoresNotice />;
   if (kind === null) return null;
   return (
     <NoticeCard

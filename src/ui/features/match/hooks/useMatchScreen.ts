@@ -5,10 +5,12 @@ import { useMatch } from '@data/queries/matches';
 import type { Resource } from '@data/queries/resource';
 import { useStoreSelector } from '@data/store/hooks';
 import { selectSpoilerSettings } from '@data/store/preferences';
+import { getMatchPhase } from '@domain/matchPhase';
 import { concealMatch } from '@domain/spoilers';
 import type { MatchDetail } from '@domain/types';
 import { getAccentColors } from '@ui/shared/artwork/accentColors';
 import { getMatchTitle } from '@ui/shared/match/matchText';
+import { useClock } from '@ui/shared/time/useClock';
 import { useTimeFormatter } from '@ui/shared/time/useTimeFormatter';
 
 import { getShareMessage } from '../shareMessage';
@@ -36,16 +38,18 @@ export function useMatchScreen(matchId: string): MatchScreenState {
   const resource = useMatch(matchId);
   const { data, failure } = resource;
   const match = data && failure?.kind !== 'not-found' ? concealMatch(spoilerSettings, data) : undefined;
+  const phase = useClock(now => match && getMatchPhase(match, now));
 
   return {
     resource,
-    header: match && {
-      title: getMatchTitle(t, match, 'code'),
-      fullTitle: getMatchTitle(t, match),
-      accentColors: getAccentColors(match),
-      shareMessage: match.areTeamsHidden ? null : getShareMessage(t, formatter, match),
-      hasBell: match.status !== 'completed' && match.status !== 'cancelled',
-    },
+    header: match &&
+      phase && {
+        title: getMatchTitle(t, match, 'code'),
+        fullTitle: getMatchTitle(t, match),
+        accentColors: getAccentColors(match),
+        shareMessage: match.areTeamsHidden ? null : getShareMessage(t, formatter, match, phase),
+        hasBell: match.status !== 'completed' && match.status !== 'cancelled',
+      },
     // The API serves the player's page, so an unreachable API counts as offline.
     isWatchDisabled: failure !== null,
     openStream: () => navigation.navigate('Stream', { matchId }),

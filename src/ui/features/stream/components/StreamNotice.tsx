@@ -10,6 +10,7 @@ import { spacing } from '@ui/shared/theme/tokens';
 
 const ICONS = {
   offline: 'access-point-off',
+  ended: 'flag-checkered',
   failed: 'alert-circle-outline',
   noChannel: 'television-off',
 } satisfies Record<string, IconName>;

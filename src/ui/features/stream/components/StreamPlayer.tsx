@@ -12,9 +12,14 @@ import { StreamNotice } from './StreamNotice';
 // Twitch documents no error event, so a failed embed is detected by a timeout.
 const PLAYER_TIMEOUT_MS = 15_000;
 
-type Props = { channel: string | null; isFullScreen: boolean };
+type Props = {
+  channel: string | null;
+  /** An offline channel has then ended its stream, rather than not begun it. */
+  isMatchOver: boolean;
+  isFullScreen: boolean;
+};
 
-export function StreamPlayer({ channel, isFullScreen }: Props): ReactElement {
+export function StreamPlayer({ channel, isMatchOver, isFullScreen }: Props): ReactElement {
   const [loadCount, setLoadCount] = useState(0);
   // The stack keeps a covered screen mounted, and its player would keep playing.
   const isFocused = useIsFocused();
@@ -26,6 +31,7 @@ export function StreamPlayer({ channel, isFullScreen }: Props): ReactElement {
           <ChannelPlayer
             key={`${channel}:${loadCount}`}
             channel={channel}
+            isMatchOver={isMatchOver}
             isFullScreen={isFullScreen}
             onReload={() => setLoadCount(loadCount + 1)}
           />
@@ -35,9 +41,14 @@ export function StreamPlayer({ channel, isFullScreen }: Props): ReactElement {
   );
 }
 
-type ChannelPlayerProps = { channel: string; isFullScreen: boolean; onReload: () => void };
+type ChannelPlayerProps = {
+  channel: string;
+  isMatchOver: boolean;
+  isFullScreen: boolean;
+  onReload: () => void;
+};
 
-function ChannelPlayer({ channel, isFullScreen, onReload }: ChannelPlayerProps): ReactElement {
+function ChannelPlayer({ channel, isMatchOver, isFullScreen, onReload }: ChannelPlayerProps): ReactElement {
   const { apiBaseUrl, StreamView } = useServices();
   const [status, reportEvent] = useReducer(getNextStreamStatus, 'loading');
 
@@ -61,7 +72,7 @@ function ChannelPlayer({ channel, isFullScreen, onReload }: ChannelPlayerProps):
         />
       )}
       {status !== 'playing' && (
-        <StreamNotice status={status} onReload={onReload}>
+        <StreamNotice status={status === 'offline' && isMatchOver ? 'ended' : status} onReload={onReload}>
           {isFullScreen && <OpenInTwitchButton channel={channel} />}
         </StreamNotice>
       )}

@@ -81,6 +81,22 @@ it('reports an offline channel, also when the player becomes ready afterwards', 
   expect(screen.getByText('Stream not live yet')).toBeOnTheScreen();
 });
 
+it.each([
+  [{ status: 'completed', scoreA: 2 }],
+  [{ status: 'completed', scoreA: 2, isForfeit: true }],
+  [{ status: 'cancelled' }],
+  [{ status: 'postponed' }],
+])('reports a channel that goes offline after the match became %j', async change => {
+  const app = await renderStream();
+  await postPlayerEvent('online');
+  await app.sendEvent('match', buildMatch(change));
+  await advanceTime(100);
+
+  await postPlayerEvent('offline');
+
+  expect(screen.getByText('The stream has ended')).toBeOnTheScreen();
+});
+
 it('plays when an offline channel goes live', async () => {
   await renderStream();
   await postPlayerEvent('offline');

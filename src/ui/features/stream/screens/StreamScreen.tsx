@@ -5,6 +5,7 @@ import { StatusBar, useWindowDimensions } from 'react-native';
 import { useMatch } from '@data/queries/matches';
 import { useStoreSelector } from '@data/store/hooks';
 import { selectSpoilerSettings } from '@data/store/preferences';
+import { getMatchPhase, PHASE_TRAITS } from '@domain/matchPhase';
 import { concealMatch } from '@domain/spoilers';
 import { DetailScreen } from '@ui/shared/layout/DetailScreen';
 import { getMatchTitle } from '@ui/shared/match/matchText';
@@ -12,6 +13,7 @@ import type { ScreenProps } from '@ui/shared/navigation/routes';
 import { QueryBoundary } from '@ui/shared/states/QueryBoundary';
 import { SkeletonBlock, SkeletonRows } from '@ui/shared/states/Skeleton';
 import { radii } from '@ui/shared/theme/tokens';
+import { useClock } from '@ui/shared/time/useClock';
 
 import { StreamDetails } from '../components/StreamDetails';
 import { StreamPlayer } from '../components/StreamPlayer';
@@ -29,6 +31,8 @@ export function StreamScreen({ route }: ScreenProps<'Stream'>): ReactElement {
   const resource = useMatch(route.params.matchId);
   const spoilerSettings = useStoreSelector(selectSpoilerSettings);
   const title = resource.data && getMatchTitle(t, concealMatch(spoilerSettings, resource.data));
+  const phase = useClock(now => resource.data && getMatchPhase(resource.data, now));
+  const isMatchOver = phase !== undefined && !PHASE_TRAITS[phase].hasStream;
   const isFullScreen = width > height && resource.data !== undefined;
   return (
     <DetailScreen title={title} isHeaderHidden={isFullScreen}>
@@ -36,7 +40,11 @@ export function StreamScreen({ route }: ScreenProps<'Stream'>): ReactElement {
       <QueryBoundary resource={resource} skeleton={skeleton}>
         {match => (
           <>
-            <StreamPlayer channel={match.twitchChannel} isFullScreen={isFullScreen} />
+            <StreamPlayer
+              channel={match.twitchChannel}
+              isMatchOver={isMatchOver}
+              isFullScreen={isFullScreen}
+            />
             {!isFullScreen && <StreamDetails match={match} />}
           </>
         )}

@@ -10,14 +10,11 @@ const page = buildPage([result]);
 
 beforeEach(() => jest.useFakeTimers({ now: Date.parse('2027-01-23T12:00:00Z') }));
 
-it.each([
-  ['results', { status: 'completed', order: 'desc' }],
-  ['upcoming', { status: 'live,scheduled,postponed', order: 'asc' }],
-])("requests the team's %s", async (list, query) => {
-  const app = await renderApp(`teams/wolves/${list}`, { routes: { 'GET /matches': page } });
+it.each(['results', 'upcoming'])("requests the team's %s", async list => {
+  const app = await renderApp(`teams/wolves/${list}`, { routes: { 'GET /teams/wolves/matches': page } });
   await screen.findByText('Winter 2027');
 
-  expect(app.api.getRequests('GET /matches')).toMatchObject([{ query: { team: 'wolves', ...query } }]);
+  expect(app.api.getRequests('GET /teams/wolves/matches')).toMatchObject([{ query: { list } }]);
 });
 
 it('loads the previous split at the end of the list', async () => {
@@ -28,7 +25,7 @@ it('loads the previous split at the end of the list', async () => {
     splitName: 'Autumn 2026',
   });
   const listMatches = ({ query }) => (query.cursor ? buildPage([olderResult]) : buildPage([result], 'next'));
-  await renderApp('teams/wolves/results', { routes: { 'GET /matches': listMatches } });
+  await renderApp('teams/wolves/results', { routes: { 'GET /teams/wolves/matches': listMatches } });
 
   fireEvent(await screen.findByText('Winter 2027'), 'endReached');
 
@@ -37,7 +34,7 @@ it('loads the previous split at the end of the list', async () => {
 
 it('opens the league of a group of matches', async () => {
   await renderApp('teams/wolves/results', {
-    routes: { 'GET /matches': page, 'GET /leagues/lec': buildLeagueDetail() },
+    routes: { 'GET /teams/wolves/matches': page, 'GET /leagues/lec': buildLeagueDetail() },
   });
 
   fireEvent.press(await screen.findByRole('link', { name: 'LEC, Winter 2027' }));
@@ -46,14 +43,18 @@ it('opens the league of a group of matches', async () => {
 });
 
 it('says when the team has no upcoming match', async () => {
-  await renderApp('teams/wolves/upcoming');
+  await renderApp('teams/wolves/upcoming', { routes: { 'GET /teams/wolves/matches': buildPage([]) } });
 
   expect(await screen.findByText('No upcoming matches')).toBeOnTheScreen();
 });
 
 it('renders opposite results identically while spoilers are hidden', async () => {
   function renderMatches(matches) {
-    return renderHiddenContent('teams/wolves/results', { 'GET /matches': buildPage(matches) }, 'Winter 2027');
+    return renderHiddenContent(
+      'teams/wolves/results',
+      { 'GET /teams/wolves/matches': buildPage(matches) },
+      'Winter 2027',
+    );
   }
   const { semifinal, final } = buildPlayoffs(wolves);
 
