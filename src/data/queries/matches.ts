@@ -47,10 +47,14 @@ export function useMatches(filter: MatchFilter): PagedResource<Match> {
   const parameters = { leagueIds, teamId, from, to, isDefaultRange };
   const league = leagueIds.join(',') || undefined;
   const favourites = userId ? 'true' : undefined;
+  // A series that runs past midnight stays in today's list.
+  const includeOngoing = isDefaultRange ? 'true' : undefined;
   const resource = usePagedResource({
     queryKey: createCalendarKey(userId, parameters),
     fetchPage: cursor =>
-      api.GET('/matches', { params: { query: { league, team: teamId, from, to, favourites, cursor } } }),
+      api.GET('/matches', {
+        params: { query: { league, team: teamId, from, to, includeOngoing, favourites, cursor } },
+      }),
   });
 
   if (resource.data || !resource.failure) return resource;
@@ -88,7 +92,7 @@ export function useTeamMatchList(teamId: string, list: MatchListName): PagedReso
   return usePagedResource({
     queryKey: createQueryKey(null, 'matches', { teamId, list }),
     fetchPage: cursor =>
-      api.GET('/matches', { params: { query: { team: teamId, ...LIST_QUERIES[list], cursor } } }),
+      api.GET('/teams/{id}/matches', { params: { path: { id: teamId }, query: { list, cursor } } }),
   });
 }
 

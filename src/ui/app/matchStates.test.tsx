@@ -3,6 +3,7 @@ import { Share } from 'react-native';
 
 import { DEFAULT_SPOILER_SETTINGS } from '@domain/spoilers';
 import { buildLeagueDetail, buildMatchDetail, buildPage } from '@testing/builders';
+import { buildKnockoutMatch } from '@testing/knockoutBuilders';
 import { buildPushMessage } from '@testing/notificationBuilders';
 import { renderApp } from '@testing/renderApp';
 import { createNotificationComposer } from '@ui/features/notifications/notificationComposer';
@@ -134,7 +135,8 @@ function buildState(overrides) {
 
 function renderState(path, overrides) {
   const match = buildState(overrides);
-  const brackets = [{ stageId: 'playoffs', name: 'Playoffs', matches: [match] }];
+  const final = buildKnockoutMatch('final', { winnersOf: [match.id], startTime: '2027-01-30T19:00:00Z' });
+  const brackets = [{ stageId: 'playoffs', name: 'Playoffs', matches: [match, final] }];
   return renderApp(path, {
     routes: {
       'GET /matches': buildPage([match]),

@@ -7,7 +7,7 @@ import { getStartTime, isPostponedOrCancelled, PHASE_TRAITS, type MatchPhase } f
 import type { ShownMatch } from '@domain/spoilers';
 import { getTwitchUrls } from '@domain/twitch';
 import { joinDetails } from '@ui/shared/i18n/joinDetails';
-import { formatStartTime, getMatchTitle, getPhaseText } from '@ui/shared/match/matchText';
+import { formatStartTime, getMatchTitle } from '@ui/shared/match/matchText';
 import type { TimeFormatter } from '@ui/shared/time/timeFormatter';
 
 /** "UTC+1", "UTC-8" or "UTC+5:30". */
@@ -25,7 +25,10 @@ function describeState(t: TFunction, formatter: TimeFormatter, match: ShownMatch
   const startTime = getStartTime(match);
   const day = formatter.formatLongDay(getDayKey(startTime, formatter.timeZone));
   const time = `${formatStartTime(formatter, match, phase)} (${formatUtcOffset(startTime, formatter.timeZone)})`;
-  return joinDetails(t('match.dayAndTime', { day, time }), phase !== 'scheduled' && getPhaseText(t, phase));
+  return joinDetails(
+    t('match.dayAndTime', { day, time }),
+    phase !== 'scheduled' && t(`common.phase.${phase}`),
+  );
 }
 
 /** It has no score. */

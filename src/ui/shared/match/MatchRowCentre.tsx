@@ -10,7 +10,7 @@ import { joinDetails } from '../i18n/joinDetails';
 import { maxFontScales, textStyles } from '../theme/tokens';
 import { useFontScale } from '../theme/useFontScale';
 import { useTimeFormatter } from '../time/useTimeFormatter';
-import { formatStartTime, getPhaseText } from './matchText';
+import { formatStartTime } from './matchText';
 import { SeriesScore } from './SeriesScore';
 import { StatusPill } from './StatusPill';
 import type { MatchView } from './useMatchView';
@@ -21,7 +21,7 @@ export type MatchRowDetail = 'none' | 'day' | 'league';
 type Props = { view: MatchView; detail: MatchRowDetail };
 
 function getCaption(t: TFunction, { view: { match, phase }, detail }: Props, day: string): string {
-  const phaseText = getPhaseText(t, phase);
+  const phaseText = t(`common.phase.${phase}`);
   const bestOf = t('common.match.bestOfShort', { bestOf: match.bestOf });
   const league = detail === 'league' && match.league.code;
   switch (phase) {

@@ -35,10 +35,6 @@ export function formatStartTime(formatter: TimeFormatter, match: Match, phase: M
   return `${phase === 'upNext' ? '~' : ''}${formatter.formatTime(getStartTime(match))}`;
 }
 
-export function getPhaseText(t: TFunction, phase: MatchPhase): string {
-  return t(phase === 'forfeit' ? 'common.match.forfeit' : `common.phase.${phase}`);
-}
-
 function describeProgress(
   t: TFunction,
   formatter: TimeFormatter,
@@ -64,7 +60,7 @@ export function describeMatch(
   return [
     getMatchTitle(t, match),
     match.league.code,
-    getPhaseText(t, phase),
+    t(`common.phase.${phase}`),
     describeProgress(t, formatter, match, phase),
     match.isScoreDelayed && t('match.scoreDelayed'),
   ]

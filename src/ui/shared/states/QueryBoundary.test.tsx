@@ -25,7 +25,7 @@ describe.each([
     'Sample Wolves',
   ],
   ['teams/wolves', 'GET /teams/wolves', buildTeamDetail({ roster: [buildPlayer()] }), 'Kestrel'],
-  ['teams/wolves/results', 'GET /matches', buildPage([buildMatch()]), 'Sample Wolves · Results'],
+  ['teams/wolves/results', 'GET /teams/wolves/matches', buildPage([buildMatch()]), 'Sample Wolves · Results'],
   ['players/kestrel', 'GET /players/kestrel', buildPlayerDetail(), 'Mid · Denmark'],
 ])('the screen at %s', (path, route, response, expectedText) => {
   async function renderLoadedScreen() {

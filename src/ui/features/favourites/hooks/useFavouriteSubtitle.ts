@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import type { FavouriteTarget } from '@domain/followChanges';
 import { getMatchPhase } from '@domain/matchPhase';
 import { getPlayerSubtitle, getTeamSubtitle } from '@ui/shared/directory/subtitles';
-import { getPhaseText } from '@ui/shared/match/matchText';
 import { useSpoilerFreeMatches } from '@ui/shared/spoilers/useSpoilers';
 import { useClock } from '@ui/shared/time/useClock';
 import { useTimeFormatter } from '@ui/shared/time/useTimeFormatter';
@@ -35,7 +34,7 @@ export function useFavouriteSubtitle(favourite: FavouriteTarget): { text: string
   }
 
   const opponent = match.teamAId === favourite.team.id ? match.teamB : match.teamA;
-  const when = phase === 'scheduled' ? formatDayAndTime(match.startTime) : getPhaseText(t, phase);
+  const when = phase === 'scheduled' ? formatDayAndTime(match.startTime) : t(`common.phase.${phase}`);
   return {
     text: t('favourites.nextMatch', { when, opponent: opponent?.code ?? t('common.match.tbd') }),
     isLive: phase === 'live',

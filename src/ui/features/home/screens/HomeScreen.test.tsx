@@ -206,3 +206,13 @@ describe('navigation', () => {
     expect(await screen.findByRole('searchbox')).toBeOnTheScreen();
   });
 });
+
+it('warns that scores may be late when the feed fails during a series', async () => {
+  const match = buildMatch({ status: 'live' });
+  const app = await renderApp('', { routes: { 'GET /home': buildHome({ liveMatches: [match] }) } });
+  await screen.findByText('Live now');
+
+  await app.sendEvent('match', { ...match, isScoreDelayed: true });
+
+  expect(await screen.findByText(/^Scores may be late/)).toBeOnTheScreen();
+});

@@ -10,7 +10,7 @@ import { PopOnChange } from '@ui/shared/components/PopOnChange';
 import { Text } from '@ui/shared/components/Text';
 import { Touchable } from '@ui/shared/components/Touchable';
 import { translateStageName } from '@ui/shared/i18n/stageName';
-import { getPhaseText, getTeamText } from '@ui/shared/match/matchText';
+import { getTeamText } from '@ui/shared/match/matchText';
 import { describeSlot } from '@ui/shared/match/slotText';
 import { useMatchView, type MatchView } from '@ui/shared/match/useMatchView';
 import { useOpenScreen } from '@ui/shared/navigation/useOpenScreen';
@@ -116,7 +116,7 @@ function Schedule({ view: { match, phase } }: { view: MatchView }): ReactElement
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatDay } = useTimeFormatter();
-  const phaseText = match.isScoreDelayed ? t('match.scoreDelayed') : getPhaseText(t, phase);
+  const phaseText = match.isScoreDelayed ? t('match.scoreDelayed') : t(`common.phase.${phase}`);
   return (
     <View aria-hidden style={styles.footer}>
       {phase !== 'completed' && (

@@ -6,7 +6,7 @@ import type { Match } from '@domain/types';
 import { LogoTile } from '@ui/shared/artwork/LogoTile';
 import { Text } from '@ui/shared/components/Text';
 import { Touchable } from '@ui/shared/components/Touchable';
-import { getPhaseText, getTeamText } from '@ui/shared/match/matchText';
+import { getTeamText } from '@ui/shared/match/matchText';
 import { useMatchView } from '@ui/shared/match/useMatchView';
 import { useOpenScreen } from '@ui/shared/navigation/useOpenScreen';
 import { spacing } from '@ui/shared/theme/tokens';
@@ -23,7 +23,7 @@ export function FeaturedMatchRow({ match: fullMatch }: { match: Match }): ReactE
 
   function getTimeText(): string {
     if (phase === 'scheduled') return formatDayAndTime(match.startTime);
-    return phase === 'live' ? t('leagues.now') : getPhaseText(t, phase);
+    return phase === 'live' ? t('leagues.now') : t(`common.phase.${phase}`);
   }
 
   return (

@@ -11,6 +11,7 @@ import { joinDetails } from '@ui/shared/i18n/joinDetails';
 import { translateStageName } from '@ui/shared/i18n/stageName';
 import { GroupedMatchList } from '@ui/shared/match/GroupedMatchList';
 import { describeStage } from '@ui/shared/match/matchText';
+import { useClock } from '@ui/shared/time/useClock';
 import { useTimeFormatter } from '@ui/shared/time/useTimeFormatter';
 
 import { EmptyTab } from './EmptyTab';
@@ -32,8 +33,24 @@ function describeStages(t: TFunction, matches: Match[]): string {
 export function SplitMatchesTab({ splitId, list, firstPage, onRefresh }: Props): ReactElement {
   const { t } = useTranslation();
   const { timeZone, formatDay } = useTimeFormatter();
+  const minuteStartTime = useClock(now => now - (now % 60_000));
+
+  /** These matches lead the list whatever their day, so their status is their heading. */
+  function getLeadingStatus({ status, overdueAt }: Match): 'live' | 'postponed' | null {
+    const isPastDue = status === 'postponed' && Date.parse(overdueAt) < minuteStartTime;
+    return status === 'live' || isPastDue ? status : null;
+  }
+
+  function getTitle(match: Match): string {
+    const status = getLeadingStatus(match);
+    return status ? t(`common.phase.${status}`) : formatDay(match.startTime);
+  }
+
   const pages = useSplitMatches(splitId, list, firstPage);
-  const groups = groupAdjacentMatches(pages.data ?? [], match => getDayKey(match.startTime, timeZone));
+  const groups = groupAdjacentMatches(
+    pages.data ?? [],
+    match => getLeadingStatus(match) ?? getDayKey(match.startTime, timeZone),
+  );
 
   async function refreshWithLeague(): Promise<void> {
     await Promise.all([onRefresh(), pages.refresh()]);
@@ -55,7 +72,7 @@ export function SplitMatchesTab({ splitId, list, firstPage, onRefresh }: Props):
     <GroupedMatchList
       groups={groups}
       getHeading={({ matches }) => ({
-        title: formatDay(matches[0].startTime),
+        title: getTitle(matches[0]),
         subtitle: describeStages(t, matches),
       })}
       detail="none"

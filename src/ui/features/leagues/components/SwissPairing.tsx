@@ -6,7 +6,6 @@ import type { Match, Team } from '@domain/types';
 import { LogoTile } from '@ui/shared/artwork/LogoTile';
 import { Text } from '@ui/shared/components/Text';
 import { Touchable } from '@ui/shared/components/Touchable';
-import { getPhaseText } from '@ui/shared/match/matchText';
 import { useMatchView } from '@ui/shared/match/useMatchView';
 import { useOpenScreen } from '@ui/shared/navigation/useOpenScreen';
 import { maxFontScales, spacing } from '@ui/shared/theme/tokens';
@@ -19,7 +18,7 @@ export function SwissPairing({ match }: { match: Match }): ReactElement {
   const { formatDay, formatTime, formatDayAndTime } = useTimeFormatter();
   const { phase } = useMatchView(match);
   const title = t('common.match.versus', { teamA: match.teamA?.name, teamB: match.teamB?.name });
-  const phaseText = getPhaseText(t, phase);
+  const phaseText = t(`common.phase.${phase}`);
   const isScheduled = phase === 'scheduled';
   return (
     <Touchable

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { getDayKey } from '@domain/days';
 import { getStartTime, isPostponedOrCancelled, PHASE_TRAITS } from '@domain/matchPhase';
 import { Text } from '@ui/shared/components/Text';
-import { formatStartTime, getPhaseText } from '@ui/shared/match/matchText';
+import { formatStartTime } from '@ui/shared/match/matchText';
 import { SeriesScore } from '@ui/shared/match/SeriesScore';
 import { StatusPill } from '@ui/shared/match/StatusPill';
 import type { MatchView } from '@ui/shared/match/useMatchView';
@@ -61,7 +61,7 @@ function TimeSummary({ view: { match, phase } }: Props): ReactElement {
           color={phase === 'awaitingUpdate' ? 'warning' : 'primary'}
           align="center"
         >
-          {getPhaseText(t, phase)}
+          {t(`common.phase.${phase}`)}
         </Text>
       )}
     </>
@@ -89,7 +89,7 @@ function ScoreSummary({ view: { match, phase } }: Props): ReactElement {
         <StatusPill status={status} />
       ) : (
         <Text variant="smallStrong" maxFontSizeMultiplier={maxFontScales.dense} align="center">
-          {getPhaseText(t, phase)}
+          {t(`common.phase.${phase}`)}
         </Text>
       )}
     </>

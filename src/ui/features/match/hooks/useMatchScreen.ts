@@ -38,18 +38,17 @@ export function useMatchScreen(matchId: string): MatchScreenState {
   const resource = useMatch(matchId);
   const { data, failure } = resource;
   const match = data && failure?.kind !== 'not-found' ? concealMatch(spoilerSettings, data) : undefined;
-  const phase = useClock(now => match && getMatchPhase(match, now));
+  const phase = useClock(now => (match ? getMatchPhase(match, now) : null));
 
   return {
     resource,
-    header: match &&
-      phase && {
-        title: getMatchTitle(t, match, 'code'),
-        fullTitle: getMatchTitle(t, match),
-        accentColors: getAccentColors(match),
-        shareMessage: match.areTeamsHidden ? null : getShareMessage(t, formatter, match, phase),
-        hasBell: match.status !== 'completed' && match.status !== 'cancelled',
-      },
+    header: match && {
+      title: getMatchTitle(t, match, 'code'),
+      fullTitle: getMatchTitle(t, match),
+      accentColors: getAccentColors(match),
+      shareMessage: match.areTeamsHidden || !phase ? null : getShareMessage(t, formatter, match, phase),
+      hasBell: match.status !== 'completed' && match.status !== 'cancelled',
+    },
     // The API serves the player's page, so an unreachable API counts as offline.
     isWatchDisabled: failure !== null,
     openStream: () => navigation.navigate('Stream', { matchId }),

@@ -31,8 +31,9 @@ export function StreamScreen({ route }: ScreenProps<'Stream'>): ReactElement {
   const resource = useMatch(route.params.matchId);
   const spoilerSettings = useStoreSelector(selectSpoilerSettings);
   const title = resource.data && getMatchTitle(t, concealMatch(spoilerSettings, resource.data));
-  const phase = useClock(now => resource.data && getMatchPhase(resource.data, now));
-  const isMatchOver = phase !== undefined && !PHASE_TRAITS[phase].hasStream;
+  const isMatchOver = useClock(
+    now => resource.data !== undefined && !PHASE_TRAITS[getMatchPhase(resource.data, now)].hasStream,
+  );
   const isFullScreen = width > height && resource.data !== undefined;
   return (
     <DetailScreen title={title} isHeaderHidden={isFullScreen}>
