@@ -10,6 +10,7 @@ import { createNotificationComposer } from '@ui/features/notifications/notificat
 import { createTranslator } from '@ui/shared/i18n/translator';
 import { createTimeFormatter } from '@ui/shared/time/timeFormatter';
 
+// eslint-disable-next-line import/no-restricted-paths -- The calendar feed is the one surface that the server writes.
 import { renderCalendar } from '../../../server/src/content/calendars/calendar';
 
 const TITLE = 'Sample Wolves vs Lisbon Ravens';

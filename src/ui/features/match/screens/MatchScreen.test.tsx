@@ -18,7 +18,11 @@ describe('statuses', () => {
     ['up next', { isUpNext: true }, ['~20:00', 'Up next', /the time is an estimate/]],
     ['overdue', { startTime: '2027-01-23T16:00:00Z' }, ['17:00', 'Starting soon']],
     ['6 hours overdue', { startTime: '2027-01-23T11:00:00Z' }, ['12:00', 'Awaiting update']],
-    ['live', live, ['1 – 1', 'Live', 'Started 17:00', 'Game 3', 'In progress']],
+    [
+      'live',
+      { ...live, actualStartTime: live.startTime },
+      ['1 – 1', 'Live', 'Started 17:00', 'Game 3', 'In progress'],
+    ],
     ['completed', buildSeries('completed', ['wolves', 'wolves']), ['2 – 0', 'Completed', 'Today, 17:00']],
     ['forfeited', { status: 'completed', scoreB: 2, isForfeit: true }, ['0 – 2', 'Forfeit', 'Today, 20:00']],
     ['postponed', { status: 'postponed' }, ['Postponed', 'Today, 20:00', /new time will appear/]],
