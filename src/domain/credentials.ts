@@ -20,3 +20,12 @@ export const newPasswordSchema = z
   .string()
   .min(PASSWORD_LENGTH.min, 'passwordLength')
   .max(PASSWORD_LENGTH.max, 'passwordLength');
+
+function normalizeEmail(email: string): string {
+  return email.normalize('NFKC').replace(/[‘’]/g, "'").trim().toLowerCase();
+}
+
+/** Compares a typed address with another, or with the form in which the server stores it. */
+export function isSameEmail(first: string, second: string): boolean {
+  return normalizeEmail(first) === normalizeEmail(second);
+}

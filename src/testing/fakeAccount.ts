@@ -1,5 +1,5 @@
 import type { FavouriteTarget } from '@domain/followChanges';
-import type { Favourite, NotificationPrefs } from '@domain/types';
+import type { Account, Favourite, NotificationPrefs } from '@domain/types';
 
 import {
   buildFavourite,
@@ -26,6 +26,10 @@ export function getFakeToken(user: { userId: string }): string {
 /** The body of `GET /favourites`. */
 export function buildFavouriteList(favourites: Favourite[], reminderMatchIds: string[] = []) {
   return { ...buildPage(favourites), reminderMatchIds };
+}
+
+export function buildAccount(overrides: Partial<Account> = {}): Account {
+  return { ...buildUser(), isEmailVerified: true, needsCurrentPassword: true, ...overrides };
 }
 
 function buildTarget(kind: string, id: string): FavouriteTarget {
@@ -65,8 +69,12 @@ export function createAccountRoutes(initialAccount: Partial<FakeAccount>) {
   const accountRoutes: Record<string, Responder> = {
     'POST /auth/login': startSession,
     'POST /auth/signup': startSession,
-    'POST /auth/magic': ({ body }) => ({ requestSecret: body.requestSecret ?? 'request-secret' }),
+    'POST /auth/magic': ({ body }) => ({ requestSecret: body.requestSecret }),
     'POST /auth/logout': () => undefined,
+    'GET /auth/account-status': { isDeleted: false },
+    'GET /account': buildAccount(),
+    'POST /account/confirmation': () => undefined,
+    'POST /account/confirmation-link': () => undefined,
     'DELETE /account': () => undefined,
     'PUT /account/password': () => undefined,
     'GET /favourites': () => buildFavouriteList(account.favourites, account.reminderMatchIds),

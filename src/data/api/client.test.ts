@@ -1,6 +1,6 @@
 import { buildHome, buildUser } from '@testing/builders';
 import { setUpDevice } from '@testing/fakeDevice';
-import { buildFailure, neverRespond } from '@testing/fakeResponses';
+import { buildFailure, neverRespond, respondAfter } from '@testing/fakeResponses';
 
 import { selectClockOffsetMs } from '../store/clock';
 import { selectSession } from '../store/session';
@@ -151,4 +151,15 @@ it("records the offset to the server's clock", async () => {
   await client.GET('/home');
 
   expect(selectClockOffsetMs(store.getState())).toBe(-3_600_000);
+});
+
+it('keeps the offset when a response arrives 8 s after the server dated it', async () => {
+  const lateResponse = new Response(JSON.stringify(buildHome()), {
+    headers: { Date: 'Sat, 23 Jan 2027 12:00:00 GMT' },
+  });
+  const { client, store } = await createClient({ 'GET /home': respondAfter(8_000, lateResponse) });
+
+  await Promise.all([client.GET('/home'), jest.advanceTimersByTimeAsync(8_000)]);
+
+  expect(selectClockOffsetMs(store.getState())).toBe(0);
 });

@@ -45,10 +45,11 @@ export function createApiClient({ baseUrl, store, token }: ApiClientOptions): Ap
 
   async function sendRequest(method: keyof ApiClient, path: string, options = {}): Promise<unknown> {
     const operation = `${method} ${path}`;
+    const sentAt = Date.now();
     const { data, error: errorBody, response } = await client[method](path, options);
 
     const serverTime = Date.parse(response.headers.get('Date') ?? '');
-    if (serverTime) store.dispatch(serverTimeObserved({ serverTime, deviceTime: Date.now() }));
+    if (serverTime) store.dispatch(serverTimeObserved({ serverTime, sentAt, receivedAt: Date.now() }));
     if (response.ok) return validateResponseBody(operation, data);
 
     const error = createResponseError(operation, response.status, errorBody);

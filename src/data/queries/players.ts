@@ -1,6 +1,6 @@
 import { queryOptions } from '@tanstack/react-query';
 
-import type { PlayerDetail } from '@domain/types';
+import type { PlayerDetail, PlayerWithTeam } from '@domain/types';
 
 import { usePublicApi } from '../dataContext';
 import { createQueryKey } from './queryClient';
@@ -12,6 +12,17 @@ export function usePlayer(id: string): Resource<PlayerDetail> {
     queryOptions({
       queryKey: createQueryKey(null, 'player', id),
       queryFn: () => api.GET('/players/{id}', { params: { path: { id } } }),
+    }),
+  );
+}
+
+/** The players of a regional league's current teams, by team and role. One page holds any league. */
+export function useLeaguePlayers(leagueId: string): Resource<PlayerWithTeam[]> {
+  const api = usePublicApi();
+  return useResource(
+    queryOptions({
+      queryKey: createQueryKey(null, 'players', leagueId),
+      queryFn: async () => (await api.GET('/players', { params: { query: { league: leagueId } } })).items,
     }),
   );
 }

@@ -18,7 +18,9 @@ export type ResourceName =
   | 'news'
   | 'news-item'
   | 'search'
+  | 'players'
   | 'about'
+  | 'account'
   | 'messages'
   | 'scheduled-alerts'
   | 'notification-prefs';

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-// The Date header has a resolution of one second and arrives after the network delay.
+// The Date header has a resolution of one second.
 const OFFSET_TOLERANCE_MS = 2_000;
 
 export interface ClockState {
@@ -10,17 +10,28 @@ export interface ClockState {
   lastChangedAt: number;
 }
 
+interface ServerTimeSample {
+  serverTime: number;
+  /** The device's times at which the request was sent and its response received. */
+  sentAt: number;
+  receivedAt: number;
+}
+
 const initialState: ClockState = { offsetMs: 0, lastChangedAt: 0 };
 
 export const clockSlice = createSlice({
   name: 'clock',
   initialState,
   reducers: {
-    serverTimeObserved(state, { payload }: PayloadAction<{ serverTime: number; deviceTime: number }>) {
-      const offsetMs = payload.serverTime - payload.deviceTime;
+    serverTimeObserved(
+      state,
+      { payload: { serverTime, sentAt, receivedAt } }: PayloadAction<ServerTimeSample>,
+    ) {
+      // The server read its clock at some point of the request, so a slow response only bounds the offset.
+      const offsetMs = Math.min(Math.max(state.offsetMs, serverTime - receivedAt), serverTime - sentAt);
       if (Math.abs(offsetMs - state.offsetMs) > OFFSET_TOLERANCE_MS) state.offsetMs = offsetMs;
       // A change made while the device clock was ahead must not push every later change into the future.
-      state.lastChangedAt = Math.min(state.lastChangedAt, payload.serverTime + 2 * OFFSET_TOLERANCE_MS);
+      state.lastChangedAt = Math.min(state.lastChangedAt, receivedAt + state.offsetMs + OFFSET_TOLERANCE_MS);
     },
     changeTimeAllocated(state, { payload: deviceTime }: PayloadAction<number>) {
       state.lastChangedAt = Math.max(deviceTime + state.offsetMs, state.lastChangedAt + 1);

@@ -30,6 +30,9 @@ export const queueSlice = createSlice({
       if (remaining.length > 0) state[userId] = remaining;
       else delete state[userId];
     },
+    queueDiscarded(state, { payload: userId }: PayloadAction<string>) {
+      delete state[userId];
+    },
   },
   extraReducers: builder => {
     builder.addCase(sessionEnded, (state, { payload }) => {
@@ -38,7 +41,7 @@ export const queueSlice = createSlice({
   },
 });
 
-export const { changeQueued, changeSettled } = queueSlice.actions;
+export const { changeQueued, changeSettled, queueDiscarded } = queueSlice.actions;
 
 /** The device or the server refused an addition. */
 export const additionRefused = createAction<{ target: FollowTarget; reason: 'limit' | 'unavailable' }>(

@@ -8,10 +8,10 @@ export type SignInIntent = 'sign-in' | 'sign-up';
 
 export interface MagicLinkRequest {
   email: string;
-  intent: SignInIntent;
+  intent: SignInIntent | 'reset-password';
   /** Proves on redemption that this device requested the link. */
   requestSecret: string;
-  /** The guest's star or bell, completed when the link is redeemed. */
+  /** The guest's star or bell, completed when `email` signs in. */
   pendingTarget: FollowTarget | null;
 }
 
@@ -32,11 +32,6 @@ export const signInSlice = createSlice({
     },
     signInDismissed(state) {
       state.prompt = null;
-      if (state.magicLinkRequest) state.magicLinkRequest.pendingTarget = null;
-    },
-    /** The sheet closes for the link's own screen, which completes the pending action. */
-    magicLinkOpened(state) {
-      state.prompt = null;
     },
     magicLinkRequested(state, { payload }: PayloadAction<MagicLinkRequest>) {
       state.magicLinkRequest = payload;
@@ -51,5 +46,5 @@ export const signInSlice = createSlice({
   },
 });
 
-export const { signInPrompted, signInDismissed, magicLinkOpened, magicLinkRequested } = signInSlice.actions;
+export const { signInPrompted, signInDismissed, magicLinkRequested } = signInSlice.actions;
 export const { selectSignInPrompt, selectMagicLinkRequest } = signInSlice.selectors;

@@ -53,7 +53,7 @@ export const storedSliceSchemas: { [Name in keyof StoreState]: z.ZodType<StoreSt
       magicLinkRequest: z
         .object({
           email: z.string(),
-          intent: z.enum(['sign-in', 'sign-up']),
+          intent: z.enum(['sign-in', 'sign-up', 'reset-password']),
           requestSecret: z.string(),
           pendingTarget: targetSchema.nullable(),
         })

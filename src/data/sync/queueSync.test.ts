@@ -260,3 +260,22 @@ describe('with a wrong device clock', () => {
     expect(later.changedAt).toBeGreaterThan(earlier.changedAt);
   });
 });
+
+it.each([
+  [true, []],
+  [false, [user.userId]],
+])(
+  'after a 401, with the account deleted: %s, keeps the queues of %j',
+  async (isDeleted, expectedUserIds) => {
+    const routes = {
+      [PUT_ROUTE]: buildFailure(401, 'invalid_session'),
+      'GET /auth/account-status': { isDeleted },
+    };
+    const app = await launchApp({ routes });
+
+    await app.setStar('wolves');
+    await advanceTime(MAX_BACKOFF_MS);
+
+    expect(Object.keys(app.dataLayer.store.getState().queue)).toEqual(expectedUserIds);
+  },
+);

@@ -1,7 +1,7 @@
+import { discardQueuesOfDeletedAccounts } from '../account/accountStatus';
 import type { DataLayer } from '../dataContext';
 import { changeQueued } from '../store/queue';
-import { revocationQueued } from '../store/revocations';
-import { sessionStarted } from '../store/session';
+import { sessionEnded, sessionStarted } from '../store/session';
 import { subscribeToAction } from '../store/store';
 import { combineStopFunctions, type StopFunction } from '../stopFunction';
 import { flushQueue } from './flushQueue';
@@ -13,6 +13,7 @@ export function startQueueSync(dataLayer: DataLayer): StopFunction {
   const { store } = dataLayer;
   const { requestAttempt, stop } = startRetryLoop(async () => {
     const results = await Promise.all([flushQueue(dataLayer), flushRevocations(dataLayer)]);
+    await discardQueuesOfDeletedAccounts(dataLayer);
     return results.every(Boolean);
   });
 
@@ -20,6 +21,6 @@ export function startQueueSync(dataLayer: DataLayer): StopFunction {
     stop,
     subscribeToAction(store, changeQueued, requestAttempt),
     subscribeToAction(store, sessionStarted, requestAttempt),
-    subscribeToAction(store, revocationQueued, requestAttempt),
+    subscribeToAction(store, sessionEnded, requestAttempt),
   );
 }

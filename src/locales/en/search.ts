@@ -7,6 +7,8 @@ export const search = {
   noResults: 'No results for “{{text}}”',
   noResultsHint: 'Try a team name, a team code or an in-game name.',
   browse: 'Browse teams',
+  noPlayers: 'No players yet',
+  noPlayersHint: 'Players appear when their teams publish a roster.',
   noTeams: 'No teams yet',
   noTeamsHint: 'Teams appear when a league publishes its schedule.',
 };

@@ -8,6 +8,7 @@ export const auth: Translation<'auth'> = {
   password: 'Contraseña',
   newPassword: 'Nueva contraseña',
   currentPassword: 'Contraseña actual',
+  forgotPassword: '¿Olvidaste la contraseña?',
   passwordRule: 'Al menos {{min}} caracteres',
   sendLink: { 'sign-in': 'Entrar con un enlace', 'sign-up': 'Registro con un enlace' },
   prompt: {
@@ -31,6 +32,11 @@ export const auth: Translation<'auth'> = {
     continue: 'Continuar',
     expiredTitle: 'Este enlace ha caducado',
     expiredHint: 'Un enlace sirve una sola vez, durante 15 minutos.',
+    expiredSignedInHint: 'Ya se ha usado o es demasiado antiguo. Tu sesión como {{email}} sigue iniciada.',
+    otherAccountTitle: 'Este enlace es de otra cuenta',
+    otherAccountHint:
+      'Has iniciado sesión como {{email}}. Para cambiar, cierra la sesión y pide otro enlace.',
+    openAccount: 'Abrir la cuenta',
     sendNew: 'Enviar otro enlace',
     otherPhoneTitle: 'Usa el teléfono que pidió este enlace',
     otherPhoneHint:
@@ -39,19 +45,30 @@ export const auth: Translation<'auth'> = {
     passwordCleared:
       'Al confirmar tu correo, hemos borrado la contraseña anterior y cerrado la sesión en tus otros teléfonos, por si la hubiera elegido otra persona.',
   },
+  confirm: {
+    title: 'Confirma tu correo',
+    hint: 'Abre en este teléfono el enlace que te enviamos. Hasta entonces, entrar con un enlace borra tu contraseña y cierra la sesión en tus otros teléfonos.',
+    pending: 'Comprobando el enlace…',
+    done: 'Correo confirmado',
+    failed: 'No se pudo comprobar el enlace',
+    signInTitle: 'Inicia sesión para confirmar tu correo',
+    signInHint: 'Inicia sesión con tu contraseña y vuelve a abrir este enlace.',
+  },
   setPassword: {
     title: 'Crear una contraseña',
     reset: 'Crear una contraseña nueva',
     change: 'Cambiar la contraseña',
-    forgotten: '¿La has olvidado? Cierra la sesión y pide un enlace de acceso.',
+    forgotten: '¿La has olvidado? Cierra la sesión y toca «¿Olvidaste la contraseña?».',
     save: 'Guardar la contraseña',
     saved: 'Contraseña guardada',
+    failed: 'No se pudo guardar la contraseña. Vuelve a intentarlo.',
     skip: 'Ahora no',
   },
   errors: {
     emailInvalid: 'Escribe un correo, como nombre@example.com.',
     passwordMissing: 'Escribe tu contraseña.',
     passwordLength: 'Usa entre {{min}} y {{max}} caracteres.',
+    currentPasswordNeeded: 'Escribe tu contraseña actual para cambiarla.',
     invalid_credentials: 'Ninguna cuenta coincide con este correo y esta contraseña.',
     email_taken: 'Este correo ya tiene una cuenta. Inicia sesión.',
     wrong_password: 'Esta no es tu contraseña actual.',

@@ -9,6 +9,8 @@ export const search: Translation<'search'> = {
   noResults: 'Sin resultados para «{{text}}»',
   noResultsHint: 'Prueba con el nombre de un equipo, sus siglas o un apodo.',
   browse: 'Ver los equipos',
+  noPlayers: 'Aún no hay jugadores',
+  noPlayersHint: 'Los jugadores aparecen cuando su equipo publica la plantilla.',
   noTeams: 'Aún no hay equipos',
   noTeamsHint: 'Los equipos aparecen cuando una liga publica su calendario.',
 };

@@ -8,6 +8,7 @@ export const auth: Translation<'auth'> = {
   password: 'Mot de passe',
   newPassword: 'Nouveau mot de passe',
   currentPassword: 'Mot de passe actuel',
+  forgotPassword: 'Mot de passe oublié\u00a0?',
   passwordRule: 'Au moins {{min}} caractères',
   sendLink: { 'sign-in': 'Connexion par lien', 'sign-up': 'Inscription par lien' },
   prompt: {
@@ -31,6 +32,12 @@ export const auth: Translation<'auth'> = {
     continue: 'Continuer',
     expiredTitle: 'Ce lien a expiré',
     expiredHint: 'Un lien sert une seule fois, pendant 15 minutes.',
+    expiredSignedInHint:
+      'Il a déjà servi, ou il est trop ancien. Vous utilisez toujours le compte {{email}}.',
+    otherAccountTitle: 'Ce lien concerne un autre compte',
+    otherAccountHint:
+      'Vous utilisez le compte {{email}}. Pour en changer, déconnectez-vous et demandez un nouveau lien.',
+    openAccount: 'Ouvrir le compte',
     sendNew: 'Envoyer un nouveau lien',
     otherPhoneTitle: 'Utilisez le téléphone qui a demandé ce lien',
     otherPhoneHint:
@@ -39,19 +46,30 @@ export const auth: Translation<'auth'> = {
     passwordCleared:
       'Votre e-mail étant confirmé, nous avons supprimé l’ancien mot de passe et déconnecté vos autres téléphones, au cas où quelqu’un d’autre l’aurait choisi.',
   },
+  confirm: {
+    title: 'Confirmez votre e-mail',
+    hint: 'Ouvrez sur ce téléphone le lien reçu par e-mail. Sans cela, une connexion par lien supprime votre mot de passe et déconnecte vos autres téléphones.',
+    pending: 'Vérification du lien…',
+    done: 'E-mail confirmé',
+    failed: 'Impossible de vérifier ce lien',
+    signInTitle: 'Connectez-vous pour confirmer votre e-mail',
+    signInHint: 'Connectez-vous avec votre mot de passe, puis rouvrez ce lien.',
+  },
   setPassword: {
     title: 'Définir un mot de passe',
     reset: 'Définir un nouveau mot de passe',
     change: 'Changer de mot de passe',
-    forgotten: 'Oublié\u00a0? Déconnectez-vous, puis demandez un lien de connexion.',
+    forgotten: 'Oublié\u00a0? Déconnectez-vous, puis touchez «\u00a0Mot de passe oublié\u00a0?\u00a0».',
     save: 'Enregistrer',
     saved: 'Mot de passe enregistré',
+    failed: 'Impossible d’enregistrer votre mot de passe. Réessayez.',
     skip: 'Plus tard',
   },
   errors: {
     emailInvalid: 'Saisissez une adresse e-mail, comme nom@example.com.',
     passwordMissing: 'Saisissez votre mot de passe.',
     passwordLength: 'Utilisez de {{min}} à {{max}} caractères.',
+    currentPasswordNeeded: 'Saisissez votre mot de passe actuel pour le remplacer.',
     invalid_credentials: 'Aucun compte ne correspond à cet e-mail et à ce mot de passe.',
     email_taken: 'Un compte existe déjà pour cet e-mail. Connectez-vous.',
     wrong_password: 'Ce n’est pas votre mot de passe actuel.',

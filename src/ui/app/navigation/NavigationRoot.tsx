@@ -8,6 +8,7 @@ import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
 
 import { useServices } from '@platform/services';
+import { SignOutSheet } from '@ui/features/account/SignOutSheet';
 import { SignInSheet } from '@ui/features/auth/SignInSheet';
 import { NotificationLinks } from '@ui/features/notifications/NotificationLinks';
 import { SheetHost } from '@ui/shared/components/SheetHost';
@@ -51,6 +52,7 @@ export function NavigationRoot({ ignoresLaunchLink }: { ignoresLaunchLink: boole
       <SheetHost>
         <ScreenStack />
         <SignInSheet />
+        <SignOutSheet />
         <SyncNotices />
         <NotificationLinks />
       </SheetHost>

@@ -17,7 +17,7 @@ export type StackRoutes = {
   TeamMatches: { teamId: string; list: 'upcoming' | 'results' };
   Player: { playerId: string };
   NewsDetail: { newsId: string };
-  Search: undefined;
+  Search: { list: 'players' } | undefined;
   Account: undefined;
   NotificationSettings: undefined;
   Spoilers: undefined;

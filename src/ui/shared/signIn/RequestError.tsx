@@ -9,7 +9,6 @@ import { InlineError } from '../components/InlineError';
 const TRANSLATED_CODES = [
   'invalid_credentials',
   'email_taken',
-  'wrong_password',
   'too_many_attempts',
   'invalid_request',
 ] as const;

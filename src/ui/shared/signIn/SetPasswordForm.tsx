@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -14,9 +14,10 @@ import { enteredPasswordSchema, newPasswordSchema } from '@domain/credentials';
 import { Button } from '../components/Button';
 import { Text } from '../components/Text';
 import { showToast } from '../components/toast';
+import { useLateFailureToast } from '../components/useLateFailureToast';
 import { spacing } from '../theme/tokens';
 import { PasswordField } from './CredentialFields';
-import { RequestError, useRequestErrorText } from './RequestError';
+import { RequestError } from './RequestError';
 
 type Passwords = { password: string; currentPassword: string };
 type Props = { needsCurrentPassword: boolean; onSaved: () => void };
@@ -24,42 +25,48 @@ type Props = { needsCurrentPassword: boolean; onSaved: () => void };
 export function SetPasswordForm({ needsCurrentPassword, onSaved }: Props): ReactElement {
   const { t } = useTranslation();
   const dataLayer = useDataLayer();
+  const showLateFailure = useLateFailureToast(t('auth.setPassword.failed'));
+  const [hasServerAsked, setHasServerAsked] = useState(false);
+  const asksCurrentPassword = needsCurrentPassword || hasServerAsked;
   const request = useMutation({
     mutationFn: ({ password, currentPassword }: Passwords) =>
       savePassword(dataLayer, { password, currentPassword: currentPassword || undefined }),
+    onSuccess: () => showToast({ message: t('auth.setPassword.saved') }),
+    onError(error) {
+      // Another phone has set a password, or the hour that a link allows for a reset has passed.
+      if (getErrorCode(error) === 'wrong_password') setHasServerAsked(true);
+      showLateFailure();
+    },
   });
-  const errorText = useRequestErrorText(request.error);
   const isPasswordWrong = getErrorCode(request.error) === 'wrong_password';
+  const passwordErrorText = t(
+    request.variables?.currentPassword ? 'auth.errors.wrong_password' : 'auth.errors.currentPasswordNeeded',
+  );
 
   const { control, handleSubmit, setFocus } = useForm<Passwords>({
     defaultValues: { password: '', currentPassword: '' },
     resolver: zodResolver(
       z.object({
         password: newPasswordSchema,
-        currentPassword: needsCurrentPassword ? enteredPasswordSchema : z.string(),
+        currentPassword: asksCurrentPassword ? enteredPasswordSchema : z.string(),
       }),
     ),
   });
 
-  function handleSaved(): void {
-    showToast({ message: t('auth.setPassword.saved') });
-    onSaved();
-  }
-
   function submitPasswords(): void {
     if (!request.isPending)
-      void handleSubmit(passwords => request.mutate(passwords, { onSuccess: handleSaved }))();
+      void handleSubmit(passwords => request.mutate(passwords, { onSuccess: onSaved }))();
   }
 
   return (
     <View style={styles.form}>
-      {needsCurrentPassword && (
+      {asksCurrentPassword && (
         <>
           <PasswordField
             control={control}
             name="currentPassword"
             label={t('auth.currentPassword')}
-            error={isPasswordWrong ? errorText : undefined}
+            error={isPasswordWrong ? passwordErrorText : undefined}
             isNew={false}
             enterKeyHint="next"
             submitBehavior="submit"

@@ -6,6 +6,8 @@ import { getErrorCode } from '@data/api/errors';
 
 import { Button } from '../components/Button';
 import { SegmentedControl } from '../components/SegmentedControl';
+import { Text } from '../components/Text';
+import { Touchable } from '../components/Touchable';
 import { spacing } from '../theme/tokens';
 import { CheckEmailNotice } from './CheckEmailNotice';
 import { CredentialField, PasswordField } from './CredentialFields';
@@ -66,6 +68,18 @@ export function SignInForm({ heading, defaultEmail = '', onEmailChange }: Props)
         onChangeText={() => form.clearErrors('password')}
         onSubmitEditing={form.submitPassword}
       />
+      {intent === 'sign-in' && (
+        <Touchable
+          label={t('auth.forgotPassword')}
+          onPress={() => form.requestLink('reset-password')}
+          disabled={pendingRequest !== null}
+          style={styles.forgotPassword}
+        >
+          <Text variant="smallStrong" color="primary" align="right">
+            {t('auth.forgotPassword')}
+          </Text>
+        </Touchable>
+      )}
       <RequestError error={isEmailError || isPasswordError ? null : error} />
       <Button
         label={t(intent === 'sign-in' ? 'auth.signIn' : 'auth.createAccount')}
@@ -77,7 +91,7 @@ export function SignInForm({ heading, defaultEmail = '', onEmailChange }: Props)
         variant="secondary"
         icon="email-fast-outline"
         label={t(`auth.sendLink.${intent}`)}
-        onPress={form.requestLink}
+        onPress={() => form.requestLink(intent)}
         isLoading={pendingRequest === 'link'}
         isDisabled={pendingRequest !== null}
       />
@@ -85,4 +99,8 @@ export function SignInForm({ heading, defaultEmail = '', onEmailChange }: Props)
   );
 }
 
-const styles = StyleSheet.create({ form: { gap: spacing.md } });
+const styles = StyleSheet.create({
+  form: { gap: spacing.md },
+  // The touch target takes up the gaps around it.
+  forgotPassword: { alignSelf: 'flex-end', justifyContent: 'center', marginVertical: -spacing.sm },
+});

@@ -4,7 +4,10 @@ import { requestMagicLink } from '@data/account/signIn';
 import { useDataLayer } from '@data/dataContext';
 import type { MagicLinkRequest } from '@data/store/signIn';
 
+import { useLanguage } from '../i18n/useLanguage';
+
 export function useMagicLinkResend(): UseMutationResult<void, Error, MagicLinkRequest> {
   const dataLayer = useDataLayer();
-  return useMutation({ mutationFn: request => requestMagicLink(dataLayer, request) });
+  const language = useLanguage();
+  return useMutation({ mutationFn: request => requestMagicLink(dataLayer, request, language) });
 }

@@ -8,8 +8,10 @@ import { z } from 'zod';
 
 import { requestMagicLink, signInWithPassword } from '@data/account/signIn';
 import { useDataLayer } from '@data/dataContext';
-import type { SignInIntent } from '@data/store/signIn';
+import type { MagicLinkRequest, SignInIntent } from '@data/store/signIn';
 import { emailSchema, enteredPasswordSchema, newPasswordSchema } from '@domain/credentials';
+
+import { useLanguage } from '../i18n/useLanguage';
 
 type Credentials = { email: string; password: string };
 
@@ -28,12 +30,13 @@ type SignInFormState = {
   clearErrors: (field: keyof Credentials) => void;
   focusPassword: () => void;
   submitPassword: () => void;
-  requestLink: () => void;
+  requestLink: (intent: MagicLinkRequest['intent']) => void;
   returnToForm: () => void;
 };
 
 export function useSignInForm(defaultEmail: string): SignInFormState {
   const dataLayer = useDataLayer();
+  const language = useLanguage();
   const navigation = useNavigation();
   const [intent, setIntent] = useState<SignInIntent>('sign-in');
   const form = useForm<Credentials>({
@@ -43,13 +46,14 @@ export function useSignInForm(defaultEmail: string): SignInFormState {
   });
 
   const passwordRequest = useMutation({
-    mutationFn: (credentials: Credentials) => signInWithPassword(dataLayer, intent, credentials),
+    mutationFn: (credentials: Credentials) => signInWithPassword(dataLayer, intent, credentials, language),
     onSuccess({ shouldPickTeams }) {
       if (shouldPickTeams) navigation.navigate('Onboarding');
     },
   });
   const linkRequest = useMutation({
-    mutationFn: (email: string) => requestMagicLink(dataLayer, { email, intent }),
+    mutationFn: (request: Pick<MagicLinkRequest, 'email' | 'intent'>) =>
+      requestMagicLink(dataLayer, request, language),
     onSuccess: () => Keyboard.dismiss(),
   });
   const pendingRequest =
@@ -67,10 +71,11 @@ export function useSignInForm(defaultEmail: string): SignInFormState {
     void form.handleSubmit(credentials => passwordRequest.mutate(credentials))();
   }
 
-  async function requestLink(): Promise<void> {
+  async function requestLink(linkIntent: MagicLinkRequest['intent']): Promise<void> {
     clearErrors();
     const isEmailValid = await form.trigger('email', { shouldFocus: true });
-    if (isEmailValid) linkRequest.mutate(emailSchema.parse(form.getValues('email')));
+    if (isEmailValid)
+      linkRequest.mutate({ email: emailSchema.parse(form.getValues('email')), intent: linkIntent });
   }
 
   return {

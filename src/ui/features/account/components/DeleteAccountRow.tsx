@@ -11,6 +11,7 @@ import { PreferenceRow } from '@ui/shared/components/PreferenceRow';
 import { Sheet } from '@ui/shared/components/Sheet';
 import { Text } from '@ui/shared/components/Text';
 import { TextField } from '@ui/shared/components/TextField';
+import { useLateFailureToast } from '@ui/shared/components/useLateFailureToast';
 
 const CONFIRMATION_WORD = 'DELETE';
 
@@ -19,7 +20,8 @@ function DeletionForm({ onCancel }: { onCancel: () => void }): ReactElement {
   const dataLayer = useDataLayer();
   const isOnline = useIsOnline();
   const [text, setText] = useState('');
-  const deletion = useMutation({ mutationFn: () => deleteAccount(dataLayer) });
+  const showLateFailure = useLateFailureToast(t('account.deletion.failed'));
+  const deletion = useMutation({ mutationFn: () => deleteAccount(dataLayer), onError: showLateFailure });
 
   return (
     <>

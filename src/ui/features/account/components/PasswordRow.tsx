@@ -5,14 +5,16 @@ import { PreferenceRow } from '@ui/shared/components/PreferenceRow';
 import { Sheet } from '@ui/shared/components/Sheet';
 import { SetPasswordForm } from '@ui/shared/signIn/SetPasswordForm';
 
-export function PasswordRow({ hasPassword }: { hasPassword: boolean }): ReactElement {
+type Props = { hasPassword: boolean; needsCurrentPassword: boolean };
+
+export function PasswordRow({ hasPassword, needsCurrentPassword }: Props): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   // Fixed when the sheet opens, so that saving a first password does not add a field to the closing sheet.
-  const [isChange, setIsChange] = useState(hasPassword);
+  const [sheet, setSheet] = useState({ hasPassword, needsCurrentPassword });
 
   function openSheet(): void {
-    setIsChange(hasPassword);
+    setSheet({ hasPassword, needsCurrentPassword });
     setIsOpen(true);
   }
 
@@ -27,9 +29,9 @@ export function PasswordRow({ hasPassword }: { hasPassword: boolean }): ReactEle
       <Sheet
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
-        title={t(isChange ? 'auth.setPassword.change' : 'auth.setPassword.title')}
+        title={t(sheet.hasPassword ? 'auth.setPassword.change' : 'auth.setPassword.title')}
       >
-        <SetPasswordForm needsCurrentPassword={isChange} onSaved={() => setIsOpen(false)} />
+        <SetPasswordForm needsCurrentPassword={sheet.needsCurrentPassword} onSaved={() => setIsOpen(false)} />
       </Sheet>
     </>
   );

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useAccount } from '@data/queries/account';
 import { useStoreSelector } from '@data/store/hooks';
 import { selectUser } from '@data/store/session';
 import { Card, CardList } from '@ui/shared/components/Card';
@@ -15,6 +16,7 @@ import { SignInHeading } from '@ui/shared/signIn/SignInHeading';
 import { spacing } from '@ui/shared/theme/tokens';
 
 import { APP_VERSION } from '../appVersion';
+import { ConfirmEmailCard } from '../components/ConfirmEmailCard';
 import { DeleteAccountRow } from '../components/DeleteAccountRow';
 import { PasswordRow } from '../components/PasswordRow';
 import { PreferencesCard } from '../components/PreferencesCard';
@@ -25,6 +27,7 @@ export function AccountScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const user = useStoreSelector(selectUser);
+  const { data: account } = useAccount();
 
   return (
     <DetailScreen title={t('common.account')}>
@@ -37,6 +40,7 @@ export function AccountScreen(): ReactElement {
             <SignInForm heading={<SignInHeading pendingTarget={null} />} />
           </Card>
         )}
+        {account?.isEmailVerified === false && <ConfirmEmailCard />}
         <Section variant="overline" title={t('account.preferences')}>
           <PreferencesCard isSignedIn={user !== null} />
         </Section>
@@ -59,7 +63,10 @@ export function AccountScreen(): ReactElement {
         </Section>
         {user && (
           <CardList>
-            <PasswordRow hasPassword={user.hasPassword} />
+            <PasswordRow
+              hasPassword={account?.hasPassword ?? user.hasPassword}
+              needsCurrentPassword={account?.needsCurrentPassword ?? user.hasPassword}
+            />
             <SignOutRow />
             <DeleteAccountRow />
           </CardList>

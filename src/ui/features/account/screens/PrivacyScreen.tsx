@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useAbout } from '@data/queries/about';
 import { CardList } from '@ui/shared/components/Card';
 import { Text } from '@ui/shared/components/Text';
 import { DetailScreen } from '@ui/shared/layout/DetailScreen';
@@ -19,6 +20,8 @@ const TOPICS = [
 
 export function PrivacyScreen(): ReactElement {
   const { t } = useTranslation();
+  const { data: about } = useAbout();
+  const operator = [about?.operatorName, about?.operatorEmail].filter(Boolean).join('\n');
   return (
     <DetailScreen title={t('privacy.title')}>
       <ScreenScroll>
@@ -32,6 +35,7 @@ export function PrivacyScreen(): ReactElement {
               body={t(`privacy.${name}.body`)}
             />
           ))}
+          {operator !== '' && <TopicRow icon="email-outline" title={t('account.operator')} body={operator} />}
         </CardList>
       </ScreenScroll>
     </DetailScreen>

@@ -26,6 +26,16 @@ export function LinkFailure({ error, onRetry }: { error: Error; onRetry: () => v
   const signInAction = { label: t('auth.signIn'), onPress: openSignIn };
 
   if (resend.isSuccess) return <CheckEmailNotice onBack={openSignIn} />;
+  if (code === 'link_needs_session') {
+    return (
+      <MessageState
+        icon="email-alert-outline"
+        title={t('auth.confirm.signInTitle')}
+        hint={t('auth.confirm.signInHint')}
+        action={signInAction}
+      />
+    );
+  }
   if (code === 'link_other_device') {
     return (
       <MessageState

@@ -11,18 +11,14 @@ import { SetPasswordForm } from '@ui/shared/signIn/SetPasswordForm';
 import { MessageState } from '@ui/shared/states/MessageState';
 import { spacing } from '@ui/shared/theme/tokens';
 
-type Props = {
-  user: UserProfile;
-  /** Undefined when the user was signed in before the link opened. */
-  outcome: SignInOutcome | undefined;
-};
+type Props = { user: UserProfile; outcome: SignInOutcome };
 
 /** A session that a link has just created may set a password without the old one, so it is offered here. */
 export function SignedInNotice({ user, outcome }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const wasPasswordCleared = outcome?.wasPasswordCleared ?? false;
-  const [isSettingPassword, setIsSettingPassword] = useState(wasPasswordCleared);
+  const { wasPasswordCleared, isPasswordReset } = outcome;
+  const [isSettingPassword, setIsSettingPassword] = useState(wasPasswordCleared || isPasswordReset);
   const passwordTitle = t(user.hasPassword ? 'auth.setPassword.reset' : 'auth.setPassword.title');
 
   if (isSettingPassword) {
@@ -41,9 +37,7 @@ export function SignedInNotice({ user, outcome }: Props): ReactElement {
     <View style={styles.column}>
       <MessageState icon="check" title={t('auth.link.signedInTitle')} hint={user.email} />
       <Button label={t('auth.link.continue')} onPress={() => navigation.goBack()} />
-      {outcome && (
-        <Button variant="secondary" label={passwordTitle} onPress={() => setIsSettingPassword(true)} />
-      )}
+      <Button variant="secondary" label={passwordTitle} onPress={() => setIsSettingPassword(true)} />
     </View>
   );
 }

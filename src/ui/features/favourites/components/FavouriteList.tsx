@@ -27,11 +27,12 @@ export function FavouriteList({
 }): ReactElement {
   const { t, i18n } = useTranslation();
   const navigation = useNavigation();
-  const addAction = {
-    label: t(`favourites.add.${kind}`),
-    onPress: () =>
-      kind === 'league' ? navigation.navigate('Tabs', { screen: 'Leagues' }) : navigation.navigate('Search'),
+  const openListByKind = {
+    team: () => navigation.navigate('Search'),
+    league: () => navigation.navigate('Tabs', { screen: 'Leagues' }),
+    player: () => navigation.navigate('Search', { list: 'players' }),
   };
+  const addAction = { label: t(`favourites.add.${kind}`), onPress: openListByKind[kind] };
 
   if (favourites.length === 0) {
     return (
