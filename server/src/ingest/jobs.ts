@@ -4,7 +4,7 @@ import { syncNews } from './news/sync.js';
 import { createProviderClient } from './provider/client.js';
 import { createRequestQuota, type RequestPriority } from './provider/quota.js';
 import { createReplaySync } from './replays/sync.js';
-import { createMonitoredJob, type FeedDependencies, type FeedJob, type JobContext } from './scheduler.js';
+import { createMonitoredJob, type FeedDependencies, type FeedJob, type JobContext } from './feedJob.js';
 import { createScoreDelayJob } from './scoreDelay.js';
 import { createStatisticsSync } from './statistics/sync.js';
 import type { JobName } from './status.js';

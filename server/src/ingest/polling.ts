@@ -2,7 +2,7 @@ import { runWithPollingLock } from '../jobs/pollingLock.js';
 import { runJobs } from '../jobs/runner.js';
 import { startService, type BackgroundService } from '../jobs/service.js';
 import { createFeedJobs } from './jobs.js';
-import type { FeedDependencies } from './scheduler.js';
+import type { FeedDependencies } from './feedJob.js';
 
 /** Every process calls this; the one that holds the polling lock reads the feed, the news and the images. */
 export function startFeedPolling(dependencies: FeedDependencies): BackgroundService {

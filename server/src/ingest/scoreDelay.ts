@@ -1,6 +1,6 @@
 import type { Job } from '../jobs/runner.js';
 import { addMilliseconds } from '../time.js';
-import type { FeedDependencies } from './scheduler.js';
+import type { FeedDependencies } from './feedJob.js';
 import { getLastSuccessTime } from './status.js';
 import { storeScoreDelay } from './store/matches.js';
 import { withContentTransaction } from './store/transaction.js';

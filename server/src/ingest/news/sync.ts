@@ -4,7 +4,7 @@ import { decodeBuffer } from 'encoding-sniffer';
 import { memoize } from 'es-toolkit';
 import { LRUCache } from 'lru-cache';
 import { downloadUrl } from '../download.js';
-import type { JobContext } from '../scheduler.js';
+import type { JobContext } from '../feedJob.js';
 import { withContentTransaction } from '../store/transaction.js';
 import { readDocumentItems } from './document.js';
 import { mapNewsItem, type NewsEntry } from './mapping.js';

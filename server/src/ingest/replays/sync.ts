@@ -2,7 +2,7 @@ import { uniqBy } from 'es-toolkit';
 import { z } from 'zod';
 import { withTransaction } from '../../db/transaction.js';
 import { addMilliseconds } from '../../time.js';
-import type { FeedDependencies, FeedJob, JobContext } from '../scheduler.js';
+import type { FeedDependencies, FeedJob, JobContext } from '../feedJob.js';
 import {
   deleteOtherBroadcasts,
   listDueChannels,

@@ -3,7 +3,7 @@ import { addMilliseconds, DAY_MS, HOUR_MS, MINUTE_MS } from '../../time.js';
 import { ProviderStatusError } from '../provider/client.js';
 import { ReservedQuotaError } from '../provider/quota.js';
 import { championSchema } from '../provider/schemas.js';
-import type { JobResult } from '../scheduler.js';
+import type { JobResult } from '../../jobs/runner.js';
 import { withContentTransaction } from '../store/transaction.js';
 import { parseRecords, type SyncContext } from '../sync/context.js';
 import { listUnknownVersionIds } from './championQueries.js';

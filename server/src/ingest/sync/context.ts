@@ -2,7 +2,7 @@ import type { z } from 'zod';
 import type { ProviderClient } from '../provider/client.js';
 import { identifiedSchema } from '../provider/schemas.js';
 import type { SplitRecord } from '../records.js';
-import type { JobContext } from '../scheduler.js';
+import type { JobContext } from '../feedJob.js';
 
 const HISTORY_MONTH_COUNT = 24;
 

@@ -1,6 +1,6 @@
 import { addMilliseconds, HOUR_MS, MINUTE_MS } from '../../time.js';
 import { PAGE_SIZE } from '../provider/client.js';
-import type { JobResult } from '../scheduler.js';
+import type { JobResult } from '../../jobs/runner.js';
 import { getLastSuccessTime } from '../status.js';
 import type { SyncContext } from './context.js';
 import { MATCH_IDS_PER_REQUEST, syncMatches, syncOmittedMatches } from './matchReads.js';

@@ -5,8 +5,6 @@ import type { FeedIntervals } from './intervals.js';
 import type { TwitchUrls } from './replays/twitchClient.js';
 import { recordJobFailure, recordJobSuccess, type JobName } from './status.js';
 
-export type { JobResult };
-
 export interface FeedDependencies extends Omit<BaseDependencies, 'pubSub'> {
   intervals: FeedIntervals;
   twitchUrls: TwitchUrls;
