@@ -1,0 +1,20 @@
+import { expect } from '@playwright/test';
+import { addMatch } from '../../dev/feed/control/commands';
+import { getText } from '../support/phone';
+import { waitForIngest } from '../support/server';
+import { test } from '../support/test';
+
+test.use({ needsOwnStack: true });
+
+test('a live match says that scores may be late while the feed fails', async ({ page, stack }) => {
+  const match = addMatch(stack.feed, { teams: ['FOX', 'BUL'], games: ['A'] });
+  await waitForIngest(stack, [match]);
+  await page.goto(`/matches/${match.id}`);
+  const notice = getText(page, /^Scores may be late/);
+
+  stack.feed.fault = 'server-error';
+  await expect(notice).toBeVisible({ timeout: 40_000 });
+
+  stack.feed.fault = 'none';
+  await expect(notice).toBeHidden();
+});
