@@ -22,13 +22,21 @@ export function getFollowsQuery({ api, userId }: Viewer): TypedQuery<FollowTarge
   });
 }
 
+/** Reads the cached list. Empty for a guest, and until the list has loaded. */
+export function getConfirmedFollows(dataLayer: DataLayer): FollowTarget[] {
+  const viewer = getViewer(dataLayer, selectSession(dataLayer.store.getState()));
+  return dataLayer.queryClient.getQueryData(getFollowsQuery(viewer).queryKey) ?? [];
+}
+
 /** Whether the favourite or reminder is set, queued changes included. Sends no request. */
 export function isFollowed(dataLayer: DataLayer, target: FollowTarget): boolean {
-  const state = dataLayer.store.getState();
-  const { queryKey } = getFollowsQuery(getViewer(dataLayer, selectSession(state)));
-  const confirmedTargets = dataLayer.queryClient.getQueryData(queryKey) ?? [];
-  const queuedChange = selectQueue(state).find(change => isSameTarget(change.target, target));
-  return queuedChange?.isActive ?? confirmedTargets.some(confirmed => isSameTarget(confirmed, target));
+  const queuedChange = selectQueue(dataLayer.store.getState()).find(change =>
+    isSameTarget(change.target, target),
+  );
+  return (
+    queuedChange?.isActive ??
+    getConfirmedFollows(dataLayer).some(confirmed => isSameTarget(confirmed, target))
+  );
 }
 
 /** `isFollowed` for a component. Renders only when the answer changes. */

@@ -8,7 +8,8 @@ import {
 
 import type { NotificationPrefs } from '@domain/types';
 
-import { useViewer, type Viewer } from '../dataContext';
+import { getViewer, useViewer, type DataLayer, type Viewer } from '../dataContext';
+import { selectSession } from '../store/session';
 import { invalidateResources } from './invalidation';
 import { createQueryKey, type TypedQuery } from './queryClient';
 import { useResource, type Resource } from './resource';
@@ -23,6 +24,14 @@ function getNotificationPrefsQuery({ api, userId }: Viewer): TypedQuery<Notifica
     queryFn: () => api.GET('/notification-prefs'),
     enabled: userId !== null,
   });
+}
+
+/** For a single use, where a hook would add a request to every launch. Falls back to the cached preferences. */
+export async function fetchNotificationPrefs(dataLayer: DataLayer): Promise<NotificationPrefs | undefined> {
+  const { store, queryClient } = dataLayer;
+  const query = getNotificationPrefsQuery(getViewer(dataLayer, selectSession(store.getState())));
+  await queryClient.prefetchQuery({ ...query, networkMode: 'always' });
+  return queryClient.getQueryData(query.queryKey);
 }
 
 /** The stored preferences with the changes in flight applied, so a failed change rolls back by itself. */

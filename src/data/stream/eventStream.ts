@@ -2,12 +2,10 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import type { EventSourceMessage } from 'eventsource-parser';
 import { z } from 'zod';
 
-import type { FollowTarget } from '@domain/followChanges';
-
 import { parseComponent } from '../api/validation';
-import { getViewer, type DataLayer } from '../dataContext';
+import type { DataLayer } from '../dataContext';
 import { subscribeToDeviceState } from '../deviceState';
-import { getFollowsQuery } from '../queries/follows';
+import { getConfirmedFollows } from '../queries/follows';
 import { invalidateQueries } from '../queries/invalidation';
 import { combineStopFunctions, type StopFunction } from '../stopFunction';
 import { expireSession, selectSession } from '../store/session';
@@ -20,11 +18,6 @@ const deletionSchema = z.object({ id: z.string() });
 
 function selectToken(state: StoreState): string | undefined {
   return selectSession(state)?.token;
-}
-
-function getConfirmedFollows(dataLayer: DataLayer): FollowTarget[] {
-  const viewer = getViewer(dataLayer, selectSession(dataLayer.store.getState()));
-  return dataLayer.queryClient.getQueryData(getFollowsQuery(viewer).queryKey) ?? [];
 }
 
 function canConnect(): boolean {

@@ -2,8 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useDataLayer } from '@data/dataContext';
 import { permissionAnswered } from '@data/notifications/permission';
-import { useNotificationPrefs } from '@data/queries/notificationPrefs';
+import { fetchNotificationPrefs } from '@data/queries/notificationPrefs';
 import { useActionListener } from '@data/store/hooks';
 import { changeQueued } from '@data/store/queue';
 import { useServices } from '@platform/services';
@@ -15,7 +16,7 @@ export function useReminderNotice(): void {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { pushChannel } = useServices();
-  const { data: prefs } = useNotificationPrefs();
+  const dataLayer = useDataLayer();
   const isNoticePendingRef = useRef(false);
 
   function showWarning(message: string): void {
@@ -29,8 +30,9 @@ export function useReminderNotice(): void {
     if (!isNoticePendingRef.current || permission === 'undetermined') return;
     isNoticePendingRef.current = false;
 
-    if (permission === 'denied') showWarning(t('favourites.bell.blocked'));
-    else if (prefs && !(prefs.enabled && prefs.matchStart)) showWarning(t('favourites.bell.alertsOff'));
+    if (permission === 'denied') return showWarning(t('favourites.bell.blocked'));
+    const prefs = await fetchNotificationPrefs(dataLayer);
+    if (prefs && !(prefs.enabled && prefs.matchStart)) showWarning(t('favourites.bell.alertsOff'));
     else showToast({ message: t('favourites.bell.set') });
   }
 
