@@ -150,10 +150,8 @@ create function build_game_team_json(team game_teams, ordered_roles text[]) retu
     'dragons', team.dragons,
     'barons', team.barons,
     'inhibitors', team.inhibitors,
-    'bans', array(select build_champion_json(champions)
-                    from champions
-                   where id = any (team.ban_ids)
-                   order by array_position(team.ban_ids, id)),
+    'bans', array(select (select build_champion_json(champions) from champions where id = ban_id)
+                    from unnest(team.ban_ids) as ban_id),
     'players', array(select build_game_player_json(game_players)
                        from game_players
                       where (match_id, game_number, team_id) = (team.match_id, team.game_number, team.team_id)
@@ -251,7 +249,7 @@ create function build_match_json(match matches) returns jsonb
     'status', match.status,
     'scoreA', match.score_a,
     'scoreB', match.score_b,
-    'games', array(select game - '{startTime,lengthSeconds,isComplete}'::text[]
+    'games', array(select jsonb_build_object('number', game -> 'number', 'winnerTeamId', game -> 'winnerTeamId')
                      from jsonb_array_elements(match.games) as game),
     'liveGameStartTime', jsonb_path_query_first(match.games, '$[*] ? (@.status == "live").startTime'),
     'twitchChannel', match.twitch_channel,

@@ -190,6 +190,7 @@ export function buildMatchDetail(overrides: Partial<MatchDetail> = {}): MatchDet
     otherLiveMatches: [],
     ...match,
     games: match.games.map(game => ({
+      status: game.winnerTeamId ? 'completed' : 'scheduled',
       startTime: null,
       lengthSeconds: null,
       teamA: null,

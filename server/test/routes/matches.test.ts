@@ -32,7 +32,7 @@ describe('GET /matches', () => {
     const logo_hash = 'a'.repeat(32);
     await insertRow(pool, 'media', { hash: logo_hash, content: 'image' });
     await insertTeam(pool, { id: 'wolves', region: 'EMEA', logo_hash, accent_color: '#112233' });
-    const games = [{ number: 1, winnerTeamId: 'wolves', status: 'completed' }];
+    const games = [{ number: 1, winnerTeamId: 'wolves' }];
     await insertMatch(pool, {
       id: 'final',
       round: 'Final',

@@ -16,10 +16,10 @@ export const championSchema = z
 export const gameResultSchema = z.object({
   number: z.int(),
   winnerTeamId: z.string().nullable(),
-  status: z.enum(['scheduled', 'live', 'completed']),
 });
 
 const timedGameSchema = gameResultSchema.extend({
+  status: z.enum(['scheduled', 'live', 'completed']),
   startTime: timestampSchema.nullable().describe('The start of the draft'),
   lengthSeconds: countSchema.describe('Without the draft'),
 });

@@ -31,7 +31,9 @@ export const matchSchema = z
     scoreA: z.int(),
     scoreB: z.int(),
     games: z.array(gameResultSchema),
-    liveGameStartTime: timestampSchema.nullable().describe('The start of the live game, draft included'),
+    liveGameStartTime: timestampSchema
+      .nullable()
+      .describe('The start of the live game, draft included; null between games'),
     twitchChannel: z.string().nullable(),
     isForfeit: z.boolean(),
     isScoreDelayed: z.boolean().describe('The series is live and the feed is not answering'),

@@ -24,11 +24,15 @@ export async function listTeamPage(
   const { rows } = await db.query<{ team: Team }>(
     `select build_team_json(teams) as team
        from leagues
-       join teams on teams.league_id = leagues.id
+      cross join lateral (
+              select *
+                from teams
+               where league_id = leagues.id
+                 and id = any (coalesce(
+                       (select array_agg(team_id) from standing_rows where split_id = leagues.current_split_id),
+                       (select array_agg(id) from teams where league_id = leagues.id)))
+               order by search_name, id) as teams
       where leagues.kind = 'regional'
-        and teams.id = any (coalesce(
-              (select array_agg(team_id) from standing_rows where split_id = leagues.current_split_id),
-              (select array_agg(id) from teams where league_id = leagues.id)))
         and ($1::text[] is null or leagues.id = any ($1))
         and ($2::text is null or (leagues.position, teams.search_name, teams.id) > (
               select leagues.position, teams.search_name, teams.id
