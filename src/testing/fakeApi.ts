@@ -15,7 +15,7 @@ const CONTENT_ROUTES: Record<string, Responder> = {
   'GET /matches': buildPage([]),
   'GET /teams': buildPage([]),
   'GET /news': buildPage([]),
-  'GET /search': { teams: [], players: [] },
+  'GET /search': { leagues: [], teams: [], players: [] },
   'GET /about': { feedAttribution: null },
 };
 

@@ -1,7 +1,7 @@
 import type { Dependencies } from '../dependencies.js';
 import type { Api } from './api.js';
 import { errorResponses } from '../schemas.js';
-import { searchTeamsAndPlayers } from '../content/search/queries.js';
+import { searchContent } from '../content/search/queries.js';
 import { searchTextQuerySchema, searchResultsSchema } from '../content/search/schemas.js';
 
 export function registerDirectorySearchRoutes(app: Api, { pool }: Dependencies): void {
@@ -11,11 +11,11 @@ export function registerDirectorySearchRoutes(app: Api, { pool }: Dependencies):
       config: { isCacheable: true },
       schema: {
         operationId: 'search',
-        summary: 'Up to 30 teams and players, without regard to case or accents',
+        summary: 'Leagues, and up to 30 teams and players, without regard to case, accents or punctuation',
         querystring: searchTextQuerySchema,
         response: { 200: searchResultsSchema, ...errorResponses },
       },
     },
-    ({ query }) => searchTeamsAndPlayers(pool, query.q),
+    ({ query }) => searchContent(pool, query.q),
   );
 }

@@ -6,6 +6,7 @@ import { matchSchema } from '../content/matches/schemas.js';
 import { createLimitSchema } from '../content/paging.js';
 import { createPageSchema, errorResponses, idParamsSchema, idSchema } from '../schemas.js';
 import { statisticsQuerySchema } from '../content/statistics/schemas.js';
+import { listAllTeamsPage } from '../content/teams/allTeams.js';
 import { teamDetailSchema, teamMatchQuerySchema } from '../content/teams/detailSchemas.js';
 import { listTeamPage } from '../content/teams/queries.js';
 import { teamSchema } from '../content/teams/schemas.js';
@@ -20,6 +21,10 @@ export function registerTeamRoutes(app: Api, { pool, clock }: Dependencies): voi
         operationId: 'listTeams',
         summary: "The teams of each regional league's current split, by league and name",
         querystring: z.object({
+          scope: z
+            .enum(['current', 'all'])
+            .default('current')
+            .describe('all lists every team with a match, by name'),
           league: leagueIdListSchema.optional(),
           cursor: idSchema.optional(),
           limit: createLimitSchema(100),
@@ -27,7 +32,7 @@ export function registerTeamRoutes(app: Api, { pool, clock }: Dependencies): voi
         response: { 200: createPageSchema(teamSchema), ...errorResponses },
       },
     },
-    ({ query }) => listTeamPage(pool, query),
+    ({ query }) => (query.scope === 'all' ? listAllTeamsPage(pool, query) : listTeamPage(pool, query)),
   );
 
   app.get(

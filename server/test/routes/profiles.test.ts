@@ -36,6 +36,16 @@ describe('GET /teams', () => {
     expect(listIds((await getJson(app, url)).items)).toEqual(expectedIds);
   });
 
+  it('pages through every team with a match for scope=all', async () => {
+    const { app, pool } = await createTeams();
+    await insertMatch(pool, { team_a_id: 'visitors', team_b_id: 'former' });
+
+    const first = await getJson(app, '/teams?scope=all&limit=1');
+    const second = await getJson(app, `/teams?scope=all&cursor=${first.nextCursor}`);
+
+    expect(listIds([...first.items, ...second.items])).toEqual(['former', 'visitors']);
+  });
+
   it('pages across leagues', async () => {
     const { app } = await createTeams();
 

@@ -25,6 +25,8 @@ describe('GET /search', () => {
     ['%%', []],
     ['x_', ['x_ray']],
     ['__', []],
+    ['dart', ["D'Artagnan"]],
+    ['..', []],
     ["d'a", ["D'Artagnan"]],
     ['d’a', ["D'Artagnan"]],
     ['\\\\', []],
@@ -55,6 +57,20 @@ describe('GET /search', () => {
     await insertMany(handles.length, index => insertPlayer(pool, { handle: handles[index] }));
 
     expect(await searchNames(app, 'ray')).toEqual(['Ray', 'Rayner', 'Big Ray', 'Array']);
+  });
+
+  it.each([
+    ['worlds', ['worlds']],
+    ['first st', ['fst']],
+    ['mid season', ['msi']],
+    ['lc', ['lck', 'lcs', 'lcp']],
+    ['ir', []],
+  ])('finds the leagues for %j', async (text, expectedIds) => {
+    const { app } = await createTestApp();
+
+    const { leagues } = await getJson(app, `/search?q=${encodeURIComponent(text)}`);
+
+    expect(leagues.map(league => league.id)).toEqual(expectedIds);
   });
 
   it('ranks an exact code above a name prefix', async () => {

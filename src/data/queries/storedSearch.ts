@@ -2,18 +2,19 @@ import type { QueryClient } from '@tanstack/react-query';
 
 import type { FollowTarget } from '@domain/followChanges';
 import { splitAtMatch } from '@domain/textMatch';
-import type { PlayerDetail, SearchResults, Team, TeamDetail } from '@domain/types';
+import type { League, PlayerDetail, SearchResults, Team, TeamDetail } from '@domain/types';
 
 import { getResourceName, type ResourceName } from './queryClient';
 
 const MAX_RESULT_COUNT = 30;
 
-/** Where the data of each resource holds teams and players. */
-const RECORD_LOCATIONS: Partial<Record<ResourceName, (data: never) => SearchResults>> = {
+/** Where the data of each resource holds leagues, teams and players. */
+const RECORD_LOCATIONS: Partial<Record<ResourceName, (data: never) => Partial<SearchResults>>> = {
   search: (results: SearchResults) => results,
-  teams: (teams: Team[]) => ({ teams, players: [] }),
+  leagues: (leagues: League[]) => ({ leagues }),
+  teams: (teams: Team[]) => ({ teams }),
   team: (team: TeamDetail) => ({ teams: [team], players: team.roster.map(player => ({ ...player, team })) }),
-  player: (player: PlayerDetail) => ({ teams: [], players: [player] }),
+  player: (player: PlayerDetail) => ({ players: [player] }),
   favourites: (follows: FollowTarget[]) => ({
     teams: follows.flatMap(target => (target.kind === 'team' ? [target.team] : [])),
     players: follows.flatMap(target => (target.kind === 'player' ? [target.player] : [])),
@@ -29,7 +30,7 @@ function listDistinct<Item extends { id: string }>(items: Item[]): Item[] {
   return [...new Map(items.map(item => [item.id, item])).values()].slice(0, MAX_RESULT_COUNT);
 }
 
-/** Searches the cached teams and players. Undefined without a hit, since the cache cannot tell that none exists. */
+/** Searches the cached records. Undefined without a hit, since the cache cannot tell that none exists. */
 export function searchStoredRecords(
   queryClient: QueryClient,
   text: string,
@@ -40,17 +41,20 @@ export function searchStoredRecords(
     .map(query => {
       const records = RECORD_LOCATIONS[getResourceName(query)]?.(query.state.data as never);
       return {
+        leagues: records?.leagues?.filter(league => containsText(league.code, text)) ?? [],
         teams:
-          records?.teams.filter(team => containsText(team.name, text) || containsText(team.code, text)) ?? [],
-        players: records?.players.filter(player => containsText(player.handle, text)) ?? [],
+          records?.teams?.filter(team => containsText(team.name, text) || containsText(team.code, text)) ??
+          [],
+        players: records?.players?.filter(player => containsText(player.handle, text)) ?? [],
         updatedAt: query.state.dataUpdatedAt,
       };
     })
-    .filter(({ teams, players }) => teams.length + players.length > 0)
+    .filter(({ leagues, teams, players }) => leagues.length + teams.length + players.length > 0)
     .sort((first, second) => first.updatedAt - second.updatedAt);
 
   const latest = sources.at(-1);
   const results = {
+    leagues: listDistinct(sources.flatMap(source => source.leagues)),
     teams: listDistinct(sources.flatMap(source => source.teams)),
     players: listDistinct(sources.flatMap(source => source.players)),
   };

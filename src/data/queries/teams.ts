@@ -7,16 +7,18 @@ import { usePublicApi } from '../dataContext';
 import { createQueryKey } from './queryClient';
 import { useResource, type Resource } from './resource';
 
-async function fetchTeams(api: ApiClient, cursor?: string): Promise<Team[]> {
-  const { items, nextCursor } = await api.GET('/teams', { params: { query: { cursor } } });
-  return nextCursor ? [...items, ...(await fetchTeams(api, nextCursor))] : items;
+type TeamScope = 'current' | 'all';
+
+async function fetchTeams(api: ApiClient, scope: TeamScope, cursor?: string): Promise<Team[]> {
+  const { items, nextCursor } = await api.GET('/teams', { params: { query: { scope, cursor } } });
+  return nextCursor ? [...items, ...(await fetchTeams(api, scope, nextCursor))] : items;
 }
 
-/** The teams of every regional league's current split, by league and name. */
-export function useTeams(): Resource<Team[]> {
+/** The teams of every regional league's current split, or with `all` every team that has a match. */
+export function useTeams(scope: TeamScope = 'current'): Resource<Team[]> {
   const api = usePublicApi();
   return useResource(
-    queryOptions({ queryKey: createQueryKey(null, 'teams'), queryFn: () => fetchTeams(api) }),
+    queryOptions({ queryKey: createQueryKey(null, 'teams', scope), queryFn: () => fetchTeams(api, scope) }),
   );
 }
 

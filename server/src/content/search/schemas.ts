@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { leagueSchema } from '../leagues/schemas.js';
 import { playerWithTeamSchema } from '../players/schemas.js';
 import { teamSchema } from '../teams/schemas.js';
 
@@ -15,7 +16,11 @@ export const searchTextQuerySchema = z.object({
 });
 
 export const searchResultsSchema = z
-  .object({ teams: z.array(teamSchema), players: z.array(playerWithTeamSchema) })
+  .object({
+    leagues: z.array(leagueSchema),
+    teams: z.array(teamSchema),
+    players: z.array(playerWithTeamSchema),
+  })
   .meta({ id: 'SearchResults' });
 
 export type SearchResults = z.infer<typeof searchResultsSchema>;

@@ -31,7 +31,7 @@ function matchesQuery({ name, code }: Team, query: string): boolean {
 
 function TeamResults({ query, onSelectTeam }: Props & { query: string }): ReactElement {
   const { t } = useTranslation();
-  const { data, failure, retry } = useTeams();
+  const { data, failure, retry } = useTeams('all');
   const teams = data?.filter(team => matchesQuery(team, query));
 
   if (teams === undefined) {

@@ -7,15 +7,29 @@ import { Section } from '@ui/shared/components/Section';
 import { ScreenScroll } from '@ui/shared/layout/ScreenScroll';
 import { MessageState } from '@ui/shared/states/MessageState';
 
+import { StarredLeagueRow } from './StarredLeagueRow';
 import { StarredPlayerRow } from './StarredPlayerRow';
 import { StarredTeamRow } from './StarredTeamRow';
 
 type Props = { results: SearchResults; query: string; onClear: () => void };
 
-export function ResultSections({ results: { teams, players }, query, onClear }: Props): ReactElement {
+export function ResultSections({
+  results: { leagues, teams, players },
+  query,
+  onClear,
+}: Props): ReactElement {
   const { t } = useTranslation();
   return (
     <ScreenScroll>
+      {leagues.length > 0 && (
+        <Section title={t('search.leagues')} variant="overline">
+          <CardList>
+            {leagues.map(league => (
+              <StarredLeagueRow key={league.id} league={league} query={query} />
+            ))}
+          </CardList>
+        </Section>
+      )}
       {teams.length > 0 && (
         <Section title={t('search.teams')} variant="overline">
           <CardList>
@@ -34,7 +48,7 @@ export function ResultSections({ results: { teams, players }, query, onClear }: 
           </CardList>
         </Section>
       )}
-      {teams.length + players.length === 0 && (
+      {leagues.length + teams.length + players.length === 0 && (
         <MessageState
           icon="magnify"
           title={t('search.noResults', { text: query.trim() })}

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildPage, buildPlayerWithTeam, buildTeam, buildTeamDetail } from '@testing/builders';
+import { buildLeague, buildPage, buildPlayerWithTeam, buildTeam, buildTeamDetail } from '@testing/builders';
 import { buildFailure, neverRespond } from '@testing/fakeResponses';
 import { advanceTime } from '@testing/launchElement';
 import { renderApp } from '@testing/renderApp';
@@ -50,15 +50,23 @@ it('does not search for one character', async () => {
 });
 
 it('shows the results for two characters', async () => {
-  await renderBrowse({ 'GET /search': { teams: [], players: [freeAgent] } });
+  await renderBrowse({ 'GET /search': { leagues: [], teams: [], players: [freeAgent] } });
 
   await typeQuery('ra');
 
   expect(await screen.findByRole('button', { name: 'Ráfaga, Coach · Free agent' })).toBeOnTheScreen();
 });
 
+it('lists a league among the results', async () => {
+  await renderBrowse({ 'GET /search': { leagues: [buildLeague()], teams: [], players: [] } });
+
+  await typeQuery('emea');
+
+  expect(await screen.findByRole('button', { name: 'EMEA Championship, EMEA' })).toBeOnTheScreen();
+});
+
 it('keeps the previous results while the next ones load', async () => {
-  const app = await renderBrowse({ 'GET /search': { teams: [], players: [freeAgent] } });
+  const app = await renderBrowse({ 'GET /search': { leagues: [], teams: [], players: [freeAgent] } });
   await typeQuery('ra');
   await screen.findByText('Ráfaga');
   app.api.setRoute('GET /search', neverRespond);
@@ -70,10 +78,10 @@ it('keeps the previous results while the next ones load', async () => {
 
 it('ignores a delayed response to an earlier query', async () => {
   const respondAfterDelay = () =>
-    new Promise(resolve => setTimeout(resolve, 3000, { teams: [], players: [freeAgent] }));
+    new Promise(resolve => setTimeout(resolve, 3000, { leagues: [], teams: [], players: [freeAgent] }));
   const app = await renderBrowse({ 'GET /search': respondAfterDelay });
   await typeQuery('ra');
-  app.api.setRoute('GET /search', { teams: [tigers], players: [] });
+  app.api.setRoute('GET /search', { leagues: [], teams: [tigers], players: [] });
   await typeQuery('seoul');
 
   await advanceTime(3000);
@@ -126,7 +134,7 @@ it('does not report the previous answer as the answer to a text that is loading'
 });
 
 it('hides a previous result that does not match the text that is loading', async () => {
-  const app = await renderBrowse({ 'GET /search': { teams: [], players: [freeAgent] } });
+  const app = await renderBrowse({ 'GET /search': { leagues: [], teams: [], players: [freeAgent] } });
   await typeQuery('ra');
   app.api.setRoute('GET /search', neverRespond);
 
@@ -140,7 +148,7 @@ it.each([
   ['a team by code', 'tgr', /^Seoul Tigers,/],
   ['a player of an earlier search', 'rafa', /^Ráfaga,/],
 ])('finds %s offline', async (_description, text, name) => {
-  const app = await renderBrowse({ 'GET /search': { teams: [], players: [freeAgent] } });
+  const app = await renderBrowse({ 'GET /search': { leagues: [], teams: [], players: [freeAgent] } });
   await typeQuery('ra');
   await app.setOnline(false);
 
