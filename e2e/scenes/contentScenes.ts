@@ -1,5 +1,6 @@
 import { getPlayer, getTeam } from '../../dev/feed/season/teams';
 import type { FeedState } from '../../dev/feed/state';
+import { waitForContent } from '../support/phone';
 import { MATCH_NAMES } from './fixtures';
 import { createScene, type Scene, type SceneContext } from './scene';
 
@@ -7,8 +8,8 @@ function getTeamPath(code: string): string {
   return `/teams/${getTeam(code).id}`;
 }
 
-/** Opens the bracket of the league's oldest split. In LCK and LPL, that split is complete at any time. */
-async function showPastBracket(
+/** Opens the league's oldest split. In LCK and LPL, that split is complete at any time. */
+async function showPastSplit(
   { page, t, openPath, tapControl }: SceneContext,
   leagueId: string,
 ): Promise<void> {
@@ -19,7 +20,12 @@ async function showPastBracket(
     .getByRole('radio')
     .last()
     .click();
-  await tapControl(t('leagues.tabs.playoffs'));
+  await waitForContent(page);
+}
+
+async function showPastBracket(context: SceneContext, leagueId: string): Promise<void> {
+  await showPastSplit(context, leagueId);
+  await context.tapControl(context.t('leagues.tabs.playoffs'));
 }
 
 async function showStream(
@@ -67,13 +73,7 @@ export const CONTENT_SCENES: Scene[] = [
   { name: 'stream-failed', show: context => showStream(context, 'broken') },
   createScene('leagues', 'user', '/leagues'),
   createScene('league-standings', 'user', '/leagues/lec'),
-  {
-    name: 'league-groups',
-    async show({ page, openPath }) {
-      await openPath('/leagues/lpl');
-      await page.getByRole('radio').last().click();
-    },
-  },
+  { name: 'league-groups', show: context => showPastSplit(context, 'lck') },
   createScene('league-results', 'guest', '/leagues/lec', t => [t('leagues.tabs.results')]),
   createScene('league-upcoming', 'guest', '/leagues/lck', t => [t('leagues.tabs.upcoming')]),
   createScene('league-playoffs', 'guest', '/leagues/lcp', t => [t('leagues.tabs.playoffs')]),
@@ -87,6 +87,13 @@ export const CONTENT_SCENES: Scene[] = [
     show: context => showPastBracket(context, 'lck'),
   },
   createScene('league-international', 'guest', '/leagues/worlds'),
+  {
+    name: 'match-stakes',
+    async show(context) {
+      await showPastBracket(context, 'lpl');
+      await context.tapControl(context.t('stages.semifinal'));
+    },
+  },
   createScene('team', 'user', getTeamPath('WLF')),
   createScene('team-long-name', 'guest', getTeamPath('SFE')),
   createScene('team-other-region', 'guest', getTeamPath('TCN')),
@@ -100,5 +107,6 @@ export const CONTENT_SCENES: Scene[] = [
   createScene('news-spoilers', 'spoilerFreeUser', '/news'),
   createScene('search-browse', 'user', '/search'),
   { name: 'search-results', viewer: 'user', show: context => showSearch(context, 'ra', 'Ráfaga') },
+  { name: 'search-leagues', show: context => showSearch(context, 'worlds', context.t('search.leagues')) },
   { name: 'search-empty', show: context => showSearch(context, 'zzz', context.t('search.noResultsHint')) },
 ];

@@ -1,6 +1,6 @@
 import { buildKnockoutMatch } from '@testing/knockoutBuilders';
 
-import { layOutBracket } from './bracketLayout';
+import { findCurrentColumn, layOutBracket } from './bracketLayout';
 
 function getPositions(matches) {
   const { nodes } = layOutBracket(matches);
@@ -150,4 +150,11 @@ describe('incomplete sources', () => {
 
     expect(layOutBracket(matches).nodes).toHaveLength(4);
   });
+});
+
+it('finds the column of the next match to finish', () => {
+  const [first, second, final] = singleElimination;
+  const matches = [{ ...first, status: 'completed' }, { ...second, status: 'completed' }, final];
+
+  expect(findCurrentColumn(layOutBracket(matches))).toBe(1);
 });

@@ -121,10 +121,10 @@ export function layOutBracket(matches: KnockoutMatch[]): BracketLayout {
   };
 }
 
-/** The column of the next match to finish, or else the last column. */
-export function findCurrentColumn({ nodes, columnCount }: BracketLayout): number {
+/** The column of the next match to finish, or else the first column. */
+export function findCurrentColumn({ nodes }: BracketLayout): number {
   const [nextNode] = nodes
     .filter(node => isStillToFinish(node.match))
     .sort((a, b) => a.match.startTime.localeCompare(b.match.startTime));
-  return nextNode?.column ?? columnCount - 1;
+  return nextNode?.column ?? 0;
 }

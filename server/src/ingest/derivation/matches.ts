@@ -2,7 +2,7 @@ import { DAY_MS } from '../../time.js';
 import type { SplitMatch } from './types.js';
 
 const KNOCKOUT_ROUND =
-  /final|bracket|winners|losers|eliminat|decider|qualif|knockout|seeding|place|last chance|play[- ]?in/i;
+  /final|bracket|winners|losers|eliminat|decider|qualif|knockout|seeding|\bplace\b|last chance|play[- ]?in/i;
 
 /** Leagues pause for up to two weeks between phases. A longer interval can hold a phase that is not listed yet. */
 const MAX_PHASE_INTERVAL_MS = 18 * DAY_MS;

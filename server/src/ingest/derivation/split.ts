@@ -42,12 +42,23 @@ function findTitleMatch(lastPhase: Phase | undefined): SplitMatch | undefined {
   return lastPhase && !isPreliminary ? findFinal(lastPhase.matches) : undefined;
 }
 
+/** Groups that are played as brackets lead to the stage after the last of them, not to each other. */
+function findNextPhase(bracket: Phase, laterPhases: Phase[]): Phase | undefined {
+  const isGroupBracket = ({ kind, stages }: Phase): boolean =>
+    kind === 'knockout' && guessStageKind(stages[0].name) === 'table';
+  return laterPhases.find(phase => !(isGroupBracket(bracket) && isGroupBracket(phase)));
+}
+
 function indexStakes(phases: Phase[], final: SplitMatch | undefined): Map<string, Stakes> {
   return new Map(
     phases.flatMap((phase, index) =>
       phase.kind === 'knockout'
         ? phase.matches.map(
-            match => [match.id, deriveStakes(match, phase, phases[index + 1], final)] as const,
+            match =>
+              [
+                match.id,
+                deriveStakes(match, phase, findNextPhase(phase, phases.slice(index + 1)), final),
+              ] as const,
           )
         : [],
     ),

@@ -71,6 +71,16 @@ describe('the stakes', () => {
     expect(findMatch([['Playoffs', matches]], 'upper').stakes.loser).toBeNull();
   });
 
+  it("of a group's decider are the playoffs, not the other group", () => {
+    const stages = [
+      ['Group A', [buildPairing('ab', { round: 'Qualification match' })]],
+      ['Group B', [buildPairing('cd', { round: 'Qualification match' })]],
+      ['Playoffs', buildPlayoffs()],
+    ];
+
+    expect(findMatch(stages, 'Group A 0').stakes.winner).toEqual({ kind: 'stage', name: 'Playoffs' });
+  });
+
   it('of a qualification match are the next stage', () => {
     const stages = [
       ['Play-In', [buildPairing('ab', { round: 'Qualification match' })]],

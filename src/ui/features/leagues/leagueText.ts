@@ -12,5 +12,8 @@ export function getLeagueSubtitle(t: TFunction, league: League): string {
 
 /** Under a bracket's headings, "Upper bracket semifinal 1" is shortened to fit. The finals keep their side. */
 export function formatShortRound(t: TFunction, round: string): string {
-  return capitalizeFirstLetter(translateStageName(t, round.replace(/^(upper|lower) bracket (?!final)/i, '')));
+  if (/^upper bracket final$/i.test(round)) return t('stages.upperFinal');
+  if (/^lower bracket final$/i.test(round)) return t('stages.lowerFinal');
+  const name = translateStageName(t, round.replace(/^(upper|lower) bracket /i, ''));
+  return capitalizeFirstLetter(name).replace(/ (?=\d)/g, '\u00a0');
 }

@@ -32,7 +32,7 @@ export function ChampionCard({ league }: { league: LeagueDetail }): ReactElement
   const { t } = useTranslation();
   const { colors } = useTheme();
   const openScreen = useOpenScreen();
-  const { isHidden, reveal } = useTableConcealment(league.id);
+  const { isHidden, reveal } = useTableConcealment(league.id, league.split);
   const champion = league.split?.champion;
   const title = t('leagues.champion.title');
   if (!champion) return null;

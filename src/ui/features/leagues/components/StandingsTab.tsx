@@ -30,7 +30,7 @@ function getPhaseLabel(t: TFunction, phase: TablePhase, phases: TablePhase[]): s
 
 export function StandingsTab({ league, onRefresh }: Props): ReactElement {
   const { t } = useTranslation();
-  const { isHidden, reveal } = useTableConcealment(league.id);
+  const { isHidden, reveal } = useTableConcealment(league.id, league.stageTables);
   const [phaseNumber, setPhaseNumber] = useState<number>();
   const phases = listTablePhases(league.stageTables);
   const phase =

@@ -22,9 +22,11 @@ const ARTWORK_SIZE = 32;
 
 function describeDestination(t: TFunction, destination: Destination): string {
   if (destination.kind === 'title') return t('stages.stakes.title');
-  const name =
-    destination.name === null ? t('stages.stakes.nextRound') : translateStageName(t, destination.name);
-  return destination.kind === 'elimination' ? t('stages.stakes.elimination', { stage: name }) : name;
+  if (destination.name === null) return t('stages.stakes.nextRound');
+  const name = translateStageName(t, destination.name);
+  return destination.kind === 'elimination'
+    ? t('stages.stakes.elimination', { stage: name })
+    : t('stages.stakes.next', { name });
 }
 
 function getIcon(outcome: Outcome, { kind }: Destination): { name: IconName; color: ColorName } {

@@ -15,7 +15,7 @@ import { useTeamHistoryConcealment } from '@ui/shared/spoilers/useSpoilers';
 export function TitlesSection({ team }: { team: TeamDetail }): ReactElement | null {
   const { t } = useTranslation();
   const openScreen = useOpenScreen();
-  const { isHidden, reveal } = useTeamHistoryConcealment([team.leagueId]);
+  const { isHidden, reveal } = useTeamHistoryConcealment([team.leagueId], team.titles);
   const { titles } = team;
   // The card also appears for a team without a title, since its absence would tell that the team lost a final.
   if (isHidden)
