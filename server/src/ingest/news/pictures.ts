@@ -26,7 +26,7 @@ export function isSmallImage({ width = Infinity, height = Infinity }: Omit<Image
   return Math.min(width, height) < MIN_PICTURE_SIZE;
 }
 
-export function isReducedImage({ width = Infinity }: Omit<ImageReference, 'url'>): boolean {
+function isReducedImage({ width = Infinity }: Omit<ImageReference, 'url'>): boolean {
   return width < MIN_FULL_WIDTH;
 }
 
