@@ -1,4 +1,5 @@
 import { getPlayer, getTeam } from './feed/season/teams';
+import type { FeedState } from './feed/state';
 import { waitUntil } from './waitUntil';
 
 export interface Credentials {
@@ -18,7 +19,7 @@ export interface Session {
 
 export const TEST_LOGIN: Credentials = { email: 'fan@laneside.test', password: 'sample-wolves' };
 
-export const TEST_LOGIN_FAVOURITES: FavouriteTarget[] = [
+const TEST_LOGIN_FAVOURITES: FavouriteTarget[] = [
   ...['DRG', 'TGR', 'FOX', 'WLF'].map(getTeamTarget),
   { kind: 'league', targetId: 'lck' },
   { kind: 'league', targetId: 'lec' },
@@ -55,4 +56,23 @@ export async function createAccount(
     });
   }
   return session;
+}
+
+/** Waits for a mail to `email` whose subject matches, and returns its link. */
+export async function waitForMailLink(feed: FeedState, email: string, subject = /./): Promise<string> {
+  const findLink = (): string | undefined =>
+    feed.mails.find(mail => mail.to === email && subject.test(mail.subject))?.links[0];
+  await waitUntil(`a mail to ${email}`, async () => findLink() !== undefined);
+  return findLink() ?? '';
+}
+
+export function getLinkToken(link: string): string {
+  return new URL(link).hash.replace('#token=', '');
+}
+
+/** Creates the test login with its favourites and a confirmed address. */
+export async function createTestLogin({ apiUrl, feed }: { apiUrl: string; feed: FeedState }): Promise<void> {
+  const session = await createAccount(apiUrl, TEST_LOGIN, TEST_LOGIN_FAVOURITES);
+  const token = getLinkToken(await waitForMailLink(feed, TEST_LOGIN.email));
+  await assertSuccess(await sendJson('POST', `${apiUrl}/account/confirmation`, { token }, session.token));
 }

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
-import { createAccount, TEST_LOGIN, TEST_LOGIN_FAVOURITES } from './accounts';
+import { createTestLogin, TEST_LOGIN } from './accounts';
 import { startBackend, type Backend } from './backend';
 import { createDatabaseIfMissing, getDatabaseUrl, runStatement } from './database';
 import { PROJECT_DIRECTORY, startMetro } from './metro';
@@ -32,10 +32,10 @@ async function parseFreePort(host: string, optionName: string, value: string): P
   });
 }
 
-async function seedTestLogin(databaseUrl: string, apiUrl: string): Promise<void> {
+async function seedTestLogin(databaseUrl: string, backend: Backend): Promise<void> {
   const { rows } = await runStatement(databaseUrl, 'select email from users');
   if (rows.some(row => row.email === TEST_LOGIN.email)) return;
-  await createAccount(apiUrl, TEST_LOGIN, TEST_LOGIN_FAVOURITES);
+  await createTestLogin(backend);
 }
 
 function printAddresses({ apiUrl, controlUrl }: Backend, previewUrl: string, isOnLan: boolean): void {
@@ -88,7 +88,7 @@ async function runDevelopmentStack(): Promise<void> {
   const metroExit = metro ? [once(metro, 'exit')] : [];
 
   async function announceReadiness(): Promise<never> {
-    await seedTestLogin(databaseUrl, backend.apiUrl);
+    await seedTestLogin(databaseUrl, backend);
     if (metro)
       await waitUntil('Metro', () =>
         fetch(`${previewUrl}/status`).then(

@@ -1,6 +1,6 @@
-import { TEST_LOGIN } from '../../dev/accounts';
+import { getLinkToken, TEST_LOGIN, waitForMailLink } from '../../dev/accounts';
 import { getButton } from '../support/phone';
-import { createCredentials } from '../support/server';
+import { createCredentials, createUser } from '../support/server';
 import { createScene, type Scene, type SceneContext } from './scene';
 
 async function submitEmail({ page, openPath, t }: SceneContext, buttonLabel: string): Promise<void> {
@@ -10,11 +10,17 @@ async function submitEmail({ page, openPath, t }: SceneContext, buttonLabel: str
   await getButton(page, buttonLabel).click();
 }
 
+async function openAnotherUsersLink({ stack, openPath }: SceneContext): Promise<void> {
+  const { email } = await createUser(stack);
+  await openPath(`/auth/magic?token=${getLinkToken(await waitForMailLink(stack.feed, email))}`);
+}
+
 export const ACCOUNT_SCENES: Scene[] = [
   createScene('favourites-guest', 'guest', '/favourites'),
   createScene('favourites-teams', 'user', '/favourites'),
   createScene('favourites-leagues', 'user', '/favourites', t => [`${t('favourites.tabs.league')}, `]),
   createScene('favourites-players', 'user', '/favourites', t => [`${t('favourites.tabs.player')}, `]),
+  createScene('favourites-add-players', 'user', '/search?list=players'),
   createScene('favourites-empty', 'newUser', '/favourites'),
   createScene('sign-in-sheet', 'guest', '/leagues', t => [t('favourites.star.add', { name: 'LEC' })]),
   createScene('account-guest', 'guest', '/account'),
@@ -34,6 +40,10 @@ export const ACCOUNT_SCENES: Scene[] = [
     },
   },
   createScene('account-unusable-link', 'guest', '/auth/magic?token=unknown'),
+  { name: 'account-link-needs-sign-in', show: openAnotherUsersLink },
+  { name: 'account-link-other-account', viewer: 'user', show: openAnotherUsersLink },
+  createScene('account-link-expired', 'user', '/auth/magic?token=unknown'),
+  createScene('account-unconfirmed', 'newUser', '/account'),
   createScene('account-user', 'user', '/account'),
   createScene('account-appearance', 'user', '/account', t => [t('account.appearance')]),
   createScene('account-password', 'user', '/account', t => [t('auth.setPassword.change')]),

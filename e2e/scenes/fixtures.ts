@@ -1,5 +1,5 @@
 import type { Browser, BrowserContext, Page } from '@playwright/test';
-import { TEST_LOGIN, TEST_LOGIN_FAVOURITES, createAccount, type Credentials } from '../../dev/accounts';
+import { TEST_LOGIN, createTestLogin, type Credentials } from '../../dev/accounts';
 import { addMatch, changeMatch } from '../../dev/feed/control/commands';
 import { MINUTE_MS } from '../../dev/feed/season/time';
 import type { MatchState } from '../../dev/feed/season/types';
@@ -80,7 +80,7 @@ export async function prepareSceneFixtures(browser: Browser, stack: Stack): Prom
 
   const matches = addMatches(stack);
   await waitForIngest(stack, Object.values(matches));
-  await createAccount(stack.apiUrl, TEST_LOGIN, TEST_LOGIN_FAVOURITES);
+  await createTestLogin(stack);
   return {
     stack,
     matches,
