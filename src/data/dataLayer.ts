@@ -6,7 +6,7 @@ import { startDeviceStateTracking } from './deviceState';
 import { startNotificationSync } from './notifications/notificationSync';
 import { createNotifier, type ComposerFactory } from './notifications/notifier';
 import { persistQueryCache, restoreQueryCache } from './queries/cachePersistence';
-import { isFollowed } from './queries/follows';
+import { isFollowed, listFavourites } from './queries/follows';
 import { createQueryClient, removeOtherUsersQueries } from './queries/queryClient';
 import { combineStopFunctions, type StopFunction } from './stopFunction';
 import { loadStore, persistStore } from './store/persistence';
@@ -35,9 +35,10 @@ export async function loadDataLayer(services: Services, createComposer: Composer
     removeOtherUsersQueries(queryClient, selectUserId(store.getState()));
   });
 
-  const notifier = createNotifier(store, services.pushChannel, createComposer, matchId =>
-    isFollowed(dataLayer, { kind: 'reminder', matchId }),
-  );
+  const notifier = createNotifier(store, services.pushChannel, createComposer, {
+    listFavourites: () => listFavourites(dataLayer),
+    hasReminder: matchId => isFollowed(dataLayer, { kind: 'reminder', matchId }),
+  });
   const dataLayer: DataLayer = { store, queryClient, services, notifier, getApi };
   return dataLayer;
 }

@@ -5,8 +5,8 @@ import {
   concealMatch,
   DEFAULT_SPOILER_SETTINGS,
   isGameHidden,
+  isListingRevealing,
   isNewsHidden,
-  omitRevealingMatches,
 } from './spoilers';
 
 const enabled = { ...DEFAULT_SPOILER_SETTINGS, isEnabled: true };
@@ -150,12 +150,24 @@ it("finds a match's keys, and not those of a story with the same id", () => {
   expect(findMatchRevealKeys(keys, '1')).toEqual(['match:1', 'game:1:2']);
 });
 
-it('omits a match with hidden teams from a list selected by team', () => {
-  expect(omitRevealingMatches(enabled, [result, final])).toEqual([result]);
-});
+describe('isListingRevealing', () => {
+  const teamScope = { teamIds: ['wolves'], leagueIds: [] };
 
-it('keeps a match with hidden teams in a list that selects its league', () => {
-  expect(omitRevealingMatches(enabled, [final], ['lec'])).toEqual([final]);
+  it('is true for a match that a hidden team selects', () => {
+    expect(isListingRevealing(enabled, final, teamScope)).toBe(true);
+  });
+
+  it('is false for a match whose teams no result decides', () => {
+    expect(isListingRevealing(enabled, result, teamScope)).toBe(false);
+  });
+
+  it('is false for a match that its league selects', () => {
+    expect(isListingRevealing(enabled, final, { ...teamScope, leagueIds: ['lec'] })).toBe(false);
+  });
+
+  it('is false once the selecting team is known, although its opponent is not', () => {
+    expect(isListingRevealing(withReveals(['team:final:wolves']), final, teamScope)).toBe(false);
+  });
 });
 
 describe('isNewsHidden', () => {

@@ -1,4 +1,5 @@
 import { INTERNATIONAL_LEAGUE_IDS } from './leagues';
+import { isInScope, type MatchScope } from './matchScope';
 import { countDecidedGames, revealKeys } from './reveals';
 import type { Match, NewsItem } from './types';
 
@@ -33,6 +34,18 @@ export function isTeamHistoryProtected(settings: SpoilerSettings, homeLeagueIds:
   const knownLeagueIds = homeLeagueIds.filter(leagueId => leagueId !== null);
   if (knownLeagueIds.length === 0) return settings.isEnabled && settings.leagueIds?.length !== 0;
   return [...knownLeagueIds, ...INTERNATIONAL_LEAGUE_IDS].some(id => isLeagueProtected(settings, id));
+}
+
+export function isProtectedOnlyAsInternational(
+  settings: SpoilerSettings,
+  homeLeagueIds: (string | null)[],
+): boolean {
+  const knownLeagueIds = homeLeagueIds.filter(leagueId => leagueId !== null);
+  return (
+    knownLeagueIds.length > 0 &&
+    !knownLeagueIds.some(leagueId => isLeagueProtected(settings, leagueId)) &&
+    isTeamHistoryProtected(settings, knownLeagueIds)
+  );
 }
 
 function isRevealed(settings: SpoilerSettings, key: string): boolean {
@@ -84,18 +97,10 @@ export function concealMatch<T extends Match>(settings: SpoilerSettings, match: 
   };
 }
 
-/**
- * For lists selected by team, where the presence of a playoff match tells who won the round before.
- * The list has every match of `selectedLeagueIds` whoever plays, so those matches stay.
- */
-export function omitRevealingMatches<T extends Match>(
-  settings: SpoilerSettings,
-  matches: T[],
-  selectedLeagueIds: string[] = [],
-): T[] {
-  return matches.filter(
-    match => selectedLeagueIds.includes(match.leagueId) || !concealMatch(settings, match).areTeamsHidden,
-  );
+/** True when only a hidden team puts the match in `scope`, so that listing it would tell who advanced. */
+export function isListingRevealing(settings: SpoilerSettings, match: Match, scope: MatchScope): boolean {
+  const shownMatch = concealMatch(settings, match);
+  return shownMatch.areTeamsHidden && !isInScope(shownMatch, scope);
 }
 
 export function isNewsHidden(settings: SpoilerSettings, item: NewsItem): boolean {

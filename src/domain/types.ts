@@ -20,6 +20,7 @@ export type Bracket = Schemas['Bracket'];
 export type NewsItem = Schemas['NewsItem'];
 export type NewsDetail = Schemas['NewsDetail'];
 export type Home = Schemas['Home'];
+export type CatchUpSeries = Schemas['CatchUpSeries'];
 export type SearchResults = Schemas['SearchResults'];
 export type UserProfile = Schemas['UserProfile'];
 export type Account = Schemas['Account'];

@@ -1,3 +1,4 @@
+import { isAlertRevealing, type Alert, type Follows } from '@domain/alertSpoilers';
 import { isQuietTime } from '@domain/quietHours';
 import type { PushMessage, ScheduledAlert } from '@domain/types';
 import type { LocalNotification, NotificationCategory, PushChannel } from '@platform/pushChannel';
@@ -42,7 +43,7 @@ export function createNotifier(
   store: AppStore,
   channel: PushChannel,
   createComposer: ComposerFactory,
-  hasReminder: (matchId: string) => boolean,
+  follows: Follows,
 ): Notifier {
   let lastOperation = Promise.resolve();
 
@@ -62,8 +63,12 @@ export function createNotifier(
 
   /** Within quiet hours, only a match with a reminder rings. */
   function shouldBeQuiet(subject: PushMessage | ScheduledAlert, alertAt: number, timeZone: string): boolean {
-    const isExempt = 'match' in subject && hasReminder(subject.match.id);
+    const isExempt = 'match' in subject && follows.hasReminder(subject.match.id);
     return !isExempt && isQuietTime(store.getState().preferences.quietHours, alertAt, timeZone);
+  }
+
+  function isWithheld(alert: Alert): boolean {
+    return isAlertRevealing(store.getState().preferences.spoilers, alert, follows);
   }
 
   function displayMessages(composer: NotificationComposer, messages: PushMessage[]): Promise<void> {
@@ -75,8 +80,12 @@ export function createNotifier(
       .filter(message => message.type === 'match-start')
       .map(message => message.eventKey);
 
-    // A match that is starting is no backlog.
-    return displayOnce(channel, notifications, unshown => {
+    const withheldIds = messages.filter(isWithheld).map(message => message.eventKey);
+
+    return displayOnce(channel, notifications, unlogged => {
+      // A withheld message is logged as shown, so that a later reveal does not bring it up.
+      const unshown = unlogged.filter(({ id }) => !withheldIds.includes(id));
+      // A match that is starting is no backlog.
       const backlog = unshown.filter(({ id }) => !startIds.includes(id));
       if (backlog.length <= MAX_SEPARATE_MESSAGE_COUNT) return unshown;
       return [composer.composeSummary(backlog), ...unshown.filter(({ id }) => startIds.includes(id))];
@@ -87,7 +96,7 @@ export function createNotifier(
     const clockOffsetMs = selectClockOffsetMs(store.getState());
     // A live event can change a listed match before the list is fetched again.
     const plannedAlerts = alerts
-      .filter(alert => alert.match.status === 'scheduled')
+      .filter(alert => alert.match.status === 'scheduled' && !isWithheld({ ...alert, type: 'match-start' }))
       .map(alert => {
         const notification = composer.composeStartAlert(alert);
         const fireAt = Date.parse(alert.fireAt) - clockOffsetMs;

@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { applyQueuedChanges, filterByKind, getTargetId, type FavouriteTarget } from '@domain/followChanges';
+import { getFavouriteScope, type MatchScope } from '@domain/matchScope';
 import type { FavouriteKind } from '@domain/types';
 
 import { useViewer } from '../dataContext';
@@ -27,10 +28,17 @@ export function useFavourites(): Resource<FavouriteTarget[]> {
   return { ...resource, data: favourites, failure: { ...resource.failure, updatedAt: lastChange.changedAt } };
 }
 
-/** The ids of the favourites of one kind, queued changes included. Empty for a guest. */
-export function useFavouriteIds(kind: FavouriteKind): string[] {
+/** Queued changes included. Empty for a guest. Sends no request. */
+function useCachedFavourites(): FavouriteTarget[] {
   const query = getFollowsQuery(useViewer());
   const { data: confirmed } = useQuery({ ...query, enabled: false });
-  const favourites = applyQueuedChanges(confirmed ?? [], useStoreSelector(selectQueue));
-  return filterByKind(favourites, kind).map(getTargetId);
+  return applyQueuedChanges(confirmed ?? [], useStoreSelector(selectQueue));
+}
+
+export function useFavouriteIds(kind: FavouriteKind): string[] {
+  return filterByKind(useCachedFavourites(), kind).map(getTargetId);
+}
+
+export function useFavouriteScope(): MatchScope {
+  return getFavouriteScope(useCachedFavourites());
 }

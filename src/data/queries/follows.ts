@@ -1,6 +1,11 @@
 import { queryOptions, useQuery } from '@tanstack/react-query';
 
-import { isSameTarget, type FollowTarget } from '@domain/followChanges';
+import {
+  applyQueuedChanges,
+  isSameTarget,
+  type FavouriteTarget,
+  type FollowTarget,
+} from '@domain/followChanges';
 
 import { getViewer, useViewer, type DataLayer, type Viewer } from '../dataContext';
 import { useStoreSelector } from '../store/hooks';
@@ -26,6 +31,11 @@ export function getFollowsQuery({ api, userId }: Viewer): TypedQuery<FollowTarge
 export function getConfirmedFollows(dataLayer: DataLayer): FollowTarget[] {
   const viewer = getViewer(dataLayer, selectSession(dataLayer.store.getState()));
   return dataLayer.queryClient.getQueryData(getFollowsQuery(viewer).queryKey) ?? [];
+}
+
+/** Queued changes included. Sends no request. */
+export function listFavourites(dataLayer: DataLayer): FavouriteTarget[] {
+  return applyQueuedChanges(getConfirmedFollows(dataLayer), selectQueue(dataLayer.store.getState()));
 }
 
 /** Whether the favourite or reminder is set, queued changes included. Sends no request. */

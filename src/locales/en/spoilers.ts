@@ -6,7 +6,7 @@ export const spoilers = {
   omitted: 'Playoff and Swiss matches that would give away a result are left out, and so are their alerts.',
   omittedSubject: 'matches that are left out',
   noneOmitted: 'No match is left out',
-  international: 'It can include international matches, which you hide.',
+  international: 'Hidden because it can include international matches, which you hide.',
   internationalHint:
     'Any team can play international events. While they are ticked, every team’s form, titles, statistics and result headlines stay hidden.',
 };

@@ -9,7 +9,6 @@ export const team = {
   noRoster: 'No players are listed yet.',
   news: 'In the news',
   recentResults: 'Recent results',
-  omittedMatches: 'Playoff matches that would give away a result are left out. Find them in the bracket.',
   upcoming: {
     title: 'Upcoming',
     emptyTitle: 'No upcoming matches',

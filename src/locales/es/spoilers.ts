@@ -9,7 +9,7 @@ export const spoilers: Translation<'spoilers'> = {
     'Se omiten los partidos de playoffs y de fase suiza que desvelarían un resultado, y también sus avisos.',
   omittedSubject: 'los partidos omitidos',
   noneOmitted: 'No se omite ningún partido',
-  international: 'Puede incluir partidos internacionales, que tienes ocultos.',
+  international: 'Oculto porque puede incluir partidos internacionales, que tienes ocultos.',
   internationalHint:
     'Cualquier equipo puede jugar torneos internacionales. Mientras estén marcados, se ocultan la forma, el palmarés, las estadísticas y los titulares de resultados de todos los equipos.',
 };

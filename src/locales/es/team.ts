@@ -11,7 +11,6 @@ export const team: Translation<'team'> = {
   noRoster: 'Aún no figura ningún jugador.',
   news: 'En las noticias',
   recentResults: 'Últimos resultados',
-  omittedMatches: 'Se omiten los partidos de playoffs que desvelarían un resultado. Los tienes en el cuadro.',
   upcoming: {
     title: 'Próximos',
     emptyTitle: 'No hay próximos partidos',

@@ -9,7 +9,7 @@ export const spoilers: Translation<'spoilers'> = {
     'Les matchs de playoffs et de ronde suisse qui dévoileraient un résultat sont omis, tout comme leurs alertes.',
   omittedSubject: 'les matchs omis',
   noneOmitted: 'Aucun match n’est omis',
-  international: 'Des matchs internationaux, que vous masquez, peuvent y figurer.',
+  international: 'Masqué, car des matchs internationaux, que vous masquez, peuvent y figurer.',
   internationalHint:
     'Toute équipe peut disputer un tournoi international. Tant que ces tournois sont cochés, la forme, le palmarès, les statistiques et les titres de résultats de toutes les équipes restent masqués.',
 };

@@ -11,8 +11,6 @@ export const team: Translation<'team'> = {
   noRoster: 'Aucun joueur n’est encore indiqué.',
   news: 'Dans l’actualité',
   recentResults: 'Derniers résultats',
-  omittedMatches:
-    'Les matchs de playoffs qui dévoileraient un résultat sont omis. Retrouvez-les dans le tableau.',
   upcoming: {
     title: 'À venir',
     emptyTitle: 'Aucun match à venir',

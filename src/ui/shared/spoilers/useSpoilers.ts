@@ -2,14 +2,15 @@ import { useState } from 'react';
 
 import { useStoreSelector } from '@data/store/hooks';
 import { selectSpoilerSettings } from '@data/store/preferences';
+import type { MatchScope } from '@domain/matchScope';
 import { listGameRevealKeys, listMatchRevealKeys, revealKeys } from '@domain/reveals';
 import {
   concealMatch,
   isGameHidden,
   isLeagueProtected,
+  isListingRevealing,
   isNewsHidden,
   isTeamHistoryProtected,
-  omitRevealingMatches,
   type ShownMatch,
 } from '@domain/spoilers';
 import type { Match, NewsItem } from '@domain/types';
@@ -17,6 +18,8 @@ import type { Match, NewsItem } from '@domain/types';
 import { useReveal } from './useReveal';
 
 export type Concealment = { isHidden: boolean; reveal: () => void };
+
+type MatchListing<T> = { listedMatches: T[]; omittedMatches: T[] };
 
 export function useShownMatch<T extends Match>(match: T): { match: ShownMatch<T>; reveal: () => void } {
   const settings = useStoreSelector(selectSpoilerSettings);
@@ -31,10 +34,23 @@ export function useGameConcealment(match: Match, gameNumber: number): Concealmen
   return { isHidden, reveal: () => reveal(listGameRevealKeys(match, gameNumber)) };
 }
 
-/** Filters a list that was selected by team or by favourite. */
-export function useSpoilerFreeMatches<T extends Match>(matches: T[], selectedLeagueIds?: string[]): T[] {
+/** Splits a list that `scope` selected. Null stands for a list of all teams, which omits nothing. */
+export function useMatchListing<T extends Match>(matches: T[], scope: MatchScope | null): MatchListing<T> {
   const settings = useStoreSelector(selectSpoilerSettings);
-  return omitRevealingMatches(settings, matches, selectedLeagueIds);
+  const omittedMatches = scope ? matches.filter(match => isListingRevealing(settings, match, scope)) : [];
+  return { listedMatches: matches.filter(match => !omittedMatches.includes(match)), omittedMatches };
+}
+
+export function useSpoilerFreeMatches(matches: Match[]): Match[] {
+  return useMatchListing(matches, { teamIds: [], leagueIds: [] }).listedMatches;
+}
+
+export function useIsLeagueProtected(leagueId: string): boolean {
+  return useStoreSelector(state => isLeagueProtected(selectSpoilerSettings(state), leagueId));
+}
+
+export function useIsTeamHistoryProtected(homeLeagueIds: (string | null)[]): boolean {
+  return useStoreSelector(state => isTeamHistoryProtected(selectSpoilerSettings(state), homeLeagueIds));
 }
 
 export function useNewsConcealment(item: NewsItem): Concealment {
@@ -55,16 +71,10 @@ function useTemporaryReveal(isProtected: boolean, content: unknown): Concealment
 
 /** For an aggregate of one league's results: a table, rank, champion or statistics. `content` is that data. */
 export function useTableConcealment(leagueId: string, content?: unknown): Concealment {
-  return useTemporaryReveal(
-    useStoreSelector(state => isLeagueProtected(selectSpoilerSettings(state), leagueId)),
-    content,
-  );
+  return useTemporaryReveal(useIsLeagueProtected(leagueId), content);
 }
 
 /** For an aggregate of teams' home leagues and international events: form, head-to-head, titles, statistics. */
 export function useTeamHistoryConcealment(homeLeagueIds: (string | null)[], content?: unknown): Concealment {
-  return useTemporaryReveal(
-    useStoreSelector(state => isTeamHistoryProtected(selectSpoilerSettings(state), homeLeagueIds)),
-    content,
-  );
+  return useTemporaryReveal(useIsTeamHistoryProtected(homeLeagueIds), content);
 }

@@ -4,7 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { useLeagues } from '@data/queries/leagues';
 import { useStoreDispatch, useStoreSelector } from '@data/store/hooks';
 import { selectSpoilerSettings, spoilerLeaguesChosen } from '@data/store/preferences';
+import { REGIONAL_LEAGUE_IDS } from '@domain/leagues';
+import { isProtectedOnlyAsInternational } from '@domain/spoilers';
 import { CardList } from '@ui/shared/components/Card';
+import { Footnote } from '@ui/shared/components/Footnote';
 import { Section } from '@ui/shared/components/Section';
 import { Text } from '@ui/shared/components/Text';
 import { listLeagueGroups } from '@ui/shared/directory/leagueGroups';
@@ -18,7 +21,9 @@ import { isGroupSelected, toggleGroup } from '../spoilerLeagues';
 export function SpoilersScreen(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useStoreDispatch();
-  const { isEnabled, leagueIds } = useStoreSelector(selectSpoilerSettings);
+  const settings = useStoreSelector(selectSpoilerSettings);
+  const { isEnabled, leagueIds } = settings;
+  const hasInternationalHint = REGIONAL_LEAGUE_IDS.some(id => isProtectedOnlyAsInternational(settings, [id]));
   // Only logos and names come from the API, so the setting works without a connection.
   const { data: leagues = [] } = useLeagues();
 
@@ -41,6 +46,7 @@ export function SpoilersScreen(): ReactElement {
               />
             ))}
           </CardList>
+          {hasInternationalHint && <Footnote icon="earth" text={t('spoilers.internationalHint')} />}
         </Section>
         <Text variant="small" color="textMuted">
           {t('account.spoilers.explanation')}

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { useFavouriteIds } from '@data/queries/favourites';
+import { useFavouriteScope } from '@data/queries/favourites';
 import { useMatches } from '@data/queries/matches';
 import type { PagedResource } from '@data/queries/resource';
 import { useStoreSelector } from '@data/store/hooks';
@@ -8,8 +8,9 @@ import { selectUserId } from '@data/store/session';
 import { listCalendarEntries, type CalendarEntry } from '@domain/calendarEntries';
 import { DEFAULT_CALENDAR_FILTER, getCalendarRange, type CalendarFilter } from '@domain/calendarFilter';
 import type { DayKey } from '@domain/days';
+import { getTeamScope, type MatchScope } from '@domain/matchScope';
 import type { Match } from '@domain/types';
-import { useSpoilerFreeMatches } from '@ui/shared/spoilers/useSpoilers';
+import { useMatchListing } from '@ui/shared/spoilers/useSpoilers';
 import { useTimeFormatter } from '@ui/shared/time/useTimeFormatter';
 
 type CalendarSheet = 'date' | 'team';
@@ -17,6 +18,8 @@ type CalendarSheet = 'date' | 'team';
 type CalendarScreenState = {
   resource: PagedResource<Match>;
   entries: CalendarEntry[];
+  /** Null when the filters cannot omit a match. */
+  omittedMatches: Match[] | null;
   /** Changes with the filters, so that a new list starts at its top. An extended list keeps its position. */
   listKey: string;
   filter: CalendarFilter;
@@ -32,11 +35,11 @@ type CalendarScreenState = {
   clearFilters: () => void;
 };
 
-/** A match that is listed because of one of its teams would reveal that the team advanced. */
-function useListedMatches(matches: Match[], { team, favouritesOnly }: CalendarFilter): Match[] {
-  const favouriteLeagueIds = useFavouriteIds('league');
-  const spoilerFreeMatches = useSpoilerFreeMatches(matches, team === null ? favouriteLeagueIds : []);
-  return team !== null || favouritesOnly ? spoilerFreeMatches : matches;
+/** Null when no filter selects by team. */
+function useFilterScope({ team, favouritesOnly }: CalendarFilter): MatchScope | null {
+  const favouriteScope = useFavouriteScope();
+  if (team !== null) return getTeamScope(team.id);
+  return favouritesOnly ? favouriteScope : null;
 }
 
 export function useCalendarScreen(): CalendarScreenState {
@@ -58,7 +61,9 @@ export function useCalendarScreen(): CalendarScreenState {
   const isExtending =
     singleDayMatches !== undefined && requested.data === undefined && requested.failure === null;
   const resource = isExtending ? { ...requested, data: singleDayMatches, isLoadingMore: true } : requested;
-  const entries = listCalendarEntries(useListedMatches(resource.data ?? [], filter), timeZone);
+  const scope = useFilterScope(filter);
+  const { listedMatches, omittedMatches } = useMatchListing(resource.data ?? [], scope);
+  const entries = listCalendarEntries(listedMatches, timeZone);
 
   // Spoiler protection can remove a whole page, and an empty list has no end to scroll to.
   const { hasMore, failure, loadMore } = resource;
@@ -81,6 +86,7 @@ export function useCalendarScreen(): CalendarScreenState {
   return {
     resource,
     entries,
+    omittedMatches: scope && omittedMatches,
     listKey: JSON.stringify([range.from, leagueIds, teamId, favouritesOnly]),
     filter,
     selectedDay,

@@ -1,12 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Sheet } from '@ui/shared/components/Sheet';
 import { ScreenScroll } from '@ui/shared/layout/ScreenScroll';
 import { TabScreen } from '@ui/shared/layout/TabScreen';
+import { OmittedMatchesNote } from '@ui/shared/spoilers/OmittedMatchesNote';
 import { MessageState } from '@ui/shared/states/MessageState';
 import { QueryBoundary } from '@ui/shared/states/QueryBoundary';
 import { SkeletonBlock, SkeletonRows } from '@ui/shared/states/Skeleton';
+import { spacing } from '@ui/shared/theme/tokens';
 
 import { CalendarList } from '../components/CalendarList';
 import { DayStrip } from '../components/DayStrip';
@@ -49,6 +52,9 @@ export function CalendarScreen(): ReactElement {
         onChange={updateFilter}
         onOpenTeamPicker={() => setOpenedSheet('team')}
       />
+      {calendar.omittedMatches && (
+        <OmittedMatchesNote homeLeagueIds={[]} omittedMatches={calendar.omittedMatches} style={styles.note} />
+      )}
       <QueryBoundary resource={resource} skeleton={<CalendarSkeleton />}>
         {() =>
           entries.length === 0 && !resource.hasMore ? (
@@ -88,3 +94,5 @@ function CalendarSkeleton(): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({ note: { paddingHorizontal: spacing.gutter } });

@@ -4,9 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getTargetId, getTargetName, type FavouriteTarget } from '@domain/followChanges';
+import { getFavouriteScope } from '@domain/matchScope';
 import type { FavouriteKind } from '@domain/types';
 import { Button } from '@ui/shared/components/Button';
 import { CardList } from '@ui/shared/components/Card';
+import { OmittedMatchesNote } from '@ui/shared/spoilers/OmittedMatchesNote';
+import { useMatchListing } from '@ui/shared/spoilers/useSpoilers';
 import { MessageState } from '@ui/shared/states/MessageState';
 import { spacing } from '@ui/shared/theme/tokens';
 
@@ -27,6 +30,10 @@ export function FavouriteList({
 }): ReactElement {
   const { t, i18n } = useTranslation();
   const navigation = useNavigation();
+  const nextMatches = favourites.flatMap(favourite =>
+    favourite.kind === 'team' ? (favourite.nextMatch ?? []) : [],
+  );
+  const { omittedMatches } = useMatchListing(nextMatches, getFavouriteScope(favourites));
   const openListByKind = {
     team: () => navigation.navigate('Search'),
     league: () => navigation.navigate('Tabs', { screen: 'Leagues' }),
@@ -57,6 +64,7 @@ export function FavouriteList({
           <FavouriteRow key={getTargetId(favourite)} favourite={favourite} />
         ))}
       </CardList>
+      {kind === 'team' && <OmittedMatchesNote homeLeagueIds={[]} omittedMatches={omittedMatches} />}
       <Button variant="secondary" icon="plus" {...addAction} />
     </View>
   );

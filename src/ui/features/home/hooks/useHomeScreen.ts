@@ -1,12 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { useFavouriteIds } from '@data/queries/favourites';
+import { useFavouriteIds, useFavouriteScope } from '@data/queries/favourites';
 import { useHome } from '@data/queries/home';
 import type { Resource } from '@data/queries/resource';
 import { useStoreSelector } from '@data/store/hooks';
 import { selectUserId } from '@data/store/session';
+import { getTeamScope, isInScope } from '@domain/matchScope';
 import type { Home, Match } from '@domain/types';
-import { useSpoilerFreeMatches } from '@ui/shared/spoilers/useSpoilers';
+import { useMatchListing } from '@ui/shared/spoilers/useSpoilers';
+
+import { useCatchUp, type CatchUp } from './useCatchUp';
 
 const NEXT_MATCH_COUNT = 5;
 const RESULT_COUNT = 3;
@@ -18,24 +21,22 @@ type HomeScreenState = {
   liveMatches: Match[];
   nextMatches: Match[];
   recentResults: Match[];
+  catchUp: CatchUp;
+  /** At most one: a later match would tell how this one ended. */
+  omittedMatches: Match[];
+  canOmitMatches: boolean;
   openBrowse: () => void;
   openCalendar: () => void;
   openNews: () => void;
 };
 
-/** A match that is listed because of one of its teams would reveal that the team advanced. */
-function useListedMatches(matches: Match[], home: Home | undefined): Match[] {
-  const spoilerFreeMatches = useSpoilerFreeMatches(matches, home?.listedLeagueIds);
-  return home?.isPersonalised ? spoilerFreeMatches : matches;
-}
-
 /** Puts the series of favourite teams first, unless that position would tell who is playing. */
 function useLiveMatches(matches: Match[]): Match[] {
   // A live update ends a series before the lists are fetched again.
   const liveMatches = matches.filter(match => match.status === 'live');
-  const teamIds = useFavouriteIds('team');
-  const favouriteMatches = useSpoilerFreeMatches(liveMatches).filter(match =>
-    teamIds.some(teamId => teamId === match.teamAId || teamId === match.teamBId),
+  const scope = getTeamScope(...useFavouriteIds('team'));
+  const favouriteMatches = useMatchListing(liveMatches, scope).listedMatches.filter(match =>
+    isInScope(match, scope),
   );
   return [...new Set([...favouriteMatches, ...liveMatches])];
 }
@@ -44,18 +45,28 @@ export function useHomeScreen(): HomeScreenState {
   const navigation = useNavigation();
   const resource = useHome();
   const isGuest = useStoreSelector(selectUserId) === null;
-  const isPersonalised = resource.data?.isPersonalised ?? false;
-  const liveMatches = useLiveMatches(resource.data?.liveMatches ?? []);
-  const nextMatches = useListedMatches(resource.data?.nextMatches ?? [], resource.data);
-  const recentResults = useListedMatches(resource.data?.recentResults ?? [], resource.data);
+  const home = resource.data;
+  const scope = home?.isPersonalised
+    ? { teamIds: home.listedTeamIds, leagueIds: home.listedLeagueIds }
+    : null;
+  const liveMatches = useLiveMatches(home?.liveMatches ?? []);
+  const next = useMatchListing(home?.nextMatches ?? [], scope);
+  const results = useMatchListing(home?.recentResults ?? [], scope);
+  const catchUp = useCatchUp(home);
+  const omittedMatch =
+    catchUp.omittedMatches.at(-1) ?? next.omittedMatches[0] ?? results.omittedMatches.at(-1);
   const promptPosition = isGuest ? 'after' : 'before';
 
   return {
     resource,
-    promptPosition: isPersonalised ? null : promptPosition,
+    promptPosition: home?.isPersonalised ? null : promptPosition,
     liveMatches,
-    nextMatches: nextMatches.slice(0, NEXT_MATCH_COUNT),
-    recentResults: recentResults.slice(0, RESULT_COUNT),
+    nextMatches: next.listedMatches.slice(0, NEXT_MATCH_COUNT),
+    recentResults: results.listedMatches.slice(0, RESULT_COUNT),
+    catchUp,
+    omittedMatches: omittedMatch ? [omittedMatch] : [],
+    // A league's matches are listed whoever plays them.
+    canOmitMatches: useFavouriteScope().teamIds.length > 0,
     openBrowse: () => navigation.navigate('Search'),
     openCalendar: () => navigation.navigate('Tabs', { screen: 'Calendar' }),
     openNews: () => navigation.navigate('Tabs', { screen: 'News' }),

@@ -6,9 +6,11 @@ import { ScreenScroll } from '@ui/shared/layout/ScreenScroll';
 import { TabScreen } from '@ui/shared/layout/TabScreen';
 import { MatchListSection } from '@ui/shared/match/MatchListSection';
 import { NewsListSection } from '@ui/shared/news/NewsListSection';
+import { OmittedMatchesNote } from '@ui/shared/spoilers/OmittedMatchesNote';
 import { MessageState } from '@ui/shared/states/MessageState';
 import { QueryBoundary } from '@ui/shared/states/QueryBoundary';
 
+import { CatchUpSection } from '../components/CatchUpSection';
 import { HomeSkeleton } from '../components/HomeSkeleton';
 import { LiveStrip } from '../components/LiveStrip';
 import { NextMatchesSection } from '../components/NextMatchesSection';
@@ -22,6 +24,9 @@ export function HomeScreen(): ReactElement {
     liveMatches,
     nextMatches,
     recentResults,
+    catchUp,
+    omittedMatches,
+    canOmitMatches,
     openBrowse,
     openCalendar,
     openNews,
@@ -51,6 +56,8 @@ export function HomeScreen(): ReactElement {
               isPersonalised={isPersonalised}
               onOpenCalendar={openCalendar}
             />
+            {canOmitMatches && <OmittedMatchesNote homeLeagueIds={[]} omittedMatches={omittedMatches} />}
+            <CatchUpSection catchUp={catchUp} />
             <NewsListSection
               title={t(isPersonalised ? 'home.yourNews' : 'home.latestNews')}
               action={newsAction}

@@ -88,7 +88,7 @@ function TeamLine({ view, side }: { view: MatchView<KnockoutMatch>; side: 'A' | 
 
   const [team, score] = side === 'A' ? [match.teamA, match.scoreA] : [match.teamB, match.scoreB];
   const color = team === null || getLosingSide(match) === side ? 'textMuted' : 'text';
-  const code = match.areTeamsHidden ? '' : getTeamText(t, match, team, 'code');
+  const code = team === null && match.areTeamsHidden ? '' : getTeamText(t, match, team, 'code');
   return (
     <View style={styles.teamLine}>
       <LogoTile owner={team} size={20} isHidden={match.areTeamsHidden} />

@@ -14,7 +14,7 @@ import { getRegionName } from '@ui/shared/i18n/regionName';
 import { ProfileBannerSkeleton } from '@ui/shared/layout/ProfileBanner';
 import { StatusPill } from '@ui/shared/match/StatusPill';
 import { useOpenScreen } from '@ui/shared/navigation/useOpenScreen';
-import { useTableConcealment } from '@ui/shared/spoilers/useSpoilers';
+import { useIsLeagueProtected } from '@ui/shared/spoilers/useSpoilers';
 import { createStylesHook } from '@ui/shared/theme/theme';
 import { radii, spacing, TOUCH_SIZE } from '@ui/shared/theme/tokens';
 
@@ -28,7 +28,7 @@ export function LeagueCard({ league }: { league: LeagueOverview }): ReactElement
   const { t } = useTranslation();
   const styles = useStyles();
   const openScreen = useOpenScreen();
-  const { isHidden } = useTableConcealment(league.id);
+  const isHidden = useIsLeagueProtected(league.id);
   // An international event has one split a year, so its next match matters more than last year's result.
   const split =
     league.kind === 'international' && league.featuredMatch

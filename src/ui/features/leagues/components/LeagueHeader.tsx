@@ -9,7 +9,7 @@ import { Text } from '@ui/shared/components/Text';
 import { FavouriteStar } from '@ui/shared/follow/FavouriteStar';
 import { BackHeader } from '@ui/shared/layout/BackHeader';
 import { ProfileBanner } from '@ui/shared/layout/ProfileBanner';
-import { useTableConcealment } from '@ui/shared/spoilers/useSpoilers';
+import { useIsLeagueProtected } from '@ui/shared/spoilers/useSpoilers';
 import { spacing } from '@ui/shared/theme/tokens';
 import { useIsCompact } from '@ui/shared/theme/useIsCompact';
 
@@ -23,7 +23,7 @@ type Props = { league: LeagueDetail; split: Split | undefined; onSelectSplit: (s
 export function LeagueHeader({ league, split, onSelectSplit }: Props): ReactElement {
   const { t } = useTranslation();
   const isCompact = useIsCompact();
-  const { isHidden } = useTableConcealment(league.id);
+  const isHidden = useIsLeagueProtected(league.id);
   const picker = split && <SplitPicker splits={league.splits} split={split} onSelect={onSelectSplit} />;
   const actions = (
     <>

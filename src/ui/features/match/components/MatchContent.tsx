@@ -1,12 +1,18 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getTeamScope } from '@domain/matchScope';
+import { listTeamRevealKeys } from '@domain/reveals';
 import type { MatchDetail } from '@domain/types';
 import { Button } from '@ui/shared/components/Button';
 import { MatchListSection } from '@ui/shared/match/MatchListSection';
 import { useMatchView } from '@ui/shared/match/useMatchView';
+import { HideAgainButton } from '@ui/shared/spoilers/HideAgainButton';
+import { InternationalNote } from '@ui/shared/spoilers/InternationalNote';
+import { OmittedMatchesNote } from '@ui/shared/spoilers/OmittedMatchesNote';
+import { useReveal } from '@ui/shared/spoilers/useReveal';
 import {
-  useSpoilerFreeMatches,
+  useMatchListing,
   useTableConcealment,
   useTeamHistoryConcealment,
 } from '@ui/shared/spoilers/useSpoilers';
@@ -23,15 +29,13 @@ type Props = { match: MatchDetail; isWatchDisabled: boolean; onWatch: () => void
 export function MatchContent({ match: fullMatch, isWatchDisabled, onWatch }: Props): ReactElement {
   const { t } = useTranslation();
   const view = useMatchView(fullMatch);
+  const reveal = useReveal();
   const { match } = view;
-  const { teamA, teamB } = match;
-  const table = useTableConcealment(match.leagueId);
-  const history = useTeamHistoryConcealment([
-    match.leagueId,
-    teamA?.leagueId ?? null,
-    teamB?.leagueId ?? null,
-  ]);
-  const meetings = useSpoilerFreeMatches(match.headToHead);
+  const { teamA, teamB, sideA, sideB } = match;
+  const table = useTableConcealment(match.leagueId, [match.id, sideA?.standing, sideB?.standing]);
+  const homeLeagueIds = [match.leagueId, teamA?.leagueId ?? null, teamB?.leagueId ?? null];
+  const history = useTeamHistoryConcealment(homeLeagueIds, [match.id, sideA?.form, sideB?.form]);
+  const meetings = useMatchListing(match.headToHead, getTeamScope());
 
   function revealHistory(): void {
     history.reveal();
@@ -45,21 +49,30 @@ export function MatchContent({ match: fullMatch, isWatchDisabled, onWatch }: Pro
       {match.status === 'live' && match.twitchChannel !== null && (
         <Button icon="play" label={t('match.watch')} isDisabled={isWatchDisabled} onPress={onWatch} />
       )}
-      <MatchNotice view={view} />
+      <HideAgainButton match={match} />
+      <MatchNotice view={view} onRevealTeams={() => reveal(listTeamRevealKeys(fullMatch))} />
       <StakesSection match={match} />
       {!match.isScoreHidden && <GamesSection match={match} />}
       {teamA && teamB && (
         <HeadToHeadSection
-          sideA={{ team: teamA, form: match.sideA?.form ?? [] }}
-          sideB={{ team: teamB, form: match.sideB?.form ?? [] }}
+          sideA={{ team: teamA, form: sideA?.form ?? [] }}
+          sideB={{ team: teamB, form: sideB?.form ?? [] }}
           meetings={match.headToHead}
           isHidden={history.isHidden}
           onReveal={revealHistory}
         />
       )}
+      {teamA && teamB && history.isHidden && <InternationalNote homeLeagueIds={homeLeagueIds} />}
       {!match.areTeamsHidden && <RostersSection match={match} />}
       {!match.areTeamsHidden && !history.isHidden && (
-        <MatchListSection title={t('match.previousMeetings')} matches={meetings} detail="league" />
+        <>
+          <MatchListSection
+            title={t('match.previousMeetings')}
+            matches={meetings.listedMatches}
+            detail="league"
+          />
+          <OmittedMatchesNote homeLeagueIds={homeLeagueIds} omittedMatches={meetings.omittedMatches} />
+        </>
       )}
     </>
   );

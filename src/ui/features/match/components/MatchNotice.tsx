@@ -34,21 +34,20 @@ function getNoticeKind({ match, phase }: MatchView): keyof typeof NOTICE_ICONS |
   }
 }
 
+type Props = { view: MatchView; onRevealTeams: () => void };
+
 /** Explains a status that the hero only names. */
-export function MatchNotice({ view }: { view: MatchView }): ReactElement | null {
+export function MatchNotice({ view, onRevealTeams }: Props): ReactElement | null {
   const { t } = useTranslation();
   const kind = getNoticeKind(view);
-  if (view.match.isScoreDelayed) return <DelayedScoresNotice />;
+  if (view.match.isScoreDelayed && kind !== 'teamsHidden') return <DelayedScoresNotice />;
   if (kind === null) return null;
   return (
     <NoticeCard
       icon={NOTICE_ICONS[kind]}
       text={t(`match.notice.${kind}`, { league: view.match.league.code })}
     >
-      {/* A hidden score has its own button in the hero, which reveals the teams too. */}
-      {kind === 'teamsHidden' && !view.match.isScoreHidden && (
-        <RevealButton subject={view.title} onPress={view.reveal} />
-      )}
+      {kind === 'teamsHidden' && <RevealButton subject={t('spoilers.teams')} onPress={onRevealTeams} />}
     </NoticeCard>
   );
 }

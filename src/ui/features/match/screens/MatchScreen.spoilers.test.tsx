@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { buildTeam } from '@testing/builders';
 import { buildContext, buildSeries, renderMatch } from '@testing/matchDetail';
 import { getScreenContent } from '@testing/screenContent';
+import { pressControl } from '@testing/userActions';
 
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date('2027-01-23T17:00:00Z') });
@@ -60,7 +61,7 @@ it('reveals the score and the games on a tap', async () => {
 it('reveals the teams of a coming playoff match on a tap', async () => {
   await renderMatch({ previousMatchIds }, options);
 
-  fireEvent.press(screen.getByRole('button', { name: 'Show Hidden vs Hidden' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Show teams' }));
 
   expect(await screen.findByRole('link', { name: 'Sample Wolves' })).toBeOnTheScreen();
 });
@@ -72,4 +73,28 @@ it('reveals the history without the record that includes a hidden result', async
 
   expect(await screen.findByLabelText('Form: win, win')).toBeOnTheScreen();
   expect(screen.queryByText('1st · 5–2')).not.toBeOnTheScreen();
+});
+
+it('reveals the teams of a completed match without its score', async () => {
+  await renderMatch({ ...buildSeries('completed', ['wolves', 'wolves']), hasSeededTeam: true }, options);
+
+  await pressControl('Show teams');
+
+  expect(screen.getByRole('button', { name: 'Show Sample Wolves vs Lisbon Ravens' })).toBeOnTheScreen();
+});
+
+it.each(['Undo', 'Hide again'])('hides a revealed score with %s', async name => {
+  await renderMatch(buildSeries('completed', ['wolves', 'wolves']), options);
+  await pressControl('Show Sample Wolves vs Lisbon Ravens');
+
+  await pressControl(name);
+
+  expect(screen.queryByText('2 – 0')).not.toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Show Sample Wolves vs Lisbon Ravens' })).toBeOnTheScreen();
+});
+
+it('explains a history that only international events keep hidden', async () => {
+  await renderMatch(won, { preferences: { spoilers: { isEnabled: true, leagueIds: ['lck', 'worlds'] } } });
+
+  expect(screen.getByText(/^Hidden because it can include international matches/)).toBeOnTheScreen();
 });

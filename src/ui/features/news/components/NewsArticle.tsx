@@ -8,6 +8,7 @@ import { Text } from '@ui/shared/components/Text';
 import { openExternalUrl } from '@ui/shared/navigation/openExternalUrl';
 import { NewsByline } from '@ui/shared/news/NewsByline';
 import { NewsImage } from '@ui/shared/news/NewsImage';
+import { InternationalNote } from '@ui/shared/spoilers/InternationalNote';
 import { useNewsConcealment } from '@ui/shared/spoilers/useSpoilers';
 import { MessageState } from '@ui/shared/states/MessageState';
 import { spacing } from '@ui/shared/theme/tokens';
@@ -23,12 +24,15 @@ export function NewsArticle({ item }: { item: NewsDetail }): ReactElement {
 
   if (isHidden) {
     return (
-      <MessageState
-        icon="eye-off-outline"
-        title={t('news.hidden')}
-        hint={t('news.hiddenHint')}
-        action={{ label: t('news.reveal'), onPress: reveal }}
-      />
+      <>
+        <MessageState
+          icon="eye-off-outline"
+          title={t('news.hidden')}
+          hint={t('news.hiddenHint')}
+          action={{ label: t('news.reveal'), onPress: reveal }}
+        />
+        <InternationalNote homeLeagueIds={item.leagueIds} />
+      </>
     );
   }
   return (

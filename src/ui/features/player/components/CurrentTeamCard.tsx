@@ -23,7 +23,7 @@ export function CurrentTeamCard({
 }): ReactElement {
   const { t } = useTranslation();
   const openScreen = useOpenScreen();
-  const { isHidden, reveal } = useTableConcealment(team.leagueId ?? '');
+  const { isHidden, reveal } = useTableConcealment(team.leagueId ?? '', standing);
   const record = standing && describeStanding(t, standing);
   const revealButton = (
     <View style={styles.reveal}>

@@ -22,7 +22,7 @@ const PORTRAIT_SIZE = 88;
 
 export function PlayerScreen({ route }: ScreenProps<'Player'>): ReactElement {
   const { t } = useTranslation();
-  const { resource, subtitle, recentMatches } = usePlayerScreen(route.params.playerId);
+  const { resource, subtitle, recentMatches, omittedMatches } = usePlayerScreen(route.params.playerId);
   const { data } = resource;
   return (
     <HeroScreen
@@ -53,7 +53,7 @@ export function PlayerScreen({ route }: ScreenProps<'Player'>): ReactElement {
                 team={team}
                 emptyMessage={t('player.noMatches', { team: team.name })}
               />
-              <OmittedMatchesNote homeLeagueId={team.leagueId} />
+              <OmittedMatchesNote homeLeagueIds={[team.leagueId]} omittedMatches={omittedMatches} />
             </>
           ) : (
             <Card>

@@ -9,6 +9,7 @@ import { translateStageName } from '@ui/shared/i18n/stageName';
 import { FormStrip } from '@ui/shared/match/FormStrip';
 import { formatRank, formatRecord } from '@ui/shared/match/standingText';
 import { HiddenCard } from '@ui/shared/spoilers/HiddenCard';
+import { InternationalNote } from '@ui/shared/spoilers/InternationalNote';
 import { RevealButton } from '@ui/shared/spoilers/RevealButton';
 import { useTableConcealment, useTeamHistoryConcealment } from '@ui/shared/spoilers/useSpoilers';
 import { createStylesHook } from '@ui/shared/theme/theme';
@@ -19,8 +20,8 @@ export function TeamRecordCard({ team }: { team: TeamDetail }): ReactElement | n
   const { t } = useTranslation();
   const styles = useStyles();
   const { standing, form } = team;
-  const table = useTableConcealment(team.leagueId ?? '');
-  const history = useTeamHistoryConcealment([team.leagueId]);
+  const table = useTableConcealment(team.leagueId ?? '', standing);
+  const history = useTeamHistoryConcealment([team.leagueId], [team.id, form]);
 
   function revealAll(): void {
     table.reveal();
@@ -32,29 +33,32 @@ export function TeamRecordCard({ team }: { team: TeamDetail }): ReactElement | n
     return <HiddenCard text={t('team.summaryHidden')} subject={t('team.summary')} onReveal={revealAll} />;
   }
   return (
-    <Card style={styles.card}>
-      {standing && (
-        <>
-          <Statistic
-            label={standing.groupName ? translateStageName(t, standing.groupName) : t('team.standing')}
-          >
-            <Text variant="score">{formatRank(t, standing) ?? '–'}</Text>
-          </Statistic>
-          <View style={styles.divider} />
-          <Statistic label={t('team.series')}>
-            <Text variant="score">{formatRecord(standing)}</Text>
-          </Statistic>
-          <View style={styles.divider} />
-        </>
-      )}
-      <Statistic label={t('common.form.title')}>
-        {history.isHidden ? (
-          <RevealButton subject={t('common.form.title')} onPress={history.reveal} />
-        ) : (
-          <FormStrip form={form} />
+    <>
+      <Card style={styles.card}>
+        {standing && (
+          <>
+            <Statistic
+              label={standing.groupName ? translateStageName(t, standing.groupName) : t('team.standing')}
+            >
+              <Text variant="score">{formatRank(t, standing) ?? '–'}</Text>
+            </Statistic>
+            <View style={styles.divider} />
+            <Statistic label={t('team.series')}>
+              <Text variant="score">{formatRecord(standing)}</Text>
+            </Statistic>
+            <View style={styles.divider} />
+          </>
         )}
-      </Statistic>
-    </Card>
+        <Statistic label={t('common.form.title')}>
+          {history.isHidden ? (
+            <RevealButton subject={t('common.form.title')} onPress={history.reveal} />
+          ) : (
+            <FormStrip form={form} />
+          )}
+        </Statistic>
+      </Card>
+      {history.isHidden && <InternationalNote homeLeagueIds={[team.leagueId]} />}
+    </>
   );
 }
 

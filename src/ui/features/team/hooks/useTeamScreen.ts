@@ -2,8 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 
 import type { Resource } from '@data/queries/resource';
 import { useTeam } from '@data/queries/teams';
+import { getTeamScope } from '@domain/matchScope';
 import type { Match, TeamDetail } from '@domain/types';
-import { useSpoilerFreeMatches, useTeamHistoryConcealment } from '@ui/shared/spoilers/useSpoilers';
+import { useIsTeamHistoryProtected, useMatchListing } from '@ui/shared/spoilers/useSpoilers';
 
 const UPCOMING_COUNT = 3;
 const RESULT_COUNT = 5;
@@ -12,6 +13,7 @@ type TeamScreenState = {
   resource: Resource<TeamDetail>;
   upcomingMatches: Match[];
   recentResults: Match[];
+  omittedMatches: Match[];
   isProtected: boolean;
   openMatchList: (list: 'upcoming' | 'results') => void;
 };
@@ -20,11 +22,14 @@ export function useTeamScreen(teamId: string): TeamScreenState {
   const navigation = useNavigation();
   const resource = useTeam(teamId);
   const team = resource.data;
+  const upcoming = useMatchListing(team?.upcomingMatches ?? [], getTeamScope(teamId));
+  const results = useMatchListing(team?.recentResults ?? [], getTeamScope(teamId));
   return {
     resource,
-    upcomingMatches: useSpoilerFreeMatches(team?.upcomingMatches ?? []).slice(0, UPCOMING_COUNT),
-    recentResults: useSpoilerFreeMatches(team?.recentResults ?? []).slice(0, RESULT_COUNT),
-    isProtected: useTeamHistoryConcealment([team?.leagueId ?? null]).isHidden,
+    upcomingMatches: upcoming.listedMatches.slice(0, UPCOMING_COUNT),
+    recentResults: results.listedMatches.slice(0, RESULT_COUNT),
+    omittedMatches: [...upcoming.omittedMatches, ...results.omittedMatches],
+    isProtected: useIsTeamHistoryProtected([team?.leagueId ?? null]),
     openMatchList: list => navigation.navigate('TeamMatches', { teamId, list }),
   };
 }

@@ -16,8 +16,10 @@ import { useTeamMatchesScreen } from '../hooks/useTeamMatchesScreen';
 export function TeamMatchesScreen({ route }: ScreenProps<'TeamMatches'>): ReactElement {
   const { t } = useTranslation();
   const { list } = route.params;
-  const { resource, team, splitGroups, openLeague } = useTeamMatchesScreen(route.params);
-  const note = <OmittedMatchesNote homeLeagueId={team?.leagueId ?? null} />;
+  const { resource, team, splitGroups, omittedMatches, openLeague } = useTeamMatchesScreen(route.params);
+  const note = (
+    <OmittedMatchesNote homeLeagueIds={[team?.leagueId ?? null]} omittedMatches={omittedMatches} />
+  );
   return (
     <DetailScreen title={joinDetails(team?.name, t(`team.${list}.title`))}>
       <QueryBoundary resource={resource} skeleton={<SkeletonRows shape="match" count={8} />}>

@@ -20,9 +20,8 @@ import { useTeamScreen } from '../hooks/useTeamScreen';
 
 export function TeamScreen({ route }: ScreenProps<'Team'>): ReactElement {
   const { t } = useTranslation();
-  const { resource, upcomingMatches, recentResults, isProtected, openMatchList } = useTeamScreen(
-    route.params.teamId,
-  );
+  const { resource, upcomingMatches, recentResults, omittedMatches, isProtected, openMatchList } =
+    useTeamScreen(route.params.teamId);
   const { data } = resource;
   const actions = data && (
     <>
@@ -57,7 +56,7 @@ export function TeamScreen({ route }: ScreenProps<'Team'>): ReactElement {
             team={team}
             emptyMessage={t('team.results.emptyHint')}
           />
-          <OmittedMatchesNote homeLeagueId={team.leagueId} />
+          <OmittedMatchesNote homeLeagueIds={[team.leagueId]} omittedMatches={omittedMatches} />
           <TitlesSection team={team} />
           <NewsListSection title={t('team.news')} items={team.news} />
         </>

@@ -1,0 +1,28 @@
+import { useState } from 'react';
+
+import { renderDataHook } from '@testing/renderDataHook';
+
+import { useTeamHistoryConcealment } from './useSpoilers';
+
+function useHeadToHead() {
+  const [matchId, setMatchId] = useState('first');
+  return { ...useTeamHistoryConcealment(['lec'], matchId), setMatchId };
+}
+
+async function renderRevealed() {
+  const app = await renderDataHook(useHeadToHead, { preferences: { spoilers: { isEnabled: true } } });
+  await app.runAction(() => app.result.current.reveal());
+  return app;
+}
+
+it('shows a revealed aggregate', async () => {
+  expect((await renderRevealed()).result.current.isHidden).toBe(false);
+});
+
+it('hides an aggregate again when its content is replaced', async () => {
+  const app = await renderRevealed();
+
+  await app.runAction(() => app.result.current.setMatchId('second'));
+
+  expect(app.result.current.isHidden).toBe(true);
+});
