@@ -15,7 +15,7 @@ function buildSeries(matchOverrides = {}, overrides = {}) {
 async function renderCatchUp(catchUp, options = {}) {
   const home = buildHome({ catchUp, isPersonalised: 'user' in options });
   const app = await renderApp('', { routes: { 'GET /home': home }, ...options });
-  await screen.findByText(/next matches/i);
+  await screen.findByRole('heading', { name: /next matches/i });
   return app;
 }
 
