@@ -11,18 +11,18 @@ function useHeadToHead() {
 
 async function renderRevealed() {
   const app = await renderDataHook(useHeadToHead, { preferences: { spoilers: { isEnabled: true } } });
-  await app.runAction(() => app.result.current.reveal());
+  await app.runAction(() => app.getValue().reveal());
   return app;
 }
 
 it('shows a revealed aggregate', async () => {
-  expect((await renderRevealed()).result.current.isHidden).toBe(false);
+  expect((await renderRevealed()).getValue().isHidden).toBe(false);
 });
 
 it('hides an aggregate again when its content is replaced', async () => {
   const app = await renderRevealed();
 
-  await app.runAction(() => app.result.current.setMatchId('second'));
+  await app.runAction(() => app.getValue().setMatchId('second'));
 
-  expect(app.result.current.isHidden).toBe(true);
+  expect(app.getValue().isHidden).toBe(true);
 });
