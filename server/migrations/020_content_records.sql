@@ -212,6 +212,12 @@ create function is_in_scope(match matches, team_ids text[], league_ids text[]) r
       or match.team_b_id = any (team_ids)
       or match.league_id = any (league_ids);
 
+-- True when other results decide the match's teams. The app can then leave the match out of a team's list,
+-- so a list with a limit also carries enough matches for which this is false.
+create function has_derived_teams(match matches) returns boolean
+  language sql immutable parallel safe
+  return match.has_seeded_team or cardinality(match.previous_match_ids) > 0;
+
 -- True for the first scheduled match after a live series of its league, within 6 hours of that series.
 create function is_up_next(match matches) returns boolean
   language sql stable parallel safe
@@ -304,9 +310,28 @@ create function build_news_json(item news) returns jsonb
     'publishedAt', format_timestamp(item.published_at),
     'teamIds', array(select team_id from news_teams where news_id = item.id order by team_id),
     'playerIds', array(select player_id from news_players where news_id = item.id order by player_id),
-    'leagueIds', list_news_league_ids(item));
+    'leagueIds', list_news_league_ids(item),
+    'eventLeagueIds', array(
+      select id
+        from leagues
+       where kind = 'international'
+         and exists (select
+                       from matches
+                      where league_id = leagues.id
+                        and start_time between item.published_at - interval '14 days' and item.published_at)
+       order by id));
 
 -- Favourites
+
+create function find_next_match_json(team_id text, includes_derived boolean, now timestamptz) returns jsonb
+  language sql stable parallel safe
+  return (select build_match_json(matches)
+            from matches
+           where team_id in (team_a_id, team_b_id)
+             and (status = 'live' or status = 'scheduled' and not is_overdue(matches, now))
+             and (includes_derived or not has_derived_teams(matches))
+           order by status <> 'live', start_time, id
+           limit 1);
 
 create function build_favourite_json(favourite favourites, now timestamptz) returns jsonb
   language sql stable parallel safe
@@ -321,14 +346,14 @@ create function build_favourite_json(favourite favourites, now timestamptz) retu
       'league', (select build_league_json(leagues) from leagues where id = favourite.target_id))
     when 'player' then jsonb_build_object(
       'player', (select build_player_with_team_json(players) from players where id = favourite.target_id))
-    when 'team' then jsonb_build_object(
-      'team', (select build_team_json(teams) from teams where id = favourite.target_id),
-      'nextMatch', (select build_match_json(matches)
-                      from matches
-                     where favourite.target_id in (team_a_id, team_b_id)
-                       and (status = 'live' or status = 'scheduled' and not is_overdue(matches, now))
-                     order by status <> 'live', start_time, id
-                     limit 1))
+    when 'team' then (
+      select jsonb_build_object(
+               'team', (select build_team_json(teams) from teams where id = favourite.target_id),
+               'nextMatch', next_match,
+               'nextTableMatch', case when next_match -> 'hasSeededTeam' = 'true' or next_match -> 'previousMatchIds' <> '[]'
+                                      then find_next_match_json(favourite.target_id, false, now)
+                                 end)
+        from find_next_match_json(favourite.target_id, true, now) as next_match)
   end;
 
 -- Search
@@ -347,8 +372,8 @@ create function rank_search_hit(name text, term text) returns integer
 drop view player_split_totals, player_games, decided_games, games;
 drop function compute_kda, build_game_team_json, build_game_player_json, build_champion_json;
 drop function build_knockout_match_json,
-  rank_search_hit, build_favourite_json, build_news_json, list_news_league_ids, build_match_json,
-  is_up_next, is_in_scope, is_ongoing, is_overdue, get_overdue_interval, build_standing_json, build_player_with_team_json,
+  rank_search_hit, build_favourite_json, find_next_match_json, build_news_json, list_news_league_ids, build_match_json,
+  is_up_next, has_derived_teams, is_in_scope, is_ongoing, is_overdue, get_overdue_interval, build_standing_json, build_player_with_team_json,
   build_player_json, build_team_json, build_split_json, build_league_json, build_league_summary_json,
   format_timestamp;
 drop view split_champions, standing_rows;

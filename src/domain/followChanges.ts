@@ -6,7 +6,7 @@ export type AlertLevel = Favourite['alertLevel'];
 
 /** A favourite with the record that names it, so that it can be listed before the server has it. */
 export type FavouriteTarget = (
-  | { kind: 'team'; team: Team; nextMatch?: Match | null }
+  | { kind: 'team'; team: Team; nextMatch?: Match | null; nextTableMatch?: Match | null }
   | { kind: 'league'; league: League }
   | { kind: 'player'; player: PlayerWithTeam }
 ) & {

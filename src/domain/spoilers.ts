@@ -27,7 +27,7 @@ export function isLeagueProtected(settings: SpoilerSettings, leagueId: string): 
 }
 
 /**
- * Decides for content that aggregates several matches of teams from `homeLeagueIds`: form, head-to-head, news.
+ * Decides for content that aggregates several matches of teams from `homeLeagueIds`: form, head-to-head, titles.
  * Any team can have played an international event, and an empty list can mean any league.
  */
 export function isTeamHistoryProtected(settings: SpoilerSettings, homeLeagueIds: (string | null)[]): boolean {
@@ -103,10 +103,16 @@ export function isListingRevealing(settings: SpoilerSettings, match: Match, scop
   return shownMatch.areTeamsHidden && !isInScope(shownMatch, scope);
 }
 
+/** A story is about its teams' leagues or a recent international event. Without a team it can be about any. */
+function isNewsProtected(settings: SpoilerSettings, { leagueIds, eventLeagueIds }: NewsItem): boolean {
+  if (leagueIds.length === 0) return isTeamHistoryProtected(settings, []);
+  return [...leagueIds, ...eventLeagueIds].some(leagueId => isLeagueProtected(settings, leagueId));
+}
+
 export function isNewsHidden(settings: SpoilerSettings, item: NewsItem): boolean {
   return (
     (item.category === 'result' || item.category === 'highlight') &&
-    isTeamHistoryProtected(settings, item.leagueIds) &&
+    isNewsProtected(settings, item) &&
     !isRevealed(settings, revealKeys.news(item))
   );
 }

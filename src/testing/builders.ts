@@ -244,6 +244,7 @@ export function buildNewsItem(overrides: Partial<NewsItem> = {}): NewsItem {
     teamIds: [],
     playerIds: [],
     leagueIds: [],
+    eventLeagueIds: [],
     publishedAt: getTimeFromNow(-120),
     ...overrides,
   };
@@ -283,7 +284,9 @@ export function buildFavourite(target: FavouriteTarget = { kind: 'team', team: b
     targetId: getTargetId(target),
     alertLevel: 'all',
     createdAt: '2026-01-15T12:00:00.000Z',
-    ...(target.kind === 'team' ? { ...target, nextMatch: target.nextMatch ?? null } : target),
+    ...(target.kind === 'team'
+      ? { ...target, nextMatch: target.nextMatch ?? null, nextTableMatch: target.nextTableMatch ?? null }
+      : target),
   };
 }
 

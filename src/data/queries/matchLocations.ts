@@ -37,7 +37,7 @@ const MATCH_LOCATIONS: Partial<Record<ResourceName, (data: never) => MatchLocati
   team: (team: TeamDetail) => [team.upcomingMatches, team.recentResults],
   player: (player: PlayerDetail) => [player.recentMatches],
   favourites: (follows: FollowTarget[]) =>
-    follows.map(target => (target.kind === 'team' ? target.nextMatch : null)),
+    follows.flatMap(target => (target.kind === 'team' ? [target.nextMatch, target.nextTableMatch] : [])),
   'scheduled-alerts': (alerts: ScheduledAlert[]) => alerts.map(alert => alert.match),
 };
 

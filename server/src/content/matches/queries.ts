@@ -4,6 +4,9 @@ import type { Match, MatchDetail } from './schemas.js';
 
 const MAX_LIVE_MATCH_COUNT = 50;
 
+/** The app shows at most this many matches of a list, and may omit all but the table matches. */
+const TABLE_MATCH_COUNT = 5;
+
 /** The matches of any of these teams, TBD opponents included, or of any of these leagues. */
 export interface MatchScope {
   teamIds: string[];
@@ -45,6 +48,7 @@ export async function listLiveMatches(db: Queryable, scope?: MatchScope): Promis
   return rows.map(row => row.match);
 }
 
+/** With `scope`, table matches past `limit` follow until the list has five of them. */
 export async function listNextMatches(
   db: Queryable,
   now: Date,
@@ -54,23 +58,42 @@ export async function listNextMatches(
   const { rows } = await db.query<{ match: Match }>(
     `select build_match_json(matches) as match
        from matches
-      where status = 'scheduled' and is_in_scope(matches, $1, $2) and not is_overdue(matches, $3)
-      order by start_time, id
-      limit $4`,
-    [scope?.teamIds, scope?.leagueIds, now, limit],
+      where id in ((select id
+                      from matches
+                     where status = 'scheduled' and is_in_scope(matches, $1, $2) and not is_overdue(matches, $3)
+                     order by start_time, id
+                     limit $4)
+                   union all
+                   (select id
+                      from matches
+                     where status = 'scheduled' and is_in_scope(matches, $1, $2) and not is_overdue(matches, $3)
+                       and not has_derived_teams(matches)
+                     order by start_time, id
+                     limit $5))
+      order by start_time, id`,
+    [scope?.teamIds, scope?.leagueIds, now, limit, scope ? TABLE_MATCH_COUNT : 0],
   );
   return rows.map(row => row.match);
 }
 
-/** The last to end comes first. */
+/** The last to end comes first. With `scope`, table matches past `limit` follow until the list has five of them. */
 export async function listResults(db: Queryable, limit: number, scope?: MatchScope): Promise<Match[]> {
   const { rows } = await db.query<{ match: Match }>(
     `select build_match_json(matches) as match
        from matches
-      where status = 'completed' and is_in_scope(matches, $1, $2)
-      order by coalesce(ended_at, start_time) desc, id desc
-      limit $3`,
-    [scope?.teamIds, scope?.leagueIds, limit],
+      where id in ((select id
+                      from matches
+                     where status = 'completed' and is_in_scope(matches, $1, $2)
+                     order by coalesce(ended_at, start_time) desc, id desc
+                     limit $3)
+                   union all
+                   (select id
+                      from matches
+                     where status = 'completed' and is_in_scope(matches, $1, $2) and not has_derived_teams(matches)
+                     order by coalesce(ended_at, start_time) desc, id desc
+                     limit $4))
+      order by coalesce(ended_at, start_time) desc, id desc`,
+    [scope?.teamIds, scope?.leagueIds, limit, scope ? TABLE_MATCH_COUNT : 0],
   );
   return rows.map(row => row.match);
 }

@@ -21,6 +21,9 @@ export const newsItemSchema = z
     teamIds: z.array(z.string()),
     playerIds: z.array(z.string()),
     leagueIds: z.array(z.string()).describe('The leagues of the tagged teams and players'),
+    eventLeagueIds: z
+      .array(z.string())
+      .describe('The international events with a match in the 14 days before publishedAt'),
   })
   .meta({ id: 'NewsItem' });
 

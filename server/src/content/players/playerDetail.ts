@@ -1,7 +1,6 @@
 import type { Queryable } from '../../db/pool.js';
 import { createNotFoundError } from '../../errors.js';
-import { listTeamResultPage } from '../matches/matchPage.js';
-import { listLiveMatches } from '../matches/queries.js';
+import { listLiveMatches, listResults } from '../matches/queries.js';
 import type { Match } from '../matches/schemas.js';
 import { listRelatedNews } from '../news/queries.js';
 import { findCurrentStandingRow } from '../standings/queries.js';
@@ -13,11 +12,8 @@ const RECENT_MATCH_COUNT = 12;
 
 async function listRecentMatches(db: Queryable, teamId: string): Promise<Match[]> {
   const scope = { teamIds: [teamId], leagueIds: [] };
-  const [liveMatches, results] = await Promise.all([
-    listLiveMatches(db, scope),
-    listTeamResultPage(db, teamId, { limit: RECENT_MATCH_COUNT }),
-  ]);
-  return [...liveMatches, ...results.items].slice(0, RECENT_MATCH_COUNT);
+  const liveMatches = await listLiveMatches(db, scope);
+  return [...liveMatches, ...(await listResults(db, RECENT_MATCH_COUNT - liveMatches.length, scope))];
 }
 
 export async function loadPlayerDetail(

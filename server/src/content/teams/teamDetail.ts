@@ -2,7 +2,7 @@ import type { Queryable } from '../../db/pool.js';
 import { createNotFoundError } from '../../errors.js';
 import { findLeague } from '../leagues/queries.js';
 import { listTeamResultPage } from '../matches/matchPage.js';
-import { listTeamForm } from '../matches/queries.js';
+import { listResults, listTeamForm } from '../matches/queries.js';
 import type { Match } from '../matches/schemas.js';
 import { listUpcomingPage } from '../matches/upcomingMatches.js';
 import { listRelatedNews } from '../news/queries.js';
@@ -32,7 +32,7 @@ export async function loadTeamDetail(
     listTeamForm(db, id),
     listTitles(db, id),
     listUpcomingPage(db, { teamId: id, limit: UPCOMING_MATCH_COUNT }, now),
-    listTeamResultPage(db, id, { limit: RESULT_COUNT }),
+    listResults(db, RESULT_COUNT, { teamIds: [id], leagueIds: [] }),
     loadTeamStatistics(db, id, splitId),
     listRelatedNews(db, { teamIds: [id] }),
   ]);
@@ -44,7 +44,7 @@ export async function loadTeamDetail(
     form,
     titles,
     upcomingMatches: upcoming.items.slice(0, UPCOMING_MATCH_COUNT),
-    recentResults: results.items,
+    recentResults: results,
     statistics,
     news,
   };

@@ -44,6 +44,9 @@ export const favouriteSchema = z
       kind: z.literal('team'),
       team: teamSchema,
       nextMatch: matchSchema.nullable(),
+      nextTableMatch: matchSchema
+        .nullable()
+        .describe('When other results decide the teams of nextMatch, the next one for which none do'),
     }),
     z.object({ ...recordShape, kind: z.literal('league'), league: leagueSchema }),
     z.object({ ...recordShape, kind: z.literal('player'), player: playerWithTeamSchema }),

@@ -70,11 +70,11 @@ function useTemporaryReveal(isProtected: boolean, content: unknown): Concealment
 }
 
 /** For an aggregate of one league's results: a table, rank, champion or statistics. `content` is that data. */
-export function useTableConcealment(leagueId: string, content?: unknown): Concealment {
+export function useTableConcealment(leagueId: string, content: unknown): Concealment {
   return useTemporaryReveal(useIsLeagueProtected(leagueId), content);
 }
 
 /** For an aggregate of teams' home leagues and international events: form, head-to-head, titles, statistics. */
-export function useTeamHistoryConcealment(homeLeagueIds: (string | null)[], content?: unknown): Concealment {
+export function useTeamHistoryConcealment(homeLeagueIds: (string | null)[], content: unknown): Concealment {
   return useTemporaryReveal(useIsTeamHistoryProtected(homeLeagueIds), content);
 }

@@ -7,7 +7,7 @@ import { useStoreSelector } from '@data/store/hooks';
 import { selectUserId } from '@data/store/session';
 import { getTeamScope, isInScope } from '@domain/matchScope';
 import type { Home, Match } from '@domain/types';
-import { useMatchListing } from '@ui/shared/spoilers/useSpoilers';
+import { useIsTeamHistoryProtected, useMatchListing } from '@ui/shared/spoilers/useSpoilers';
 
 import { useCatchUp, type CatchUp } from './useCatchUp';
 
@@ -41,6 +41,12 @@ function useLiveMatches(matches: Match[]): Match[] {
   return [...new Set([...favouriteMatches, ...liveMatches])];
 }
 
+/** The server's order, by end time, tells which of two simultaneous series was longer. */
+function useResultOrder(results: Match[]): Match[] {
+  if (!useIsTeamHistoryProtected([])) return results;
+  return [...results].sort((a, b) => b.startTime.localeCompare(a.startTime) || b.id.localeCompare(a.id));
+}
+
 export function useHomeScreen(): HomeScreenState {
   const navigation = useNavigation();
   const resource = useHome();
@@ -51,7 +57,7 @@ export function useHomeScreen(): HomeScreenState {
     : null;
   const liveMatches = useLiveMatches(home?.liveMatches ?? []);
   const next = useMatchListing(home?.nextMatches ?? [], scope);
-  const results = useMatchListing(home?.recentResults ?? [], scope);
+  const results = useMatchListing(useResultOrder(home?.recentResults ?? []), scope);
   const catchUp = useCatchUp(home);
   const omittedMatch =
     catchUp.omittedMatches.at(-1) ?? next.omittedMatches[0] ?? results.omittedMatches.at(-1);
