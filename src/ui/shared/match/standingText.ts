@@ -14,13 +14,10 @@ export function formatRecord({ wins, losses }: Pick<StandingRow, 'wins' | 'losse
   return `${wins}–${losses}`;
 }
 
-/** "1st · 5–2", or "1st · Group A · 5–2". */
-export function describeStanding(t: TFunction, standing: StandingRow): string {
-  return joinDetails(
-    formatRank(t, standing),
-    standing.groupName && translateStageName(t, standing.groupName),
-    formatRecord(standing),
-  );
+/** "1st · 5–2", then `separator` and the group's name if the team has one. */
+export function describeStanding(t: TFunction, standing: StandingRow, separator = ' · '): string {
+  const record = joinDetails(formatRank(t, standing), formatRecord(standing));
+  return standing.groupName ? `${record}${separator}${translateStageName(t, standing.groupName)}` : record;
 }
 
 /** The spoken text of a form strip: "Form: win, loss". */

@@ -72,7 +72,7 @@ function HeroTeam({ match, side, showsStanding }: TeamProps): ReactElement {
   const name = describeSlot(t, match, side) ?? getTeamText(t, match, team, 'name');
   // At an international event, a group-stage rank would read as the team's final rank.
   const standing = showsStanding && match.league.kind === 'regional' && match[`side${side}`]?.standing;
-  const record = standing && describeStanding(t, standing);
+  const record = standing && describeStanding(t, standing, '\n');
 
   const content = (
     <>
