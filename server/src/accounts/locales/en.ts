@@ -1,4 +1,4 @@
-export const en = {
+export const englishText = {
   name: 'English',
   mail: {
     tagline: 'Laneside · League of Legends esports',
@@ -68,4 +68,4 @@ export const en = {
   },
 };
 
-export type Locale = typeof en;
+export type Locale = typeof englishText;

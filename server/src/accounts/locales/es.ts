@@ -1,6 +1,6 @@
 import type { Locale } from './en.js';
 
-export const es: Locale = {
+export const spanishText: Locale = {
   name: 'Español',
   mail: {
     tagline: 'Laneside · Esports de League of Legends',

@@ -1,6 +1,6 @@
 import type { Locale } from './en.js';
 
-export const fr: Locale = {
+export const frenchText: Locale = {
   name: 'Français',
   mail: {
     tagline: 'Laneside · L’esport League of Legends',

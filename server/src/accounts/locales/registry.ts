@@ -1,9 +1,9 @@
-import { en } from './en.js';
-import { es } from './es.js';
-import { fr } from './fr.js';
+import { englishText } from './en.js';
+import { spanishText } from './es.js';
+import { frenchText } from './fr.js';
 
 /** The text of the mails and pages, by ISO 639-1 code. */
-export const LOCALES = { en, fr, es };
+export const LOCALES = { en: englishText, fr: frenchText, es: spanishText };
 
 export type Language = keyof typeof LOCALES;
 

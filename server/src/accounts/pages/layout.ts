@@ -34,8 +34,8 @@ a:active { opacity: 0.8; }
 a:focus-visible { outline: 3px solid var(--text); outline-offset: 2px; }
 `;
 
-const LOGO = `<svg width="72" height="72" viewBox="10 10 88 88" role="img" aria-label="Laneside">
-<rect x="10" y="10" width="88" height="88" rx="24" fill="${COLORS.dark.background}"/>
+const LOGO = `<svg width="72" height="72" viewBox="9 9 90 90" role="img" aria-label="Laneside">
+<rect x="10" y="10" width="88" height="88" rx="24" fill="${COLORS.dark.background}" stroke="${COLORS.dark.border}"/>
 <path d="M32 58L62 28M46 80L76 50" stroke="${COLORS.dark.primary}" stroke-width="8" stroke-linecap="round"/>
 <circle cx="54" cy="54" r="6" fill="${COLORS.dark.text}"/>
 </svg>`;
