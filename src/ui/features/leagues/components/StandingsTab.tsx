@@ -78,11 +78,12 @@ function PhaseTables({ tables }: { tables: StageTable[] }): ReactElement {
   if (firstTable?.swissRound) return <SwissStage rows={firstTable.rows} round={firstTable.swissRound} />;
 
   const rows = tables.flatMap(table => table.rows);
+  const hasRemaining = rows.some(row => row.remainingMatchCount > 0);
   const marks = QUALIFICATIONS.filter(mark => rows.some(row => row.qualification === mark));
   return (
     <View style={styles.tables}>
       {tables.map(table => (
-        <StandingsTable key={table.stageId} table={table} />
+        <StandingsTable key={table.stageId} table={table} hasRemaining={hasRemaining} />
       ))}
       {marks.length > 0 && (
         <View aria-hidden style={styles.legend}>

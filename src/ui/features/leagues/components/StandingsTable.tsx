@@ -15,13 +15,14 @@ import { spacing } from '@ui/shared/theme/tokens';
 import { StandingsCell } from './StandingsCell';
 import { StandingsRow } from './StandingsRow';
 
-export function StandingsTable({ table }: { table: StageTable }): ReactElement {
+type Props = { table: StageTable; hasRemaining: boolean };
+
+export function StandingsTable({ table, hasRemaining }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const favouriteIds = useFavouriteIds('team');
   const line = getShownQualifyingLine(table);
   const qualifyingCount = line?.teamCount ?? 0;
-  const hasRemaining = table.rows.some(row => row.remainingMatchCount > 0);
   const rows = table.rows.map((row, index) => (
     <StandingsRow
       key={row.teamId}
