@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 import {
   getButton,
   getTab,
+  getText,
   reinstallApp,
   signIn,
   submitCredentials,
@@ -10,9 +11,14 @@ import {
 import { createCredentials } from '../support/server';
 import { test } from '../support/test';
 
+test.use({ isFreshInstall: true });
+
 test('a team starred at sign-up is still a favourite after a reinstall', async ({ page }) => {
   const credentials = createCredentials();
   await page.goto('/');
+  await getButton(page, 'Next: pick your teams').click();
+  await expect(getText(page, 'Who do you follow?')).toBeVisible();
+  await getButton(page, 'Skip').click();
   await getButton(page, 'Search').click();
   await page.getByRole('searchbox').fill('wolves');
   await getButton(page, 'Add Sample Wolves to favourites').click();

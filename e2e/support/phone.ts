@@ -1,16 +1,27 @@
 import { expect, type BrowserContext, type Locator, type Page, type Response } from '@playwright/test';
 import type { Credentials } from '../../dev/accounts';
-import { QUERY_CACHE_STORAGE_KEY } from '../../src/data/storage/keys';
+import { getSliceStorageKey, QUERY_CACHE_STORAGE_KEY } from '../../src/data/storage/keys';
 import type { Stack } from './stack';
 
 export const OFFLINE_BANNER_PATTERN = /^Offline – last updated \d\d:\d\d$/;
 
-/** Points the preview in `context` at the stack's API. */
-export async function installApp(context: BrowserContext, { apiUrl }: Stack): Promise<void> {
+/** Points the preview in `context` at the stack's API. Unless `isFreshInstall`, the app is past its first launch. */
+export async function installApp(
+  context: BrowserContext,
+  { apiUrl }: Stack,
+  isFreshInstall = false,
+): Promise<void> {
   await context.addInitScript(
     apiBaseUrl => Object.assign(window, { lanesidePreview: { apiBaseUrl } }),
     apiUrl,
   );
+  if (isFreshInstall) return;
+  await context.addInitScript(key => {
+    // The script also runs in the player's frame and in blank pages, which have no storage of the app's.
+    if (window === window.top && location.protocol === 'http:') {
+      localStorage[key] ??= '{"version":1,"state":{"isPending":false}}';
+    }
+  }, getSliceStorageKey('firstLaunch'));
 }
 
 /** Closes `page`, clears the app's storage and returns a new page. */

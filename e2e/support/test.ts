@@ -5,6 +5,8 @@ import { startStack, type Stack } from './stack';
 interface TestFixtures {
   /** Set by tests that move the server's clock or change the season in ways that other tests would see. */
   needsOwnStack: boolean;
+  /** Set by tests that go through the first launch. */
+  isFreshInstall: boolean;
   stack: Stack;
 }
 
@@ -15,6 +17,7 @@ interface WorkerFixtures {
 
 export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   needsOwnStack: [false, { option: true }],
+  isFreshInstall: [false, { option: true }],
 
   getSharedStack: [
     async ({}, provide) => {
@@ -40,8 +43,8 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
     if (!page.isClosed()) await page.unrouteAll({ behavior: 'ignoreErrors' });
   },
 
-  context: async ({ context, stack }, provide) => {
-    await installApp(context, stack);
+  context: async ({ context, stack, isFreshInstall }, provide) => {
+    await installApp(context, stack, isFreshInstall);
     await provide(context);
   },
 });

@@ -16,29 +16,30 @@ import {
 } from '../store/signIn';
 
 export interface SignInOutcome extends Omit<MagicLinkSession, keyof Session> {
-  /** True after a sign-up that no star or bell began. */
+  /** True after a sign-up that no star, bell or picked team began. */
   shouldPickTeams: boolean;
 }
 
 function startSession(
   { store }: DataLayer,
   { token, user, ...outcome }: MagicLinkSession,
-  pendingTarget: FollowTarget | null,
+  pendingTargets: FollowTarget[],
 ): SignInOutcome {
   store.dispatch(sessionStarted({ token, user }));
-  if (pendingTarget) store.dispatch(queueChange(user.userId, pendingTarget, true));
-  return { ...outcome, shouldPickTeams: outcome.isNewAccount && !pendingTarget };
+  for (const target of pendingTargets) store.dispatch(queueChange(user.userId, target, true));
+  return { ...outcome, shouldPickTeams: outcome.isNewAccount && pendingTargets.length === 0 };
 }
 
-/** The star or bell that waits for a link sent to `email`. */
-function getLinkTarget({ store }: DataLayer, email: string): FollowTarget | null {
+/** What waits to be followed after a link sent to `email`. */
+function getLinkTargets({ store }: DataLayer, email: string): FollowTarget[] {
   const request = selectMagicLinkRequest(store.getState());
-  return request && isSameEmail(request.email, email) ? request.pendingTarget : null;
+  return request && isSameEmail(request.email, email) ? request.pendingTargets : [];
 }
 
-/** The star or bell that opened the sheet, or else the one that already waits for `email`. */
-function getPendingTarget(dataLayer: DataLayer, email: string): FollowTarget | null {
-  return selectSignInPrompt(dataLayer.store.getState())?.pendingTarget ?? getLinkTarget(dataLayer, email);
+/** What opened the sheet, or else what already waits for `email`. */
+function getPendingTargets(dataLayer: DataLayer, email: string): FollowTarget[] {
+  const promptTargets = selectSignInPrompt(dataLayer.store.getState())?.pendingTargets ?? [];
+  return promptTargets.length > 0 ? promptTargets : getLinkTargets(dataLayer, email);
 }
 
 function generateRequestSecret(): string {
@@ -53,7 +54,7 @@ export async function signInWithPassword(
   language: string,
 ): Promise<SignInOutcome> {
   // The sheet can close before the response arrives.
-  const pendingTarget = getPendingTarget(dataLayer, credentials.email);
+  const pendingTargets = getPendingTargets(dataLayer, credentials.email);
   const api = dataLayer.getApi();
   const isNewAccount = intent === 'sign-up';
   const session = await (isNewAccount
@@ -62,7 +63,7 @@ export async function signInWithPassword(
   return startSession(
     dataLayer,
     { ...session, isNewAccount, isPasswordReset: false, wasPasswordCleared: false },
-    pendingTarget,
+    pendingTargets,
   );
 }
 
@@ -74,13 +75,13 @@ export async function requestMagicLink(
 ): Promise<void> {
   const { store } = dataLayer;
   const requestSecret = selectMagicLinkRequest(store.getState())?.requestSecret ?? generateRequestSecret();
-  const pendingTarget = getPendingTarget(dataLayer, email);
-  store.dispatch(magicLinkRequested({ email, intent, requestSecret, pendingTarget }));
+  const pendingTargets = getPendingTargets(dataLayer, email);
+  store.dispatch(magicLinkRequested({ email, intent, requestSecret, pendingTargets }));
   await dataLayer.getApi().POST('/auth/magic', { body: { email, intent, requestSecret, language } });
 }
 
 export async function redeemMagicLink(dataLayer: DataLayer, token: string): Promise<SignInOutcome> {
   const requestSecret = selectMagicLinkRequest(dataLayer.store.getState())?.requestSecret;
   const session = await dataLayer.getApi().POST('/auth/magic/redeem', { body: { token, requestSecret } });
-  return startSession(dataLayer, session, getLinkTarget(dataLayer, session.user.email));
+  return startSession(dataLayer, session, getLinkTargets(dataLayer, session.user.email));
 }

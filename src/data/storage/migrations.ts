@@ -11,5 +11,13 @@ function addQuietHours(key: string, state: unknown): unknown {
   });
 }
 
+/** A link request held one star or bell, or null. */
+function listPendingTargets(key: string, state: unknown): unknown {
+  if (key !== getSliceStorageKey('signIn')) return state;
+  const { magicLinkRequest: request } = state as { magicLinkRequest: { pendingTarget: unknown } | null };
+  const pendingTargets = request?.pendingTarget ? [request.pendingTarget] : [];
+  return { magicLinkRequest: request && { ...request, pendingTargets } };
+}
+
 /** The migration at index n converts version n + 1. Appending one raises the format version. */
-export const MIGRATIONS: Migration[] = [addQuietHours];
+export const MIGRATIONS: Migration[] = [addQuietHours, listPendingTargets];

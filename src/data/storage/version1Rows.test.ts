@@ -20,7 +20,10 @@ it.each([
   ['preferences', { theme: 'light', language: 'fr', spoilers: { revealedKeys: ['match:2042003'] } }],
   ['revocations', ['signed-out-token']],
   ['session', { current: { token: 'session-token', user: { email: 'fan@example.com' } } }],
-  ['signIn', { magicLinkRequest: { requestSecret: 'request-secret', pendingTarget: { kind: 'reminder' } } }],
+  [
+    'signIn',
+    { magicLinkRequest: { requestSecret: 'request-secret', pendingTargets: [{ kind: 'reminder' }] } },
+  ],
 ])('restores the %s slice', async (sliceName, expected) => {
   const store = await loadStore();
 

@@ -36,10 +36,10 @@ it('restores the session, the queue and the preferences', async () => {
 });
 
 it('restores a link request with its pending star, but not the open sheet', async () => {
-  const request = { email: user.email, intent: 'sign-in', requestSecret: 'secret', pendingTarget: target };
+  const request = { email: user.email, intent: 'sign-in', requestSecret: 'secret', pendingTargets: [target] };
   const store = await startStore();
 
-  store.dispatch(signInPrompted(target));
+  store.dispatch(signInPrompted([target]));
   store.dispatch(magicLinkRequested(request));
 
   await waitFor(async () =>
@@ -50,7 +50,7 @@ it('restores a link request with its pending star, but not the open sheet', asyn
 it.each([
   ['truncated JSON', '{"version":1,"sta'],
   ['a value of the wrong shape', '{"version":1,"state":{"theme":7}}'],
-  ['an unknown format version', '{"version":2,"state":{}}'],
+  ['an unknown format version', '{"version":99,"state":{}}'],
 ])('resets the slice whose row holds %s', async (_description, row) => {
   const store = await startStore({ [getSliceStorageKey('preferences')]: row });
 

@@ -1,3 +1,4 @@
+import { markFreshInstall } from '../storage/firstLaunchRow';
 import { getSliceStorageKey } from '../storage/keys';
 import { readRow, writeRow } from '../storage/rows';
 import { createAppStore, type AppStore, type StoreState } from './store';
@@ -13,8 +14,9 @@ async function readSlice<Name extends SliceName>(name: Name): Promise<Partial<St
   return state === undefined ? {} : { [name]: state };
 }
 
-/** Creates a store from the persisted state. It writes nothing until it is passed to `persistStore`. */
+/** Creates a store from the persisted state. Its changes are not written until it is passed to `persistStore`. */
 export async function loadStore(): Promise<AppStore> {
+  await markFreshInstall();
   const slices = await Promise.all(SLICE_NAMES.map(readSlice));
   return createAppStore(Object.assign({}, ...slices));
 }

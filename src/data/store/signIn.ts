@@ -11,13 +11,13 @@ export interface MagicLinkRequest {
   intent: SignInIntent | 'reset-password';
   /** Proves on redemption that this device requested the link. */
   requestSecret: string;
-  /** The guest's star or bell, completed when `email` signs in. */
-  pendingTarget: FollowTarget | null;
+  /** The guest's star, bell or picked teams, added when `email` signs in. */
+  pendingTargets: FollowTarget[];
 }
 
 export interface SignInState {
-  /** The open sign-in sheet, with the guest's star or bell if one opened it. */
-  prompt: { pendingTarget: FollowTarget | null } | null;
+  /** The open sign-in sheet, with the star, bell or picked teams that opened it. */
+  prompt: { pendingTargets: FollowTarget[] } | null;
   magicLinkRequest: MagicLinkRequest | null;
 }
 
@@ -27,8 +27,8 @@ export const signInSlice = createSlice({
   name: 'signIn',
   initialState,
   reducers: {
-    signInPrompted(state, { payload: pendingTarget }: PayloadAction<FollowTarget | null>) {
-      state.prompt = { pendingTarget };
+    signInPrompted(state, { payload: pendingTargets }: PayloadAction<FollowTarget[]>) {
+      state.prompt = { pendingTargets };
     },
     signInDismissed(state) {
       state.prompt = null;

@@ -10,6 +10,7 @@ import {
 } from '@reduxjs/toolkit';
 
 import { clockSlice } from './clock';
+import { firstLaunchSlice } from './firstLaunch';
 import { preferencesSlice } from './preferences';
 import { queueSlice } from './queue';
 import { revocationsSlice } from './revocations';
@@ -18,6 +19,7 @@ import { signInSlice } from './signIn';
 
 const reducer = combineSlices(
   clockSlice,
+  firstLaunchSlice,
   preferencesSlice,
   queueSlice,
   revocationsSlice,

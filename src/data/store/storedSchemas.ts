@@ -18,6 +18,7 @@ const targetSchema = z.custom<FollowTarget>(value => requiredTargetFieldsSchema.
 
 export const storedSliceSchemas: { [Name in keyof StoreState]: z.ZodType<StoreState[Name]> } = {
   clock: z.object({ offsetMs: z.number(), lastChangedAt: z.number() }),
+  firstLaunch: z.object({ isPending: z.boolean() }),
   preferences: z.object({
     theme: z.enum(THEME_PREFERENCES),
     language: z.enum(LANGUAGE_PREFERENCES),
@@ -55,7 +56,7 @@ export const storedSliceSchemas: { [Name in keyof StoreState]: z.ZodType<StoreSt
           email: z.string(),
           intent: z.enum(['sign-in', 'sign-up', 'reset-password']),
           requestSecret: z.string(),
-          pendingTarget: targetSchema.nullable(),
+          pendingTargets: z.array(targetSchema),
         })
         .nullable(),
     })

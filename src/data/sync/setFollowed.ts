@@ -17,7 +17,7 @@ export function setFollowed(dataLayer: DataLayer, target: FollowTarget, isActive
   const state = store.getState();
   const viewer = getViewer(dataLayer, selectSession(state));
   if (viewer.userId === null) {
-    store.dispatch(signInPrompted(omitDetailFields(target)));
+    store.dispatch(signInPrompted([omitDetailFields(target)]));
     return;
   }
 
@@ -28,4 +28,11 @@ export function setFollowed(dataLayer: DataLayer, target: FollowTarget, isActive
     return;
   }
   store.dispatch(queueChange(viewer.userId, omitDetailFields(target), isActive));
+}
+
+/** Adds every target. A guest is asked to sign in once, for all of them. */
+export function followAll(dataLayer: DataLayer, targets: FollowTarget[]): void {
+  const { store } = dataLayer;
+  if (selectSession(store.getState())) targets.forEach(target => setFollowed(dataLayer, target, true));
+  else store.dispatch(signInPrompted(targets));
 }

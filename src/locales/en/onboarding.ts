@@ -7,4 +7,14 @@ export const onboarding = {
   follow_other: 'Follow {{count}} teams',
   emptyTitle: 'No teams announced yet',
   emptyHint: 'Try another league, or add teams later from Favourites.',
+  spoilers: {
+    title: 'Do you watch matches later?',
+    hint: 'You can change this at any time in Account.',
+    hide: 'Hide results',
+    hideHint: 'Scores stay hidden until you tap them',
+    show: 'Show results',
+    showHint: 'See every score straight away',
+    next: 'Next: pick your teams',
+  },
+  example: { title: 'Example', blueTeam: 'Blue team', redTeam: 'Red team' },
 };

@@ -9,4 +9,14 @@ export const onboarding: Translation<'onboarding'> = {
   follow_other: 'Suivre {{count}} équipes',
   emptyTitle: 'Aucune équipe annoncée',
   emptyHint: 'Essayez une autre ligue, ou ajoutez des équipes plus tard depuis Favoris.',
+  spoilers: {
+    title: 'Regardez-vous les matchs en différé\u00a0?',
+    hint: 'Vous pourrez changer d’avis dans Compte.',
+    hide: 'Masquer les résultats',
+    hideHint: 'Les scores restent masqués jusqu’à ce que vous les touchiez',
+    show: 'Afficher les résultats',
+    showHint: 'Voyez chaque score tout de suite',
+    next: 'Suivant\u00a0: vos équipes',
+  },
+  example: { title: 'Exemple', blueTeam: 'Équipe bleue', redTeam: 'Équipe rouge' },
 };

@@ -1,5 +1,6 @@
 import {
   DefaultTheme,
+  getStateFromPath,
   NavigationContainer,
   useNavigationContainerRef,
   type Theme as NavigationTheme,
@@ -7,6 +8,8 @@ import {
 import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
 
+import { selectIsFirstLaunchPending } from '@data/store/firstLaunch';
+import { useStoreSelector } from '@data/store/hooks';
 import { useServices } from '@platform/services';
 import { SignOutSheet } from '@ui/features/account/SignOutSheet';
 import { SignInSheet } from '@ui/features/auth/SignInSheet';
@@ -37,6 +40,7 @@ export function NavigationRoot({ ignoresLaunchLink }: { ignoresLaunchLink: boole
   const theme = useTheme();
   const { linkPrefixes } = useServices();
   const navigationRef = useNavigationContainerRef();
+  const isFirstLaunch = useStoreSelector(selectIsFirstLaunchPending);
   return (
     <NavigationContainer
       ref={navigationRef}
@@ -44,13 +48,16 @@ export function NavigationRoot({ ignoresLaunchLink }: { ignoresLaunchLink: boole
       linking={{
         prefixes: linkPrefixes,
         config: deepLinkConfig,
+        // A link without a path names no screen, so it does not bypass the first launch's question.
+        getStateFromPath: (path, config) =>
+          isFirstLaunch && ['', '/'].includes(path) ? undefined : getStateFromPath(path, config),
         getActionFromState: state => getLinkAction(state, navigationRef.getCurrentRoute()),
         // The default discards the launch link after 150 ms, which a slow cold start exceeds.
         getInitialURL: () => (ignoresLaunchLink ? null : Linking.getInitialURL()),
       }}
     >
       <SheetHost>
-        <ScreenStack />
+        <ScreenStack initialRouteName={isFirstLaunch ? 'Welcome' : 'Tabs'} />
         <SignInSheet />
         <SignOutSheet />
         <SyncNotices />

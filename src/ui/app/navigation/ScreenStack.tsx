@@ -11,6 +11,7 @@ import { MatchScreen } from '@ui/features/match/screens/MatchScreen';
 import { NewsDetailScreen } from '@ui/features/news/screens/NewsDetailScreen';
 import { NotificationSettingsScreen } from '@ui/features/notifications/screens/NotificationSettingsScreen';
 import { TeamPickerScreen } from '@ui/features/onboarding/screens/TeamPickerScreen';
+import { WelcomeScreen } from '@ui/features/onboarding/screens/WelcomeScreen';
 import { PlayerScreen } from '@ui/features/player/screens/PlayerScreen';
 import { BrowseScreen } from '@ui/features/search/screens/BrowseScreen';
 import { StreamScreen } from '@ui/features/stream/screens/StreamScreen';
@@ -28,9 +29,12 @@ function renderKeyboardLayout({ children }: { children: ReactElement }): ReactEl
   return <KeyboardLayout>{children}</KeyboardLayout>;
 }
 
-export function ScreenStack(): ReactElement {
+export function ScreenStack({ initialRouteName }: { initialRouteName: 'Welcome' | 'Tabs' }): ReactElement {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false, orientation: 'portrait_up' }}>
+    <Stack.Navigator
+      initialRouteName={initialRouteName}
+      screenOptions={{ headerShown: false, orientation: 'portrait_up' }}
+    >
       <Stack.Screen name="Tabs" component={BottomTabs} />
       <Stack.Screen name="Match" component={MatchScreen} />
       <Stack.Screen name="Stream" component={StreamScreen} options={{ orientation: 'default' }} />
@@ -45,6 +49,7 @@ export function ScreenStack(): ReactElement {
       <Stack.Screen name="Spoilers" component={SpoilersScreen} />
       <Stack.Screen name="Privacy" component={PrivacyScreen} />
       <Stack.Screen name="About" component={AboutScreen} />
+      <Stack.Screen name="Welcome" component={WelcomeScreen} />
       <Stack.Screen name="Onboarding" component={TeamPickerScreen} />
       <Stack.Screen name="MagicLink" component={MagicLinkScreen} layout={renderKeyboardLayout} />
       <Stack.Screen name="NotFound" component={NotFoundScreen} />

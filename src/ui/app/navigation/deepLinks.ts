@@ -28,6 +28,7 @@ export const deepLinkConfig: LinkingOptions<StackRoutes>['config'] = {
     Spoilers: 'account/spoilers',
     Privacy: 'account/privacy',
     About: 'account/about',
+    Welcome: 'welcome',
     Onboarding: 'onboarding',
     MagicLink: 'auth/magic',
     NotFound: '*',

@@ -27,7 +27,7 @@ export function SyncNotices(): null {
   });
 
   useActionListener(sessionEnded, ({ payload: { reason } }) => {
-    const signIn = { label: t('auth.signIn'), onPress: () => dispatch(signInPrompted(null)) };
+    const signIn = { label: t('auth.signIn'), onPress: () => dispatch(signInPrompted([])) };
     showToast({
       message: t(`auth.sessionEnded.${reason}`),
       action: reason === 'expired' ? signIn : undefined,

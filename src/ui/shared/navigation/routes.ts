@@ -23,6 +23,7 @@ export type StackRoutes = {
   Spoilers: undefined;
   Privacy: undefined;
   About: undefined;
+  Welcome: undefined;
   Onboarding: undefined;
   MagicLink: { token?: string } | undefined;
   NotFound: undefined;

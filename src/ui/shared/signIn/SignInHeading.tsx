@@ -8,12 +8,17 @@ import { Text } from '../components/Text';
 import { FavouriteArtwork } from '../follow/FavouriteArtwork';
 import { spacing } from '../theme/tokens';
 
-/** Says what signing in will do: the guest's star or bell, or the general benefit without one. */
-export function SignInHeading({ pendingTarget }: { pendingTarget: FollowTarget | null }): ReactElement {
+/** Says what signing in will do: the guest's star, bell or picked teams, or else the general benefit. */
+export function SignInHeading({ pendingTargets }: { pendingTargets: FollowTarget[] }): ReactElement {
   const { t } = useTranslation();
+  const [pendingTarget] = pendingTargets;
 
   function getLines(): { title: string; hint: string } {
     if (!pendingTarget) return { title: t('auth.prompt.title'), hint: t('auth.prompt.hint') };
+    if (pendingTargets.length > 1) {
+      const title = t('auth.prompt.picksTitle', { teamCount: pendingTargets.length });
+      return { title, hint: t('auth.prompt.picksHint') };
+    }
     if (pendingTarget.kind === 'reminder') {
       return { title: t('auth.prompt.reminderTitle'), hint: t('auth.prompt.reminderHint') };
     }

@@ -37,7 +37,7 @@ export function AccountScreen(): ReactElement {
           <ProfileCard user={user} />
         ) : (
           <Card style={styles.signIn}>
-            <SignInForm heading={<SignInHeading pendingTarget={null} />} />
+            <SignInForm heading={<SignInHeading pendingTargets={[]} />} />
           </Card>
         )}
         {account?.isEmailVerified === false && <ConfirmEmailCard />}

@@ -21,7 +21,7 @@ export function LinkFailure({ error, onRetry }: { error: Error; onRetry: () => v
 
   function openSignIn(): void {
     navigation.goBack();
-    dispatch(signInPrompted(request?.pendingTarget ?? null));
+    dispatch(signInPrompted(request?.pendingTargets ?? []));
   }
   const signInAction = { label: t('auth.signIn'), onPress: openSignIn };
 

@@ -23,7 +23,7 @@ export function FavouritesScreen(): ReactElement {
             icon="star-outline"
             title={t('favourites.guestTitle')}
             hint={t('favourites.guestHint')}
-            action={{ label: t('auth.signIn'), onPress: () => dispatch(signInPrompted(null)) }}
+            action={{ label: t('auth.signIn'), onPress: () => dispatch(signInPrompted([])) }}
           />
         </ScreenScroll>
       ) : (

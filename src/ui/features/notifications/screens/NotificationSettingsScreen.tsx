@@ -26,7 +26,7 @@ function GuestPrompt(): ReactElement {
         icon="bell-outline"
         title={t('notifications.guest.title')}
         hint={t('notifications.guest.hint')}
-        action={{ label: t('notifications.guest.action'), onPress: () => dispatch(signInPrompted(null)) }}
+        action={{ label: t('notifications.guest.action'), onPress: () => dispatch(signInPrompted([])) }}
       />
     </ScreenScroll>
   );

@@ -1,29 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useDataLayer } from '@data/dataContext';
 import { useTeams } from '@data/queries/teams';
-import { setFollowed } from '@data/sync/setFollowed';
+import { followAll } from '@data/sync/setFollowed';
 import { getLeagueCode, REGIONAL_LEAGUE_IDS } from '@domain/leagues';
 import type { Team } from '@domain/types';
-import { Button } from '@ui/shared/components/Button';
 import { Chip, ChipRow } from '@ui/shared/components/Chip';
-import { Text } from '@ui/shared/components/Text';
-import { Touchable } from '@ui/shared/components/Touchable';
-import { Screen } from '@ui/shared/layout/Screen';
 import { ScreenScroll } from '@ui/shared/layout/ScreenScroll';
 import { QueryBoundary } from '@ui/shared/states/QueryBoundary';
-import { spacing } from '@ui/shared/theme/tokens';
 
+import { OnboardingStep } from '../components/OnboardingStep';
 import { TeamGrid, TeamGridSkeleton } from '../components/TeamGrid';
 
 export function TeamPickerScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const insets = useSafeAreaInsets();
   const dataLayer = useDataLayer();
   const resource = useTeams();
   const [leagueId, setLeagueId] = useState(REGIONAL_LEAGUE_IDS[0]);
@@ -39,24 +32,25 @@ export function TeamPickerScreen(): ReactElement {
   }
 
   function followSelectedTeams(): void {
-    selectedTeams.forEach(team => setFollowed(dataLayer, { kind: 'team', team }, true));
+    followAll(
+      dataLayer,
+      selectedTeams.map(team => ({ kind: 'team', team })),
+    );
     openHome();
   }
 
   const count = selectedTeams.length;
   return (
-    <Screen>
-      <View style={styles.header}>
-        <Touchable label={t('onboarding.skip')} onPress={openHome} style={styles.skip}>
-          <Text variant="bodyStrong" color="textMuted" align="right">
-            {t('onboarding.skip')}
-          </Text>
-        </Touchable>
-        <Text variant="display" role="heading">
-          {t('onboarding.title')}
-        </Text>
-        <Text color="textMuted">{t('onboarding.hint')}</Text>
-      </View>
+    <OnboardingStep
+      title={t('onboarding.title')}
+      hint={t('onboarding.hint')}
+      action={{
+        label: count === 0 ? t('onboarding.pick') : t('onboarding.follow', { count }),
+        isDisabled: count === 0,
+        onPress: followSelectedTeams,
+      }}
+      onSkip={openHome}
+    >
       <ChipRow>
         {REGIONAL_LEAGUE_IDS.map(id => (
           <Chip
@@ -79,24 +73,6 @@ export function TeamPickerScreen(): ReactElement {
           </ScreenScroll>
         )}
       </QueryBoundary>
-      <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>
-        <Button
-          label={count === 0 ? t('onboarding.pick') : t('onboarding.follow', { count })}
-          isDisabled={count === 0}
-          onPress={followSelectedTeams}
-        />
-      </View>
-    </Screen>
+    </OnboardingStep>
   );
 }
-
-const styles = StyleSheet.create({
-  header: {
-    gap: spacing.xs,
-    paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.xs,
-    paddingBottom: spacing.md,
-  },
-  skip: { alignSelf: 'flex-end', justifyContent: 'center' },
-  footer: { paddingHorizontal: spacing.gutter, paddingTop: spacing.md },
-});
