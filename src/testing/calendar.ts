@@ -24,8 +24,10 @@ export function renderCalendar(matches: Match[], options: DeviceOptions = {}) {
   return renderApp('calendar', { ...options, routes: { 'GET /matches': listMatches, ...options.routes } });
 }
 
-/** The code of each listed match's first team. */
+/** The code of each listed match's first team, which its tile shows in place of a logo. */
 export async function findListedCodes() {
   const rows = await screen.findAllByRole('button', { name: /^(?!Remind|Show).* vs .*, / });
-  return rows.map(row => within(row).getAllByText(/^[A-Z]{3}$/)[0].props.children);
+  return rows.map(
+    row => within(row).getAllByText(/^[A-Z]{3}$/, { includeHiddenElements: true })[0].props.children,
+  );
 }

@@ -1,22 +1,25 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { getLosingSide } from '@domain/matchPhase';
 import type { ShownMatch } from '@domain/spoilers';
 import type { Match } from '@domain/types';
 
 import { LogoTile } from '../artwork/LogoTile';
-import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { ReminderBell } from '../follow/ReminderBell';
 import { useOpenScreen } from '../navigation/useOpenScreen';
 import { RevealButton } from '../spoilers/RevealButton';
 import { maxFontScales, spacing } from '../theme/tokens';
-import { useIsCompact } from '../theme/useIsCompact';
+import { useFontScale } from '../theme/useFontScale';
 import { MatchRowCentre, type MatchRowDetail } from './MatchRowCentre';
-import { getTeamText } from './matchText';
+import { TeamLabel } from './TeamLabel';
 import { useMatchView } from './useMatchView';
+
+const CENTRE_WIDTH = 116;
+const BELL_CLEARANCE = 34;
+const MIN_TEAM_WIDTH = 50;
+const MAX_TEAM_WIDTH = 120;
 
 type Props = {
   match: Match;
@@ -24,6 +27,16 @@ type Props = {
   /** Replaces the default, which opens Match detail. */
   onPress?: () => void;
 };
+
+/** The teams get the width that the centre, which grows with the text size, leaves beside the bell. */
+function useColumnWidths(): { centreWidth: number; teamWidth: number } {
+  const availableWidth = useWindowDimensions().width - 2 * (spacing.gutter + BELL_CLEARANCE);
+  const centreWidth = Math.min(
+    CENTRE_WIDTH * useFontScale(maxFontScales.dense),
+    availableWidth - 2 * MIN_TEAM_WIDTH,
+  );
+  return { centreWidth, teamWidth: Math.min((availableWidth - centreWidth) / 2, MAX_TEAM_WIDTH) };
+}
 
 // React Compiler caches a mapped list as a whole, so without memo one changed match renders every row.
 export const MatchRow = memo(function MatchRow({
@@ -33,7 +46,7 @@ export const MatchRow = memo(function MatchRow({
 }: Props): ReactElement {
   const openScreen = useOpenScreen();
   const view = useMatchView(fullMatch);
-  const isCompact = useIsCompact();
+  const { centreWidth, teamWidth } = useColumnWidths();
   const { match } = view;
   const hasBell = match.status === 'scheduled' || match.status === 'postponed';
   return (
@@ -43,11 +56,11 @@ export const MatchRow = memo(function MatchRow({
         onPress={onPress ?? (() => openScreen('Match', { matchId: match.id }))}
         style={styles.row}
       >
-        <MatchRowSide match={match} side="A" />
-        <View style={isCompact ? styles.flexibleCentre : styles.centre}>
+        <MatchRowSide match={match} side="A" width={teamWidth} />
+        <View style={[styles.centre, { width: centreWidth }]}>
           <MatchRowCentre view={view} detail={detail} />
         </View>
-        <MatchRowSide match={match} side="B" />
+        <MatchRowSide match={match} side="B" width={teamWidth} />
       </Touchable>
       {match.isScoreHidden && (
         <View style={styles.reveal}>
@@ -63,39 +76,35 @@ export const MatchRow = memo(function MatchRow({
   );
 });
 
-function MatchRowSide({ match, side }: { match: ShownMatch; side: 'A' | 'B' }): ReactElement {
-  const { t } = useTranslation();
-  const isCompact = useIsCompact();
+function MatchRowSide({
+  match,
+  side,
+  width,
+}: {
+  match: ShownMatch;
+  side: 'A' | 'B';
+  width: number;
+}): ReactElement {
   const team = side === 'A' ? match.teamA : match.teamB;
-  const code = getTeamText(t, match, team, 'code');
-  const isMuted = team === null || getLosingSide(match) === side;
   return (
-    <View style={[isCompact ? styles.fixedSide : styles.side, side === 'A' && styles.mirrored]}>
-      <View style={isCompact ? styles.stackedTeam : [styles.team, side === 'A' && styles.mirrored]}>
-        <LogoTile owner={team} size={32} isHidden={match.areTeamsHidden} />
-        <Text
-          variant={isCompact || code.length > 4 ? 'caption' : 'bodyStrong'}
-          color={isMuted ? 'textMuted' : 'text'}
-          maxFontSizeMultiplier={maxFontScales.dense}
-        >
-          {code}
-        </Text>
-      </View>
+    <View style={[styles.team, { width }]}>
+      <LogoTile owner={team} size={32} isHidden={match.areTeamsHidden} />
+      <TeamLabel
+        match={match}
+        team={team}
+        width={width}
+        variant="caption"
+        isMuted={getLosingSide(match) === side}
+      />
     </View>
   );
 }
 
 // The reveal button and the bell overlay the row, because a screen reader cannot reach nested controls.
 const styles = StyleSheet.create({
-  row: { minHeight: 64, flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.sm },
-  centre: { width: 116, alignItems: 'center' },
-  side: { flex: 1, flexDirection: 'row' },
-  // A compact side fits a stacked team and the bell, which leaves the remaining width to large text.
-  fixedSide: { width: 84, flexDirection: 'row' },
-  flexibleCentre: { flex: 1, alignItems: 'center' },
-  mirrored: { flexDirection: 'row-reverse' },
-  team: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm - 1 },
-  stackedTeam: { minWidth: 44, alignItems: 'center', gap: 2 },
+  row: { flexDirection: 'row', justifyContent: 'center', paddingVertical: spacing.sm },
+  centre: { alignItems: 'center', paddingTop: spacing.xs },
+  team: { alignItems: 'center', gap: 2 },
   reveal: { position: 'absolute', top: 0, alignSelf: 'center' },
   bell: { position: 'absolute', top: 0, right: 0, bottom: 0, justifyContent: 'center' },
 });

@@ -36,7 +36,7 @@ export function useFavouriteSubtitle(favourite: FavouriteTarget): { text: string
   const opponent = match.teamAId === favourite.team.id ? match.teamB : match.teamA;
   const when = phase === 'scheduled' ? formatDayAndTime(match.startTime) : t(`common.phase.${phase}`);
   return {
-    text: t('favourites.nextMatch', { when, opponent: opponent?.code ?? t('common.match.tbd') }),
+    text: t('favourites.nextMatch', { when, opponent: opponent?.name ?? t('common.match.tbd') }),
     isLive: phase === 'live',
   };
 }

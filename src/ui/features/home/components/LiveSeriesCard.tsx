@@ -14,13 +14,17 @@ import { Text } from '@ui/shared/components/Text';
 import { Touchable } from '@ui/shared/components/Touchable';
 import { joinDetails } from '@ui/shared/i18n/joinDetails';
 import { translateStageName } from '@ui/shared/i18n/stageName';
-import { getTeamText } from '@ui/shared/match/matchText';
 import { SeriesScore } from '@ui/shared/match/SeriesScore';
 import { StatusPill } from '@ui/shared/match/StatusPill';
+import { TeamLabel } from '@ui/shared/match/TeamLabel';
 import { useMatchView } from '@ui/shared/match/useMatchView';
 import { useOpenScreen } from '@ui/shared/navigation/useOpenScreen';
 import { RevealButton } from '@ui/shared/spoilers/RevealButton';
 import { maxFontScales, spacing } from '@ui/shared/theme/tokens';
+import { useFontScale } from '@ui/shared/theme/useFontScale';
+
+const SCORE_WIDTH = 84;
+const MIN_WIDTH_FOR_STRONG_NAME = 96;
 
 type Props = { match: Match; width: number };
 
@@ -30,6 +34,7 @@ export const LiveSeriesCard = memo(function LiveSeriesCard({ match: fullMatch, w
   const openScreen = useOpenScreen();
   const { match, title, description, reveal } = useMatchView(fullMatch);
   const bestOf = t('common.match.bestOfShort', { bestOf: match.bestOf });
+  const teamWidth = (width - SCORE_WIDTH * useFontScale(maxFontScales.dense)) / 2 - spacing.md;
   return (
     <Card style={{ width }}>
       <AccentGlow accentColors={getAccentColors(match)} shape="card" />
@@ -53,7 +58,7 @@ export const LiveSeriesCard = memo(function LiveSeriesCard({ match: fullMatch, w
           <StatusPill status="live" />
         </View>
         <View style={styles.teams}>
-          <LiveTeam match={match} team={match.teamA} />
+          <LiveTeam match={match} team={match.teamA} width={teamWidth} />
           <View style={styles.score}>
             {!match.isScoreHidden && (
               <>
@@ -69,7 +74,7 @@ export const LiveSeriesCard = memo(function LiveSeriesCard({ match: fullMatch, w
               </>
             )}
           </View>
-          <LiveTeam match={match} team={match.teamB} />
+          <LiveTeam match={match} team={match.teamB} width={teamWidth} />
         </View>
       </Touchable>
       {match.isScoreHidden && (
@@ -81,22 +86,20 @@ export const LiveSeriesCard = memo(function LiveSeriesCard({ match: fullMatch, w
   );
 });
 
-function LiveTeam({ match, team }: { match: ShownMatch; team: Team | null }): ReactElement {
-  const { t } = useTranslation();
-  // A tile without a logo already shows the code.
-  const field = team?.logoUrl === null ? 'name' : 'code';
+function LiveTeam({
+  match,
+  team,
+  width,
+}: {
+  match: ShownMatch;
+  team: Team | null;
+  width: number;
+}): ReactElement {
+  const variant = width < MIN_WIDTH_FOR_STRONG_NAME ? 'caption' : 'smallStrong';
   return (
     <View style={styles.team}>
       <LogoTile owner={team} size={52} isHidden={match.areTeamsHidden} />
-      <Text
-        variant={field === 'name' || team === null ? 'caption' : 'bodyStrong'}
-        numberOfLines={2}
-        color={team ? 'text' : 'textMuted'}
-        align="center"
-        maxFontSizeMultiplier={maxFontScales.dense}
-      >
-        {getTeamText(t, match, team, field)}
-      </Text>
+      <TeamLabel match={match} team={team} width={width} variant={variant} />
     </View>
   );
 }
@@ -107,7 +110,7 @@ const styles = StyleSheet.create({
   stage: { flex: 1 },
   teams: { flexDirection: 'row' },
   team: { flex: 1, alignItems: 'center', gap: spacing.xs + 2 },
-  score: { minWidth: 84, alignItems: 'center', paddingTop: spacing.xs + 2 },
+  score: { minWidth: SCORE_WIDTH, alignItems: 'center', paddingTop: spacing.xs + 2 },
   // The button overlays the card, because a screen reader cannot reach nested controls.
   reveal: {
     position: 'absolute',

@@ -6,7 +6,6 @@ import type { Match } from '@domain/types';
 import { LogoTile } from '@ui/shared/artwork/LogoTile';
 import { Text } from '@ui/shared/components/Text';
 import { Touchable } from '@ui/shared/components/Touchable';
-import { getTeamText } from '@ui/shared/match/matchText';
 import { useMatchView } from '@ui/shared/match/useMatchView';
 import { useOpenScreen } from '@ui/shared/navigation/useOpenScreen';
 import { spacing } from '@ui/shared/theme/tokens';
@@ -19,7 +18,7 @@ export function FeaturedMatchRow({ match: fullMatch }: { match: Match }): ReactE
   const { t } = useTranslation();
   const { formatDayAndTime } = useTimeFormatter();
   const openScreen = useOpenScreen();
-  const { match, phase, description } = useMatchView(fullMatch);
+  const { match, phase, title, description } = useMatchView(fullMatch);
 
   function getTimeText(): string {
     if (phase === 'scheduled') return formatDayAndTime(match.startTime);
@@ -36,13 +35,11 @@ export function FeaturedMatchRow({ match: fullMatch }: { match: Match }): ReactE
         {getTimeText()}
       </Text>
       <View style={styles.teams}>
-        <Text variant="smallStrong">{getTeamText(t, match, match.teamA, 'code')}</Text>
         <LogoTile owner={match.teamA} size={LOGO_SIZE} isHidden={match.areTeamsHidden} />
-        <Text variant="small" color="textMuted">
-          {t('common.match.vs')}
-        </Text>
         <LogoTile owner={match.teamB} size={LOGO_SIZE} isHidden={match.areTeamsHidden} />
-        <Text variant="smallStrong">{getTeamText(t, match, match.teamB, 'code')}</Text>
+        <Text variant="smallStrong" style={styles.title}>
+          {title}
+        </Text>
       </View>
     </Touchable>
   );
@@ -59,5 +56,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md + 2,
     paddingVertical: spacing.sm,
   },
-  teams: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs + 2 },
+  title: { flexShrink: 1 },
+  teams: { width: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.xs + 2 },
 });

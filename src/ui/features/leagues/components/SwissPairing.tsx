@@ -1,15 +1,20 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { getTeamLabel } from '@domain/teamLabel';
 import type { Match, Team } from '@domain/types';
 import { LogoTile } from '@ui/shared/artwork/LogoTile';
 import { Text } from '@ui/shared/components/Text';
 import { Touchable } from '@ui/shared/components/Touchable';
 import { useMatchView } from '@ui/shared/match/useMatchView';
 import { useOpenScreen } from '@ui/shared/navigation/useOpenScreen';
-import { maxFontScales, spacing } from '@ui/shared/theme/tokens';
+import { maxFontScales, spacing, textStyles } from '@ui/shared/theme/tokens';
+import { useFontScale } from '@ui/shared/theme/useFontScale';
 import { useTimeFormatter } from '@ui/shared/time/useTimeFormatter';
+
+const CENTRE_WIDTH = 96;
+const LOGO_SIZE = 28;
 
 /** It appears only inside a revealed table, so it names the teams. It never shows a score. */
 export function SwissPairing({ match }: { match: Match }): ReactElement {
@@ -44,11 +49,19 @@ export function SwissPairing({ match }: { match: Match }): ReactElement {
 }
 
 function PairedTeam({ team, isMirrored }: { team: Team | null; isMirrored?: boolean }): ReactElement {
+  const nameWidth =
+    (useWindowDimensions().width - CENTRE_WIDTH) / 2 - spacing.gutter - LOGO_SIZE - 2 * spacing.sm;
+  const fontSize = textStyles.caption.fontSize * useFontScale(maxFontScales.dense);
   return (
     <View style={[styles.team, isMirrored && styles.mirrored]}>
-      <LogoTile owner={team} size={28} />
-      <Text variant="bodyStrong" maxFontSizeMultiplier={maxFontScales.dense}>
-        {team?.code}
+      <LogoTile owner={team} size={LOGO_SIZE} />
+      <Text
+        variant="caption"
+        align={isMirrored ? 'right' : 'left'}
+        maxFontSizeMultiplier={maxFontScales.dense}
+        style={styles.name}
+      >
+        {team && getTeamLabel(team, nameWidth / fontSize)}
       </Text>
     </View>
   );
@@ -56,7 +69,8 @@ function PairedTeam({ team, isMirrored }: { team: Team | null; isMirrored?: bool
 
 const styles = StyleSheet.create({
   row: { minHeight: 52, flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.xs },
-  centre: { width: 96, alignItems: 'center' },
+  centre: { width: CENTRE_WIDTH, alignItems: 'center' },
   team: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  name: { flexShrink: 1 },
   mirrored: { flexDirection: 'row-reverse' },
 });

@@ -1,0 +1,12 @@
+import { getTeamLabel } from './teamLabel';
+
+it.each([
+  ['T1', 4, 'T1'],
+  ['Dplus KIA', 4, 'Dplus KIA'],
+  ['Hanwha Life Esports', 7, 'Hanwha Life Esports'],
+  ['Hanwha Life Esports', 4.3, 'CODE'],
+  ['Fukuoka SoftBank HAWKS gaming', 7, 'CODE'],
+  ['DetonatioN', 5, 'CODE'],
+])('labels "%s" in lines of %d em as "%s"', (name, lineWidthEm, expected) => {
+  expect(getTeamLabel({ name, code: 'CODE' }, lineWidthEm)).toBe(expected);
+});
