@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { getSliceStorageKey, QUERY_CACHE_STORAGE_KEY } from '@data/storage/keys';
 import { buildHome, buildMatch, buildMatchDetail, buildPage } from '@testing/builders';
@@ -120,6 +120,6 @@ it('leaves the guest on Home after "Not now"', async () => {
 
   await pressControl('Not now');
 
-  await waitFor(() => expect(screen.queryByText('Keep your 2 teams')).toBeNull());
+  expect(screen.queryByText('Keep your 2 teams')).not.toBeOnTheScreen();
   expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
 });
