@@ -63,8 +63,8 @@ it.each([
 });
 
 it.each([
-  [{ status: 'live' }, 'Live vs RVN'],
-  [{ startTime: '2027-01-24T12:00:00Z' }, /^Tomorrow \d.* vs RVN$/],
+  [{ status: 'live' }, 'Live vs Lisbon Ravens'],
+  [{ startTime: '2027-01-24T12:00:00Z' }, /^Tomorrow \d.* vs Lisbon Ravens$/],
   [{ status: 'postponed', teamB: null }, 'Postponed vs TBD'],
   [{ status: 'completed' }, 'WLF · LEC'],
 ])("describes a team's next match %j", async (overrides, subtitle) => {
