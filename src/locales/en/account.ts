@@ -18,7 +18,7 @@ export const account = {
     none: 'None',
     some: '{{selected}} of {{total}}',
     explanation:
-      'For these leagues, Laneside hides scores, standings, form, who reached each playoff round and result headlines, in notifications too. This setting stays on this phone.',
+      'For these leagues, Laneside hides scores, standings, statistics, result headlines and who plays each playoff or Swiss round. In those rounds, you get your team’s next alert once you reveal its last result or its next match. This setting stays on this phone.',
   },
   signOut: {
     title: 'Sign out',

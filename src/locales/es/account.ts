@@ -20,7 +20,7 @@ export const account: Translation<'account'> = {
     none: 'Ninguna',
     some: '{{selected}} de {{total}}',
     explanation:
-      'En estas ligas, Laneside oculta los resultados, las clasificaciones, las rachas, quién pasa de ronda y los titulares de resultados, también en las notificaciones. Este ajuste se queda en este teléfono.',
+      'En estas ligas, Laneside oculta los resultados, las clasificaciones, las estadísticas, los titulares de resultados y quién juega cada ronda de playoffs o de fase suiza. En esas rondas, recibes el siguiente aviso de tu equipo en cuanto desvelas su último resultado o su próximo partido. Este ajuste se queda en este teléfono.',
   },
   signOut: {
     title: 'Cerrar sesión',

@@ -20,7 +20,7 @@ export const account: Translation<'account'> = {
     none: 'Aucune',
     some: '{{selected}} sur {{total}}',
     explanation:
-      'Pour ces ligues, Laneside masque les scores, les classements, la forme, les qualifiés de chaque tour et les titres de résultats, y compris dans les notifications. Ce réglage reste sur ce téléphone.',
+      'Pour ces ligues, Laneside masque les scores, les classements, les statistiques, les titres de résultats et les équipes de chaque tour de playoffs ou de ronde suisse. Dans ces tours, vous recevez la prochaine alerte de votre équipe dès que vous dévoilez son dernier résultat ou son prochain match. Ce réglage reste sur ce téléphone.',
   },
   signOut: {
     title: 'Se déconnecter',
