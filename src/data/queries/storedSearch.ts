@@ -45,7 +45,10 @@ export function searchStoredRecords(
         teams:
           records?.teams?.filter(team => containsText(team.name, text) || containsText(team.code, text)) ??
           [],
-        players: records?.players?.filter(player => containsText(player.handle, text)) ?? [],
+        players:
+          records?.players?.filter(
+            player => containsText(player.handle, text) || containsText(player.fullName ?? '', text),
+          ) ?? [],
         updatedAt: query.state.dataUpdatedAt,
       };
     })
