@@ -7,6 +7,7 @@ import type {
   LeagueOverview,
   Match,
   MatchDetail,
+  MatchGames,
   Page,
   PlayerDetail,
   ScheduledAlert,
@@ -34,8 +35,12 @@ const MATCH_LOCATIONS: Partial<Record<ResourceName, (data: never) => MatchLocati
   ],
   matches: ({ pages }: InfiniteData<Page<Match>>) => pages.map(page => page.items),
   match: (match: MatchDetail) => [match, match.headToHead, match.otherLiveMatches],
+  'match-games': ({ match }: MatchGames) => [match],
   team: (team: TeamDetail) => [team.upcomingMatches, team.recentResults],
-  player: (player: PlayerDetail) => [player.recentMatches],
+  player: (player: PlayerDetail) => [
+    player.recentMatches,
+    player.statistics?.recentGames.map(game => game.match),
+  ],
   favourites: (follows: FollowTarget[]) =>
     follows.flatMap(target => (target.kind === 'team' ? [target.nextMatch, target.nextTableMatch] : [])),
   'scheduled-alerts': (alerts: ScheduledAlert[]) => alerts.map(alert => alert.match),

@@ -6,12 +6,13 @@ import { usePublicApi } from '../dataContext';
 import { createQueryKey } from './queryClient';
 import { useResource, type Resource } from './resource';
 
-export function usePlayer(id: string): Resource<PlayerDetail> {
+/** `splitId` selects the statistics, by default those of the latest split. */
+export function usePlayer(id: string, splitId?: string): Resource<PlayerDetail> {
   const api = usePublicApi();
   return useResource(
     queryOptions({
-      queryKey: createQueryKey(null, 'player', id),
-      queryFn: () => api.GET('/players/{id}', { params: { path: { id } } }),
+      queryKey: createQueryKey(null, 'player', id, splitId ?? null),
+      queryFn: () => api.GET('/players/{id}', { params: { path: { id }, query: { splitId } } }),
     }),
   );
 }

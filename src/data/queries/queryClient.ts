@@ -11,6 +11,7 @@ export type ResourceName =
   | 'league'
   | 'matches'
   | 'match'
+  | 'match-games'
   | 'team'
   | 'player'
   | 'favourites'

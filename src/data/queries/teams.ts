@@ -22,12 +22,13 @@ export function useTeams(scope: TeamScope = 'current'): Resource<Team[]> {
   );
 }
 
-export function useTeam(id: string): Resource<TeamDetail> {
+/** `splitId` selects the statistics, by default those of the latest split. */
+export function useTeam(id: string, splitId?: string): Resource<TeamDetail> {
   const api = usePublicApi();
   return useResource(
     queryOptions({
-      queryKey: createQueryKey(null, 'team', id),
-      queryFn: () => api.GET('/teams/{id}', { params: { path: { id } } }),
+      queryKey: createQueryKey(null, 'team', id, splitId ?? null),
+      queryFn: () => api.GET('/teams/{id}', { params: { path: { id }, query: { splitId } } }),
     }),
   );
 }

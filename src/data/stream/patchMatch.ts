@@ -37,6 +37,15 @@ function patchHome(home: Home, match: Match): Home {
   };
 }
 
+/** Keeps the fields that a detail or bracket adds to `copy` and to its games. */
+function mergeMatch(copy: Match, match: Match): void {
+  const games = match.games.map(game => ({
+    ...copy.games.find(({ number }) => number === game.number),
+    ...game,
+  }));
+  Object.assign(copy, match, { games });
+}
+
 /** Returns the data of `query` with `match` in place of its copies. Unchanged parts keep their references. */
 export function patchMatch(query: CachedQuery, match: Match): unknown {
   const { data } = query.state;
@@ -44,8 +53,7 @@ export function patchMatch(query: CachedQuery, match: Match): unknown {
   if (data === undefined || listCopies(query, match.id).some(copy => isNewerThan(copy, match))) return data;
 
   const draftedData = createNextState(data, draft => {
-    // Assigning keeps the fields that a detail or bracket adds to the match.
-    for (const copy of listMatches(resource, draft)) if (copy.id === match.id) Object.assign(copy, match);
+    for (const copy of listMatches(resource, draft)) if (copy.id === match.id) mergeMatch(copy, match);
   });
   const patchedData = replaceEqualDeep(data, draftedData);
   return resource === 'home' ? patchHome(patchedData as Home, match) : patchedData;
