@@ -1,9 +1,12 @@
-import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle, useRef, type ReactElement } from 'react';
 
 import type { StreamViewProps } from '@platform/services';
 
-export function IframeStreamView({ url, onMessage }: StreamViewProps): ReactElement {
+export function IframeStreamView({ ref, url, onMessage }: StreamViewProps): ReactElement {
   const iframeRef = useRef<HTMLIFrameElement>(null);
+  useImperativeHandle(ref, () => ({
+    postMessage: data => iframeRef.current?.contentWindow?.postMessage(data, new URL(url).origin),
+  }));
 
   const handleMessage = useEffectEvent(({ source, data }: MessageEvent<unknown>) => {
     if (source === iframeRef.current?.contentWindow && typeof data === 'string') onMessage(data);

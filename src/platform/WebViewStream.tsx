@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useImperativeHandle, useRef, type ReactElement } from 'react';
 import { Linking, StyleSheet } from 'react-native';
 import { WebView } from 'react-native-webview';
 import type { ShouldStartLoadRequest } from 'react-native-webview/lib/WebViewTypes';
@@ -13,9 +13,12 @@ function isLoadAllowed(request: ShouldStartLoadRequest, pageUrl: string): boolea
   return request.isTopFrame === false ? SUBFRAME_URL_PATTERN.test(request.url) : request.url === pageUrl;
 }
 
-export function WebViewStream({ url, onMessage, onFailure }: StreamViewProps): ReactElement {
+export function WebViewStream({ ref, url, onMessage, onFailure }: StreamViewProps): ReactElement {
+  const webViewRef = useRef<WebView>(null);
+  useImperativeHandle(ref, () => ({ postMessage: data => webViewRef.current?.postMessage(data) }));
   return (
     <WebView
+      ref={webViewRef}
       testID="stream-view"
       source={{ uri: url }}
       style={styles.webView}

@@ -1,8 +1,14 @@
-import { createContext, use, type ComponentType } from 'react';
+import { createContext, use, type ComponentType, type Ref } from 'react';
 
 import type { PushChannel } from './pushChannel';
 
+export interface StreamViewHandle {
+  /** Dispatches a `message` event in the page. */
+  postMessage(data: string): void;
+}
+
 export interface StreamViewProps {
+  ref?: Ref<StreamViewHandle>;
   /** The API's page that hosts the player. */
   url: string;
   /** Receives each message that the page posts. Any frame can post, so `data` needs validation. */

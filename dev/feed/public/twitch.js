@@ -7,9 +7,8 @@
 
   if (mode === 'broken') return;
 
-  function drawBroadcast(channel) {
+  function drawBroadcast() {
     const broadcast = document.createElement('div');
-    broadcast.textContent = `Stand-in stream: twitch.tv/${channel}`;
     Object.assign(broadcast.style, {
       position: 'fixed',
       inset: '0',
@@ -17,9 +16,16 @@
       placeItems: 'center',
       background: 'radial-gradient(circle at 70% 20%, #6d28d9, #18122b 75%)',
       color: '#ffffff',
+      textAlign: 'center',
+      whiteSpace: 'pre-line',
       font: '600 4.5vw system-ui, sans-serif',
     });
     return broadcast;
+  }
+
+  function parseTime(time) {
+    const [, hours, minutes, seconds] = /^(\d+)h(\d+)m(\d+)s$/.exec(time).map(Number);
+    return hours * 3600 + minutes * 60 + seconds;
   }
 
   class Player extends EventTarget {
@@ -28,19 +34,50 @@
     static OFFLINE = 'offline';
     static ENDED = 'ended';
     static PLAYING = 'playing';
+    static PAUSE = 'pause';
     static PLAYBACK_BLOCKED = 'playbackBlocked';
 
-    constructor(elementId, { channel, parent }) {
+    #broadcast = drawBroadcast();
+    #options;
+    #currentSeconds = 0;
+
+    constructor(elementId, options) {
       super();
+      const { channel, video, time, parent } = options;
       if (!parent?.includes(window.location.hostname)) {
         throw new Error(`Invalid parent "${parent}": expected to include ${window.location.hostname}`);
       }
-      const isOnline = mode === 'online';
-      if (isOnline) document.getElementById(elementId).append(drawBroadcast(channel));
+      this.#options = options;
+      if (video) this.seek(parseTime(time));
+      else this.#broadcast.textContent = `Stand-in stream: twitch.tv/${channel}`;
+
+      const hasPicture = video || mode === 'online';
+      if (hasPicture) document.getElementById(elementId).append(this.#broadcast);
       setTimeout(() => {
         this.dispatchEvent(new Event(Player.READY));
-        this.dispatchEvent(new Event(isOnline ? Player.ONLINE : Player.OFFLINE));
+        if (!video) this.dispatchEvent(new Event(hasPicture ? Player.ONLINE : Player.OFFLINE));
+        if (hasPicture) this.play();
       });
+    }
+
+    play() {
+      this.dispatchEvent(new Event(Player.PLAYING));
+    }
+
+    pause() {
+      this.dispatchEvent(new Event(Player.PAUSE));
+    }
+
+    getCurrentTime() {
+      return this.#currentSeconds;
+    }
+
+    seek(seconds) {
+      const { video, controls = true } = this.#options;
+      this.#currentSeconds = seconds;
+      const position = new Date(seconds * 1000).toISOString().slice(11, 19);
+      const controlsText = controls ? '\nwith its title and length' : '';
+      this.#broadcast.textContent = `Stand-in video ${video} at ${position}${controlsText}`;
     }
   }
 

@@ -10,11 +10,19 @@ function extractScript(html) {
 function createTwitchApi() {
   const listeners = {};
   const playerOptions = [];
+  const playerCalls = [];
   class Player {
     static READY = 'ready';
     static ONLINE = 'online';
     static OFFLINE = 'offline';
     static ENDED = 'ended';
+    static PLAYING = 'playing';
+    static PAUSE = 'pause';
+
+    getCurrentTime = () => 100;
+    play = () => playerCalls.push(['play']);
+    pause = () => playerCalls.push(['pause']);
+    seek = seconds => playerCalls.push(['seek', seconds]);
 
     constructor(_elementId, options) {
       playerOptions.push(options);
@@ -24,21 +32,21 @@ function createTwitchApi() {
       listeners[name] = listener;
     }
   }
-  return { Twitch: { Player }, listeners, playerOptions };
+  return { Twitch: { Player }, listeners, playerOptions, playerCalls };
 }
 
 /** Runs the page's script with the given globals, and returns the messages that it posts to the app. */
-function runPage(html, globals) {
+function runPage(html, globals, windowListeners = {}) {
   const messages = [];
-  const [, channel, parents] = /data-channel="(.*?)" data-parents="(.*?)"/.exec(html);
+  const dataset = Object.fromEntries([...html.matchAll(/data-(\w+)="(.*?)"/g)].map(match => match.slice(1)));
   runInNewContext(extractScript(html), {
     ...globals,
     document: {
       documentElement: { clientWidth: 420, clientHeight: 315 },
-      getElementById: () => ({ dataset: { channel, parents } }),
+      getElementById: () => ({ dataset }),
     },
     window: {
-      addEventListener: () => {},
+      addEventListener: (name, listener) => (windowListeners[name] = listener),
       ReactNativeWebView: { postMessage: text => messages.push(JSON.parse(text)) },
     },
   });
@@ -60,6 +68,8 @@ describe('GET /streams/:channel', () => {
     ['online', 'online'],
     ['offline', 'offline'],
     ['ended', 'offline'],
+    ['playing', 'playing'],
+    ['pause', 'paused'],
   ])('forwards the player event %s as %s', async (eventName, type) => {
     const { app } = await createTestApp();
     const { Twitch, listeners } = createTwitchApi();
@@ -100,4 +110,44 @@ describe('GET /streams/:channel', () => {
     expect(headers['content-security-policy']).toContain('frame-ancestors https://app.laneside.test');
     expect(body).toContain('data-parents="api.laneside.test,app.laneside.test"');
   });
+});
+
+describe('GET /streams/videos/:videoId', () => {
+  it.each([
+    ['', { time: '0h0m0s', controls: true }],
+    ['?startSeconds=3723&controls=false', { time: '1h2m3s', controls: false }],
+  ])('creates the player for the query "%s"', async (query, expectedOptions) => {
+    const { app } = await createTestApp();
+    const { Twitch, playerOptions } = createTwitchApi();
+
+    runPage((await app.inject(`/streams/videos/2201${query}`)).body, { Twitch });
+
+    expect(playerOptions).toMatchObject([{ video: '2201', ...expectedOptions }]);
+  });
+
+  it.each([
+    ['play', [['play']]],
+    ['pause', [['pause']]],
+    ['seek:30', [['seek', 130]]],
+    ['seek:-300', [['seek', 0]]],
+    [{ namespace: 'twitch-embed' }, []],
+  ])('runs the message %j on the player', async (data, expectedCalls) => {
+    const { app } = await createTestApp();
+    const { Twitch, playerCalls } = createTwitchApi();
+    const windowListeners = {};
+    runPage((await app.inject('/streams/videos/2201')).body, { Twitch }, windowListeners);
+
+    windowListeners.message({ data });
+
+    expect(playerCalls).toEqual(expectedCalls);
+  });
+
+  it.each(['12%22%3E', '2201?startSeconds=-1', '2201?startSeconds=1h', '2201?controls=no'])(
+    'rejects %s',
+    async path => {
+      const { app } = await createTestApp();
+
+      expect((await app.inject(`/streams/videos/${path}`)).statusCode).toBe(400);
+    },
+  );
 });

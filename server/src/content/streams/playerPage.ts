@@ -17,17 +17,28 @@ fitViewport();
 window.addEventListener('resize', fitViewport);
 try {
   var settings = document.getElementById('player').dataset;
-  var player = new Twitch.Player('player', {
-    channel: settings.channel,
+  var source = settings.channel
+    ? { channel: settings.channel }
+    : { video: settings.video, time: settings.time, controls: settings.controls === 'true' };
+  var player = new Twitch.Player('player', Object.assign(source, {
     parent: settings.parents.split(','),
     width: '100%',
     height: '100%',
     autoplay: true
-  });
+  }));
   player.addEventListener(Twitch.Player.READY, function () { postEvent('ready'); });
   player.addEventListener(Twitch.Player.ONLINE, function () { postEvent('online'); });
   player.addEventListener(Twitch.Player.OFFLINE, function () { postEvent('offline'); });
   player.addEventListener(Twitch.Player.ENDED, function () { postEvent('offline'); });
+  player.addEventListener(Twitch.Player.PLAYING, function () { postEvent('playing'); });
+  player.addEventListener(Twitch.Player.PAUSE, function () { postEvent('paused'); });
+  // Android's WebView dispatches the app's commands on the document, without bubbling, so they are captured.
+  window.addEventListener('message', function (event) {
+    var seekCommand = /^seek:(-?[0-9]+)$/.exec(event.data);
+    if (seekCommand) player.seek(Math.max(0, player.getCurrentTime() + Number(seekCommand[1])));
+    if (event.data === 'play') player.play();
+    if (event.data === 'pause') player.pause();
+  }, true);
 } catch (error) {
   postEvent('error');
 }
@@ -46,19 +57,32 @@ export function buildPlayerPolicy(scriptUrl: string, embeddingOrigins: string[])
   ].join('; ');
 }
 
-/** `channel` must be validated. Twitch requires the host name of every page above its frame as a parent. */
-export function renderPlayerPage(channel: string, scriptUrl: string, parentUrls: string[]): string {
+type PlayerSource = { channel: string } | { videoId: string; startSeconds: number; hasControls: boolean };
+
+/** Formats an offset as the player's `time` option, such as "1h2m3s". */
+function formatVideoTime(seconds: number): string {
+  return `${Math.floor(seconds / 3600)}h${Math.floor(seconds / 60) % 60}m${seconds % 60}s`;
+}
+
+function renderSourceAttributes(source: PlayerSource): string {
+  if ('channel' in source) return `data-channel="${source.channel}"`;
+  const time = formatVideoTime(source.startSeconds);
+  return `data-video="${source.videoId}" data-time="${time}" data-controls="${source.hasControls}"`;
+}
+
+/** `source` must be validated. Twitch requires the host name of every page above its frame as a parent. */
+export function renderPlayerPage(source: PlayerSource, scriptUrl: string, parentUrls: string[]): string {
   const parents = new Set(parentUrls.map(url => new URL(url).hostname));
   return `<!doctype html>
 <html lang="en">
 <head>
 <meta charset="utf-8">
 <meta id="viewport" name="viewport" content="width=420">
-<title>${channel}</title>
+<title>Twitch player</title>
 <style>html, body, #player { height: 100%; margin: 0; overflow: hidden; background: #000; }</style>
 </head>
 <body>
-<div id="player" data-channel="${channel}" data-parents="${[...parents].join(',')}"></div>
+<div id="player" ${renderSourceAttributes(source)} data-parents="${[...parents].join(',')}"></div>
 <script src="${new URL(scriptUrl).href}"></script>
 <script>${PLAYER_SCRIPT}</script>
 </body>
