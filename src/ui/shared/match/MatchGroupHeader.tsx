@@ -12,11 +12,17 @@ import { useOpenScreen } from '../navigation/useOpenScreen';
 import { maxFontScales, spacing } from '../theme/tokens';
 import { describeStage } from './matchText';
 
+type Props = {
+  match: Match;
+  /** Replaces the stage. */
+  detail?: string | null;
+};
+
 /** The first row of a card of matches: their league and stage. It opens the league. */
-export function MatchGroupHeader({ match }: { match: Match }): ReactElement {
+export function MatchGroupHeader({ match, detail }: Props): ReactElement {
   const { t } = useTranslation();
   const openScreen = useOpenScreen();
-  const stage = describeStage(t, match.stage, getRoundName(match));
+  const stage = detail ?? describeStage(t, match.stage, getRoundName(match));
   return (
     <Touchable
       role="link"

@@ -11,10 +11,12 @@ import { maxFontScales, radii, spacing } from '../theme/tokens';
 type Props = {
   /** Names what is revealed, for screen readers. */
   subject: string;
+  /** Replaces "Show". */
+  text?: string;
   onPress: () => void;
 };
 
-export function RevealButton({ subject, onPress }: Props): ReactElement {
+export function RevealButton({ subject, text, onPress }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -22,7 +24,7 @@ export function RevealButton({ subject, onPress }: Props): ReactElement {
       <View style={styles.pill}>
         <Icon name="eye-outline" size={15} />
         <Text variant="caption" maxFontSizeMultiplier={maxFontScales.dense}>
-          {t('common.spoilers.show')}
+          {text ?? t('common.spoilers.show')}
         </Text>
       </View>
     </Touchable>
