@@ -8,6 +8,7 @@ import type {
   Match,
   MatchDetail,
   MatchGames,
+  MatchReplays,
   Page,
   PlayerDetail,
   ScheduledAlert,
@@ -36,6 +37,7 @@ const MATCH_LOCATIONS: Partial<Record<ResourceName, (data: never) => MatchLocati
   matches: ({ pages }: InfiniteData<Page<Match>>) => pages.map(page => page.items),
   match: (match: MatchDetail) => [match, match.headToHead, match.otherLiveMatches],
   'match-games': ({ match }: MatchGames) => [match],
+  replays: (replays: MatchReplays) => [replays.match],
   team: (team: TeamDetail) => [team.upcomingMatches, team.recentResults],
   player: (player: PlayerDetail) => [
     player.recentMatches,

@@ -12,6 +12,7 @@ export type ResourceName =
   | 'matches'
   | 'match'
   | 'match-games'
+  | 'replays'
   | 'team'
   | 'player'
   | 'favourites'

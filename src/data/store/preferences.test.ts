@@ -1,6 +1,6 @@
 import { DEFAULT_SPOILER_SETTINGS } from '@domain/spoilers';
 
-import { preferencesSlice, spoilersRevealed } from './preferences';
+import { gameWatched, preferencesSlice, spoilersRevealed } from './preferences';
 
 it('keeps only the latest 5,000 reveals', () => {
   const revealedKeys = Array.from({ length: 5_000 }, (_, index) => `match:${index}`);
@@ -12,4 +12,14 @@ it('keeps only the latest 5,000 reveals', () => {
   const { spoilers } = preferencesSlice.reducer(state, spoilersRevealed(['match:latest']));
 
   expect(spoilers.revealedKeys).toEqual([...revealedKeys.slice(1), 'match:latest']);
+});
+
+it('keeps only the latest 1,000 watched games', () => {
+  const games = Array.from({ length: 1_000 }, (_, index) => ({ matchId: `match-${index}`, number: 1 }));
+  const latestGame = { matchId: 'match-0', number: 2 };
+  const state = { ...preferencesSlice.getInitialState(), watchedGames: games };
+
+  const { watchedGames } = preferencesSlice.reducer(state, gameWatched(latestGame));
+
+  expect(watchedGames).toEqual([...games.slice(1), latestGame]);
 });

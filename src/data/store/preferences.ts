@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { DEFAULT_QUIET_HOURS, type QuietHours } from '@domain/quietHours';
+import type { WatchedGame } from '@domain/replays';
 import { DEFAULT_SPOILER_SETTINGS, type SpoilerSettings } from '@domain/spoilers';
 import { LANGUAGES } from '@locales/registry';
 
@@ -9,6 +10,8 @@ export const LANGUAGE_PREFERENCES = ['system', ...LANGUAGES] as const;
 
 // About a season of matches in every league, and about 100 kB in storage.
 const MAX_REVEALED_KEY_COUNT = 5_000;
+// More than the games that Twitch still has of every league.
+const MAX_WATCHED_GAME_COUNT = 1_000;
 
 export interface Preferences {
   theme: (typeof THEME_PREFERENCES)[number];
@@ -17,6 +20,10 @@ export interface Preferences {
   /** The series that the user has cleared from "While you were away". */
   clearedMatchIds: string[];
   quietHours: QuietHours;
+  /** The language of the stream that the user chose last. */
+  streamLanguage: string | null;
+  /** The games whose replay has played, oldest first. */
+  watchedGames: WatchedGame[];
 }
 
 const initialState: Preferences = {
@@ -25,6 +32,8 @@ const initialState: Preferences = {
   spoilers: DEFAULT_SPOILER_SETTINGS,
   clearedMatchIds: [],
   quietHours: DEFAULT_QUIET_HOURS,
+  streamLanguage: null,
+  watchedGames: [],
 };
 
 export const preferencesSlice = createSlice({
@@ -55,8 +64,19 @@ export const preferencesSlice = createSlice({
     clearedSeriesChanged(state, { payload: matchIds }: PayloadAction<string[]>) {
       state.clearedMatchIds = matchIds;
     },
+    streamLanguageChosen(state, { payload }: PayloadAction<string>) {
+      state.streamLanguage = payload;
+    },
+    gameWatched(state, { payload }: PayloadAction<WatchedGame>) {
+      const isKnown = state.watchedGames.some(
+        game => game.matchId === payload.matchId && game.number === payload.number,
+      );
+      if (!isKnown) state.watchedGames = [...state.watchedGames, payload].slice(-MAX_WATCHED_GAME_COUNT);
+    },
   },
   selectors: {
+    selectStreamLanguage: state => state.streamLanguage,
+    selectWatchedGames: state => state.watchedGames,
     selectThemePreference: state => state.theme,
     selectLanguagePreference: state => state.language,
     selectQuietHours: state => state.quietHours,
@@ -74,6 +94,8 @@ export const {
   spoilersRevealed,
   spoilersConcealed,
   clearedSeriesChanged,
+  streamLanguageChosen,
+  gameWatched,
 } = preferencesSlice.actions;
 export const {
   selectThemePreference,
@@ -81,4 +103,6 @@ export const {
   selectClearedMatchIds,
   selectQuietHours,
   selectSpoilerSettings,
+  selectStreamLanguage,
+  selectWatchedGames,
 } = preferencesSlice.selectors;

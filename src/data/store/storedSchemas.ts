@@ -29,6 +29,8 @@ export const storedSliceSchemas: { [Name in keyof StoreState]: z.ZodType<StoreSt
       revealedKeys: z.array(z.string()),
     }),
     clearedMatchIds: z.array(z.string()).default([]),
+    streamLanguage: z.string().nullable().default(null),
+    watchedGames: z.array(z.object({ matchId: z.string(), number: z.int() })).default([]),
   }),
   queue: z.record(
     z.string(),
