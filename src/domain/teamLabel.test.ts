@@ -6,6 +6,8 @@ it.each([
   ['Hanwha Life Esports', 7, 'Hanwha Life Esports'],
   ['Hanwha Life Esports', 4.3, 'CODE'],
   ['Fukuoka SoftBank HAWKS gaming', 7, 'CODE'],
+  ['Golden Monkeys', 4.3, 'CODE'],
+  ['Kraków Griffins', 4.3, 'Kraków Griffins'],
   ['DetonatioN', 5, 'CODE'],
 ])('labels "%s" in lines of %d em as "%s"', (name, lineWidthEm, expected) => {
   expect(getTeamLabel({ name, code: 'CODE' }, lineWidthEm)).toBe(expected);

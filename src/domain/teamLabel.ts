@@ -1,12 +1,20 @@
 import type { Team } from './types';
 
-// Generous average advances of the app's typeface, in ems.
-const CAPITAL_WIDTH_EM = 0.7;
-const OTHER_WIDTH_EM = 0.52;
+// The advances of the app's typeface, rounded up. The first pattern that matches a character applies.
+const CHARACTER_WIDTHS_EM: [RegExp, number][] = [
+  [/[ijlI'. ]/, 0.28],
+  [/[frt]/, 0.4],
+  [/[mwMW]/, 0.95],
+  [/\p{Lu}/u, 0.72],
+];
+const DEFAULT_WIDTH_EM = 0.61;
 
 function estimateWidthEm(text: string): number {
-  const capitalCount = text.match(/[\p{Lu}\d]/gu)?.length ?? 0;
-  return capitalCount * CAPITAL_WIDTH_EM + (text.length - capitalCount) * OTHER_WIDTH_EM;
+  return [...text]
+    .map(
+      character => CHARACTER_WIDTHS_EM.find(([pattern]) => pattern.test(character))?.[1] ?? DEFAULT_WIDTH_EM,
+    )
+    .reduce((sum, width) => sum + width, 0);
 }
 
 /** The team's name when it fits two lines of `lineWidthEm` without breaking a word, or else its code. */
