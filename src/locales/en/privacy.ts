@@ -20,7 +20,7 @@ export const privacy = {
   },
   twitch: {
     title: 'Twitch',
-    body: 'Twitch is contacted only after you tap Watch. Its own privacy notice applies to the stream.',
+    body: 'Twitch is contacted only after you tap Watch or play a replay. Its own privacy notice applies to the video. The games you watched are remembered on your phone only.',
   },
   deletion: {
     title: 'Deleting your data',

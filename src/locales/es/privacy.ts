@@ -22,7 +22,7 @@ export const privacy: Translation<'privacy'> = {
   },
   twitch: {
     title: 'Twitch',
-    body: 'Solo se contacta con Twitch cuando tocas Ver. Al directo se le aplica su propio aviso de privacidad.',
+    body: 'Solo se contacta con Twitch cuando tocas Ver o inicias una repetición. Al vídeo se le aplica su propio aviso de privacidad. Las partidas que has visto solo se guardan en tu teléfono.',
   },
   deletion: {
     title: 'Borrar tus datos',

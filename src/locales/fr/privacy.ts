@@ -22,7 +22,7 @@ export const privacy: Translation<'privacy'> = {
   },
   twitch: {
     title: 'Twitch',
-    body: 'Twitch n’est contacté qu’une fois que vous touchez Regarder. Sa propre politique de confidentialité s’applique au direct.',
+    body: 'Twitch n’est contacté qu’une fois que vous touchez Regarder ou lancez une rediffusion. Sa propre politique de confidentialité s’applique à la vidéo. Les parties vues ne sont mémorisées que sur votre téléphone.',
   },
   deletion: {
     title: 'Supprimer vos données',
