@@ -47,6 +47,23 @@ export const STATE_SCENES: Scene[] = [
   createOfflineScene('league', () => PATHS.league),
   createOfflineScene('match', ({ matches }) => `/matches/${matches.live.id}`),
   {
+    name: 'offline-search',
+    async show({ page, t, openPath, waitForText }) {
+      await openPath('/search');
+      await page.context().setOffline(true);
+      await page.getByRole('searchbox').fill('ra');
+      await waitForText(t('search.teams'));
+    },
+  },
+  {
+    name: 'offline-list-end',
+    async show({ page, t, openPath }) {
+      await openPath(PATHS.news);
+      await page.context().setOffline(true);
+      await page.getByText(t('common.states.moreWhenOnline')).scrollIntoViewIfNeeded();
+    },
+  },
+  {
     name: 'error-without-cache',
     async show(context) {
       await failRequests(context);

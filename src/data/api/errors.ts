@@ -3,7 +3,7 @@ import { z } from 'zod';
 const errorBodySchema = z.object({ code: z.string(), message: z.string() });
 
 /** A response with a status outside 2xx. `code` is the API's error code, or null when the body has none. */
-export class ApiResponseError extends Error {
+class ApiResponseError extends Error {
   constructor(
     readonly status: number,
     readonly code: string | null,

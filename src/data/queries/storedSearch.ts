@@ -25,9 +25,21 @@ function containsText(name: string, text: string): boolean {
   return splitAtMatch(name, text).match !== '';
 }
 
-/** Keeps the last record of each id. */
-function listDistinct<Item extends { id: string }>(items: Item[]): Item[] {
-  return [...new Map(items.map(item => [item.id, item])).values()].slice(0, MAX_RESULT_COUNT);
+function startsWord(name: string, text: string): boolean {
+  const { before, match } = splitAtMatch(name, text);
+  return match !== '' && (before === '' || before.endsWith(' '));
+}
+
+/** Keeps the last record of each id, and puts first the names in which `text` starts a word. */
+function rankHits<Item extends { id: string }>(
+  items: Item[],
+  getName: (item: Item) => string,
+  text: string,
+): Item[] {
+  const getRank = (item: Item): number => (startsWord(getName(item), text) ? 0 : 1);
+  return [...new Map(items.map(item => [item.id, item])).values()]
+    .sort((first, second) => getRank(first) - getRank(second))
+    .slice(0, MAX_RESULT_COUNT);
 }
 
 /** Searches the cached records. Undefined without a hit, since the cache cannot tell that none exists. */
@@ -57,9 +69,21 @@ export function searchStoredRecords(
 
   const latest = sources.at(-1);
   const results = {
-    leagues: listDistinct(sources.flatMap(source => source.leagues)),
-    teams: listDistinct(sources.flatMap(source => source.teams)),
-    players: listDistinct(sources.flatMap(source => source.players)),
+    leagues: rankHits(
+      sources.flatMap(source => source.leagues),
+      league => league.code,
+      text,
+    ),
+    teams: rankHits(
+      sources.flatMap(source => source.teams),
+      team => `${team.code} ${team.name}`,
+      text,
+    ),
+    players: rankHits(
+      sources.flatMap(source => source.players),
+      player => player.handle,
+      text,
+    ),
   };
   return latest && { results, updatedAt: latest.updatedAt };
 }

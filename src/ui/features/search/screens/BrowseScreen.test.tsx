@@ -156,3 +156,15 @@ it.each([
 
   expect(screen.getByRole('button', { name })).toBeOnTheScreen();
 });
+
+it('lists first, offline, the names in which the text starts a word', async () => {
+  const hydra = buildTeam({ id: 'hydra', name: 'Incheon Hydra', code: 'HYD' });
+  const ravens = buildTeam({ id: 'ravens', name: 'Lisbon Ravens', code: 'RVN' });
+  const app = await renderBrowse({ 'GET /teams': buildPage([hydra, ravens]) });
+  await app.setOnline(false);
+
+  await typeQuery('ra');
+
+  const [firstRow] = screen.getAllByRole('button', { name: /^(Incheon|Lisbon)/ });
+  expect(firstRow).toHaveAccessibleName(/^Lisbon Ravens/);
+});
