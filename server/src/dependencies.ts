@@ -1,3 +1,4 @@
+import type { Pool } from 'pg';
 import type { BaseDependencies } from './baseDependencies.js';
 import type { Config } from './config.js';
 import { createPubSub } from './db/pubSub.js';
@@ -9,6 +10,10 @@ import { DEFAULT_NOTIFICATION_INTERVALS, type NotificationIntervals } from './no
 import { streamPushDelivery, type PushDelivery } from './notifications/pushDelivery.js';
 
 export interface Dependencies extends BaseDependencies {
+  /** `pool` serves requests. The worker and the feed polling get this one in its place. */
+  jobPool: Pool;
+  /** Reads what the event streams send. */
+  relayPool: Pool;
   intervals: FeedIntervals & NotificationIntervals;
   pushDelivery: PushDelivery;
   /** The script that defines `Twitch.Player` on the stream page. */
@@ -19,15 +24,18 @@ export interface Dependencies extends BaseDependencies {
   appLinkPrefix: string;
 }
 
-export type DependencyOverrides = Partial<Omit<Dependencies, 'config' | 'pool' | 'pubSub'>>;
+export type DependencyOverrides = Partial<
+  Omit<Dependencies, 'config' | 'pool' | 'jobPool' | 'relayPool' | 'pubSub'>
+>;
 
-/** Opens no connection: the pool connects on first use, and the listener on `start()`. */
+/** Opens no connection: the pools connect on first use, and the listener on `start()`. */
 export function createDependencies(config: Config, overrides: DependencyOverrides = {}): Dependencies {
   const logger = overrides.logger ?? createLogger(config.logLevel);
-  const pool = createPool(config.databaseUrl, logger);
   return {
     config,
-    pool,
+    pool: createPool(config.databaseUrl, logger, 'requests'),
+    jobPool: createPool(config.databaseUrl, logger, 'jobs'),
+    relayPool: createPool(config.databaseUrl, logger, 'relay'),
     logger,
     clock: { now: () => new Date() },
     intervals: { ...DEFAULT_FEED_INTERVALS, ...DEFAULT_NOTIFICATION_INTERVALS },
@@ -38,4 +46,9 @@ export function createDependencies(config: Config, overrides: DependencyOverride
     appLinkPrefix: 'laneside://',
     ...overrides,
   };
+}
+
+export async function closeConnections({ pubSub, pool, jobPool, relayPool }: Dependencies): Promise<void> {
+  await pubSub.stop();
+  await Promise.all([pool.end(), jobPool.end(), relayPool.end()]);
 }

@@ -1,7 +1,7 @@
 import { createApp } from './app.js';
 import type { Config } from './config.js';
 import { assertMigrated } from './db/migrate.js';
-import { createDependencies, type DependencyOverrides } from './dependencies.js';
+import { closeConnections, createDependencies, type DependencyOverrides } from './dependencies.js';
 import { startFeedPolling } from './ingest/polling.js';
 import { refreshOutdatedSplits } from './ingest/store/derivedData.js';
 import { withContentTransaction } from './ingest/store/transaction.js';
@@ -27,26 +27,26 @@ async function closeApp(app: Api): Promise<void> {
 /** Starts the API, the job worker and the feed polling. */
 export async function startServer(config: Config, overrides?: DependencyOverrides): Promise<RunningServer> {
   const dependencies = createDependencies(config, overrides);
-  const { clock, pool, pubSub } = dependencies;
+  const { clock, jobPool, pubSub } = dependencies;
+  const jobDependencies = { ...dependencies, pool: jobPool };
   const services: BackgroundService[] = [];
 
-  async function stop(): Promise<void> {
+  async function stopServer(): Promise<void> {
     await Promise.all(services.splice(0).map(service => service.stop()));
-    await pubSub.stop();
-    await pool.end();
+    await closeConnections(dependencies);
   }
 
   try {
-    await assertMigrated(pool);
-    await withContentTransaction(pool, db => refreshOutdatedSplits(db, clock.now()));
+    await assertMigrated(jobPool);
+    await withContentTransaction(jobPool, db => refreshOutdatedSplits(db, clock.now()));
     await pubSub.start();
     const app = await createApp(dependencies);
     services.push({ stop: () => closeApp(app) });
     const address = await app.listen({ host: config.host, port: config.port });
-    services.push(startWorker(dependencies), startFeedPolling(dependencies));
-    return { address, stop };
+    services.push(startWorker(jobDependencies), startFeedPolling(jobDependencies));
+    return { address, stop: stopServer };
   } catch (error) {
-    await stop();
+    await stopServer();
     throw error;
   }
 }

@@ -54,7 +54,7 @@ export function createPubSub(databaseUrl: string, logger: Logger): PubSub {
     }
   }
 
-  async function connect(): Promise<void> {
+  async function openConnection(): Promise<void> {
     const connection = new pg.Client({
       connectionString: databaseUrl,
       connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
@@ -91,7 +91,7 @@ export function createPubSub(databaseUrl: string, logger: Logger): PubSub {
   function scheduleReconnect(): void {
     if (isStopped) return;
     timer = setTimeout(
-      () => void connect().then(notifyReconnectListeners, scheduleReconnect),
+      () => void openConnection().then(notifyReconnectListeners, scheduleReconnect),
       RECONNECT_DELAY_MS,
     );
   }
@@ -112,7 +112,7 @@ export function createPubSub(databaseUrl: string, logger: Logger): PubSub {
       reconnectListeners.add(listener);
       return () => reconnectListeners.delete(listener);
     },
-    start: connect,
+    start: openConnection,
     async stop() {
       const connection = client;
       isStopped = true;

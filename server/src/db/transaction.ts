@@ -1,4 +1,5 @@
 import type { Pool, PoolClient } from 'pg';
+import { isDatabaseUnavailable } from './unavailability.js';
 
 /** Commits when `work` resolves and rolls back when it rejects. */
 export async function withTransaction<Result>(
@@ -13,7 +14,9 @@ export async function withTransaction<Result>(
     await client.query('commit');
     return result;
   } catch (error) {
-    await client.query('rollback').catch(() => (isConnectionBroken = true));
+    // Closing the connection also rolls back, without waiting for a database that does not answer.
+    isConnectionBroken = error instanceof Error && isDatabaseUnavailable(error);
+    if (!isConnectionBroken) await client.query('rollback').catch(() => (isConnectionBroken = true));
     throw error;
   } finally {
     client.release(isConnectionBroken);

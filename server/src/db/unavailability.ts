@@ -8,7 +8,7 @@ const SOCKET_ERROR_CODES = new Set([
   'EPIPE',
   'ETIMEDOUT',
 ]);
-/** SQLSTATE classes: connection exception, insufficient resources, operator intervention. */
+/** SQLSTATE classes: connection exception, insufficient resources, operator intervention (with timeouts). */
 const UNAVAILABLE_SQLSTATE = /^(08|53|57)[0-9A-Z]{3}$/;
 /** pg gives these errors no code. */
 const DRIVER_MESSAGE = /^(Connection terminated|timeout exceeded|Query read timeout|Client has encountered)/;

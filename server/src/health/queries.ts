@@ -51,6 +51,19 @@ export async function listStuckLiveMatchIds(db: Queryable, now: Date): Promise<s
   return rows.map(row => row.id);
 }
 
+/** The connections of a frozen process: silent in a transaction, or in the polling lock's checks, due every 2 s. */
+export async function countStalledConnections(db: Queryable): Promise<number> {
+  const { rowCount } = await db.query(
+    `select
+       from pg_stat_activity
+      where datname = current_database()
+        and application_name like 'laneside-%'
+        and (state = 'idle in transaction' or application_name = 'laneside-polling')
+        and state_change < now() - interval '4 seconds'`,
+  );
+  return rowCount ?? 0;
+}
+
 export async function countMissingImages(db: Queryable): Promise<Health['images']> {
   const { rows } = await db.query<{ status: string; imageCount: number }>(
     `select status, count(*)::int as "imageCount"

@@ -24,6 +24,7 @@ export const healthSchema = z
     jobs: z.record(z.string(), jobHealthSchema),
     leagues: z.array(leagueHealthSchema),
     stuckLiveMatchIds: z.array(z.string()),
+    stalledConnectionCount: z.int(),
     mail: z.object({ pendingCount: z.int(), failingCount: z.int() }),
     images: imageHealthSchema,
   })

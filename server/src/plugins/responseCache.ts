@@ -1,9 +1,11 @@
+import { normalizeIP } from '@fastify/rate-limit';
 import type { FastifyInstance, FastifyReply, FastifyRequest, RouteHandlerMethod } from 'fastify';
 import { LRUCache } from 'lru-cache';
 import { ZodObject } from 'zod';
 import type { PubSub } from '../db/pubSub.js';
 import type { Clock } from '../time.js';
 import { encodeResponse, sendEncodedResponse, type EncodedResponse } from './encodedResponse.js';
+import { createLoadLimit } from './loadLimit.js';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -56,6 +58,7 @@ function setCacheHeaders(request: FastifyRequest, reply: FastifyReply): void {
 
 /** Caches the responses of the routes in `scope` that set `isCacheable`, until any process changes content. */
 export function registerResponseCache(scope: FastifyInstance, pubSub: PubSub, clock: Clock): void {
+  const limitLoad = createLoadLimit();
   let store = createResponseStore(clock);
 
   // A load that began before the change may have read the old rows, and finishes in the discarded store.
@@ -69,8 +72,11 @@ export function registerResponseCache(scope: FastifyInstance, pubSub: PubSub, cl
     return async (request, reply) => {
       if (request.routeOptions.config.isPersonal?.(request)) return handler.call(scope, request, reply);
 
+      async function loadResponse(): Promise<EncodedResponse> {
+        return encodeResponse(reply, await handler.call(scope, request, reply));
+      }
       const response = await store.forceFetch(request.getDecorator<string>(CACHE_KEY_DECORATOR), {
-        context: async () => encodeResponse(reply, await handler.call(scope, request, reply)),
+        context: () => limitLoad(normalizeIP(request.ip), loadResponse),
       });
       return sendEncodedResponse(reply, response);
     };

@@ -1,23 +1,16 @@
-import { execFile } from 'node:child_process';
-import { promisify } from 'node:util';
 import { describe, expect, it } from 'vitest';
 import { signUpClient } from '../support/accounts.js';
+import { runCommand } from '../support/commands.js';
 import { listTablesContaining } from '../support/databaseSearch.js';
 import { getJson } from '../support/requests.js';
 import { createTestApp } from '../support/testApp.js';
-
-function runDeletionCommand(databaseUrl: string, email: string) {
-  return promisify(execFile)(process.execPath, ['--import', 'tsx', 'src/commands/deleteAccount.ts', email], {
-    env: { DATABASE_URL: databaseUrl },
-  });
-}
 
 describe("the operator's command", () => {
   it('deletes the account of an address, however it is typed', async () => {
     const { app, pool, databaseUrl } = await createTestApp();
     await signUpClient(app, 'fan@example.com');
 
-    await runDeletionCommand(databaseUrl, ' Fan@EXAMPLE.com');
+    await runCommand('deleteAccount', databaseUrl, ' Fan@EXAMPLE.com');
 
     expect(await listTablesContaining(pool, 'fan@example.com')).toEqual([]);
   });
@@ -25,7 +18,7 @@ describe("the operator's command", () => {
   it('fails for an address without an account', async () => {
     const { databaseUrl } = await createTestApp();
 
-    await expect(runDeletionCommand(databaseUrl, 'nobody@example.com')).rejects.toMatchObject({
+    await expect(runCommand('deleteAccount', databaseUrl, 'nobody@example.com')).rejects.toMatchObject({
       code: 1,
       stderr: expect.stringContaining('No account with email "nobody@example.com"'),
     });

@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, it, onTestFinished } from 'vitest';
 import { createTestApp } from '../support/testApp.js';
 import { createFeedContext } from './support/feedContext.js';
 import { buildMatch } from './support/records.js';
@@ -73,4 +73,14 @@ it('is degraded while the relay holds mail back', async () => {
   );
 
   expect(await feed.getHealth()).toMatchObject({ status: 'degraded', mail: { failingCount: 1 } });
+});
+
+it('is degraded while a process is silent in a transaction', async () => {
+  const feed = await createImportedFeed();
+  const client = await feed.dependencies.jobPool.connect();
+  onTestFinished(() => client.release(true));
+
+  await client.query('begin');
+
+  await expect.poll(feed.getHealth).toMatchObject({ status: 'degraded', stalledConnectionCount: 1 });
 });

@@ -110,12 +110,20 @@ describe('statistics job', () => {
     expect(listRequestedPaths()).toEqual(['/lol/matches/2/games', '/lol/matches/1/games']);
   });
 
-  it('waits without failing while the hourly quota is reserved', async () => {
+  it('sends no request while the hourly quota is reserved', async () => {
     feed.provider.remainingRequestCount = 500;
 
     await importGames(buildGameWithStatistics(1));
 
-    expect([listRequestedPaths(), (await feed.getHealth()).jobs.statistics.status]).toEqual([[], 'ok']);
+    expect(listRequestedPaths()).toEqual([]);
+  });
+
+  it('stays healthy while the hourly quota is reserved', async () => {
+    feed.provider.remainingRequestCount = 500;
+
+    await importGames(buildGameWithStatistics(1));
+
+    expect((await feed.getHealth()).jobs.statistics.status).toBe('ok');
   });
 
   it('continues with older matches after one that fails', async () => {

@@ -1,8 +1,8 @@
-import pg from 'pg';
-import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { recordMatchEvents } from '../../src/notifications/matchEvents.js';
 import type { PushBatch } from '../../src/notifications/pushDelivery.js';
 import { countRows } from '../support/databaseSearch.js';
+import { holdLocks } from '../support/locks.js';
 import { insertFollowers, runDispatcher } from '../support/notificationFixture.js';
 import { insertMatch, insertTeam } from '../support/rows.js';
 import { createTestDependencies, startTestServer } from '../support/testApp.js';
@@ -30,15 +30,6 @@ async function createPendingResult() {
   }
 
   return { ...context, followerIds, waitForNotifiedIds };
-}
-
-/** Holds the locks of `statement` until the returned function is called. */
-async function holdLocks(databaseUrl: string, statement: string) {
-  const client = new pg.Client(databaseUrl);
-  await client.connect();
-  onTestFinished(() => client.end());
-  await client.query(`begin; ${statement}`);
-  return () => client.query('rollback');
 }
 
 describe('the dispatcher', () => {

@@ -10,6 +10,7 @@ export async function startTcpProxy(databaseUrl: string) {
   const target = new URL(databaseUrl);
   const sockets = new Set<Socket>();
   let isAvailable = true;
+  let isFrozen = false;
 
   const server = createServer(client => {
     if (!isAvailable) return void client.resetAndDestroy();
@@ -19,7 +20,7 @@ export async function startTcpProxy(databaseUrl: string) {
       [upstream, client],
     ] as const) {
       sockets.add(socket);
-      socket.setNoDelay().pipe(peer);
+      socket.setNoDelay().on('data', chunk => isFrozen || peer.write(chunk));
       socket.on('error', () => peer.destroy());
       socket.on('close', () => {
         sockets.delete(socket);
@@ -29,13 +30,13 @@ export async function startTcpProxy(databaseUrl: string) {
   }).listen(0, '127.0.0.1');
   await once(server, 'listening');
 
-  function interrupt(): void {
+  function interruptConnections(): void {
     isAvailable = false;
     for (const socket of sockets) socket.destroy();
   }
 
   onTestFinished(() => {
-    interrupt();
+    interruptConnections();
     server.close();
   });
 
@@ -44,7 +45,9 @@ export async function startTcpProxy(databaseUrl: string) {
   return {
     url: url.href,
     /** Closes every connection and resets new ones. */
-    interrupt,
+    interrupt: interruptConnections,
+    /** Keeps every connection open and accepts new ones, but forwards nothing more. */
+    freeze: () => void (isFrozen = true),
     resume: () => void (isAvailable = true),
   };
 }

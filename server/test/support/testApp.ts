@@ -1,7 +1,7 @@
 import { inject, onTestFinished } from 'vitest';
 import { createApp } from '../../src/app.js';
 import { parseConfig } from '../../src/config.js';
-import { createDependencies, type DependencyOverrides } from '../../src/dependencies.js';
+import { closeConnections, createDependencies, type DependencyOverrides } from '../../src/dependencies.js';
 import { createLogger } from '../../src/logger.js';
 import { createTemporaryDatabase } from './databases.js';
 import { TEST_ENVIRONMENT } from './environment.js';
@@ -40,10 +40,7 @@ export async function createTestDependencies({ environment, ...overrides }: Test
   const clock = createTestClock();
   const dependencies = createDependencies(config, { logger, clock, ...overrides });
   await dependencies.pubSub.start();
-  onTestFinished(async () => {
-    await dependencies.pubSub.stop();
-    await dependencies.pool.end();
-  });
+  onTestFinished(() => closeConnections(dependencies));
   return { dependencies, pool: dependencies.pool, databaseUrl, clock, logLines };
 }
 

@@ -1,7 +1,14 @@
+import pLimit from 'p-limit';
 import type { Pool } from 'pg';
 import type { Queryable } from '../../db/pool.js';
 import { publishMessage } from '../../db/pubSub.js';
 import { withTransaction } from '../../db/transaction.js';
+
+/**
+ * A process's transactions wait here, not at the lock. There they would fill the pool, and those of a frozen process
+ * would take the lock in turn, each until its idle timeout.
+ */
+const enqueueTransaction = pLimit(1);
 
 async function lockContent(db: Queryable): Promise<void> {
   await db.query(`select pg_advisory_xact_lock(hashtext('laneside:content'))`);
@@ -23,10 +30,12 @@ export async function withContentTransaction<Result>(
   pool: Pool,
   work: (db: Queryable) => Promise<Result>,
 ): Promise<Result> {
-  return withTransaction(pool, async db => {
-    await lockContent(db);
-    const result = await work(db);
-    if (await hasWrittenRows(db)) await publishMessage(db, 'content_changed');
-    return result;
-  });
+  return enqueueTransaction(() =>
+    withTransaction(pool, async db => {
+      await lockContent(db);
+      const result = await work(db);
+      if (await hasWrittenRows(db)) await publishMessage(db, 'content_changed');
+      return result;
+    }),
+  );
 }

@@ -13,7 +13,7 @@ export interface EventStream {
 /** The open event streams of this process. */
 export interface StreamRegistry {
   all: ReadonlySet<EventStream>;
-  add(stream: EventStream): void;
+  addStream(stream: EventStream): void;
   listByClient(clientKey: string): ReadonlySet<EventStream>;
   listByUser(userId: string): ReadonlySet<EventStream>;
   listBySession(sessionId: string): ReadonlySet<EventStream>;
@@ -30,7 +30,7 @@ export function createStreamRegistry(): StreamRegistry {
     return streamsByKey.get(key) ?? NO_STREAMS;
   }
 
-  function add(stream: EventStream): void {
+  function addStream(stream: EventStream): void {
     const { response, clientKey, session } = stream;
     const keys = session ? [clientKey, session.userId, session.sessionId] : [clientKey];
     all.add(stream);
@@ -45,7 +45,7 @@ export function createStreamRegistry(): StreamRegistry {
     });
   }
 
-  return { all, add, listByClient: listByKey, listByUser: listByKey, listBySession: listByKey };
+  return { all, addStream, listByClient: listByKey, listByUser: listByKey, listBySession: listByKey };
 }
 
 type EventName = 'match' | 'match-deleted' | 'notification' | 'follows-changed';
