@@ -333,27 +333,22 @@ create function find_next_match_json(team_id text, includes_derived boolean, now
            order by status <> 'live', start_time, id
            limit 1);
 
-create function build_favourite_json(favourite favourites, now timestamptz) returns jsonb
+-- The fields of a Favourite that depend on its kind.
+create function build_favourite_target_json(target_kind text, target_id text, now timestamptz) returns jsonb
   language sql stable parallel safe
-  return jsonb_build_object(
-    'userId', favourite.user_id,
-    'kind', favourite.kind,
-    'targetId', favourite.target_id,
-    'alertLevel', favourite.alert_level,
-    'createdAt', format_timestamp(favourite.created_at)
-  ) || case favourite.kind
+  return case target_kind
     when 'league' then jsonb_build_object(
-      'league', (select build_league_json(leagues) from leagues where id = favourite.target_id))
+      'league', (select build_league_json(leagues) from leagues where id = target_id))
     when 'player' then jsonb_build_object(
-      'player', (select build_player_with_team_json(players) from players where id = favourite.target_id))
+      'player', (select build_player_with_team_json(players) from players where id = target_id))
     when 'team' then (
       select jsonb_build_object(
-               'team', (select build_team_json(teams) from teams where id = favourite.target_id),
+               'team', (select build_team_json(teams) from teams where id = target_id),
                'nextMatch', next_match,
                'nextTableMatch', case when next_match -> 'hasSeededTeam' = 'true' or next_match -> 'previousMatchIds' <> '[]'
-                                      then find_next_match_json(favourite.target_id, false, now)
+                                      then find_next_match_json(target_id, false, now)
                                  end)
-        from find_next_match_json(favourite.target_id, true, now) as next_match)
+        from find_next_match_json(target_id, true, now) as next_match)
   end;
 
 -- Search
@@ -372,7 +367,7 @@ create function rank_search_hit(name text, term text) returns integer
 drop view player_split_totals, player_games, decided_games, games;
 drop function compute_kda, build_game_team_json, build_game_player_json, build_champion_json;
 drop function build_knockout_match_json,
-  rank_search_hit, build_favourite_json, find_next_match_json, build_news_json, list_news_league_ids, build_match_json,
+  rank_search_hit, build_favourite_target_json, find_next_match_json, build_news_json, list_news_league_ids, build_match_json,
   is_up_next, has_derived_teams, is_in_scope, is_ongoing, is_overdue, get_overdue_interval, build_standing_json, build_player_with_team_json,
   build_player_json, build_team_json, build_split_json, build_league_json, build_league_summary_json,
   format_timestamp;

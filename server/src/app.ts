@@ -2,11 +2,12 @@ import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import rateLimit from '@fastify/rate-limit';
 import Fastify, { LogController, type FastifyBaseLogger } from 'fastify';
-import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { Dependencies } from './dependencies.js';
 import { rejectUnknownRoute, sendError } from './plugins/errorHandler.js';
 import { registerOpenApi } from './plugins/openApi.js';
 import { registerRequestLog } from './plugins/requestLog.js';
+import { compileResponseSerializer } from './plugins/responseSerializer.js';
 import { registerSecurityHeaders } from './plugins/securityHeaders.js';
 import type { Api } from './routes/api.js';
 import { registerContentRoutes } from './routes/contentRoutes.js';
@@ -38,7 +39,7 @@ export async function createApp(dependencies: Dependencies): Promise<Api> {
   }).withTypeProvider<ZodTypeProvider>();
 
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler(compileResponseSerializer);
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(rejectUnknownRoute);
 

@@ -23,12 +23,13 @@ const RENEWAL_INTERVAL_MS = DAY_MS;
 const BEARER_HEADER = /^bearer +(\S+)$/i;
 
 async function findSession(db: Queryable, token: string): Promise<StoredSession | undefined> {
-  const { rows } = await db.query<StoredSession>(
-    `select id as "sessionId", user_id as "userId", last_used_at as "lastUsedAt"
-       from sessions
-      where token_hash = $1`,
-    [computeSha256(token)],
-  );
+  const { rows } = await db.query<StoredSession>({
+    name: 'find-session',
+    text: `select id as "sessionId", user_id as "userId", last_used_at as "lastUsedAt"
+             from sessions
+            where token_hash = $1`,
+    values: [computeSha256(token)],
+  });
   return rows[0];
 }
 
@@ -96,7 +97,11 @@ export function withUserLock<Result>(
 }
 
 export async function hasSession(db: Queryable, sessionId: string): Promise<boolean> {
-  const { rowCount } = await db.query('select from sessions where id = $1', [sessionId]);
+  const { rowCount } = await db.query({
+    name: 'has-session',
+    text: 'select from sessions where id = $1',
+    values: [sessionId],
+  });
   return rowCount === 1;
 }
 

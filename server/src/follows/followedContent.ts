@@ -1,10 +1,10 @@
-import { loadGuestHome, loadPersonalisedHome } from '../content/home/home.js';
+import { loadHome } from '../content/home/home.js';
 import type { Home } from '../content/home/schemas.js';
-import type { MatchLoader } from '../content/matches/matchCache.js';
 import { listMatchPage, type MatchFilter } from '../content/matches/matchPage.js';
 import type { MatchScope } from '../content/matches/queries.js';
 import type { Match } from '../content/matches/schemas.js';
 import type { Page } from '../content/paging.js';
+import type { SharedRecords } from '../content/sharedRecords.js';
 import type { Queryable } from '../db/pool.js';
 import { findFavouriteIds, type FavouriteIds } from './favourites/queries.js';
 
@@ -19,19 +19,19 @@ function getFullMatchScope({ teamIds, playerTeamIds, leagueIds }: FavouriteIds):
 
 export async function loadUserHome(
   db: Queryable,
-  loadMatches: MatchLoader,
+  records: SharedRecords,
   userId: string,
   now: Date,
 ): Promise<Home> {
   const favouriteIds = await findFavouriteIds(db, userId);
-  if (!favouriteIds) return loadGuestHome(db, loadMatches, now);
+  if (!favouriteIds) return loadHome(db, records, now);
 
   const scopes = {
     matches: getHomeMatchScope(favouriteIds),
     catchUp: getFullMatchScope(favouriteIds),
     news: favouriteIds,
   };
-  return loadPersonalisedHome(db, loadMatches, scopes, now);
+  return loadHome(db, records, now, scopes);
 }
 
 /** The matches of the favourite teams, the favourite players' teams and the favourite leagues. */

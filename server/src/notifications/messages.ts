@@ -19,15 +19,21 @@ export async function findMessage(
   return rows[0]?.message;
 }
 
-/** Lists the latest messages delivered since the session began, oldest first. */
-export async function listSessionMessages(
-  db: Queryable,
-  sessionId: string,
-  now: Date,
-): Promise<PushMessage[]> {
-  const { rows } = await db.query<{ message: PushMessage }>({
-    name: 'list-session-messages',
-    text: `select build_message_json(event) as message
+export async function listMessagesByKeys(db: Queryable, eventKeys: string[]): Promise<PushMessage[]> {
+  const { rows } = await db.query<{ message: PushMessage }>(
+    `select message
+       from notification_events event, build_message_json(event) as message
+      where event_key = any ($1) and message is not null`,
+    [eventKeys],
+  );
+  return rows.map(row => row.message);
+}
+
+/** Lists the latest current events that were delivered since the session began, oldest first. */
+export async function listSessionEventKeys(db: Queryable, sessionId: string, now: Date): Promise<string[]> {
+  const { rows } = await db.query<{ eventKey: string }>({
+    name: 'list-session-event-keys',
+    text: `select event.event_key as "eventKey"
              from list_current_events($2) event
              join notification_deliveries delivery on delivery.event_id = event.id
              join sessions on sessions.user_id = delivery.user_id
@@ -36,5 +42,5 @@ export async function listSessionMessages(
             limit $3`,
     values: [sessionId, now, MAX_PENDING_MESSAGE_COUNT],
   });
-  return rows.map(row => row.message).reverse();
+  return rows.map(row => row.eventKey).reverse();
 }

@@ -1,4 +1,5 @@
-import type { MatchLoader } from '../content/matches/matchCache.js';
+import type { Match } from '../content/matches/schemas.js';
+import type { RecordLoader } from '../content/recordCache.js';
 import type { Queryable } from '../db/pool.js';
 import { getNotificationPrefs } from '../follows/preferences/queries.js';
 import { addMilliseconds, MINUTE_MS } from '../time.js';
@@ -41,7 +42,7 @@ async function listUndeliveredStarts(
 /** Lists the user's nearest start alerts that are neither due nor delivered. */
 export async function listScheduledAlerts(
   db: Queryable,
-  loadMatches: MatchLoader,
+  loadMatches: RecordLoader<Match>,
   userId: string,
   now: Date,
 ): Promise<ScheduledAlert[]> {
@@ -50,7 +51,8 @@ export async function listScheduledAlerts(
 
   const leadMs = matchStartLeadMin * MINUTE_MS;
   const starts = await listUndeliveredStarts(db, userId, addMilliseconds(now, leadMs));
-  const matchesById = await loadMatches(starts.map(start => start.matchId));
+  const matches = await loadMatches(starts.map(start => start.matchId));
+  const matchesById = new Map(matches.map(match => [match.id, match]));
   return starts.flatMap(({ eventKey, matchId, startTime, isPlayoff }) => {
     const match = matchesById.get(matchId);
     return match

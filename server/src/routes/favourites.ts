@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Dependencies } from '../dependencies.js';
 import { addFavourite, removeFavourite } from '../follows/favourites/changes.js';
-import { listFavourites } from '../follows/favourites/queries.js';
+import { createTargetCache, listFavourites } from '../follows/favourites/records.js';
 import {
   favouriteAdditionSchema,
   favouriteChangeSchema,
@@ -19,7 +19,9 @@ const favouriteListSchema = createPageSchema(favouriteSchema).extend({
   reminderMatchIds: z.array(z.string()).describe('The matches of `GET /reminders`, which saves a request'),
 });
 
-export function registerFavouriteRoutes(app: Api, { pool, clock }: Dependencies): void {
+export function registerFavouriteRoutes(app: Api, dependencies: Dependencies): void {
+  const { pool, clock } = dependencies;
+  const loadTargets = createTargetCache(dependencies);
   const stateResponses = { 200: favouriteStateSchema, ...errorResponses };
 
   app.get(
@@ -28,7 +30,7 @@ export function registerFavouriteRoutes(app: Api, { pool, clock }: Dependencies)
     async request => {
       const { userId } = getSession(request);
       const [items, reminders] = await Promise.all([
-        listFavourites(pool, userId, clock.now()),
+        listFavourites(pool, loadTargets, userId),
         listReminders(pool, userId),
       ]);
       return { items, nextCursor: null, reminderMatchIds: reminders.map(reminder => reminder.matchId) };

@@ -1,14 +1,15 @@
-import { loadGuestHome } from '../content/home/home.js';
+import { loadHome } from '../content/home/home.js';
 import { homeSchema } from '../content/home/schemas.js';
-import { createCachedMatchLoader } from '../content/matches/matchCache.js';
+import { createSharedRecords } from '../content/sharedRecords.js';
 import type { Dependencies } from '../dependencies.js';
 import { loadUserHome } from '../follows/followedContent.js';
 import { errorResponses } from '../schemas.js';
 import type { Api } from './api.js';
 import { findSession } from './sessionHooks.js';
 
-export function registerHomeRoutes(app: Api, { pool, pubSub, clock }: Dependencies): void {
-  const loadMatches = createCachedMatchLoader({ pool, pubSub });
+export function registerHomeRoutes(app: Api, dependencies: Dependencies): void {
+  const { pool, clock } = dependencies;
+  const records = createSharedRecords(dependencies);
 
   app.get(
     '/home',
@@ -24,8 +25,8 @@ export function registerHomeRoutes(app: Api, { pool, pubSub, clock }: Dependenci
     request => {
       const session = findSession(request);
       return session
-        ? loadUserHome(pool, loadMatches, session.userId, clock.now())
-        : loadGuestHome(pool, loadMatches, clock.now());
+        ? loadUserHome(pool, records, session.userId, clock.now())
+        : loadHome(pool, records, clock.now());
     },
   );
 }

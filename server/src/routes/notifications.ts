@@ -1,14 +1,21 @@
-import { createCachedMatchLoader } from '../content/matches/matchCache.js';
+import { createRecordCache } from '../content/recordCache.js';
+import { createSharedRecords } from '../content/sharedRecords.js';
 import type { Dependencies } from '../dependencies.js';
-import { listSessionMessages } from '../notifications/messages.js';
+import { listMessagesByKeys, listSessionEventKeys } from '../notifications/messages.js';
 import type { Api } from './api.js';
 import { getSession } from './sessionHooks.js';
 import { createPageSchema, errorResponses } from '../schemas.js';
 import { listScheduledAlerts } from '../notifications/scheduledAlerts.js';
 import { pushMessageSchema, scheduledAlertSchema } from '../notifications/schemas.js';
 
-export function registerNotificationRoutes(app: Api, { pool, pubSub, clock }: Dependencies): void {
-  const loadMatches = createCachedMatchLoader({ pool, pubSub });
+export function registerNotificationRoutes(app: Api, dependencies: Dependencies): void {
+  const { pool, clock } = dependencies;
+  const { loadMatches } = createSharedRecords(dependencies);
+  const loadMessages = createRecordCache(
+    dependencies,
+    eventKeys => listMessagesByKeys(pool, eventKeys),
+    message => message.eventKey,
+  );
 
   app.get(
     '/notifications',
@@ -19,7 +26,7 @@ export function registerNotificationRoutes(app: Api, { pool, pubSub, clock }: De
       },
     },
     async request => ({
-      items: await listSessionMessages(pool, getSession(request).sessionId, clock.now()),
+      items: await listSessionEventKeys(pool, getSession(request).sessionId, clock.now()).then(loadMessages),
       nextCursor: null,
     }),
   );

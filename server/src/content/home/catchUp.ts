@@ -1,6 +1,7 @@
 import type { Queryable } from '../../db/pool.js';
-import type { MatchLoader } from '../matches/matchCache.js';
 import type { MatchScope } from '../matches/queries.js';
+import type { Match } from '../matches/schemas.js';
+import type { RecordLoader } from '../recordCache.js';
 import type { CatchUpSeries } from './schemas.js';
 
 type SeriesContext = Omit<CatchUpSeries, 'match'> & { matchId: string };
@@ -24,12 +25,13 @@ async function listSeriesContexts(db: Queryable, now: Date, scope?: MatchScope):
 /** The completed series of the last seven days, newest first. */
 export async function listCatchUpSeries(
   db: Queryable,
-  loadMatches: MatchLoader,
+  loadMatches: RecordLoader<Match>,
   now: Date,
   scope?: MatchScope,
 ): Promise<CatchUpSeries[]> {
   const contexts = await listSeriesContexts(db, now, scope);
-  const matchesById = await loadMatches(contexts.map(context => context.matchId));
+  const matches = await loadMatches(contexts.map(context => context.matchId));
+  const matchesById = new Map(matches.map(match => [match.id, match]));
   return contexts.flatMap(({ matchId, ...context }) => {
     const match = matchesById.get(matchId);
     return match ? [{ match, ...context }] : [];

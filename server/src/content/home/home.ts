@@ -1,7 +1,7 @@
 import type { Queryable } from '../../db/pool.js';
-import type { MatchLoader } from '../matches/matchCache.js';
-import { listLiveMatches, listNextMatches, listResults, type MatchScope } from '../matches/queries.js';
-import { listNewsPage, listRelatedNews, RELATED_NEWS_COUNT, type NewsScope } from '../news/queries.js';
+import { listLiveMatchIds, listNextMatchIds, listResultIds, type MatchScope } from '../matches/queries.js';
+import { listLatestNewsIds, listRelatedNewsIds, type NewsScope } from '../news/queries.js';
+import type { SharedRecords } from '../sharedRecords.js';
 import { listCatchUpSeries } from './catchUp.js';
 import type { Home } from './schemas.js';
 
@@ -15,45 +15,24 @@ interface HomeScopes {
   news: NewsScope;
 }
 
-export async function loadGuestHome(db: Queryable, loadMatches: MatchLoader, now: Date): Promise<Home> {
-  const [liveMatches, nextMatches, recentResults, catchUp, { items: news }] = await Promise.all([
-    listLiveMatches(db),
-    listNextMatches(db, now, MATCH_COUNT),
-    listResults(db, MATCH_COUNT),
-    listCatchUpSeries(db, loadMatches, now),
-    listNewsPage(db, { limit: RELATED_NEWS_COUNT }),
-  ]);
-  return {
-    isPersonalised: false,
-    listedTeamIds: [],
-    listedLeagueIds: [],
-    liveMatches,
-    nextMatches,
-    recentResults,
-    catchUp,
-    news,
-  };
-}
-
-/** Live matches are the same for everyone, whatever the scope. */
-export async function loadPersonalisedHome(
+/** Without `scopes`, the guest's Home. Live matches are the same for everyone. */
+export async function loadHome(
   db: Queryable,
-  loadMatches: MatchLoader,
-  scopes: HomeScopes,
+  { loadMatches, loadNews }: SharedRecords,
   now: Date,
+  scopes?: HomeScopes,
 ): Promise<Home> {
   const [liveMatches, nextMatches, recentResults, catchUp, news] = await Promise.all([
-    listLiveMatches(db),
-    listNextMatches(db, now, MATCH_COUNT, scopes.matches),
-    listResults(db, MATCH_COUNT, scopes.matches),
-    listCatchUpSeries(db, loadMatches, now, scopes.catchUp),
-    listRelatedNews(db, scopes.news),
+    listLiveMatchIds(db).then(loadMatches),
+    listNextMatchIds(db, now, MATCH_COUNT, scopes?.matches).then(loadMatches),
+    listResultIds(db, MATCH_COUNT, scopes?.matches).then(loadMatches),
+    listCatchUpSeries(db, loadMatches, now, scopes?.catchUp),
+    (scopes ? listRelatedNewsIds(db, scopes.news) : listLatestNewsIds(db)).then(loadNews),
   ]);
-  const { teamIds: listedTeamIds, leagueIds: listedLeagueIds } = scopes.matches;
   return {
-    isPersonalised: true,
-    listedTeamIds,
-    listedLeagueIds,
+    isPersonalised: scopes !== undefined,
+    listedTeamIds: scopes?.matches.teamIds ?? [],
+    listedLeagueIds: scopes?.matches.leagueIds ?? [],
     liveMatches,
     nextMatches,
     recentResults,

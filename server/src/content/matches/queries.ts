@@ -24,78 +24,76 @@ export async function findPatchAndStreams(
   return rows[0];
 }
 
-/** Ordered by start time. An unknown id is left out. */
+/** In the order of `ids`. An unknown id is left out. */
 export async function listMatchesByIds(db: Queryable, ids: string[]): Promise<Match[]> {
   const { rows } = await db.query<{ match: Match }>(
     `select build_match_json(matches) as match
        from matches
       where id = any ($1)
-      order by start_time, id`,
+      order by array_position($1, id)`,
     [ids],
   );
   return rows.map(row => row.match);
 }
 
+export async function listLiveMatchIds(db: Queryable, scope?: MatchScope): Promise<string[]> {
+  const { rows } = await db.query<{ id: string }>({
+    name: 'list-live-match-ids',
+    text: `select id
+             from matches
+            where status = 'live' and is_in_scope(matches, $1, $2)
+            order by start_time, id
+            limit $3`,
+    values: [scope?.teamIds, scope?.leagueIds, MAX_LIVE_MATCH_COUNT],
+  });
+  return rows.map(row => row.id);
+}
+
 export async function listLiveMatches(db: Queryable, scope?: MatchScope): Promise<Match[]> {
-  const { rows } = await db.query<{ match: Match }>(
-    `select build_match_json(matches) as match
-       from matches
-      where status = 'live' and is_in_scope(matches, $1, $2)
-      order by start_time, id
-      limit $3`,
-    [scope?.teamIds, scope?.leagueIds, MAX_LIVE_MATCH_COUNT],
-  );
-  return rows.map(row => row.match);
+  return listMatchesByIds(db, await listLiveMatchIds(db, scope));
 }
 
 /** With `scope`, table matches past `limit` follow until the list has five of them. */
-export async function listNextMatches(
+export async function listNextMatchIds(
   db: Queryable,
   now: Date,
   limit: number,
   scope?: MatchScope,
-): Promise<Match[]> {
-  const { rows } = await db.query<{ match: Match }>(
-    `select build_match_json(matches) as match
-       from matches
-      where id in ((select id
-                      from matches
-                     where status = 'scheduled' and is_in_scope(matches, $1, $2) and not is_overdue(matches, $3)
-                     order by start_time, id
-                     limit $4)
-                   union all
-                   (select id
-                      from matches
-                     where status = 'scheduled' and is_in_scope(matches, $1, $2) and not is_overdue(matches, $3)
-                       and not has_derived_teams(matches)
-                     order by start_time, id
-                     limit $5))
-      order by start_time, id`,
-    [scope?.teamIds, scope?.leagueIds, now, limit, scope ? TABLE_MATCH_COUNT : 0],
-  );
-  return rows.map(row => row.match);
+): Promise<string[]> {
+  const { rows } = await db.query<{ id: string }>({
+    name: 'list-next-match-ids',
+    text: `with candidates as not materialized (
+             select id, start_time, has_derived_teams(matches) as is_derived
+               from matches
+              where status = 'scheduled' and is_in_scope(matches, $1, $2) and not is_overdue(matches, $3))
+           (select * from candidates order by start_time, id limit $4)
+            union
+           (select * from candidates where not is_derived order by start_time, id limit $5)
+            order by start_time, id`,
+    values: [scope?.teamIds, scope?.leagueIds, now, limit, scope ? TABLE_MATCH_COUNT : 0],
+  });
+  return rows.map(row => row.id);
 }
 
 /** The last to end comes first. With `scope`, table matches past `limit` follow until the list has five of them. */
-export async function listResults(db: Queryable, limit: number, scope?: MatchScope): Promise<Match[]> {
-  const { rows } = await db.query<{ match: Match }>(
-    `select build_match_json(matches) as match
-       from matches
-      where id in ((select id
-                      from matches
-                     where status = 'completed' and is_in_scope(matches, $1, $2)
-                     order by coalesce(ended_at, start_time) desc, id desc
-                     limit $3)
-                   union all
-                   (select id
-                      from matches
-                     where status = 'completed' and is_in_scope(matches, $1, $2) and not has_derived_teams(matches)
-                     order by coalesce(ended_at, start_time) desc, id desc
-                     limit $4))
-      order by coalesce(ended_at, start_time) desc, id desc`,
-    [scope?.teamIds, scope?.leagueIds, limit, scope ? TABLE_MATCH_COUNT : 0],
-  );
-  return rows.map(row => row.match);
+export async function listResultIds(db: Queryable, limit: number, scope?: MatchScope): Promise<string[]> {
+  const { rows } = await db.query<{ id: string }>({
+    name: 'list-result-ids',
+    text: `with candidates as not materialized (
+             select id, coalesce(ended_at, start_time) as end_time, has_derived_teams(matches) as is_derived
+               from matches
+              where status = 'completed' and is_in_scope(matches, $1, $2))
+           (select * from candidates order by end_time desc, id desc limit $3)
+            union
+           (select * from candidates where not is_derived order by end_time desc, id desc limit $4)
+            order by end_time desc, id desc`,
+    values: [scope?.teamIds, scope?.leagueIds, limit, scope ? TABLE_MATCH_COUNT : 0],
+  });
+  return rows.map(row => row.id);
+}
+
+export async function listResults(db: Queryable, limit: number, scope: MatchScope): Promise<Match[]> {
+  return listMatchesByIds(db, await listResultIds(db, limit, scope));
 }
 
 /** The earlier results between the two teams of `match`, newest first. Empty while a team is undecided. */

@@ -5,7 +5,7 @@ import type { PlayerWithTeam } from '../players/schemas.js';
 import type { Team } from '../teams/schemas.js';
 import type { NewsDetail, NewsItem } from './schemas.js';
 
-export const RELATED_NEWS_COUNT = 5;
+const RELATED_NEWS_COUNT = 5;
 
 /** The items tagged with any of these teams or players, or with a team of any of these leagues. */
 export interface NewsScope {
@@ -31,32 +31,52 @@ export async function listNewsPage(
   return createPage(items, limit, item => encodeTimeCursor(item.publishedAt, item.id));
 }
 
-/** Newest first. Only the latest tags of each team and player are read, however many seasons are stored. */
-export async function listRelatedNews(
-  db: Queryable,
-  { teamIds = [], leagueIds = [], playerIds = [] }: NewsScope,
-): Promise<NewsItem[]> {
+/** In the order of `ids`. An unknown id is left out. */
+export async function listNewsByIds(db: Queryable, ids: string[]): Promise<NewsItem[]> {
   const { rows } = await db.query<{ item: NewsItem }>(
-    `with latest_tags as (
-       select news_id
-         from teams
-        cross join lateral (select news_id from news_teams where team_id = teams.id
-                             order by published_at desc, news_id desc limit $4) tags
-        where teams.id = any ($1) or teams.league_id = any ($2)
-        union
-       select news_id
-         from players
-        cross join lateral (select news_id from news_players where player_id = players.id
-                             order by published_at desc, news_id desc limit $4) tags
-        where players.id = any ($3))
-     select build_news_json(news) as item
+    `select build_news_json(news) as item
        from news
-      where id = any (array(select news_id from latest_tags))
-      order by published_at desc, id desc
-      limit $4`,
-    [teamIds, leagueIds, playerIds, RELATED_NEWS_COUNT],
+      where id = any ($1)
+      order by array_position($1, id)`,
+    [ids],
   );
   return rows.map(row => row.item);
+}
+
+export async function listLatestNewsIds(db: Queryable): Promise<string[]> {
+  const { rows } = await db.query<{ id: string }>(
+    'select id from news order by published_at desc, id desc limit $1',
+    [RELATED_NEWS_COUNT],
+  );
+  return rows.map(row => row.id);
+}
+
+/** Newest first. Only the latest tags of each team and player are read, however many seasons are stored. */
+export async function listRelatedNewsIds(
+  db: Queryable,
+  { teamIds = [], leagueIds = [], playerIds = [] }: NewsScope,
+): Promise<string[]> {
+  const { rows } = await db.query<{ id: string }>({
+    name: 'list-related-news-ids',
+    text: `select tags.*
+             from teams
+            cross join lateral (select news_id as id, published_at from news_teams where team_id = teams.id
+                                 order by published_at desc, news_id desc limit $4) tags
+            where teams.id = any ($1) or teams.league_id = any ($2)
+            union
+           select tags.*
+             from unnest($3::text[]) as players (id)
+            cross join lateral (select news_id as id, published_at from news_players where player_id = players.id
+                                 order by published_at desc, news_id desc limit $4) tags
+            order by published_at desc, id desc
+            limit $4`,
+    values: [teamIds, leagueIds, playerIds, RELATED_NEWS_COUNT],
+  });
+  return rows.map(row => row.id);
+}
+
+export async function listRelatedNews(db: Queryable, scope: NewsScope): Promise<NewsItem[]> {
+  return listNewsByIds(db, await listRelatedNewsIds(db, scope));
 }
 
 export async function loadNewsDetail(db: Queryable, id: string): Promise<NewsDetail> {

@@ -1,7 +1,8 @@
 import type { Queryable } from '../../db/pool.js';
 import { HttpError } from '../../errors.js';
 import { acceptFollowChange } from '../followChanges.js';
-import { countOtherFavourites, deleteFavourite, findFavourite, upsertFavourite } from './queries.js';
+import { countOtherFavourites, deleteFavourite, upsertFavourite } from './queries.js';
+import { findFavourite } from './records.js';
 import type { FavouriteAddition, FavouriteChange, FavouriteState } from './schemas.js';
 
 const MAX_FAVOURITES_PER_KIND = 50;

@@ -1,7 +1,7 @@
 import type { Queryable } from '../../db/pool.js';
-import type { Favourite, FavouriteAddition, FavouriteChange } from './schemas.js';
+import type { FavouriteAddition, FavouriteChange } from './schemas.js';
 
-type FavouriteTarget = Pick<FavouriteChange, 'kind' | 'targetId'>;
+export type FavouriteTarget = Pick<FavouriteChange, 'kind' | 'targetId'>;
 
 export interface FavouriteIds {
   teamIds: string[];
@@ -11,46 +11,21 @@ export interface FavouriteIds {
   playerTeamIds: string[];
 }
 
-export async function listFavourites(db: Queryable, userId: string, now: Date): Promise<Favourite[]> {
-  const { rows } = await db.query<{ favourite: Favourite }>(
-    `select build_favourite_json(favourites, $2) as favourite
-       from favourites
-      where user_id = $1
-      order by created_at, kind, target_id`,
-    [userId, now],
-  );
-  return rows.map(row => row.favourite);
-}
-
-export async function findFavourite(
-  db: Queryable,
-  userId: string,
-  { kind, targetId }: FavouriteTarget,
-  now: Date,
-): Promise<Favourite | null> {
-  const { rows } = await db.query<{ favourite: Favourite }>(
-    `select build_favourite_json(favourites, $4) as favourite
-       from favourites
-      where user_id = $1 and kind = $2 and target_id = $3`,
-    [userId, kind, targetId, now],
-  );
-  return rows[0]?.favourite ?? null;
-}
-
 /** Null for a user without favourites. */
 export async function findFavouriteIds(db: Queryable, userId: string): Promise<FavouriteIds | null> {
-  const { rows } = await db.query<FavouriteIds>(
-    `with targets as (select kind, target_id as id from favourites where user_id = $1)
-     select array(select id from targets where kind = 'team') as "teamIds",
-            array(select id from targets where kind = 'league' order by id) as "leagueIds",
-            array(select id from targets where kind = 'player') as "playerIds",
-            array(select team_id
-                    from targets
-                    join players using (id)
-                   where kind = 'player' and team_id is not null) as "playerTeamIds"
-      where exists (select from targets)`,
-    [userId],
-  );
+  const { rows } = await db.query<FavouriteIds>({
+    name: 'find-favourite-ids',
+    text: `with targets as (select kind, target_id as id from favourites where user_id = $1)
+           select array(select id from targets where kind = 'team') as "teamIds",
+                  array(select id from targets where kind = 'league' order by id) as "leagueIds",
+                  array(select id from targets where kind = 'player') as "playerIds",
+                  array(select team_id
+                          from targets
+                          join players using (id)
+                         where kind = 'player' and team_id is not null) as "playerTeamIds"
+            where exists (select from targets)`,
+    values: [userId],
+  });
   return rows[0] ?? null;
 }
 
