@@ -8,6 +8,7 @@ export const spoilers: Translation<'spoilers'> = {
   omitted:
     'Se omiten los partidos de playoffs y de fase suiza que desvelarían un resultado, y también sus avisos.',
   omittedSubject: 'los partidos omitidos',
+  noneListed: 'No hay partidos que mostrar',
   noneOmitted: 'No se omite ningún partido',
   international: 'Oculto porque puede incluir partidos internacionales, que tienes ocultos.',
   internationalHint:

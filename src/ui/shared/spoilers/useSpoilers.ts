@@ -41,10 +41,6 @@ export function useMatchListing<T extends Match>(matches: T[], scope: MatchScope
   return { listedMatches: matches.filter(match => !omittedMatches.includes(match)), omittedMatches };
 }
 
-export function useSpoilerFreeMatches(matches: Match[]): Match[] {
-  return useMatchListing(matches, { teamIds: [], leagueIds: [] }).listedMatches;
-}
-
 export function useIsLeagueProtected(leagueId: string): boolean {
   return useStoreSelector(state => isLeagueProtected(selectSpoilerSettings(state), leagueId));
 }

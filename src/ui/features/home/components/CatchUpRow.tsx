@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { listTeamRevealKeys } from '@domain/reveals';
 import type { CatchUpSeries } from '@domain/types';
 import { LogoTile } from '@ui/shared/artwork/LogoTile';
 import { IconButton } from '@ui/shared/components/IconButton';
@@ -14,10 +15,15 @@ import { getMatchTitle } from '@ui/shared/match/matchText';
 import { SeriesScore } from '@ui/shared/match/SeriesScore';
 import { useMatchView } from '@ui/shared/match/useMatchView';
 import { useOpenScreen } from '@ui/shared/navigation/useOpenScreen';
+import { useReveal } from '@ui/shared/spoilers/useReveal';
 import { useIsLeagueProtected } from '@ui/shared/spoilers/useSpoilers';
 import { createStylesHook } from '@ui/shared/theme/theme';
 import { spacing } from '@ui/shared/theme/tokens';
 import { useIsCompact } from '@ui/shared/theme/useIsCompact';
+import { useTimeFormatter } from '@ui/shared/time/useTimeFormatter';
+
+// About two lines beside the logos and the buttons.
+const MAX_NAMED_TITLE_LENGTH = 36;
 
 /** Ranks follow from every earlier result of the table, so a protected league gets the round instead. */
 function describeStakes(t: TFunction, series: CatchUpSeries, isProtected: boolean): string {
@@ -36,9 +42,21 @@ export function CatchUpRow({ series }: { series: CatchUpSeries }): ReactElement 
   const styles = useStyles();
   const openScreen = useOpenScreen();
   const isCompact = useIsCompact();
+  const { formatDayAndTime } = useTimeFormatter();
+  const revealKeys = useReveal();
   const { match, title, description, reveal } = useMatchView(series.match);
   const stakes = describeStakes(t, series, useIsLeagueProtected(match.leagueId));
   const logoSize = isCompact ? 24 : 32;
+  const teamsText = getMatchTitle(
+    t,
+    match,
+    isCompact || title.length > MAX_NAMED_TITLE_LENGTH ? 'code' : 'name',
+  );
+  const hasTeam = match.teamA !== null || match.teamB !== null;
+  // Hidden teams are revealed on their own, so that the user can still choose to watch.
+  const revealButton = match.areTeamsHidden
+    ? { subject: t('spoilers.teams'), onPress: () => revealKeys(listTeamRevealKeys(series.match)) }
+    : { subject: title, onPress: reveal };
   return (
     <View style={styles.row}>
       <Touchable
@@ -51,7 +69,7 @@ export function CatchUpRow({ series }: { series: CatchUpSeries }): ReactElement 
           <LogoTile owner={match.teamB} size={logoSize} isHidden={match.areTeamsHidden} />
         </View>
         <View style={styles.text}>
-          <Text variant="bodyStrong">{getMatchTitle(t, match, 'code')}</Text>
+          <Text variant="bodyStrong">{hasTeam ? teamsText : formatDayAndTime(match.startTime)}</Text>
           <Text variant="small" color="textMuted">
             {joinDetails(match.league.code, stakes, match.isForfeit && t('common.phase.forfeit'))}
           </Text>
@@ -63,8 +81,8 @@ export function CatchUpRow({ series }: { series: CatchUpSeries }): ReactElement 
           icon="eye-outline"
           size={20}
           color="textMuted"
-          label={t('common.spoilers.showLabel', { subject: title })}
-          onPress={reveal}
+          label={t('common.spoilers.showLabel', { subject: revealButton.subject })}
+          onPress={revealButton.onPress}
         />
       )}
     </View>

@@ -42,8 +42,8 @@ function useLiveMatches(matches: Match[]): Match[] {
 }
 
 /** The server's order, by end time, tells which of two simultaneous series was longer. */
-function useResultOrder(results: Match[]): Match[] {
-  if (!useIsTeamHistoryProtected([])) return results;
+function orderResults(results: Match[], isProtected: boolean): Match[] {
+  if (!isProtected) return results;
   return [...results].sort((a, b) => b.startTime.localeCompare(a.startTime) || b.id.localeCompare(a.id));
 }
 
@@ -51,16 +51,18 @@ export function useHomeScreen(): HomeScreenState {
   const navigation = useNavigation();
   const resource = useHome();
   const isGuest = useStoreSelector(selectUserId) === null;
+  const isProtected = useIsTeamHistoryProtected([]);
   const home = resource.data;
   const scope = home?.isPersonalised
     ? { teamIds: home.listedTeamIds, leagueIds: home.listedLeagueIds }
     : null;
   const liveMatches = useLiveMatches(home?.liveMatches ?? []);
   const next = useMatchListing(home?.nextMatches ?? [], scope);
-  const results = useMatchListing(useResultOrder(home?.recentResults ?? []), scope);
+  const results = useMatchListing(orderResults(home?.recentResults ?? [], isProtected), scope);
   const catchUp = useCatchUp(home);
   const omittedMatch =
     catchUp.omittedMatches.at(-1) ?? next.omittedMatches[0] ?? results.omittedMatches.at(-1);
+  const followsTeams = useFavouriteScope().teamIds.length > 0;
   const promptPosition = isGuest ? 'after' : 'before';
 
   return {
@@ -71,8 +73,7 @@ export function useHomeScreen(): HomeScreenState {
     recentResults: results.listedMatches.slice(0, RESULT_COUNT),
     catchUp,
     omittedMatches: omittedMatch ? [omittedMatch] : [],
-    // A league's matches are listed whoever plays them.
-    canOmitMatches: useFavouriteScope().teamIds.length > 0,
+    canOmitMatches: isProtected && followsTeams,
     openBrowse: () => navigation.navigate('Search'),
     openCalendar: () => navigation.navigate('Tabs', { screen: 'Calendar' }),
     openNews: () => navigation.navigate('Tabs', { screen: 'News' }),

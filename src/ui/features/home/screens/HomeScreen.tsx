@@ -54,6 +54,7 @@ export function HomeScreen(): ReactElement {
             <NextMatchesSection
               matches={nextMatches}
               isPersonalised={isPersonalised}
+              canOmitMatches={canOmitMatches}
               onOpenCalendar={openCalendar}
             />
             {canOmitMatches && <OmittedMatchesNote homeLeagueIds={[]} omittedMatches={omittedMatches} />}
