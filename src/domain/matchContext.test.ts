@@ -10,10 +10,18 @@ const games = [
 
 describe('listSeriesGames', () => {
   it('ends a live series with the game in progress', () => {
-    expect(listSeriesGames(buildMatch({ status: 'live', scoreB: 1, games }))).toMatchObject([
+    const liveGameStartTime = '2027-01-23T17:00:00Z';
+
+    expect(
+      listSeriesGames(buildMatch({ status: 'live', scoreB: 1, games, liveGameStartTime })),
+    ).toMatchObject([
       { number: 1, winner: { id: 'ravens' }, isInProgress: false },
       { number: 2, winner: null, isInProgress: true },
     ]);
+  });
+
+  it('lists no game in progress between games', () => {
+    expect(listSeriesGames(buildMatch({ status: 'live', scoreB: 1, games }))).toMatchObject([{ number: 1 }]);
   });
 
   it('keeps a played game whose winner the feed omits', () => {

@@ -1,4 +1,4 @@
-import { getLosingSide } from './matchPhase';
+import { getLosingSide, isBetweenGames } from './matchPhase';
 import type { Match, Player, Team } from './types';
 
 export type SeriesGame = { number: number; winner: Team | null; isInProgress: boolean };
@@ -9,14 +9,17 @@ export function listSeriesGames(match: Match): SeriesGame[] {
   if (match.isForfeit || (!isLive && match.status !== 'completed')) return [];
 
   const playedCount = match.scoreA + match.scoreB;
-  return Array.from({ length: Math.min(playedCount + Number(isLive), match.bestOf) }, (_, index) => {
-    const winnerId = match.games.find(game => game.number === index + 1)?.winnerTeamId;
-    return {
-      number: index + 1,
-      winner: [match.teamA, match.teamB].find(team => team !== null && team.id === winnerId) ?? null,
-      isInProgress: index === playedCount,
-    };
-  });
+  return Array.from(
+    { length: Math.min(playedCount + Number(isLive && !isBetweenGames(match)), match.bestOf) },
+    (_, index) => {
+      const winnerId = match.games.find(game => game.number === index + 1)?.winnerTeamId;
+      return {
+        number: index + 1,
+        winner: [match.teamA, match.teamB].find(team => team !== null && team.id === winnerId) ?? null,
+        isInProgress: index === playedCount,
+      };
+    },
+  );
 }
 
 /** Counts the series in `meetings` that `teamId` won, on either side. */
@@ -24,12 +27,12 @@ export function countSeriesWins(meetings: Match[], teamId: string): number {
   return meetings.filter(match => getLosingSide(match) === (match.teamAId === teamId ? 'B' : 'A')).length;
 }
 
-export type RosterPair = { role: Player['role']; playerA: Player | null; playerB: Player | null };
+type RosterPair<T> = { role: Player['role']; playerA: T | null; playerB: T | null };
 
 const ROLE_ORDER: Player['role'][] = ['top', 'jungle', 'mid', 'bot', 'support', null, 'coach'];
 
 /** Pairs two rosters by role. Substitutes get further rows, and a role that neither team fills gets none. */
-export function pairRosters(rosterA: Player[], rosterB: Player[]): RosterPair[] {
+export function pairRosters<T extends Pick<Player, 'role'>>(rosterA: T[], rosterB: T[]): RosterPair<T>[] {
   return ROLE_ORDER.flatMap(role => {
     const playersA = rosterA.filter(player => player.role === role);
     const playersB = rosterB.filter(player => player.role === role);

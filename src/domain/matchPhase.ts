@@ -46,6 +46,11 @@ export function getCurrentGameNumber(match: Match): number {
   return Math.min(match.scoreA + match.scoreB + 1, match.bestOf);
 }
 
+/** True while a live series waits for its next game. */
+export function isBetweenGames(match: Match): boolean {
+  return match.status === 'live' && match.liveGameStartTime === null && match.scoreA + match.scoreB > 0;
+}
+
 export function getLosingSide(match: Match): 'A' | 'B' | null {
   if (match.status !== 'completed' || match.scoreA === match.scoreB) return null;
   return match.scoreA < match.scoreB ? 'A' : 'B';

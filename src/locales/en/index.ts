@@ -7,6 +7,7 @@ import { auth } from './auth';
 import { calendar } from './calendar';
 import { common } from './common';
 import { favourites } from './favourites';
+import { games } from './games';
 import { home } from './home';
 import { leagues } from './leagues';
 import { match } from './match';
@@ -18,6 +19,7 @@ import { privacy } from './privacy';
 import { search } from './search';
 import { spoilers } from './spoilers';
 import { stages } from './stages';
+import { statistics } from './statistics';
 import { stream } from './stream';
 import { team } from './team';
 import { time } from './time';
@@ -33,6 +35,7 @@ export const en = {
     calendar,
     common,
     favourites,
+    games,
     home,
     leagues,
     match,
@@ -44,6 +47,7 @@ export const en = {
     search,
     spoilers,
     stages,
+    statistics,
     stream,
     team,
     time,

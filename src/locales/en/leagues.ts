@@ -10,7 +10,13 @@ export const leagues = {
     hint: '{{league}} standings and matches appear once its schedule is out.',
   },
   moreTabs: 'More tabs',
-  tabs: { standings: 'Standings', results: 'Results', upcoming: 'Upcoming', playoffs: 'Playoffs' },
+  tabs: {
+    standings: 'Standings',
+    results: 'Results',
+    upcoming: 'Upcoming',
+    playoffs: 'Playoffs',
+    statistics: 'Statistics',
+  },
   standings: {
     record: 'W–L',
     remaining: 'Left',

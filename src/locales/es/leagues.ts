@@ -12,7 +12,13 @@ export const leagues: Translation<'leagues'> = {
     hint: 'La clasificación y los partidos de {{league}} aparecerán cuando salga su calendario.',
   },
   moreTabs: 'Más pestañas',
-  tabs: { standings: 'Clasificación', results: 'Resultados', upcoming: 'Próximos', playoffs: 'Playoffs' },
+  tabs: {
+    standings: 'Clasificación',
+    results: 'Resultados',
+    upcoming: 'Próximos',
+    playoffs: 'Playoffs',
+    statistics: 'Estadísticas',
+  },
   standings: {
     record: 'V–D',
     remaining: 'Faltan',

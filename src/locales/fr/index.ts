@@ -8,6 +8,7 @@ import { auth } from './auth';
 import { calendar } from './calendar';
 import { common } from './common';
 import { favourites } from './favourites';
+import { games } from './games';
 import { home } from './home';
 import { leagues } from './leagues';
 import { match } from './match';
@@ -19,6 +20,7 @@ import { privacy } from './privacy';
 import { search } from './search';
 import { spoilers } from './spoilers';
 import { stages } from './stages';
+import { statistics } from './statistics';
 import { stream } from './stream';
 import { team } from './team';
 import { time } from './time';
@@ -34,6 +36,7 @@ export const fr: Locale = {
     calendar,
     common,
     favourites,
+    games,
     home,
     leagues,
     match,
@@ -45,6 +48,7 @@ export const fr: Locale = {
     search,
     spoilers,
     stages,
+    statistics,
     stream,
     team,
     time,

@@ -17,7 +17,13 @@ export const leagues: Translation<'leagues'> = {
     hint: 'Le classement et les matchs {{league}} apparaîtront dès la sortie du calendrier.',
   },
   moreTabs: 'Autres onglets',
-  tabs: { standings: 'Classement', results: 'Résultats', upcoming: 'À venir', playoffs: 'Playoffs' },
+  tabs: {
+    standings: 'Classement',
+    results: 'Résultats',
+    upcoming: 'À venir',
+    playoffs: 'Playoffs',
+    statistics: 'Statistiques',
+  },
   standings: {
     record: 'V–D',
     remaining: 'Reste',

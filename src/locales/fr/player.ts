@@ -1,6 +1,7 @@
 import type { Translation } from '../translation';
 
 export const player: Translation<'player'> = {
+  age: '{{age}}\u00a0ans',
   recentMatches: 'Derniers matchs',
   noMatches: 'Aucun match récent pour {{team}}.',
   freeAgentHint: 'Ses matchs apparaîtront ici quand {{handle}} rejoindra une équipe.',

@@ -6,6 +6,7 @@ import { AccountScreen } from '@ui/features/account/screens/AccountScreen';
 import { PrivacyScreen } from '@ui/features/account/screens/PrivacyScreen';
 import { SpoilersScreen } from '@ui/features/account/screens/SpoilersScreen';
 import { MagicLinkScreen } from '@ui/features/auth/screens/MagicLinkScreen';
+import { GameScreen } from '@ui/features/game/screens/GameScreen';
 import { LeagueScreen } from '@ui/features/leagues/screens/LeagueScreen';
 import { MatchScreen } from '@ui/features/match/screens/MatchScreen';
 import { NewsDetailScreen } from '@ui/features/news/screens/NewsDetailScreen';
@@ -37,6 +38,7 @@ export function ScreenStack({ initialRouteName }: { initialRouteName: 'Welcome' 
     >
       <Stack.Screen name="Tabs" component={BottomTabs} />
       <Stack.Screen name="Match" component={MatchScreen} />
+      <Stack.Screen name="Game" component={GameScreen} />
       <Stack.Screen name="Stream" component={StreamScreen} options={{ orientation: 'default' }} />
       <Stack.Screen name="League" component={LeagueScreen} />
       <Stack.Screen name="Team" component={TeamScreen} />

@@ -17,6 +17,7 @@ export const deepLinkConfig: LinkingOptions<StackRoutes>['config'] = {
       screens: { Home: '', Calendar: 'calendar', Leagues: 'leagues', News: 'news', Favourites: 'favourites' },
     },
     Match: 'matches/:matchId',
+    Game: { path: 'matches/:matchId/games/:gameNumber([0-9]+)', parse: { gameNumber: Number } },
     League: 'leagues/:leagueId',
     Team: 'teams/:teamId',
     TeamMatches: 'teams/:teamId/:list(upcoming|results)',
@@ -37,7 +38,7 @@ export const deepLinkConfig: LinkingOptions<StackRoutes>['config'] = {
 
 type LinkAction = ReturnType<typeof getActionFromState>;
 
-const RECORD_ROUTE_NAMES = ['Match', 'League', 'Team', 'TeamMatches', 'Player', 'NewsDetail'];
+const RECORD_ROUTE_NAMES = ['Match', 'Game', 'League', 'Team', 'TeamMatches', 'Player', 'NewsDetail'];
 
 /** The default action replaces the record of an open screen of the same kind, so another record is pushed. */
 export function getLinkAction(

@@ -13,6 +13,7 @@ type Props = Pick<AccessibilityProps, 'accessibilityActions' | 'onAccessibilityA
   /** Replaces the plain title on screen, for example to highlight a part of it. */
   styledTitle?: ReactNode;
   subtitle?: string;
+  styledSubtitle?: ReactNode;
   subtitleColor?: ColorName;
   onPress: () => void;
   /** A control beside the row, instead of the chevron. */
@@ -25,6 +26,7 @@ export function ListRow({
   title,
   styledTitle,
   subtitle,
+  styledSubtitle,
   subtitleColor = 'textMuted',
   onPress,
   accessory,
@@ -43,7 +45,7 @@ export function ListRow({
           <Text variant="bodyStrong">{styledTitle ?? title}</Text>
           {Boolean(subtitle) && (
             <Text variant="small" color={subtitleColor}>
-              {subtitle}
+              {styledSubtitle ?? subtitle}
             </Text>
           )}
         </View>

@@ -10,10 +10,21 @@ type Props = {
   /** `overline` suits settings and search results. */
   variant?: 'title' | 'overline';
   action?: { label: string; onPress: () => void };
+  /** Muted text opposite the title. */
+  caption?: string | null;
+  /** A control opposite the title. */
+  accessory?: ReactNode;
   children: ReactNode;
 };
 
-export function Section({ title, variant = 'title', action, children }: Props): ReactElement {
+export function Section({
+  title,
+  variant = 'title',
+  action,
+  caption,
+  accessory,
+  children,
+}: Props): ReactElement {
   return (
     <View style={styles.section}>
       <View style={styles.header}>
@@ -25,6 +36,12 @@ export function Section({ title, variant = 'title', action, children }: Props): 
         >
           {title}
         </Text>
+        {caption && (
+          <Text variant="caption" color="textMuted">
+            {caption}
+          </Text>
+        )}
+        {accessory && <View style={styles.accessory}>{accessory}</View>}
         {action && (
           <Touchable
             role="link"
@@ -53,6 +70,7 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   title: { flex: 1 },
   overline: { paddingHorizontal: spacing.xs },
+  accessory: { maxWidth: '60%', marginVertical: -spacing.xs },
   // The touch target extends past the heading without making the row taller.
   action: { justifyContent: 'center', marginVertical: -9 },
 });

@@ -3,14 +3,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getCurrentGameNumber, isPostponedOrCancelled, PHASE_TRAITS } from '@domain/matchPhase';
+import { isBetweenGames, isPostponedOrCancelled, PHASE_TRAITS } from '@domain/matchPhase';
 
 import { Text } from '../components/Text';
 import { joinDetails } from '../i18n/joinDetails';
 import { maxFontScales, textStyles } from '../theme/tokens';
 import { useFontScale } from '../theme/useFontScale';
 import { useTimeFormatter } from '../time/useTimeFormatter';
-import { formatStartTime } from './matchText';
+import { formatStartTime, getLiveGameName } from './matchText';
 import { SeriesScore } from './SeriesScore';
 import { StatusPill } from './StatusPill';
 import type { MatchView } from './useMatchView';
@@ -27,9 +27,10 @@ function getCaption(t: TFunction, { view: { match, phase }, detail }: Props, day
   switch (phase) {
     case 'live': {
       if (match.isScoreDelayed) return t('match.scoreDelayed');
-      const game = t('common.match.game', { number: getCurrentGameNumber(match) });
       const live = t('common.phase.liveShort');
-      return match.isScoreHidden ? joinDetails(live, league) : joinDetails(league || live, game);
+      if (match.isScoreHidden) return joinDetails(live, league);
+      // "Between games" fills the column alone.
+      return joinDetails(!isBetweenGames(match) && (league || live), getLiveGameName(t, match));
     }
     case 'completed':
       return detail === 'none' ? phaseText : joinDetails(day, league);

@@ -1,6 +1,12 @@
 import type { TFunction } from 'i18next';
 
-import { getStartTime, PHASE_TRAITS, type MatchPhase } from '@domain/matchPhase';
+import {
+  getCurrentGameNumber,
+  getStartTime,
+  isBetweenGames,
+  PHASE_TRAITS,
+  type MatchPhase,
+} from '@domain/matchPhase';
 import type { ShownMatch } from '@domain/spoilers';
 import type { Match, Team } from '@domain/types';
 
@@ -28,6 +34,12 @@ export function getMatchTitle(t: TFunction, match: ShownMatch, field: 'name' | '
 /** "Regular Season · Week 3". `round` is null where the text covers several rounds. */
 export function describeStage(t: TFunction, stage: string, round: string | null): string {
   return joinDetails(translateStageName(t, stage), round !== stage && round && translateStageName(t, round));
+}
+
+/** "Game 2" or "Between games", for a live series whose score is shown. */
+export function getLiveGameName(t: TFunction, match: Match): string {
+  if (isBetweenGames(match)) return t('games.betweenGames');
+  return t('common.match.game', { number: getCurrentGameNumber(match) });
 }
 
 /** The start time, with a tilde when it is an estimate. */

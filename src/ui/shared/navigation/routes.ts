@@ -11,8 +11,9 @@ export type TabRoutes = {
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Match: { matchId: string };
+  Game: { matchId: string; gameNumber: number };
   Stream: { matchId: string };
-  League: { leagueId: string; splitId?: string; tab?: 'playoffs' };
+  League: { leagueId: string; splitId?: string; tab?: 'playoffs' | 'statistics' };
   Team: { teamId: string };
   TeamMatches: { teamId: string; list: 'upcoming' | 'results' };
   Player: { playerId: string };

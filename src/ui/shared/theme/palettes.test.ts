@@ -1,6 +1,6 @@
-import { darkPalette, lightPalette } from './palettes';
+import { championTileColors, darkPalette, lightPalette } from './palettes';
 
-const TEXT_COLORS = ['text', 'textMuted', 'primary', 'live', 'loss', 'win', 'warning'];
+const TEXT_COLORS = ['text', 'textMuted', 'primary', 'live', 'loss', 'win', 'warning', 'blueSide', 'redSide'];
 const SURFACE_COLORS = ['background', 'surface', 'surfaceRaised'];
 const PAIRS = [
   ...TEXT_COLORS.flatMap(text => SURFACE_COLORS.map(surface => [text, surface])),
@@ -51,4 +51,8 @@ describe.each([
 
     expect(getContrast(palette[text], surface)).toBeGreaterThanOrEqual(4.5);
   });
+});
+
+it.each(championTileColors)('gives initials on the champion tile %s a contrast of 4.5', tileColor => {
+  expect(getContrast(darkPalette.onFill, tileColor)).toBeGreaterThanOrEqual(4.5);
 });

@@ -12,6 +12,19 @@ const fixedColors = {
   transparent: 'transparent',
 };
 
+/** The backgrounds of champions without an image, under `onFill` initials. */
+export const championTileColors = [
+  '#8A4B20',
+  '#7A6420',
+  '#3B6B35',
+  '#1F6B66',
+  '#27608F',
+  '#4B4FA3',
+  '#74449A',
+  '#963A5E',
+  '#4A586E',
+];
+
 export const darkPalette = {
   ...fixedColors,
   background: '#0B1120',
@@ -27,6 +40,8 @@ export const darkPalette = {
   live: '#FB7185',
   loss: '#FB7185',
   lossSoft: 'rgba(251, 113, 133, 0.14)',
+  blueSide: '#60A5FA',
+  redSide: '#FB7185',
   win: '#34D399',
   winSoft: 'rgba(52, 211, 153, 0.14)',
   star: '#FBBF24',
@@ -52,6 +67,8 @@ export const lightPalette: Palette = {
   live: '#BE123C',
   loss: '#BE123C',
   lossSoft: '#FDE7EC',
+  blueSide: '#1D4ED8',
+  redSide: '#BE123C',
   win: '#047857',
   winSoft: '#DCF5EA',
   star: '#B45309',

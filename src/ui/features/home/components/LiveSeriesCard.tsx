@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getRoundName } from '@domain/matchGroups';
-import { getCurrentGameNumber } from '@domain/matchPhase';
 import type { ShownMatch } from '@domain/spoilers';
 import type { Match, Team } from '@domain/types';
 import { getAccentColors } from '@ui/shared/artwork/accentColors';
@@ -14,6 +13,7 @@ import { Text } from '@ui/shared/components/Text';
 import { Touchable } from '@ui/shared/components/Touchable';
 import { joinDetails } from '@ui/shared/i18n/joinDetails';
 import { translateStageName } from '@ui/shared/i18n/stageName';
+import { getLiveGameName } from '@ui/shared/match/matchText';
 import { SeriesScore } from '@ui/shared/match/SeriesScore';
 import { StatusPill } from '@ui/shared/match/StatusPill';
 import { TeamLabel } from '@ui/shared/match/TeamLabel';
@@ -68,8 +68,9 @@ export const LiveSeriesCard = memo(function LiveSeriesCard({ match: fullMatch, w
                   color="textMuted"
                   align="center"
                   maxFontSizeMultiplier={maxFontScales.dense}
+                  style={styles.game}
                 >
-                  {t('common.match.game', { number: getCurrentGameNumber(match) })}
+                  {getLiveGameName(t, match)}
                 </Text>
               </>
             )}
@@ -110,6 +111,7 @@ const styles = StyleSheet.create({
   stage: { flex: 1 },
   teams: { flexDirection: 'row' },
   team: { flex: 1, alignItems: 'center', gap: spacing.xs + 2 },
+  game: { maxWidth: SCORE_WIDTH },
   score: { minWidth: SCORE_WIDTH, alignItems: 'center', paddingTop: spacing.xs + 2 },
   // The button overlays the card, because a screen reader cannot reach nested controls.
   reveal: {

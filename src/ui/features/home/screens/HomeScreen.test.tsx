@@ -161,7 +161,7 @@ describe('states', () => {
 
   it('shows a new score at the next poll', async () => {
     const app = await renderHome(buildHome({ liveMatches: [buildLiveMatch()] }));
-    await screen.findByText('Game 2');
+    await screen.findByText('Between games');
     app.api.setRoute('GET /home', buildHome({ liveMatches: [buildLiveMatch({ scoreB: 1 })] }));
 
     await advanceTime(30_100);

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { LeagueDetail, Split } from '@domain/types';
 import { LogoTile } from '@ui/shared/artwork/LogoTile';
 import { CalendarFeedButton } from '@ui/shared/calendarFeed/CalendarFeedButton';
+import { SplitPicker } from '@ui/shared/components/SplitPicker';
 import { Text } from '@ui/shared/components/Text';
 import { FavouriteStar } from '@ui/shared/follow/FavouriteStar';
 import { BackHeader } from '@ui/shared/layout/BackHeader';
@@ -14,7 +15,6 @@ import { spacing } from '@ui/shared/theme/tokens';
 import { useIsCompact } from '@ui/shared/theme/useIsCompact';
 
 import { getLeagueSubtitle } from '../leagueText';
-import { SplitPicker } from './SplitPicker';
 
 export const LEAGUE_LOGO_SIZE = 60;
 
@@ -24,7 +24,7 @@ export function LeagueHeader({ league, split, onSelectSplit }: Props): ReactElem
   const { t } = useTranslation();
   const isCompact = useIsCompact();
   const isHidden = useIsLeagueProtected(league.id);
-  const picker = split && <SplitPicker splits={league.splits} split={split} onSelect={onSelectSplit} />;
+  const picker = split && <SplitPicker splits={league.splits} splitId={split.id} onSelect={onSelectSplit} />;
   const actions = (
     <>
       <CalendarFeedButton

@@ -5,7 +5,7 @@ import type { Resource } from '@data/queries/resource';
 import type { LeagueDetail, Split } from '@domain/types';
 import type { StackRoutes } from '@ui/shared/navigation/routes';
 
-export const LEAGUE_TABS = ['standings', 'results', 'upcoming', 'playoffs'] as const;
+const LEAGUE_TABS = ['standings', 'results', 'upcoming', 'playoffs', 'statistics'] as const;
 export type LeagueTab = (typeof LEAGUE_TABS)[number];
 
 type LeagueScreenState = {
@@ -14,6 +14,7 @@ type LeagueScreenState = {
   league: LeagueDetail | undefined;
   split: Split | undefined;
   selectSplit: (splitId: string) => void;
+  tabs: LeagueTab[];
   tab: LeagueTab;
   selectTab: (tab: LeagueTab) => void;
 };
@@ -30,12 +31,14 @@ export function useLeagueScreen({
   const league = resource.data ?? selection?.league;
   const splitId = resource.data?.split?.id ?? selection?.splitId;
   const isKnockoutOnly = league?.standings.length === 0 && league.brackets.length > 0;
+  const tabs = LEAGUE_TABS.filter(tab => tab !== 'statistics' || league?.statistics);
   return {
     resource,
     league,
     split: league?.splits.find(split => split.id === splitId),
     selectSplit: selectedId => setSelection({ splitId: selectedId, league }),
-    tab: selectedTab ?? (isKnockoutOnly || linkedTab === 'playoffs' ? 'playoffs' : 'standings'),
+    tabs,
+    tab: tabs.find(tab => tab === (selectedTab ?? linkedTab)) ?? (isKnockoutOnly ? 'playoffs' : 'standings'),
     selectTab,
   };
 }

@@ -18,11 +18,12 @@ import { LEAGUE_LOGO_SIZE, LeagueHeader } from '../components/LeagueHeader';
 import { PlayoffsTab } from '../components/PlayoffsTab';
 import { SplitMatchesTab } from '../components/SplitMatchesTab';
 import { StandingsTab } from '../components/StandingsTab';
-import { LEAGUE_TABS, useLeagueScreen, type LeagueTab } from '../hooks/useLeagueScreen';
+import { StatisticsTab } from '../components/StatisticsTab';
+import { useLeagueScreen, type LeagueTab } from '../hooks/useLeagueScreen';
 
 export function LeagueScreen({ route }: ScreenProps<'League'>): ReactElement {
   const { t } = useTranslation();
-  const { resource, league, split, selectSplit, tab, selectTab } = useLeagueScreen(route.params);
+  const { resource, league, split, selectSplit, tabs, tab, selectTab } = useLeagueScreen(route.params);
   const skeleton = (
     <>
       {!league && <ProfileBannerSkeleton size={LEAGUE_LOGO_SIZE} radius={radii.card} />}
@@ -38,7 +39,7 @@ export function LeagueScreen({ route }: ScreenProps<'League'>): ReactElement {
       {league ? <LeagueHeader league={league} split={split} onSelectSplit={selectSplit} /> : <BackHeader />}
       {split && (
         <TabStrip
-          tabs={LEAGUE_TABS.map(value => ({ value, label: t(`leagues.tabs.${value}`) }))}
+          tabs={tabs.map(value => ({ value, label: t(`leagues.tabs.${value}`) }))}
           value={tab}
           onChange={selectTab}
         />
@@ -54,7 +55,7 @@ export function LeagueScreen({ route }: ScreenProps<'League'>): ReactElement {
 
 type TabContentProps = { league: LeagueDetail; tab: LeagueTab; onRefresh: () => Promise<void> };
 
-function TabContent({ league, tab, onRefresh }: TabContentProps): ReactElement {
+function TabContent({ league, tab, onRefresh }: TabContentProps): ReactElement | null {
   const { t } = useTranslation();
   if (league.split === null) {
     return (
@@ -67,6 +68,13 @@ function TabContent({ league, tab, onRefresh }: TabContentProps): ReactElement {
     );
   }
   if (tab === 'standings') return <StandingsTab league={league} onRefresh={onRefresh} />;
+  if (tab === 'statistics') {
+    return (
+      league.statistics && (
+        <StatisticsTab leagueId={league.id} statistics={league.statistics} onRefresh={onRefresh} />
+      )
+    );
+  }
   if (tab === 'playoffs') return <PlayoffsTab league={league} onRefresh={onRefresh} />;
   return (
     <SplitMatchesTab splitId={league.split.id} list={tab} firstPage={league[tab]} onRefresh={onRefresh} />

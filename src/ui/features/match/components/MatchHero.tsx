@@ -13,6 +13,7 @@ import { translateStageName } from '@ui/shared/i18n/stageName';
 import { describeStage, getTeamText } from '@ui/shared/match/matchText';
 import { describeSlot } from '@ui/shared/match/slotText';
 import { describeStanding } from '@ui/shared/match/standingText';
+import { useLiveGameText } from '@ui/shared/match/useLiveGameText';
 import type { MatchView } from '@ui/shared/match/useMatchView';
 import { useOpenScreen } from '@ui/shared/navigation/useOpenScreen';
 import { maxFontScales, spacing } from '@ui/shared/theme/tokens';
@@ -31,7 +32,18 @@ export function MatchHero({ view, showsStandings }: Props): ReactElement {
         <HeroStatus view={view} />
         <HeroTeam match={view.match} side="B" showsStanding={showsStandings} />
       </View>
+      <LiveGameLine match={view.match} />
     </View>
+  );
+}
+
+function LiveGameLine({ match }: { match: ShownMatch }): ReactElement | null {
+  const text = useLiveGameText(match);
+  if (text === null) return null;
+  return (
+    <Text variant="smallStrong" align="center">
+      {text}
+    </Text>
   );
 }
 

@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { pairRosters } from '@domain/matchContext';
+import type { ShownMatch } from '@domain/spoilers';
 import type { MatchDetail, Player, Team } from '@domain/types';
 import { PlayerPortrait } from '@ui/shared/artwork/PlayerPortrait';
 import { CardList } from '@ui/shared/components/Card';
@@ -13,15 +14,17 @@ import { useOpenScreen } from '@ui/shared/navigation/useOpenScreen';
 import { maxFontScales, spacing } from '@ui/shared/theme/tokens';
 import { useIsCompact } from '@ui/shared/theme/useIsCompact';
 
-/** Renders nothing when neither team has a known player. */
-export function RostersSection({ match }: { match: MatchDetail }): ReactElement | null {
+/** Who played, or else the teams' rosters. It renders nothing when neither team has a known player. */
+export function RostersSection({ match }: { match: ShownMatch<MatchDetail> }): ReactElement | null {
   const { t } = useTranslation();
-  const pairs = pairRosters(match.sideA?.roster ?? [], match.sideB?.roster ?? []);
+  // A substitute in a line-up hints at the length of the series.
+  const hasLineUps = !match.isScoreHidden && [match.sideA, match.sideB].every(side => side?.lineUp.length);
+  const field = hasLineUps ? 'lineUp' : 'roster';
+  const pairs = pairRosters(match.sideA?.[field] ?? [], match.sideB?.[field] ?? []);
   if (pairs.length === 0) return null;
-  // The feed has no line-ups, so a past match shows today's players.
-  const title = t(match.status === 'completed' ? 'match.currentRosters' : 'match.rosters');
+  const rosterTitle = t(match.status === 'completed' ? 'match.currentRosters' : 'match.rosters');
   return (
-    <Section title={title}>
+    <Section title={hasLineUps ? t('games.lineUps') : rosterTitle}>
       <CardList>
         {pairs.map(({ role, playerA, playerB }) => {
           const roleName = t(role === null ? 'match.unknownRole' : `common.role.${role}`);
@@ -42,7 +45,12 @@ export function RostersSection({ match }: { match: MatchDetail }): ReactElement 
 
 type PlayerProps = { player: Player | null; team: Team | null; roleName: string; isMirrored?: boolean };
 
-function RosterPlayer({ player, team, roleName, isMirrored = false }: PlayerProps): ReactElement {
+const RosterPlayer = memo(function RosterPlayer({
+  player,
+  team,
+  roleName,
+  isMirrored = false,
+}: PlayerProps): ReactElement {
   const openScreen = useOpenScreen();
   const isCompact = useIsCompact();
   const style = [styles.player, isMirrored && styles.mirrored];
@@ -71,7 +79,7 @@ function RosterPlayer({ player, team, roleName, isMirrored = false }: PlayerProp
       </Text>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingHorizontal: spacing.md },

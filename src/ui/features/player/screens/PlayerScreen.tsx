@@ -5,6 +5,7 @@ import { PlayerPortrait } from '@ui/shared/artwork/PlayerPortrait';
 import { Card } from '@ui/shared/components/Card';
 import { Text } from '@ui/shared/components/Text';
 import { FavouriteStar } from '@ui/shared/follow/FavouriteStar';
+import { joinDetails } from '@ui/shared/i18n/joinDetails';
 import { HeroScreen } from '@ui/shared/layout/HeroScreen';
 import { ProfileBanner, ProfileBannerSkeleton } from '@ui/shared/layout/ProfileBanner';
 import { TeamMatchSection } from '@ui/shared/match/TeamMatchSection';
@@ -16,6 +17,8 @@ import { SkeletonBlock, SkeletonRows } from '@ui/shared/states/Skeleton';
 import { radii } from '@ui/shared/theme/tokens';
 
 import { CurrentTeamCard } from '../components/CurrentTeamCard';
+import { FormerTeamsSection } from '../components/FormerTeamsSection';
+import { PlayerStatisticsSections } from '../components/PlayerStatisticsSections';
 import { usePlayerScreen } from '../hooks/usePlayerScreen';
 
 const PORTRAIT_SIZE = 88;
@@ -32,41 +35,50 @@ export function PlayerScreen({ route }: ScreenProps<'Player'>): ReactElement {
       actions={data && <FavouriteStar target={{ kind: 'player', player: data }} isInHeader />}
       skeleton={<PlayerSkeleton />}
     >
-      {({ handle, photoUrl, team, standing, news }) => (
-        <>
-          <ProfileBanner
-            artwork={
-              <PlayerPortrait photoUrl={photoUrl} accentColor={team?.accentColor} size={PORTRAIT_SIZE} />
-            }
-            title={handle}
-          >
-            <Text variant="small" color="textMuted">
-              {subtitle}
-            </Text>
-          </ProfileBanner>
-          {team ? (
-            <>
+      {player => {
+        const { handle, fullName, age, photoUrl, team, standing, statistics, formerTeams, news } = player;
+        const identity = joinDetails(fullName, age !== null && t('player.age', { age }));
+        return (
+          <>
+            <ProfileBanner
+              artwork={
+                <PlayerPortrait photoUrl={photoUrl} accentColor={team?.accentColor} size={PORTRAIT_SIZE} />
+              }
+              title={handle}
+            >
+              {identity !== '' && <Text>{identity}</Text>}
+              <Text variant="small" color="textMuted">
+                {subtitle}
+              </Text>
+            </ProfileBanner>
+            {team ? (
               <CurrentTeamCard team={team} standing={standing} />
-              <TeamMatchSection
-                title={t('player.recentMatches')}
-                matches={recentMatches}
-                team={team}
-                emptyMessage={t('player.noMatches', { team: team.name })}
-              />
-              <OmittedMatchesNote homeLeagueIds={[team.leagueId]} omittedMatches={omittedMatches} />
-            </>
-          ) : (
-            <Card>
-              <MessageState
-                icon="account-search-outline"
-                title={t('common.freeAgent')}
-                hint={t('player.freeAgentHint', { handle })}
-              />
-            </Card>
-          )}
-          <NewsListSection title={t('team.news')} items={news} />
-        </>
-      )}
+            ) : (
+              <Card>
+                <MessageState
+                  icon="account-search-outline"
+                  title={t('common.freeAgent')}
+                  hint={t('player.freeAgentHint', { handle })}
+                />
+              </Card>
+            )}
+            {statistics && <PlayerStatisticsSections player={player} latest={statistics} />}
+            {team && (
+              <>
+                <TeamMatchSection
+                  title={t('player.recentMatches')}
+                  matches={recentMatches}
+                  team={team}
+                  emptyMessage={t('player.noMatches', { team: team.name })}
+                />
+                <OmittedMatchesNote homeLeagueIds={[team.leagueId]} omittedMatches={omittedMatches} />
+              </>
+            )}
+            <FormerTeamsSection formerTeams={formerTeams} />
+            <NewsListSection title={t('team.news')} items={news} />
+          </>
+        );
+      }}
     </HeroScreen>
   );
 }

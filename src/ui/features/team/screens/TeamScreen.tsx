@@ -15,6 +15,7 @@ import { radii } from '@ui/shared/theme/tokens';
 import { RosterSection } from '../components/RosterSection';
 import { TEAM_LOGO_SIZE, TeamBanner } from '../components/TeamBanner';
 import { TeamRecordCard } from '../components/TeamRecordCard';
+import { TeamStatisticsSections } from '../components/TeamStatisticsSections';
 import { TitlesSection } from '../components/TitlesSection';
 import { useTeamScreen } from '../hooks/useTeamScreen';
 
@@ -57,6 +58,7 @@ export function TeamScreen({ route }: ScreenProps<'Team'>): ReactElement {
             emptyMessage={t('team.results.emptyHint')}
           />
           <OmittedMatchesNote homeLeagueIds={[team.leagueId]} omittedMatches={omittedMatches} />
+          {team.statistics && <TeamStatisticsSections team={team} latest={team.statistics} />}
           <TitlesSection team={team} />
           <NewsListSection title={t('team.news')} items={team.news} />
         </>

@@ -2,19 +2,21 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Split } from '@domain/types';
-import { Chip } from '@ui/shared/components/Chip';
-import { OptionSheet } from '@ui/shared/components/OptionSheet';
 
-type Props = { splits: Split[]; split: Split; onSelect: (splitId: string) => void };
+import { Chip } from './Chip';
+import { OptionSheet } from './OptionSheet';
 
-export function SplitPicker({ splits, split, onSelect }: Props): ReactElement {
+type Props = { splits: Pick<Split, 'id' | 'name'>[]; splitId: string; onSelect: (splitId: string) => void };
+
+export function SplitPicker({ splits, splitId, onSelect }: Props): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
+  const splitName = splits.find(({ id }) => id === splitId)?.name ?? t('leagues.split.title');
   return (
     <>
       <Chip
-        text={split.name}
-        label={t('leagues.split.label', { name: split.name })}
+        text={splitName}
+        label={t('leagues.split.label', { name: splitName })}
         trailingIcon="chevron-down"
         onPress={() => setIsOpen(true)}
       />
@@ -23,7 +25,7 @@ export function SplitPicker({ splits, split, onSelect }: Props): ReactElement {
         onClose={() => setIsOpen(false)}
         title={t('leagues.split.title')}
         options={splits.map(({ id, name }) => ({ value: id, label: name }))}
-        value={split.id}
+        value={splitId}
         onChange={onSelect}
       />
     </>

@@ -1,0 +1,41 @@
+import type { Translation } from '../translation';
+
+export const games: Translation<'games'> = {
+  betweenGames: 'Entre partidas',
+  justStarted: 'acaba de empezar',
+  startedMinutesAgo: 'empezó hace {{minutes}} min',
+  patch: 'Parche {{patch}}',
+  teamWin: 'Gana {{team}}',
+  win: 'Victoria',
+  lineUps: 'Alineaciones',
+  killCount: 'kills',
+  spokenPicks: 'Picks de {{team}}: {{champions}}',
+  spokenBans: 'Bans de {{team}}: {{champions}}',
+  spokenComparison: '{{name}}: {{teamA}} {{valueA}}, {{teamB}} {{valueB}}',
+  spokenKda: 'kills {{kills}}, muertes {{deaths}}, asistencias {{assists}}',
+  side: { blue: 'Lado azul', red: 'Lado rojo' },
+  totals: {
+    kills: 'Kills',
+    gold: 'Oro',
+    towers: 'Torres',
+    dragons: 'Dragones',
+    barons: 'Barones',
+    inhibitors: 'Inhibidores',
+  },
+  thousands: '{{value}} k',
+  players: 'Jugadores',
+  kdaLegend: 'K/D/A',
+  creepScore: '{{value}} CS',
+  bans: 'Bans',
+  openMatch: 'Ver el partido',
+  hidden: {
+    title: 'La partida {{number}} está oculta',
+    hint: 'Al mostrarla sabrás quién la ganó, o que la serie terminó antes.',
+    reveal: 'Mostrar la partida {{number}}',
+  },
+  notPlayed: { title: 'La partida {{number}} no se jugó', hint: 'La serie ha terminado.' },
+  unavailable: {
+    title: 'Sin estadísticas de la partida {{number}}',
+    hint: 'Cuando nuestra fuente de datos las tiene, llegan unos minutos después de la partida.',
+  },
+};

@@ -1,0 +1,41 @@
+import type { Translation } from '../translation';
+
+export const games: Translation<'games'> = {
+  betweenGames: 'Entre deux parties',
+  justStarted: 'vient de commencer',
+  startedMinutesAgo: 'commencée il y a {{minutes}} min',
+  patch: 'Patch {{patch}}',
+  teamWin: 'Victoire {{team}}',
+  win: 'Victoire',
+  lineUps: 'Compositions',
+  killCount: 'kills',
+  spokenPicks: 'Picks de {{team}} : {{champions}}',
+  spokenBans: 'Bans de {{team}} : {{champions}}',
+  spokenComparison: '{{name}} : {{teamA}} {{valueA}}, {{teamB}} {{valueB}}',
+  spokenKda: 'kills {{kills}}, morts {{deaths}}, assistances {{assists}}',
+  side: { blue: 'Côté bleu', red: 'Côté rouge' },
+  totals: {
+    kills: 'Kills',
+    gold: 'Or',
+    towers: 'Tours',
+    dragons: 'Dragons',
+    barons: 'Barons',
+    inhibitors: 'Inhibiteurs',
+  },
+  thousands: '{{value}} k',
+  players: 'Joueurs',
+  kdaLegend: 'K/D/A',
+  creepScore: '{{value}} CS',
+  bans: 'Bans',
+  openMatch: 'Voir le match',
+  hidden: {
+    title: 'La partie {{number}} est masquée',
+    hint: 'L’afficher dévoile son vainqueur, ou que la série s’est terminée avant.',
+    reveal: 'Afficher la partie {{number}}',
+  },
+  notPlayed: { title: 'La partie {{number}} n’a pas été jouée', hint: 'La série est terminée.' },
+  unavailable: {
+    title: 'Pas de statistiques pour la partie {{number}}',
+    hint: 'Quand notre source de données les fournit, elles arrivent quelques minutes après la fin de la partie.',
+  },
+};

@@ -1,0 +1,80 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { usePlayer } from '@data/queries/players';
+import type { PlayerDetail, PlayerStatistics } from '@domain/types';
+import { joinDetails } from '@ui/shared/i18n/joinDetails';
+import { useLanguage } from '@ui/shared/i18n/useLanguage';
+import { ChampionRow } from '@ui/shared/statistics/ChampionRow';
+import type { Figure } from '@ui/shared/statistics/FigureCard';
+import { ProfileStatistics } from '@ui/shared/statistics/ProfileStatistics';
+import { formatDecimal, formatPercent } from '@ui/shared/statistics/statisticsText';
+
+import { ExpandableSection } from './ExpandableSection';
+import { RecentGameRow } from './RecentGameRow';
+
+type Props = { player: PlayerDetail; latest: PlayerStatistics };
+
+export function PlayerStatisticsSections({ player, latest }: Props): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const [splitId, setSplitId] = useState(latest.splitId);
+  const resource = usePlayer(player.id, splitId === latest.splitId ? undefined : splitId);
+
+  function listFigures({
+    gameCount,
+    kda,
+    creepScorePerMinute,
+    killParticipation,
+  }: PlayerStatistics): Figure[] {
+    return [
+      { label: t('statistics.figures.gameCount'), value: String(gameCount) },
+      { label: t('statistics.figures.kda'), value: kda === null ? null : formatDecimal(language, kda) },
+      {
+        label: t('statistics.figures.creepScorePerMinute'),
+        value: creepScorePerMinute === null ? null : formatDecimal(language, creepScorePerMinute),
+      },
+      {
+        label: t('statistics.figures.killParticipation'),
+        value: killParticipation === null ? null : formatPercent(language, killParticipation),
+      },
+    ];
+  }
+
+  return (
+    <ProfileStatistics
+      latest={latest}
+      homeLeagueId={player.team?.leagueId ?? null}
+      splitId={splitId}
+      onSelectSplit={setSplitId}
+      resource={resource}
+      listFigures={listFigures}
+    >
+      {({ champions, recentGames }) => (
+        <>
+          <ExpandableSection
+            title={t('statistics.champions')}
+            rows={champions.map(({ champion, gameCount, winCount, kda }) => (
+              <ChampionRow
+                key={champion.id}
+                champion={champion}
+                subtitle={joinDetails(
+                  t('statistics.gameCount', { count: gameCount }),
+                  kda !== null && t('statistics.kda', { value: formatDecimal(language, kda) }),
+                )}
+                gameCount={gameCount}
+                winCount={winCount}
+              />
+            ))}
+          />
+          <ExpandableSection
+            title={t('statistics.recentGames')}
+            rows={recentGames.map(game => (
+              <RecentGameRow key={`${game.match.id}:${game.number}`} game={game} />
+            ))}
+          />
+        </>
+      )}
+    </ProfileStatistics>
+  );
+}

@@ -1,0 +1,81 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Resource } from '@data/queries/resource';
+import { getLeagueCode } from '@domain/leagues';
+import type { Split } from '@domain/types';
+
+import { Card } from '../components/Card';
+import { Section } from '../components/Section';
+import { SplitPicker } from '../components/SplitPicker';
+import { HiddenCard } from '../spoilers/HiddenCard';
+import { InternationalNote } from '../spoilers/InternationalNote';
+import { useTeamHistoryConcealment } from '../spoilers/useSpoilers';
+import { LoadFailedState } from '../states/LoadFailedState';
+import { SkeletonRows } from '../states/Skeleton';
+import { FigureCard, type Figure } from './FigureCard';
+
+type Props<Statistics> = {
+  /** The statistics of the latest split, which came with the profile. */
+  latest: Statistics;
+  homeLeagueId: string | null;
+  splitId: string;
+  onSelectSplit: (splitId: string) => void;
+  /** The profile for `splitId`. */
+  resource: Resource<{ statistics: Statistics | null }>;
+  listFigures: (statistics: Statistics) => Figure[];
+  children: (statistics: Statistics) => ReactNode;
+};
+
+/** The statistics of a team or player, for a split of the user's choice. */
+export function ProfileStatistics<Statistics extends { splits: Split[] }>({
+  latest,
+  homeLeagueId,
+  splitId,
+  onSelectSplit,
+  resource: { data, failure, retry },
+  listFigures,
+  children,
+}: Props<Statistics>): ReactElement {
+  const { t } = useTranslation();
+  const title = t('statistics.title');
+  const leagueIds = [homeLeagueId, ...latest.splits.map(split => split.leagueId)];
+  const { isHidden, reveal } = useTeamHistoryConcealment(leagueIds, latest);
+  // The picker is hidden too, since its international events tell who qualified.
+  if (isHidden) {
+    return (
+      <>
+        <HiddenCard text={t('statistics.hidden')} subject={title} onReveal={reveal} />
+        <InternationalNote homeLeagueIds={leagueIds} />
+      </>
+    );
+  }
+
+  const statistics = data?.statistics;
+  const splits = latest.splits.map(({ id, leagueId, name }) => ({
+    id,
+    name: `${getLeagueCode(leagueId)} ${name}`,
+  }));
+  return (
+    <>
+      <Section
+        title={title}
+        accessory={<SplitPicker splits={splits} splitId={splitId} onSelect={onSelectSplit} />}
+      >
+        {statistics && <FigureCard figures={listFigures(statistics)} />}
+        {!statistics && failure && (
+          <Card>
+            <LoadFailedState isOffline={failure.kind === 'offline'} onRetry={retry} />
+          </Card>
+        )}
+        {!data && !failure && (
+          <View accessible role="progressbar" aria-label={t('common.loading')}>
+            <SkeletonRows shape="list" count={4} />
+          </View>
+        )}
+      </Section>
+      {statistics && children(statistics)}
+    </>
+  );
+}
