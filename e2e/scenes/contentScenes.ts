@@ -52,12 +52,18 @@ export const CONTENT_SCENES: Scene[] = [
   createScene('home-user', 'user', '/'),
   createScene('home-no-favourites', 'newUser', '/'),
   createScene('home-spoilers', 'spoilerFreeUser', '/'),
+  createScene('home-revealed', 'spoilerFreeUser', '/', t => [
+    t('common.spoilers.showLabel', { subject: '' }),
+  ]),
   createScene('calendar', 'user', '/calendar'),
   createScene('calendar-one-day', 'guest', '/calendar', t => [t('time.tomorrow')]),
   createScene('calendar-date-picker', 'guest', '/calendar', t => [t('calendar.pickDate')]),
   createScene('calendar-team-picker', 'guest', '/calendar', t => [t('calendar.allTeams')]),
   createScene('calendar-empty', 'newUser', '/calendar', t => [t('calendar.favouritesOnly')]),
   createScene('calendar-spoilers', 'spoilerFreeUser', '/calendar'),
+  createScene('calendar-omitted-matches', 'spoilerFreeUser', '/calendar', t => [
+    t('calendar.favouritesOnly'),
+  ]),
   ...MATCH_NAMES.map((name): Scene => ({
     name: `match-${name}`,
     viewer: 'user',
@@ -100,6 +106,24 @@ export const CONTENT_SCENES: Scene[] = [
   createScene('team-results', 'guest', `${getTeamPath('WLF')}/results`),
   createScene('team-calendar-feed', 'guest', getTeamPath('WLF'), t => [t('common.addToCalendar')]),
   createScene('team-spoilers', 'spoilerFreeUser', getTeamPath('TGR')),
+  createScene('account-spoilers-international', 'spoilerFreeUser', '/account/spoilers', () => ['LEC']),
+  {
+    name: 'team-international-spoilers',
+    viewer: 'spoilerFreeUser',
+    async show({ openPath, tapControl }) {
+      await openPath('/account/spoilers');
+      await tapControl('LEC');
+      await openPath(getTeamPath('WLF'));
+    },
+  },
+  {
+    name: 'match-revealed',
+    viewer: 'spoilerFreeUser',
+    async show({ openPath, tapControl, matches, t }) {
+      await openPath(`/matches/${matches.completed.id}`);
+      await tapControl(t('common.spoilers.showLabel', { subject: 'Jade Dragons' }));
+    },
+  },
   createScene('player', 'user', `/players/${getPlayer('Kestrel').id}`),
   createScene('player-free-agent', 'guest', `/players/${getPlayer('Nomad').id}`),
   createScene('news', 'guest', '/news'),

@@ -34,9 +34,14 @@ function listSwissOrigins(matches: SplitMatch[]): OriginsEntry[] {
   });
 }
 
-export function deriveTeamOrigins({ kind, matches }: Stage): Map<string, TeamOrigins> {
+/** The teams of an international event's table are those that won at home. */
+export function deriveTeamOrigins(
+  { kind, matches }: Stage,
+  isInternational: boolean,
+): Map<string, TeamOrigins> {
   if (kind === 'knockout') return new Map(listKnockoutOrigins(matches));
-  const seededMatches = kind === 'table' ? matches.filter(match => !isTableMatch(match)) : matches;
+  const seededMatches =
+    kind === 'table' && !isInternational ? matches.filter(match => !isTableMatch(match)) : matches;
   return new Map([
     ...seededMatches.map((match): OriginsEntry => [match.id, { previousMatchIds: [], hasSeededTeam: true }]),
     ...(kind === 'swiss' ? listSwissOrigins(matches) : []),

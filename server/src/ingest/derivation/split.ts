@@ -12,6 +12,7 @@ const PRELIMINARY_STAGE_NAME = /play[- ]?in|qualifier|road to|group/i;
 
 export interface SplitSchedule {
   leagueId: string;
+  isInternational: boolean;
   endsAt: Date | null;
   stages: { id: string; name: string }[];
   /** In start order. */
@@ -78,7 +79,9 @@ export function deriveSplit(schedule: SplitSchedule): DerivedSplit {
   );
   const isComplete = schedule.endsAt === null || endsShortlyBefore(schedule.matches, schedule.endsAt);
   const final = isComplete ? findTitleMatch(phases.at(-1)) : undefined;
-  const originsByMatchId = new Map(stages.flatMap(stage => [...deriveTeamOrigins(stage)]));
+  const originsByMatchId = new Map(
+    stages.flatMap(stage => [...deriveTeamOrigins(stage, schedule.isInternational)]),
+  );
   const stakesByMatchId = indexStakes(phases, final);
   return {
     stages: stages.map(({ id, kind }) => ({ id, kind })),

@@ -9,6 +9,7 @@ export async function findSplitDescription(
 ): Promise<Omit<SplitSchedule, 'matches'> | null> {
   const { rows } = await db.query<Omit<SplitSchedule, 'matches'>>(
     `select league_id as "leagueId",
+            (select kind = 'international' from leagues where id = league_id) as "isInternational",
             ends_at as "endsAt",
             array(select jsonb_build_object('id', id, 'name', name) from stages where split_id = $1) as stages
        from splits

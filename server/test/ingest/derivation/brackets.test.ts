@@ -48,6 +48,12 @@ describe('the origins of the teams', () => {
 
     expect(matches.map(match => match.hasSeededTeam)).toEqual([false, true]);
   });
+
+  it("of an international event's table match are seeds", () => {
+    const { matches } = deriveStages([['Round Robin', [buildWin('ab')]]], { isInternational: true });
+
+    expect(matches).toMatchObject([{ hasSeededTeam: true }]);
+  });
 });
 
 describe('the stakes', () => {

@@ -64,6 +64,7 @@ export function deriveStages(stages, overrides = {}) {
   );
   return deriveSplit({
     leagueId: 'lec',
+    isInternational: false,
     endsAt: null,
     stages: stages.map(([name]) => ({ id: name, name })),
     matches: matches.toSorted((a, b) => a.startTime - b.startTime),
