@@ -54,6 +54,7 @@ export async function startStack({ usesProductionIntervals = false } = {}): Prom
       feedPort: 0,
       previewOrigins: [previewUrl],
       season: { getSeasonTime: () => startTime, pastSplitCount: 1 },
+      hasReplays: true,
       usesProductionIntervals,
     });
     cleanupSteps.push(backend.stop);

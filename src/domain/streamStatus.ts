@@ -1,6 +1,6 @@
 export type StreamStatus = 'loading' | 'playing' | 'offline' | 'failed';
 
-const STREAM_EVENTS = ['ready', 'online', 'offline', 'error'] as const;
+const STREAM_EVENTS = ['ready', 'online', 'offline', 'playing', 'paused', 'error'] as const;
 
 export type StreamEvent = (typeof STREAM_EVENTS)[number] | 'timeout';
 
@@ -18,9 +18,15 @@ export function getNextStreamStatus(status: StreamStatus, event: StreamEvent): S
       return status === 'loading' ? 'failed' : status;
     case 'online':
       return 'playing';
+    case 'playing':
+    case 'paused':
+      return status;
     case 'offline':
       return 'offline';
     case 'error':
       return 'failed';
   }
 }
+
+/** What the page does for the app: `seek` moves by a number of seconds. */
+export type PlayerCommand = 'play' | 'pause' | `seek:${number}`;

@@ -1,5 +1,15 @@
-/** The addresses of `channel` in Twitch's app and on its website. */
-export function getTwitchUrls(channel: string): { appUrl: string; websiteUrl: string } {
-  const path = encodeURIComponent(channel);
-  return { appUrl: `twitch://stream/${path}`, websiteUrl: `https://www.twitch.tv/${path}` };
+export type TwitchTarget =
+  { channel: string } | { videosOf: string } | { videoId: string; startSeconds: number };
+
+export function getChannelUrl(channel: string): string {
+  return `https://www.twitch.tv/${encodeURIComponent(channel)}`;
+}
+
+/** The addresses of `target`, in the order to try them. */
+export function listTwitchUrls(target: TwitchTarget): string[] {
+  if ('videoId' in target) {
+    return [`https://www.twitch.tv/videos/${encodeURIComponent(target.videoId)}?t=${target.startSeconds}s`];
+  }
+  if ('videosOf' in target) return [`${getChannelUrl(target.videosOf)}/videos`];
+  return [`twitch://stream/${encodeURIComponent(target.channel)}`, getChannelUrl(target.channel)];
 }

@@ -15,6 +15,7 @@ import { TeamPickerScreen } from '@ui/features/onboarding/screens/TeamPickerScre
 import { WelcomeScreen } from '@ui/features/onboarding/screens/WelcomeScreen';
 import { PlayerScreen } from '@ui/features/player/screens/PlayerScreen';
 import { BrowseScreen } from '@ui/features/search/screens/BrowseScreen';
+import { ReplayScreen } from '@ui/features/stream/screens/ReplayScreen';
 import { StreamScreen } from '@ui/features/stream/screens/StreamScreen';
 import { TeamMatchesScreen } from '@ui/features/team/screens/TeamMatchesScreen';
 import { TeamScreen } from '@ui/features/team/screens/TeamScreen';
@@ -40,6 +41,7 @@ export function ScreenStack({ initialRouteName }: { initialRouteName: 'Welcome' 
       <Stack.Screen name="Match" component={MatchScreen} />
       <Stack.Screen name="Game" component={GameScreen} />
       <Stack.Screen name="Stream" component={StreamScreen} options={{ orientation: 'default' }} />
+      <Stack.Screen name="Replay" component={ReplayScreen} options={{ orientation: 'default' }} />
       <Stack.Screen name="League" component={LeagueScreen} />
       <Stack.Screen name="Team" component={TeamScreen} />
       <Stack.Screen name="TeamMatches" component={TeamMatchesScreen} />

@@ -8,7 +8,7 @@ import {
 
 import type { StackRoutes } from '@ui/shared/navigation/routes';
 
-// Stream has no link, because only a tap on Watch may contact Twitch.
+// Stream has no link, because only a tap may contact Twitch. Replay waits for one.
 export const deepLinkConfig: LinkingOptions<StackRoutes>['config'] = {
   // Back from a linked screen leads to the tabs.
   initialRouteName: 'Tabs',
@@ -17,6 +17,7 @@ export const deepLinkConfig: LinkingOptions<StackRoutes>['config'] = {
       screens: { Home: '', Calendar: 'calendar', Leagues: 'leagues', News: 'news', Favourites: 'favourites' },
     },
     Match: 'matches/:matchId',
+    Replay: 'matches/:matchId/replay',
     Game: { path: 'matches/:matchId/games/:gameNumber([0-9]+)', parse: { gameNumber: Number } },
     League: 'leagues/:leagueId',
     Team: 'teams/:teamId',
@@ -38,7 +39,16 @@ export const deepLinkConfig: LinkingOptions<StackRoutes>['config'] = {
 
 type LinkAction = ReturnType<typeof getActionFromState>;
 
-const RECORD_ROUTE_NAMES = ['Match', 'Game', 'League', 'Team', 'TeamMatches', 'Player', 'NewsDetail'];
+const RECORD_ROUTE_NAMES = [
+  'Match',
+  'Replay',
+  'Game',
+  'League',
+  'Team',
+  'TeamMatches',
+  'Player',
+  'NewsDetail',
+];
 
 /** The default action replaces the record of an open screen of the same kind, so another record is pushed. */
 export function getLinkAction(

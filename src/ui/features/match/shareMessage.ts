@@ -5,7 +5,7 @@ import type { TFunction } from 'i18next';
 import { getDayKey } from '@domain/days';
 import { getStartTime, isPostponedOrCancelled, PHASE_TRAITS, type MatchPhase } from '@domain/matchPhase';
 import type { ShownMatch } from '@domain/spoilers';
-import { getTwitchUrls } from '@domain/twitch';
+import { getChannelUrl } from '@domain/twitch';
 import { joinDetails } from '@ui/shared/i18n/joinDetails';
 import { formatStartTime, getMatchTitle } from '@ui/shared/match/matchText';
 import type { TimeFormatter } from '@ui/shared/time/timeFormatter';
@@ -42,7 +42,7 @@ export function getShareMessage(
   return [
     getMatchTitle(t, match),
     joinDetails(match.league.code, describeState(t, formatter, match, phase)),
-    channel && getTwitchUrls(channel).websiteUrl,
+    channel && getChannelUrl(channel),
   ]
     .filter(Boolean)
     .join('\n');

@@ -13,6 +13,7 @@ export type StackRoutes = {
   Match: { matchId: string };
   Game: { matchId: string; gameNumber: number };
   Stream: { matchId: string };
+  Replay: { matchId: string };
   League: { leagueId: string; splitId?: string; tab?: 'playoffs' | 'statistics' };
   Team: { teamId: string };
   TeamMatches: { teamId: string; list: 'upcoming' | 'results' };

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { getTeamScope } from '@domain/matchScope';
 import { listTeamRevealKeys } from '@domain/reveals';
 import type { MatchDetail } from '@domain/types';
-import { Button } from '@ui/shared/components/Button';
 import { MatchListSection } from '@ui/shared/match/MatchListSection';
 import { useMatchView } from '@ui/shared/match/useMatchView';
 import { HideAgainButton } from '@ui/shared/spoilers/HideAgainButton';
@@ -23,10 +22,11 @@ import { MatchHero } from './MatchHero';
 import { MatchNotice } from './MatchNotice';
 import { RostersSection } from './RostersSection';
 import { StakesSection } from './StakesSection';
+import { WatchButton } from './WatchButton';
 
-type Props = { match: MatchDetail; isWatchDisabled: boolean; onWatch: () => void };
+type Props = { match: MatchDetail; isWatchDisabled: boolean };
 
-export function MatchContent({ match: fullMatch, isWatchDisabled, onWatch }: Props): ReactElement {
+export function MatchContent({ match: fullMatch, isWatchDisabled }: Props): ReactElement {
   const { t } = useTranslation();
   const view = useMatchView(fullMatch);
   const reveal = useReveal();
@@ -46,9 +46,7 @@ export function MatchContent({ match: fullMatch, isWatchDisabled, onWatch }: Pro
     <>
       {/* A record includes this match's result, so it stays hidden as long as the score. */}
       <MatchHero view={view} showsStandings={!table.isHidden && !view.isHidden} />
-      {match.status === 'live' && match.twitchChannel !== null && (
-        <Button icon="play" label={t('match.watch')} isDisabled={isWatchDisabled} onPress={onWatch} />
-      )}
+      <WatchButton match={match} isDisabled={isWatchDisabled} />
       <HideAgainButton match={match} />
       <MatchNotice view={view} onRevealTeams={() => reveal(listTeamRevealKeys(fullMatch))} />
       <StakesSection match={match} />

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { listStreams } from '@domain/streams';
+import type { MatchDetail } from '@domain/types';
 import { DelayedScoresNotice } from '@ui/shared/match/DelayedScoresNotice';
 import type { MatchView } from '@ui/shared/match/useMatchView';
 import { RevealButton } from '@ui/shared/spoilers/RevealButton';
@@ -19,11 +21,11 @@ const NOTICE_ICONS = {
   undecided: 'tournament',
 } satisfies Record<string, IconName>;
 
-function getNoticeKind({ match, phase }: MatchView): keyof typeof NOTICE_ICONS | null {
+function getNoticeKind({ match, phase }: MatchView<MatchDetail>): keyof typeof NOTICE_ICONS | null {
   if (match.areTeamsHidden) return 'teamsHidden';
   switch (phase) {
     case 'live':
-      return match.twitchChannel === null ? 'noStream' : null;
+      return listStreams(match).length === 0 ? 'noStream' : null;
     case 'completed':
       return null;
     case 'scheduled':
@@ -34,7 +36,7 @@ function getNoticeKind({ match, phase }: MatchView): keyof typeof NOTICE_ICONS |
   }
 }
 
-type Props = { view: MatchView; onRevealTeams: () => void };
+type Props = { view: MatchView<MatchDetail>; onRevealTeams: () => void };
 
 /** Explains a status that the hero only names. */
 export function MatchNotice({ view, onRevealTeams }: Props): ReactElement | null {

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useMatch } from '@data/queries/matches';
@@ -27,12 +26,10 @@ type MatchScreenState = {
     hasBell: boolean;
   };
   isWatchDisabled: boolean;
-  openStream: () => void;
 };
 
 export function useMatchScreen(matchId: string): MatchScreenState {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const formatter = useTimeFormatter();
   const spoilerSettings = useStoreSelector(selectSpoilerSettings);
   const resource = useMatch(matchId);
@@ -51,6 +48,5 @@ export function useMatchScreen(matchId: string): MatchScreenState {
     },
     // The API serves the player's page, so an unreachable API counts as offline.
     isWatchDisabled: failure !== null,
-    openStream: () => navigation.navigate('Stream', { matchId }),
   };
 }

@@ -10,7 +10,7 @@ import { MatchSkeleton } from '../components/MatchSkeleton';
 import { useMatchScreen } from '../hooks/useMatchScreen';
 
 export function MatchScreen({ route }: ScreenProps<'Match'>): ReactElement {
-  const { resource, header, isWatchDisabled, openStream } = useMatchScreen(route.params.matchId);
+  const { resource, header, isWatchDisabled } = useMatchScreen(route.params.matchId);
   return (
     <HeroScreen
       resource={resource}
@@ -26,7 +26,7 @@ export function MatchScreen({ route }: ScreenProps<'Match'>): ReactElement {
       }
       skeleton={<MatchSkeleton />}
     >
-      {match => <MatchContent match={match} isWatchDisabled={isWatchDisabled} onWatch={openStream} />}
+      {match => <MatchContent match={match} isWatchDisabled={isWatchDisabled} />}
     </HeroScreen>
   );
 }

@@ -1,19 +1,18 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getTwitchUrls } from '@domain/twitch';
+import { listTwitchUrls, type TwitchTarget } from '@domain/twitch';
 import { Button } from '@ui/shared/components/Button';
 import { openExternalUrl } from '@ui/shared/navigation/openExternalUrl';
 
-export function OpenInTwitchButton({ channel }: { channel: string }): ReactElement {
+export function OpenInTwitchButton({ target }: { target: TwitchTarget }): ReactElement {
   const { t } = useTranslation();
-  const { appUrl, websiteUrl } = getTwitchUrls(channel);
   return (
     <Button
       variant="secondary"
       icon="twitch"
-      label={t('stream.openInTwitch')}
-      onPress={() => void openExternalUrl(t, appUrl, websiteUrl)}
+      label={t('videosOf' in target ? 'stream.replay.openVideos' : 'stream.openInTwitch')}
+      onPress={() => void openExternalUrl(t, ...listTwitchUrls(target))}
     />
   );
 }

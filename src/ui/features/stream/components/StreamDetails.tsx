@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import type { Match, MatchDetail } from '@domain/types';
 import { CardList } from '@ui/shared/components/Card';
@@ -9,13 +8,20 @@ import { Section } from '@ui/shared/components/Section';
 import { ScreenScroll } from '@ui/shared/layout/ScreenScroll';
 import { MatchGroupHeader } from '@ui/shared/match/MatchGroupHeader';
 import { MatchRow } from '@ui/shared/match/MatchRow';
-import { spacing } from '@ui/shared/theme/tokens';
+import { useLiveGameText } from '@ui/shared/match/useLiveGameText';
+import { useShownMatch } from '@ui/shared/spoilers/useSpoilers';
 
+import type { StreamChoice } from '../hooks/useStreamChoice';
 import { OpenInTwitchButton } from './OpenInTwitchButton';
+import { StreamLanguageSection } from './StreamLanguageSection';
 
-export function StreamDetails({ match }: { match: MatchDetail }): ReactElement {
+type Props = { match: MatchDetail; streamChoice: StreamChoice };
+
+export function StreamDetails({ match, streamChoice }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const liveGameText = useLiveGameText(useShownMatch(match).match);
+  const [stream] = streamChoice.rankedStreams;
 
   function openLiveMatch({ id, twitchChannel }: Match): void {
     navigation.navigate(twitchChannel === null ? 'Match' : 'Stream', { matchId: id });
@@ -23,16 +29,15 @@ export function StreamDetails({ match }: { match: MatchDetail }): ReactElement {
 
   return (
     <ScreenScroll>
-      <View style={styles.summary}>
-        <CardList>
-          <MatchGroupHeader match={match} />
-          <MatchRow
-            match={match}
-            onPress={() => navigation.navigate('Match', { matchId: match.id }, { pop: true })}
-          />
-        </CardList>
-        {match.twitchChannel !== null && <OpenInTwitchButton channel={match.twitchChannel} />}
-      </View>
+      <CardList>
+        <MatchGroupHeader match={match} detail={liveGameText} />
+        <MatchRow
+          match={match}
+          onPress={() => navigation.navigate('Match', { matchId: match.id }, { pop: true })}
+        />
+      </CardList>
+      <StreamLanguageSection choice={streamChoice} />
+      {stream && <OpenInTwitchButton target={{ channel: stream.channel }} />}
       {match.otherLiveMatches.length > 0 && (
         <Section title={t('stream.alsoLive')}>
           <CardList>
@@ -50,5 +55,3 @@ export function StreamDetails({ match }: { match: MatchDetail }): ReactElement {
     </ScreenScroll>
   );
 }
-
-const styles = StyleSheet.create({ summary: { gap: spacing.md } });

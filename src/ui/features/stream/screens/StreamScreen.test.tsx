@@ -168,9 +168,11 @@ it('switches to another live match', async () => {
 });
 
 it('explains that a match has lost its channel', async () => {
-  const app = await renderStream();
+  const getMatch = jest.fn(() => match);
+  await renderStream(match, { routes: { 'GET /matches/match-1': getMatch } });
+  getMatch.mockReturnValue(buildMatchDetail({ status: 'live', twitchChannel: null }));
 
-  await app.sendEvent('match', buildMatch({ status: 'live', twitchChannel: null }));
+  await advanceTime(30_000);
 
   expect(await screen.findByText('No stream for this match')).toBeOnTheScreen();
 });

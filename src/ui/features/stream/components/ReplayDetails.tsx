@@ -1,0 +1,92 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { isGameUnplayed, listFormatGameNumbers } from '@domain/replays';
+import type { Match } from '@domain/types';
+import { Button } from '@ui/shared/components/Button';
+import { CardList } from '@ui/shared/components/Card';
+import { Footnote } from '@ui/shared/components/Footnote';
+import { Section } from '@ui/shared/components/Section';
+import { ScreenScroll } from '@ui/shared/layout/ScreenScroll';
+import { MatchRow } from '@ui/shared/match/MatchRow';
+import { useShownMatch } from '@ui/shared/spoilers/useSpoilers';
+import { spacing } from '@ui/shared/theme/tokens';
+
+import type { ReplaySelection } from '../hooks/useReplaySelection';
+import { ReplayGameRow } from './ReplayGameRow';
+import { StreamLanguageSection } from './StreamLanguageSection';
+
+export function ReplayDetails({
+  match,
+  selection,
+}: {
+  match: Match;
+  selection: ReplaySelection;
+}): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { isScoreHidden } = useShownMatch(match).match;
+  const { gameNumber, isOpen, replay, watchedNumbers, streamChoice, openGame } = selection;
+  const nextNumber = gameNumber + 1;
+  // An open game that was not played has already told that the series is over.
+  const isSeriesKnownOver = isGameUnplayed(match, isScoreHidden ? gameNumber : nextNumber);
+  const selectedChannel = streamChoice.rankedStreams[0]?.channel;
+
+  return (
+    <ScreenScroll>
+      <View style={styles.games}>
+        {replay && replay.channel !== selectedChannel && (
+          <Footnote
+            icon="translate"
+            text={t('stream.replay.otherChannel', { selectedChannel, channel: replay.channel })}
+          />
+        )}
+        <Section
+          title={t('stream.replay.title')}
+          caption={t('common.match.bestOf', { bestOf: match.bestOf })}
+        >
+          <CardList>
+            {listFormatGameNumbers(match).map(number => (
+              <ReplayGameRow
+                key={number}
+                match={match}
+                gameNumber={number}
+                isOpen={isOpen && number === gameNumber}
+                isWatched={watchedNumbers.includes(number)}
+                onOpen={() => openGame(number)}
+              />
+            ))}
+          </CardList>
+        </Section>
+        {isScoreHidden && match.bestOf > 1 && (
+          <Footnote
+            icon="eye-off-outline"
+            text={t('stream.replay.everyGameListed', { bestOf: match.bestOf })}
+          />
+        )}
+        {isOpen && nextNumber <= match.bestOf && !isSeriesKnownOver && (
+          <Button
+            variant="secondary"
+            icon="skip-next"
+            label={t('stream.replay.next')}
+            onPress={() => openGame(nextNumber)}
+          />
+        )}
+        {!isScoreHidden && (
+          <CardList>
+            <MatchRow
+              match={match}
+              detail="league"
+              onPress={() => navigation.navigate('Match', { matchId: match.id }, { pop: true })}
+            />
+          </CardList>
+        )}
+      </View>
+      <StreamLanguageSection choice={streamChoice} />
+    </ScreenScroll>
+  );
+}
+
+const styles = StyleSheet.create({ games: { gap: spacing.md, paddingTop: spacing.sm } });

@@ -1,0 +1,88 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { isGameUnplayed } from '@domain/replays';
+import type { Match } from '@domain/types';
+import { LogoTile } from '@ui/shared/artwork/LogoTile';
+import { Icon } from '@ui/shared/components/Icon';
+import { Text } from '@ui/shared/components/Text';
+import { Touchable } from '@ui/shared/components/Touchable';
+import { RevealButton } from '@ui/shared/spoilers/RevealButton';
+import { useGameConcealment } from '@ui/shared/spoilers/useSpoilers';
+import { createStylesHook } from '@ui/shared/theme/theme';
+import { spacing } from '@ui/shared/theme/tokens';
+
+type Props = { match: Match; gameNumber: number; isOpen: boolean; isWatched: boolean; onOpen: () => void };
+
+/** A hidden winner can be shown once its game was opened, so that a stray tap cannot skip ahead. */
+export function ReplayGameRow({ match, gameNumber, isOpen, isWatched, onOpen }: Props): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { isHidden, reveal } = useGameConcealment(match, gameNumber);
+  const name = t('common.match.game', { number: gameNumber });
+  const winnerId = match.games.find(game => game.number === gameNumber)?.winnerTeamId;
+  const isUnplayed = !isHidden && isGameUnplayed(match, gameNumber);
+  const winner =
+    !isHidden && !isUnplayed && [match.teamA, match.teamB].find(team => team && team.id === winnerId);
+  const label = [
+    winner ? t('match.gameWinner', { game: name, team: winner.name }) : name,
+    isUnplayed && t('stream.replay.unplayed'),
+    isWatched && t('stream.replay.watched'),
+  ];
+  const closedIcon = isWatched ? 'check-circle-outline' : 'play-circle-outline';
+
+  return (
+    <View style={[styles.row, isOpen && styles.openRow]}>
+      <Touchable
+        label={label.filter(Boolean).join(', ')}
+        aria-current={isOpen}
+        onPress={onOpen}
+        style={styles.main}
+      >
+        {isUnplayed ? (
+          <Icon name="minus-circle-outline" size={22} color="textMuted" />
+        ) : (
+          <Icon name={isOpen ? 'equalizer' : closedIcon} size={22} color={isOpen ? 'primary' : 'textMuted'} />
+        )}
+        <Text variant="bodyStrong" color={isUnplayed ? 'textMuted' : 'text'} style={styles.name}>
+          {name}
+        </Text>
+        {winner && (
+          <View style={styles.winner}>
+            <LogoTile owner={winner} size={24} />
+            <Text variant="smallStrong">{t('games.teamWin', { team: winner.code })}</Text>
+          </View>
+        )}
+        {isUnplayed && (
+          <Text variant="small" color="textMuted">
+            {t('stream.replay.unplayed')}
+          </Text>
+        )}
+      </Touchable>
+      {isHidden && (isOpen || isWatched) && (
+        <RevealButton
+          text={t('stream.replay.showWinner')}
+          subject={t('stream.replay.winnerOfGame', { number: gameNumber })}
+          onPress={reveal}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.md },
+  openRow: { backgroundColor: colors.primarySoft },
+  main: {
+    flex: 1,
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingLeft: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  name: { flex: 1 },
+  winner: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+}));
