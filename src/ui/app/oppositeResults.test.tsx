@@ -21,6 +21,7 @@ const LEAGUE_TABS = [
   ['Results', 'tab'],
   ['Upcoming', 'tab'],
   ['Playoffs', 'tab'],
+  [/^Stat/, 'tab'],
 ];
 
 /** `controls` are pressed in turn, and the screen is compared before and after each. */
@@ -33,7 +34,12 @@ const SCREENS = [
   { path: 'leagues/lec', controls: LEAGUE_TABS },
   { path: 'leagues/worlds', controls: LEAGUE_TABS },
   { path: 'matches/:last' },
-  { path: 'matches/:live' },
+  { path: 'matches/:last/games/1' },
+  { path: 'matches/:last/games/3' },
+  { path: 'matches/:last/replay', controls: [['Play game 1'], ['Next game']] },
+  { path: 'matches/:live', controls: [[/^Watch/]] },
+  { path: 'matches/:live/games/2' },
+  { path: 'matches/:live/replay' },
   { path: 'matches/winter-3-1' },
   { path: 'matches/lec-final' },
   { path: 'teams/wolves' },

@@ -1,12 +1,10 @@
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { listTeamRevealKeys } from '@domain/reveals';
 import type { CatchUpSeries } from '@domain/types';
 import { LogoTile } from '@ui/shared/artwork/LogoTile';
-import { IconButton } from '@ui/shared/components/IconButton';
 import { Text } from '@ui/shared/components/Text';
 import { Touchable } from '@ui/shared/components/Touchable';
 import { joinDetails } from '@ui/shared/i18n/joinDetails';
@@ -15,12 +13,12 @@ import { getMatchTitle } from '@ui/shared/match/matchText';
 import { SeriesScore } from '@ui/shared/match/SeriesScore';
 import { useMatchView } from '@ui/shared/match/useMatchView';
 import { useOpenScreen } from '@ui/shared/navigation/useOpenScreen';
-import { useReveal } from '@ui/shared/spoilers/useReveal';
 import { useIsLeagueProtected } from '@ui/shared/spoilers/useSpoilers';
-import { createStylesHook } from '@ui/shared/theme/theme';
 import { spacing } from '@ui/shared/theme/tokens';
 import { useIsCompact } from '@ui/shared/theme/useIsCompact';
 import { useTimeFormatter } from '@ui/shared/time/useTimeFormatter';
+
+import { CatchUpActions } from './CatchUpActions';
 
 // About two lines beside the logos and the buttons.
 const MAX_NAMED_TITLE_LENGTH = 36;
@@ -39,12 +37,11 @@ function describeStakes(t: TFunction, series: CatchUpSeries, isProtected: boolea
 
 export function CatchUpRow({ series }: { series: CatchUpSeries }): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const openScreen = useOpenScreen();
   const isCompact = useIsCompact();
   const { formatDayAndTime } = useTimeFormatter();
-  const revealKeys = useReveal();
-  const { match, title, description, reveal } = useMatchView(series.match);
+  const view = useMatchView(series.match);
+  const { match, title, description } = view;
   const stakes = describeStakes(t, series, useIsLeagueProtected(match.leagueId));
   const logoSize = isCompact ? 24 : 32;
   const teamsText = getMatchTitle(
@@ -53,10 +50,6 @@ export function CatchUpRow({ series }: { series: CatchUpSeries }): ReactElement 
     isCompact || title.length > MAX_NAMED_TITLE_LENGTH ? 'code' : 'name',
   );
   const hasTeam = match.teamA !== null || match.teamB !== null;
-  // Hidden teams are revealed on their own, so that the user can still choose to watch.
-  const revealButton = match.areTeamsHidden
-    ? { subject: t('spoilers.teams'), onPress: () => revealKeys(listTeamRevealKeys(series.match)) }
-    : { subject: title, onPress: reveal };
   return (
     <View style={styles.row}>
       <Touchable
@@ -76,20 +69,12 @@ export function CatchUpRow({ series }: { series: CatchUpSeries }): ReactElement 
         </View>
         {!match.isScoreHidden && <SeriesScore match={match} variant="score" />}
       </Touchable>
-      {match.isScoreHidden && (
-        <IconButton
-          icon="eye-outline"
-          size={20}
-          color="textMuted"
-          label={t('common.spoilers.showLabel', { subject: revealButton.subject })}
-          onPress={revealButton.onPress}
-        />
-      )}
+      {match.isScoreHidden && <CatchUpActions match={series.match} view={view} />}
     </View>
   );
 }
 
-const useStyles = createStylesHook(() => ({
+const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingHorizontal: spacing.md },
   summary: {
     flex: 1,
@@ -102,4 +87,4 @@ const useStyles = createStylesHook(() => ({
   logos: { gap: spacing.xs },
   sideBySide: { flexDirection: 'row' },
   text: { flex: 1 },
-}));
+});

@@ -59,6 +59,14 @@ it('reveals hidden teams without their score', async () => {
   expect(screen.queryByText('2 – 1')).not.toBeOnTheScreen();
 });
 
+it('opens the replay with Play', async () => {
+  const app = await renderCatchUp([buildSeries()], hidden);
+
+  await pressControl('Play Sample Wolves vs Lisbon Ravens');
+
+  expect(app.api.getRequests('GET /matches/match-1/replays')).toHaveLength(1);
+});
+
 it('is removed by Clear', async () => {
   await renderCatchUp([buildSeries()]);
 

@@ -13,7 +13,7 @@ type TeamScreenState = {
   resource: Resource<TeamDetail>;
   upcomingMatches: Match[];
   recentResults: Match[];
-  omittedMatches: Match[];
+  omittedMatches: { upcoming: Match[]; results: Match[] };
   isProtected: boolean;
   openMatchList: (list: 'upcoming' | 'results') => void;
 };
@@ -28,7 +28,7 @@ export function useTeamScreen(teamId: string): TeamScreenState {
     resource,
     upcomingMatches: upcoming.listedMatches.slice(0, UPCOMING_COUNT),
     recentResults: results.listedMatches.slice(0, RESULT_COUNT),
-    omittedMatches: [...upcoming.omittedMatches, ...results.omittedMatches],
+    omittedMatches: { upcoming: upcoming.omittedMatches, results: results.omittedMatches },
     isProtected: useIsTeamHistoryProtected([team?.leagueId ?? null]),
     openMatchList: list => navigation.navigate('TeamMatches', { teamId, list }),
   };

@@ -47,17 +47,18 @@ export function TeamScreen({ route }: ScreenProps<'Team'>): ReactElement {
             action={{ label: t('common.seeAll'), onPress: () => openMatchList('upcoming') }}
             matches={upcomingMatches}
             team={team}
-            emptyMessage={t('team.upcoming.emptyHint')}
+            emptyMessage={t(isProtected ? 'spoilers.noneListed' : 'team.upcoming.emptyHint')}
           />
+          <OmittedMatchesNote homeLeagueIds={[team.leagueId]} omittedMatches={omittedMatches.upcoming} />
           <RosterSection players={team.roster} accentColor={team.accentColor} />
           <TeamMatchSection
             title={t('team.recentResults')}
             action={{ label: t('common.seeAll'), onPress: () => openMatchList('results') }}
             matches={recentResults}
             team={team}
-            emptyMessage={t('team.results.emptyHint')}
+            emptyMessage={t(isProtected ? 'spoilers.noneListed' : 'team.results.emptyHint')}
           />
-          <OmittedMatchesNote homeLeagueIds={[team.leagueId]} omittedMatches={omittedMatches} />
+          <OmittedMatchesNote homeLeagueIds={[team.leagueId]} omittedMatches={omittedMatches.results} />
           {team.statistics && <TeamStatisticsSections team={team} latest={team.statistics} />}
           <TitlesSection team={team} />
           <NewsListSection title={t('team.news')} items={team.news} />
