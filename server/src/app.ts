@@ -11,10 +11,10 @@ import { compileResponseSerializer } from './plugins/responseSerializer.js';
 import { registerSecurityHeaders } from './plugins/securityHeaders.js';
 import type { Api } from './routes/api.js';
 import { registerContentRoutes } from './routes/contentRoutes.js';
+import { registerDocumentRoutes } from './routes/documentRoutes.js';
 import { registerEventRoutes } from './routes/events.js';
 import { registerHealthRoutes } from './routes/health.js';
 import { registerMediaRoutes } from './routes/media.js';
-import { registerPageRoutes } from './routes/pages.js';
 import { registerUserRoutes } from './routes/userRoutes.js';
 import { MINUTE_MS } from './time.js';
 
@@ -69,7 +69,7 @@ export async function createApp(dependencies: Dependencies): Promise<Api> {
 
   await app.register(scope => registerContentRoutes(scope.withTypeProvider(), dependencies));
   registerMediaRoutes(app, dependencies);
-  registerPageRoutes(app, dependencies);
+  await app.register(scope => registerDocumentRoutes(scope.withTypeProvider(), dependencies));
   registerHealthRoutes(app, dependencies);
   registerEventRoutes(app, dependencies);
   await app.register(scope => registerUserRoutes(scope.withTypeProvider(), dependencies));

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { insertFan } from './support/requests.js';
+import { insertSignedInUser } from './support/requests.js';
 import { createTestApp } from './support/testApp.js';
 
 const ORIGIN = 'https://app.laneside.test';
@@ -73,6 +73,18 @@ describe('security headers', () => {
       expect(responses.map(response => response.headers)).toMatchObject([expectedHeaders, expectedHeaders]);
     },
   );
+});
+
+it.each(['/privacy', '/auth/magic', '/streams/lec'])("gives the page %s Helmet's headers", async url => {
+  const { app } = await createTestApp();
+
+  const response = await app.inject(url);
+
+  expect(response.headers).toMatchObject({
+    'cross-origin-opener-policy': 'same-origin',
+    'cross-origin-resource-policy': 'cross-origin',
+    'x-frame-options': 'SAMEORIGIN',
+  });
 });
 
 describe('CORS', () => {
@@ -150,7 +162,7 @@ describe('log', () => {
   it('has one line per request, without its query, token or client address', async () => {
     const { app, pool, logLines } = await createTestApp();
 
-    await app.inject({ url: '/search?q=fan@example.com', headers: await insertFan(pool, {}) });
+    await app.inject({ url: '/search?q=fan@example.com', headers: await insertSignedInUser(pool, {}) });
 
     expect(logLines.map(line => JSON.parse(line))).toEqual([
       {

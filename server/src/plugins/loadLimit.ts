@@ -1,22 +1,32 @@
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { HttpError } from '../errors.js';
+import { SECOND_MS } from '../time.js';
 
 /** Far above ordinary use, in which a load takes milliseconds and equal requests share one. */
-const MAX_LOAD_COUNT = 256;
-const MAX_LOAD_COUNT_PER_CLIENT = 64;
+const MAX_ACTIVE_LOAD_COUNT = 256;
+const MIN_CLIENT_LOADS_PER_SECOND = 50;
 
-type LoadLimit = <Result>(clientKey: string, load: () => Promise<Result>) => Promise<Result>;
+type LoadLimit = <Result>(request: FastifyRequest, load: () => Promise<Result>) => Promise<Result>;
 
-/** Bounds the cache misses in progress, so that a flood gets 503 at once instead of queueing for the pool. */
-export function createLoadLimit(): LoadLimit {
-  const activeLoads = new Set<{ clientKey: string }>();
+/**
+ * Answers 503 at once to the cache misses of a flood, which would take the pool and the CPU from everyone else.
+ * A client may miss with half of the requests that its rate limit allows.
+ */
+export function createLoadLimit(scope: FastifyInstance, rateLimitPerMinute: number): LoadLimit {
+  const requestsPerSecond = rateLimitPerMinute / 60;
+  const countClientLoad = scope.createRateLimit({
+    max: Math.max(Math.floor(requestsPerSecond / 2), MIN_CLIENT_LOADS_PER_SECOND),
+    timeWindow: SECOND_MS,
+  });
+  let activeLoadCount = 0;
 
-  return async (clientKey, load) => {
-    const clientLoadCount = [...activeLoads].filter(active => active.clientKey === clientKey).length;
-    if (activeLoads.size >= MAX_LOAD_COUNT || clientLoadCount >= MAX_LOAD_COUNT_PER_CLIENT) {
-      throw new HttpError(503, 'unavailable', 'Too many uncached requests are in progress');
+  return async (request, load) => {
+    const clientUsage = await countClientLoad(request);
+    const isClientOverLimit = 'isExceeded' in clientUsage && clientUsage.isExceeded;
+    if (isClientOverLimit || activeLoadCount >= MAX_ACTIVE_LOAD_COUNT) {
+      throw new HttpError(503, 'unavailable', 'Too many uncached requests');
     }
-    const activeLoad = { clientKey };
-    activeLoads.add(activeLoad);
-    return load().finally(() => activeLoads.delete(activeLoad));
+    activeLoadCount += 1;
+    return load().finally(() => (activeLoadCount -= 1));
   };
 }

@@ -1,8 +1,7 @@
-import { normalizeIP } from '@fastify/rate-limit';
 import type { FastifyInstance, FastifyReply, FastifyRequest, RouteHandlerMethod } from 'fastify';
 import { LRUCache } from 'lru-cache';
 import { ZodObject } from 'zod';
-import type { PubSub } from '../db/pubSub.js';
+import type { BaseDependencies } from '../baseDependencies.js';
 import type { Clock } from '../time.js';
 import { encodeResponse, sendEncodedResponse, type EncodedResponse } from './encodedResponse.js';
 import { createLoadLimit } from './loadLimit.js';
@@ -57,8 +56,11 @@ function setCacheHeaders(request: FastifyRequest, reply: FastifyReply): void {
 }
 
 /** Caches the responses of the routes in `scope` that set `isCacheable`, until any process changes content. */
-export function registerResponseCache(scope: FastifyInstance, pubSub: PubSub, clock: Clock): void {
-  const limitLoad = createLoadLimit();
+export function registerResponseCache(
+  scope: FastifyInstance,
+  { config, pubSub, clock }: BaseDependencies,
+): void {
+  const limitLoad = createLoadLimit(scope, config.rateLimitPerMinute);
   let store = createResponseStore(clock);
 
   // A load that began before the change may have read the old rows, and finishes in the discarded store.
@@ -76,7 +78,7 @@ export function registerResponseCache(scope: FastifyInstance, pubSub: PubSub, cl
         return encodeResponse(reply, await handler.call(scope, request, reply));
       }
       const response = await store.forceFetch(request.getDecorator<string>(CACHE_KEY_DECORATOR), {
-        context: () => limitLoad(normalizeIP(request.ip), loadResponse),
+        context: () => limitLoad(request, loadResponse),
       });
       return sendEncodedResponse(reply, response);
     };

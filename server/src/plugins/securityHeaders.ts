@@ -1,20 +1,24 @@
+import helmet from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
 
-/**
- * OWASP's headers for a JSON API. Helmet is not used, because it halves the rate of cached reads, and
- * its other headers apply only to documents.
- */
-const SECURITY_HEADERS = {
+/** What JSON and images need. Helmet rebuilds its middleware for each request, which a cached read cannot afford. */
+const RESOURCE_HEADERS = {
   'content-security-policy': "default-src 'none';frame-ancestors 'none'",
+  // Public images are embedded from other origins; CORS guards everything else.
+  'cross-origin-resource-policy': 'cross-origin',
   'referrer-policy': 'no-referrer',
   'strict-transport-security': 'max-age=31536000; includeSubDomains',
   'x-content-type-options': 'nosniff',
 };
 
-/** A route that serves HTML replaces `content-security-policy` with its own. */
 export function registerSecurityHeaders(app: FastifyInstance): void {
   app.addHook('onRequest', (_request, reply, done) => {
-    reply.headers(SECURITY_HEADERS);
+    reply.headers(RESOURCE_HEADERS);
     done();
   });
+}
+
+/** Adds the headers that only HTML needs. Each page sets its own `content-security-policy`. */
+export async function registerDocumentHeaders(scope: FastifyInstance): Promise<void> {
+  await scope.register(helmet, { contentSecurityPolicy: false });
 }

@@ -14,13 +14,12 @@ import { registerDirectorySearchRoutes } from './search.js';
 import { acceptSession } from './sessionHooks.js';
 import { registerReplayRoutes } from './replays.js';
 import { registerStandingsRoutes } from './standings.js';
-import { registerStreamRoutes } from './streams.js';
 import { registerTeamRoutes } from './teams.js';
 
 /** Everything that a guest can read. `app` is a scope of its own, so these hooks reach no other route. */
 export async function registerContentRoutes(app: Api, dependencies: Dependencies): Promise<void> {
   await app.register(etag, { weak: true });
-  registerResponseCache(app, dependencies.pubSub, dependencies.clock);
+  registerResponseCache(app, dependencies);
   registerQueryNormalization(app);
   acceptSession(app, dependencies);
 
@@ -33,7 +32,6 @@ export async function registerContentRoutes(app: Api, dependencies: Dependencies
   registerPlayerRoutes(app, dependencies);
   registerNewsRoutes(app, dependencies);
   registerDirectorySearchRoutes(app, dependencies);
-  registerStreamRoutes(app, dependencies);
   registerCalendarRoutes(app, dependencies);
   registerAboutRoutes(app, dependencies);
 }

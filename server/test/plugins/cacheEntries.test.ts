@@ -1,3 +1,4 @@
+import rateLimit from '@fastify/rate-limit';
 import Fastify from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import { describe, expect, it, vi } from 'vitest';
@@ -11,7 +12,8 @@ async function createCachedRoute() {
   const { dependencies, pool, clock } = await createTestDependencies();
   const handler = vi.fn(async () => `load ${handler.mock.calls.length}`);
   const app = Fastify().setValidatorCompiler(validatorCompiler);
-  registerResponseCache(app, dependencies.pubSub, clock);
+  await app.register(rateLimit, { global: false });
+  registerResponseCache(app, dependencies);
   app.get(
     '/items/:id',
     {
