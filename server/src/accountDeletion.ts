@@ -3,6 +3,7 @@ import { withTransaction } from './db/transaction.js';
 import { deleteUserDeliveries } from './notifications/deliveries.js';
 import { deleteLinksOfUser } from './accounts/magicLinkQueries.js';
 import { endUserSessions } from './accounts/sessions.js';
+import { deleteUser, lockUserForDeletion } from './accounts/users.js';
 
 /** Removes every record of the user in one transaction; the tables not named here cascade. */
 export function deleteAccount(pool: Pool, userId: string): Promise<void> {
@@ -10,8 +11,8 @@ export function deleteAccount(pool: Pool, userId: string): Promise<void> {
   return withTransaction(pool, async client => {
     await deleteUserDeliveries(client, userId);
     await deleteLinksOfUser(client, userId);
-    await client.query('select from users where id = $1 for update', [userId]);
+    await lockUserForDeletion(client, userId);
     await endUserSessions(client, userId);
-    await client.query('delete from users where id = $1', [userId]);
+    await deleteUser(client, userId);
   });
 }

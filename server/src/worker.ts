@@ -3,7 +3,7 @@ import type { Dependencies } from './dependencies.js';
 import { runJobs, type Job } from './jobs/runner.js';
 import { startService, type BackgroundService } from './jobs/service.js';
 import { runMaintenance } from './maintenance.js';
-import { fanOutNext } from './notifications/fanOut.js';
+import { fanOutNextEvent } from './notifications/fanOut.js';
 import { pushNextBatch } from './notifications/pushOutbox.js';
 import { MINUTE_MS } from './time.js';
 
@@ -25,7 +25,7 @@ export function startWorker(dependencies: Dependencies): BackgroundService {
 
   const sendNextMail = createMailSender(dependencies);
   const jobs = [
-    createDrainingJob('fan-out', () => fanOutNext(dependencies)),
+    createDrainingJob('fan-out', () => fanOutNextEvent(dependencies)),
     createDrainingJob('push', () => pushNextBatch(dependencies)),
     { name: 'maintenance', intervalMs: MINUTE_MS, run: () => runMaintenance(dependencies) },
     ...Array.from({ length: MAIL_CONCURRENCY }, () => createDrainingJob('mail', sendNextMail)),

@@ -36,7 +36,7 @@ export const accountSchema = z
   })
   .meta({ id: 'Account' });
 
-export function toUserProfile(user: User): z.infer<typeof userProfileSchema> {
+export function buildUserProfile(user: User): z.infer<typeof userProfileSchema> {
   return {
     userId: user.id,
     email: user.email,

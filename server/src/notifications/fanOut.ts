@@ -20,7 +20,7 @@ export async function requestStartAlertCheck(db: Queryable, userId: string): Pro
  * Fans out one due event, or else checks the users who changed what they follow. It is one transaction, so
  * the work of a killed process is redone by the next pass of any process. Returns false when idle.
  */
-export async function fanOutNext({
+export async function fanOutNextEvent({
   pool,
   clock,
 }: Pick<BaseDependencies, 'pool' | 'clock'>): Promise<boolean> {

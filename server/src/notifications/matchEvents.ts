@@ -25,8 +25,8 @@ const START_ALERT_LIFETIME_MS = START_ALERT_LIFETIME_MINUTES * MINUTE_MS;
 const MAX_START_DRIFT_MS = 2 * HOUR_MS;
 
 function hasJustBegun({ previous, current }: MatchChange, now: Date): boolean {
-  if (current.status !== 'live' || previous.status === 'live' || previous.status === 'completed')
-    return false;
+  const hadBegun = previous.status === 'live' || previous.status === 'completed';
+  if (hadBegun || current.status !== 'live') return false;
   if (previous.status === 'postponed') return true;
   // A series can begin hours after its start time; while no game is won, it has only just begun.
   const maxDelayMs = current.scoreA + current.scoreB === 0 ? MAX_EVENT_AGE_MS : START_ALERT_LIFETIME_MS;
@@ -55,13 +55,19 @@ async function recordStart(db: Queryable, change: MatchChange, now: Date): Promi
 
   if (latest?.hasDeliveries) {
     const announcedStartTime = latest.announcedStartTime ?? previous.startTime;
-    if ((hasBegun || current.status === 'scheduled') && isRescheduled(change, announcedStartTime, now)) {
-      return upsertEvent(db, { ...event, eventKey: generateEventKey(event.type, current.id) }, now);
+    const isStarting = hasBegun || current.status === 'scheduled';
+    if (isStarting && isRescheduled(change, announcedStartTime, now)) {
+      // Users were told another time, so a new key notifies them again.
+      await upsertEvent(db, { ...event, eventKey: generateEventKey(event.type, current.id) }, now);
+      return;
     }
+    // Several small moves are measured from the time that users were told.
     await updateAnnouncedStartTime(db, latest.id, announcedStartTime);
   }
-  if (hasBegun)
+  if (hasBegun) {
+    // The same key notifies only the users who have had no alert.
     await upsertEvent(db, { ...event, eventKey: latest?.eventKey ?? `match-start:${current.id}` }, now);
+  }
 }
 
 function getWinnerId({ teamAId, teamBId, scoreA, scoreB }: MatchState): string | null {
@@ -83,23 +89,28 @@ async function recordResult(db: Queryable, { previous, current }: MatchChange, n
     addMilliseconds(current.endedAt ?? current.startTime, MAX_EVENT_AGE_MS) > now;
 
   if (hasWinnerChanged && latest.hasDeliveries) {
-    await upsertEvent(
-      db,
-      { ...event, eventKey: generateEventKey(event.type, current.id), isCorrection: true },
-      now,
-    );
+    // Users were told another winner, so a new key notifies them again.
+    const eventKey = generateEventKey(event.type, current.id);
+    await upsertEvent(db, { ...event, eventKey, isCorrection: true }, now);
   } else if (hasWinnerChanged || hasJustEnded) {
-    await upsertEvent(db, { ...event, eventKey: latest?.eventKey ?? `match-result:${current.id}` }, now);
+    const eventKey = latest?.eventKey ?? `match-result:${current.id}`;
+    await upsertEvent(db, { ...event, eventKey }, now);
   }
 }
 
-function recordCancellation(db: Queryable, matchId: string, now: Date): Promise<void> {
-  const expiresAt = addMilliseconds(now, MESSAGE_LIFETIME_MS);
-  return upsertEvent(
-    db,
-    { eventKey: `match-cancelled:${matchId}`, type: 'match-cancelled', subjectId: matchId, expiresAt },
-    now,
-  );
+async function recordCancellation(
+  db: Queryable,
+  { previous, current }: MatchChange,
+  now: Date,
+): Promise<void> {
+  if (previous.status === 'cancelled') return;
+  const event = {
+    eventKey: `match-cancelled:${current.id}`,
+    type: 'match-cancelled' as const,
+    subjectId: current.id,
+    expiresAt: addMilliseconds(now, MESSAGE_LIFETIME_MS),
+  };
+  await upsertEvent(db, event, now);
 }
 
 /** `previous` is null for a match that is stored for the first time, which is no event. */
@@ -110,8 +121,9 @@ export async function recordMatchEvents(
 ): Promise<void> {
   for (const { previous, current } of changes) {
     if (previous === null) continue;
-    if (current.status === 'completed') await recordResult(db, { previous, current }, now);
-    else if (current.status !== 'cancelled') await recordStart(db, { previous, current }, now);
-    else if (previous.status !== 'cancelled') await recordCancellation(db, current.id, now);
+    const change = { previous, current };
+    if (current.status === 'completed') await recordResult(db, change, now);
+    else if (current.status === 'cancelled') await recordCancellation(db, change, now);
+    else await recordStart(db, change, now);
   }
 }

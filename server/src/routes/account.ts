@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { deleteAccount } from '../accountDeletion.js';
+import { loadAccount } from '../accounts/account.js';
 import { confirmEmail, requestEmailConfirmation } from '../accounts/emailConfirmation.js';
-import { changePassword, needsCurrentPassword } from '../accounts/passwordChange.js';
+import { changePassword } from '../accounts/passwordChange.js';
 import { endSession, withUserLock } from '../accounts/sessions.js';
-import { getSessionUser } from '../accounts/users.js';
 import type { Dependencies } from '../dependencies.js';
 import type { Api } from './api.js';
 import { getSession } from './sessionHooks.js';
@@ -13,7 +13,6 @@ import {
   linkTokenSchema,
   mailLanguageSchema,
   passwordChangeBodySchema,
-  toUserProfile,
 } from '../accounts/accountSchemas.js';
 
 export function registerAccountRoutes(app: Api, dependencies: Dependencies): void {
@@ -22,15 +21,7 @@ export function registerAccountRoutes(app: Api, dependencies: Dependencies): voi
   app.get(
     '/account',
     { schema: { operationId: 'getAccount', response: { 200: accountSchema, ...errorResponses } } },
-    async request => {
-      const session = getSession(request);
-      const user = await getSessionUser(pool, session);
-      return {
-        ...toUserProfile(user),
-        isEmailVerified: user.isEmailVerified,
-        needsCurrentPassword: await needsCurrentPassword(pool, user, session, clock.now()),
-      };
-    },
+    request => loadAccount(pool, getSession(request), clock.now()),
   );
 
   app.delete(

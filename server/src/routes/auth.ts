@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { redeemMagicLink, requestMagicLink } from '../accounts/magicLinks.js';
 import { logIn, signUp } from '../accounts/passwordSignIn.js';
 import type { Dependencies } from '../dependencies.js';
-import { toUserProfile } from '../accounts/accountSchemas.js';
+import { buildUserProfile } from '../accounts/accountSchemas.js';
 import type { Api } from './api.js';
 import { errorResponses } from '../schemas.js';
 import { hasUser } from '../accounts/users.js';
@@ -28,7 +28,7 @@ export function registerAuthRoutes(app: Api, dependencies: Dependencies): void {
     },
     async (request, reply) => {
       const { token, user } = await signUp(dependencies, request.body, request.ip);
-      return reply.code(201).send({ token, user: toUserProfile(user) });
+      return reply.code(201).send({ token, user: buildUserProfile(user) });
     },
   );
 
@@ -43,7 +43,7 @@ export function registerAuthRoutes(app: Api, dependencies: Dependencies): void {
     },
     async request => {
       const { token, user } = await logIn(dependencies, request.body, request.ip);
-      return { token, user: toUserProfile(user) };
+      return { token, user: buildUserProfile(user) };
     },
   );
 
@@ -73,7 +73,7 @@ export function registerAuthRoutes(app: Api, dependencies: Dependencies): void {
     },
     async request => {
       const redemption = await redeemMagicLink(dependencies, request.body);
-      return { ...redemption, user: toUserProfile(redemption.user) };
+      return { ...redemption, user: buildUserProfile(redemption.user) };
     },
   );
 

@@ -3,7 +3,7 @@ import type { Dependencies } from '../dependencies.js';
 import type { Api } from './api.js';
 import { noContentResponses } from '../schemas.js';
 import { getSession } from './sessionHooks.js';
-import { deleteSessionDevice, upsertDevice } from '../notifications/devices/queries.js';
+import { deleteSessionDevice, replaceSessionDevice } from '../notifications/devices/queries.js';
 import { deviceSchema } from '../notifications/devices/schemas.js';
 
 export function registerDeviceRoutes(app: Api, { pool, clock }: Dependencies): void {
@@ -12,10 +12,9 @@ export function registerDeviceRoutes(app: Api, { pool, clock }: Dependencies): v
     { schema: { operationId: 'registerDevice', body: deviceSchema, response: noContentResponses } },
     async (request, reply) => {
       const session = getSession(request);
-      await withUserLock(pool, session, async client => {
-        await deleteSessionDevice(client, session.sessionId);
-        await upsertDevice(client, session, request.body, clock.now());
-      });
+      await withUserLock(pool, session, client =>
+        replaceSessionDevice(client, session, request.body, clock.now()),
+      );
       return reply.code(204).send(null);
     },
   );

@@ -6,8 +6,7 @@ import { playerDetailSchema } from '../content/players/detailSchemas.js';
 import { loadPlayerDetail } from '../content/players/playerDetail.js';
 import { createLimitSchema } from '../content/paging.js';
 import { leagueIdListSchema } from '../content/leagues/schemas.js';
-import { listTeamPage } from '../content/teams/queries.js';
-import { listPlayersOfTeams } from '../content/players/queries.js';
+import { listPlayerPage } from '../content/players/playerPage.js';
 import { playerWithTeamSchema } from '../content/players/schemas.js';
 import { statisticsQuerySchema } from '../content/statistics/schemas.js';
 
@@ -27,16 +26,7 @@ export function registerPlayerRoutes(app: Api, { pool, clock }: Dependencies): v
         response: { 200: createPageSchema(playerWithTeamSchema), ...errorResponses },
       },
     },
-    async ({ query }) => {
-      const { items: teams, nextCursor } = await listTeamPage(pool, query);
-      return {
-        items: await listPlayersOfTeams(
-          pool,
-          teams.map(team => team.id),
-        ),
-        nextCursor,
-      };
-    },
+    ({ query }) => listPlayerPage(pool, query),
   );
 
   app.get(

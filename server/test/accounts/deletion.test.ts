@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { fanOutNext } from '../../src/notifications/fanOut.js';
+import { fanOutNextEvent } from '../../src/notifications/fanOut.js';
 import { listOpenEvents } from '../../src/notifications/fanOutQueries.js';
 import { insertDeliveries, tryLockFanOut } from '../../src/notifications/deliveries.js';
 import { EMAIL, logInClient, postLogin, postSignUp, signUpClient } from '../support/accounts.js';
@@ -22,7 +22,7 @@ async function createActiveAccount() {
     [user.userId],
   );
   await fixture.changeMatch(RESULT);
-  await fanOutNext(dependencies);
+  await fanOutNextEvent(dependencies);
   return fixture;
 }
 
@@ -93,7 +93,7 @@ describe('DELETE /account', () => {
     await other.put('/favourites', { kind: 'team', targetId: 'wolves' });
     await addFavourite('team', 'wolves');
     await changeMatch(RESULT);
-    await fanOutNext(dependencies);
+    await fanOutNextEvent(dependencies);
 
     await other.delete('/account');
 

@@ -18,7 +18,6 @@ describe('POST /auth/signup', () => {
     const response = await postSignUp(app);
 
     expect(response.statusCode).toBe(201);
-    expect(response.headers['cache-control']).toBe('private, no-store');
     expect(response.json()).toEqual({
       token: expect.any(String),
       user: {
@@ -28,6 +27,14 @@ describe('POST /auth/signup', () => {
         hasPassword: true,
       },
     });
+  });
+
+  it('lets no cache store the token', async () => {
+    const { app } = await createTestApp();
+
+    const response = await postSignUp(app);
+
+    expect(response.headers['cache-control']).toBe('private, no-store');
   });
 
   it('stores the password as an Argon2id hash', async () => {

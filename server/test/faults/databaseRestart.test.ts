@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { publishMessage } from '../../src/db/pubSub.js';
-import { insertFan } from '../support/requests.js';
+import { insertSignedInUser } from '../support/requests.js';
 import { insertMatch } from '../support/rows.js';
 import { startTcpProxy } from '../support/tcpProxy.js';
 import { createTestDependencies, startTestServer } from '../support/testApp.js';
@@ -14,13 +14,13 @@ async function startServerBehindProxy() {
   const proxy = await startTcpProxy(databaseUrl);
   const server = await startTestServer({ DATABASE_URL: proxy.url });
 
-  const fanHeaders = await insertFan(pool, { league: ['lec'] });
+  const userHeaders = await insertSignedInUser(pool, { league: ['lec'] });
   await pool.query('update sessions set last_used_at = now()');
 
   /** The live match's score as a guest and as a signed-in user see it. */
   function readScores() {
     return Promise.all(
-      [{}, fanHeaders].map(async headers => {
+      [{}, userHeaders].map(async headers => {
         const home = await (await fetch(`${server.address}/home`, { headers })).json();
         return home.liveMatches?.[0].scoreA;
       }),
@@ -32,17 +32,17 @@ async function startServerBehindProxy() {
     await publishMessage(pool, 'content_changed');
   }
 
-  return { server, proxy, fanHeaders, readScores, changeScore };
+  return { server, proxy, userHeaders, readScores, changeScore };
 }
 
 /** Eight clients that send uncached and personal requests until `stop` is called. */
-function startLoad(address, fanHeaders) {
+function startLoad(address, userHeaders) {
   const outcomes = [];
   let isRunning = true;
   const clients = Array.from({ length: 8 }, async (_, index) => {
     while (isRunning) {
       const path = index % 2 === 0 ? `/matches/final?unique=${index}-${outcomes.length}` : '/favourites';
-      const response = await fetch(address + path, { headers: fanHeaders });
+      const response = await fetch(address + path, { headers: userHeaders });
       outcomes.push(`${response.status} ${(await response.json()).code ?? 'ok'}`);
     }
   });
@@ -58,8 +58,8 @@ function startLoad(address, fanHeaders) {
 
 describe('when PostgreSQL becomes unreachable and recovers', () => {
   it('answers every request under load, with 503 meanwhile', async () => {
-    const { server, proxy, fanHeaders } = await startServerBehindProxy();
-    const load = startLoad(server.address, fanHeaders);
+    const { server, proxy, userHeaders } = await startServerBehindProxy();
+    const load = startLoad(server.address, userHeaders);
     await load.waitForOutcome('200 ok');
 
     proxy.interrupt();

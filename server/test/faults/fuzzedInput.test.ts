@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { insertFan } from '../support/requests.js';
+import { insertSignedInUser } from '../support/requests.js';
 import { insertMatch, insertNews, insertPlayer, insertTeam } from '../support/rows.js';
 import { createTestApp } from '../support/testApp.js';
 
@@ -136,7 +136,7 @@ it.each(operations)('$method $path answers fuzzed input without a server error',
   const statusCodes: number[] = [];
   const property = fc.asyncProperty(generateRequest(route), async request => {
     // Logout and deletion end the session, so each request has a user of its own.
-    const userHeaders = await insertFan(pool, { team: ['lec'] });
+    const userHeaders = await insertSignedInUser(pool, { team: ['lec'] });
 
     const response = await app.inject({ ...request, headers: { ...request.headers, ...userHeaders } });
 

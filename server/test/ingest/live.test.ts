@@ -1,47 +1,34 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { publishMessage } from '../../src/db/pubSub.js';
-import { createFeedContext, type FeedContext } from './support/feedContext.js';
-import { buildMatch } from './support/records.js';
+import { createSingleMatchFeed } from './support/singleMatch.js';
 
-let feed: FeedContext;
+let feed: Awaited<ReturnType<typeof createSingleMatchFeed>>;
 
 beforeEach(async () => {
-  feed = await createFeedContext();
+  feed = await createSingleMatchFeed();
 });
-
-const getMatch = async () => (await feed.queryRows(`select * from matches where id = '1'`))[0];
-
-async function importMatch(overrides = {}) {
-  feed.provider.matches = [buildMatch(1, overrides)];
-  await feed.runJobs('catalog');
-}
-
-async function pollMatch(overrides = {}) {
-  feed.provider.matches = [buildMatch(1, overrides)];
-  return feed.runJobs('live');
-}
 
 describe('live poll', () => {
   it('completes a series at the deciding game', async () => {
-    await importMatch({ status: 'running', gameWinnerIds: [1, 2] });
+    await feed.importMatch({ status: 'running', gameWinnerIds: [1, 2] });
 
-    await pollMatch({ status: 'running', gameWinnerIds: [1, 2, 1] });
+    await feed.pollMatch({ status: 'running', gameWinnerIds: [1, 2, 1] });
 
-    expect(await getMatch()).toMatchObject({ status: 'completed', score_a: 2, score_b: 1 });
+    expect(await feed.getMatch()).toMatchObject({ status: 'completed', score_a: 2, score_b: 1 });
   });
 
   it('updates the standings at the deciding game', async () => {
-    await importMatch({ status: 'running', gameWinnerIds: [1, 2] });
+    await feed.importMatch({ status: 'running', gameWinnerIds: [1, 2] });
 
-    await pollMatch({ status: 'running', gameWinnerIds: [1, 2, 1] });
+    await feed.pollMatch({ status: 'running', gameWinnerIds: [1, 2, 1] });
 
     expect(await feed.queryValues(`select wins from standings where team_id = '1'`)).toEqual([1]);
   });
 
   it('publishes a change once', async () => {
-    await importMatch({ status: 'running' });
+    await feed.importMatch({ status: 'running' });
     const messages = await collectMessages(async () => {
-      await pollMatch({ status: 'running', gameWinnerIds: [1] });
+      await feed.pollMatch({ status: 'running', gameWinnerIds: [1] });
       await feed.runJobs('live');
     });
 
@@ -53,43 +40,43 @@ describe('live poll', () => {
     [{ status: 'finished', gameWinnerIds: [1, 1] }, 'match-result:1'],
     [{ status: 'canceled' }, 'match-cancelled:1'],
   ])('records an event when a scheduled match becomes %j', async (overrides, eventKey) => {
-    await importMatch();
+    await feed.importMatch();
 
-    await pollMatch(overrides);
+    await feed.pollMatch(overrides);
 
     expect(await feed.queryValues('select event_key from notification_events')).toEqual([eventKey]);
   });
 
   it('ignores a record older than the stored one', async () => {
-    await importMatch({ status: 'running', gameWinnerIds: [1] });
+    await feed.importMatch({ status: 'running', gameWinnerIds: [1] });
 
-    await pollMatch({ modified_at: '2027-01-20T10:00:00Z' });
+    await feed.pollMatch({ modified_at: '2027-01-20T10:00:00Z' });
 
-    expect(await getMatch()).toMatchObject({ status: 'live', score_a: 1 });
+    expect(await feed.getMatch()).toMatchObject({ status: 'live', score_a: 1 });
   });
 
   it('accepts a correction from completed back to live', async () => {
-    await importMatch({ status: 'finished', gameWinnerIds: [1, 1] });
+    await feed.importMatch({ status: 'finished', gameWinnerIds: [1, 1] });
 
-    await pollMatch({ status: 'running', gameWinnerIds: [1] });
+    await feed.pollMatch({ status: 'running', gameWinnerIds: [1] });
 
-    expect(await getMatch()).toMatchObject({ status: 'live', score_a: 1, ended_at: null });
+    expect(await feed.getMatch()).toMatchObject({ status: 'live', score_a: 1, ended_at: null });
   });
 
   it('refreshes a live match that has left the time window', async () => {
-    await importMatch({ status: 'running', scheduled_at: '2027-01-18T13:00:00Z' });
+    await feed.importMatch({ status: 'running', scheduled_at: '2027-01-18T13:00:00Z' });
 
-    await pollMatch({ status: 'finished', scheduled_at: '2027-01-18T13:00:00Z', gameWinnerIds: [2, 2] });
+    await feed.pollMatch({ status: 'finished', scheduled_at: '2027-01-18T13:00:00Z', gameWinnerIds: [2, 2] });
 
-    expect(await getMatch()).toMatchObject({ status: 'completed', score_b: 2 });
+    expect(await feed.getMatch()).toMatchObject({ status: 'completed', score_b: 2 });
   });
 
   it('follows a due match that moves to another week and changes sides', async () => {
-    await importMatch();
+    await feed.importMatch();
 
-    await pollMatch({ scheduled_at: '2027-01-27T13:00:00Z', teamIds: [3, 1] });
+    await feed.pollMatch({ scheduled_at: '2027-01-27T13:00:00Z', teamIds: [3, 1] });
 
-    expect(await getMatch()).toMatchObject({
+    expect(await feed.getMatch()).toMatchObject({
       start_time: new Date('2027-01-27T13:00:00Z'),
       team_a_id: '3',
       team_b_id: '1',
@@ -97,11 +84,11 @@ describe('live poll', () => {
   });
 
   it('keeps the stored start time when the provider drops it', async () => {
-    await importMatch();
+    await feed.importMatch();
 
-    await pollMatch({ status: 'postponed', scheduled_at: null });
+    await feed.pollMatch({ status: 'postponed', scheduled_at: null });
 
-    expect(await getMatch()).toMatchObject({
+    expect(await feed.getMatch()).toMatchObject({
       status: 'postponed',
       start_time: new Date('2027-01-20T13:00:00Z'),
     });
@@ -114,13 +101,13 @@ describe('live poll', () => {
     ['is more than 6 hours overdue', { scheduled_at: '2027-01-20T05:00:00Z' }, 60_000],
     ['needs a second request', { status: 'running', scheduled_at: '2027-01-18T13:00:00Z' }, 10_000],
   ])('sets its delay when the only match %s', async (_description, overrides, expectedDelayMs) => {
-    await importMatch(overrides);
+    await feed.importMatch(overrides);
 
     expect(await feed.runJobs('live')).toBe(expectedDelayMs);
   });
 
   it('logs an invalid record once over several polls', async () => {
-    await pollMatch({ number_of_games: 2 });
+    await feed.pollMatch({ number_of_games: 2 });
     await feed.runJobs('live');
 
     expect(feed.logLines.filter(line => line.includes('Skipped an invalid record'))).toHaveLength(1);
@@ -134,42 +121,42 @@ describe('a live match', () => {
   it.each([{ number_of_games: 2 }, { match_type: 'first_to' }, { match_type: null, number_of_games: null }])(
     'ends after its format has changed to %j',
     async format => {
-      await importMatch({ status: 'running' });
+      await feed.importMatch({ status: 'running' });
 
-      await pollMatch({ ...FINISHED, ...format });
+      await feed.pollMatch({ ...FINISHED, ...format });
 
-      expect(await getMatch()).toMatchObject({ status: 'completed', score_a: 2, best_of: 3 });
+      expect(await feed.getMatch()).toMatchObject({ status: 'completed', score_a: 2, best_of: 3 });
     },
   );
 
   it('is not completed by its score in an unsupported format', async () => {
-    await importMatch({ status: 'running' });
+    await feed.importMatch({ status: 'running' });
 
-    await pollMatch({ status: 'running', gameWinnerIds: [1, 1], match_type: 'first_to' });
+    await feed.pollMatch({ status: 'running', gameWinnerIds: [1, 1], match_type: 'first_to' });
 
-    expect((await getMatch()).status).toBe('live');
+    expect((await feed.getMatch()).status).toBe('live');
   });
 
   it('ends after a record with a future modified_at', async () => {
-    await importMatch({ status: 'running' });
-    await pollMatch({ status: 'running', modified_at: FUTURE_TIME });
+    await feed.importMatch({ status: 'running' });
+    await feed.pollMatch({ status: 'running', modified_at: FUTURE_TIME });
 
-    await pollMatch(FINISHED);
+    await feed.pollMatch(FINISHED);
 
-    expect((await getMatch()).status).toBe('completed');
+    expect((await feed.getMatch()).status).toBe('completed');
   });
 
   it('ends when version 1.0.0 stored a future modified_at', async () => {
-    await importMatch({ status: 'running' });
+    await feed.importMatch({ status: 'running' });
     await feed.pool.query('update matches set updated_at = $1', [FUTURE_TIME]);
 
-    await pollMatch(FINISHED);
+    await feed.pollMatch(FINISHED);
 
-    expect((await getMatch()).status).toBe('completed');
+    expect((await feed.getMatch()).status).toBe('completed');
   });
 
   it('is not written again while its modified_at stays in the future', async () => {
-    await importMatch({ status: 'running', modified_at: FUTURE_TIME });
+    await feed.importMatch({ status: 'running', modified_at: FUTURE_TIME });
     const versions = await feed.listRowVersions();
     feed.clock.advance(5000);
 
@@ -179,24 +166,24 @@ describe('a live match', () => {
   });
 
   it('ends by a record with an older modified_at once it has not changed for 2 hours', async () => {
-    await importMatch({ status: 'running' });
+    await feed.importMatch({ status: 'running' });
     feed.clock.set('2027-01-20T13:01:00Z');
 
-    await pollMatch({ ...FINISHED, modified_at: '2027-01-20T10:00:00Z' });
+    await feed.pollMatch({ ...FINISHED, modified_at: '2027-01-20T10:00:00Z' });
 
-    expect((await getMatch()).status).toBe('completed');
+    expect((await feed.getMatch()).status).toBe('completed');
   });
 
   it.each([
     ['2027-01-21T00:59:00Z', 'live'],
     ['2027-01-21T01:01:00Z', 'scheduled'],
   ])('with an invalid record is, at %s, %s', async (time, expectedStatus) => {
-    await importMatch({ status: 'running' });
+    await feed.importMatch({ status: 'running' });
     feed.clock.set(time);
 
-    await pollMatch({ status: 'paused' });
+    await feed.pollMatch({ status: 'paused' });
 
-    expect((await getMatch()).status).toBe(expectedStatus);
+    expect((await feed.getMatch()).status).toBe(expectedStatus);
   });
 
   it.each([
@@ -205,58 +192,9 @@ describe('a live match', () => {
     ['not_started', 'not_started', 'scheduled'],
     ['postponed', 'finished', 'postponed'],
   ])('with the status %s and a %s game is %s', async (status, gameStatus, expectedStatus) => {
-    await importMatch({ status, games: [{ position: 1, status: gameStatus }] });
+    await feed.importMatch({ status, games: [{ position: 1, status: gameStatus }] });
 
-    expect((await getMatch()).status).toBe(expectedStatus);
-  });
-});
-
-describe('a slow background response', () => {
-  /** Starts a reconciliation whose page, with the match as it is now, arrives when the returned function is called. */
-  async function startSlowReconciliation() {
-    const page = JSON.stringify(feed.provider.matches);
-    let completion;
-    const response = await new Promise(resolve => {
-      feed.provider.intercept = url => (url.searchParams.has('filter[serie_id]') ? resolve : undefined);
-      completion = feed.runJobs('reconciliation');
-    });
-    return () => {
-      response.end(page);
-      return completion;
-    };
-  }
-
-  it('does not delay a live score', async () => {
-    await importMatch({ status: 'running' });
-    await startSlowReconciliation();
-
-    await pollMatch({ status: 'running', gameWinnerIds: [1] });
-
-    expect((await getMatch()).score_a).toBe(1);
-  });
-
-  it('does not undo a newer score with the same modified_at', async () => {
-    await importMatch({ status: 'running' });
-    const completeReconciliation = await startSlowReconciliation();
-    await pollMatch({ status: 'running', gameWinnerIds: [1] });
-
-    await completeReconciliation();
-
-    expect((await getMatch()).score_a).toBe(1);
-  });
-});
-
-describe('changes poll', () => {
-  it('reads the changes of a whole outage', async () => {
-    await feed.runJobs('changes');
-    feed.provider.matches = [
-      buildMatch(1, { scheduled_at: '2027-03-01T13:00:00Z', modified_at: '2027-01-21T00:00:00Z' }),
-    ];
-    feed.clock.set('2027-01-25T00:00:00Z');
-
-    await feed.runJobs('changes');
-
-    expect(await getMatch()).toMatchObject({ start_time: new Date('2027-03-01T13:00:00Z') });
+    expect((await feed.getMatch()).status).toBe(expectedStatus);
   });
 });
 

@@ -198,19 +198,26 @@ describe('documents', () => {
     expect(await listTitles()).toEqual(['Café final']);
   });
 
-  it.each([
+  describe.each([
     ['missing', respondWith('', 404), 'HTTP 404'],
     ['an HTML page', respondWith('<html></html>'), 'Unrecognized feed format'],
     ['invalid JSON', respondWith('{"items": [],}'), 'JSON at position'],
     ['truncated', respondWith(rss.slice(0, rss.indexOf('</item>'))), 'Truncated document'],
     ['over 5 MB', respondWith(rss.padEnd(5_000_001)), 'exceeds the limit of 5000000 bytes'],
-  ])('leave the stored news and log the cause when they are %s', async (_description, responder, cause) => {
-    await publishItems(ITEM);
+  ])('that are %s', (_description, responder, cause) => {
+    it('leave the stored news', async () => {
+      await publishItems(ITEM);
 
-    await readDocument(responder);
+      await readDocument(responder);
 
-    expect(await listTitles()).toEqual(['Title']);
-    expect(feed.logLines.join()).toContain(cause);
-    expect((await feed.getHealth()).jobs.news.status).toBe('failing');
+      expect(await listTitles()).toEqual(['Title']);
+    });
+
+    it('fail the job, with the cause in the log', async () => {
+      await readDocument(responder);
+
+      expect(feed.logLines.join()).toContain(cause);
+      expect((await feed.getHealth()).jobs.news.status).toBe('failing');
+    });
   });
 });

@@ -1,44 +1,10 @@
-import { describe, expect, it, vi } from 'vitest';
-import { HOUR_MS, waitUnlessAborted } from '../../src/time.js';
-import { insertMatch } from '../support/rows.js';
-import { TEST_NOW } from '../support/testApp.js';
-import { createFeedContext } from './support/feedContext.js';
+import { describe, expect, it } from 'vitest';
+import { HOUR_MS } from '../../src/time.js';
 import { respondWith } from './support/provider.js';
-import { buildVideo, startFakeTwitch } from './support/twitch.js';
+import { createReplayContext, ENGLISH_STREAM, FIRST_GAME, FRENCH_STREAM } from './support/replays.js';
+import { buildVideo } from './support/twitch.js';
 
-// Pauses are recorded instead of waited for.
-vi.mock('../../src/time.js', async importOriginal => ({
-  ...(await importOriginal()),
-  waitUnlessAborted: vi.fn(async () => {}),
-}));
-
-const CREDENTIALS = { TWITCH_CLIENT_ID: 'client', TWITCH_CLIENT_SECRET: 'secret' };
-const ENGLISH_STREAM = { channel: 'lec', language: 'en', isOfficial: true };
-const FRENCH_STREAM = { channel: 'sample_fr', language: 'fr', isOfficial: false };
-const FIRST_GAME = { number: 1, status: 'completed', winnerTeamId: null, startTime: '2027-01-18T17:00:00Z' };
 const SECOND_GAME = { ...FIRST_GAME, number: 2, startTime: '2027-01-18T18:00:00Z' };
-const RESET_IN_20_SECONDS = String(TEST_NOW.getTime() / 1000 + 20);
-
-/** A match of two days ago with one game, which is in the only video of its channel. */
-async function createReplayContext(matchOverrides = {}, environment = CREDENTIALS) {
-  vi.mocked(waitUnlessAborted).mockClear();
-  const twitch = await startFakeTwitch();
-  twitch.videosByChannel.lec = [buildVideo()];
-  const context = await createFeedContext({}, environment, { twitchUrls: twitch.urls });
-  const matchId = await insertMatch(context.pool, {
-    status: 'completed',
-    start_time: '2027-01-18T17:00:00Z',
-    games: [FIRST_GAME],
-    streams: [ENGLISH_STREAM],
-    ...matchOverrides,
-  });
-  const getMatchReplays = async () => (await context.app.inject(`/matches/${matchId}/replays`)).json();
-  async function syncReplays() {
-    await context.runJobs('replays');
-    return (await getMatchReplays()).replays;
-  }
-  return { ...context, twitch, getMatchReplays, syncReplays };
-}
 
 describe('finding a game in the broadcasts', () => {
   it('starts each game at its offset in the video', async () => {
@@ -169,68 +135,6 @@ describe('keeping the broadcasts current', () => {
     twitch.videosByChannel.lec = [buildVideo({ duration: '1h30m' })];
 
     expect(await syncReplays()).toHaveLength(1);
-  });
-});
-
-describe("Twitch's token and limits", () => {
-  it('uses one token for all requests', async () => {
-    const { twitch, runJobs } = await createReplayContext({ streams: [ENGLISH_STREAM, FRENCH_STREAM] });
-
-    await runJobs('replays');
-
-    expect(twitch.tokenCount).toBe(1);
-  });
-
-  it('renews the token before it expires', async () => {
-    const { twitch, clock, runJobs } = await createReplayContext();
-    await runJobs('replays');
-    clock.advance(HOUR_MS);
-
-    await runJobs('replays');
-
-    expect(twitch.tokenCount).toBe(2);
-  });
-
-  it('replaces a revoked token within the run', async () => {
-    const { twitch, syncReplays } = await createReplayContext();
-    twitch.nextResponses.push(respondWith('', 401));
-
-    expect(await syncReplays()).toHaveLength(1);
-  });
-
-  it.each([
-    ['a 429', 429, ''],
-    ['the last request of the bucket', 200, '{"data":[{"id":"lec"}]}'],
-  ])('waits for Ratelimit-Reset after %s', async (_case, status, body) => {
-    const { twitch, runJobs } = await createReplayContext();
-    const headers = { 'ratelimit-remaining': '0', 'ratelimit-reset': RESET_IN_20_SECONDS };
-    twitch.nextResponses.push(respondWith(body, status, headers));
-
-    await runJobs('replays');
-
-    expect(waitUnlessAborted).toHaveBeenCalledWith(20_000, expect.anything());
-  });
-
-  it('reports a successful run in /health', async () => {
-    const { runJobs, getHealth } = await createReplayContext();
-
-    await runJobs('replays');
-
-    expect((await getHealth()).jobs.replays.status).toBe('ok');
-  });
-
-  it('names the variables in /health when Twitch refuses them', async () => {
-    const { runJobs, getHealth } = await createReplayContext(
-      {},
-      { ...CREDENTIALS, TWITCH_CLIENT_SECRET: 'invalid' },
-    );
-
-    await runJobs('replays');
-
-    expect((await getHealth()).jobs.replays).toMatchObject({
-      status: 'failing',
-      lastError: 'Twitch answered TWITCH_CLIENT_ID and TWITCH_CLIENT_SECRET with status 403',
-    });
   });
 });
 

@@ -1,7 +1,7 @@
 import { gunzipSync } from 'node:zlib';
 import { describe, expect, it, vi } from 'vitest';
 import { publishMessage } from '../../src/db/pubSub.js';
-import { getJson, insertFan } from '../support/requests.js';
+import { getJson, insertSignedInUser } from '../support/requests.js';
 import { insertMatch } from '../support/rows.js';
 import { createTestApp } from '../support/testApp.js';
 
@@ -78,7 +78,7 @@ describe('response cache', () => {
     const { app, pool } = await createTestApp();
     await insertMatch(pool);
     await insertMatch(pool, { id: 'second' });
-    const headers = await insertFan(pool, { league: ['lec'] });
+    const headers = await insertSignedInUser(pool, { league: ['lec'] });
 
     const { rawPayload } = await app.inject({ url, headers: { ...headers, 'accept-encoding': 'gzip' } });
 

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { refreshSplit } from '../../src/ingest/store/derivedData.js';
-import { getJson, insertFan } from '../support/requests.js';
+import { getJson, insertSignedInUser } from '../support/requests.js';
 import { insertMatch, insertPlayer, insertResult, insertTeams } from '../support/rows.js';
 import { createTestApp } from '../support/testApp.js';
 
@@ -39,7 +39,11 @@ it("lists a guest the last seven days' results of all leagues, newest first", as
 
 it('lists the series of favourite teams, players and leagues together', async () => {
   const { app, pool } = await createWeek();
-  const headers = await insertFan(pool, { team: ['wolves'], league: ['lck'], player: ['dragon-mid'] });
+  const headers = await insertSignedInUser(pool, {
+    team: ['wolves'],
+    league: ['lck'],
+    player: ['dragon-mid'],
+  });
 
   const { catchUp } = await getJson(app, '/home', headers);
 
@@ -66,7 +70,7 @@ it('gives the ranks from before the series', async () => {
 
 it('keeps the ETag while only time passes', async () => {
   const { app, pool, clock } = await createWeek();
-  const headers = await insertFan(pool, { league: ['lck'] });
+  const headers = await insertSignedInUser(pool, { league: ['lck'] });
   const { etag } = (await app.inject({ url: '/home', headers })).headers;
   clock.advance(60_000);
 

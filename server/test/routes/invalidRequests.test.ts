@@ -1,4 +1,5 @@
 import { expect, it } from 'vitest';
+import { getJson } from '../support/requests.js';
 import { createTestApp } from '../support/testApp.js';
 
 it.each([
@@ -57,3 +58,16 @@ it.each([
   expect(response.statusCode).toBe(404);
   expect(response.json()).toEqual({ code: 'not_found', message: expect.stringContaining('with id "404') });
 });
+
+it.each(['/home', '/matches', '/leagues', '/news'])(
+  "refuses an invalid bearer on %s although the guest's response is cached",
+  async url => {
+    const { app } = await createTestApp();
+    await getJson(app, url);
+
+    const response = await app.inject({ url, headers: { authorization: 'Bearer expired' } });
+
+    expect(response.statusCode).toBe(401);
+    expect(response.json().code).toBe('invalid_session');
+  },
+);

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { getJson, insertFan, listIds } from '../support/requests.js';
+import { getJson, insertSignedInUser, listIds } from '../support/requests.js';
 import {
   insertMany,
   insertMatch,
@@ -159,14 +159,18 @@ describe('GET /matches?favourites=true', () => {
     const { app, pool } = await createSchedule();
     await insertPlayer(pool, { id: 'tiger-mid', team_id: 'tigers' });
 
-    const { items } = await getJson(app, '/matches?favourites=true', await insertFan(pool, favourites));
+    const { items } = await getJson(
+      app,
+      '/matches?favourites=true',
+      await insertSignedInUser(pool, favourites),
+    );
 
     expect(listIds(items)).toEqual(expectedIds);
   });
 
   it("refuses a guest, also after a user's request for the same URL", async () => {
     const { app, pool } = await createSchedule();
-    await getJson(app, '/matches?favourites=true', await insertFan(pool, { team: ['wolves'] }));
+    await getJson(app, '/matches?favourites=true', await insertSignedInUser(pool, { team: ['wolves'] }));
 
     const response = await app.inject('/matches?favourites=true');
 

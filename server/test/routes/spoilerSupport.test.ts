@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { getJson, insertFan, listIds } from '../support/requests.js';
+import { getJson, insertSignedInUser, listIds } from '../support/requests.js';
 import {
   insertMany,
   insertMatch,
@@ -19,7 +19,7 @@ describe('a list that playoff matches fill', () => {
     await insertMany(12, () => insertResult(pool, 'wolves', 'owls', { has_seeded_team: true }));
     await insertMany(10, () => insertMatch(pool, { team_a_id: 'wolves', previous_match_ids: ['earlier'] }));
     await insertMatch(pool, { id: 'table-next', team_a_id: 'wolves', start_time: '2027-03-01T17:00:00Z' });
-    return { app, headers: await insertFan(pool, { team: ['wolves'] }) };
+    return { app, headers: await insertSignedInUser(pool, { team: ['wolves'] }) };
   }
 
   it.each([

@@ -1,8 +1,9 @@
 import type { Queryable } from '../../src/db/pool.js';
 import type { Dependencies } from '../../src/dependencies.js';
+import { listStoredMatches } from '../../src/ingest/store/matchQueries.js';
 import { recordTransferEvents } from '../../src/notifications/events.js';
 import { recordMatchEvents } from '../../src/notifications/matchEvents.js';
-import { fanOutNext } from '../../src/notifications/fanOut.js';
+import { fanOutNextEvent } from '../../src/notifications/fanOut.js';
 import { streamPushDelivery, type PushBatch } from '../../src/notifications/pushDelivery.js';
 import { pushNextBatch } from '../../src/notifications/pushOutbox.js';
 import { MINUTE_MS } from '../../src/time.js';
@@ -16,7 +17,7 @@ export function getTimeAfter(minutes: number) {
 
 /** Does everything that is due, as the dispatcher would. */
 export async function runDispatcher(dependencies: Dependencies) {
-  while (await fanOutNext(dependencies));
+  while (await fanOutNextEvent(dependencies));
   while (await pushNextBatch(dependencies));
 }
 
@@ -38,18 +39,16 @@ export async function insertFollowers(db: Queryable, teamId: string, count: numb
 
 /** Updates a match and records its events, as the ingest does. */
 async function updateMatch(db: Queryable, id: string, columns: object, now: Date) {
-  const stateColumns = `id, status, start_time as "startTime", ended_at as "endedAt", team_a_id as "teamAId",
-                        team_b_id as "teamBId", score_a as "scoreA", score_b as "scoreB"`;
-  const previous = await db.query(`select ${stateColumns} from matches where id = $1`, [id]);
+  const [previous] = await listStoredMatches(db, [id]);
   const names = Object.keys(columns).join(', ');
-  const current = await db.query(
+  await db.query(
     `update matches
         set (${names}) = (select ${names} from jsonb_populate_record(null::matches, $2))
-      where id = $1
-     returning ${stateColumns}`,
+      where id = $1`,
     [id, JSON.stringify(columns)],
   );
-  await recordMatchEvents(db, [{ previous: previous.rows[0], current: current.rows[0] }], now);
+  const [current] = await listStoredMatches(db, [id]);
+  await recordMatchEvents(db, [{ previous, current }], now);
 }
 
 /** Moves a player and records the event, as the ingest does. */

@@ -18,7 +18,7 @@ export function listIds(records: { id: string }[]): string[] {
 }
 
 /** Inserts a signed-in user with these favourites, and returns the headers of that user's requests. */
-export async function insertFan(
+export async function insertSignedInUser(
   db: Queryable,
   favourites: { team?: string[]; league?: string[]; player?: string[] },
 ) {

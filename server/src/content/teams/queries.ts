@@ -3,6 +3,12 @@ import { createPage, type Page } from '../paging.js';
 import type { Title } from './detailSchemas.js';
 import type { Team } from './schemas.js';
 
+export interface TeamPageQuery {
+  league?: string[];
+  cursor?: string;
+  limit: number;
+}
+
 export async function findTeam(db: Queryable, id: string): Promise<Team | null> {
   const { rows } = await db.query<{ team: Team }>(
     `select build_team_json(teams) as team
@@ -19,7 +25,7 @@ export async function findTeam(db: Queryable, id: string): Promise<Team | null> 
  */
 export async function listTeamPage(
   db: Queryable,
-  { league, cursor, limit }: { league?: string[]; cursor?: string; limit: number },
+  { league, cursor, limit }: TeamPageQuery,
 ): Promise<Page<Team>> {
   const { rows } = await db.query<{ team: Team }>(
     `select build_team_json(teams) as team

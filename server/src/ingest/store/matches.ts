@@ -18,10 +18,9 @@ import {
   updateScoreDelays,
   upsertMatches,
   type BracketEntry,
-  type CompleteMatch,
   type StoredMatch,
 } from './matchQueries.js';
-import { isStaleMatch, mergeMatch } from './matchVersions.js';
+import { mergeBundles } from './matchVersions.js';
 import { insertMissingTeams } from './teamQueries.js';
 
 /** Keeps a message under the size limit of a NOTIFY payload. */
@@ -51,23 +50,13 @@ async function storeReferences(
   db: Queryable,
   bundles: MatchBundle[],
 ): Promise<{ changedStageIds: string[] }> {
+  const getId = (record: { id: string }): string => record.id;
   const splits = bundles.map(bundle => bundle.split);
   const teams = bundles.flatMap(bundle => bundle.teams);
   const stages = bundles.map(bundle => bundle.stage);
-  await insertMissingSplits(
-    db,
-    uniqBy(splits, split => split.id),
-  );
-  await insertMissingTeams(
-    db,
-    uniqBy(teams, team => team.id),
-  );
-  return {
-    changedStageIds: await upsertStages(
-      db,
-      uniqBy(stages, stage => stage.id),
-    ),
-  };
+  await insertMissingSplits(db, uniqBy(splits, getId));
+  await insertMissingTeams(db, uniqBy(teams, getId));
+  return { changedStageIds: await upsertStages(db, uniqBy(stages, getId)) };
 }
 
 async function restoreReminders(db: Queryable): Promise<void> {
@@ -77,7 +66,7 @@ async function restoreReminders(db: Queryable): Promise<void> {
   }
 }
 
-/** Ignores a stale record. `incompleteIds` are the new matches that lack a start time or a supported format. */
+/** Writes the matches that differ from the stored ones, with their derived data and notification events. */
 export async function storeMatches(
   db: Queryable,
   bundles: MatchBundle[],
@@ -85,24 +74,18 @@ export async function storeMatches(
 ): Promise<{ insertedIds: string[]; incompleteIds: string[] }> {
   const matchIds = bundles.map(bundle => bundle.match.id);
   const storedById = keyBy(await listStoredMatches(db, matchIds), match => match.id);
-  const accepted: (MatchBundle & { match: CompleteMatch })[] = [];
-  const incompleteIds: string[] = [];
-  for (const bundle of uniqBy(bundles, ({ match }) => match.id)) {
-    const stored = storedById[bundle.match.id];
-    if (stored && isStaleMatch(bundle.match, stored, now)) continue;
-    const match = mergeMatch(bundle.match, stored, now);
-    if (match) accepted.push({ ...bundle, match });
-    else incompleteIds.push(bundle.match.id);
-  }
+  const { accepted, incompleteIds } = mergeBundles(bundles, storedById, now);
 
   const { changedStageIds } = await storeReferences(db, accepted);
   const matches = accepted.map(bundle => bundle.match);
   const writtenIds = new Set(await upsertMatches(db, matches));
+  // A match's record includes its stage, so a changed stage changes its matches.
   const changed = matches.filter(
     match => writtenIds.has(match.id) || changedStageIds.includes(match.stageId),
   );
   const previousVersions = changed.flatMap(match => storedById[match.id] ?? []);
   const changedIds = changed.map(match => match.id);
+  // A match can leave a split or a team, so those of its previous version are recomputed too.
   await propagateChanges(db, [...changed, ...previousVersions], changedIds);
   await refreshCurrentSplits(db, now);
 
@@ -137,9 +120,6 @@ export async function removeMatches(db: Queryable, matchIds: string[]): Promise<
   await deleteEmptyStages(db);
   await restoreReminders(db);
   await propagateChanges(db, matches, []);
-  await publishMatchIds(
-    db,
-    'match_deleted',
-    matches.map(match => match.id),
-  );
+  const deletedIds = matches.map(match => match.id);
+  await publishMatchIds(db, 'match_deleted', deletedIds);
 }

@@ -3,6 +3,7 @@ import { mapMatch } from '../mapping/matches.js';
 import { PAGE_SIZE, type ProviderQuery } from '../provider/client.js';
 import { findLeagueId, PROVIDER_LEAGUE_IDS } from '../provider/leagues.js';
 import { matchSchema } from '../provider/schemas.js';
+import type { MatchBundle } from '../records.js';
 import { expireLiveMatches, removeMatches, storeMatches } from '../store/matches.js';
 import { withContentTransaction } from '../store/transaction.js';
 import { getRecordId, isWithinHistory, parseRecords, type SyncContext } from './context.js';
@@ -19,34 +20,43 @@ interface MatchRead {
 }
 
 /**
- * Returns false when a read that began later has already been stored for the match. Jobs read concurrently, and
- * the provider can change a score without changing modified_at, so a slow response could otherwise undo a newer one.
+ * Records the read, unless one that began later has been stored for the match. Jobs read concurrently, and the
+ * provider can change a score without changing modified_at, so a slow response could otherwise undo a newer one.
  */
-function claimMatch({ readTimesByMatchId }: SyncContext, matchId: string, readTimeMs: number): boolean {
+function acceptIfLatestRead(
+  { readTimesByMatchId }: SyncContext,
+  matchId: string,
+  readTimeMs: number,
+): boolean {
   if ((readTimesByMatchId.get(matchId) ?? 0) > readTimeMs) return false;
   readTimesByMatchId.set(matchId, readTimeMs);
   return true;
 }
 
-async function readMatches(context: SyncContext, query: ProviderQuery): Promise<MatchRead> {
+/** Leaves out the invalid records, and those of another league or from before the stored history. */
+function mapMatchRecords(context: SyncContext, records: unknown[], now: Date): MatchBundle[] {
+  return parseRecords(context, 'match', matchSchema, records)
+    .flatMap(match => {
+      const leagueId = findLeagueId(match.league_id);
+      return leagueId ? [mapMatch(match, leagueId)] : [];
+    })
+    .filter(bundle => isWithinHistory(bundle.split, now));
+}
+
+async function importMatches(context: SyncContext, query: ProviderQuery): Promise<MatchRead> {
   const readTimeMs = performance.now();
   const records = await context.client.listRecords('/lol/matches', {
     'filter[league_id]': PROVIDER_LEAGUE_IDS.join(','),
     ...query,
   });
   const now = context.clock.now();
-  const bundles = parseRecords(context, 'match', matchSchema, records)
-    .flatMap(match => {
-      const leagueId = findLeagueId(match.league_id);
-      return leagueId ? [mapMatch(match, leagueId)] : [];
-    })
-    .filter(bundle => isWithinHistory(bundle.split, now));
+  const bundles = mapMatchRecords(context, records, now);
   const listedIds = new Set(records.flatMap(record => getRecordId(record) ?? []));
   const unusableIds = [...listedIds].filter(matchId => !bundles.some(({ match }) => match.id === matchId));
 
   const { insertedIds, incompleteIds } = await withContentTransaction(context.pool, async db => {
     await expireLiveMatches(db, unusableIds, now);
-    const latestBundles = bundles.filter(({ match }) => claimMatch(context, match.id, readTimeMs));
+    const latestBundles = bundles.filter(({ match }) => acceptIfLatestRead(context, match.id, readTimeMs));
     return storeMatches(db, latestBundles, now);
   });
   for (const matchId of incompleteIds) {
@@ -62,14 +72,14 @@ async function readMatches(context: SyncContext, query: ProviderQuery): Promise<
 export async function syncOmittedMatches(context: SyncContext, omittedIds: string[]): Promise<void> {
   for (const matchIds of chunk(omittedIds, MATCH_IDS_PER_REQUEST)) {
     const controlIds = await listControlMatchIds(context.pool, omittedIds, CONTROL_MATCH_COUNT);
-    const { listedIds, readTimeMs } = await readMatches(context, {
+    const { listedIds, readTimeMs } = await importMatches(context, {
       'filter[id]': [...matchIds, ...controlIds].join(','),
     });
     const missingIds = matchIds.filter(matchId => !listedIds.has(matchId));
     if (listedIds.size === 0 || missingIds.length === 0) continue;
 
     await withContentTransaction(context.pool, db => {
-      const deletedIds = missingIds.filter(matchId => claimMatch(context, matchId, readTimeMs));
+      const deletedIds = missingIds.filter(matchId => acceptIfLatestRead(context, matchId, readTimeMs));
       return removeMatches(db, deletedIds);
     });
   }
@@ -77,7 +87,7 @@ export async function syncOmittedMatches(context: SyncContext, omittedIds: strin
 
 /** Reads and stores the matches that `query` selects. Returns the ids of all records, skipped ones included. */
 export async function syncMatches(context: SyncContext, query: ProviderQuery): Promise<Set<string>> {
-  const { listedIds, insertedIds } = await readMatches(context, query);
+  const { listedIds, insertedIds } = await importMatches(context, query);
   // A new match can be a stored one under a new id, which must not count twice.
   const originalIds = await listPossibleOriginalIds(context.pool, insertedIds);
   const omittedIds = originalIds.filter(matchId => !listedIds.has(matchId));

@@ -26,11 +26,13 @@ export async function listBracketStageIds(db: Queryable, splitId: string): Promi
 
 /** Current splits come first, then the newest. */
 export async function listPendingSplitIds(db: Queryable): Promise<string[]> {
-  const { rows } = await db.query<{ id: string }>(`select splits.id
+  const { rows } = await db.query<{ id: string }>(
+    `select splits.id
        from splits
        left join leagues on leagues.current_split_id = splits.id
       where not is_backfilled
-      order by leagues.position nulls last, starts_at desc`);
+      order by leagues.position nulls last, starts_at desc`,
+  );
   return rows.map(row => row.id);
 }
 
@@ -55,11 +57,13 @@ export async function markSplitBackfilled(db: Queryable, splitId: string): Promi
 
 /** Ordered by the start of each team's latest split, oldest first. */
 export async function listTeamIdsByRecency(db: Queryable): Promise<string[]> {
-  const { rows } = await db.query<{ id: string }>(`select teams.id
+  const { rows } = await db.query<{ id: string }>(
+    `select teams.id
        from teams
        left join standing_rows on standing_rows.team_id = teams.id
        left join splits on splits.id = standing_rows.split_id
       group by teams.id
-      order by max(splits.starts_at) nulls first, teams.id`);
+      order by max(splits.starts_at) nulls first, teams.id`,
+  );
   return rows.map(row => row.id);
 }

@@ -3,13 +3,14 @@ import type { Queryable } from '../../db/pool.js';
 import type { PushDevice } from '../pushDelivery.js';
 import type { Device } from './schemas.js';
 
-/** Takes the channel over from whichever session held it. */
-export async function upsertDevice(
+/** A session has one device. Takes the channel over from whichever session held it. */
+export async function replaceSessionDevice(
   db: Queryable,
   session: UserSession,
   device: Device,
   now: Date,
 ): Promise<void> {
+  await deleteSessionDevice(db, session.sessionId);
   await db.query(
     `insert into device_registrations (channel_id, session_id, user_id, platform, updated_at)
      values ($1, $2, $3, $4, $5)
