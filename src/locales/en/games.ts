@@ -28,7 +28,7 @@ export const games = {
   openMatch: 'See the match',
   hidden: {
     title: 'Game {{number}} is hidden',
-    hint: 'Showing it tells you who won it, or that the series ended before it.',
+    hint: 'Its statistics would give away a result.',
     reveal: 'Show game {{number}}',
   },
   notPlayed: { title: 'Game {{number}} was not played', hint: 'The series is over.' },

@@ -30,7 +30,7 @@ export const games: Translation<'games'> = {
   openMatch: 'Ver el partido',
   hidden: {
     title: 'La partida {{number}} está oculta',
-    hint: 'Al mostrarla sabrás quién la ganó, o que la serie terminó antes.',
+    hint: 'Sus estadísticas revelarían un resultado.',
     reveal: 'Mostrar la partida {{number}}',
   },
   notPlayed: { title: 'La partida {{number}} no se jugó', hint: 'La serie ha terminado.' },

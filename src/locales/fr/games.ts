@@ -30,7 +30,7 @@ export const games: Translation<'games'> = {
   openMatch: 'Voir le match',
   hidden: {
     title: 'La partie {{number}} est masquée',
-    hint: 'L’afficher dévoile son vainqueur, ou que la série s’est terminée avant.',
+    hint: 'Ses statistiques dévoileraient un résultat.',
     reveal: 'Afficher la partie {{number}}',
   },
   notPlayed: { title: 'La partie {{number}} n’a pas été jouée', hint: 'La série est terminée.' },

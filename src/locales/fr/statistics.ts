@@ -11,7 +11,7 @@ export const statistics: Translation<'statistics'> = {
   figures: {
     gameCount: 'Parties',
     winRate: 'Victoires',
-    averageLength: 'Durée moyenne',
+    averageLength: 'Durée moy.',
     kda: 'KDA',
     killsPerGame: 'Kills par partie',
     creepScorePerMinute: 'CS/min',

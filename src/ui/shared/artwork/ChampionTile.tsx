@@ -9,9 +9,9 @@ import { championTileColors } from '../theme/palettes';
 import { useTheme } from '../theme/theme';
 import { useMediaSource } from './useMediaSource';
 
-/** "MF" for Miss Fortune, "KS" for K'Sante and "Ah" for Ahri. */
+/** "MF" for Miss Fortune, "KS" for K'Sante and "Ja" for Jarvan IV. */
 function getInitials(name: string): string {
-  const initials = name.match(/[A-Z]/g) ?? [];
+  const initials = name.match(/[A-Z](?=[a-z'])/g) ?? [];
   return initials.length > 1 ? initials.slice(0, 2).join('') : name.slice(0, 2);
 }
 

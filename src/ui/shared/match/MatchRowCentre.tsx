@@ -28,9 +28,8 @@ function getCaption(t: TFunction, { view: { match, phase }, detail }: Props, day
     case 'live': {
       if (match.isScoreDelayed) return t('match.scoreDelayed');
       const live = t('common.phase.liveShort');
-      if (match.isScoreHidden) return joinDetails(live, league);
-      // "Between games" fills the column alone.
-      return joinDetails(!isBetweenGames(match) && (league || live), getLiveGameName(t, match));
+      if (match.isScoreHidden || isBetweenGames(match)) return joinDetails(live, league);
+      return joinDetails(league || live, getLiveGameName(t, match));
     }
     case 'completed':
       return detail === 'none' ? phaseText : joinDetails(day, league);

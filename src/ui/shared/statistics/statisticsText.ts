@@ -4,7 +4,7 @@ import type { Champion, GamePlayer } from '@domain/types';
 
 type Kda = Pick<GamePlayer, 'kills' | 'deaths' | 'assists'>;
 
-export function formatDecimal(language: string, value: number): string {
+export function formatTenths(language: string, value: number): string {
   return value.toLocaleString(language, { minimumFractionDigits: 1, maximumFractionDigits: 1 });
 }
 

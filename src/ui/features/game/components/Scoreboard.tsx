@@ -40,6 +40,21 @@ export function Scoreboard({ game, teamA, teamB }: Props): ReactElement | null {
   );
 }
 
+const TEXT_STYLES = {
+  handle: { variant: 'smallStrong' },
+  kda: { variant: 'smallStrong' },
+  champion: { variant: 'caption', color: 'textMuted' },
+  creepScore: { variant: 'caption', color: 'textMuted' },
+} as const;
+
+type TextRow = (keyof typeof TEXT_STYLES)[];
+
+const REGULAR_ROWS: TextRow[] = [
+  ['handle', 'kda'],
+  ['champion', 'creepScore'],
+];
+const COMPACT_ROWS: TextRow[] = [['handle'], ['champion'], ['kda', 'creepScore']];
+
 type LineProps = { line: GamePlayer; team: Team; isMirrored?: boolean };
 
 const PlayerLine = memo(function PlayerLine({ line, team, isMirrored = false }: LineProps): ReactElement {
@@ -49,10 +64,8 @@ const PlayerLine = memo(function PlayerLine({ line, team, isMirrored = false }: 
   const isCompact = useIsCompact();
   const { player, champion } = line;
   const creepScore = line.creepScore === null ? null : t('games.creepScore', { value: line.creepScore });
-  const textProps = {
-    align: isMirrored ? 'right' : 'left',
-    maxFontSizeMultiplier: maxFontScales.dense,
-  } as const;
+  const values = { handle: player.handle, champion: champion?.name, kda: formatKda(line), creepScore };
+  const textRows = isCompact ? COMPACT_ROWS : REGULAR_ROWS;
   const direction = isMirrored ? styles.mirrored : styles.unmirrored;
   return (
     <Touchable
@@ -64,27 +77,16 @@ const PlayerLine = memo(function PlayerLine({ line, team, isMirrored = false }: 
       style={[styles.line, direction]}
     >
       <ChampionTile champion={champion} size={isCompact ? 28 : 34} />
-      <View style={[styles.text, !isCompact && direction]}>
-        <View style={!isCompact && styles.names}>
-          <Text variant="smallStrong" {...textProps}>
-            {player.handle}
-          </Text>
-          <Text variant="caption" color="textMuted" {...textProps}>
-            {champion?.name}
-          </Text>
-        </View>
-        <View
-          style={
-            isCompact ? [styles.numberRow, direction] : { alignItems: isMirrored ? 'flex-start' : 'flex-end' }
-          }
-        >
-          <Text variant="smallStrong" {...textProps}>
-            {formatKda(line)}
-          </Text>
-          <Text variant="caption" color="textMuted" {...textProps}>
-            {creepScore}
-          </Text>
-        </View>
+      <View style={styles.text}>
+        {textRows.map((texts, index) => (
+          <View key={index} style={[styles.textRow, direction]}>
+            {texts.map(key => (
+              <Text key={key} {...TEXT_STYLES[key]} maxFontSizeMultiplier={maxFontScales.dense}>
+                {values[key]}
+              </Text>
+            ))}
+          </View>
+        ))}
       </View>
     </Touchable>
   );
@@ -103,7 +105,7 @@ const useStyles = createStylesHook(colors => ({
   },
   unmirrored: { flexDirection: 'row' },
   mirrored: { flexDirection: 'row-reverse' },
-  text: { flex: 1, gap: 2 },
-  names: { flex: 1 },
-  numberRow: { flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.xs },
+  text: { flex: 1 },
+  // A number moves under a long name, which would otherwise break within the word.
+  textRow: { flexWrap: 'wrap', alignItems: 'baseline', justifyContent: 'space-between', columnGap: 2 },
 }));

@@ -8,12 +8,14 @@ import { Text } from '@ui/shared/components/Text';
 import { Touchable } from '@ui/shared/components/Touchable';
 import { useOpenScreen } from '@ui/shared/navigation/useOpenScreen';
 import { maxFontScales, spacing } from '@ui/shared/theme/tokens';
+import { useIsCompact } from '@ui/shared/theme/useIsCompact';
 
 type Props = { team: Team; side: GameTeam['side']; isWinner: boolean; isMirrored?: boolean };
 
 export function TeamHeading({ team, side, isWinner, isMirrored = false }: Props): ReactElement {
   const { t } = useTranslation();
   const openScreen = useOpenScreen();
+  const isCompact = useIsCompact();
   const sideName = side && t(`games.side.${side}`);
   const textProps = {
     align: isMirrored ? 'right' : 'left',
@@ -26,7 +28,7 @@ export function TeamHeading({ team, side, isWinner, isMirrored = false }: Props)
       onPress={() => openScreen('Team', { teamId: team.id })}
       style={[styles.team, isMirrored && styles.mirrored]}
     >
-      <LogoTile owner={team} size={36} />
+      {!isCompact && <LogoTile owner={team} size={36} />}
       <View style={styles.text}>
         <View style={[styles.name, isMirrored && styles.mirrored]}>
           <Text variant="bodyStrong" {...textProps}>

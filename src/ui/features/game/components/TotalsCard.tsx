@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { Game, GameTeam, Team } from '@domain/types';
 import { Card } from '@ui/shared/components/Card';
 import { Icon, type IconName } from '@ui/shared/components/Icon';
 import { Text } from '@ui/shared/components/Text';
 import { useLanguage } from '@ui/shared/i18n/useLanguage';
-import { formatDecimal, formatGameLength } from '@ui/shared/statistics/statisticsText';
+import { formatTenths, formatGameLength } from '@ui/shared/statistics/statisticsText';
 import { useTheme } from '@ui/shared/theme/theme';
 import { maxFontScales, radii, spacing } from '@ui/shared/theme/tokens';
 
@@ -22,6 +22,15 @@ const OBJECTIVE_ICONS = {
 
 type Objective = keyof typeof OBJECTIVE_ICONS;
 type Total = Objective | 'kills' | 'gold';
+type Comparison<Key> = {
+  key: Key;
+  name: string;
+  label: string;
+  countA: number;
+  countB: number;
+  valueA: string;
+  valueB: string;
+};
 type Props = { game: Game; teamA: Team; teamB: Team };
 
 /** The teams' sides, totals and objectives. A total that either team lacks is left out. */
@@ -30,14 +39,19 @@ export function TotalsCard({ game, teamA, teamB }: Props): ReactElement {
   const language = useLanguage();
   const { colors } = useTheme();
 
-  function listComparisons<Key extends Total>(keys: Key[]) {
+  function formatTotal(key: Total, count: number): string {
+    return key === 'gold'
+      ? t('games.thousands', { value: formatTenths(language, count / 1000) })
+      : String(count);
+  }
+
+  function listComparisons<Key extends Total>(keys: Key[]): Comparison<Key>[] {
     return keys.flatMap(key => {
       const countA: number | null = game.teamA[key];
       const countB: number | null = game.teamB[key];
       if (countA === null || countB === null) return [];
-      const [valueA, valueB] = [countA, countB].map(count =>
-        key === 'gold' ? t('games.thousands', { value: formatDecimal(language, count / 1000) }) : count,
-      );
+      const valueA = formatTotal(key, countA);
+      const valueB = formatTotal(key, countB);
       const name = t(`games.totals.${key as Total}`);
       const label = t('games.spokenComparison', {
         name,
@@ -50,7 +64,7 @@ export function TotalsCard({ game, teamA, teamB }: Props): ReactElement {
     });
   }
 
-  function getBarStyle({ side }: GameTeam, count: number) {
+  function getBarStyle({ side }: GameTeam, count: number): StyleProp<ViewStyle> {
     return [
       styles.bar,
       { flexGrow: count, backgroundColor: colors[side ? (`${side}Side` as const) : 'track'] },

@@ -78,6 +78,7 @@ it('has no section without players or bans', async () => {
 
 it.each([
   ['Ahri', 'Ah'],
+  ['Jarvan IV', 'Ja'],
   ['Miss Fortune', 'MF'],
   ["K'Sante", 'KS'],
 ])('draws %s without an image as %s', async (name, initials) => {

@@ -7,15 +7,14 @@ import { PlayerPortrait } from '@ui/shared/artwork/PlayerPortrait';
 import { CardList } from '@ui/shared/components/Card';
 import { Footnote } from '@ui/shared/components/Footnote';
 import { Section } from '@ui/shared/components/Section';
+import { SegmentedControl } from '@ui/shared/components/SegmentedControl';
 import { Text } from '@ui/shared/components/Text';
 import { Touchable } from '@ui/shared/components/Touchable';
 import { joinDetails } from '@ui/shared/i18n/joinDetails';
 import { useLanguage } from '@ui/shared/i18n/useLanguage';
 import { useOpenScreen } from '@ui/shared/navigation/useOpenScreen';
-import { formatDecimal, formatPercent } from '@ui/shared/statistics/statisticsText';
+import { formatTenths, formatPercent } from '@ui/shared/statistics/statisticsText';
 import { spacing } from '@ui/shared/theme/tokens';
-
-import { StagePicker } from './StagePicker';
 
 const METRICS = ['kda', 'killsPerGame', 'creepScorePerMinute', 'killParticipation'] as const;
 type Metric = (typeof METRICS)[number];
@@ -29,18 +28,18 @@ export function LeadersSection({ statistics }: { statistics: SplitStatistics }):
   const metric = metrics.find(option => option === selectedMetric) ?? metrics[0];
   if (metric === undefined) return null;
 
-  const formatValue = metric === 'killParticipation' ? formatPercent : formatDecimal;
+  const formatValue = metric === 'killParticipation' ? formatPercent : formatTenths;
   return (
     <Section title={t('statistics.leaders')}>
-      <View style={styles.picker}>
-        <StagePicker
-          label={t('statistics.leaders')}
-          options={metrics.map(value => ({ value, text: t(`statistics.figures.${value}`) }))}
-          value={metric}
-          onChange={selectMetric}
-        />
-      </View>
       <CardList>
+        <View style={styles.picker}>
+          <SegmentedControl
+            label={t('statistics.leaders')}
+            options={metrics.map(value => ({ value, label: t(`statistics.figures.${value}`) }))}
+            value={metric}
+            onChange={selectMetric}
+          />
+        </View>
         {statistics.leaders[metric].map(leader => (
           <LeaderRow
             key={leader.player.id}
@@ -85,7 +84,7 @@ const LeaderRow = memo(function LeaderRow({ leader, metric, value }: RowProps): 
 });
 
 const styles = StyleSheet.create({
-  picker: { paddingVertical: spacing.xs },
+  picker: { padding: spacing.sm },
   row: {
     minHeight: 54,
     flexDirection: 'row',

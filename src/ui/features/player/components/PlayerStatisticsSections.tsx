@@ -8,7 +8,7 @@ import { useLanguage } from '@ui/shared/i18n/useLanguage';
 import { ChampionRow } from '@ui/shared/statistics/ChampionRow';
 import type { Figure } from '@ui/shared/statistics/FigureCard';
 import { ProfileStatistics } from '@ui/shared/statistics/ProfileStatistics';
-import { formatDecimal, formatPercent } from '@ui/shared/statistics/statisticsText';
+import { formatTenths, formatPercent } from '@ui/shared/statistics/statisticsText';
 
 import { ExpandableSection } from './ExpandableSection';
 import { RecentGameRow } from './RecentGameRow';
@@ -29,10 +29,10 @@ export function PlayerStatisticsSections({ player, latest }: Props): ReactElemen
   }: PlayerStatistics): Figure[] {
     return [
       { label: t('statistics.figures.gameCount'), value: String(gameCount) },
-      { label: t('statistics.figures.kda'), value: kda === null ? null : formatDecimal(language, kda) },
+      { label: t('statistics.figures.kda'), value: kda === null ? null : formatTenths(language, kda) },
       {
         label: t('statistics.figures.creepScorePerMinute'),
-        value: creepScorePerMinute === null ? null : formatDecimal(language, creepScorePerMinute),
+        value: creepScorePerMinute === null ? null : formatTenths(language, creepScorePerMinute),
       },
       {
         label: t('statistics.figures.killParticipation'),
@@ -60,7 +60,7 @@ export function PlayerStatisticsSections({ player, latest }: Props): ReactElemen
                 champion={champion}
                 subtitle={joinDetails(
                   t('statistics.gameCount', { count: gameCount }),
-                  kda !== null && t('statistics.kda', { value: formatDecimal(language, kda) }),
+                  kda !== null && t('statistics.kda', { value: formatTenths(language, kda) }),
                 )}
                 gameCount={gameCount}
                 winCount={winCount}
