@@ -5,6 +5,7 @@ import { MATCH_STATE_SCENES } from './matchStateScenes';
 import { REPLAY_SCENES } from './replayScenes';
 import type { Scene } from './scene';
 import { STATE_SCENES } from './stateScenes';
+import { STATISTICS_SCENES } from './statisticsScenes';
 
 export const SCENES: Scene[] = [
   ...CONTENT_SCENES,
@@ -13,4 +14,5 @@ export const SCENES: Scene[] = [
   ...STATE_SCENES,
   ...MATCH_STATE_SCENES,
   ...REPLAY_SCENES,
+  ...STATISTICS_SCENES,
 ];
