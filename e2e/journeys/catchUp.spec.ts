@@ -5,7 +5,7 @@ import { getButton, getText, hideSpoilers } from '../support/phone';
 import { waitForReplays } from '../support/replays';
 import { test } from '../support/test';
 
-const TITLE = 'Seoul Tigers vs Busan Hydra';
+const TITLE = 'Seoul Tigers vs Incheon Hydra';
 const SERIES_RESULT_PATTERN = new RegExp(`^${TITLE}, .*\\d to \\d`);
 
 // The series would otherwise share "While you were away" with those that other tests add.
@@ -43,14 +43,14 @@ test('a best of five is watched game by game, and its winner is known only at th
   await page.goto('/');
   await getButton(page, `Play ${TITLE}`).click();
   await getButton(page, 'Play game 1').click();
-  await watchGame(page, { number: 1, startTime: '00:20:00', winner: 'Busan Hydra' });
+  await watchGame(page, { number: 1, startTime: '00:20:00', winner: 'Incheon Hydra' });
   await getButton(page, 'Next game').click();
   await watchGame(page, { number: 2, startTime: '00:58:00', winner: 'Seoul Tigers' });
   await page.reload();
   await getButton(page, 'Play game 3').click();
-  await watchGame(page, { number: 3, startTime: '01:36:00', winner: 'Busan Hydra' });
+  await watchGame(page, { number: 3, startTime: '01:36:00', winner: 'Incheon Hydra' });
   await getButton(page, 'Next game').click();
-  await watchGame(page, { number: 4, startTime: '02:14:00', winner: 'Busan Hydra' });
+  await watchGame(page, { number: 4, startTime: '02:14:00', winner: 'Incheon Hydra' });
 
   await expect(getButton(page, `${TITLE}, LCK, Completed, 1 to 3`)).toBeVisible();
   await expect(getText(page, 'Not played')).toBeVisible();

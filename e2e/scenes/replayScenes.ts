@@ -2,7 +2,6 @@ import { addMatch } from '../../dev/feed/control/commands';
 import { DAY_MS, MINUTE_MS } from '../../dev/feed/season/time';
 import type { MatchState } from '../../dev/feed/season/types';
 import type { MatchReplays } from '../../src/domain/types';
-import { goOffline } from '../support/phone';
 import { waitForReplays } from '../support/replays';
 import type { Stack } from '../support/stack';
 import type { Scene, SceneContext } from './scene';
@@ -95,7 +94,7 @@ export const REPLAY_SCENES: Scene[] = [
   }),
   createReplayScene('offline', {
     async act(context) {
-      await goOffline(context.page, context.stack);
+      await context.page.context().setOffline(true);
       await openGame(context);
     },
   }),

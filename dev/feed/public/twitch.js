@@ -18,7 +18,7 @@
       color: '#ffffff',
       textAlign: 'center',
       whiteSpace: 'pre-line',
-      font: '600 4.5vw system-ui, sans-serif',
+      font: '600 4vw system-ui, sans-serif',
     });
     return broadcast;
   }
@@ -77,7 +77,7 @@
       this.#currentSeconds = seconds;
       const position = new Date(seconds * 1000).toISOString().slice(11, 19);
       const controlsText = controls ? '\nwith its title and length' : '';
-      this.#broadcast.textContent = `Stand-in video ${video} at ${position}${controlsText}`;
+      this.#broadcast.textContent = `Video ${video}\nStand-in replay at ${position}${controlsText}`;
     }
   }
 

@@ -22,7 +22,7 @@ export function ReplayGameRow({ match, gameNumber, isOpen, isWatched, onOpen }: 
   const { isHidden, reveal } = useGameConcealment(match, gameNumber);
   const name = t('common.match.game', { number: gameNumber });
   const winnerId = match.games.find(game => game.number === gameNumber)?.winnerTeamId;
-  const isUnplayed = !isHidden && isGameUnplayed(match, gameNumber);
+  const isUnplayed = (isOpen || !isHidden) && isGameUnplayed(match, gameNumber);
   const winner =
     !isHidden && !isUnplayed && [match.teamA, match.teamB].find(team => team && team.id === winnerId);
   const label = [
@@ -60,7 +60,7 @@ export function ReplayGameRow({ match, gameNumber, isOpen, isWatched, onOpen }: 
           </Text>
         )}
       </Touchable>
-      {isHidden && (isOpen || isWatched) && (
+      {isHidden && !isUnplayed && (isOpen || isWatched) && (
         <RevealButton
           text={t('stream.replay.showWinner')}
           subject={t('stream.replay.winnerOfGame', { number: gameNumber })}

@@ -102,6 +102,7 @@ it('says that the series is over for an unplayed game, without naming the winner
   await pressButton('Game 5');
 
   expect(screen.getByText('The series is over')).toBeOnTheScreen();
+  expect(screen.queryByText('Show winner')).toBeNull();
   expect(screen.queryByText(/ win$/)).toBeNull();
 });
 
