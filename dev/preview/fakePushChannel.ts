@@ -7,6 +7,7 @@ const MAX_TIMEOUT_MS = 2 ** 31 - 1;
 /** The parts of the operating system that the preview draws. */
 interface SystemInterface {
   showBanner(notification: LocalNotification, open: () => void): void;
+  removeBanner(id: string): void;
   showSettings(): void;
 }
 
@@ -26,7 +27,7 @@ export function createFakePushChannel(system: SystemInterface): PushChannel {
   const timers = new Map<string, number>();
 
   async function display(notification: LocalNotification): Promise<void> {
-    if (getPermission() !== 'granted') return;
+    if (getPermission() !== 'granted' || notification.category === 'quiet') return;
     system.showBanner(notification, () => openListeners.forEach(listener => listener(notification.path)));
   }
 
@@ -57,6 +58,7 @@ export function createFakePushChannel(system: SystemInterface): PushChannel {
     openExactAlarmSettings: async () => system.showSettings(),
     setCategoryNames: async () => {},
     display,
+    dismiss: async id => system.removeBanner(id),
     async schedule(notification, fireAt) {
       cancelTimer(notification.id);
       const fireAlarm = (): void => {

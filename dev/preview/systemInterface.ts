@@ -24,10 +24,10 @@ export function drawSystemBars(): void {
   );
 }
 
-export function showBanner({ title, body }: LocalNotification, open: () => void): void {
+export function showBanner({ id, title, body }: LocalNotification, open: () => void): void {
   const banner = createElement(
     'div',
-    { className: 'system-banner', role: 'status' },
+    { id, className: 'system-banner', role: 'status' },
     createElement('strong', {}, title),
     createElement('span', {}, body),
   );
@@ -38,6 +38,10 @@ export function showBanner({ title, body }: LocalNotification, open: () => void)
   });
   banners.prepend(banner);
   setTimeout(() => banner.remove(), BANNER_DURATION_MS);
+}
+
+export function removeBanner(id: string): void {
+  banners.children.namedItem(id)?.remove();
 }
 
 export function showSettings(): void {

@@ -2,13 +2,15 @@ import { expect } from '@playwright/test';
 import { getTeamTarget } from '../../dev/accounts';
 import { addMatch } from '../../dev/feed/control/commands';
 import { MINUTE_MS } from '../../dev/feed/season/time';
+import { getMiddayTimeZone } from '../support/browser';
 import { setNotificationPermission, signIn, waitForPutResponse } from '../support/phone';
 import { createUser, createReferenceUser, listPushes, waitForIngest } from '../support/server';
 import { test } from '../support/test';
 
 const FAVOURITES = [getTeamTarget('WLF')];
 
-test.use({ needsOwnStack: true });
+// Within quiet hours an alert has no banner.
+test.use({ needsOwnStack: true, timezoneId: getMiddayTimeZone() });
 
 /** Adds a match in 20 minutes. The generated season never pairs these two teams. */
 async function addFavouriteMatch(stack) {

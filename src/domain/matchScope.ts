@@ -1,4 +1,4 @@
-import type { FavouriteTarget } from './followChanges';
+import type { FavouriteTarget, FollowTarget } from './followChanges';
 import type { Match } from './types';
 
 /** Selects the matches of any of these teams or leagues. */
@@ -25,4 +25,10 @@ export function isInScope(match: Match, { teamIds, leagueIds }: MatchScope): boo
   return (
     leagueIds.includes(match.leagueId) || teamIds.some(id => id === match.teamAId || id === match.teamBId)
   );
+}
+
+export function involvesTarget(match: Match, target: FollowTarget): boolean {
+  return target.kind === 'reminder'
+    ? match.id === target.matchId
+    : isInScope(match, getFavouriteScope([target]));
 }

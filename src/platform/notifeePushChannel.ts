@@ -159,6 +159,8 @@ export function createNotifeePushChannel(): PushChannel {
       await notifee.displayNotification(toNotifeeNotification(notification));
     },
 
+    dismiss: id => notifee.cancelDisplayedNotification(id),
+
     async schedule(notification, fireAt) {
       // Without the permission, Android stores an exact alarm and never fires it.
       const type = (await canScheduleExactly())

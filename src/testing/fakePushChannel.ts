@@ -32,6 +32,7 @@ export function createFakePushChannel(initialPermission: PermissionStatus = 'gra
     openExactAlarmSettings: jest.fn(async () => {}),
     setCategoryNames: jest.fn(async () => {}),
     display: async notification => void displayed.push(notification),
+    dismiss: jest.fn(async () => {}),
     schedule: async (notification, fireAt) =>
       void scheduled.set(notification.id, { ...notification, fireAt }),
     listScheduledIds: async () => [...scheduled.keys()],

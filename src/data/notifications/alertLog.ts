@@ -7,10 +7,14 @@ import { readRow, writeRow } from '../storage/rows';
 // Longer than the server keeps a message for the device.
 const RETENTION_MS = 7 * 24 * 3_600_000;
 
-const entrySchema = z.object({ state: z.enum(['shown', 'scheduled']), alertAt: z.number() });
+const entrySchema = z.object({
+  state: z.enum(['shown', 'scheduled']),
+  alertAt: z.number(),
+  path: z.string().optional(),
+});
 const storedLogSchema = z.array(z.tuple([z.string(), entrySchema]));
 
-/** For each event key, the device time at which its notification was shown or is scheduled to be. */
+/** For each event key, its notification's link path, and the device time at which it was or will be shown. */
 export type AlertLog = Map<string, z.infer<typeof entrySchema>>;
 
 /** A missing or corrupt row reads as an empty log. */

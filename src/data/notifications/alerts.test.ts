@@ -10,6 +10,7 @@ const NOW = Date.parse('2027-01-23T16:00:00Z');
 const DAY_MS = 86_400_000;
 const FIRE_AT = NOW + 5 * 60_000;
 const PLANNED_ALERT = { notification: START_ALERT, fireAt: FIRE_AT };
+const RESULT = { ...START_ALERT, id: 'match-result:42', category: 'match-result' };
 
 const channel = createNotifeePushChannel();
 
@@ -177,6 +178,31 @@ describe('displayOnce', () => {
     await displayOnce(channel, [START_ALERT]);
 
     expect(notifee.displayNotification).not.toHaveBeenCalled();
+  });
+
+  it("removes a match's wrong result from the tray with its correction", async () => {
+    await displayOnce(channel, [RESULT]);
+
+    await displayOnce(channel, [{ ...RESULT, id: 'match-result:42:corrected' }]);
+
+    expect(notifee.cancelDisplayedNotification.mock.calls).toEqual([[RESULT.id]]);
+  });
+
+  it("removes a match's fired start alert from the tray with its cancellation", async () => {
+    await replaceScheduledAlerts(channel, [PLANNED_ALERT]);
+    fireTrigger();
+
+    await displayOnce(channel, [{ ...START_ALERT, id: 'match-cancelled:42' }]);
+
+    expect(notifee.cancelDisplayedNotification.mock.calls).toEqual([[START_ALERT.id]]);
+  });
+
+  it("leaves another match's result in the tray", async () => {
+    await displayOnce(channel, [RESULT]);
+
+    await displayOnce(channel, [{ ...RESULT, id: 'match-result:43', path: '/matches/43' }]);
+
+    expect(notifee.cancelDisplayedNotification).not.toHaveBeenCalled();
   });
 
   it('displays a message when storage is full', async () => {

@@ -28,6 +28,17 @@ function wasShown(id: string, alertAt: number, log: AlertLog, pendingIds: string
   return isDue(id, log) && !pendingIds.includes(id) && alertAt - entry.alertAt <= MAX_SAME_START_GAP_MS;
 }
 
+/** A corrected result, a new start time or a cancellation makes its subject's earlier notifications untrue. */
+async function dismissSuperseded(
+  channel: PushChannel,
+  { id, path }: LocalNotification,
+  log: AlertLog,
+): Promise<void> {
+  for (const [loggedId, entry] of log) {
+    if (entry.path === path && loggedId !== id) await channel.dismiss(loggedId);
+  }
+}
+
 /** Displays the notifications that have not been shown, as `summarize` groups them, and cancels their triggers. */
 export async function displayOnce(
   channel: PushChannel,
@@ -43,7 +54,8 @@ export async function displayOnce(
   for (const notification of notifications) {
     if (wasShown(notification.id, Date.now(), log, pendingIds)) continue;
     await channel.cancelScheduled(notification.id);
-    log.set(notification.id, { state: 'shown', alertAt: Date.now() });
+    await dismissSuperseded(channel, notification, log);
+    log.set(notification.id, { state: 'shown', alertAt: Date.now(), path: notification.path });
     unshown.push(notification);
   }
   if (unshown.length === 0) return;
@@ -72,7 +84,7 @@ export async function replaceScheduledAlerts(channel: PushChannel, alerts: Plann
       if (wasShown(notification.id, fireAt, log, pendingIds) || fireAt < Date.now() + MIN_SCHEDULING_LEAD_MS)
         continue;
       await channel.schedule(notification, fireAt);
-      log.set(notification.id, { state: 'scheduled', alertAt: fireAt });
+      log.set(notification.id, { state: 'scheduled', alertAt: fireAt, path: notification.path });
     }
   } finally {
     await writeAlertLog(log);

@@ -28,14 +28,10 @@ function startDelivery({ store, queryClient, notifier }: DataLayer, viewer: View
     subscribeToDeviceState(notifier.rescheduleIfZoneChanged),
     subscribeToQuery(queryClient, getMessagesQuery(viewer), notifier.showMessages),
     subscribeToQuery(queryClient, alertsQuery, notifier.scheduleAlerts),
-    // An alert's text depends on the language and on spoiler protection, and its sound on quiet hours and reminders.
+    // Preferences and follows decide an alert's text and sound, and whether it is scheduled.
     subscribeToSelection(store, state => state.preferences, rewriteAlerts),
     subscribeToQuery(queryClient, { ...getFollowsQuery(viewer), enabled: false }, rewriteAlerts),
-    subscribeToAction(
-      store,
-      changeQueued,
-      ({ payload }) => payload.change.target.kind === 'reminder' && rewriteAlerts(),
-    ),
+    subscribeToAction(store, changeQueued, rewriteAlerts),
     subscribeToAction(store, permissionAnswered, () =>
       invalidateResources(queryClient, ['messages', 'scheduled-alerts']),
     ),
@@ -66,10 +62,8 @@ export async function syncNotificationsOnce(dataLayer: DataLayer): Promise<void>
   const session = selectSession(store.getState());
   if (session) {
     const viewer = getViewer(dataLayer, session);
-    // A reminder rings within quiet hours, and can have been set on another device.
-    if (store.getState().preferences.quietHours.isEnabled) {
-      await queryClient.prefetchQuery({ ...getFollowsQuery(viewer), networkMode: 'always', retry: false });
-    }
+    // Follows decide which alerts are quiet or withheld, and can have changed on another device.
+    await queryClient.prefetchQuery({ ...getFollowsQuery(viewer), networkMode: 'always', retry: false });
     await Promise.allSettled([
       notifier.rescheduleIfZoneChanged(),
       queryClient.fetchQuery(getMessagesQuery(viewer)).then(notifier.showMessages),

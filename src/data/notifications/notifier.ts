@@ -1,10 +1,12 @@
-import { isAlertRevealing, type Alert, type Follows } from '@domain/alertSpoilers';
+import { isAlertFollowed, isAlertRevealing, type Alert, type Follows } from '@domain/alertRules';
+import { involvesTarget } from '@domain/matchScope';
 import { isQuietTime } from '@domain/quietHours';
 import type { PushMessage, ScheduledAlert } from '@domain/types';
 import type { LocalNotification, NotificationCategory, PushChannel } from '@platform/pushChannel';
 
 import { selectClockOffsetMs } from '../store/clock';
 import type { Preferences } from '../store/preferences';
+import { selectQueue } from '../store/queue';
 import type { AppStore } from '../store/store';
 import { displayOnce, removeAllAlerts, replaceScheduledAlerts } from './alerts';
 import { clearSavedAlerts, readSavedAlerts, writeSavedAlerts } from './savedAlerts';
@@ -71,6 +73,16 @@ export function createNotifier(
     return isAlertRevealing(store.getState().preferences.spoilers, alert, follows);
   }
 
+  /** The server's list can predate a live event, and does not reflect the changes that are still queued. */
+  function shouldSchedule(scheduledAlert: ScheduledAlert): boolean {
+    const alert = { ...scheduledAlert, type: 'match-start' as const };
+    const hasQueuedChange = selectQueue(store.getState()).some(({ target }) =>
+      involvesTarget(alert.match, target),
+    );
+    if (hasQueuedChange && !isAlertFollowed(alert, follows)) return false;
+    return alert.match.status === 'scheduled' && !isWithheld(alert);
+  }
+
   function displayMessages(composer: NotificationComposer, messages: PushMessage[]): Promise<void> {
     const notifications = messages.map(message => {
       const notification = composer.composeMessage(message);
@@ -79,7 +91,6 @@ export function createNotifier(
     const startIds = messages
       .filter(message => message.type === 'match-start')
       .map(message => message.eventKey);
-
     const withheldIds = messages.filter(isWithheld).map(message => message.eventKey);
 
     return displayOnce(channel, notifications, unlogged => {
@@ -94,15 +105,12 @@ export function createNotifier(
 
   async function writeAlerts(composer: NotificationComposer, alerts: ScheduledAlert[]): Promise<void> {
     const clockOffsetMs = selectClockOffsetMs(store.getState());
-    // A live event can change a listed match before the list is fetched again.
-    const plannedAlerts = alerts
-      .filter(alert => alert.match.status === 'scheduled' && !isWithheld({ ...alert, type: 'match-start' }))
-      .map(alert => {
-        const notification = composer.composeStartAlert(alert);
-        const fireAt = Date.parse(alert.fireAt) - clockOffsetMs;
-        const isQuiet = shouldBeQuiet(alert, fireAt, composer.timeZone);
-        return { notification: isQuiet ? makeQuiet(notification) : notification, fireAt };
-      });
+    const plannedAlerts = alerts.filter(shouldSchedule).map(alert => {
+      const notification = composer.composeStartAlert(alert);
+      const fireAt = Date.parse(alert.fireAt) - clockOffsetMs;
+      const isQuiet = shouldBeQuiet(alert, fireAt, composer.timeZone);
+      return { notification: isQuiet ? makeQuiet(notification) : notification, fireAt };
+    });
     await replaceScheduledAlerts(channel, plannedAlerts);
     await writeSavedAlerts({ alerts, timeZone: composer.timeZone });
   }

@@ -1,3 +1,4 @@
+import { DEFAULT_QUIET_HOURS } from '@domain/quietHours';
 import { listMatchRevealKeys } from '@domain/reveals';
 import {
   buildFavourite,
@@ -28,7 +29,8 @@ function followLeague(alertLevel) {
 
 async function receiveMessage(message, account = { favourites: [teamFavourite] }, revealedKeys = []) {
   const routes = { 'GET /notifications': buildPage([buildPushMessage({ match: final, ...message })]) };
-  const preferences = { spoilers: { isEnabled: true, revealedKeys } };
+  const quietHours = { ...DEFAULT_QUIET_HOURS, isEnabled: false };
+  const preferences = { spoilers: { isEnabled: true, revealedKeys }, quietHours };
   const { services } = await setUpDevice({ user, routes, account, preferences });
   await createApp(services).syncInBackground();
   return services.pushChannel.displayed;

@@ -1,5 +1,6 @@
 // Which requests follow which event, and when. Nothing here imports React Native, so benchmarks can import it.
 import type { FollowTarget } from '@domain/followChanges';
+import { involvesTarget } from '@domain/matchScope';
 import type { Home, Match } from '@domain/types';
 
 import { getBackoffDelayMs } from '../backoff';
@@ -56,19 +57,6 @@ export function mayChangeLists(match: Match, copies: Match[]): boolean {
     copies.length === 0 ||
     copies.some(copy => !isNewerThan(copy, match) && getListSignature(copy) !== signature)
   );
-}
-
-function involvesTarget(match: Match, target: FollowTarget): boolean {
-  switch (target.kind) {
-    case 'team':
-      return [match.teamAId, match.teamBId].includes(target.team.id);
-    case 'player':
-      return target.player.teamId !== null && [match.teamAId, match.teamBId].includes(target.player.teamId);
-    case 'league':
-      return match.leagueId === target.league.id;
-    case 'reminder':
-      return match.id === target.matchId;
-  }
 }
 
 /** Whether `patchHome` can place the match by itself: a series that starts, or a live one that ends. */

@@ -1,5 +1,5 @@
 import type { FavouriteTarget } from './followChanges';
-import { getFavouriteScope } from './matchScope';
+import { getFavouriteScope, isInScope, type MatchScope } from './matchScope';
 import { isListingRevealing, isNewsHidden, type SpoilerSettings } from './spoilers';
 import type { Match, PushMessage } from './types';
 
@@ -20,12 +20,20 @@ function includesAlert({ alertLevel = 'all' }: FavouriteTarget, { type, isPlayof
   return { all: true, results: type === 'match-result', playoffs: isPlayoff, muted: false }[alertLevel];
 }
 
+/** The scope of the favourites whose alert level includes `alert`. */
+function getAlertScope(alert: MatchAlert, follows: Follows): MatchScope {
+  return getFavouriteScope(follows.listFavourites().filter(favourite => includesAlert(favourite, alert)));
+}
+
+export function isAlertFollowed(alert: MatchAlert, follows: Follows): boolean {
+  return follows.hasReminder(alert.match.id) || isInScope(alert.match, getAlertScope(alert, follows));
+}
+
 /** True when the alert's arrival, whatever its text, would tell that a followed team is still playing. */
 export function isAlertRevealing(settings: SpoilerSettings, alert: Alert, follows: Follows): boolean {
   if (alert.type === 'player-team') return false;
   if (alert.type === 'news') return isNewsHidden(settings, alert.news);
   // A reminder, which every cancellation comes from, is on the match whoever plays it.
   if (alert.type === 'match-cancelled' || follows.hasReminder(alert.match.id)) return false;
-  const favourites = follows.listFavourites().filter(favourite => includesAlert(favourite, alert));
-  return isListingRevealing(settings, alert.match, getFavouriteScope(favourites));
+  return isListingRevealing(settings, alert.match, getAlertScope(alert, follows));
 }

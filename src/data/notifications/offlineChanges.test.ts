@@ -1,0 +1,33 @@
+import { buildFavourite, buildLeague, buildMatch, buildPage, buildTeam, buildUser } from '@testing/builders';
+import { buildScheduledAlert } from '@testing/notificationBuilders';
+import { renderDataHook } from '@testing/renderDataHook';
+
+import { setFollowed } from '../sync/setFollowed';
+
+const match = buildMatch({ startTime: '2099-01-23T16:00:00Z' });
+const routes = { 'GET /notifications/scheduled': buildPage([buildScheduledAlert(match)]) };
+const WOLVES = { kind: 'team', team: buildTeam() };
+const LEC = { kind: 'league', league: buildLeague() };
+const REMINDER = { kind: 'reminder', matchId: match.id };
+
+/** Returns the ids of the triggers that remain after the change. */
+async function changeOffline(account, target, isActive) {
+  const app = await renderDataHook(() => null, { user: buildUser(), routes, account });
+  await app.setOnline(false);
+  await app.runAction(() => setFollowed(app.dataLayer, target, isActive));
+  return [...app.services.pushChannel.scheduled.keys()];
+}
+
+it.each([
+  ['its team is removed', { favourites: [buildFavourite()] }, WOLVES, false],
+  ['its team is muted', { favourites: [buildFavourite()] }, { ...WOLVES, alertLevel: 'muted' }, true],
+  ['its bell is switched off', { reminderMatchIds: [match.id] }, REMINDER, false],
+])('cancels a start alert offline when %s', async (_case, account, target, isActive) => {
+  expect(await changeOffline(account, target, isActive)).toEqual([]);
+});
+
+it('keeps the start alert of a removed team while its league is followed', async () => {
+  const account = { favourites: [buildFavourite(), buildFavourite(LEC)] };
+
+  expect(await changeOffline(account, WOLVES, false)).toEqual([`match-start:${match.id}`]);
+});
