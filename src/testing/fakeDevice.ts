@@ -29,6 +29,7 @@ export interface DeviceOptions {
 
 async function seedStorage({ storage = {}, user, preferences }: DeviceOptions) {
   await AsyncStorage.clear();
+  if (user) await writeRow(getSliceStorageKey('firstLaunch'), { isPending: false });
   await Promise.all(Object.entries(storage).map(([key, value]) => AsyncStorage.setItem(key, value)));
   if (user) await writeRow(getSliceStorageKey('session'), { current: { token: getFakeToken(user), user } });
   if (preferences) {

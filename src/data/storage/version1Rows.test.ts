@@ -34,6 +34,19 @@ it('leaves quiet hours off, since alerts used to ring at any hour', async () => 
   expect((await loadStore()).getState().preferences.quietHours.isEnabled).toBe(false);
 });
 
+it('leaves quiet hours off on a phone that stored no preferences', async () => {
+  await AsyncStorage.removeItem('laneside/state/preferences');
+
+  expect((await loadStore()).getState().preferences.quietHours.isEnabled).toBe(false);
+});
+
+it('switches quiet hours on for a fresh install, at its second launch too', async () => {
+  await AsyncStorage.clear();
+  await loadStore();
+
+  expect((await loadStore()).getState().preferences.quietHours.isEnabled).toBe(true);
+});
+
 it('restores the queued change of every kind', async () => {
   const queue = selectQueue((await loadStore()).getState());
 

@@ -1,4 +1,4 @@
-import { markFreshInstall } from '../storage/firstLaunchRow';
+import { writeInitialRows } from '../storage/initialRows';
 import { getSliceStorageKey } from '../storage/keys';
 import { readRow, writeRow } from '../storage/rows';
 import { createAppStore, type AppStore, type StoreState } from './store';
@@ -16,7 +16,7 @@ async function readSlice<Name extends SliceName>(name: Name): Promise<Partial<St
 
 /** Creates a store from the persisted state. Its changes are not written until it is passed to `persistStore`. */
 export async function loadStore(): Promise<AppStore> {
-  await markFreshInstall();
+  await writeInitialRows();
   const slices = await Promise.all(SLICE_NAMES.map(readSlice));
   return createAppStore(Object.assign({}, ...slices));
 }
