@@ -29,7 +29,7 @@ export function useFavourites(): Resource<FavouriteTarget[]> {
 }
 
 /** Queued changes included. Empty for a guest. Sends no request. */
-function useCachedFavourites(): FavouriteTarget[] {
+export function useCachedFavourites(): FavouriteTarget[] {
   const query = getFollowsQuery(useViewer());
   const { data: confirmed } = useQuery({ ...query, enabled: false });
   return applyQueuedChanges(confirmed ?? [], useStoreSelector(selectQueue));

@@ -46,7 +46,9 @@ export const auth = {
   },
   confirm: {
     title: 'Confirm your email',
-    hint: 'Open the link we emailed you on this phone. Until then, signing in by link removes your password and signs out your other phones.',
+    hint: 'Open a confirmation link on this phone. Until then, signing in by link removes your password and signs out your other phones.',
+    sendLink: 'Email me a link',
+    linkSent: 'Link sent. Look in your spam folder too.',
     pending: 'Checking this link…',
     done: 'Email confirmed',
     failed: "Couldn't check this link",

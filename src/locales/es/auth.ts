@@ -50,7 +50,9 @@ export const auth: Translation<'auth'> = {
   },
   confirm: {
     title: 'Confirma tu correo',
-    hint: 'Abre en este teléfono el enlace que te enviamos. Hasta entonces, entrar con un enlace borra tu contraseña y cierra la sesión en tus otros teléfonos.',
+    hint: 'Abre un enlace de confirmación en este teléfono. Hasta entonces, entrar con un enlace borra tu contraseña y cierra la sesión en tus otros teléfonos.',
+    sendLink: 'Enviarme un enlace',
+    linkSent: 'Enlace enviado. Mira también en la carpeta de spam.',
     pending: 'Comprobando el enlace…',
     done: 'Correo confirmado',
     failed: 'No se pudo comprobar el enlace',

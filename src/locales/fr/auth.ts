@@ -51,7 +51,9 @@ export const auth: Translation<'auth'> = {
   },
   confirm: {
     title: 'Confirmez votre e-mail',
-    hint: 'Ouvrez sur ce téléphone le lien reçu par e-mail. Sans cela, une connexion par lien supprime votre mot de passe et déconnecte vos autres téléphones.',
+    hint: 'Ouvrez un lien de confirmation sur ce téléphone. Sans cela, une connexion par lien supprime votre mot de passe et déconnecte vos autres téléphones.',
+    sendLink: 'Recevoir un lien',
+    linkSent: 'Lien envoyé. Vérifiez aussi vos indésirables.',
     pending: 'Vérification du lien…',
     done: 'E-mail confirmé',
     failed: 'Impossible de vérifier ce lien',

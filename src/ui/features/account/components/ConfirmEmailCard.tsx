@@ -20,7 +20,7 @@ export function ConfirmEmailCard(): ReactElement {
   const dataLayer = useDataLayer();
   const request = useMutation({
     mutationFn: () => requestEmailConfirmation(dataLayer, language),
-    onSuccess: () => showToast({ message: t('auth.checkEmail.resent') }),
+    onSuccess: () => showToast({ message: t('auth.confirm.linkSent') }),
   });
 
   return (
@@ -30,7 +30,7 @@ export function ConfirmEmailCard(): ReactElement {
         <RequestError error={request.error} />
         <Button
           variant="secondary"
-          label={t('auth.link.sendNew')}
+          label={t('auth.confirm.sendLink')}
           onPress={() => request.mutate()}
           isLoading={request.isPending}
         />

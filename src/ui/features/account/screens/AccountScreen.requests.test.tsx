@@ -29,7 +29,7 @@ describe('an unconfirmed address', () => {
   it('gets a new link on request', async () => {
     const app = await renderApp('account', { user, routes });
 
-    await pressControl('Send a new link');
+    await pressControl('Email me a link');
 
     expect(app.api.getRequests('POST /account/confirmation-link')).toMatchObject([
       { body: { language: 'en' } },

@@ -58,7 +58,6 @@ export function PrefsForm({ prefs }: { prefs: NotificationPrefs }): ReactElement
     <>
       <Card>{renderSwitch('enabled')}</Card>
       <QuietHoursSection isDisabled={!prefs.enabled} />
-      {prefs.enabled && <AlertLevelSection />}
       <Section variant="overline" title={t('notifications.sections.matches')}>
         <CardList>
           <View>
@@ -83,6 +82,7 @@ export function PrefsForm({ prefs }: { prefs: NotificationPrefs }): ReactElement
           {renderSwitch('players')}
         </CardList>
       </Section>
+      {prefs.enabled && <AlertLevelSection />}
       <Text variant="small" color="textMuted" style={styles.footnote}>
         {t('notifications.footnote')}
       </Text>

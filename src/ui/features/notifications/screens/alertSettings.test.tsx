@@ -50,6 +50,15 @@ describe("a favourite's alert level", () => {
     expect(api.account.favourites).toMatchObject([{ targetId: 'lec', alertLevel: 'playoffs' }]);
   });
 
+  it('is listed below the switches, which a long list would push away', async () => {
+    await renderSettings();
+    await screen.findByText('Your favourites');
+
+    const [firstText] = screen.getAllByText(/^(Your favourites|Player updates)$/);
+
+    expect(firstText).toHaveTextContent('Player updates');
+  });
+
   it('has no playoff option for a team', async () => {
     await renderSettings();
 

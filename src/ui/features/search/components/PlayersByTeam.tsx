@@ -1,7 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useCachedFavourites } from '@data/queries/favourites';
 import { useLeaguePlayers } from '@data/queries/players';
+import type { FavouriteTarget } from '@domain/followChanges';
 import { getLeagueCode, REGIONAL_LEAGUE_IDS } from '@domain/leagues';
 import type { PlayerWithTeam } from '@domain/types';
 import { CardList } from '@ui/shared/components/Card';
@@ -13,6 +15,18 @@ import { QueryBoundary } from '@ui/shared/states/QueryBoundary';
 
 import { DirectorySkeleton } from './DirectorySkeleton';
 import { StarredPlayerRow } from './StarredPlayerRow';
+
+const DEFAULT_LEAGUE_ID = 'lec';
+
+function getLeagueId(favourite: FavouriteTarget): string | null | undefined {
+  if (favourite.kind === 'league') return favourite.league.id;
+  return favourite.kind === 'team' ? favourite.team.leagueId : favourite.player.team?.leagueId;
+}
+
+function getInitialLeagueId(favourites: FavouriteTarget[]): string {
+  const followedIds = favourites.map(getLeagueId);
+  return REGIONAL_LEAGUE_IDS.find(id => followedIds.includes(id)) ?? DEFAULT_LEAGUE_ID;
+}
 
 function TeamSections({ players }: { players: PlayerWithTeam[] }): ReactElement[] {
   const teamNames = new Set(players.flatMap(player => player.team?.name ?? []));
@@ -32,7 +46,8 @@ function TeamSections({ players }: { players: PlayerWithTeam[] }): ReactElement[
 /** One league's players at a time, since all leagues together have several hundred. */
 export function PlayersByTeam(): ReactElement {
   const { t } = useTranslation();
-  const [leagueId, setLeagueId] = useState('lec');
+  const favourites = useCachedFavourites();
+  const [leagueId, setLeagueId] = useState(() => getInitialLeagueId(favourites));
   const resource = useLeaguePlayers(leagueId);
   return (
     <>

@@ -1,6 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildPage, buildPlayerWithTeam, buildUser } from '@testing/builders';
+import {
+  buildFavourite,
+  buildLeague,
+  buildPage,
+  buildPlayerWithTeam,
+  buildTeam,
+  buildUser,
+} from '@testing/builders';
 import { renderApp } from '@testing/renderApp';
 import { pressControl } from '@testing/userActions';
 
@@ -8,8 +15,9 @@ function listPlayers({ query }) {
   return buildPage(query.league === 'lec' ? [buildPlayerWithTeam({ id: 'tundra', handle: 'Tundra' })] : []);
 }
 
-async function openAddPlayers() {
-  const app = await renderApp('favourites', { user: buildUser(), routes: { 'GET /players': listPlayers } });
+async function openAddPlayers(favourites = []) {
+  const routes = { 'GET /players': listPlayers };
+  const app = await renderApp('favourites', { user: buildUser(), routes, account: { favourites } });
   await pressControl(/^Players/, 'tab');
   await pressControl('Add players');
   return app;
@@ -29,4 +37,14 @@ it('says that the chosen league has no players yet', async () => {
   await pressControl('LCK', 'radio');
 
   expect(screen.getByText('No players yet')).toBeOnTheScreen();
+});
+
+it.each([
+  ['team', 'LCK', { kind: 'team', team: buildTeam({ leagueId: 'lck' }) }],
+  ['league', 'LPL', { kind: 'league', league: buildLeague({ id: 'lpl', code: 'LPL' }) }],
+  ['event', 'LEC', { kind: 'league', league: buildLeague({ id: 'msi', code: 'MSI' }) }],
+])('with a favourite %s, opens on %s', async (_case, leagueCode, favourite) => {
+  await openAddPlayers([buildFavourite(favourite)]);
+
+  expect(screen.getByRole('radio', { name: leagueCode })).toBeChecked();
 });
