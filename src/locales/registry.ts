@@ -1,10 +1,10 @@
-import { en } from './en';
-import { es } from './es';
-import { fr } from './fr';
+import { englishLocale } from './en';
+import { spanishLocale } from './es';
+import { frenchLocale } from './fr';
 import type { Locale } from './translation';
 
 // By ISO 639-1 code, in the order of the language picker.
-const registry = { en, fr, es };
+const registry = { en: englishLocale, fr: frenchLocale, es: spanishLocale };
 
 export type Language = keyof typeof registry;
 

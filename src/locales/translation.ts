@@ -1,6 +1,6 @@
-import type { en } from './en';
+import type { englishLocale } from './en';
 
-type EnglishMessages = typeof en.messages;
+type EnglishMessages = typeof englishLocale.messages;
 
 /** Plural forms other than `_other` differ by language, so a test checks them against CLDR's rules. */
 type PluralKey = `${string}_${'zero' | 'one' | 'two' | 'few' | 'many'}`;
@@ -17,7 +17,7 @@ export type Translation<Feature extends keyof EnglishMessages> = Translated<Engl
 export interface Locale {
   /** The language's name in that language, so that it can be found from any other. */
   name: string;
-  dateLocale: typeof en.dateLocale;
+  dateLocale: typeof englishLocale.dateLocale;
   /** By ISO 3166 code. Hermes has no Intl.DisplayNames. */
   countryNames: Record<string, string | string[]>;
   messages: { [Feature in keyof EnglishMessages]: Translation<Feature> };

@@ -24,7 +24,7 @@ import { stream } from './stream';
 import { team } from './team';
 import { time } from './time';
 
-export const en = {
+export const englishLocale = {
   name: 'English',
   dateLocale,
   countryNames: countryData.countries,

@@ -25,7 +25,7 @@ import { stream } from './stream';
 import { team } from './team';
 import { time } from './time';
 
-export const es: Locale = {
+export const spanishLocale: Locale = {
   name: 'Español',
   dateLocale,
   countryNames: countryData.countries,

@@ -25,7 +25,7 @@ import { stream } from './stream';
 import { team } from './team';
 import { time } from './time';
 
-export const fr: Locale = {
+export const frenchLocale: Locale = {
   name: 'Français',
   dateLocale,
   countryNames: countryData.countries,
