@@ -95,6 +95,8 @@ describe('match', () => {
     ['Semifinal 1: T1 vs T2', 'Semifinal 1', false],
     ['T1 vs T2', null, false],
     ['Tiebreaker 2: T1 vs T2', 'Tiebreaker 2', true],
+    ['Last Chance Tiebreaker: T1 vs T2', 'Last Chance Tiebreaker', true],
+    ['Tiebreaker', null, true],
     [null, null, false],
   ])('reads the round from the name %s', (name, round, isTiebreaker) => {
     expect(mapMatchRecord({ name })).toMatchObject({ round, isTiebreaker });

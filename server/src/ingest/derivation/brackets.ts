@@ -1,23 +1,18 @@
+import { sumBy } from 'es-toolkit';
 import type { MatchSource } from '../records.js';
-import { isFollowedDirectly } from './matches.js';
-import type { Phase, SplitMatch } from './types.js';
+import type { SplitMatch } from './types.js';
 
 const FINAL_ROUND = /^(grand[- ]?)?finals?( reset)?$/i;
 const THIRD_PLACE_ROUND = /(3rd|third)[- ]place/i;
 const UPPER_ROUND = /^(upper|winners)/i;
-const QUALIFYING_ROUND = /qualif/i;
 /** A shorter chain of matches without a final may be the only listed part of a larger bracket. */
 const MIN_MATCH_COUNT_WITHOUT_FINAL = 3;
 
-/** Where the winner or the loser of a knockout match goes. `name` is that of the round or the stage. */
-type Destination =
-  | { kind: 'match'; matchId: string; name: string | null }
-  | { kind: 'stage' | 'elimination'; name: string }
-  | { kind: 'title' };
+export function isUpperRound(match: SplitMatch): boolean {
+  return UPPER_ROUND.test(match.round ?? '');
+}
 
-export type Stakes = Record<MatchSource['outcome'], Destination | null>;
-
-function findNextMatch(
+export function findNextMatch(
   matches: SplitMatch[],
   match: SplitMatch,
   outcome: MatchSource['outcome'],
@@ -31,9 +26,20 @@ export function findFinal(matches: SplitMatch[]): SplitMatch | undefined {
   return matches.findLast(match => match.status !== 'cancelled' && FINAL_ROUND.test(match.round ?? ''));
 }
 
-function leadsToAnotherMatch(matches: SplitMatch[], match: SplitMatch): boolean {
-  if (findNextMatch(matches, match, 'loser')) return true;
-  return !UPPER_ROUND.test(match.round ?? '') && findNextMatch(matches, match, 'winner') !== undefined;
+/** The slots of `match` that no link fills. */
+function countUnlinkedSlots(match: SplitMatch): number {
+  return 2 - match.sources.length;
+}
+
+/**
+ * The loser of an upper bracket match is either eliminated or drops to the lower bracket. Without a link it is
+ * eliminated only if the lower bracket is listed and has no slot left for it.
+ */
+function mayLackLoserLink(matches: SplitMatch[]): boolean {
+  const upperMatches = matches.filter(isUpperRound);
+  const linkedCount = upperMatches.filter(match => findNextMatch(matches, match, 'loser')).length;
+  if (linkedCount === upperMatches.length) return false;
+  return linkedCount === 0 || matches.some(match => !isUpperRound(match) && countUnlinkedSlots(match) > 0);
 }
 
 /** The number of teams that enter a bracket. Null when a match or a link seems to be missing. */
@@ -41,35 +47,10 @@ export function countEntrySlots(stageMatches: SplitMatch[]): number | null {
   const matches = stageMatches.filter(
     match => match.status !== 'cancelled' && !THIRD_PLACE_ROUND.test(match.round ?? ''),
   );
-  const lastMatches = matches.filter(match => !leadsToAnotherMatch(matches, match));
-  const isComplete =
-    lastMatches.length === 1 && (findFinal(matches) || matches.length >= MIN_MATCH_COUNT_WITHOUT_FINAL);
-  return isComplete ? matches.reduce((sum, match) => sum + 2 - match.sources.length, 0) : null;
-}
-
-/** What the links and round names prove about `match`, one of `bracket`'s. `final` decides the split's title. */
-export function deriveStakes(
-  match: SplitMatch,
-  bracket: Phase,
-  nextPhase: Phase | undefined,
-  final: SplitMatch | undefined,
-): Stakes {
-  if (match === final) return { winner: { kind: 'title' }, loser: null };
-
-  const findLinkedDestination = (outcome: MatchSource['outcome']): Destination | undefined => {
-    const nextMatch = findNextMatch(bracket.matches, match, outcome);
-    return nextMatch && { kind: 'match', matchId: nextMatch.id, name: nextMatch.round };
-  };
-  const leadsToNextPhase =
-    (match.sources.length > 0 || QUALIFYING_ROUND.test(match.round ?? '')) &&
-    nextPhase?.stages.length === 1 &&
-    isFollowedDirectly(bracket.matches, nextPhase.matches);
-  const nextStage = leadsToNextPhase ? ({ kind: 'stage', name: nextPhase.stages[0].name } as const) : null;
-  const winner = findLinkedDestination('winner') ?? nextStage;
-
-  // Before a table, a bracket can sort its teams into groups instead of eliminating them.
-  const isEliminating =
-    winner !== null && !UPPER_ROUND.test(match.round ?? '') && nextPhase?.kind !== 'table';
-  const elimination = isEliminating ? ({ kind: 'elimination', name: bracket.stages[0].name } as const) : null;
-  return { winner, loser: findLinkedDestination('loser') ?? elimination };
+  const lastMatches = matches.filter(
+    match => !findNextMatch(matches, match, 'winner') && !findNextMatch(matches, match, 'loser'),
+  );
+  if (lastMatches.length !== 1 || mayLackLoserLink(matches)) return null;
+  if (!findFinal(matches) && matches.length < MIN_MATCH_COUNT_WITHOUT_FINAL) return null;
+  return sumBy(matches, countUnlinkedSlots);
 }

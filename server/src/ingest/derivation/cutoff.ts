@@ -17,6 +17,8 @@ export interface Cutoff {
   isExact: boolean;
   /** True when the split is over for the teams below the cutoff. */
   isEliminating: boolean;
+  /** When the next bracket starts. */
+  startTime: Date;
 }
 
 /** Null unless the entry slots of the next bracket can only be filled from this phase's ranking. */
@@ -35,6 +37,7 @@ export function findCutoff(phase: Phase, later: LaterSchedule): Cutoff | null {
   return {
     teamCount,
     stageName: bracket.stages[0].name,
+    startTime: new Date(Math.min(...bracket.matches.map(match => match.startTime.getTime()))),
     // A bracket without a final may be a play-in whose playoffs are not listed yet.
     isExact: isLastPhase
       ? hasFinal

@@ -28,6 +28,7 @@ function listConnectedComponents(opponents: OpponentsByTeamId): string[][] {
   for (const firstTeamId of opponents.keys()) {
     if (components.some(component => component.includes(firstTeamId))) continue;
     const component = new Set([firstTeamId]);
+    // A Set's iterator also visits the entries that the loop adds.
     for (const teamId of component) opponents.get(teamId)?.forEach(id => component.add(id));
     components.push([...component]);
   }
@@ -47,6 +48,7 @@ function isGroup(opponents: OpponentsByTeamId, teamIds: string[]): boolean {
 /** The two sets of a stage in which each team meets the other set and never its own. */
 function findCrossGroups(opponents: OpponentsByTeamId): string[][] | null {
   const teamIds = [...opponents.keys()];
+  // The team with the most opponents is the likeliest to have met the whole other set.
   const secondGroup = [...opponents.values()]
     .map(opponentIds => [...new Set(opponentIds)])
     .reduce((longest, opponentIds) => (opponentIds.length > longest.length ? opponentIds : longest), []);

@@ -1,8 +1,9 @@
-import { deriveStakes, findFinal, type Stakes } from './brackets.js';
+import { findFinal } from './brackets.js';
 import { endsShortlyBefore, getWinnerId } from './matches.js';
 import { listPhases } from './phases.js';
 import { deriveTeamOrigins, type TeamOrigins } from './previousMatches.js';
-import { detectStageKind, guessStageKind } from './stageKind.js';
+import { classifyStages, guessStageKind } from './stageKind.js';
+import { indexStakes, type Stakes } from './stakes.js';
 import { deriveTables, type Table } from './tables.js';
 import type { Phase, SplitMatch, Stage, StageKind } from './types.js';
 
@@ -30,11 +31,13 @@ export interface DerivedSplit {
 
 function listStages({ stages, matches }: SplitSchedule): Stage[] {
   const stageIds = [...new Set(matches.map(match => match.stageId))];
-  return stageIds.map(id => {
-    const name = stages.find(stage => stage.id === id)?.name ?? '';
-    const stageMatches = matches.filter(match => match.stageId === id);
-    return { id, name, kind: detectStageKind(name, stageMatches), matches: stageMatches };
-  });
+  return classifyStages(
+    stageIds.map(id => ({
+      id,
+      name: stages.find(stage => stage.id === id)?.name ?? '',
+      matches: matches.filter(match => match.stageId === id),
+    })),
+  );
 }
 
 function findTitleMatch(lastPhase: Phase | undefined): SplitMatch | undefined {
@@ -43,35 +46,15 @@ function findTitleMatch(lastPhase: Phase | undefined): SplitMatch | undefined {
   return lastPhase && !isPreliminary ? findFinal(lastPhase.matches) : undefined;
 }
 
-/** Groups that are played as brackets lead to the stage after the last of them, not to each other. */
-function findNextPhase(bracket: Phase, laterPhases: Phase[]): Phase | undefined {
-  const isGroupBracket = ({ kind, stages }: Phase): boolean =>
-    kind === 'knockout' && guessStageKind(stages[0].name) === 'table';
-  return laterPhases.find(phase => !(isGroupBracket(bracket) && isGroupBracket(phase)));
-}
-
-function indexStakes(phases: Phase[], final: SplitMatch | undefined): Map<string, Stakes> {
-  return new Map(
-    phases.flatMap((phase, index) =>
-      phase.kind === 'knockout'
-        ? phase.matches.map(
-            match =>
-              [
-                match.id,
-                deriveStakes(match, phase, findNextPhase(phase, phases.slice(index + 1)), final),
-              ] as const,
-          )
-        : [],
-    ),
-  );
-}
-
 /** A regular season can also be played as a bracket, under a name such as "Group Stage". */
 function isRegularStage({ kind, name }: Stage): boolean {
   return kind === 'knockout' ? guessStageKind(name) === 'table' : kind !== 'other';
 }
 
-/** Everything that follows from one split's matches. */
+/**
+ * Everything that follows from one split's matches. Its stages are classified, then joined into phases.
+ * A table or Swiss phase gives tables, and a knockout phase gives the stakes of its matches.
+ */
 export function deriveSplit(schedule: SplitSchedule): DerivedSplit {
   const stages = listStages(schedule);
   const phases = listPhases(

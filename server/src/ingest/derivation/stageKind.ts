@@ -1,14 +1,19 @@
 import { consistsOfRoundRobins } from './groups.js';
-import { isKnockoutRound } from './matches.js';
+import { isFollowedDirectly, isKnockoutRound, listTeamIds } from './matches.js';
 import { hasSwissPairings } from './swiss.js';
-import type { SplitMatch, StageKind } from './types.js';
+import type { SplitMatch, Stage, StageKind } from './types.js';
+
+const GROUP_NAME = /group/i;
 
 /** The first rule that matches wins. */
 const KINDS_BY_NAME: [pattern: RegExp, kind: StageKind][] = [
   [/promotion|relegation|all-?star|show ?match|tie-?break/i, 'other'],
   [/swiss/i, 'swiss'],
-  [/group/i, 'table'],
-  [/play[- ]?(off|in)|knockout|final|bracket|elimination|qualifier|gauntlet|road to|wild ?card/i, 'knockout'],
+  [GROUP_NAME, 'table'],
+  [
+    /play[- ]?(off|in)|knockout|final|bracket|elimination|qualifier|gauntlet|road to|wild ?card|rivals/i,
+    'knockout',
+  ],
 ];
 
 /** The kind that a stage's name suggests. */
@@ -17,13 +22,35 @@ export function guessStageKind(name: string): StageKind {
 }
 
 /** The provider has no field for a stage's format. The name decides only what the matches leave open. */
-export function detectStageKind(name: string, matches: SplitMatch[]): StageKind {
+function detectStageKind(name: string, matches: SplitMatch[]): StageKind {
   const guessedKind = guessStageKind(name);
   if (guessedKind === 'other' || guessedKind === 'swiss') return guessedKind;
 
   const sourceIds = matches.flatMap(match => match.sources.map(source => source.matchId));
   const knockoutMatches = matches.filter(match => isKnockoutRound(match) || sourceIds.includes(match.id));
   if (knockoutMatches.length * 2 > matches.length) return 'knockout';
-  if (hasSwissPairings(matches)) return 'swiss';
-  return consistsOfRoundRobins(matches) ? 'table' : guessedKind;
+  if (consistsOfRoundRobins(matches)) return 'table';
+  return hasSwissPairings(matches) ? 'swiss' : guessedKind;
+}
+
+/** A play-in without round names: too few matches for a round robin, and no time for more before the next bracket. */
+function isUnnamedPlayIn({ name, kind, matches }: Stage, nextStage: Stage | undefined): boolean {
+  return (
+    kind === 'table' &&
+    !GROUP_NAME.test(name) &&
+    matches.length < listTeamIds(matches).length &&
+    nextStage?.kind === 'knockout' &&
+    isFollowedDirectly(matches, nextStage.matches)
+  );
+}
+
+/** `stages` are those of one split, in the order of their first matches. */
+export function classifyStages(stages: Omit<Stage, 'kind'>[]): Stage[] {
+  const detectedStages = stages.map(stage => ({
+    ...stage,
+    kind: detectStageKind(stage.name, stage.matches),
+  }));
+  return detectedStages.map((stage, index) =>
+    index > 0 && isUnnamedPlayIn(stage, detectedStages[index + 1]) ? { ...stage, kind: 'knockout' } : stage,
+  );
 }

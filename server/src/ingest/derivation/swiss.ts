@@ -1,9 +1,22 @@
+import { isEqual } from 'es-toolkit';
 import { getWinnerId, hasTeam, isPending, listTeamIds } from './matches.js';
 import type { SplitMatch } from './types.js';
 
 const MIN_FIRST_ROUND_SIZE = 4;
 /** An odd number of teams with one record forces a pairing of unequal records. */
 const MIN_EQUAL_PAIRING_SHARE = 0.75;
+/** Later rounds have too few teams left to pair equal records. */
+const COMPARED_ROUND_COUNT = 3;
+/** The formats in which `resultCount` wins qualify half of the teams, and as many losses eliminate the others. */
+const HALVING_FORMATS = [
+  { resultCount: 2, roundSizes: [4, 4, 2] },
+  { resultCount: 3, roundSizes: [8, 8, 8, 6, 3] },
+];
+
+/** False for the tiebreakers and seeding matches that follow the rounds. */
+export function isSwissMatch(match: SplitMatch): boolean {
+  return !match.isTiebreaker && !/seeding/i.test(match.round ?? '');
+}
 
 function parseRoundNumber(match: SplitMatch): number | null {
   const digits = match.round?.match(/^(?:swiss )?round (\d+)/i)?.[1];
@@ -18,7 +31,7 @@ function countEarlierMatches(matches: SplitMatch[], match: SplitMatch): number {
 
 /** The matches of each round, in order. A match without a round name or a team is in none. */
 export function listRounds(stageMatches: SplitMatch[]): SplitMatch[][] {
-  const matches = stageMatches.filter(match => match.status !== 'cancelled' && !match.isTiebreaker);
+  const matches = stageMatches.filter(match => match.status !== 'cancelled' && isSwissMatch(match));
   const numbers = matches.map(match => parseRoundNumber(match) ?? countEarlierMatches(matches, match) + 1);
   return [...new Set(numbers.filter(Number.isFinite))]
     .toSorted((a, b) => a - b)
@@ -45,20 +58,15 @@ export function hasSwissPairings(matches: SplitMatch[]): boolean {
   if (firstRound.length < MIN_FIRST_ROUND_SIZE || secondRound.length !== firstRound.length) return false;
 
   const outcomes = rounds
-    .slice(1)
+    .slice(1, COMPARED_ROUND_COUNT)
     .flatMap((round, index) =>
       round.map(match => pairsEqualRecords(match, rounds.slice(0, index + 1).flat())),
     );
   return outcomes.filter(Boolean).length >= outcomes.length * MIN_EQUAL_PAIRING_SHARE;
 }
 
-/**
- * The number of wins that qualifies a team and of losses that eliminates it, when the schedule has that shape:
- * 3 for 16 teams in 5 rounds, 2 for 8 teams in 3, with fewer matches in the last round than in the first.
- */
+/** The number of wins that qualifies a team and of losses that eliminates it. Null for another format. */
 export function findDecisiveResultCount(matches: SplitMatch[]): number | null {
-  const sizes = listRounds(matches).map(round => round.length);
-  const [firstSize = 0] = sizes;
-  const resultCount = Math.log2(firstSize);
-  return sizes.length === 2 * resultCount - 1 && Math.min(...sizes) < firstSize ? resultCount : null;
+  const roundSizes = listRounds(matches).map(round => round.length);
+  return HALVING_FORMATS.find(format => isEqual(format.roundSizes, roundSizes))?.resultCount ?? null;
 }

@@ -4,7 +4,7 @@ import { isPending, isTableMatch, listTeamIds } from './matches.js';
 import { listPriorRanks, type PriorRanks } from './priorRanks.js';
 import { deriveQualification } from './qualification.js';
 import { compareByGameDiff, compareByLosses, computeStandings, type Standing } from './standings.js';
-import { listRounds } from './swiss.js';
+import { isSwissMatch, listRounds } from './swiss.js';
 import type { Phase, Qualification, SplitMatch, Stage } from './types.js';
 
 /** The leagues whose later groups start from the records of the split's earlier tables. No feed shows this. */
@@ -40,7 +40,7 @@ export interface Table extends Omit<Group, 'teamIds'> {
 }
 
 function listCountedMatches({ kind, matches }: Phase | Stage): SplitMatch[] {
-  return matches.filter(match => (kind === 'swiss' ? !match.isTiebreaker : isTableMatch(match)));
+  return matches.filter(kind === 'swiss' ? isSwissMatch : isTableMatch);
 }
 
 /** A team whose every match is cancelled has withdrawn, or was entered by mistake. */

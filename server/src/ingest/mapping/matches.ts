@@ -79,7 +79,7 @@ export function mapMatch(match: ProviderMatch, leagueId: string): MatchBundle {
       patch: mapPatch(match.videogame_version),
       streams,
       twitchChannel: streams.find(stream => stream.isOfficial)?.channel ?? null,
-      isTiebreaker: /^tie[- ]?break/i.test(name),
+      isTiebreaker: /\btie[- ]?break/i.test(name),
       updatedAt: match.modified_at,
     },
   };

@@ -77,6 +77,23 @@ describe('the stakes', () => {
     expect(findMatch([['Playoffs', matches]], 'upper').stakes.loser).toBeNull();
   });
 
+  it("of a qualification match omit the loser's elimination when an unlinked lower bracket follows", () => {
+    const group = [
+      buildPairing('ab', { round: 'Qualification match 1' }),
+      buildPairing('cd', { round: "Losers' bracket" }),
+    ];
+
+    expect(
+      findMatch(
+        [
+          ['Group A', group],
+          ['Playoffs', buildPlayoffs()],
+        ],
+        'Group A 0',
+      ).stakes.loser,
+    ).toBeNull();
+  });
+
   it("of a group's decider are the playoffs, not the other group", () => {
     const stages = [
       ['Group A', [buildPairing('ab', { round: 'Qualification match' })]],

@@ -7,6 +7,8 @@ import {
   buildRoundRobin,
   buildWin,
   deriveStages,
+  linkLoser,
+  linkWinner,
   listPairs,
 } from '../support/schedules.js';
 
@@ -29,7 +31,29 @@ describe('the qualifying line', () => {
     expect(getLine([SEASON, PLAYOFFS])).toEqual({ teamCount: 4, stageName: 'Playoffs' });
   });
 
+  /** Five teams: the first round is single elimination, and the rest double elimination. */
+  const buildHybridBracket = lowerSources => [
+    buildPairing('??', { id: '1', round: 'Upper bracket round 1' }),
+    buildPairing('??', { id: '2', round: 'Upper bracket semifinal 1', sources: [linkWinner('1')] }),
+    buildPairing('??', { id: '3', round: 'Upper bracket semifinal 2' }),
+    buildPairing('??', { id: '4', round: 'Upper bracket final', sources: ['2', '3'].map(linkWinner) }),
+    buildPairing('??', { id: '5', round: 'Lower bracket semifinal', sources: lowerSources }),
+    buildPairing('??', { id: '6', round: 'Lower bracket final', sources: [linkLoser('4'), linkWinner('5')] }),
+    buildPairing('??', { round: 'Grand final', sources: ['4', '6'].map(linkWinner) }),
+  ];
+
+  it('follows from an upper bracket whose first round eliminates', () => {
+    expect(getLine([SEASON, ['Playoffs', buildHybridBracket(['2', '3'].map(linkLoser))]]).teamCount).toBe(5);
+  });
+
   it.each([
+    [
+      "a loser's link is missing",
+      [
+        ['Season', buildRoundRobin('abcdefgh')],
+        ['Playoffs', buildHybridBracket([linkLoser('2')])],
+      ],
+    ],
     ['no bracket is listed', [SEASON]],
     [
       'the bracket has no links',
@@ -69,6 +93,26 @@ describe('marks', () => {
     expect(formatMarks([['Season', [...results, ...decidingMatches]], PLAYOFFS])).toBe('abc/f');
   });
 
+  it.each([
+    ['the next day', 1, 'abc/f'],
+    ['after a week, which could hold a return leg', 7, '/'],
+  ])('after one repeated pairing depend on playoffs that start %s', (_description, dayIndex, expected) => {
+    const matches = [...buildRoundRobin('abcdef'), buildWin('ed')];
+
+    expect(
+      formatMarks([
+        ['Season', matches],
+        [...PLAYOFFS, dayIndex],
+      ]),
+    ).toBe(expected);
+  });
+
+  it('ignore a cancelled match of the next stage', () => {
+    const playoffs = [buildPairing('af', { status: 'cancelled' }), ...buildPlayoffs('adbc')];
+
+    expect(formatMarks([SEASON, ['Playoffs', playoffs]])).toBe('abcd/ef');
+  });
+
   it('eliminate nobody when the split lasts long after its listed matches', () => {
     expect(formatMarks([SEASON, PLAYOFFS], { endsAt: new Date('2027-04-01') })).toBe('abcd/');
   });
@@ -98,6 +142,16 @@ describe('marks', () => {
 
     expect(formatMarks([['Swiss Stage', rounds], PLAYOFFS])).toBe('ac/fh');
   });
+
+  it('are absent from a Swiss stage in which teams with two wins play on', () => {
+    const rounds = [
+      ...buildRound(1, 'ah bg cf de'),
+      ...buildRound(2, 'ab cd ef gh'),
+      ...buildRound(3, 'ac be fh', buildPairing),
+    ];
+
+    expect(formatMarks([['Swiss Stage', rounds], PLAYOFFS])).toBe('/');
+  });
 });
 
 describe('marks, at any moment of any round robin', () => {
@@ -111,6 +165,7 @@ describe('marks, at any moment of any round robin', () => {
     openMatches: fc.array(fc.constantFrom('scheduled', 'postponed', 'cancelled', 'unlisted'), {
       maxLength: 6,
     }),
+    playoffsDayIndex: fc.constantFrom(1, 7),
   });
 
   function listCompletions([pair, ...otherPairs]) {
@@ -128,14 +183,17 @@ describe('marks, at any moment of any round robin', () => {
   }
 
   it('hold in every completion of the schedule', () => {
-    const property = fc.property(season, ({ results, openMatches }) => {
+    const property = fc.property(season, ({ results, openMatches, playoffsDayIndex }) => {
       const openPairs = results.slice(0, openMatches.length);
       const playedPairs = results.slice(openMatches.length);
       const matches = [
         ...playedPairs.map(pair => buildWin(pair)),
         ...openPairs.map((pair, index) => buildPairing(pair, { status: openMatches[index] })),
       ].filter(match => match.status !== 'unlisted');
-      const rows = deriveStages([['Season', matches], PLAYOFFS]).tables.flatMap(table => table.rows);
+      const rows = deriveStages([
+        ['Season', matches],
+        [...PLAYOFFS, playoffsDayIndex],
+      ]).tables.flatMap(table => table.rows);
 
       const contradictedRows = listCompletions(openPairs).flatMap(completion =>
         rows.filter(row => row.qualification && !isMarkCertain(row, [...playedPairs, ...completion])),

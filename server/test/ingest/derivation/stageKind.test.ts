@@ -49,8 +49,52 @@ it.each([
     'Group Stage',
     [...FIRST_ROUND, ...buildRound(2, '?? ?? ?? ??', buildPairing)],
   ],
+  [
+    'swiss',
+    'last rounds that have to pair unequal records',
+    'Group Stage',
+    [
+      ...FIRST_ROUND,
+      ...buildRound(2, 'ab cd ef gh'),
+      ...buildRound(3, 'ac be dg fh'),
+      ...buildRound(4, 'ce bg df'),
+      ...buildRound(5, 'ad bh', buildPairing),
+    ],
+  ],
+  [
+    'table',
+    'a round robin whose first rounds pair equal records by chance',
+    'Stage 1',
+    [
+      'ah bg cf de',
+      'ab cd ef gh',
+      'ac be dg fh',
+      'ad bh ce fg',
+      'ae bf cg dh',
+      'af bd ch eg',
+      'ag bc df eh',
+    ].flatMap((pairs, index) => buildRound(index + 1, pairs)),
+  ],
+  ['knockout', 'matches that show nothing', 'Knights Rivals', [buildPairing('??')]],
   ['swiss', 'one round', 'Swiss Stage', FIRST_ROUND],
   ['other', 'a round robin', 'Promotion', buildRoundRobin('abc')],
 ])('detects %s from %s under the name %s', (expectedKind, _description, name, matches) => {
   expect(deriveStages([[name, matches]]).stages[0].kind).toBe(expectedKind);
 });
+
+it.each([
+  ['knockout', 'the playoffs follow directly', 'Crossover', 14],
+  ['table', 'more rounds fit before the playoffs', 'Crossover', 40],
+  ['table', 'it is a group', 'Group B', 14],
+])(
+  'detects %s from one unnamed round after a table when %s',
+  (expectedKind, _description, name, dayIndex) => {
+    const stages = [
+      ['Season', buildRoundRobin('abcdef')],
+      [name, [buildWin('cf'), buildWin('de')]],
+      ['Playoffs', buildPlayoffs(), dayIndex],
+    ];
+
+    expect(deriveStages(stages).stages[1].kind).toBe(expectedKind);
+  },
+);

@@ -160,6 +160,12 @@ describe('a Swiss stage', () => {
     );
   });
 
+  it('does not count a seeding match', () => {
+    const table = getOnlyTable([...firstRounds, buildWin('ac', { round: 'Seeding match 1' })]);
+
+    expect(table).toMatchObject({ swissRound: { count: 2 }, rows: getOnlyTable(firstRounds).rows });
+  });
+
   it('has the first round with a match to play', () => {
     expect(getOnlyTable([...firstRounds, ...buildRound(3, 'be dg', buildPairing)]).swissRound).toEqual({
       number: 3,
