@@ -11,6 +11,8 @@ const MAX_ATTEMPTS_PER_CLIENT = 200;
 const MAX_ATTEMPTS_PER_SUBJECT_AND_CLIENT = { password: 10, 'sign-up': 10, 'magic-link': 5 };
 /** One client cannot lock a subject's owner out: the subject's own limit takes this many to reach. */
 const CLIENT_COUNT_PER_SUBJECT = 10;
+/** One subscriber can hold a whole /48, whose /64 networks would otherwise reach the subject's limit. */
+const SUBSCRIBER_IPV6_PREFIX_LENGTH = 48;
 
 export interface Attempt {
   action: keyof typeof MAX_ATTEMPTS_PER_SUBJECT_AND_CLIENT;
@@ -40,9 +42,10 @@ function createCounter(db: Queryable, name: string, maxAttemptCount: number): Co
 
 function listCounters(db: Queryable, { action, subject, clientAddress }: Attempt): Counter[] {
   const client = normalizeIP(clientAddress);
+  const subscriber = normalizeIP(clientAddress, SUBSCRIBER_IPV6_PREFIX_LENGTH);
   const maxAttemptCount = MAX_ATTEMPTS_PER_SUBJECT_AND_CLIENT[action];
   return [
-    createCounter(db, `${action} client ${client} subject ${subject}`, maxAttemptCount),
+    createCounter(db, `${action} client ${subscriber} subject ${subject}`, maxAttemptCount),
     createCounter(db, `${action} client ${client}`, MAX_ATTEMPTS_PER_CLIENT),
     createCounter(db, `${action} subject ${subject}`, maxAttemptCount * CLIENT_COUNT_PER_SUBJECT),
   ];

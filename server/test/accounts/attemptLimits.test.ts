@@ -48,6 +48,14 @@ describe('attempt limits', () => {
     expect((await postMagic(app, EMAIL, '192.0.2.2')).statusCode).toBe(202);
   });
 
+  it("sends the owner's link after requests from many networks of one IPv6 subscriber", async () => {
+    const { app } = await createTestApp();
+
+    await countStatuses(60, index => postMagic(app, EMAIL, `2001:db8:1:${index}::1`));
+
+    expect((await postMagic(app, EMAIL, '2001:db8:2::1')).statusCode).toBe(202);
+  });
+
   it('allows ten sign-ups for an address', async () => {
     const { app } = await createTestApp();
 
