@@ -39,11 +39,14 @@ async function dismissSuperseded(
   }
 }
 
-/** Displays the notifications that have not been shown, as `summarize` groups them, and cancels their triggers. */
+/**
+ * Logs the notifications that have not been shown, cancels their triggers, and displays what `selectDisplayed`
+ * returns for them.
+ */
 export async function displayOnce(
   channel: PushChannel,
   notifications: LocalNotification[],
-  summarize = (unshown: LocalNotification[]): LocalNotification[] => unshown,
+  selectDisplayed = (unshown: LocalNotification[]): LocalNotification[] => unshown,
 ): Promise<void> {
   const permission = await channel.permissionStatus();
   // These are read again once the user has answered the prompt.
@@ -63,7 +66,7 @@ export async function displayOnce(
   // A blocked notification is logged too, so that it is not displayed once notifications are allowed.
   await writeAlertLog(log);
   if (permission !== 'granted') return;
-  for (const notification of summarize(unshown)) await channel.display(notification);
+  for (const notification of selectDisplayed(unshown)) await channel.display(notification);
 }
 
 /** Makes the channel's triggers equal to `alerts`, leaving out those already shown. */

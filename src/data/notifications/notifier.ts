@@ -11,7 +11,7 @@ import type { AppStore } from '../store/store';
 import { displayOnce, removeAllAlerts, replaceScheduledAlerts } from './alerts';
 import { clearSavedAlerts, readSavedAlerts, writeSavedAlerts } from './savedAlerts';
 
-/** A longer backlog arrives as one summary. */
+/** A longer backlog arrives as one summary. Start alerts always stay separate. */
 const MAX_SEPARATE_MESSAGE_COUNT = 3;
 
 export interface NotificationComposer {
@@ -88,18 +88,16 @@ export function createNotifier(
       const notification = composer.composeMessage(message);
       return shouldBeQuiet(message, Date.now(), composer.timeZone) ? makeQuiet(notification) : notification;
     });
-    const startIds = messages
-      .filter(message => message.type === 'match-start')
-      .map(message => message.eventKey);
-    const withheldIds = messages.filter(isWithheld).map(message => message.eventKey);
+    const startIds = messages.filter(({ type }) => type === 'match-start').map(({ eventKey }) => eventKey);
+    const withheldIds = messages.filter(isWithheld).map(({ eventKey }) => eventKey);
 
-    return displayOnce(channel, notifications, unlogged => {
-      // A withheld message is logged as shown, so that a later reveal does not bring it up.
-      const unshown = unlogged.filter(({ id }) => !withheldIds.includes(id));
-      // A match that is starting is no backlog.
-      const backlog = unshown.filter(({ id }) => !startIds.includes(id));
-      if (backlog.length <= MAX_SEPARATE_MESSAGE_COUNT) return unshown;
-      return [composer.composeSummary(backlog), ...unshown.filter(({ id }) => startIds.includes(id))];
+    return displayOnce(channel, notifications, unshown => {
+      // A withheld message is still logged as shown, so that a later reveal does not display it.
+      const allowed = unshown.filter(({ id }) => !withheldIds.includes(id));
+      const starts = allowed.filter(({ id }) => startIds.includes(id));
+      const backlog = allowed.filter(({ id }) => !startIds.includes(id));
+      if (backlog.length <= MAX_SEPARATE_MESSAGE_COUNT) return allowed;
+      return [composer.composeSummary(backlog), ...starts];
     });
   }
 

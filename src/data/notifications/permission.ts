@@ -27,11 +27,11 @@ export function startPermissionPrompt(dataLayer: DataLayer, viewer: Viewer): Sto
   }
 
   return combineStopFunctions(
-    subscribeToAction(store, changeQueued, ({ payload }) => payload.change.isActive && askOnce()),
-    subscribeToQuery(
-      queryClient,
-      { ...getFollowsQuery(viewer), enabled: false },
-      follows => follows.length > 0 && askOnce(),
-    ),
+    subscribeToAction(store, changeQueued, ({ payload }) => {
+      if (payload.change.isActive) askOnce();
+    }),
+    subscribeToQuery(queryClient, { ...getFollowsQuery(viewer), enabled: false }, follows => {
+      if (follows.length > 0) askOnce();
+    }),
   );
 }

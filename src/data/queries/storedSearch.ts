@@ -1,8 +1,8 @@
-import type { QueryClient } from '@tanstack/react-query';
+import type { Query, QueryClient } from '@tanstack/react-query';
 
 import type { FollowTarget } from '@domain/followChanges';
 import { splitAtMatch } from '@domain/textMatch';
-import type { League, PlayerDetail, SearchResults, Team, TeamDetail } from '@domain/types';
+import type { League, PlayerDetail, PlayerWithTeam, SearchResults, Team, TeamDetail } from '@domain/types';
 
 import { getResourceName, type ResourceName } from './queryClient';
 
@@ -14,6 +14,7 @@ const RECORD_LOCATIONS: Partial<Record<ResourceName, (data: never) => Partial<Se
   leagues: (leagues: League[]) => ({ leagues }),
   teams: (teams: Team[]) => ({ teams }),
   team: (team: TeamDetail) => ({ teams: [team], players: team.roster.map(player => ({ ...player, team })) }),
+  players: (players: PlayerWithTeam[]) => ({ players }),
   player: (player: PlayerDetail) => ({ players: [player] }),
   favourites: (follows: FollowTarget[]) => ({
     teams: follows.flatMap(target => (target.kind === 'team' ? [target.team] : [])),
@@ -42,6 +43,18 @@ function rankHits<Item extends { id: string }>(
     .slice(0, MAX_RESULT_COUNT);
 }
 
+function searchQueryData(query: Query, text: string): SearchResults {
+  const getRecords = RECORD_LOCATIONS[getResourceName(query)];
+  const { leagues = [], teams = [], players = [] } = getRecords?.(query.state.data as never) ?? {};
+  return {
+    leagues: leagues.filter(({ code }) => containsText(code, text)),
+    teams: teams.filter(({ name, code }) => containsText(name, text) || containsText(code, text)),
+    players: players.filter(
+      ({ handle, fullName }) => containsText(handle, text) || containsText(fullName ?? '', text),
+    ),
+  };
+}
+
 /** Searches the cached records. Undefined without a hit, since the cache cannot tell that none exists. */
 export function searchStoredRecords(
   queryClient: QueryClient,
@@ -50,20 +63,7 @@ export function searchStoredRecords(
   const sources = queryClient
     .getQueryCache()
     .findAll({ predicate: query => query.state.data !== undefined })
-    .map(query => {
-      const records = RECORD_LOCATIONS[getResourceName(query)]?.(query.state.data as never);
-      return {
-        leagues: records?.leagues?.filter(league => containsText(league.code, text)) ?? [],
-        teams:
-          records?.teams?.filter(team => containsText(team.name, text) || containsText(team.code, text)) ??
-          [],
-        players:
-          records?.players?.filter(
-            player => containsText(player.handle, text) || containsText(player.fullName ?? '', text),
-          ) ?? [],
-        updatedAt: query.state.dataUpdatedAt,
-      };
-    })
+    .map(query => ({ ...searchQueryData(query, text), updatedAt: query.state.dataUpdatedAt }))
     .filter(({ leagues, teams, players }) => leagues.length + teams.length + players.length > 0)
     .sort((first, second) => first.updatedAt - second.updatedAt);
 

@@ -16,6 +16,8 @@ export interface CacheUpdater {
   stop(): void;
 }
 
+type DelayFunction = (spreadMs: number) => number;
+
 interface CacheUpdaterOptions {
   queryClient: QueryClient;
   getFollows(): FollowTarget[];
@@ -41,7 +43,7 @@ export function createCacheUpdater({
     pendingQueries.clear();
   }
 
-  function scheduleRefetch(query: Query, getDelayMs = policy.getRefetchDelayMs): void {
+  function scheduleRefetch(query: Query, getDelayMs: DelayFunction): void {
     query.invalidate();
     pendingQueries.add(query);
     refetchTimer ??= setTimeout(refetchPendingQueries, getDelayMs(getSpreadMs()));
@@ -51,11 +53,8 @@ export function createCacheUpdater({
   function updateQueries(update: (query: Query) => void): void {
     for (const query of queryCache.getAll()) {
       update(query);
-      if (query.state.fetchStatus === 'fetching')
-        query.promise?.then(
-          () => update(query),
-          () => undefined,
-        );
+      if (query.state.fetchStatus !== 'fetching') continue;
+      query.promise?.then(() => update(query)).catch(() => undefined);
     }
   }
 
@@ -65,7 +64,7 @@ export function createCacheUpdater({
 
     updateQueries(query => {
       if (mayChangeLists && policy.isOutdatedByMatch(query, match, getFollows())) {
-        if (policy.isRefetchedAfterMatch(query)) scheduleRefetch(query);
+        if (policy.isRefetchedAfterMatch(query)) scheduleRefetch(query, policy.getRefetchDelayMs);
         else query.invalidate();
       }
       const data = patchMatch(query, match);
@@ -74,16 +73,18 @@ export function createCacheUpdater({
     });
   }
 
+  function refetchOutdated(isOutdated: (query: Query) => boolean, getDelayMs: DelayFunction): void {
+    updateQueries(query => {
+      if (isOutdated(query)) scheduleRefetch(query, getDelayMs);
+    });
+  }
+
   return {
     applyMatch,
     applyDeletion: matchId =>
-      updateQueries(query => policy.isOutdatedByDeletion(query, matchId) && scheduleRefetch(query)),
-    applyFollowChange: () =>
-      updateQueries(query => policy.isOutdatedByFollowChange(query) && scheduleRefetch(query)),
-    applyMissedEvents: () =>
-      updateQueries(
-        query => policy.isOutdatedByMissedEvents(query) && scheduleRefetch(query, policy.getCatchUpDelayMs),
-      ),
+      refetchOutdated(query => policy.isOutdatedByDeletion(query, matchId), policy.getRefetchDelayMs),
+    applyFollowChange: () => refetchOutdated(policy.isOutdatedByFollowChange, policy.getRefetchDelayMs),
+    applyMissedEvents: () => refetchOutdated(policy.isOutdatedByMissedEvents, policy.getCatchUpDelayMs),
     stop: () => clearTimeout(refetchTimer),
   };
 }

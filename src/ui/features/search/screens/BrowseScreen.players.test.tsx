@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
   buildFavourite,
@@ -29,6 +29,16 @@ it('lists players to star from "Add players"', async () => {
   await pressControl('Add Tundra to favourites');
 
   expect(app.api.account.favourites).toMatchObject([{ kind: 'player', targetId: 'tundra' }]);
+});
+
+it('finds a listed player offline', async () => {
+  const app = await openAddPlayers();
+  await screen.findByRole('button', { name: 'Add Tundra to favourites' });
+  await app.setOnline(false);
+
+  fireEvent.changeText(screen.getByLabelText(/^Search teams/), 'tund');
+
+  expect(await screen.findByRole('button', { name: 'Add Tundra to favourites' })).toBeOnTheScreen();
 });
 
 it('says that the chosen league has no players yet', async () => {
