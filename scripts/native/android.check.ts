@@ -76,6 +76,18 @@ test('Android can be granted exact alarms on every version', async () => {
   });
 });
 
+test('Android rotates the stream without restarting it', async () => {
+  const { $ } = AndroidConfig.Manifest.getMainActivityOrThrow(await readManifest());
+
+  assert.match($['android:configChanges'] ?? '', /\borientation\|screenSize\b/);
+});
+
+test('Android does not lock the orientation', async () => {
+  const { $ } = AndroidConfig.Manifest.getMainActivityOrThrow(await readManifest());
+
+  assert.equal($['android:screenOrientation'], undefined);
+});
+
 test('Android backs up and transfers nothing', async () => {
   const { $ } = AndroidConfig.Manifest.getMainApplicationOrThrow(await readManifest());
 

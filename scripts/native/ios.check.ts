@@ -49,10 +49,17 @@ test('iOS compiles both delegates', () => {
   );
 });
 
-test("iOS uses Expo's scene delegate, which passes on the launch link", () => {
+test("iOS uses Expo's scene delegate", () => {
   assert.match(
     readFileSync('ios/Laneside/SceneDelegate.swift', 'utf8'),
     /SceneDelegate: ExpoAppSceneDelegate/,
+  );
+});
+
+test("the installed Expo's scene delegate passes the link of a cold start to React Native", () => {
+  assert.match(
+    readFileSync('node_modules/expo/ios/AppDelegates/ExpoAppSceneDelegate.swift', 'utf8'),
+    /startReactNative\([^]*?launchOptions\(\s*url: connectionOptions\.urlContexts/,
   );
 });
 
