@@ -1,10 +1,16 @@
 import { expect } from '@playwright/test';
 import { addMatch } from '../../dev/feed/control/commands';
+import { MINUTE_MS } from '../../dev/feed/season/time';
 import { getText } from '../support/phone';
 import { waitForIngest } from '../support/server';
 import { test } from '../support/test';
 
 test.use({ needsOwnStack: true });
+
+async function getLiveJobStatus({ apiUrl }) {
+  const health = await (await fetch(`${apiUrl}/health`)).json();
+  return health.jobs.live.status;
+}
 
 test('a live match says that scores may be late while the feed fails', async ({ page, stack }) => {
   const match = addMatch(stack.feed, { teams: ['FOX', 'BUL'], games: ['A'] });
@@ -13,7 +19,9 @@ test('a live match says that scores may be late while the feed fails', async ({ 
   const notice = getText(page, /^Scores may be late/);
 
   stack.feed.fault = 'server-error';
-  await expect(notice).toBeVisible({ timeout: 40_000 });
+  await expect.poll(() => getLiveJobStatus(stack)).toBe('failing');
+  stack.setClockOffset(2 * MINUTE_MS);
+  await expect(notice).toBeVisible();
 
   stack.feed.fault = 'none';
   await expect(notice).toBeHidden();

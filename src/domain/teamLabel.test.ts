@@ -12,3 +12,7 @@ it.each([
 ])('labels "%s" in lines of %d em as "%s"', (name, lineWidthEm, expected) => {
   expect(getTeamLabel({ name, code: 'CODE' }, lineWidthEm)).toBe(expected);
 });
+
+it('uses a third line where one is allowed', () => {
+  expect(getTeamLabel({ name: 'Hanwha Life Esports', code: 'HLE' }, 4.3, 3)).toBe('Hanwha Life Esports');
+});

@@ -17,13 +17,24 @@ function estimateWidthEm(text: string): number {
     .reduce((sum, width) => sum + width, 0);
 }
 
-/** The team's name when it fits two lines of `lineWidthEm` without breaking a word, or else its code. */
-export function getTeamLabel({ name, code }: Pick<Team, 'name' | 'code'>, lineWidthEm: number): string {
-  const words = name.split(' ');
-  const fitsTwoLines = words.some((_, breakIndex) =>
-    [words.slice(0, breakIndex), words.slice(breakIndex)].every(
-      line => estimateWidthEm(line.join(' ')) <= lineWidthEm,
-    ),
-  );
-  return fitsTwoLines ? name : code;
+function wrapWords(text: string, lineWidthEm: number): string[] {
+  const lines: string[] = [];
+  for (const word of text.split(' ')) {
+    const extendedLine = `${lines.at(-1)} ${word}`;
+    if (lines.length > 0 && estimateWidthEm(extendedLine) <= lineWidthEm)
+      lines[lines.length - 1] = extendedLine;
+    else lines.push(word);
+  }
+  return lines;
+}
+
+/** The team's name when it fits the lines without breaking a word, or else its code. */
+export function getTeamLabel(
+  { name, code }: Pick<Team, 'name' | 'code'>,
+  lineWidthEm: number,
+  maxLineCount = 2,
+): string {
+  const lines = wrapWords(name, lineWidthEm);
+  const isFitting = lines.length <= maxLineCount && lines.every(line => estimateWidthEm(line) <= lineWidthEm);
+  return isFitting ? name : code;
 }

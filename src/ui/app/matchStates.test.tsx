@@ -16,7 +16,15 @@ import { renderCalendar } from '../../../server/src/content/calendars/calendar';
 const TITLE = 'Sample Wolves vs Lisbon Ravens';
 const LINK = 'https://www.twitch.tv/lec';
 const CONFIRMED_EVENT = [`SUMMARY:${TITLE} (LEC)`, `URL;VALUE=URI:${LINK}`, 'STATUS:CONFIRMED'];
-const LIVE = { status: 'live', scoreA: 1, actualStartTime: '2027-01-23T16:15:00Z' };
+const LIVE = {
+  status: 'live',
+  scoreA: 1,
+  actualStartTime: '2027-01-23T16:15:00Z',
+  games: [
+    { number: 1, status: 'completed', winnerTeamId: 'wolves' },
+    { number: 2, status: 'live', winnerTeamId: null },
+  ],
+};
 
 // It is 18:00 in the phone's zone, and a match is scheduled for 20:00 unless its state says otherwise.
 const STATES = [

@@ -16,11 +16,19 @@ type Props = {
   /** The space available, in points. */
   width: number;
   variant: 'caption' | 'smallStrong';
+  maxLineCount?: number;
   isMuted?: boolean;
 };
 
 /** The text under a logo: the team's name where it fits, or else its code. */
-export function TeamLabel({ match, team, width, variant, isMuted = false }: Props): ReactElement {
+export function TeamLabel({
+  match,
+  team,
+  width,
+  variant,
+  maxLineCount = 2,
+  isMuted = false,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const fontSize = textStyles[variant].fontSize * useFontScale(maxFontScales.dense);
   return (
@@ -28,10 +36,10 @@ export function TeamLabel({ match, team, width, variant, isMuted = false }: Prop
       variant={variant}
       color={team === null || isMuted ? 'textMuted' : 'text'}
       align="center"
-      numberOfLines={2}
+      numberOfLines={maxLineCount}
       maxFontSizeMultiplier={maxFontScales.dense}
     >
-      {team ? getTeamLabel(team, width / fontSize) : getTeamText(t, match, team, 'name')}
+      {team ? getTeamLabel(team, width / fontSize, maxLineCount) : getTeamText(t, match, team, 'name')}
     </Text>
   );
 }

@@ -34,7 +34,7 @@ export const LiveSeriesCard = memo(function LiveSeriesCard({ match: fullMatch, w
   const openScreen = useOpenScreen();
   const { match, title, description, reveal } = useMatchView(fullMatch);
   const bestOf = t('common.match.bestOfShort', { bestOf: match.bestOf });
-  const teamWidth = (width - SCORE_WIDTH * useFontScale(maxFontScales.dense)) / 2 - spacing.md;
+  const teamWidth = (width - SCORE_WIDTH * useFontScale(maxFontScales.dense)) / 2 - spacing.xs;
   return (
     <Card style={{ width }}>
       <AccentGlow accentColors={getAccentColors(match)} shape="card" />
@@ -100,7 +100,7 @@ function LiveTeam({
   return (
     <View style={styles.team}>
       <LogoTile owner={team} size={52} isHidden={match.areTeamsHidden} />
-      <TeamLabel match={match} team={team} width={width} variant={variant} />
+      <TeamLabel match={match} team={team} width={width} variant={variant} maxLineCount={3} />
     </View>
   );
 }
@@ -109,7 +109,8 @@ const styles = StyleSheet.create({
   body: { flex: 1, justifyContent: 'space-between', gap: spacing.md, padding: spacing.md },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   stage: { flex: 1 },
-  teams: { flexDirection: 'row' },
+  // Long names may use most of the card's padding.
+  teams: { flexDirection: 'row', marginHorizontal: spacing.xs - spacing.md },
   team: { flex: 1, alignItems: 'center', gap: spacing.xs + 2 },
   game: { maxWidth: SCORE_WIDTH },
   score: { minWidth: SCORE_WIDTH, alignItems: 'center', paddingTop: spacing.xs + 2 },
