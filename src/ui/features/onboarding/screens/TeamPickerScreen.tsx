@@ -11,7 +11,7 @@ import { Chip, ChipRow } from '@ui/shared/components/Chip';
 import { ScreenScroll } from '@ui/shared/layout/ScreenScroll';
 import { QueryBoundary } from '@ui/shared/states/QueryBoundary';
 
-import { OnboardingStep } from '../components/OnboardingStep';
+import { QuestionLayout } from '../components/QuestionLayout';
 import { TeamGrid, TeamGridSkeleton } from '../components/TeamGrid';
 
 export function TeamPickerScreen(): ReactElement {
@@ -41,7 +41,7 @@ export function TeamPickerScreen(): ReactElement {
 
   const count = selectedTeams.length;
   return (
-    <OnboardingStep
+    <QuestionLayout
       title={t('onboarding.title')}
       hint={t('onboarding.hint')}
       action={{
@@ -73,6 +73,6 @@ export function TeamPickerScreen(): ReactElement {
           </ScreenScroll>
         )}
       </QueryBoundary>
-    </OnboardingStep>
+    </QuestionLayout>
   );
 }

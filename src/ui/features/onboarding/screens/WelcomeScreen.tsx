@@ -11,7 +11,7 @@ import { spacing } from '@ui/shared/theme/tokens';
 
 import { ChoiceCard } from '../components/ChoiceCard';
 import { ExampleResult } from '../components/ExampleResult';
-import { OnboardingStep } from '../components/OnboardingStep';
+import { QuestionLayout } from '../components/QuestionLayout';
 
 /** Asks whether to hide results. The tabs are mounted only afterwards, so that no score precedes the answer. */
 export function WelcomeScreen(): ReactElement {
@@ -35,7 +35,7 @@ export function WelcomeScreen(): ReactElement {
   }
 
   return (
-    <OnboardingStep
+    <QuestionLayout
       title={t('onboarding.spoilers.title')}
       hint={t('onboarding.spoilers.hint')}
       action={{ label: t('onboarding.spoilers.next'), onPress: saveChoice }}
@@ -60,7 +60,7 @@ export function WelcomeScreen(): ReactElement {
           />
         </View>
       </ScreenScroll>
-    </OnboardingStep>
+    </QuestionLayout>
   );
 }
 

@@ -22,7 +22,7 @@ type Props = {
 };
 
 /** A question with Skip above it and its action at the bottom of the screen. */
-export function OnboardingStep({ title, hint, action, onSkip, children }: Props): ReactElement {
+export function QuestionLayout({ title, hint, action, onSkip, children }: Props): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
