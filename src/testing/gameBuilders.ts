@@ -14,7 +14,7 @@ import { buildMatch, buildPlayer, buildSplit, buildTeam } from './builders';
 
 const SPLITS = [buildSplit(), buildSplit({ id: 'worlds-2026', leagueId: 'worlds', name: '2026' })];
 
-export function buildChampion(name = 'Ember'): Champion {
+function buildChampion(name = 'Ember'): Champion {
   return { id: name.toLowerCase(), name, imageUrl: null };
 }
 
