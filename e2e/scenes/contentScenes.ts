@@ -47,6 +47,13 @@ async function showSearch(
   await waitForText(expectedText);
 }
 
+async function showCatchUp({ openPath, page, t }: SceneContext): Promise<void> {
+  await openPath('/');
+  await page
+    .getByRole('heading', { name: t('home.catchUp.title') })
+    .evaluate(heading => heading.scrollIntoView({ block: 'center' }));
+}
+
 export const CONTENT_SCENES: Scene[] = [
   createScene('home-guest', 'guest', '/'),
   createScene('home-user', 'user', '/'),
@@ -55,6 +62,8 @@ export const CONTENT_SCENES: Scene[] = [
   createScene('home-revealed', 'spoilerFreeUser', '/', t => [
     t('common.spoilers.showLabel', { subject: '' }),
   ]),
+  { name: 'home-catch-up', viewer: 'user', show: showCatchUp },
+  { name: 'home-catch-up-spoilers', viewer: 'spoilerFreeUser', show: showCatchUp },
   createScene('calendar', 'user', '/calendar'),
   createScene('calendar-one-day', 'guest', '/calendar', t => [t('time.tomorrow')]),
   createScene('calendar-date-picker', 'guest', '/calendar', t => [t('calendar.pickDate')]),

@@ -9,5 +9,5 @@ export const spoilers = {
   noneOmitted: 'No match is left out',
   international: 'Hidden because it can include international matches, which you hide.',
   internationalHint:
-    'Any team can play international events. While they are ticked, every team’s form, titles, statistics and result headlines stay hidden.',
+    'Any team can play international events. While they are ticked, every team’s form, titles and statistics stay hidden, and so do result headlines during an event.',
 };

@@ -12,5 +12,5 @@ export const spoilers: Translation<'spoilers'> = {
   noneOmitted: 'No se omite ningún partido',
   international: 'Oculto porque puede incluir partidos internacionales, que tienes ocultos.',
   internationalHint:
-    'Cualquier equipo puede jugar torneos internacionales. Mientras estén marcados, se ocultan la forma, el palmarés, las estadísticas y los titulares de resultados de todos los equipos.',
+    'Cualquier equipo puede jugar torneos internacionales. Mientras estén marcados, se ocultan la forma, el palmarés y las estadísticas de todos los equipos, y los titulares de resultados durante un torneo.',
 };

@@ -12,5 +12,5 @@ export const spoilers: Translation<'spoilers'> = {
   noneOmitted: 'Aucun match n’est omis',
   international: 'Masqué, car des matchs internationaux, que vous masquez, peuvent y figurer.',
   internationalHint:
-    'Toute équipe peut disputer un tournoi international. Tant que ces tournois sont cochés, la forme, le palmarès, les statistiques et les titres de résultats de toutes les équipes restent masqués.',
+    'Toute équipe peut disputer un tournoi international. Tant que ces tournois sont cochés, la forme, le palmarès et les statistiques de toutes les équipes restent masqués, tout comme les titres de résultats pendant un tournoi.',
 };

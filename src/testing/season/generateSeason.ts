@@ -6,7 +6,7 @@ import type { KnockoutMatch, Match, Team } from '@domain/types';
 import { buildLeague, buildTeam, getTimeFromNow } from '../builders';
 import { buildKnockoutMatch } from '../knockoutBuilders';
 
-export interface SeasonOptions {
+interface SeasonOptions {
   seed: string;
   /** The match that is live. Earlier ones are completed, and later ones scheduled. */
   liveMatchId: string;
