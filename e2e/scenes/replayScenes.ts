@@ -1,10 +1,12 @@
 import { addMatch } from '../../dev/feed/control/commands';
 import { DAY_MS, MINUTE_MS } from '../../dev/feed/season/time';
 import type { MatchState } from '../../dev/feed/season/types';
-import type { MatchReplays } from '../../src/domain/types';
+import type { components } from '../../src/data/api/schema.generated';
 import { waitForReplays } from '../support/replays';
 import type { Stack } from '../support/stack';
 import type { Scene, SceneContext } from './scene';
+
+type MatchReplays = components['schemas']['MatchReplays'];
 
 const seriesByStack = new WeakMap<Stack, MatchState>();
 

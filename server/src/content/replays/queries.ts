@@ -9,7 +9,7 @@ export async function listReplays(db: Queryable, matchId: string): Promise<Repla
   const { rows } = await db.query<Replay>(
     `select distinct on (games.number, stream.channel)
             games.number as "gameNumber", stream.channel, broadcasts.video_id as "videoId",
-            greatest(0, extract(epoch from games.start_time - broadcasts.start_time))::integer as "startSeconds"
+            greatest(0, floor(extract(epoch from games.start_time - broadcasts.start_time)))::integer as "startSeconds"
        from matches
        join games on games.match_id = matches.id
       cross join jsonb_to_recordset(matches.streams) as stream (channel text)

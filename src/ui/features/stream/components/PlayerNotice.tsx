@@ -1,19 +1,22 @@
-import type { ReactElement, ReactNode } from 'react';
+import { Children, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, ScrollView, View } from 'react-native';
 
 import { Icon, type IconName } from '@ui/shared/components/Icon';
 import { Text } from '@ui/shared/components/Text';
 import { createStylesHook, useTheme } from '@ui/shared/theme/theme';
 import { spacing } from '@ui/shared/theme/tokens';
+import { useIsCompact } from '@ui/shared/theme/useIsCompact';
 
 type Props = { icon: IconName; title: string; hint: string; children?: ReactNode };
 
 /** Fills the player's frame while there is no picture. */
 export function PlayerNotice({ icon, title, hint, children }: Props): ReactElement {
   const styles = useStyles();
+  // Two buttons wrap on a narrow phone, and then need the icon's room.
+  const isCrowded = useIsCompact() && Children.toArray(children).length > 1;
   return (
     <ScrollView style={styles.notice} contentContainerStyle={styles.content}>
-      <Icon name={icon} size={40} color="textMuted" />
+      {!isCrowded && <Icon name={icon} size={40} color="textMuted" />}
       <Text variant="title" role="heading" align="center">
         {title}
       </Text>
