@@ -1,4 +1,4 @@
-import { hasTeam, listTeamIds } from './matches.js';
+import { hasTeam, listTeamIds, omitCancelled } from './matches.js';
 import type { SplitMatch } from './types.js';
 
 const MIN_GROUP_SIZE = 3;
@@ -63,12 +63,20 @@ function findCrossGroups(opponents: OpponentsByTeamId): string[][] | null {
   return isBipartite && crossShare > MAX_ACCIDENTAL_CROSS_SHARE ? groups : null;
 }
 
-/** The team ids of each group of one stage. A schedule that is too short to show groups gives one. */
-export function listGroups(matches: SplitMatch[]): string[][] {
+function partitionTeams(matches: SplitMatch[]): string[][] {
   const opponents = indexOpponents(matches);
   const components = listConnectedComponents(opponents);
   if (components.length === 1) return findCrossGroups(opponents) ?? components;
   return components.every(teamIds => isGroup(opponents, teamIds)) ? components : [components.flat()];
+}
+
+/**
+ * The team ids of each group of one stage. A schedule that is too short to show groups gives one.
+ * A cancelled match can complete a group's pairings, but never joins two groups: it may have been entered by mistake.
+ */
+export function listGroups(matches: SplitMatch[]): string[][] {
+  const groups = partitionTeams(matches);
+  return groups.length > 1 ? groups : partitionTeams(omitCancelled(matches));
 }
 
 export function consistsOfRoundRobins(matches: SplitMatch[]): boolean {

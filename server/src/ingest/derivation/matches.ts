@@ -21,6 +21,10 @@ export function getWinnerId(match: SplitMatch): string | null {
   return match.scoreA > match.scoreB ? match.teamAId : match.teamBId;
 }
 
+export function omitCancelled(matches: SplitMatch[]): SplitMatch[] {
+  return matches.filter(match => match.status !== 'cancelled');
+}
+
 export function isPending(match: SplitMatch): boolean {
   return match.status !== 'completed' && match.status !== 'cancelled';
 }

@@ -1,7 +1,7 @@
 import { median, sum } from 'es-toolkit';
 import { DAY_MS } from '../../time.js';
 import { indexOpponents } from './groups.js';
-import { isPending, listTeamIds } from './matches.js';
+import { isPending, listTeamIds, omitCancelled } from './matches.js';
 import type { Standing } from './standings.js';
 import type { SplitMatch } from './types.js';
 
@@ -21,7 +21,7 @@ function estimateMeetingCount(meetingCounts: number[], matches: SplitMatch[], de
  * still counts as winnable, and so does each match that lacks a team.
  */
 export function computeMaxWins(rows: Standing[], matches: SplitMatch[], deadline: Date): Map<string, number> {
-  const listedOpponents = indexOpponents(matches.filter(match => match.status !== 'cancelled'));
+  const listedOpponents = indexOpponents(omitCancelled(matches));
   const completedOpponents = indexOpponents(matches.filter(match => match.status === 'completed'));
   const undecidedCount = matches.filter(match => isPending(match) && listTeamIds([match]).length < 2).length;
   const listMeetingCounts = ({ teamId }: Standing): number[] =>

@@ -1,4 +1,4 @@
-import { listTeamIds } from './matches.js';
+import { listTeamIds, omitCancelled } from './matches.js';
 import type { Phase, Stage } from './types.js';
 
 function overlapsInTime(phase: Phase, stage: Stage): boolean {
@@ -9,8 +9,8 @@ function overlapsInTime(phase: Phase, stage: Stage): boolean {
 /** Groups have no team in common, and are played in parallel or one directly after another. */
 function isAnotherGroup(phase: Phase, stage: Stage, isLatestPhase: boolean): boolean {
   if (phase.kind !== 'table' || stage.kind !== 'table') return false;
-  const phaseTeamIds = listTeamIds(phase.matches);
-  const teamIds = listTeamIds(stage.matches);
+  const phaseTeamIds = listTeamIds(omitCancelled(phase.matches));
+  const teamIds = listTeamIds(omitCancelled(stage.matches));
   if (teamIds.some(teamId => phaseTeamIds.includes(teamId))) return false;
   return overlapsInTime(phase, stage) || (isLatestPhase && teamIds.length > 0);
 }

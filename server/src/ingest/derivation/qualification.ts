@@ -1,6 +1,6 @@
 import { findFinal } from './brackets.js';
 import type { Cutoff, LaterSchedule } from './cutoff.js';
-import { isKnockoutRound, isPending, isTableMatch, listTeamIds } from './matches.js';
+import { isKnockoutRound, isPending, isTableMatch, listTeamIds, omitCancelled } from './matches.js';
 import { computeMaxWins } from './maxWins.js';
 import type { Standing } from './standings.js';
 import { findDecisiveResultCount } from './swiss.js';
@@ -47,9 +47,7 @@ function markByLaterMatches(
   phase: Phase,
   later: LaterSchedule,
 ): Qualification {
-  const laterMatches = later.phases
-    .flatMap(laterPhase => laterPhase.matches)
-    .filter(match => match.status !== 'cancelled');
+  const laterMatches = omitCancelled(later.phases.flatMap(laterPhase => laterPhase.matches));
   const namedIds = listTeamIds(laterMatches);
   if (namedIds.includes(row.teamId)) return 'qualified';
   if (later.isComplete && namesEveryEntrant(laterMatches)) return 'eliminated';

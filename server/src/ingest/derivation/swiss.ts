@@ -1,5 +1,5 @@
 import { isEqual } from 'es-toolkit';
-import { getWinnerId, hasTeam, isPending, listTeamIds } from './matches.js';
+import { getWinnerId, hasTeam, isPending, listTeamIds, omitCancelled } from './matches.js';
 import type { SplitMatch } from './types.js';
 
 const MIN_FIRST_ROUND_SIZE = 4;
@@ -31,7 +31,7 @@ function countEarlierMatches(matches: SplitMatch[], match: SplitMatch): number {
 
 /** The matches of each round, in order. A match without a round name or a team is in none. */
 export function listRounds(stageMatches: SplitMatch[]): SplitMatch[][] {
-  const matches = stageMatches.filter(match => match.status !== 'cancelled' && isSwissMatch(match));
+  const matches = omitCancelled(stageMatches).filter(isSwissMatch);
   const numbers = matches.map(match => parseRoundNumber(match) ?? countEarlierMatches(matches, match) + 1);
   return [...new Set(numbers.filter(Number.isFinite))]
     .toSorted((a, b) => a - b)

@@ -1,6 +1,6 @@
 import { findCutoff, type LaterSchedule } from './cutoff.js';
 import { listGroups } from './groups.js';
-import { isPending, isTableMatch, listTeamIds } from './matches.js';
+import { isPending, isTableMatch, listTeamIds, omitCancelled } from './matches.js';
 import { listPriorRanks, type PriorRanks } from './priorRanks.js';
 import { deriveQualification } from './qualification.js';
 import { compareByGameDiff, compareByLosses, computeStandings, type Standing } from './standings.js';
@@ -46,7 +46,7 @@ function listCountedMatches({ kind, matches }: Phase | Stage): SplitMatch[] {
 /** A team whose every match is cancelled has withdrawn, or was entered by mistake. */
 function listScheduledMatches(stage: Phase | Stage): SplitMatch[] {
   const matches = listCountedMatches(stage);
-  const teamIds = listTeamIds(matches.filter(match => match.status !== 'cancelled'));
+  const teamIds = listTeamIds(omitCancelled(matches));
   return matches.filter(match => listTeamIds([match]).every(teamId => teamIds.includes(teamId)));
 }
 

@@ -42,6 +42,27 @@ describe('groups', () => {
     ).toEqual(expected);
   });
 
+  it.each([
+    ['one stage', matches => [['Season', [...matches, ...buildRoundRobin('def')]]]],
+    [
+      'two stages',
+      matches => [
+        ['Group A', matches],
+        ['Group B', buildRoundRobin('def')],
+      ],
+    ],
+  ])('of %s stay as they are after a cancelled match between them', (_description, buildStages) => {
+    const matches = [...buildRoundRobin('abc'), buildPairing('ad', { status: 'cancelled' })];
+
+    expect(listDefaultTables(buildStages(matches))).toEqual(expected);
+  });
+
+  it('stay separate after a cancelled match within one', () => {
+    const matches = [buildWin('ab'), buildWin('ac'), buildPairing('bc', { status: 'cancelled' })];
+
+    expect(listDefaultTables([['Season', [...matches, ...buildRoundRobin('def')]]])).toHaveLength(2);
+  });
+
   it('are found when each team meets only the other group', () => {
     const matches = 'ad ae af bd be fb cd ec fc'.split(' ').map(pair => buildWin(pair));
 
