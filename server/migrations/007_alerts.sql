@@ -4,6 +4,10 @@ alter table favourites
   add column alert_level text not null default 'all' check (alert_level in ('all', 'results', 'playoffs', 'muted')),
   add check (alert_level <> 'playoffs' or kind = 'league');
 
+-- A fan-out reads its recipients from the index alone.
+drop index favourites_target_index;
+create index favourites_target_index on favourites (kind, target_id, user_id) include (alert_level);
+
 -- A subject can now have several events of a type, of which the latest replaces the others.
 alter table notification_events
   -- The fan-out waits until then.
@@ -29,3 +33,4 @@ drop index notification_events_subject_index;
 alter table notification_events
   drop column due_at, drop column announced_start_time, drop column is_correction, drop column previous_team_id;
 alter table favourites drop column alert_level;
+create index favourites_target_index on favourites (kind, target_id, user_id);

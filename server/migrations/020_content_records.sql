@@ -279,7 +279,66 @@ create function build_knockout_match_json(match matches) returns jsonb
         left join matches source on source.id = link ->> 'matchId'
        order by source.start_time, link_number));
 
+create function list_live_matches(team_ids text[], league_ids text[]) returns setof matches
+  language sql stable parallel safe
+  begin atomic
+    select *
+      from matches
+     where status = 'live' and is_in_scope(matches, team_ids, league_ids)
+     order by start_time, id
+     limit 50;
+  end;
+
+-- The app shows at most five matches of a list, and may omit those with derived teams. A list with team_ids
+-- therefore continues past match_count until it has five others.
+create function list_next_matches(team_ids text[], league_ids text[], match_count integer, now timestamptz)
+  returns table (id text, start_time timestamptz)
+  language sql stable parallel safe
+  begin atomic
+    with candidates as not materialized (
+      select id, start_time, has_derived_teams(matches) as is_derived
+        from matches
+       where status = 'scheduled' and is_in_scope(matches, team_ids, league_ids) and not is_overdue(matches, now))
+    (select id, start_time from candidates order by start_time, id limit match_count)
+     union
+    (select id, start_time from candidates where team_ids is not null and not is_derived order by start_time, id limit 5);
+  end;
+
+-- The latest results, continued as in list_next_matches.
+create function list_results(team_ids text[], league_ids text[], match_count integer)
+  returns table (id text, end_time timestamptz)
+  language sql stable parallel safe
+  begin atomic
+    with candidates as not materialized (
+      select id, coalesce(ended_at, start_time) as end_time, has_derived_teams(matches) as is_derived
+        from matches
+       where status = 'completed' and is_in_scope(matches, team_ids, league_ids))
+    (select id, end_time from candidates order by end_time desc, id desc limit match_count)
+     union
+    (select id, end_time from candidates where team_ids is not null and not is_derived order by end_time desc, id desc limit 5);
+  end;
+
 -- News
+
+-- The five latest items that are tagged with any of the teams or players, or with a team of any of the leagues.
+-- Only the latest tags of each team and player are read, however many seasons are stored.
+create function list_related_news(team_ids text[], league_ids text[], player_ids text[])
+  returns table (id text, published_at timestamptz)
+  language sql stable parallel safe
+  begin atomic
+    select tags.*
+      from teams
+     cross join lateral (select news_id, published_at from news_teams where team_id = teams.id
+                          order by published_at desc, news_id desc limit 5) tags
+     where teams.id = any (team_ids) or teams.league_id = any (league_ids)
+     union
+    select tags.*
+      from unnest(player_ids) as players (id)
+     cross join lateral (select news_id, published_at from news_players where player_id = players.id
+                          order by published_at desc, news_id desc limit 5) tags
+     order by published_at desc, news_id desc
+     limit 5;
+  end;
 
 -- The leagues of an item's tagged teams, and of its tagged players' teams.
 create function list_news_league_ids(item news) returns text[]
@@ -364,6 +423,7 @@ create function rank_search_hit(name text, term text) returns integer
 
 -- Down Migration
 
+drop function list_related_news, list_results, list_next_matches, list_live_matches;
 drop view player_split_totals, player_games, decided_games, games;
 drop function compute_kda, build_game_team_json, build_game_player_json, build_champion_json;
 drop function build_knockout_match_json,

@@ -61,11 +61,15 @@ create function build_message_json(event notification_events) returns jsonb
 -- Recipients
 
 -- One row for each favourite or reminder that a match involves, with its alert level for that match: all,
--- results or muted.
+-- results or muted. Each team has its own branch, so that both a match and a user are found by index.
 create view match_followers as
   select matches.id as match_id, matches.status, matches.start_time, favourites.user_id, favourites.alert_level
     from matches
-    join favourites on favourites.kind = 'team' and favourites.target_id in (matches.team_a_id, matches.team_b_id)
+    join favourites on favourites.kind = 'team' and favourites.target_id = matches.team_a_id
+   union all
+  select matches.id, matches.status, matches.start_time, favourites.user_id, favourites.alert_level
+    from matches
+    join favourites on favourites.kind = 'team' and favourites.target_id = matches.team_b_id
    union all
   select matches.id, matches.status, matches.start_time, favourites.user_id,
          case

@@ -2,12 +2,11 @@ import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import rateLimit from '@fastify/rate-limit';
 import Fastify, { LogController, type FastifyBaseLogger } from 'fastify';
-import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { Dependencies } from './dependencies.js';
 import { rejectUnknownRoute, sendError } from './plugins/errorHandler.js';
 import { registerOpenApi } from './plugins/openApi.js';
 import { registerRequestLog } from './plugins/requestLog.js';
-import { compileResponseSerializer } from './plugins/responseSerializer.js';
 import { registerSecurityHeaders } from './plugins/securityHeaders.js';
 import type { Api } from './routes/api.js';
 import { registerContentRoutes } from './routes/contentRoutes.js';
@@ -20,6 +19,8 @@ import { MINUTE_MS } from './time.js';
 
 const MAX_BODY_BYTES = 16 * 1024;
 const REQUEST_TIMEOUT_MS = 15_000;
+/** Covers personal responses, for which a gzip stream costs more CPU time than the compression itself. */
+const MAX_SYNC_GZIP_BYTES = 128 * 1024;
 const MAX_TRACKED_CLIENT_COUNT = 100_000;
 
 export async function createApp(dependencies: Dependencies): Promise<Api> {
@@ -39,7 +40,7 @@ export async function createApp(dependencies: Dependencies): Promise<Api> {
   }).withTypeProvider<ZodTypeProvider>();
 
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(compileResponseSerializer);
+  app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(rejectUnknownRoute);
 
@@ -54,7 +55,11 @@ export async function createApp(dependencies: Dependencies): Promise<Api> {
       maxAge: 7200,
     });
   }
-  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await app.register(compress, {
+    encodings: ['gzip'],
+    globalDecompression: false,
+    syncThreshold: MAX_SYNC_GZIP_BYTES,
+  });
   await app.register(rateLimit, {
     max: config.rateLimitPerMinute,
     timeWindow: MINUTE_MS,

@@ -1,5 +1,6 @@
 import type { BaseDependencies } from '../baseDependencies.js';
 import { SECOND_MS } from '../time.js';
+import { storeFingerprint } from './fingerprint.js';
 
 /** Resolves to the records of `ids`, in that order. An unknown id is left out. */
 export type RecordLoader<Item> = (ids: string[]) => Promise<Item[]>;
@@ -11,7 +12,7 @@ const MAX_AGE_MS = 30 * SECOND_MS;
  * Shares records between personal responses, whose own queries then select only ids. The records are kept until
  * any process changes content.
  */
-export function createRecordCache<Item>(
+export function createRecordCache<Item extends object>(
   { pubSub, clock }: Pick<BaseDependencies, 'pubSub' | 'clock'>,
   listRecords: (ids: string[]) => Promise<Item[]>,
   getId: (record: Item) => string,
@@ -32,7 +33,10 @@ export function createRecordCache<Item>(
     const cache = currentCache;
     const missingIds = ids.filter(id => !cache.has(id));
     if (missingIds.length > 0) {
-      for (const record of await listRecords(missingIds)) cache.set(getId(record), record);
+      for (const record of await listRecords(missingIds)) {
+        storeFingerprint(record);
+        cache.set(getId(record), record);
+      }
     }
     return ids.map(id => cache.get(id)).filter(record => record !== undefined);
   };

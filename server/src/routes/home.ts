@@ -3,6 +3,7 @@ import { homeSchema } from '../content/home/schemas.js';
 import { createSharedRecords } from '../content/sharedRecords.js';
 import type { Dependencies } from '../dependencies.js';
 import { loadUserHome } from '../follows/followedContent.js';
+import { skipUnchangedBody } from '../plugins/unchangedBody.js';
 import { errorResponses } from '../schemas.js';
 import type { Api } from './api.js';
 import { findSession } from './sessionHooks.js';
@@ -15,6 +16,7 @@ export function registerHomeRoutes(app: Api, dependencies: Dependencies): void {
     '/home',
     {
       config: { isCacheable: true, isPersonal: request => findSession(request) !== null },
+      preSerialization: skipUnchangedBody,
       schema: {
         operationId: 'getHome',
         summary: "Live matches, next matches, results and news; those of the user's favourites with a bearer",

@@ -2,6 +2,7 @@ import { createRecordCache } from '../content/recordCache.js';
 import { createSharedRecords } from '../content/sharedRecords.js';
 import type { Dependencies } from '../dependencies.js';
 import { listMessagesByKeys, listSessionEventKeys } from '../notifications/messages.js';
+import { skipUnchangedBody } from '../plugins/unchangedBody.js';
 import type { Api } from './api.js';
 import { getSession } from './sessionHooks.js';
 import { createPageSchema, errorResponses } from '../schemas.js';
@@ -34,6 +35,7 @@ export function registerNotificationRoutes(app: Api, dependencies: Dependencies)
   app.get(
     '/notifications/scheduled',
     {
+      preSerialization: skipUnchangedBody,
       schema: {
         operationId: 'listScheduledAlerts',
         response: { 200: createPageSchema(scheduledAlertSchema), ...errorResponses },

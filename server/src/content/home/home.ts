@@ -1,19 +1,8 @@
 import type { Queryable } from '../../db/pool.js';
-import { listLiveMatchIds, listNextMatchIds, listResultIds, type MatchScope } from '../matches/queries.js';
-import { listLatestNewsIds, listRelatedNewsIds, type NewsScope } from '../news/queries.js';
+import { attachMatches } from '../matches/attachMatches.js';
 import type { SharedRecords } from '../sharedRecords.js';
-import { listCatchUpSeries } from './catchUp.js';
+import { selectHomeContent, type HomeScopes } from './queries.js';
 import type { Home } from './schemas.js';
-
-/** More than the app shows: the spare rows replace those that spoiler protection removes. */
-const MATCH_COUNT = 10;
-
-interface HomeScopes {
-  /** Selects the next matches and the recent results. */
-  matches: MatchScope;
-  catchUp: MatchScope;
-  news: NewsScope;
-}
 
 /** Without `scopes`, the guest's Home. Live matches are the same for everyone. */
 export async function loadHome(
@@ -22,12 +11,13 @@ export async function loadHome(
   now: Date,
   scopes?: HomeScopes,
 ): Promise<Home> {
+  const { liveIds, nextIds, resultIds, catchUpContexts, newsIds } = await selectHomeContent(db, now, scopes);
   const [liveMatches, nextMatches, recentResults, catchUp, news] = await Promise.all([
-    listLiveMatchIds(db).then(loadMatches),
-    listNextMatchIds(db, now, MATCH_COUNT, scopes?.matches).then(loadMatches),
-    listResultIds(db, MATCH_COUNT, scopes?.matches).then(loadMatches),
-    listCatchUpSeries(db, loadMatches, now, scopes?.catchUp),
-    (scopes ? listRelatedNewsIds(db, scopes.news) : listLatestNewsIds(db)).then(loadNews),
+    loadMatches(liveIds),
+    loadMatches(nextIds),
+    loadMatches(resultIds),
+    attachMatches(catchUpContexts, loadMatches),
+    loadNews(newsIds),
   ]);
   return {
     isPersonalised: scopes !== undefined,

@@ -2,11 +2,6 @@ import type { Queryable } from '../../db/pool.js';
 import type { FormResult } from '../standings/schemas.js';
 import type { Match, MatchDetail } from './schemas.js';
 
-const MAX_LIVE_MATCH_COUNT = 50;
-
-/** The app shows at most this many matches of a list, and may omit all but the table matches. */
-const TABLE_MATCH_COUNT = 5;
-
 /** The matches of any of these teams, TBD opponents included, or of any of these leagues. */
 export interface MatchScope {
   teamIds: string[];
@@ -36,64 +31,25 @@ export async function listMatchesByIds(db: Queryable, ids: string[]): Promise<Ma
   return rows.map(row => row.match);
 }
 
-export async function listLiveMatchIds(db: Queryable, scope?: MatchScope): Promise<string[]> {
-  const { rows } = await db.query<{ id: string }>({
-    name: 'list-live-match-ids',
-    text: `select id
-             from matches
-            where status = 'live' and is_in_scope(matches, $1, $2)
-            order by start_time, id
-            limit $3`,
-    values: [scope?.teamIds, scope?.leagueIds, MAX_LIVE_MATCH_COUNT],
-  });
-  return rows.map(row => row.id);
-}
-
 export async function listLiveMatches(db: Queryable, scope?: MatchScope): Promise<Match[]> {
-  return listMatchesByIds(db, await listLiveMatchIds(db, scope));
+  const { rows } = await db.query<{ match: Match }>(
+    `select build_match_json(matches) as match
+       from list_live_matches($1, $2) as matches`,
+    [scope?.teamIds, scope?.leagueIds],
+  );
+  return rows.map(row => row.match);
 }
 
-/** With `scope`, table matches past `limit` follow until the list has five of them. */
-export async function listNextMatchIds(
-  db: Queryable,
-  now: Date,
-  limit: number,
-  scope?: MatchScope,
-): Promise<string[]> {
-  const { rows } = await db.query<{ id: string }>({
-    name: 'list-next-match-ids',
-    text: `with candidates as not materialized (
-             select id, start_time, has_derived_teams(matches) as is_derived
-               from matches
-              where status = 'scheduled' and is_in_scope(matches, $1, $2) and not is_overdue(matches, $3))
-           (select * from candidates order by start_time, id limit $4)
-            union
-           (select * from candidates where not is_derived order by start_time, id limit $5)
-            order by start_time, id`,
-    values: [scope?.teamIds, scope?.leagueIds, now, limit, scope ? TABLE_MATCH_COUNT : 0],
-  });
-  return rows.map(row => row.id);
-}
-
-/** The last to end comes first. With `scope`, table matches past `limit` follow until the list has five of them. */
-export async function listResultIds(db: Queryable, limit: number, scope?: MatchScope): Promise<string[]> {
-  const { rows } = await db.query<{ id: string }>({
-    name: 'list-result-ids',
-    text: `with candidates as not materialized (
-             select id, coalesce(ended_at, start_time) as end_time, has_derived_teams(matches) as is_derived
-               from matches
-              where status = 'completed' and is_in_scope(matches, $1, $2))
-           (select * from candidates order by end_time desc, id desc limit $3)
-            union
-           (select * from candidates where not is_derived order by end_time desc, id desc limit $4)
-            order by end_time desc, id desc`,
-    values: [scope?.teamIds, scope?.leagueIds, limit, scope ? TABLE_MATCH_COUNT : 0],
-  });
-  return rows.map(row => row.id);
-}
-
+/** The last to end comes first. Table matches past `limit` follow until the list has five of them. */
 export async function listResults(db: Queryable, limit: number, scope: MatchScope): Promise<Match[]> {
-  return listMatchesByIds(db, await listResultIds(db, limit, scope));
+  const { rows } = await db.query<{ match: Match }>(
+    `select build_match_json(matches) as match
+       from list_results($1, $2, $3)
+       join matches using (id)
+      order by end_time desc, id desc`,
+    [scope.teamIds, scope.leagueIds, limit],
+  );
+  return rows.map(row => row.match);
 }
 
 /** The earlier results between the two teams of `match`, newest first. Empty while a team is undecided. */

@@ -5,8 +5,6 @@ import type { PlayerWithTeam } from '../players/schemas.js';
 import type { Team } from '../teams/schemas.js';
 import type { NewsDetail, NewsItem } from './schemas.js';
 
-const RELATED_NEWS_COUNT = 5;
-
 /** The items tagged with any of these teams or players, or with a team of any of these leagues. */
 export interface NewsScope {
   teamIds?: string[];
@@ -43,40 +41,19 @@ export async function listNewsByIds(db: Queryable, ids: string[]): Promise<NewsI
   return rows.map(row => row.item);
 }
 
-export async function listLatestNewsIds(db: Queryable): Promise<string[]> {
-  const { rows } = await db.query<{ id: string }>(
-    'select id from news order by published_at desc, id desc limit $1',
-    [RELATED_NEWS_COUNT],
-  );
-  return rows.map(row => row.id);
-}
-
-/** Newest first. Only the latest tags of each team and player are read, however many seasons are stored. */
-export async function listRelatedNewsIds(
+/** Newest first. */
+export async function listRelatedNews(
   db: Queryable,
-  { teamIds = [], leagueIds = [], playerIds = [] }: NewsScope,
-): Promise<string[]> {
-  const { rows } = await db.query<{ id: string }>({
-    name: 'list-related-news-ids',
-    text: `select tags.*
-             from teams
-            cross join lateral (select news_id as id, published_at from news_teams where team_id = teams.id
-                                 order by published_at desc, news_id desc limit $4) tags
-            where teams.id = any ($1) or teams.league_id = any ($2)
-            union
-           select tags.*
-             from unnest($3::text[]) as players (id)
-            cross join lateral (select news_id as id, published_at from news_players where player_id = players.id
-                                 order by published_at desc, news_id desc limit $4) tags
-            order by published_at desc, id desc
-            limit $4`,
-    values: [teamIds, leagueIds, playerIds, RELATED_NEWS_COUNT],
-  });
-  return rows.map(row => row.id);
-}
-
-export async function listRelatedNews(db: Queryable, scope: NewsScope): Promise<NewsItem[]> {
-  return listNewsByIds(db, await listRelatedNewsIds(db, scope));
+  { teamIds, leagueIds, playerIds }: NewsScope,
+): Promise<NewsItem[]> {
+  const { rows } = await db.query<{ item: NewsItem }>(
+    `select build_news_json(news) as item
+       from list_related_news($1, $2, $3)
+       join news using (published_at, id)
+      order by published_at desc, id desc`,
+    [teamIds, leagueIds, playerIds],
+  );
+  return rows.map(row => row.item);
 }
 
 export async function loadNewsDetail(db: Queryable, id: string): Promise<NewsDetail> {
