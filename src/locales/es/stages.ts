@@ -10,7 +10,7 @@ export const stages: Translation<'stages'> = {
   group: 'Grupo',
   week: 'Semana',
   round: 'Ronda',
-  quarterfinal: 'Cuartos de final',
+  quarterfinal: 'Cuartos',
   semifinal: 'Semifinal',
   final: 'Final',
   grandFinal: 'Gran final',

@@ -100,6 +100,13 @@ const useStyles = createStylesHook(colors => ({
     borderRadius: radii.pill,
     backgroundColor: colors.primary,
   },
-  team: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs + 1, paddingLeft: spacing.sm },
+  team: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs + 1,
+    paddingLeft: spacing.sm,
+    paddingRight: spacing.xs,
+  },
   name: { flexShrink: 1 },
 }));

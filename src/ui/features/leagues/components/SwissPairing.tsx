@@ -13,7 +13,7 @@ import { maxFontScales, spacing, textStyles } from '@ui/shared/theme/tokens';
 import { useFontScale } from '@ui/shared/theme/useFontScale';
 import { useTimeFormatter } from '@ui/shared/time/useTimeFormatter';
 
-const CENTRE_WIDTH = 96;
+const CENTRE_WIDTH = 88;
 const LOGO_SIZE = 28;
 
 /** It appears only inside a revealed table, so it names the teams. It never shows a score. */
@@ -68,7 +68,13 @@ function PairedTeam({ team, isMirrored }: { team: Team | null; isMirrored?: bool
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 52, flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.xs },
+  row: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+  },
   centre: { width: CENTRE_WIDTH, alignItems: 'center' },
   team: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   name: { flexShrink: 1 },
