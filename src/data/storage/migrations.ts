@@ -4,20 +4,24 @@ import { getSliceStorageKey } from './keys';
 type Migration = (key: string, state: unknown) => unknown;
 
 /** Version 1 had no quiet hours, so they start off for whoever has preferences from it. */
-function addQuietHours(key: string, state: unknown): unknown {
-  if (key !== getSliceStorageKey('preferences')) return state;
+function addQuietHours(state: unknown): unknown {
   return Object.assign({}, state, {
     quietHours: { isEnabled: false, startMinute: 23 * 60, endMinute: 8 * 60 },
   });
 }
 
 /** A link request held one star or bell, or null. */
-function listPendingTargets(key: string, state: unknown): unknown {
-  if (key !== getSliceStorageKey('signIn')) return state;
+function listPendingTargets(state: unknown): unknown {
   const { magicLinkRequest: request } = state as { magicLinkRequest: { pendingTarget: unknown } | null };
   const pendingTargets = request?.pendingTarget ? [request.pendingTarget] : [];
   return { magicLinkRequest: request && { ...request, pendingTargets } };
 }
 
+function migrateVersion1(key: string, state: unknown): unknown {
+  if (key === getSliceStorageKey('preferences')) return addQuietHours(state);
+  if (key === getSliceStorageKey('signIn')) return listPendingTargets(state);
+  return state;
+}
+
 /** The migration at index n converts version n + 1. Appending one raises the format version. */
-export const MIGRATIONS: Migration[] = [addQuietHours, listPendingTargets];
+export const MIGRATIONS: Migration[] = [migrateVersion1];
