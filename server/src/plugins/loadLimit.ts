@@ -1,32 +1,44 @@
+import { normalizeIP } from '@fastify/rate-limit';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { HttpError } from '../errors.js';
 import { SECOND_MS } from '../time.js';
 
-/** Far above ordinary use, in which a load takes milliseconds and equal requests share one. */
-const MAX_ACTIVE_LOAD_COUNT = 256;
-const MIN_CLIENT_LOADS_PER_SECOND = 50;
+// Far above ordinary use, in which a load takes milliseconds and equal requests share one.
+const MAX_ACTIVE_LOADS = 256;
+const MAX_ACTIVE_LOADS_PER_CLIENT = 16;
+const MAX_LOADS_PER_CLIENT_AND_SECOND = 50;
+/** The client limits suit this RATE_LIMIT_PER_MINUTE, and grow with a higher one. */
+const BASE_RATE_LIMIT = 6000;
 
 type LoadLimit = <Result>(request: FastifyRequest, load: () => Promise<Result>) => Promise<Result>;
 
 /**
- * Answers 503 at once to the cache misses of a flood, which would take the pool and the CPU from everyone else.
- * A client may miss with half of the requests that its rate limit allows.
+ * Answers 503 at once to the cache misses of a flood. The count of active loads protects the pool when the database
+ * is the bottleneck. The rate protects the CPU: when that is saturated, requests wait unseen and few are active.
  */
 export function createLoadLimit(scope: FastifyInstance, rateLimitPerMinute: number): LoadLimit {
-  const requestsPerSecond = rateLimitPerMinute / 60;
+  const clientFactor = Math.max(rateLimitPerMinute / BASE_RATE_LIMIT, 1);
   const countClientLoad = scope.createRateLimit({
-    max: Math.max(Math.floor(requestsPerSecond / 2), MIN_CLIENT_LOADS_PER_SECOND),
+    max: Math.floor(MAX_LOADS_PER_CLIENT_AND_SECOND * clientFactor),
     timeWindow: SECOND_MS,
   });
-  let activeLoadCount = 0;
+  const activeLoads = new Set<{ clientKey: string }>();
+
+  function hasCapacity(clientKey: string): boolean {
+    const clientLoads = [...activeLoads].filter(activeLoad => activeLoad.clientKey === clientKey);
+    return (
+      activeLoads.size < MAX_ACTIVE_LOADS && clientLoads.length < MAX_ACTIVE_LOADS_PER_CLIENT * clientFactor
+    );
+  }
 
   return async (request, load) => {
-    const clientUsage = await countClientLoad(request);
-    const isClientOverLimit = 'isExceeded' in clientUsage && clientUsage.isExceeded;
-    if (isClientOverLimit || activeLoadCount >= MAX_ACTIVE_LOAD_COUNT) {
+    const activeLoad = { clientKey: normalizeIP(request.ip) };
+    const rate = await countClientLoad(request);
+    const isRateExceeded = 'isExceeded' in rate && rate.isExceeded;
+    if (isRateExceeded || !hasCapacity(activeLoad.clientKey)) {
       throw new HttpError(503, 'unavailable', 'Too many uncached requests');
     }
-    activeLoadCount += 1;
-    return load().finally(() => (activeLoadCount -= 1));
+    activeLoads.add(activeLoad);
+    return load().finally(() => activeLoads.delete(activeLoad));
   };
 }

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { publishMessage } from '../../src/db/pubSub.js';
 import { countStatuses } from '../support/accounts.js';
@@ -61,12 +62,13 @@ function sendSearch(app, index: number, remoteAddress = '203.0.113.1') {
 }
 
 describe("a client's flood of distinct uncached requests", () => {
-  /** Sends 60 searches within one second, under the default rate limit. */
+  /** Sends 60 searches, one at a time, within one second, under the default rate limit. */
   async function sendFlood() {
     const { app } = await createTestApp({ environment: { RATE_LIMIT_PER_MINUTE: '6000' } });
     vi.setSystemTime(Date.now());
     onTestFinished(() => void vi.useRealTimers());
-    return { app, statusCounts: await countStatuses(60, index => sendSearch(app, index)) };
+    const enqueue = pLimit(1);
+    return { app, statusCounts: await countStatuses(60, index => enqueue(() => sendSearch(app, index))) };
   }
 
   it('is refused past 50 a second', async () => {
@@ -102,14 +104,20 @@ describe("a client's flood of distinct uncached requests", () => {
   });
 });
 
-it('refuses an uncached request without waiting while 256 are in progress', async () => {
-  const { app, pool } = await createTestApp();
-  const releaseClients = await exhaustPool(pool);
-  const responses = Array.from({ length: 257 }, async (_, index) => sendSearch(app, index));
+it.each([
+  ['its client has 16', 16, '6000'],
+  ['the process has 256', 256, '1000000'],
+])(
+  'refuses an uncached request without waiting while %s in progress',
+  async (_case, loadCount, rateLimit) => {
+    const { app, pool } = await createTestApp({ environment: { RATE_LIMIT_PER_MINUTE: rateLimit } });
+    const releaseClients = await exhaustPool(pool);
+    const responses = Array.from({ length: loadCount + 1 }, async (_, index) => sendSearch(app, index));
 
-  const firstResponse = await Promise.race(responses);
-  releaseClients();
-  await Promise.all(responses);
+    const firstResponse = await Promise.race(responses);
+    releaseClients();
+    await Promise.all(responses);
 
-  expect(firstResponse.json().message).toBe('Too many uncached requests');
-});
+    expect(firstResponse.json().message).toBe('Too many uncached requests');
+  },
+);
