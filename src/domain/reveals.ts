@@ -36,7 +36,7 @@ function listScoreRevealKeys(match: Match): string[] {
   return [revealKeys.liveScore(match.id, gameCount), ...gameKeys];
 }
 
-/** The keys of the match as it stands: later games, and a team that is still undecided, stay hidden. */
+/** The keys of the match's current state: later games, and a team that is still undecided, stay hidden. */
 export function listMatchRevealKeys(match: Match): string[] {
   return [...listTeamRevealKeys(match), ...listScoreRevealKeys(match)];
 }

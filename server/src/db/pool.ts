@@ -14,7 +14,7 @@ interface PoolLimits {
 
 /** Each kind of work has its own connections, so that no number of requests can delay a score. */
 const POOL_LIMITS = {
-  // Phones give up after 10 s, so a request gets its 503 before that.
+  // The app's request timeout is 10 s, so a request gets its 503 before that.
   requests: { maxConnectionCount: 12, connectionTimeoutMs: 3000, statementTimeoutMs: 4000 },
   // The largest fan-out is one statement.
   jobs: { maxConnectionCount: 6, connectionTimeoutMs: 10_000, statementTimeoutMs: 60_000 },
@@ -23,7 +23,7 @@ const POOL_LIMITS = {
 
 /** For a connection outside the pools: the timeout of connecting, and of each query. */
 export const CONNECTION_TIMEOUT_MS = 5000;
-/** A frozen or unreachable database cancels nothing, so the client gives up this long after it should have. */
+/** A frozen or unreachable database cancels nothing, so the client times out this long after statementTimeoutMs. */
 const CANCELLATION_MARGIN_MS = 500;
 /** PostgreSQL ends a transaction that is silent for this long, which frees the locks of a frozen process. */
 const IDLE_TRANSACTION_TIMEOUT_MS = 10_000;

@@ -30,7 +30,7 @@ describe('when the database freezes', () => {
     expect((await app.inject('/health')).statusCode).toBe(503);
   });
 
-  it('a transaction gives up its connection', async () => {
+  it('a transaction releases its connection', async () => {
     const { pool, proxy } = await createProxiedApp();
 
     const transaction = withTransaction(pool, client => {

@@ -63,7 +63,7 @@ export function createNotifier(
     });
   }
 
-  /** Within quiet hours, only a match with a reminder rings. */
+  /** Within quiet hours, only a match with a reminder has a sound. */
   function shouldBeQuiet(subject: PushMessage | ScheduledAlert, alertAt: number, timeZone: string): boolean {
     const isExempt = 'match' in subject && follows.hasReminder(subject.match.id);
     return !isExempt && isQuietTime(store.getState().preferences.quietHours, alertAt, timeZone);

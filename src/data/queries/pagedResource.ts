@@ -15,7 +15,7 @@ import { useQueryResource, type PagedResource } from './resource';
 interface PagedResourceOptions<Item> {
   queryKey: QueryKey;
   fetchPage(cursor: string | undefined): Promise<Page<Item>>;
-  /** A first page that came with another resource. It stands for the list, without a request, until `loadMore`. */
+  /** A first page that came with another resource. It is the list's data, without a request, until `loadMore`. */
   firstPage?: Page<Item>;
 }
 
@@ -47,7 +47,7 @@ export function usePagedResource<Item extends { id: string }>({
   const pages = result.data?.pages ?? (firstPage && [firstPage]);
   const hasMore = Boolean(pages?.at(-1)?.nextCursor);
 
-  // A list reports its end once, so the request stands through a refetch, a failure or a lost connection.
+  // A list reports its end once, so the request stays pending through a refetch, a failure or a lost connection.
   const listEnd = hashKey([queryKey, pages?.length]);
   const [requestedListEnd, setRequestedListEnd] = useState<string>();
   const isNextPageDue = requestedListEnd === listEnd && hasNextPage && resource.failure === null;

@@ -3,7 +3,7 @@ import { getSliceStorageKey } from './keys';
 /** Converts the state stored under `key` to the next format version. Returns `state` for a key that it does not change. */
 type Migration = (key: string, state: unknown) => unknown;
 
-/** Version 1 had no quiet hours, so they start off for whoever has preferences from it. */
+/** Version 1 had no quiet hours, so they start off when its preferences are migrated. */
 function addQuietHours(state: unknown): unknown {
   return Object.assign({}, state, {
     quietHours: { isEnabled: false, startMinute: 23 * 60, endMinute: 8 * 60 },

@@ -72,7 +72,7 @@ export function isOutdatedByMatch(query: CachedQuery, match: Match, follows: Fol
   const copies = listCopies(query, match.id);
   if (!containsMatches(query) || !mayChangeLists(match, copies)) return false;
 
-  // A copy can hold a followed team that the match has just lost.
+  // A copy can hold a followed team that the match no longer has.
   const isFollowed = [match, ...copies].some(version =>
     follows.some(target => involvesTarget(version, target)),
   );

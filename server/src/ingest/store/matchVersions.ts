@@ -3,7 +3,7 @@ import { addMilliseconds, HOUR_MS, MINUTE_MS } from '../../time.js';
 import type { MatchBundle, MatchRecord } from '../records.js';
 import type { CompleteMatch, StoredMatch } from './matchQueries.js';
 
-/** How far the provider's clock can be ahead of ours. */
+/** How far the provider's clock can be ahead of the server's. */
 const CLOCK_TOLERANCE_MS = MINUTE_MS;
 /** A live match changes with every game, so after this long an older record is the provider's current one. */
 const MAX_LIVE_VERSION_AGE_MS = 2 * HOUR_MS;
@@ -20,7 +20,7 @@ function replaceFutureTime(time: Date, storedTime: Date | null | undefined, now:
     : addMilliseconds(now, -CLOCK_TOLERANCE_MS);
 }
 
-/** True for a record that is older than the stored one, unless the stored time could block updates for ever. */
+/** True for a record that is older than the stored one, unless the stored time could block updates indefinitely. */
 function isStaleMatch(match: MatchRecord, stored: StoredMatch, now: Date): boolean {
   const isStuck =
     stored.status === 'live' && addMilliseconds(stored.updatedAt, MAX_LIVE_VERSION_AGE_MS) < now;

@@ -23,7 +23,7 @@ function describeFavourite(t: TFunction, favourite: FavouriteTarget): string {
   }
 }
 
-/** A match whose listing would reveal a result gives way to the team's next table match. */
+/** A match whose listing would reveal a result is replaced by the team's next table match. */
 function useNextMatch(favourite: FavouriteTarget): ShownMatch | undefined {
   const settings = useStoreSelector(selectSpoilerSettings);
   if (favourite.kind !== 'team') return undefined;

@@ -11,12 +11,19 @@ import { CatchUpRow } from './CatchUpRow';
 const SERIES_PER_PAGE = 5;
 
 /** "While you were away". It renders nothing once the user has caught up. */
-export function CatchUpSection({ catchUp: { series, clear } }: { catchUp: CatchUp }): ReactElement | null {
+export function CatchUpSection({
+  catchUp: { series, clearSeries },
+}: {
+  catchUp: CatchUp;
+}): ReactElement | null {
   const { t } = useTranslation();
   const [shownCount, setShownCount] = useState(SERIES_PER_PAGE);
   if (series.length === 0) return null;
   return (
-    <Section title={t('home.catchUp.title')} action={{ label: t('home.catchUp.clear'), onPress: clear }}>
+    <Section
+      title={t('home.catchUp.title')}
+      action={{ label: t('home.catchUp.clear'), onPress: clearSeries }}
+    >
       <CardList>
         {series.slice(0, shownCount).map(entry => (
           <CatchUpRow key={entry.match.id} series={entry} />

@@ -7,7 +7,7 @@ import type { CatchUpSeries, Home, Match } from '@domain/types';
 import { showToast } from '@ui/shared/components/toast';
 import { useMatchListing } from '@ui/shared/spoilers/useSpoilers';
 
-export type CatchUp = { series: CatchUpSeries[]; omittedMatches: Match[]; clear: () => void };
+export type CatchUp = { series: CatchUpSeries[]; omittedMatches: Match[]; clearSeries: () => void };
 
 /** The last seven days' series that the user has not cleared, newest first. */
 export function useCatchUp(home: Home | undefined): CatchUp {
@@ -23,7 +23,7 @@ export function useCatchUp(home: Home | undefined): CatchUp {
   );
 
   // An omitted series is not cleared, since the user has not seen it.
-  function clear(): void {
+  function clearSeries(): void {
     const matches = allSeries.map(({ match }) => match).filter(match => !omittedMatches.includes(match));
     dispatch(clearedSeriesChanged(matches.map(match => match.id)));
     showToast({
@@ -32,5 +32,9 @@ export function useCatchUp(home: Home | undefined): CatchUp {
     });
   }
 
-  return { series: newSeries.filter(({ match }) => listedMatches.includes(match)), omittedMatches, clear };
+  return {
+    series: newSeries.filter(({ match }) => listedMatches.includes(match)),
+    omittedMatches,
+    clearSeries,
+  };
 }
