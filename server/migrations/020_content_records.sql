@@ -257,7 +257,9 @@ create function build_match_json(match matches) returns jsonb
     'scoreB', match.score_b,
     'games', array(select jsonb_build_object('number', game -> 'number', 'winnerTeamId', game -> 'winnerTeamId')
                      from jsonb_array_elements(match.games) as game),
-    'liveGameStartTime', jsonb_path_query_first(match.games, '$[*] ? (@.status == "live").startTime'),
+    'liveGame', (select jsonb_build_object('startTime', game -> 'startTime')
+                   from jsonb_path_query(match.games, '$[*] ? (@.status == "live")') as game
+                  limit 1),
     'twitchChannel', match.twitch_channel,
     'isForfeit', match.is_forfeit,
     'isScoreDelayed', match.status = 'live' and match.is_score_delayed,

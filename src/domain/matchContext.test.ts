@@ -10,11 +10,9 @@ const games = [
 
 describe('listSeriesGames', () => {
   it('ends a live series with the game in progress', () => {
-    const liveGameStartTime = '2027-01-23T17:00:00Z';
+    const liveGame = { startTime: '2027-01-23T17:00:00Z' };
 
-    expect(
-      listSeriesGames(buildMatch({ status: 'live', scoreB: 1, games, liveGameStartTime })),
-    ).toMatchObject([
+    expect(listSeriesGames(buildMatch({ status: 'live', scoreB: 1, games, liveGame }))).toMatchObject([
       { number: 1, winner: { id: 'ravens' }, isInProgress: false },
       { number: 2, winner: null, isInProgress: true },
     ]);

@@ -48,7 +48,7 @@ export function getCurrentGameNumber(match: Match): number {
 
 /** True while a live series waits for its next game. */
 export function isBetweenGames(match: Match): boolean {
-  return match.status === 'live' && match.liveGameStartTime === null && match.scoreA + match.scoreB > 0;
+  return match.status === 'live' && match.liveGame === null && match.scoreA + match.scoreB > 0;
 }
 
 export function getLosingSide(match: Match): 'A' | 'B' | null {

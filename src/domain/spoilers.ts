@@ -87,7 +87,7 @@ export function concealMatch<T extends Match>(settings: SpoilerSettings, match: 
       scoreA: 0,
       scoreB: 0,
       games: match.games.filter(game => !isGameHidden(settings, match, game.number)),
-      liveGameStartTime: null,
+      liveGame: null,
       isForfeit: false,
     }),
     ...(hidesTeamA && { teamA: null, teamAId: null }),

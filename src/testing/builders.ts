@@ -165,7 +165,7 @@ export function buildMatch(overrides: Partial<Match> = {}): Match {
     scoreA: 0,
     scoreB: 0,
     games: [],
-    liveGameStartTime: null,
+    liveGame: null,
     twitchChannel: 'lec',
     isForfeit: false,
     isScoreDelayed: false,

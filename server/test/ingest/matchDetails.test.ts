@@ -40,13 +40,22 @@ describe('the games of a match', () => {
   it('give a list the start of the live one', async () => {
     const fetchJson = await importMatch(LIVE_SERIES);
 
-    expect((await fetchJson('/matches')).items[0].liveGameStartTime).toBe('2027-01-16T14:05:00.000Z');
+    expect((await fetchJson('/matches')).items[0].liveGame).toEqual({
+      startTime: '2027-01-16T14:05:00.000Z',
+    });
+  });
+
+  it('include a live one whose start the provider omits', async () => {
+    const games = LIVE_SERIES.games.map(game => ({ ...game, begin_at: null }));
+    const fetchJson = await importMatch({ ...LIVE_SERIES, games });
+
+    expect((await fetchJson('/matches')).items[0].liveGame).toEqual({ startTime: null });
   });
 
   it('include no live one once the match is postponed', async () => {
     const fetchJson = await importMatch({ ...LIVE_SERIES, status: 'postponed' });
 
-    expect((await fetchJson('/matches/1')).liveGameStartTime).toBeNull();
+    expect((await fetchJson('/matches/1')).liveGame).toBeNull();
   });
 });
 

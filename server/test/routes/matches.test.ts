@@ -66,7 +66,7 @@ describe('GET /matches', () => {
         scoreA: 1,
         scoreB: 0,
         games,
-        liveGameStartTime: null,
+        liveGame: null,
         twitchChannel: 'lec',
         isForfeit: false,
         isScoreDelayed: false,

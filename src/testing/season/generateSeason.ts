@@ -131,13 +131,13 @@ function playSeason({ seed, flippedIndex = Infinity }: SeasonOptions): Series[] 
 function getLiveFields({ games, teamAId }: Series): Partial<Match> {
   const decidedGames = games.slice(0, -1);
   const scoreA = decidedGames.filter(game => game.winnerTeamId === teamAId).length;
-  const liveGameStartTime = getTimeFromNow(-10 * decidedGames.length);
+  const liveGame = { startTime: getTimeFromNow(-10 * decidedGames.length) };
   return {
     status: 'live',
     games: decidedGames,
     scoreA,
     scoreB: decidedGames.length - scoreA,
-    liveGameStartTime,
+    liveGame,
   };
 }
 

@@ -31,9 +31,12 @@ export const matchSchema = z
     scoreA: z.int(),
     scoreB: z.int(),
     games: z.array(gameResultSchema),
-    liveGameStartTime: timestampSchema
+    liveGame: z
+      .object({
+        startTime: timestampSchema.nullable().describe('Draft included; null when the feed omits it'),
+      })
       .nullable()
-      .describe('The start of the live game, draft included; null between games'),
+      .describe('The game in progress; null between games'),
     twitchChannel: z.string().nullable(),
     isForfeit: z.boolean(),
     isScoreDelayed: z.boolean().describe('The series is live and the feed is not answering'),

@@ -14,10 +14,8 @@ const MINUTE_MS = 60_000;
  */
 export function useLiveGameText(match: ShownMatch): string | null {
   const { t } = useTranslation();
-  const { liveGameStartTime } = match;
-  const minutes = useClock(now =>
-    liveGameStartTime === null ? null : Math.floor((now - Date.parse(liveGameStartTime)) / MINUTE_MS),
-  );
+  const startTime = match.liveGame?.startTime;
+  const minutes = useClock(now => (startTime ? Math.floor((now - Date.parse(startTime)) / MINUTE_MS) : null));
   if (match.status !== 'live' || match.isScoreHidden) return null;
   const name = getLiveGameName(t, match);
   if (minutes === null || match.isScoreDelayed) return name;

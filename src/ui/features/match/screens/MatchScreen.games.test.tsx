@@ -21,7 +21,7 @@ beforeEach(() => jest.useFakeTimers({ now: Date.parse('2027-01-23T17:00:00Z') })
 
 describe('a live series', () => {
   it('counts the minutes since the game started', async () => {
-    await renderMatch({ ...live, liveGameStartTime: getTimeFromNow(-13) });
+    await renderMatch({ ...live, liveGame: { startTime: getTimeFromNow(-13) } });
 
     await advanceTime(70_000);
 
@@ -29,9 +29,16 @@ describe('a live series', () => {
   });
 
   it('says that a game has just started', async () => {
-    await renderMatch({ ...live, liveGameStartTime: getTimeFromNow(0) });
+    await renderMatch({ ...live, liveGame: { startTime: getTimeFromNow(0) } });
 
     expect(screen.getByText('Game 2 · just started')).toBeOnTheScreen();
+  });
+
+  it('names a game in progress whose start is unknown', async () => {
+    await renderMatch({ ...live, liveGame: { startTime: null } });
+
+    expect(screen.getByText('In progress')).toBeOnTheScreen();
+    expect(screen.queryByText('Between games')).not.toBeOnTheScreen();
   });
 
   it('has no game in progress between games', async () => {
@@ -43,7 +50,7 @@ describe('a live series', () => {
 
   it('names no game while the score is hidden', async () => {
     await renderMatch(
-      { ...live, liveGameStartTime: getTimeFromNow(-13) },
+      { ...live, liveGame: { startTime: getTimeFromNow(-13) } },
       { preferences: { spoilers: { isEnabled: true } } },
     );
 

@@ -20,7 +20,7 @@ describe('statuses', () => {
     ['6 hours overdue', { startTime: '2027-01-23T11:00:00Z' }, ['12:00', 'Awaiting update']],
     [
       'live',
-      { ...live, actualStartTime: live.startTime, liveGameStartTime: '2027-01-23T16:50:00Z' },
+      { ...live, actualStartTime: live.startTime, liveGame: { startTime: '2027-01-23T16:50:00Z' } },
       ['1 – 1', 'Live', 'Started 17:00', 'Game 3', 'In progress'],
     ],
     ['completed', buildSeries('completed', ['wolves', 'wolves']), ['2 – 0', 'Completed', 'Today, 17:00']],

@@ -69,9 +69,9 @@ it('remembers the language after a restart', async () => {
 });
 
 it('says when the running game started', async () => {
-  const liveGameStartTime = new Date(Date.now() - 14 * 60_000).toISOString();
+  const liveGame = { startTime: new Date(Date.now() - 14 * 60_000).toISOString() };
 
-  await renderStreams([english], {}, { scoreA: 1, scoreB: 1, liveGameStartTime });
+  await renderStreams([english], {}, { scoreA: 1, scoreB: 1, liveGame });
 
   expect(screen.getByRole('link', { name: 'LEC, Game 3 · started 14 min ago' })).toBeOnTheScreen();
 });
