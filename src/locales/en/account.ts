@@ -11,7 +11,7 @@ export const account = {
   options: { system: 'System', light: 'Light', dark: 'Dark' },
   spoilers: {
     title: 'Hide spoilers',
-    hint: 'Tap a score to reveal it',
+    hint: 'Tap the eye to reveal a score',
     screenTitle: 'Spoilers',
     leagues: 'Leagues to hide',
     all: 'All',

@@ -11,7 +11,7 @@ export const onboarding = {
     title: 'Do you watch matches later?',
     hint: 'You can change this at any time in Account.',
     hide: 'Hide results',
-    hideHint: 'Scores stay hidden until you tap them',
+    hideHint: 'Scores stay hidden until you tap the eye',
     show: 'Show results',
     showHint: 'See every score straight away',
     next: 'Next: pick your teams',

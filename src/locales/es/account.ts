@@ -13,7 +13,7 @@ export const account: Translation<'account'> = {
   options: { system: 'Sistema', light: 'Claro', dark: 'Oscuro' },
   spoilers: {
     title: 'Ocultar spoilers',
-    hint: 'Toca un resultado para verlo',
+    hint: 'Toca el ojo para ver un resultado',
     screenTitle: 'Spoilers',
     leagues: 'Ligas ocultas',
     all: 'Todas',

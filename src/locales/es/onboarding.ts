@@ -13,7 +13,7 @@ export const onboarding: Translation<'onboarding'> = {
     title: '¿Ves los partidos en diferido?',
     hint: 'Puedes cambiarlo cuando quieras en Cuenta.',
     hide: 'Ocultar resultados',
-    hideHint: 'Los marcadores quedan ocultos hasta que los tocas',
+    hideHint: 'Los marcadores quedan ocultos hasta que tocas el ojo',
     show: 'Mostrar resultados',
     showHint: 'Mira cada marcador al momento',
     next: 'Siguiente: elige tus equipos',

@@ -13,7 +13,7 @@ export const onboarding: Translation<'onboarding'> = {
     title: 'Regardez-vous les matchs en différé\u00a0?',
     hint: 'Vous pourrez changer d’avis dans Compte.',
     hide: 'Masquer les résultats',
-    hideHint: 'Touchez un score pour le voir',
+    hideHint: 'Touchez l’œil pour voir un score',
     show: 'Afficher les résultats',
     showHint: 'Tous les scores, sans attendre',
     next: 'Suivant\u00a0: vos équipes',

@@ -9,7 +9,7 @@ import { LogoTile } from '../artwork/LogoTile';
 import { Touchable } from '../components/Touchable';
 import { ReminderBell } from '../follow/ReminderBell';
 import { useOpenScreen } from '../navigation/useOpenScreen';
-import { RevealButton } from '../spoilers/RevealButton';
+import { RevealIconButton } from '../spoilers/RevealIconButton';
 import { maxFontScales, spacing } from '../theme/tokens';
 import { useFontScale } from '../theme/useFontScale';
 import { MatchRowCentre, type MatchRowDetail } from './MatchRowCentre';
@@ -17,7 +17,7 @@ import { TeamLabel } from './TeamLabel';
 import { useMatchView } from './useMatchView';
 
 const CENTRE_WIDTH = 116;
-const BELL_CLEARANCE = 34;
+const ACTION_CLEARANCE = 34;
 const MIN_TEAM_WIDTH = 50;
 const MAX_TEAM_WIDTH = 120;
 
@@ -28,9 +28,9 @@ type Props = {
   onPress?: () => void;
 };
 
-/** The teams get the width that the centre, which grows with the text size, leaves beside the bell. */
+/** The teams get the width that the centre, which grows with the text size, leaves beside the row's button. */
 function useColumnWidths(): { centreWidth: number; teamWidth: number } {
-  const availableWidth = useWindowDimensions().width - 2 * (spacing.gutter + BELL_CLEARANCE);
+  const availableWidth = useWindowDimensions().width - 2 * (spacing.gutter + ACTION_CLEARANCE);
   const centreWidth = Math.min(
     CENTRE_WIDTH * useFontScale(maxFontScales.dense),
     availableWidth - 2 * MIN_TEAM_WIDTH,
@@ -63,12 +63,12 @@ export const MatchRow = memo(function MatchRow({
         <MatchRowSide match={match} side="B" width={teamWidth} />
       </Touchable>
       {match.isScoreHidden && (
-        <View style={styles.reveal}>
-          <RevealButton subject={view.title} onPress={view.reveal} />
+        <View style={styles.action}>
+          <RevealIconButton subject={view.title} onPress={view.reveal} />
         </View>
       )}
       {hasBell && (
-        <View style={styles.bell}>
+        <View style={styles.action}>
           <ReminderBell match={fullMatch} label={view.title} />
         </View>
       )}
@@ -105,6 +105,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', justifyContent: 'center', paddingVertical: spacing.sm },
   centre: { alignItems: 'center', paddingTop: spacing.xs },
   team: { alignItems: 'center', gap: 2 },
-  reveal: { position: 'absolute', top: 0, alignSelf: 'center' },
-  bell: { position: 'absolute', top: 0, right: 0, bottom: 0, justifyContent: 'center' },
+  action: { position: 'absolute', top: 0, right: 0, bottom: 0, justifyContent: 'center' },
 });

@@ -7,6 +7,7 @@ import { isBetweenGames, isPostponedOrCancelled, PHASE_TRAITS } from '@domain/ma
 
 import { Text } from '../components/Text';
 import { joinDetails } from '../i18n/joinDetails';
+import { HiddenScore } from '../spoilers/HiddenScore';
 import { maxFontScales, textStyles } from '../theme/tokens';
 import { useFontScale } from '../theme/useFontScale';
 import { useTimeFormatter } from '../time/useTimeFormatter';
@@ -56,7 +57,7 @@ export function MatchRowCentre({ view, detail }: Props): ReactElement {
   const headlineHeight = textStyles.score.lineHeight * useFontScale(maxFontScales.dense);
   return (
     <>
-      {/* The height is kept for a hidden score, whose reveal button covers this area. */}
+      {/* A status pill is shorter than a score, and every row has the same height. */}
       <View style={[styles.headline, { minHeight: headlineHeight }]}>
         <Headline view={view} />
       </View>
@@ -72,9 +73,9 @@ export function MatchRowCentre({ view, detail }: Props): ReactElement {
   );
 }
 
-function Headline({ view: { match, phase } }: { view: MatchView }): ReactElement | null {
+function Headline({ view: { match, phase } }: { view: MatchView }): ReactElement {
   const formatter = useTimeFormatter();
-  if (match.isScoreHidden) return null;
+  if (match.isScoreHidden) return <HiddenScore />;
   if (PHASE_TRAITS[phase].hasScore) {
     return <SeriesScore match={match} variant="score" color={phase === 'live' ? 'live' : 'text'} />;
   }

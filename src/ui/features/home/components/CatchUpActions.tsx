@@ -6,9 +6,9 @@ import { View } from 'react-native';
 import { listTeamRevealKeys } from '@domain/reveals';
 import type { Match } from '@domain/types';
 import { Icon } from '@ui/shared/components/Icon';
-import { IconButton } from '@ui/shared/components/IconButton';
 import { Touchable } from '@ui/shared/components/Touchable';
 import type { MatchView } from '@ui/shared/match/useMatchView';
+import { RevealIconButton } from '@ui/shared/spoilers/RevealIconButton';
 import { useReveal } from '@ui/shared/spoilers/useReveal';
 import { createStylesHook } from '@ui/shared/theme/theme';
 import { radii, spacing } from '@ui/shared/theme/tokens';
@@ -22,11 +22,8 @@ export function CatchUpActions({ match, view }: { match: Match; view: MatchView 
   const { areTeamsHidden } = view.match;
   return (
     <>
-      <IconButton
-        icon="eye-outline"
-        size={20}
-        color="textMuted"
-        label={t('common.spoilers.showLabel', { subject: areTeamsHidden ? t('spoilers.teams') : view.title })}
+      <RevealIconButton
+        subject={areTeamsHidden ? t('spoilers.teams') : view.title}
         onPress={areTeamsHidden ? () => reveal(listTeamRevealKeys(match)) : view.reveal}
       />
       <Touchable

@@ -5,7 +5,8 @@ import { View } from 'react-native';
 import { CardList } from '@ui/shared/components/Card';
 import { Icon } from '@ui/shared/components/Icon';
 import { Text } from '@ui/shared/components/Text';
-import { RevealButton } from '@ui/shared/spoilers/RevealButton';
+import { HiddenScore } from '@ui/shared/spoilers/HiddenScore';
+import { RevealIconButton } from '@ui/shared/spoilers/RevealIconButton';
 import { createStylesHook } from '@ui/shared/theme/theme';
 import { maxFontScales, radii, spacing, TOUCH_SIZE } from '@ui/shared/theme/tokens';
 
@@ -16,6 +17,7 @@ export function ExampleResult({ isHidden }: { isHidden: boolean }): ReactElement
   const { t } = useTranslation();
   const styles = useStyles();
   const [isRevealed, setIsRevealed] = useState(false);
+  const isScoreHidden = isHidden && !isRevealed;
   return (
     <CardList>
       <Text variant="small" color="textMuted" style={styles.header}>
@@ -25,17 +27,18 @@ export function ExampleResult({ isHidden }: { isHidden: boolean }): ReactElement
         <ExampleTeam side="blue" />
         <View style={styles.centre}>
           <View style={styles.score}>
-            {isHidden && !isRevealed ? (
-              <RevealButton subject={t('onboarding.example.title')} onPress={() => setIsRevealed(true)} />
-            ) : (
-              <Text variant="score">{EXAMPLE_SCORE}</Text>
-            )}
+            {isScoreHidden ? <HiddenScore /> : <Text variant="score">{EXAMPLE_SCORE}</Text>}
           </View>
           <Text variant="caption" color="textMuted" maxFontSizeMultiplier={maxFontScales.dense}>
             {t('common.phase.completed')}
           </Text>
         </View>
         <ExampleTeam side="red" />
+        {isScoreHidden && (
+          <View style={styles.reveal}>
+            <RevealIconButton subject={t('onboarding.example.title')} onPress={() => setIsRevealed(true)} />
+          </View>
+        )}
       </View>
     </CardList>
   );
@@ -62,10 +65,17 @@ function ExampleTeam({ side }: { side: 'blue' | 'red' }): ReactElement {
 
 const useStyles = createStylesHook(colors => ({
   header: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  row: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'center', paddingBottom: spacing.md },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xl,
+    paddingBottom: spacing.md,
+  },
+  reveal: { position: 'absolute', top: 0, right: 0, bottom: 0, justifyContent: 'center' },
   centre: { minWidth: 104, alignItems: 'center' },
   score: { minHeight: TOUCH_SIZE, justifyContent: 'center', marginTop: spacing.xs },
-  team: { width: 88, alignItems: 'center', gap: spacing.xs },
+  team: { flex: 1, maxWidth: 88, alignItems: 'center', gap: spacing.xs },
   tile: {
     padding: spacing.xs,
     borderRadius: radii.field - 2,

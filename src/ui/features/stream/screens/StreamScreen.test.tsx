@@ -198,7 +198,7 @@ it('renders opposite scores identically while spoilers are hidden', async () => 
       { ...match, ...score },
       { preferences: { spoilers: { isEnabled: true } } },
     );
-    await screen.findByText('Show');
+    await screen.findByText('? – ?');
     const content = getScreenContent();
     await app.kill();
     return content;
