@@ -77,3 +77,13 @@ export function useResource<Data>(options: TypedQuery<Data>): Resource<Data> {
   const result = useQuery({ ...options, subscribed: useIsFocused(), notifyOnChangeProps: ['data', 'error'] });
   return useQueryResource(options.queryKey, result, () => result.refetch({ cancelRefetch: false }));
 }
+
+/** `resource`, whose refresh also covers `other`, which the same screen shows. */
+export function joinRefresh<Data>(resource: Resource<Data>, other: Resource<unknown>): Resource<Data> {
+  return {
+    ...resource,
+    refresh: async () => {
+      await Promise.all([resource.refresh(), other.refresh()]);
+    },
+  };
+}

@@ -5,6 +5,8 @@ export const spoilers = {
   teams: 'teams',
   omitted: 'Playoff and Swiss matches that would give away a result are left out, and so are their alerts.',
   omittedSubject: 'matches that are left out',
+  omittedNews: 'Stories about results and highlights are left out.',
+  omittedNewsSubject: 'stories that are left out',
   noneListed: 'No match to show',
   noneOmitted: 'No match is left out',
   international: 'Hidden because it can include international matches, which you hide.',

@@ -8,6 +8,8 @@ export const spoilers: Translation<'spoilers'> = {
   omitted:
     'Se omiten los partidos de playoffs y de fase suiza que desvelarían un resultado, y también sus avisos.',
   omittedSubject: 'los partidos omitidos',
+  omittedNews: 'Se omiten las noticias de resultados y los momentos destacados.',
+  omittedNewsSubject: 'las noticias omitidas',
   noneListed: 'No hay partidos que mostrar',
   noneOmitted: 'No se omite ningún partido',
   international: 'Oculto porque puede incluir partidos internacionales, que tienes ocultos.',

@@ -8,6 +8,8 @@ export const spoilers: Translation<'spoilers'> = {
   omitted:
     'Les matchs de playoffs et de ronde suisse qui dévoileraient un résultat sont omis, tout comme leurs alertes.',
   omittedSubject: 'les matchs omis',
+  omittedNews: 'Les articles de résultats et les temps forts sont omis.',
+  omittedNewsSubject: 'les articles omis',
   noneListed: 'Aucun match à afficher',
   noneOmitted: 'Aucun match n’est omis',
   international: 'Masqué, car des matchs internationaux, que vous masquez, peuvent y figurer.',

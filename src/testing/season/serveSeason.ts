@@ -6,6 +6,7 @@ import {
   buildLeagueDetail,
   buildMatchDetail,
   buildNewsDetail,
+  buildNewsItem,
   buildPage,
   buildPlayerDetail,
   buildSplit,
@@ -110,6 +111,13 @@ function getMatchRoutes(season: KnockoutMatch[], match: KnockoutMatch) {
   };
 }
 
+/** Only a winner gets a story. */
+function listStories(results: Match[], team: Team) {
+  return results
+    .filter(match => getWinner(match) === team)
+    .map(match => buildNewsItem({ id: `story-${match.id}`, category: 'highlight' }));
+}
+
 function getTeamRoutes(season: Match[], team: Team) {
   const results = listResults(listTeamMatches(season, team));
   const upcoming = listUpcoming(listTeamMatches(season, team));
@@ -126,6 +134,7 @@ function getTeamRoutes(season: Match[], team: Team) {
       upcomingMatches: upcoming,
       recentResults: results,
       statistics: getTeamStatistics(results, team),
+      news: listStories(results, team),
     },
     [`GET /teams/${team.id}/matches`]: ({ query }) =>
       buildPage(query.list === 'results' ? results : upcoming),
@@ -134,6 +143,7 @@ function getTeamRoutes(season: Match[], team: Team) {
       standing,
       recentMatches: [...upcoming.filter(match => match.status === 'live'), ...results],
       statistics: getPlayerStatistics(results, team),
+      news: listStories(results, team),
     },
   };
 }
@@ -153,7 +163,7 @@ function getHome(season: Match[], listedMatches: Match[], story) {
     nextMatches: listedMatches.filter(match => match.status === 'scheduled'),
     recentResults: listResults(listedMatches),
     catchUp,
-    news: [story],
+    news: isPersonalised ? listStories(listResults(listedMatches), FAVOURITE_TEAM) : [story],
   });
 }
 
@@ -201,6 +211,12 @@ export function serveSeason(season: KnockoutMatch[]): Pick<DeviceOptions, 'route
         'GET /leagues': buildPage(leagues),
         'GET /leagues/lec': leagues[0],
         'GET /leagues/worlds': leagues[1],
+        'GET /teams': buildPage(TEAMS),
+        'GET /search': {
+          leagues,
+          teams: [FAVOURITE_TEAM],
+          players: [{ ...getPlayer(FAVOURITE_TEAM), team: FAVOURITE_TEAM }],
+        },
         'GET /news': buildPage([story]),
         'GET /news/news-1': story,
         'GET /notifications': buildPage(listMessages(followedMatches)),

@@ -7,7 +7,7 @@ import { renderApp } from '@testing/renderApp';
 import { getScreenContent } from '@testing/screenContent';
 import { generateSeason } from '@testing/season/generateSeason';
 import { serveSeason } from '@testing/season/serveSeason';
-import { pressControl } from '@testing/userActions';
+import { fillField, pressControl } from '@testing/userActions';
 
 import { createApp } from './createApp';
 
@@ -46,6 +46,8 @@ const SCREENS = [
   { path: 'teams/wolves/results' },
   { path: 'teams/wolves/upcoming' },
   { path: 'players/wolves-mid' },
+  { path: 'search' },
+  { path: 'search', searchText: 'wol' },
   { path: 'news' },
   { path: 'news/news-1' },
 ];
@@ -69,10 +71,11 @@ describe.each(SCENARIOS)('during $liveMatchId, with $revealedCount results revea
     });
   }
 
-  async function readScreen({ path, controls = [], isGuest }, device) {
+  async function readScreen({ path, controls = [], isGuest, searchText }, device) {
     jest.setSystemTime(new Date('2027-01-23T17:00:00Z'));
     const link = path.replace(':last', lastMatchId).replace(':live', liveMatchId);
     const app = await renderApp(link, { ...device, user: isGuest ? undefined : device.user });
+    if (searchText) await fillField('Search teams and players', searchText);
     await advanceTime(500);
     const contents = [getScreenContent()];
     for (const [name, role] of controls) {

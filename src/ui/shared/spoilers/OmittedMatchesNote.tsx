@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 
 import { listTeamRevealKeys } from '@domain/reveals';
 import type { Match } from '@domain/types';
 
-import { Footnote } from '../components/Footnote';
 import { showToast } from '../components/toast';
-import { spacing } from '../theme/tokens';
-import { RevealButton } from './RevealButton';
+import { OmissionNote } from './OmissionNote';
 import { useReveal } from './useReveal';
 import { useIsTeamHistoryProtected } from './useSpoilers';
 
@@ -20,7 +18,6 @@ type Props = {
   style?: StyleProp<ViewStyle>;
 };
 
-/** It looks the same whether or not a match is omitted, since that would be a spoiler too. */
 export function OmittedMatchesNote({ homeLeagueIds, omittedMatches, style }: Props): ReactElement | null {
   const { t } = useTranslation();
   const reveal = useReveal();
@@ -32,16 +29,11 @@ export function OmittedMatchesNote({ homeLeagueIds, omittedMatches, style }: Pro
   }
 
   return (
-    <View style={[styles.row, style]}>
-      <View style={styles.text}>
-        <Footnote icon="eye-off-outline" text={t('spoilers.omitted')} />
-      </View>
-      <RevealButton subject={t('spoilers.omittedSubject')} onPress={revealTeams} />
-    </View>
+    <OmissionNote
+      text={t('spoilers.omitted')}
+      subject={t('spoilers.omittedSubject')}
+      onReveal={revealTeams}
+      style={style}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  text: { flex: 1 },
-});

@@ -16,25 +16,28 @@ import { LoadFailedState } from '../states/LoadFailedState';
 import { SkeletonRows } from '../states/Skeleton';
 import { FigureCard, type Figure } from './FigureCard';
 
+export type SplitChoice<Statistics> = {
+  /** Undefined for the latest split. */
+  splitId: string | undefined;
+  selectSplit: (splitId: string | undefined) => void;
+  /** The profile for `splitId`. */
+  resource: Resource<{ statistics: Statistics | null }>;
+};
+
 type Props<Statistics> = {
   /** The statistics of the latest split, which came with the profile. */
   latest: Statistics;
   homeLeagueId: string | null;
-  splitId: string;
-  onSelectSplit: (splitId: string) => void;
-  /** The profile for `splitId`. */
-  resource: Resource<{ statistics: Statistics | null }>;
+  splitChoice: SplitChoice<Statistics>;
   listFigures: (statistics: Statistics) => Figure[];
   children: (statistics: Statistics) => ReactNode;
 };
 
 /** The statistics of a team or player, for a split of the user's choice. */
-export function ProfileStatistics<Statistics extends { splits: Split[] }>({
+export function ProfileStatistics<Statistics extends { splitId: string; splits: Split[] }>({
   latest,
   homeLeagueId,
-  splitId,
-  onSelectSplit,
-  resource: { data, failure, retry },
+  splitChoice: { splitId, selectSplit, resource },
   listFigures,
   children,
 }: Props<Statistics>): ReactElement {
@@ -52,6 +55,7 @@ export function ProfileStatistics<Statistics extends { splits: Split[] }>({
     );
   }
 
+  const { data, failure, retry } = resource;
   const statistics = data?.statistics;
   const splits = latest.splits.map(({ id, leagueId, name }) => ({
     id,
@@ -61,7 +65,13 @@ export function ProfileStatistics<Statistics extends { splits: Split[] }>({
     <>
       <Section
         title={title}
-        accessory={<SplitPicker splits={splits} splitId={splitId} onSelect={onSelectSplit} />}
+        accessory={
+          <SplitPicker
+            splits={splits}
+            splitId={splitId ?? latest.splitId}
+            onSelect={id => selectSplit(id === latest.splitId ? undefined : id)}
+          />
+        }
       >
         {statistics && <FigureCard figures={listFigures(statistics)} />}
         {!statistics && failure && (

@@ -6,6 +6,7 @@ import { ScreenScroll } from '@ui/shared/layout/ScreenScroll';
 import { TabScreen } from '@ui/shared/layout/TabScreen';
 import { MatchListSection } from '@ui/shared/match/MatchListSection';
 import { NewsListSection } from '@ui/shared/news/NewsListSection';
+import { RelatedNewsSection } from '@ui/shared/news/RelatedNewsSection';
 import { OmittedMatchesNote } from '@ui/shared/spoilers/OmittedMatchesNote';
 import { MessageState } from '@ui/shared/states/MessageState';
 import { QueryBoundary } from '@ui/shared/states/QueryBoundary';
@@ -59,11 +60,16 @@ export function HomeScreen(): ReactElement {
             />
             {canOmitMatches && <OmittedMatchesNote homeLeagueIds={[]} omittedMatches={omittedMatches} />}
             <CatchUpSection catchUp={catchUp} />
-            <NewsListSection
-              title={t(isPersonalised ? 'home.yourNews' : 'home.latestNews')}
-              action={newsAction}
-              items={news}
-            />
+            {isPersonalised ? (
+              <RelatedNewsSection
+                title={t('home.yourNews')}
+                action={newsAction}
+                items={news}
+                homeLeagueIds={[]}
+              />
+            ) : (
+              <NewsListSection title={t('home.latestNews')} action={newsAction} items={news} />
+            )}
             <MatchListSection title={t('home.recentResults')} matches={recentResults} detail="league" />
             {promptPosition === 'after' && prompt}
           </ScreenScroll>

@@ -1,25 +1,22 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { usePlayer } from '@data/queries/players';
 import type { PlayerDetail, PlayerStatistics } from '@domain/types';
 import { joinDetails } from '@ui/shared/i18n/joinDetails';
 import { useLanguage } from '@ui/shared/i18n/useLanguage';
 import { ChampionRow } from '@ui/shared/statistics/ChampionRow';
 import type { Figure } from '@ui/shared/statistics/FigureCard';
-import { ProfileStatistics } from '@ui/shared/statistics/ProfileStatistics';
+import { ProfileStatistics, type SplitChoice } from '@ui/shared/statistics/ProfileStatistics';
 import { formatTenths, formatPercent } from '@ui/shared/statistics/statisticsText';
 
 import { ExpandableSection } from './ExpandableSection';
 import { RecentGameRow } from './RecentGameRow';
 
-type Props = { player: PlayerDetail; latest: PlayerStatistics };
+type Props = { player: PlayerDetail; latest: PlayerStatistics; splitChoice: SplitChoice<PlayerStatistics> };
 
-export function PlayerStatisticsSections({ player, latest }: Props): ReactElement {
+export function PlayerStatisticsSections({ player, latest, splitChoice }: Props): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const [splitId, setSplitId] = useState(latest.splitId);
-  const resource = usePlayer(player.id, splitId === latest.splitId ? undefined : splitId);
 
   function listFigures({
     gameCount,
@@ -45,9 +42,7 @@ export function PlayerStatisticsSections({ player, latest }: Props): ReactElemen
     <ProfileStatistics
       latest={latest}
       homeLeagueId={player.team?.leagueId ?? null}
-      splitId={splitId}
-      onSelectSplit={setSplitId}
-      resource={resource}
+      splitChoice={splitChoice}
       listFigures={listFigures}
     >
       {({ champions, recentGames }) => (

@@ -10,7 +10,7 @@ import { HeroScreen } from '@ui/shared/layout/HeroScreen';
 import { ProfileBanner, ProfileBannerSkeleton } from '@ui/shared/layout/ProfileBanner';
 import { TeamMatchSection } from '@ui/shared/match/TeamMatchSection';
 import type { ScreenProps } from '@ui/shared/navigation/routes';
-import { NewsListSection } from '@ui/shared/news/NewsListSection';
+import { RelatedNewsSection } from '@ui/shared/news/RelatedNewsSection';
 import { OmittedMatchesNote } from '@ui/shared/spoilers/OmittedMatchesNote';
 import { MessageState } from '@ui/shared/states/MessageState';
 import { SkeletonBlock, SkeletonRows } from '@ui/shared/states/Skeleton';
@@ -25,7 +25,9 @@ const PORTRAIT_SIZE = 88;
 
 export function PlayerScreen({ route }: ScreenProps<'Player'>): ReactElement {
   const { t } = useTranslation();
-  const { resource, subtitle, recentMatches, omittedMatches } = usePlayerScreen(route.params.playerId);
+  const { resource, splitChoice, subtitle, recentMatches, omittedMatches } = usePlayerScreen(
+    route.params.playerId,
+  );
   const { data } = resource;
   return (
     <HeroScreen
@@ -62,7 +64,9 @@ export function PlayerScreen({ route }: ScreenProps<'Player'>): ReactElement {
                 />
               </Card>
             )}
-            {statistics && <PlayerStatisticsSections player={player} latest={statistics} />}
+            {statistics && (
+              <PlayerStatisticsSections player={player} latest={statistics} splitChoice={splitChoice} />
+            )}
             {team && (
               <>
                 <TeamMatchSection
@@ -75,7 +79,11 @@ export function PlayerScreen({ route }: ScreenProps<'Player'>): ReactElement {
               </>
             )}
             <FormerTeamsSection formerTeams={formerTeams} />
-            <NewsListSection title={t('team.news')} items={news} />
+            <RelatedNewsSection
+              homeLeagueIds={[team?.leagueId ?? null]}
+              title={t('team.news')}
+              items={news}
+            />
           </>
         );
       }}

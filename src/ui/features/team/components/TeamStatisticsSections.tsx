@@ -1,8 +1,7 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useTeam } from '@data/queries/teams';
 import type { TeamDetail, TeamStatistics } from '@domain/types';
 import { CardList } from '@ui/shared/components/Card';
 import { Icon } from '@ui/shared/components/Icon';
@@ -11,17 +10,15 @@ import { joinDetails } from '@ui/shared/i18n/joinDetails';
 import { useLanguage } from '@ui/shared/i18n/useLanguage';
 import { ChampionRow } from '@ui/shared/statistics/ChampionRow';
 import type { Figure } from '@ui/shared/statistics/FigureCard';
-import { ProfileStatistics } from '@ui/shared/statistics/ProfileStatistics';
+import { ProfileStatistics, type SplitChoice } from '@ui/shared/statistics/ProfileStatistics';
 import { RECORD_ARTWORK_SIZE, RecordRow } from '@ui/shared/statistics/RecordRow';
 import { formatGameLength, formatPercent } from '@ui/shared/statistics/statisticsText';
 
-type Props = { team: TeamDetail; latest: TeamStatistics };
+type Props = { team: TeamDetail; latest: TeamStatistics; splitChoice: SplitChoice<TeamStatistics> };
 
-export function TeamStatisticsSections({ team, latest }: Props): ReactElement {
+export function TeamStatisticsSections({ team, latest, splitChoice }: Props): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const [splitId, setSplitId] = useState(latest.splitId);
-  const resource = useTeam(team.id, splitId === latest.splitId ? undefined : splitId);
 
   function listFigures({ gameCount, winCount, averageLengthSeconds }: TeamStatistics): Figure[] {
     return [
@@ -38,9 +35,7 @@ export function TeamStatisticsSections({ team, latest }: Props): ReactElement {
     <ProfileStatistics
       latest={latest}
       homeLeagueId={team.leagueId}
-      splitId={splitId}
-      onSelectSplit={setSplitId}
-      resource={resource}
+      splitChoice={splitChoice}
       listFigures={listFigures}
     >
       {statistics => (

@@ -1,8 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
 import { buildTeamDetail } from '@testing/builders';
 import { buildTeamStatistics } from '@testing/gameBuilders';
+import { advanceTime } from '@testing/launchElement';
 import { renderApp } from '@testing/renderApp';
+import { pressControl } from '@testing/userActions';
 
 const ROUTE = 'GET /teams/wolves';
 
@@ -49,6 +52,22 @@ it('shows the numbers of the chosen split', async () => {
 
   fireEvent.press(screen.getByRole('button', { name: 'Split: LEC Winter 2027' }));
   fireEvent.press(await screen.findByRole('radio', { name: 'WORLDS 2026' }));
+
+  expect(await screen.findByLabelText('Win rate, 25%')).toBeOnTheScreen();
+});
+
+it('refreshes the chosen split on a pull', async () => {
+  jest.useFakeTimers();
+  const app = await renderTeam(buildTeamStatistics());
+  await pressControl('Split: LEC Winter 2027');
+  await pressControl('WORLDS 2026', 'radio');
+  await advanceTime(61_000);
+  const statistics = buildTeamStatistics({ splitId: 'worlds-2026', winCount: 5 });
+  app.api.setRoute(ROUTE, ({ query }) =>
+    buildTeamDetail({ statistics: query.splitId ? statistics : buildTeamStatistics() }),
+  );
+
+  fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
 
   expect(await screen.findByLabelText('Win rate, 25%')).toBeOnTheScreen();
 });

@@ -7,7 +7,7 @@ import { HeroScreen } from '@ui/shared/layout/HeroScreen';
 import { ProfileBannerSkeleton } from '@ui/shared/layout/ProfileBanner';
 import { TeamMatchSection } from '@ui/shared/match/TeamMatchSection';
 import type { ScreenProps } from '@ui/shared/navigation/routes';
-import { NewsListSection } from '@ui/shared/news/NewsListSection';
+import { RelatedNewsSection } from '@ui/shared/news/RelatedNewsSection';
 import { OmittedMatchesNote } from '@ui/shared/spoilers/OmittedMatchesNote';
 import { SkeletonBlock, SkeletonRows } from '@ui/shared/states/Skeleton';
 import { radii } from '@ui/shared/theme/tokens';
@@ -21,8 +21,15 @@ import { useTeamScreen } from '../hooks/useTeamScreen';
 
 export function TeamScreen({ route }: ScreenProps<'Team'>): ReactElement {
   const { t } = useTranslation();
-  const { resource, upcomingMatches, recentResults, omittedMatches, isProtected, openMatchList } =
-    useTeamScreen(route.params.teamId);
+  const {
+    resource,
+    splitChoice,
+    upcomingMatches,
+    recentResults,
+    omittedMatches,
+    isProtected,
+    openMatchList,
+  } = useTeamScreen(route.params.teamId);
   const { data } = resource;
   const actions = data && (
     <>
@@ -59,9 +66,11 @@ export function TeamScreen({ route }: ScreenProps<'Team'>): ReactElement {
             emptyMessage={t(isProtected ? 'spoilers.noneListed' : 'team.results.emptyHint')}
           />
           <OmittedMatchesNote homeLeagueIds={[team.leagueId]} omittedMatches={omittedMatches.results} />
-          {team.statistics && <TeamStatisticsSections team={team} latest={team.statistics} />}
+          {team.statistics && (
+            <TeamStatisticsSections team={team} latest={team.statistics} splitChoice={splitChoice} />
+          )}
           <TitlesSection team={team} />
-          <NewsListSection title={t('team.news')} items={team.news} />
+          <RelatedNewsSection homeLeagueIds={[team.leagueId]} title={t('team.news')} items={team.news} />
         </>
       )}
     </HeroScreen>
