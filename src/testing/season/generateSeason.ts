@@ -88,14 +88,14 @@ function playSeason({ seed, flippedIndex = Infinity }: SeasonOptions): Series[] 
 
   function playSwissStage(seededTeams: Team[]): Series[] {
     const stage = { league: WORLDS, splitId: 'worlds', stageId: 'swiss', stage: 'Swiss Stage', bestOf: 3 };
-    const follow = (round: Series[]) => ({ ...stage, previousMatchIds: round.map(match => match.id) });
+    const linkToRound = (round: Series[]) => ({ ...stage, previousMatchIds: round.map(match => match.id) });
     const first = playRound('swiss-1', seededTeams, { ...stage, round: 'Round 1', hasSeededTeam: true });
-    const second = playRound('swiss-2', rankTeams(first), { ...follow(first), round: 'Round 2' });
+    const second = playRound('swiss-2', rankTeams(first), { ...linkToRound(first), round: 'Round 2' });
     const undecidedTeams = rankTeams([...first, ...second]).slice(2, 6);
     return [
       ...first,
       ...second,
-      ...playRound('swiss-3', undecidedTeams, { ...follow(second), round: 'Round 3' }),
+      ...playRound('swiss-3', undecidedTeams, { ...linkToRound(second), round: 'Round 3' }),
     ];
   }
 

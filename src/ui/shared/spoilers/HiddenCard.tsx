@@ -8,7 +8,7 @@ import { RevealButton } from './RevealButton';
 
 type Props = { text: string; subject: string; onReveal: () => void };
 
-/** Stands in for a card that would give away a result. */
+/** Replaces a card that would reveal a result. */
 export function HiddenCard({ text, subject, onReveal }: Props): ReactElement {
   return (
     <Card style={styles.card}>
