@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { countDecidedGames } from '@domain/reveals';
+import { isGameUnplayed } from '@domain/replays';
 import type { MatchGames } from '@domain/types';
 import { useOpenScreen } from '@ui/shared/navigation/useOpenScreen';
 import { useGameConcealment } from '@ui/shared/spoilers/useSpoilers';
@@ -35,7 +35,7 @@ export function GameContent({
     );
   }
   if (isHidden || !game || !teamA || !teamB) {
-    const isUnplayed = match.status === 'completed' && (match.isForfeit || number > countDecidedGames(match));
+    const isUnplayed = isGameUnplayed(match, number);
     const reason = isUnplayed ? 'notPlayed' : 'unavailable';
     return (
       <MessageState
