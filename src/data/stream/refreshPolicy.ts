@@ -18,7 +18,7 @@ export function getRefetchDelayMs(spreadMs: number): number {
 
 /** Catching up takes several requests, where an event takes one. */
 export function getCatchUpDelayMs(spreadMs: number): number {
-  return getRefetchDelayMs(2 * spreadMs);
+  return getRefetchDelayMs(2.5 * spreadMs);
 }
 
 export function getReconnectDelayMs(spreadMs: number, failureCount: number): number {

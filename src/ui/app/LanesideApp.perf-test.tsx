@@ -10,13 +10,17 @@ import {
   buildMatchDetail,
   buildNewsItem,
   buildPage,
+  buildStandingRow,
   buildTeam,
   buildUser,
   getTimeFromNow,
 } from '@testing/builders';
 import { setUpDevice } from '@testing/fakeDevice';
-import { buildGameSummary } from '@testing/gameBuilders';
+import { buildGame, buildGameSummary } from '@testing/gameBuilders';
+import { buildKnockoutMatch } from '@testing/knockoutBuilders';
 import { advanceTime } from '@testing/launchElement';
+import { buildContext } from '@testing/matchDetail';
+import { buildMatchReplays } from '@testing/replays';
 import { getScreenContent } from '@testing/screenContent';
 import { Touchable } from '@ui/shared/components/Touchable';
 import { useMatchView } from '@ui/shared/match/useMatchView';
@@ -81,7 +85,11 @@ function buildRoutes(matches) {
 }
 
 /** Measures opening `path`, `prepare` and `update`. Returns what the last run rendered for `update` alone. */
-async function measureUpdate(path, update, prepare = () => {}) {
+async function measureUpdate(
+  path,
+  update,
+  { prepare = () => {}, routes, readyLabel = /^Team [01] vs/, preferences } = {},
+) {
   const onCommit = jest.fn();
   const run = {};
   jest.mocked(Linking.getInitialURL).mockResolvedValue(`laneside://${path}`);
@@ -96,11 +104,15 @@ async function measureUpdate(path, update, prepare = () => {}) {
       jest.clearAllTimers();
       startFakeClock();
       const matches = buildMatches();
-      Object.assign(run, { matches }, await setUpDevice({ routes: buildRoutes(matches), user: buildUser() }));
+      Object.assign(
+        run,
+        { matches },
+        await setUpDevice({ routes: { ...buildRoutes(matches), ...routes }, user: buildUser(), preferences }),
+      );
       run.App = createApp(run.services).App;
     },
     async scenario() {
-      await screen.findAllByLabelText(/^Team [01] vs/);
+      await screen.findAllByLabelText(readyLabel);
       prepare();
       await advanceTime(SETTLE_MS);
       onCommit.mockClear();
@@ -162,7 +174,7 @@ it('a star above Calendar with 500 matches renders none of its rows', async () =
   const { renderedMatchIds, api } = await measureUpdate(
     'calendar',
     () => fireEvent.press(screen.getByLabelText(/^Add LEC/)),
-    () => fireEvent.press(screen.getAllByLabelText(/^LEC, Regular Season/)[0]),
+    { prepare: () => fireEvent.press(screen.getAllByLabelText(/^LEC, Regular Season/)[0]) },
   );
 
   expect(api.account.favourites).toHaveLength(1);
@@ -177,4 +189,120 @@ it.each([
 
   expect(api.getRequests(route).map(request => request.status)).toEqual([304]);
   expect(commitCount).toBe(0);
+});
+
+function createMatchUpdate(match) {
+  return ({ api }) => act(async () => api.stream.sendEvent('match', match));
+}
+
+function buildLiveFields(gameCount) {
+  const games = Array.from({ length: gameCount }, (_, index) => ({
+    number: index + 1,
+    winnerTeamId: 'wolves',
+  }));
+  return { status: 'live', bestOf: 5, scoreA: gameCount, games, startTime: getTimeFromNow(-90) };
+}
+
+it('a result renders only the changed row of a league table', async () => {
+  const rows = Array.from({ length: 12 }, (_, index) =>
+    buildStandingRow({ rank: index + 1, team: buildTeam({ id: `team-${index}`, name: `Team ${index}` }) }),
+  );
+  const changedLeague = buildLeagueDetail({ standings: rows.with(0, { ...rows[0], wins: 6 }) });
+
+  const { renderedLabels } = await measureUpdate(
+    'leagues/lec',
+    run => {
+      run.api.setRoute('GET /leagues/lec', changedLeague);
+      return createMatchUpdate(buildMatch({ status: 'completed', scoreA: 2 }))(run);
+    },
+    { routes: { 'GET /leagues/lec': buildLeagueDetail({ standings: rows }) }, readyLabel: /Team 11/ },
+  );
+
+  expect(renderedLabels.filter(label => /Team \d/.test(label))).toEqual([expect.stringContaining('Team 0')]);
+});
+
+it('a score change in a bracket renders only its card', async () => {
+  const matches = [
+    buildKnockoutMatch('first', { round: 'Semifinal 1', ...buildLiveFields(1) }),
+    buildKnockoutMatch('second', { round: 'Semifinal 2' }),
+    buildKnockoutMatch('final', { round: 'Final', winnersOf: ['first', 'second'] }),
+  ];
+  const league = { ...buildLeagueDetail(), brackets: [{ stageId: 'playoffs', name: 'Playoffs', matches }] };
+
+  const { renderedMatchIds } = await measureUpdate(
+    'leagues/lec',
+    createMatchUpdate({ ...matches[0], ...buildLiveFields(2) }),
+    {
+      routes: { 'GET /leagues/lec': league },
+      readyLabel: /^Semifinal 2/,
+    },
+  );
+
+  expect(renderedMatchIds).toEqual(['first']);
+});
+
+it("a game's end on Match detail renders no previous meeting", async () => {
+  const match = buildMatchDetail({ ...buildLiveFields(1), ...buildContext() });
+
+  const { renderedMatchIds } = await measureUpdate(
+    'matches/match-1',
+    createMatchUpdate(buildMatch(buildLiveFields(2))),
+    {
+      routes: { 'GET /matches/match-1': match },
+      readyLabel: /^Game 1/,
+    },
+  );
+
+  expect(renderedMatchIds).toEqual(['match-1']);
+});
+
+it("a later game's end on Game detail renders no player", async () => {
+  const routes = {
+    'GET /matches/match-1/games': { match: buildMatch(buildLiveFields(1)), games: [buildGame()] },
+  };
+
+  const { renderedLabels } = await measureUpdate(
+    'matches/match-1/games/1',
+    createMatchUpdate(buildMatch(buildLiveFields(2))),
+    {
+      routes,
+      readyLabel: /^Fado/,
+    },
+  );
+
+  expect(renderedLabels.filter(label => label.startsWith('Fado'))).toEqual([]);
+});
+
+it('opening a game on Replay renders no later row', async () => {
+  const { renderedLabels } = await measureUpdate(
+    'matches/match-1/replay',
+    () => fireEvent.press(screen.getByLabelText('Game 2, won by Lisbon Ravens')),
+    { routes: { 'GET /matches/match-1/replays': buildMatchReplays('ABAA') }, readyLabel: /^Game 2/ },
+  );
+
+  expect(renderedLabels.filter(label => /^Game [2-5]/.test(label))).toEqual([
+    expect.stringMatching(/^Game 2/),
+  ]);
+});
+
+it('a score change on Home renders no row of "While you were away"', async () => {
+  const catchUp = Array.from({ length: 5 }, (_, index) => ({
+    match: buildMatch({
+      id: `result-${index}`,
+      status: 'completed',
+      scoreA: 2,
+      startTime: getTimeFromNow(-600),
+    }),
+    rankA: 1,
+    rankB: 2,
+    isElimination: true,
+  }));
+
+  const { renderedMatchIds } = await measureUpdate('', createMatchUpdate(buildMatch(buildLiveFields(2))), {
+    routes: { 'GET /home': buildHome({ liveMatches: [buildMatch(buildLiveFields(1))], catchUp }) },
+    readyLabel: /Elimination/,
+    preferences: { spoilers: { isEnabled: true } },
+  });
+
+  expect(renderedMatchIds).toEqual(['match-1']);
 });

@@ -1,6 +1,7 @@
 // The server's `finalsDay` benchmark replays `appTraffic.json`. These tests keep that file equal to what the app sends.
 import { useHome } from '@data/queries/home';
 import { useMatch } from '@data/queries/matches';
+import traffic from '@testing/appTraffic.json';
 import {
   buildFavourite,
   buildHome,
@@ -14,8 +15,6 @@ import { advanceTime } from '@testing/launchElement';
 import { buildPushMessage } from '@testing/notificationBuilders';
 import { renderApp } from '@testing/renderApp';
 import { renderDataHook } from '@testing/renderDataHook';
-
-import traffic from '../../../server/bench/support/appTraffic.json';
 
 // Ends before the first poll.
 const EVENT_TIMING = { durationMs: 20_000, stepMs: 250 };

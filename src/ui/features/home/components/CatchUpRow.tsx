@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -35,7 +35,7 @@ function describeStakes(t: TFunction, series: CatchUpSeries, isProtected: boolea
   });
 }
 
-export function CatchUpRow({ series }: { series: CatchUpSeries }): ReactElement {
+export const CatchUpRow = memo(function CatchUpRow({ series }: { series: CatchUpSeries }): ReactElement {
   const { t } = useTranslation();
   const openScreen = useOpenScreen();
   const isCompact = useIsCompact();
@@ -72,7 +72,7 @@ export function CatchUpRow({ series }: { series: CatchUpSeries }): ReactElement 
       {match.isScoreHidden && <CatchUpActions match={series.match} view={view} />}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingHorizontal: spacing.md },

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -28,7 +28,11 @@ export const BRACKET_HEIGHTS = { label: 30, card: 88, footer: 17 };
 const CAPTION = { variant: 'tabLabel', maxFontSizeMultiplier: BRACKET_MAX_FONT_SCALE } as const;
 
 /** One match of a bracket, with its round and start time. It fills its parent. */
-export function BracketCard({ match: fullMatch }: { match: KnockoutMatch }): ReactElement {
+export const BracketCard = memo(function BracketCard({
+  match: fullMatch,
+}: {
+  match: KnockoutMatch;
+}): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const openScreen = useOpenScreen();
@@ -69,7 +73,7 @@ export function BracketCard({ match: fullMatch }: { match: KnockoutMatch }): Rea
       <Schedule view={view} />
     </>
   );
-}
+});
 
 function TeamLine({ view, side }: { view: MatchView<KnockoutMatch>; side: 'A' | 'B' }): ReactElement {
   const { t } = useTranslation();

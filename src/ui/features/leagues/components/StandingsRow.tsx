@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -38,7 +38,12 @@ function describeRow(t: TFunction, row: StandingRow, isFavourite: boolean): stri
     .join(', ');
 }
 
-export function StandingsRow({ row, hasRemaining, isAboveLine, isFavourite }: Props): ReactElement {
+export const StandingsRow = memo(function StandingsRow({
+  row,
+  hasRemaining,
+  isAboveLine,
+  isFavourite,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const openScreen = useOpenScreen();
@@ -80,7 +85,7 @@ export function StandingsRow({ row, hasRemaining, isAboveLine, isFavourite }: Pr
       )}
     </Touchable>
   );
-}
+});
 
 const useStyles = createStylesHook(colors => ({
   row: {

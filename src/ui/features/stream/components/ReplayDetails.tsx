@@ -55,7 +55,7 @@ export function ReplayDetails({
                 gameNumber={number}
                 isOpen={isOpen && number === gameNumber}
                 isWatched={watchedNumbers.includes(number)}
-                onOpen={() => openGame(number)}
+                onOpen={openGame}
               />
             ))}
           </CardList>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -13,10 +13,22 @@ import { useGameConcealment } from '@ui/shared/spoilers/useSpoilers';
 import { createStylesHook } from '@ui/shared/theme/theme';
 import { spacing } from '@ui/shared/theme/tokens';
 
-type Props = { match: Match; gameNumber: number; isOpen: boolean; isWatched: boolean; onOpen: () => void };
+type Props = {
+  match: Match;
+  gameNumber: number;
+  isOpen: boolean;
+  isWatched: boolean;
+  onOpen: (gameNumber: number) => void;
+};
 
 /** A hidden winner can be shown once its game was opened, so that a stray tap cannot skip ahead. */
-export function ReplayGameRow({ match, gameNumber, isOpen, isWatched, onOpen }: Props): ReactElement {
+export const ReplayGameRow = memo(function ReplayGameRow({
+  match,
+  gameNumber,
+  isOpen,
+  isWatched,
+  onOpen,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { isHidden, reveal } = useGameConcealment(match, gameNumber);
@@ -37,7 +49,7 @@ export function ReplayGameRow({ match, gameNumber, isOpen, isWatched, onOpen }: 
       <Touchable
         label={label.filter(Boolean).join(', ')}
         aria-current={isOpen}
-        onPress={onOpen}
+        onPress={() => onOpen(gameNumber)}
         style={styles.main}
       >
         {isUnplayed ? (
@@ -69,7 +81,7 @@ export function ReplayGameRow({ match, gameNumber, isOpen, isWatched, onOpen }: 
       )}
     </View>
   );
-}
+});
 
 const useStyles = createStylesHook(colors => ({
   row: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.md },
