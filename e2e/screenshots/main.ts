@@ -20,7 +20,7 @@ const VARIANTS = (['dark', 'light'] as const).flatMap(colorScheme =>
     { width: 390, height: 844 },
     { width: 320, height: 693 },
   ].flatMap(viewport =>
-    (['en', 'fr'] as const).map(language => ({
+    (['en', 'fr', 'es'] as const).map(language => ({
       name: `${colorScheme}-${viewport.width}-${language}`,
       colorScheme,
       viewport,

@@ -38,7 +38,12 @@ describe('an enum value of a newer server', () => {
 
   it('omits only the player with a new role from a nested roster', () => {
     const player = buildPlayer();
-    const sideA = { standing: null, form: [], roster: [buildPlayer({ role: 'analyst' }), player] };
+    const sideA = {
+      standing: null,
+      form: [],
+      lineUp: [],
+      roster: [buildPlayer({ role: 'analyst' }), player],
+    };
 
     const detail = validateResponseBody('GET /matches/{id}', buildMatchDetail({ sideA }));
 

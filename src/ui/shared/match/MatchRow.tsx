@@ -1,11 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { getLosingSide } from '@domain/matchPhase';
-import type { ShownMatch } from '@domain/spoilers';
 import type { Match } from '@domain/types';
 
-import { LogoTile } from '../artwork/LogoTile';
 import { Touchable } from '../components/Touchable';
 import { ReminderBell } from '../follow/ReminderBell';
 import { useOpenScreen } from '../navigation/useOpenScreen';
@@ -13,13 +10,14 @@ import { RevealIconButton } from '../spoilers/RevealIconButton';
 import { maxFontScales, spacing } from '../theme/tokens';
 import { useFontScale } from '../theme/useFontScale';
 import { MatchRowCentre, type MatchRowDetail } from './MatchRowCentre';
-import { TeamLabel } from './TeamLabel';
+import { MatchRowSide } from './MatchRowSide';
 import { useMatchView } from './useMatchView';
 
-const CENTRE_WIDTH = 116;
+const CENTRE_WIDTH = 108;
+const LEFT_INSET = 6;
 const ACTION_CLEARANCE = 34;
 const MIN_TEAM_WIDTH = 50;
-const MAX_TEAM_WIDTH = 120;
+const MAX_TEAM_WIDTH = 150;
 
 type Props = {
   match: Match;
@@ -28,9 +26,9 @@ type Props = {
   onPress?: () => void;
 };
 
-/** The teams get the width that the centre, which grows with the text size, leaves beside the row's button. */
+/** The teams get the width that the centre, which grows with the text size, leaves beside the action. */
 function useColumnWidths(): { centreWidth: number; teamWidth: number } {
-  const availableWidth = useWindowDimensions().width - 2 * (spacing.gutter + ACTION_CLEARANCE);
+  const availableWidth = useWindowDimensions().width - 2 * spacing.gutter - LEFT_INSET - ACTION_CLEARANCE;
   const centreWidth = Math.min(
     CENTRE_WIDTH * useFontScale(maxFontScales.dense),
     availableWidth - 2 * MIN_TEAM_WIDTH,
@@ -76,34 +74,16 @@ export const MatchRow = memo(function MatchRow({
   );
 });
 
-function MatchRowSide({
-  match,
-  side,
-  width,
-}: {
-  match: ShownMatch;
-  side: 'A' | 'B';
-  width: number;
-}): ReactElement {
-  const team = side === 'A' ? match.teamA : match.teamB;
-  return (
-    <View style={[styles.team, { width }]}>
-      <LogoTile owner={team} size={32} isHidden={match.areTeamsHidden} />
-      <TeamLabel
-        match={match}
-        team={team}
-        width={width}
-        variant="caption"
-        isMuted={getLosingSide(match) === side}
-      />
-    </View>
-  );
-}
-
 // The reveal button and the bell overlay the row, because a screen reader cannot reach nested controls.
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', justifyContent: 'center', paddingVertical: spacing.sm },
-  centre: { alignItems: 'center', paddingTop: spacing.xs },
-  team: { alignItems: 'center', gap: 2 },
+  row: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    minHeight: 64,
+    paddingVertical: spacing.sm,
+    paddingLeft: LEFT_INSET,
+    paddingRight: ACTION_CLEARANCE,
+  },
+  centre: { alignItems: 'center', paddingTop: 3 },
   action: { position: 'absolute', top: 0, right: 0, bottom: 0, justifyContent: 'center' },
 });

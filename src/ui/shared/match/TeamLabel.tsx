@@ -17,16 +17,18 @@ type Props = {
   width: number;
   variant: 'caption' | 'smallStrong';
   maxLineCount?: number;
+  align?: 'left' | 'center' | 'right';
   isMuted?: boolean;
 };
 
-/** The text under a logo: the team's name where it fits, or else its code. */
+/** The team's name where it fits, or else its code. */
 export function TeamLabel({
   match,
   team,
   width,
   variant,
   maxLineCount = 2,
+  align = 'center',
   isMuted = false,
 }: Props): ReactElement {
   const { t } = useTranslation();
@@ -35,7 +37,7 @@ export function TeamLabel({
     <Text
       variant={variant}
       color={team === null || isMuted ? 'textMuted' : 'text'}
-      align="center"
+      align={align}
       numberOfLines={maxLineCount}
       maxFontSizeMultiplier={maxFontScales.dense}
     >

@@ -21,7 +21,7 @@ import { useTimeFormatter } from '@ui/shared/time/useTimeFormatter';
 import { CatchUpActions } from './CatchUpActions';
 
 // About two lines beside the logos and the buttons.
-const MAX_NAMED_TITLE_LENGTH = 36;
+const MAX_NAMED_TITLE_LENGTH = 44;
 
 /** Ranks follow from every earlier result of the table, so a protected league gets the round instead. */
 function describeStakes(t: TFunction, series: CatchUpSeries, isProtected: boolean): string {
@@ -62,8 +62,8 @@ export const CatchUpRow = memo(function CatchUpRow({ series }: { series: CatchUp
           <LogoTile owner={match.teamB} size={logoSize} isHidden={match.areTeamsHidden} />
         </View>
         <View style={styles.text}>
-          <Text variant="bodyStrong">{hasTeam ? teamsText : formatDayAndTime(match.startTime)}</Text>
-          <Text variant="small" color="textMuted">
+          <Text variant="smallStrong">{hasTeam ? teamsText : formatDayAndTime(match.startTime)}</Text>
+          <Text variant="caption" color="textMuted">
             {joinDetails(match.league.code, stakes, match.isForfeit && t('common.phase.forfeit'))}
           </Text>
         </View>
