@@ -5,7 +5,7 @@ import { SECOND_MS } from '../time.js';
 
 // Far above ordinary use, in which a load takes milliseconds and equal requests share one.
 const MAX_ACTIVE_LOADS = 256;
-const MAX_ACTIVE_LOADS_PER_CLIENT = 16;
+const MAX_ACTIVE_LOADS_PER_CLIENT = 50;
 const MAX_LOADS_PER_CLIENT_AND_SECOND = 50;
 /** The client limits suit this RATE_LIMIT_PER_MINUTE, and grow with a higher one. */
 const BASE_RATE_LIMIT = 6000;
@@ -24,18 +24,18 @@ export function createLoadLimit(scope: FastifyInstance, rateLimitPerMinute: numb
   });
   const activeLoads = new Set<{ clientKey: string }>();
 
-  function hasCapacity(clientKey: string): boolean {
+  /** A client that waits for each answer cannot overload the process, so its one load is never refused for its rate. */
+  function hasCapacity(clientKey: string, isRateExceeded: boolean): boolean {
     const clientLoads = [...activeLoads].filter(activeLoad => activeLoad.clientKey === clientKey);
-    return (
-      activeLoads.size < MAX_ACTIVE_LOADS && clientLoads.length < MAX_ACTIVE_LOADS_PER_CLIENT * clientFactor
-    );
+    const maxClientLoadCount = isRateExceeded ? 1 : MAX_ACTIVE_LOADS_PER_CLIENT * clientFactor;
+    return activeLoads.size < MAX_ACTIVE_LOADS && clientLoads.length < maxClientLoadCount;
   }
 
   return async (request, load) => {
     const activeLoad = { clientKey: normalizeIP(request.ip) };
     const rate = await countClientLoad(request);
     const isRateExceeded = 'isExceeded' in rate && rate.isExceeded;
-    if (isRateExceeded || !hasCapacity(activeLoad.clientKey)) {
+    if (!hasCapacity(activeLoad.clientKey, isRateExceeded)) {
       throw new HttpError(503, 'unavailable', 'Too many uncached requests');
     }
     activeLoads.add(activeLoad);
