@@ -1,5 +1,5 @@
 import type { MatchSource } from '../records.js';
-import { findNextMatch, isUpperRound } from './brackets.js';
+import { findFinal, findNextMatch, isUpperRound } from './brackets.js';
 import { isFollowedDirectly } from './matches.js';
 import { guessStageKind } from './stageKind.js';
 import type { Phase, SplitMatch } from './types.js';
@@ -47,8 +47,9 @@ function mayLoserPlayOn(match: SplitMatch, bracket: Phase, nextPhase: Phase | un
   const hasUnlinkedLowerBracket =
     bracket.matches.some(other => LOWER_ROUND.test(other.round ?? '')) &&
     bracket.matches.every(other => other.sources.length === 0);
+  const isPartlyListed = !nextPhase && !findFinal(bracket.matches);
   // Before a table, a bracket can sort its teams into groups instead of eliminating them.
-  return isUpperRound(match) || hasUnlinkedLowerBracket || nextPhase?.kind === 'table';
+  return isUpperRound(match) || hasUnlinkedLowerBracket || isPartlyListed || nextPhase?.kind === 'table';
 }
 
 function deriveStakes(match: SplitMatch, bracket: Phase, nextPhase: Phase | undefined): Stakes {

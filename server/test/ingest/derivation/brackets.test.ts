@@ -77,6 +77,15 @@ describe('the stakes', () => {
     expect(findMatch([['Playoffs', matches]], 'upper').stakes.loser).toBeNull();
   });
 
+  it("omit the loser's elimination while only the first rounds are listed", () => {
+    const matches = [
+      buildPairing('ab', { id: 'opener', round: 'Round 1' }),
+      buildPairing('c?', { round: 'Round 2', sources: [linkWinner('opener')] }),
+    ];
+
+    expect(findMatch([['Playoffs', matches]], 'opener').stakes.loser).toBeNull();
+  });
+
   it("of a qualification match omit the loser's elimination when an unlinked lower bracket follows", () => {
     const group = [
       buildPairing('ab', { round: 'Qualification match 1' }),
