@@ -1,5 +1,5 @@
-/** One process answers about a thousand apps a second on top of their polling. */
-const SPREAD_PER_STREAM_MS = 1;
+/** One process answers about 500 apps a second on top of their polling. */
+const SPREAD_PER_STREAM_MS = 2;
 const MIN_SPREAD_MS = 500;
 const MAX_SPREAD_MS = 15_000;
 
