@@ -3,7 +3,7 @@ import type { Match } from '../matches/schemas.js';
 import type { CalendarMatch } from './queries.js';
 
 const REFRESH_INTERVAL_SECONDS = 60 * 60;
-/** SEQUENCE is a 32-bit integer that grows with each revision: here, seconds from this time to `updatedAt`. */
+/** SEQUENCE is a 32-bit integer that grows with each revision: here, seconds from this time to the revision. */
 const SEQUENCE_EPOCH_MS = Date.UTC(2020, 0, 1);
 
 /** The states in which a match is not played at its start time. Some calendar apps ignore STATUS, hence the prefix. */
@@ -16,9 +16,8 @@ const UNPLAYED_STATES: Partial<
 };
 
 /** Neither the text nor the duration depends on the score. */
-function createEvent({ match, endTime }: CalendarMatch): ICalEventData {
+export function createEvent({ match, endTime }: CalendarMatch): ICalEventData {
   const unplayed = UNPLAYED_STATES[match.isForfeit ? 'forfeit' : match.status];
-  const updatedAt = new Date(match.updatedAt);
   const teams = `${match.teamA?.name ?? 'TBD'} vs ${match.teamB?.name ?? 'TBD'}`;
   const context = [
     `${match.league.code} ${match.splitName}`,
@@ -28,8 +27,6 @@ function createEvent({ match, endTime }: CalendarMatch): ICalEventData {
   ];
   return {
     id: `laneside-match-${match.id}`,
-    sequence: Math.max(0, Math.floor((updatedAt.getTime() - SEQUENCE_EPOCH_MS) / 1000)),
-    stamp: updatedAt,
     start: new Date(match.startTime),
     end: endTime,
     status: unplayed?.status ?? ICalEventStatus.CONFIRMED,
@@ -39,12 +36,17 @@ function createEvent({ match, endTime }: CalendarMatch): ICalEventData {
   };
 }
 
-export function renderCalendar(name: string, matches: CalendarMatch[]): string {
+export function addRevision(event: ICalEventData, revisedAt: Date): ICalEventData {
+  const sequence = Math.floor((revisedAt.getTime() - SEQUENCE_EPOCH_MS) / 1000);
+  return { ...event, sequence, stamp: revisedAt };
+}
+
+export function renderCalendar(name: string, events: ICalEventData[]): string {
   return ical({
     // ical-generator escapes the text of events, but writes the calendar's name as it is.
     name: `${name.replace(/[\p{Cc}\\]/gu, ' ')} · Laneside`,
     prodId: { company: 'Laneside', product: 'Schedule' },
     ttl: REFRESH_INTERVAL_SECONDS,
-    events: matches.map(createEvent),
+    events,
   }).toString();
 }

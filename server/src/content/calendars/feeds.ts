@@ -4,15 +4,23 @@ import { addMilliseconds, DAY_MS } from '../../time.js';
 import { findLeague } from '../leagues/queries.js';
 import type { MatchScope } from '../matches/queries.js';
 import { findTeam } from '../teams/queries.js';
-import { renderCalendar } from './calendar.js';
-import { listCalendarMatches } from './queries.js';
+import { addRevision, createEvent, renderCalendar } from './calendar.js';
+import { listCalendarMatches, listRevisionTimes, upsertRevisions } from './queries.js';
 
 const HISTORY_MS = 30 * DAY_MS;
 const MAX_EVENT_COUNT = 500;
 
 async function loadCalendar(db: Queryable, name: string, scope: MatchScope, now: Date): Promise<string> {
   const from = addMilliseconds(now, -HISTORY_MS);
-  return renderCalendar(name, await listCalendarMatches(db, scope, from, MAX_EVENT_COUNT));
+  const matches = await listCalendarMatches(db, scope, from, MAX_EVENT_COUNT);
+  const eventByMatchId = new Map(matches.map(entry => [entry.match.id, createEvent(entry)]));
+
+  await upsertRevisions(db, Object.fromEntries(eventByMatchId), now);
+  const revisionTimes = await listRevisionTimes(db, [...eventByMatchId.keys()]);
+  return renderCalendar(
+    name,
+    [...eventByMatchId].map(([matchId, event]) => addRevision(event, revisionTimes.get(matchId) ?? now)),
+  );
 }
 
 export async function loadTeamCalendar(db: Queryable, id: string, now: Date): Promise<string> {

@@ -34,3 +34,33 @@ export async function listCalendarMatches(
   );
   return rows;
 }
+
+/** Records the contents that differ from the stored ones. Each revision is at least a second later than the last. */
+export async function upsertRevisions(
+  db: Queryable,
+  contentByMatchId: Record<string, unknown>,
+  now: Date,
+): Promise<void> {
+  await db.query(
+    `insert into calendar_revisions (match_id, content, revised_at)
+     select incoming.key, incoming.value, $2
+       from jsonb_each($1) incoming
+       left join calendar_revisions stored on stored.match_id = incoming.key
+      where stored.content is distinct from incoming.value
+      order by incoming.key
+         on conflict (match_id) do update
+        set content = excluded.content,
+            revised_at = greatest(excluded.revised_at, calendar_revisions.revised_at + interval '1 second')`,
+    [JSON.stringify(contentByMatchId), now],
+  );
+}
+
+export async function listRevisionTimes(db: Queryable, matchIds: string[]): Promise<Map<string, Date>> {
+  const { rows } = await db.query<{ matchId: string; revisedAt: Date }>(
+    `select match_id as "matchId", revised_at as "revisedAt"
+       from calendar_revisions
+      where match_id = any($1)`,
+    [matchIds],
+  );
+  return new Map(rows.map(row => [row.matchId, row.revisedAt]));
+}
