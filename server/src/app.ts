@@ -4,6 +4,7 @@ import rateLimit from '@fastify/rate-limit';
 import Fastify, { LogController, type FastifyBaseLogger } from 'fastify';
 import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { Dependencies } from './dependencies.js';
+import { sendClientError } from './plugins/clientErrorHandler.js';
 import { rejectUnknownRoute, sendError } from './plugins/errorHandler.js';
 import { registerOpenApi } from './plugins/openApi.js';
 import { registerRequestLog } from './plugins/requestLog.js';
@@ -35,6 +36,7 @@ export async function createApp(dependencies: Dependencies): Promise<Api> {
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     frameworkErrors: sendError,
+    clientErrorHandler: sendClientError,
     // A request that arrives on an open connection during shutdown is served, and that connection closed.
     return503OnClosing: false,
   }).withTypeProvider<ZodTypeProvider>();

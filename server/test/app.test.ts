@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { connect } from 'node:net';
 import { describe, expect, it } from 'vitest';
 import { insertSignedInUser } from './support/requests.js';
 import { createTestApp } from './support/testApp.js';
@@ -27,13 +29,21 @@ describe('errors', () => {
     expect(response.json()).toEqual({ code, message: expect.any(String) });
   });
 
-  it('refuses a URL over 16 KB', async () => {
+  it.each([
+    ['invalid HTTP', 'hello\r\n\r\n', 400, 'invalid_request'],
+    ['an unfinished request', 'GET /about HTTP/1.1\r\n', 408, 'request_timeout'],
+    ['a URL over 16 KB', `GET /search?q=${'a'.repeat(17_000)} HTTP/1.1\r\n\r\n`, 431, 'headers_too_large'],
+  ])('answers %s, which reaches no route, in the error shape', async (_name, request, statusCode, code) => {
     const { app } = await createTestApp();
-    const address = await app.listen({ host: '127.0.0.1', port: 0 });
+    Object.assign(app.server, { headersTimeout: 500, connectionsCheckingInterval: 100 });
+    await app.listen({ host: '127.0.0.1', port: 0 });
+    const socket = connect(app.addresses()[0].port, '127.0.0.1');
 
-    const response = await fetch(`${address}/search?q=${'a'.repeat(17_000)}`);
+    socket.write(request);
 
-    expect(response.status).toBe(431);
+    const [head, body] = String(await once(socket, 'data')).split('\r\n\r\n');
+    expect(head).toContain(`HTTP/1.1 ${statusCode} `);
+    expect(JSON.parse(body)).toEqual({ code, message: expect.any(String) });
   });
 
   it('keeps the cause of an unexpected failure from the client', async () => {
