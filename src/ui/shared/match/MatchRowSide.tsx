@@ -8,23 +8,40 @@ import { LogoTile } from '../artwork/LogoTile';
 import { useIsCompact } from '../theme/useIsCompact';
 import { TeamLabel } from './TeamLabel';
 
-const LOGO_SIZE = 28;
+export const ROW_LOGO_SIZE = 28;
 const LOGO_GAP = 6;
 
 type Props = { match: ShownMatch; side: 'A' | 'B'; width: number };
 
-/** A team of a match row: its name beside its logo, or under it on a narrow phone. */
 export function MatchRowSide({ match, side, width }: Props): ReactElement {
-  const isCompact = useIsCompact();
   const team = side === 'A' ? match.teamA : match.teamB;
-  const logo = <LogoTile owner={team} size={LOGO_SIZE} isHidden={match.areTeamsHidden} />;
-  const labelProps = { match, team, variant: 'caption', isMuted: getLosingSide(match) === side } as const;
+  const isMuted = getLosingSide(match) === side;
+  return (
+    <MatchRowSideLayout
+      side={side}
+      width={width}
+      logo={<LogoTile owner={team} size={ROW_LOGO_SIZE} isHidden={match.areTeamsHidden} />}
+      renderLabel={box => (
+        <TeamLabel match={match} team={team} variant="caption" isMuted={isMuted} {...box} />
+      )}
+    />
+  );
+}
 
+type LabelBox = { width: number; maxLineCount: number; align: 'left' | 'center' | 'right' };
+type LayoutProps = Omit<Props, 'match'> & {
+  logo: ReactElement;
+  renderLabel: (box: LabelBox) => ReactElement;
+};
+
+/** A team's name beside its logo, or under it on a narrow phone. */
+export function MatchRowSideLayout({ side, width, logo, renderLabel }: LayoutProps): ReactElement {
+  const isCompact = useIsCompact();
   if (isCompact) {
     return (
       <View style={[styles.stacked, { width }]}>
         {logo}
-        <TeamLabel {...labelProps} width={width} />
+        {renderLabel({ width, maxLineCount: 2, align: 'center' })}
       </View>
     );
   }
@@ -32,12 +49,11 @@ export function MatchRowSide({ match, side, width }: Props): ReactElement {
     <View style={[styles.inline, side === 'A' && styles.mirrored, { width }]}>
       {logo}
       <View style={styles.label}>
-        <TeamLabel
-          {...labelProps}
-          width={width - LOGO_SIZE - LOGO_GAP}
-          maxLineCount={3}
-          align={side === 'A' ? 'right' : 'left'}
-        />
+        {renderLabel({
+          width: width - ROW_LOGO_SIZE - LOGO_GAP,
+          maxLineCount: 3,
+          align: side === 'A' ? 'right' : 'left',
+        })}
       </View>
     </View>
   );

@@ -5,12 +5,17 @@ import { View } from 'react-native';
 import { CardList } from '@ui/shared/components/Card';
 import { Icon } from '@ui/shared/components/Icon';
 import { Text } from '@ui/shared/components/Text';
+import { MatchRowAction, MatchRowColumns } from '@ui/shared/match/MatchRowLayout';
+import { MatchRowSideLayout, ROW_LOGO_SIZE } from '@ui/shared/match/MatchRowSide';
 import { HiddenScore } from '@ui/shared/spoilers/HiddenScore';
 import { RevealIconButton } from '@ui/shared/spoilers/RevealIconButton';
 import { createStylesHook } from '@ui/shared/theme/theme';
-import { maxFontScales, radii, spacing, TOUCH_SIZE } from '@ui/shared/theme/tokens';
+import { maxFontScales, spacing } from '@ui/shared/theme/tokens';
 
-const EXAMPLE_SCORE = '2 – 1';
+const EXAMPLE_TEAMS = {
+  A: { nameKey: 'blueTeam', icon: 'shield-sword', color: 'neutralAccent', score: 2 },
+  B: { nameKey: 'redTeam', icon: 'shield-crown', color: 'liveFill', score: 1 },
+} as const;
 
 /** A finished match as the lists would show it. Its teams are fictional, since a real score would be a spoiler. */
 export function ExampleResult({ isHidden }: { isHidden: boolean }): ReactElement {
@@ -23,62 +28,74 @@ export function ExampleResult({ isHidden }: { isHidden: boolean }): ReactElement
       <Text variant="small" color="textMuted" style={styles.header}>
         {t('onboarding.example.title')}
       </Text>
-      <View style={styles.row}>
-        <ExampleTeam side="blue" />
-        <View style={styles.centre}>
-          <View style={styles.score}>
-            {isScoreHidden ? <HiddenScore /> : <Text variant="score">{EXAMPLE_SCORE}</Text>}
-          </View>
+      <View>
+        <MatchRowColumns
+          renderTeam={(side, width) => (
+            <ExampleTeam side={side} width={width} isMuted={side === 'B' && !isScoreHidden} />
+          )}
+        >
+          {isScoreHidden ? <HiddenScore /> : <ExampleScore />}
           <Text variant="caption" color="textMuted" maxFontSizeMultiplier={maxFontScales.dense}>
             {t('common.phase.completed')}
           </Text>
-        </View>
-        <ExampleTeam side="red" />
+        </MatchRowColumns>
         {isScoreHidden && (
-          <View style={styles.reveal}>
+          <MatchRowAction>
             <RevealIconButton subject={t('onboarding.example.title')} onPress={() => setIsRevealed(true)} />
-          </View>
+          </MatchRowAction>
         )}
       </View>
     </CardList>
   );
 }
 
-function ExampleTeam({ side }: { side: 'blue' | 'red' }): ReactElement {
+function ExampleScore(): ReactElement {
+  return (
+    <Text variant="score" color="textMuted">
+      <Text variant="score">{EXAMPLE_TEAMS.A.score}</Text>
+      {' – '}
+      {EXAMPLE_TEAMS.B.score}
+    </Text>
+  );
+}
+
+type TeamProps = { side: 'A' | 'B'; width: number; isMuted: boolean };
+
+function ExampleTeam({ side, width, isMuted }: TeamProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { nameKey, icon, color } = EXAMPLE_TEAMS[side];
   return (
-    <View style={styles.team}>
-      <View style={styles.tile}>
-        {side === 'blue' ? (
-          <Icon name="shield-sword" size={24} color="neutralAccent" />
-        ) : (
-          <Icon name="shield-crown" size={24} color="liveFill" />
-        )}
-      </View>
-      <Text variant="caption" align="center" maxFontSizeMultiplier={maxFontScales.dense}>
-        {t(`onboarding.example.${side}Team`)}
-      </Text>
-    </View>
+    <MatchRowSideLayout
+      side={side}
+      width={width}
+      logo={
+        <View style={styles.tile}>
+          <Icon name={icon} size={20} color={color} />
+        </View>
+      }
+      renderLabel={({ align }) => (
+        <Text
+          variant="caption"
+          color={isMuted ? 'textMuted' : 'text'}
+          align={align}
+          maxFontSizeMultiplier={maxFontScales.dense}
+        >
+          {t(`onboarding.example.${nameKey}`)}
+        </Text>
+      )}
+    />
   );
 }
 
 const useStyles = createStylesHook(colors => ({
-  header: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'flex-end',
-    justifyContent: 'center',
-    paddingHorizontal: spacing.xl,
-    paddingBottom: spacing.md,
-  },
-  reveal: { position: 'absolute', top: 0, right: 0, bottom: 0, justifyContent: 'center' },
-  centre: { minWidth: 104, alignItems: 'center' },
-  score: { minHeight: TOUCH_SIZE, justifyContent: 'center', marginTop: spacing.xs },
-  team: { flex: 1, maxWidth: 88, alignItems: 'center', gap: spacing.xs },
+  header: { padding: spacing.md },
   tile: {
-    padding: spacing.xs,
-    borderRadius: radii.field - 2,
+    width: ROW_LOGO_SIZE,
+    height: ROW_LOGO_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: spacing.sm,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.tileDark,
