@@ -31,6 +31,7 @@ describe("an item's picture", () => {
     ["WordPress.com's view counter", '<img src="https://pixel.wp.com/b.gif?post=1">'],
     ['a pixel sized by its style', '<img src="/open.gif" style="border: 0; width: 1px; height: 1px">'],
     ['a hidden image', '<img src="/open.gif" style="display:none">'],
+    ["the site's icon", '<img src="/favicon-192x192.png">'],
     ['a share button', '<img src="/share.png" height="24">'],
     ['an inline data URL', '<img src="data:image/gif;base64,R0lGOD">'],
   ])('is not %s', (_description, html) => {
@@ -104,6 +105,13 @@ describe("an item's text", () => {
     expect(mapItem(`<p>Well played ${WORDPRESS_EMOJI} team</p>`).body).toBe('Well played 🏆 team');
   });
 
+  it.each([
+    'The post match interview first appeared on the stream of the league.',
+    'Read more about the format in the rulebook.',
+  ])('keeps the last paragraph "%s"', paragraph => {
+    expect(mapItem(`<p>Text</p><p>${paragraph}</p>`).body).toBe(`Text\n\n${paragraph}`);
+  });
+
   it('keeps the title of a Ghost bookmark card', () => {
     expect(mapItem(GHOST_BOOKMARK).body).toBe('Patch notes');
   });
@@ -125,6 +133,18 @@ describe("an item's text", () => {
     ["Jetpack's share links", '<div class="sharedaddy sd-sharing-enabled"><h3>Share this:</h3></div>'],
     ["WordPress's link to the rest", '<a href="/1" class="more-link">Continue reading</a>'],
     ["WordPress's footer", '<p>The post <a href="/1">Title</a> appeared first on <a href="/">News</a>.</p>'],
+    ["WordPress's French footer", '<p>L’article <a href="/1">Title</a> est apparu en premier sur News.</p>'],
+    ["WordPress's Spanish footer", '<p>La entrada <a href="/1">Title</a> se publicó primero en News.</p>'],
+    ["Ghost's buttons", '<div class="kg-card kg-button-card"><a class="kg-btn" href="/join">Join</a></div>'],
+    ['a last link to the rest', '<p><a href="/1">Read more</a></p>'],
+    ['a last link to the rest in French', '<p><a href="/1">Lire la suite →</a></p>'],
+    [
+      "Medium's link to the rest",
+      '<p class="medium-feed-link"><a href="/1">Continue reading on News »</a></p>',
+    ],
+    ['text for screen readers', '<span class="screen-reader-text">Opens in a new tab</span>'],
+    ['text hidden by an attribute', '<p hidden>Preview</p>'],
+    ['text hidden by its style', '<div style="color: red; display: none">Preview</div>'],
     [
       "Medium's footer",
       '<hr><p><a href="/1">Title</a> was originally published in <a href="/">News</a> on Medium, where people are continuing the conversation by highlighting and responding to this story.</p>',

@@ -2,6 +2,7 @@ import { hash } from 'node:crypto';
 import { normalizeLine, parseHttpUrl, removeAccents } from '../text.js';
 import { parseNewsDate } from './dates.js';
 import type { DocumentItem } from './document.js';
+import { removeFooter } from './footer.js';
 import { selectPictureUrl } from './pictures.js';
 import { parseRichText } from './richText.js';
 
@@ -52,7 +53,7 @@ export function mapNewsItem(item: DocumentItem, documentUrl: string): NewsEntry 
   return {
     id: hashIdentifier(item.id ?? item.link ?? `${title} ${item.date ?? ''}`),
     title,
-    body: paragraphs.join('\n\n'),
+    body: removeFooter(paragraphs, title).join('\n\n'),
     category: tags.map(findCategory).find(category => category !== undefined) ?? 'announcement',
     sourceUrl,
     imageSourceUrl: selectPictureUrl(item.attachedImages, textImages, sourceUrl ?? documentUrl),

@@ -14,7 +14,7 @@ const MIN_FULL_WIDTH = 300;
 
 const DECORATION_URLS = [
   /\/\/([\w-]+\.)?gravatar\.com\//,
-  /\/(avatars?|emojis?|smilies|twemoji|wpcom-smileys|favicon|tracker)(\.\w+)?([/?]|$)/i,
+  /\/(avatars?|emojis?|smilies|twemoji|wpcom-smileys|favicon[\w-]*|tracker)(\.\w+)?([/?]|$)/i,
   // The view counters of WordPress.com, Medium and FeedBurner.
   /\/\/(pixel\.wp\.com|stats\.wordpress\.com|medium\.com\/_\/stat|feeds\.feedburner\.com\/~)/,
 ];

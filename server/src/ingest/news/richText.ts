@@ -1,4 +1,4 @@
-import { compile } from 'html-to-text';
+import { compile, type FormatCallback } from 'html-to-text';
 import { normalizeLine } from '../text.js';
 import type { RichText } from './document.js';
 import { readEmojiText, readImageReference } from './htmlImages.js';
@@ -31,17 +31,22 @@ const OMITTED_ELEMENTS = [
   'form',
   'button',
   'hr',
+  '[hidden]',
+  '[style*="display:none"]',
+  '[style*="display: none"]',
 ];
 /** The controls, prompts and previews of other pages that blog engines add to an article. */
 const OMITTED_WIDGETS = [
   // WordPress
   '.more-link',
+  '.screen-reader-text',
   '.sharedaddy',
   '.jp-relatedposts',
   '.wp-block-jetpack-subscriptions',
   '.wp-block-post-author',
   // Ghost
   '.kg-signup-card',
+  '.kg-button-card',
   '.kg-audio-card',
   '.kg-video-player-container',
   '.kg-bookmark-metadata',
@@ -52,29 +57,30 @@ const OMITTED_WIDGETS = [
   '.button-wrapper',
   '.captioned-button-wrap',
   '.embedded-publication-wrap',
+  // Medium
+  '.medium-feed-link',
   // FeedBurner
   '.feedflare',
 ];
-/** The last paragraph that WordPress plugins and Medium add. */
-const FOOTER = /^The post .* (appeared first|first appeared) on |on Medium, where people are continuing/;
+
+const formatCell: FormatCallback = (element, walk, builder) => {
+  walk(element.children, builder);
+  builder.addInline(' ');
+};
+
+const formatImage: FormatCallback = (element, _walk, builder) => {
+  const emojiText = readEmojiText(element.attribs);
+  if (emojiText !== null) return builder.addInline(emojiText);
+
+  const image = readImageReference(element.attribs, element.parent?.attribs?.href);
+  if (image) (builder as typeof builder & { metadata: ImageReference[] }).metadata.push(image);
+};
 
 // The converter's second argument reaches the formatters as `builder.metadata`; the type declarations omit both.
 const convertHtml: (html: string, images: ImageReference[]) => string = compile({
   wordwrap: false,
   limits: { maxDepth: 200 },
-  formatters: {
-    cell(element, walk, builder) {
-      walk(element.children, builder);
-      builder.addInline(' ');
-    },
-    image(element, _walk, builder) {
-      const emojiText = readEmojiText(element.attribs);
-      if (emojiText !== null) return builder.addInline(emojiText);
-
-      const image = readImageReference(element.attribs, element.parent?.attribs?.href);
-      if (image) (builder as typeof builder & { metadata: ImageReference[] }).metadata.push(image);
-    },
-  },
+  formatters: { cell: formatCell, image: formatImage },
   selectors: [
     { selector: 'a', format: 'inline' },
     { selector: 'img', format: 'image' },
@@ -95,6 +101,5 @@ export function parseRichText(text: RichText | undefined): {
   // Without tags, an empty line ends a paragraph and a single line break only wraps it.
   const sections = text?.isHtml && HTML_TAG.test(value) ? [value] : value.split(/\n\s*\n/);
   const blocks = text?.isHtml ? sections.flatMap(html => convertHtml(html, images).split('\n')) : sections;
-  const paragraphs = blocks.map(normalizeLine).filter(paragraph => paragraph !== '');
-  return { paragraphs: FOOTER.test(paragraphs.at(-1) ?? '') ? paragraphs.slice(0, -1) : paragraphs, images };
+  return { paragraphs: blocks.map(normalizeLine).filter(paragraph => paragraph !== ''), images };
 }
