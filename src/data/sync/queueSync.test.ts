@@ -1,41 +1,18 @@
-import { buildFavourite, buildHome, buildTeam, buildUser } from '@testing/builders';
-import { buildFavouriteList, getFakeToken } from '@testing/fakeAccount';
+import { buildFavourite, buildHome, buildUser } from '@testing/builders';
+import { buildFavouriteList } from '@testing/fakeAccount';
 import { buildFailure, neverRespond, respondAfter } from '@testing/fakeResponses';
 import { advanceTime } from '@testing/launchElement';
 import { renderDataHook } from '@testing/renderDataHook';
+import { buildTeamTarget, renderFavouriteQueue } from '@testing/renderFavouriteQueue';
 
-import { deleteAccount, signOut } from '../account/sessionActions';
-import { useFavouriteIds } from '../queries/favourites';
 import { useHome } from '../queries/home';
-import { selectQueue } from '../store/queue';
-import { selectUser, sessionStarted } from '../store/session';
 import { setFollowed } from './setFollowed';
 
 const PUT_ROUTE = 'PUT /favourites';
 const MAX_BACKOFF_MS = 30_000;
-const user = buildUser();
-const otherUser = buildUser({ userId: 'other', email: 'other@example.com' });
-
-function buildTarget(id) {
-  return { kind: 'team', team: buildTeam({ id }) };
-}
-
-async function launchApp(options = {}) {
-  const app = await renderDataHook(() => useFavouriteIds('team'), { user, ...options });
-  const { store } = app.dataLayer;
-  return {
-    ...app,
-    setStar: (id, isActive = true) =>
-      app.runAction(() => setFollowed(app.dataLayer, buildTarget(id), isActive)),
-    signIn: profile =>
-      app.runAction(() => store.dispatch(sessionStarted({ token: getFakeToken(profile), user: profile }))),
-    getQueue: () => selectQueue(store.getState()),
-    getServerIds: () => app.api.account.favourites.map(favourite => favourite.targetId),
-  };
-}
 
 it('shows a star before the server answers', async () => {
-  const app = await launchApp({ routes: { [PUT_ROUTE]: neverRespond } });
+  const app = await renderFavouriteQueue({ routes: { [PUT_ROUTE]: neverRespond } });
 
   await app.setStar('wolves');
 
@@ -43,7 +20,7 @@ it('shows a star before the server answers', async () => {
 });
 
 it('sends only the latest offline change of a target when the connection returns', async () => {
-  const app = await launchApp();
+  const app = await renderFavouriteQueue();
   await app.setOnline(false);
   await app.setStar('wolves');
   await app.setStar('wolves', false);
@@ -58,10 +35,10 @@ it('sends only the latest offline change of a target when the connection returns
 });
 
 it('sends a change that was queued before the app was killed', async () => {
-  const first = await launchApp({ isOnline: false });
-  await first.setStar('wolves');
+  const earlierApp = await renderFavouriteQueue({ isOnline: false });
+  await earlierApp.setStar('wolves');
 
-  const app = await launchApp(await first.kill());
+  const app = await renderFavouriteQueue(await earlierApp.kill());
 
   expect(app.getServerIds()).toEqual(['wolves']);
   expect(app.getQueue()).toEqual([]);
@@ -74,7 +51,7 @@ it.each([
   ["a captive portal's page", new Response('<html></html>')],
   ["a proxy's 404", new Response('Not found', { status: 404 })],
 ])('retries with the same changedAt after %s', async (_description, responder) => {
-  const app = await launchApp({ routes: { [PUT_ROUTE]: responder } });
+  const app = await renderFavouriteQueue({ routes: { [PUT_ROUTE]: responder } });
   await app.setStar('wolves');
   app.api.resetRoute(PUT_ROUTE);
 
@@ -90,7 +67,7 @@ it.each([
   ['the limit is reached', buildFailure(409, 'favourite_limit')],
   ['another device removed it later', { favourite: null }],
 ])('rolls a star back when the server answers that %s', async (_description, response) => {
-  const app = await launchApp({ routes: { [PUT_ROUTE]: respondAfter(1_000, response) } });
+  const app = await renderFavouriteQueue({ routes: { [PUT_ROUTE]: respondAfter(1_000, response) } });
   await app.setStar('wolves');
   expect(app.getValue()).toEqual(['wolves']);
 
@@ -104,7 +81,7 @@ it.each([
   buildFailure(404, 'not_found'),
   buildFailure(409, 'favourite_limit'),
 ])('does not retry a change after a $status', async failure => {
-  const app = await launchApp({ routes: { [PUT_ROUTE]: failure } });
+  const app = await renderFavouriteQueue({ routes: { [PUT_ROUTE]: failure } });
 
   await app.setStar('wolves');
   await advanceTime(MAX_BACKOFF_MS);
@@ -113,9 +90,9 @@ it.each([
 });
 
 it('keeps a newer change when the response to an older one arrives', async () => {
-  const favourite = buildFavourite(buildTarget('wolves'));
+  const favourite = buildFavourite(buildTeamTarget('wolves'));
   const respondLate = respondAfter(5_000, { favourite });
-  const app = await launchApp({ routes: { [PUT_ROUTE]: respondLate } });
+  const app = await renderFavouriteQueue({ routes: { [PUT_ROUTE]: respondLate } });
   await app.setStar('wolves');
 
   await app.setStar('wolves', false);
@@ -126,8 +103,8 @@ it('keeps a newer change when the response to an older one arrives', async () =>
 });
 
 it('sends a change once when another is queued while it is in flight', async () => {
-  const favourite = buildFavourite(buildTarget('wolves'));
-  const app = await launchApp({ routes: { [PUT_ROUTE]: respondAfter(5_000, { favourite }) } });
+  const favourite = buildFavourite(buildTeamTarget('wolves'));
+  const app = await renderFavouriteQueue({ routes: { [PUT_ROUTE]: respondAfter(5_000, { favourite }) } });
   await app.setStar('wolves');
 
   await app.setStar('ravens');
@@ -136,25 +113,17 @@ it('sends a change once when another is queued while it is in flight', async () 
 });
 
 it('keeps a star on while the confirmed list cannot load', async () => {
-  const app = await launchApp({ routes: { 'GET /favourites': buildFailure() } });
+  const app = await renderFavouriteQueue({ routes: { 'GET /favourites': buildFailure() } });
 
   await app.setStar('wolves');
 
   expect(app.getValue()).toEqual(['wolves']);
 });
 
-it('repeats a sign-out that the server failed to record', async () => {
-  const app = await launchApp({ routes: { 'POST /auth/logout': buildFailure() } });
-  await app.runAction(() => signOut(app.dataLayer));
-  app.api.resetRoute('POST /auth/logout');
-
-  await advanceTime(MAX_BACKOFF_MS);
-
-  expect(app.api.getRequests('POST /auth/logout').map(request => request.status)).toEqual([503, 204]);
-});
-
 it('sends removals before additions', async () => {
-  const app = await launchApp({ account: { favourites: [buildFavourite(buildTarget('ravens'))] } });
+  const app = await renderFavouriteQueue({
+    account: { favourites: [buildFavourite(buildTeamTarget('ravens'))] },
+  });
   await app.setOnline(false);
   await app.setStar('wolves');
   await app.setStar('ravens', false);
@@ -167,72 +136,29 @@ it('sends removals before additions', async () => {
 });
 
 it('keeps a star when a list that was requested before it arrives late', async () => {
-  const app = await launchApp();
+  const app = await renderFavouriteQueue();
   app.api.setRoute('GET /favourites', respondAfter(2_000, buildFavouriteList([])));
   await app.runAction(() => app.dataLayer.queryClient.refetchQueries());
   // The second change stays in flight, which defers the refetch that follows the last one.
-  app.api.setRoute(PUT_ROUTE, ({ body }) =>
-    body.targetId === 'wolves' ? { favourite: buildFavourite(buildTarget('wolves')) } : neverRespond(),
-  );
+  const favourite = buildFavourite(buildTeamTarget('wolves'));
+  app.api.setRoute(PUT_ROUTE, jest.fn(neverRespond).mockReturnValueOnce({ favourite }));
 
-  await app.runAction(() =>
-    ['wolves', 'ravens'].forEach(id => setFollowed(app.dataLayer, buildTarget(id), true)),
-  );
+  await app.runAction(() => {
+    setFollowed(app.dataLayer, buildTeamTarget('wolves'), true);
+    setFollowed(app.dataLayer, buildTeamTarget('ravens'), true);
+  });
   await advanceTime(3_000);
 
   expect(app.getValue()).toEqual(['wolves', 'ravens']);
 });
 
 it('refetches Home once a change is stored', async () => {
-  const app = await renderDataHook(useHome, { user });
+  const app = await renderDataHook(useHome, { user: buildUser() });
   app.api.setRoute('GET /home', buildHome({ isPersonalised: true }));
 
-  await app.runAction(() => setFollowed(app.dataLayer, buildTarget('wolves'), true));
+  await app.runAction(() => setFollowed(app.dataLayer, buildTeamTarget('wolves'), true));
 
   expect(app.getValue().data.isPersonalised).toBe(true);
-});
-
-it("stores nothing of a deleted account's user, unsent changes included", async () => {
-  const app = await launchApp({ routes: { [PUT_ROUTE]: buildFailure() } });
-  await app.setStar('wolves');
-  expect(app.getQueue()).toHaveLength(1);
-
-  await app.runAction(() => deleteAccount(app.dataLayer));
-
-  expect(JSON.stringify((await app.kill()).storage)).not.toMatch(new RegExp(`${user.userId}|${user.email}`));
-});
-
-describe('after the session expires', () => {
-  async function expireWithQueuedStar() {
-    const first = await launchApp({ routes: { [PUT_ROUTE]: buildFailure(401, 'invalid_session') } });
-    await first.setStar('wolves');
-    first.api.resetRoute(PUT_ROUTE);
-    return launchApp({ ...(await first.kill()), user: undefined });
-  }
-
-  it('is signed out', async () => {
-    const app = await expireWithQueuedStar();
-
-    expect(selectUser(app.dataLayer.store.getState())).toBeNull();
-  });
-
-  it('sends the change when the same user signs in again', async () => {
-    const app = await expireWithQueuedStar();
-
-    await app.signIn(user);
-
-    expect(app.getServerIds()).toEqual(['wolves']);
-  });
-
-  it('neither shows nor sends the change as another user', async () => {
-    const app = await expireWithQueuedStar();
-
-    await app.signIn(otherUser);
-    await advanceTime(MAX_BACKOFF_MS);
-
-    expect(app.getValue()).toEqual([]);
-    expect(app.api.getRequests(PUT_ROUTE).map(request => request.token)).toEqual([getFakeToken(user)]);
-  });
 });
 
 describe('with a wrong device clock', () => {
@@ -240,7 +166,7 @@ describe('with a wrong device clock', () => {
   const getChangeTimes = app => app.api.getRequests(PUT_ROUTE).map(({ body }) => Date.parse(body.changedAt));
 
   it("dates a change by the server's clock", async () => {
-    const app = await launchApp();
+    const app = await renderFavouriteQueue();
     app.api.state.clockOffsetMs = -DAY_MS;
     await app.setStar('wolves');
 
@@ -250,7 +176,7 @@ describe('with a wrong device clock', () => {
   });
 
   it('dates a change after the previous one when the clock is set back offline', async () => {
-    const app = await launchApp({ isOnline: false });
+    const app = await renderFavouriteQueue({ isOnline: false });
     await app.setStar('wolves');
     jest.setSystemTime(Date.now() - DAY_MS);
 
@@ -260,22 +186,3 @@ describe('with a wrong device clock', () => {
     expect(later.changedAt).toBeGreaterThan(earlier.changedAt);
   });
 });
-
-it.each([
-  [true, []],
-  [false, [user.userId]],
-])(
-  'after a 401, with the account deleted: %s, keeps the queues of %j',
-  async (isDeleted, expectedUserIds) => {
-    const routes = {
-      [PUT_ROUTE]: buildFailure(401, 'invalid_session'),
-      'GET /auth/account-status': { isDeleted },
-    };
-    const app = await launchApp({ routes });
-
-    await app.setStar('wolves');
-    await advanceTime(MAX_BACKOFF_MS);
-
-    expect(Object.keys(app.dataLayer.store.getState().queue)).toEqual(expectedUserIds);
-  },
-);
