@@ -9,26 +9,26 @@ import type { Emblem } from './season/types';
 // The icons are by the artists of game-icons.net, under CC BY 3.0: https://game-icons.net/about.html
 const ICONS: Record<string, { body: string } | undefined> = iconSet.icons;
 
-function drawIcon(icon: string, colour: string): string {
+function drawIcon(icon: string, color: string): string {
   const body = ICONS[icon]?.body;
   if (!body) throw new RangeError(`Unknown game-icons.net icon "${icon}"`);
-  return `<g color="${colour}">${body}</g>`;
+  return `<g color="${color}">${body}</g>`;
 }
 
-function drawLogo({ icon, colour }: Emblem): string {
-  return `<svg xmlns="http://www.w3.org/2000/svg" width="256" height="256" viewBox="0 0 512 512">${drawIcon(icon, colour)}</svg>`;
+function drawLogo({ icon, color }: Emblem): string {
+  return `<svg xmlns="http://www.w3.org/2000/svg" width="256" height="256" viewBox="0 0 512 512">${drawIcon(icon, color)}</svg>`;
 }
 
-function drawPortrait({ colour }: Emblem): string {
-  return `<svg xmlns="http://www.w3.org/2000/svg" width="256" height="256" viewBox="0 0 100 100" fill="${colour}">
+function drawPortrait({ color }: Emblem): string {
+  return `<svg xmlns="http://www.w3.org/2000/svg" width="256" height="256" viewBox="0 0 100 100" fill="${color}">
     <rect width="100" height="100" opacity="0.2"/><circle cx="50" cy="41" r="17"/><circle cx="50" cy="100" r="35"/>
   </svg>`;
 }
 
-function drawCover({ icon, colour }: Emblem): string {
+function drawCover({ icon, color }: Emblem): string {
   return `<svg xmlns="http://www.w3.org/2000/svg" width="960" height="540">
     <radialGradient id="glow" cx="0.72" cy="0.2" r="0.75">
-      <stop stop-color="${colour}" stop-opacity="0.65"/><stop offset="1" stop-color="${colour}" stop-opacity="0"/>
+      <stop stop-color="${color}" stop-opacity="0.65"/><stop offset="1" stop-color="${color}" stop-opacity="0"/>
     </radialGradient>
     <rect width="960" height="540" fill="#0f172a"/><rect width="960" height="540" fill="url(#glow)"/>
     <path d="M-300 270H1300" stroke="#fff" stroke-opacity="0.04" stroke-width="540" stroke-dasharray="44 70" transform="skewX(-22)"/>
@@ -36,10 +36,10 @@ function drawCover({ icon, colour }: Emblem): string {
   </svg>`;
 }
 
-function drawChampion({ icon, colour }: Emblem): string {
+function drawChampion({ icon, color }: Emblem): string {
   return `<svg xmlns="http://www.w3.org/2000/svg" width="120" height="120" viewBox="0 0 512 512">
     <radialGradient id="glow" cx="0.5" cy="0.25" r="0.9">
-      <stop stop-color="${colour}"/><stop offset="1" stop-color="#0b1020"/>
+      <stop stop-color="${color}"/><stop offset="1" stop-color="#0b1020"/>
     </radialGradient>
     <rect width="512" height="512" fill="url(#glow)"/>
     <g transform="translate(56 64) scale(0.78)">${drawIcon(icon, '#f8fafc')}</g>

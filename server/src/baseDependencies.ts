@@ -4,7 +4,7 @@ import type { Config } from './config.js';
 import type { PubSub } from './db/pubSub.js';
 import type { Clock } from './time.js';
 
-/** The dependencies that belong to no subject, so any directory may ask for them. */
+/** The dependencies that are specific to no directory, so any directory may import them. */
 export interface BaseDependencies {
   config: Config;
   pool: Pool;

@@ -7,7 +7,7 @@ import { fanOutNextEvent } from './notifications/fanOut.js';
 import { pushNextBatch } from './notifications/pushOutbox.js';
 import { MINUTE_MS } from './time.js';
 
-/** An SMTP exchange takes about a second, and a slow one must not hold up the others. */
+/** An SMTP exchange takes about a second, and a slow one must not block the others. */
 const MAIL_CONCURRENCY = 4;
 
 /** Starts the jobs that every process runs. Row locks and leases divide the work between the processes. */

@@ -29,7 +29,7 @@ export function isAlertFollowed(alert: MatchAlert, follows: Follows): boolean {
   return follows.hasReminder(alert.match.id) || isInScope(alert.match, getAlertScope(alert, follows));
 }
 
-/** True when the alert's arrival, whatever its text, would tell that a followed team is still playing. */
+/** True when the alert's arrival, whatever its text, would reveal that a followed team is still playing. */
 export function isAlertRevealing(settings: SpoilerSettings, alert: Alert, follows: Follows): boolean {
   if (alert.type === 'player-team') return false;
   if (alert.type === 'news') return isNewsHidden(settings, alert.news);

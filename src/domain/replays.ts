@@ -7,9 +7,9 @@ const PUBLICATION_WINDOW_MS = 24 * 60 * 60_000;
 export type WatchedGame = { matchId: string; number: number };
 
 /** Why a game cannot be played. */
-export type ReplayObstacle = 'notPlayed' | 'pending' | 'expired' | 'noStream';
+export type ReplayUnavailableReason = 'notPlayed' | 'pending' | 'expired' | 'noStream';
 
-/** Every game of the format, played or not, so that the list does not tell the length of the series. */
+/** Every game of the format, played or not, so that the list does not reveal the length of the series. */
 export function listFormatGameNumbers(match: Match): number[] {
   return Array.from({ length: match.bestOf }, (_, index) => index + 1);
 }
@@ -30,11 +30,11 @@ export function findReplay(
 }
 
 /** For a game without a replay. */
-export function getReplayObstacle(
+export function getUnavailableReason(
   { match, streams }: MatchReplays,
   gameNumber: number,
   now: number,
-): ReplayObstacle {
+): ReplayUnavailableReason {
   if (isGameUnplayed(match, gameNumber)) return 'notPlayed';
   if (streams.length === 0) return 'noStream';
   const isRecent = now < Date.parse(match.startTime) + PUBLICATION_WINDOW_MS;

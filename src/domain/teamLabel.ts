@@ -35,6 +35,7 @@ export function getTeamLabel(
   maxLineCount = 2,
 ): string {
   const lines = wrapWords(name, lineWidthEm);
-  const isFitting = lines.length <= maxLineCount && lines.every(line => estimateWidthEm(line) <= lineWidthEm);
-  return isFitting ? name : code;
+  const isNameWithinBounds =
+    lines.length <= maxLineCount && lines.every(line => estimateWidthEm(line) <= lineWidthEm);
+  return isNameWithinBounds ? name : code;
 }

@@ -21,7 +21,7 @@ const CHAMPION_TABLE = {
   adc: { Fletch: 'bowman', Corsair: 'pirate-captain', Sylva: 'woman-elf-face', Outlaw: 'bandit', Quill: 'harpy', Servo: 'cyborg-face', Ballista: 'crossbow', Drake: 'spiked-dragon-head' },
   sup: { Seraph: 'winged-emblem', Nerissa: 'mermaid', Pip: 'fairy', 'Doctor Miasma': 'plague-doctor-profile', Motley: 'jester-hat', Solace: 'sun-priest', Abbot: 'monk-face', Wisp: 'spectre' },
 };
-const COLOURS = [
+const COLORS = [
   '#64748b',
   '#b45309',
   '#15803d',
@@ -38,7 +38,7 @@ const IDS_PER_VERSION = 100;
 
 export const CHAMPIONS: Champion[] = Object.entries(CHAMPION_TABLE)
   .flatMap(([role, icons]) => Object.entries(icons).map(([name, icon]) => ({ name, code: icon, icon, role })))
-  .map((champion, index) => ({ ...champion, colour: getCyclicItem(COLOURS, index) }));
+  .map((champion, index) => ({ ...champion, color: getCyclicItem(COLORS, index) }));
 
 /** The provider gives a champion a new id whenever a patch changes it. Each patch changes a few. */
 export function getChampionVersion(champion: Champion, patchIndex: number): ChampionVersion {

@@ -22,7 +22,7 @@ export function listLineUp(team: Team, matchId: number): Player[] {
 export function planDraft(lineUps: Player[][], patchIndex: number, gameKey: string): TeamDraft[] {
   const availableChampions = new Set(CHAMPIONS);
 
-  function takeChampion(role: string, preferenceKey: string): Champion {
+  function draftChampion(role: string, preferenceKey: string): Champion {
     const candidates = [...availableChampions]
       .filter(champion => champion.role === role)
       .map(champion => ({
@@ -39,7 +39,7 @@ export function planDraft(lineUps: Player[][], patchIndex: number, gameKey: stri
   }
 
   return lineUps.map(players => ({
-    bans: players.map(player => takeChampion(player.role, `ban:${player.teamId}`)),
-    picks: players.map(player => ({ player, champion: takeChampion(player.role, player.handle) })),
+    bans: players.map(player => draftChampion(player.role, `ban:${player.teamId}`)),
+    picks: players.map(player => ({ player, champion: draftChampion(player.role, player.handle) })),
   }));
 }

@@ -31,9 +31,9 @@ function buildPlayers(teamId: number, [, , country, , , handles]: TeamRow): Play
 
 const entries = Object.entries(TEAM_TABLE).flatMap(([leagueCode, rows], leagueIndex) =>
   rows.map((row: TeamRow, index) => {
-    const [name, code, country, icon, colour] = row;
+    const [name, code, country, icon, color] = row;
     const id = (leagueIndex + 1) * 100 + index + 1;
-    const team: Team = { id, name, code, country, icon, colour, rating: 1 - (index + 1) / rows.length };
+    const team: Team = { id, name, code, country, icon, color, rating: 1 - (index + 1) / rows.length };
     return { leagueCode, team, players: buildPlayers(id, row) };
   }),
 );

@@ -3,7 +3,7 @@
 export interface Emblem {
   /** The name of a game-icons.net icon. */
   icon: string;
-  colour: string;
+  color: string;
 }
 
 export interface League extends Emblem {

@@ -30,7 +30,7 @@ export function getChannel(userId: string): string {
   return Buffer.from(BigInt(userId).toString(16), 'hex').toString();
 }
 
-/** One broadcast per match that has begun, newest first. As on Twitch, its title and length tell the result. */
+/** One broadcast per match that has begun, newest first. As on Twitch, its title and length reveal the result. */
 export function listVideos(state: FeedState, channel: string): Video[] {
   if (state.twitchMode === 'expired') return [];
   const now = Date.now();

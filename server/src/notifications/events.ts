@@ -33,7 +33,7 @@ export async function recordNewsEvents(db: Queryable, newsIds: string[], now: Da
   );
 }
 
-/** A move that follows an unannounced one merges with it, so leaving and coming back is no move. */
+/** A move that follows an unannounced one merges with it, so a return to the same team records no event. */
 export async function recordTransferEvents(db: Queryable, transfers: Transfer[], now: Date): Promise<void> {
   for (const transfer of transfers) {
     const { playerId, teamId } = transfer;

@@ -6,7 +6,7 @@ import {
   listOpenEvents,
   markEventDispatched,
   recordStartEvents,
-  takeUserIdsToCheck,
+  dequeueUserIdsToCheck,
 } from './fanOutQueries.js';
 
 const MAX_CHECKS_PER_TRANSACTION = 200;
@@ -38,7 +38,7 @@ export async function fanOutNextEvent({
       return true;
     }
 
-    const userIds = await takeUserIdsToCheck(client, MAX_CHECKS_PER_TRANSACTION);
+    const userIds = await dequeueUserIdsToCheck(client, MAX_CHECKS_PER_TRANSACTION);
     if (userIds.length === 0) return false;
     // With no event due, the open ones are all start alerts.
     for (const event of events) await insertDeliveries(client, event, now, userIds);

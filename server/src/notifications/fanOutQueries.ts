@@ -63,7 +63,7 @@ export async function markEventDispatched(db: Queryable, event: OpenEvent): Prom
 }
 
 /** Removes the oldest start alert checks, and returns their users. */
-export async function takeUserIdsToCheck(db: Queryable, limit: number): Promise<string[]> {
+export async function dequeueUserIdsToCheck(db: Queryable, limit: number): Promise<string[]> {
   const { rows } = await db.query<{ userId: string }>(
     `delete from start_alert_checks
       where id in (select id from start_alert_checks order by id limit $1)

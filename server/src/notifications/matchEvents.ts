@@ -57,11 +57,11 @@ async function recordStart(db: Queryable, change: MatchChange, now: Date): Promi
     const announcedStartTime = latest.announcedStartTime ?? previous.startTime;
     const isStarting = hasBegun || current.status === 'scheduled';
     if (isStarting && isRescheduled(change, announcedStartTime, now)) {
-      // Users were told another time, so a new key notifies them again.
+      // Another time was announced, so a new key notifies them again.
       await upsertEvent(db, { ...event, eventKey: generateEventKey(event.type, current.id) }, now);
       return;
     }
-    // Several small moves are measured from the time that users were told.
+    // Several small moves are measured from the announced time.
     await updateAnnouncedStartTime(db, latest.id, announcedStartTime);
   }
   if (hasBegun) {
@@ -89,7 +89,7 @@ async function recordResult(db: Queryable, { previous, current }: MatchChange, n
     addMilliseconds(current.endedAt ?? current.startTime, MAX_EVENT_AGE_MS) > now;
 
   if (hasWinnerChanged && latest.hasDeliveries) {
-    // Users were told another winner, so a new key notifies them again.
+    // Another winner was announced, so a new key notifies them again.
     const eventKey = generateEventKey(event.type, current.id);
     await upsertEvent(db, { ...event, eventKey, isCorrection: true }, now);
   } else if (hasWinnerChanged || hasJustEnded) {
@@ -113,7 +113,7 @@ async function recordCancellation(
   await upsertEvent(db, event, now);
 }
 
-/** `previous` is null for a match that is stored for the first time, which is no event. */
+/** `previous` is null for a match that is stored for the first time, which records no event. */
 export async function recordMatchEvents(
   db: Queryable,
   changes: { previous: MatchState | null; current: MatchState }[],

@@ -1,7 +1,7 @@
 import helmet from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
 
-/** What JSON and images need. Helmet rebuilds its middleware for each request, which a cached read cannot afford. */
+/** What JSON and images need. Helmet rebuilds its middleware for each request, which is too slow for a cached read. */
 const RESOURCE_HEADERS = {
   'content-security-policy': "default-src 'none';frame-ancestors 'none'",
   // Public images are embedded from other origins; CORS guards everything else.

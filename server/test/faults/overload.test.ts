@@ -63,7 +63,7 @@ function sendSearch(app, index: number, remoteAddress = '203.0.113.1') {
 
 describe("a client's flood of distinct uncached requests", () => {
   /** Sends 60 searches, one at a time, within one second, under the default rate limit. */
-  async function sendFlood() {
+  async function sendConcurrentSearches() {
     const { app } = await createTestApp({ environment: { RATE_LIMIT_PER_MINUTE: '6000' } });
     vi.setSystemTime(Date.now());
     onTestFinished(() => void vi.useRealTimers());
@@ -72,19 +72,19 @@ describe("a client's flood of distinct uncached requests", () => {
   }
 
   it('is served while it comes one request at a time', async () => {
-    const { statusCounts } = await sendFlood();
+    const { statusCounts } = await sendConcurrentSearches();
 
     expect(statusCounts).toEqual({ 200: 60 });
   });
 
   it('gets one request at a time past 50 a second', async () => {
-    const { app } = await sendFlood();
+    const { app } = await sendConcurrentSearches();
 
     expect(await countStatuses(5, index => sendSearch(app, 60 + index))).toEqual({ 200: 1, 503: 4 });
   });
 
   it('is told when to retry', async () => {
-    const { app } = await sendFlood();
+    const { app } = await sendConcurrentSearches();
 
     const [, refusal] = await Promise.all([sendSearch(app, 60), sendSearch(app, 61)]);
 
@@ -92,19 +92,19 @@ describe("a client's flood of distinct uncached requests", () => {
   });
 
   it("does not affect another client's", async () => {
-    const { app } = await sendFlood();
+    const { app } = await sendConcurrentSearches();
 
     expect(await countStatuses(5, index => sendSearch(app, 60 + index, '203.0.113.2'))).toEqual({ 200: 5 });
   });
 
   it('does not affect its cached reads', async () => {
-    const { app } = await sendFlood();
+    const { app } = await sendConcurrentSearches();
 
     expect(await countStatuses(5, index => sendSearch(app, index))).toEqual({ 200: 5 });
   });
 
   it('is served again a second later', async () => {
-    const { app } = await sendFlood();
+    const { app } = await sendConcurrentSearches();
 
     vi.setSystemTime(Date.now() + 1001);
 

@@ -7,7 +7,7 @@ const RETRACTION = { status: 'live', score_a: 1, score_b: 1, ended_at: null };
 const FIRST_KEY = 'match-result:m1';
 const NEW_KEY = expect.stringMatching(/^match-result:m1:/);
 
-/** The user has been told that the Wolves won. */
+/** The user has been notified that the Wolves won. */
 async function createAnnouncedResult() {
   const fixture = await createNotificationFixture();
   await fixture.addFavourite('team', 'wolves');

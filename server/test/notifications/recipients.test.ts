@@ -74,7 +74,7 @@ function mapMatchFollows(toggle: string) {
   return { teamA: toggle, teamB: toggle, league: toggle, player: toggle, reminder: toggle };
 }
 
-async function followEverything({ user }: NotificationFixture) {
+async function followAllTargets({ user }: NotificationFixture) {
   for (const [url, body] of Object.values(FOLLOWS)) await user.put(url, body);
 }
 
@@ -113,7 +113,7 @@ describe('recipients', () => {
     ],
   ])('get one notification of %s however many favourites match', async (eventName, eventKey, message) => {
     const fixture = await createNotificationFixture();
-    await followEverything(fixture);
+    await followAllTargets(fixture);
 
     await EVENTS[eventName](fixture);
 

@@ -37,7 +37,7 @@ export interface Notifier {
   clearNotifications(): Promise<void>;
 }
 
-function makeQuiet(notification: LocalNotification): LocalNotification {
+function silenceNotification(notification: LocalNotification): LocalNotification {
   return { ...notification, category: 'quiet' };
 }
 
@@ -86,7 +86,9 @@ export function createNotifier(
   function displayMessages(composer: NotificationComposer, messages: PushMessage[]): Promise<void> {
     const notifications = messages.map(message => {
       const notification = composer.composeMessage(message);
-      return shouldBeQuiet(message, Date.now(), composer.timeZone) ? makeQuiet(notification) : notification;
+      return shouldBeQuiet(message, Date.now(), composer.timeZone)
+        ? silenceNotification(notification)
+        : notification;
     });
     const startIds = messages.filter(({ type }) => type === 'match-start').map(({ eventKey }) => eventKey);
     const withheldIds = messages.filter(isWithheld).map(({ eventKey }) => eventKey);
@@ -107,7 +109,7 @@ export function createNotifier(
       const notification = composer.composeStartAlert(alert);
       const fireAt = Date.parse(alert.fireAt) - clockOffsetMs;
       const isQuiet = shouldBeQuiet(alert, fireAt, composer.timeZone);
-      return { notification: isQuiet ? makeQuiet(notification) : notification, fireAt };
+      return { notification: isQuiet ? silenceNotification(notification) : notification, fireAt };
     });
     await replaceScheduledAlerts(channel, plannedAlerts);
     await writeSavedAlerts({ alerts, timeZone: composer.timeZone });

@@ -11,7 +11,7 @@ const LEC = { kind: 'league', league: buildLeague() };
 const REMINDER = { kind: 'reminder', matchId: match.id };
 
 /** Returns the ids of the triggers that remain after the change. */
-async function changeOffline(account, target, isActive) {
+async function setFollowedOffline(account, target, isActive) {
   const app = await renderDataHook(() => null, { user: buildUser(), routes, account });
   await app.setOnline(false);
   await app.runAction(() => setFollowed(app.dataLayer, target, isActive));
@@ -23,11 +23,11 @@ it.each([
   ['its team is muted', { favourites: [buildFavourite()] }, { ...WOLVES, alertLevel: 'muted' }, true],
   ['its bell is switched off', { reminderMatchIds: [match.id] }, REMINDER, false],
 ])('cancels a start alert offline when %s', async (_case, account, target, isActive) => {
-  expect(await changeOffline(account, target, isActive)).toEqual([]);
+  expect(await setFollowedOffline(account, target, isActive)).toEqual([]);
 });
 
 it('keeps the start alert of a removed team while its league is followed', async () => {
   const account = { favourites: [buildFavourite(), buildFavourite(LEC)] };
 
-  expect(await changeOffline(account, WOLVES, false)).toEqual([`match-start:${match.id}`]);
+  expect(await setFollowedOffline(account, WOLVES, false)).toEqual([`match-start:${match.id}`]);
 });

@@ -21,17 +21,17 @@ export function startPermissionPrompt(dataLayer: DataLayer, viewer: Viewer): Sto
   const { store, queryClient } = dataLayer;
   let hasAsked = false;
 
-  function askOnce(): void {
+  function requestPermissionOnce(): void {
     if (!hasAsked) void requestPermission(dataLayer);
     hasAsked = true;
   }
 
   return combineStopFunctions(
     subscribeToAction(store, changeQueued, ({ payload }) => {
-      if (payload.change.isActive) askOnce();
+      if (payload.change.isActive) requestPermissionOnce();
     }),
     subscribeToQuery(queryClient, { ...getFollowsQuery(viewer), enabled: false }, follows => {
-      if (follows.length > 0) askOnce();
+      if (follows.length > 0) requestPermissionOnce();
     }),
   );
 }

@@ -4,7 +4,7 @@ import { getResourceName, type ResourceName } from './queryClient';
 
 /** Marks the matching queries stale and refetches those in use. A response in flight is discarded as too old. */
 export function invalidateQueries(queryClient: QueryClient, predicate: (query: Query) => boolean): void {
-  // The library would let a first load stand in for the refetch.
+  // The library would reuse a first load in flight instead of refetching.
   void queryClient.cancelQueries({ predicate: query => query.state.data === undefined && predicate(query) });
   void queryClient.invalidateQueries({ predicate });
 }

@@ -31,7 +31,7 @@ const STATES = [
   {
     name: 'scheduled',
     overrides: {},
-    spoken: 'Scheduled, Today 20:00',
+    statusLabel: 'Scheduled, Today 20:00',
     row: '20:00Bo3',
     bracket: 'Today',
     detail: ['20:00', 'Starts in 2 h'],
@@ -42,7 +42,7 @@ const STATES = [
   {
     name: 'up next',
     overrides: { isUpNext: true },
-    spoken: 'Up next, about 20:00',
+    statusLabel: 'Up next, about 20:00',
     row: '~20:00Up next',
     bracket: 'Up next',
     detail: ['~20:00', 'Up next'],
@@ -53,7 +53,7 @@ const STATES = [
   {
     name: 'starting soon',
     overrides: { startTime: '2027-01-23T16:50:00Z' },
-    spoken: 'Starting soon, Today 17:50',
+    statusLabel: 'Starting soon, Today 17:50',
     row: '17:50Starting soon',
     bracket: 'Starting soon',
     detail: ['17:50', 'Starting soon'],
@@ -64,7 +64,7 @@ const STATES = [
   {
     name: 'overdue',
     overrides: { startTime: '2027-01-23T09:00:00Z' },
-    spoken: 'Awaiting update, Today 10:00',
+    statusLabel: 'Awaiting update, Today 10:00',
     row: '10:00Awaiting update',
     bracket: 'Awaiting update',
     detail: ['10:00', 'Awaiting update'],
@@ -74,7 +74,7 @@ const STATES = [
   {
     name: 'live ahead of schedule',
     overrides: LIVE,
-    spoken: 'Live, 1 to 0',
+    statusLabel: 'Live, 1 to 0',
     row: '1 – 0Live',
     bracket: 'Live',
     detail: ['1 – 0', 'Live', 'Started 17:15'],
@@ -85,7 +85,7 @@ const STATES = [
   {
     name: 'live while the feed fails',
     overrides: { ...LIVE, isScoreDelayed: true },
-    spoken: 'Live, 1 to 0, Score delayed',
+    statusLabel: 'Live, 1 to 0, Score delayed',
     row: '1 – 0Score delayed',
     bracket: 'Score delayed',
     detail: ['1 – 0', 'Live', /^Scores may be late/],
@@ -96,7 +96,7 @@ const STATES = [
   {
     name: 'completed',
     overrides: { ...LIVE, status: 'completed', scoreA: 2 },
-    spoken: 'Completed, 2 to 0',
+    statusLabel: 'Completed, 2 to 0',
     row: '2 – 0Completed',
     bracket: '2',
     detail: ['2 – 0', 'Completed', 'Today, 17:15'],
@@ -107,7 +107,7 @@ const STATES = [
   {
     name: 'forfeited',
     overrides: { status: 'completed', scoreA: 2, isForfeit: true },
-    spoken: 'Forfeit, 2 to 0',
+    statusLabel: 'Forfeit, 2 to 0',
     row: '2 – 0Forfeit',
     bracket: 'Forfeit',
     detail: ['2 – 0', 'Forfeit'],
@@ -118,7 +118,7 @@ const STATES = [
   {
     name: 'postponed',
     overrides: { status: 'postponed' },
-    spoken: 'Postponed',
+    statusLabel: 'Postponed',
     row: 'PostponedBo3',
     bracket: 'Postponed',
     detail: ['Postponed', /new time will appear/],
@@ -128,7 +128,7 @@ const STATES = [
   {
     name: 'cancelled',
     overrides: { status: 'cancelled' },
-    spoken: 'Cancelled',
+    statusLabel: 'Cancelled',
     row: 'CancelledBo3',
     bracket: 'Cancelled',
     detail: ['Cancelled', /will not be played/],
@@ -157,8 +157,8 @@ function renderState(path, overrides) {
 
 beforeEach(() => jest.useFakeTimers({ now: Date.parse('2027-01-23T17:00:00Z') }));
 
-describe.each(STATES)('a match that is $name', ({ overrides, spoken, ...expected }) => {
-  const label = `${TITLE}, LEC, ${spoken}`;
+describe.each(STATES)('a match that is $name', ({ overrides, statusLabel, ...expected }) => {
+  const label = `${TITLE}, LEC, ${statusLabel}`;
 
   it('says so in a row', async () => {
     await renderState('calendar', overrides);

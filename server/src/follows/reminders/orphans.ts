@@ -3,7 +3,7 @@ import type { Queryable } from '../../db/pool.js';
 /** A match that the provider creates again starts at most this long before or after the deleted one. */
 export const MAX_RECREATION_SHIFT = '14 days';
 
-/** Sets aside the reminders of matches that are about to be deleted. */
+/** Stores in `orphaned_reminders` the reminders of matches that are about to be deleted. */
 export async function insertOrphanedReminders(db: Queryable, matchIds: string[]): Promise<void> {
   await db.query(
     `insert into orphaned_reminders (user_id, pairing_key, start_time, match_created_at)

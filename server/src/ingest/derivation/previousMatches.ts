@@ -34,7 +34,7 @@ function listSwissOrigins(matches: SplitMatch[]): OriginsEntry[] {
   });
 }
 
-/** The teams of an international event's table are those that won at home. */
+/** The teams of an international event's table qualified through their regional leagues. */
 export function deriveTeamOrigins(
   { kind, matches }: Stage,
   isInternational: boolean,

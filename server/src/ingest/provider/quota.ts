@@ -22,7 +22,7 @@ const BACKLOG_SHARE = 0.75;
 /** The part of the hourly quota that each priority leaves unused. 800 is the peak hour of all regular jobs. */
 const HOURLY_RESERVES: Record<RequestPriority, number> = { live: 0, background: 100, backlog: 800 };
 
-/** Spreads requests so that no minute has more than `requestsPerMinute`, and live polls always find room. */
+/** Spreads requests so that no minute has more than `requestsPerMinute`, and live polls are never delayed. */
 export function createRequestQuota(requestsPerMinute: number, signal: AbortSignal): RequestQuota {
   const liveReserve = Math.min(LIVE_REQUESTS_PER_MINUTE, Math.floor(requestsPerMinute / 2));
   /** A request waits while the window has this many requests that are not live. */

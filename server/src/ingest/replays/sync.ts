@@ -13,7 +13,7 @@ import {
 import { videoSchema, type Broadcast } from './schemas.js';
 import { createTwitchClient, type TwitchClient } from './twitchClient.js';
 
-/** Ends the paging of a channel whose cursor never runs out. */
+/** Bounds the paging when Twitch returns a cursor with every page. */
 const MAX_PAGE_COUNT = 30;
 
 function parseVideos(context: JobContext, channel: string, videos: unknown[]): Broadcast[] {
@@ -40,7 +40,7 @@ async function readBroadcasts(
     cursor = page.pagination.cursor;
     if (!cursor || broadcasts.some(broadcast => broadcast.endTime < firstMatchTime)) break;
   }
-  // A broadcast that begins between two requests moves the others down, so a page can repeat one.
+  // A broadcast that begins between two requests shifts the offsets of the others, so a page can repeat one.
   return uniqBy(broadcasts, broadcast => broadcast.videoId);
 }
 

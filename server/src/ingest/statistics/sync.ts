@@ -95,14 +95,14 @@ export function createStatisticsSync(): (context: SyncContext) => Promise<JobRes
       try {
         await syncMatchStatistics(context, match);
       } catch (error) {
-        // The free plan's quota is often too low for this job, which is no fault.
+        // The free plan's quota is often too low for this job, which is not a failure.
         if (error instanceof Error && error.cause instanceof ReservedQuotaError) return idleResult;
         if (hasStatus(error, 403)) {
           nextPlanCheckAt = addMilliseconds(clock.now(), intervals.planCheckMs);
           logger.info({ nextPlanCheckAt }, 'The plan of FEED_TOKEN does not include game statistics');
           return idleResult;
         }
-        // A match that always fails must not hold up the older ones.
+        // A match that always fails must not block the older ones.
         if (!context.signal.aborted)
           await recordRead(pool, match, addMilliseconds(clock.now(), FAILURE_DELAY_MS));
         throw error;

@@ -3,7 +3,7 @@ import type { Queryable } from '../../db/pool.js';
 import type { PushDevice } from '../pushDelivery.js';
 import type { Device } from './schemas.js';
 
-/** A session has one device. Takes the channel over from whichever session held it. */
+/** A session has one device. Reassigns the channel when another session holds it. */
 export async function replaceSessionDevice(
   db: Queryable,
   session: UserSession,

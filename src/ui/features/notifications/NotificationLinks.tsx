@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { useServices } from '@platform/services';
 
-/** Opens the screen of each tapped notification. Draws nothing; belongs inside the navigation container. */
+/** Opens the screen of each tapped notification. Renders nothing; belongs inside the navigation container. */
 export function NotificationLinks(): null {
   const { pushChannel } = useServices();
   const openPath = useEffectEvent(useLinkTo());

@@ -7,7 +7,7 @@ import type { FormResult } from '@domain/types';
 import { Text } from '../components/Text';
 import { createStylesHook } from '../theme/theme';
 
-/** "W" or "L". The parent's label speaks the result. */
+/** "W" or "L". The parent's accessibility label states the result. */
 export function ResultBadge({ result }: { result: FormResult }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();

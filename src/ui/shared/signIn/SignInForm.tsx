@@ -101,6 +101,6 @@ export function SignInForm({ heading, defaultEmail = '', onEmailChange }: Props)
 
 const styles = StyleSheet.create({
   form: { gap: spacing.md },
-  // The touch target takes up the gaps around it.
+  // The touch target includes the gaps around it.
   forgotPassword: { alignSelf: 'flex-end', justifyContent: 'center', marginVertical: -spacing.sm },
 });

@@ -8,7 +8,7 @@ import { Text } from '../components/Text';
 import { FavouriteArtwork } from '../follow/FavouriteArtwork';
 import { spacing } from '../theme/tokens';
 
-/** Says what signing in will do: the guest's star, bell or picked teams, or else the general benefit. */
+/** States what follows the sign-in: the guest's star, bell or picked teams, or else the general benefit. */
 export function SignInHeading({ pendingTargets }: { pendingTargets: FollowTarget[] }): ReactElement {
   const { t } = useTranslation();
   const [pendingTarget] = pendingTargets;

@@ -45,7 +45,7 @@ export function ProfileStatistics<Statistics extends { splitId: string; splits: 
   const title = t('statistics.title');
   const leagueIds = [homeLeagueId, ...latest.splits.map(split => split.leagueId)];
   const { isHidden, reveal } = useTeamHistoryConcealment(leagueIds, latest);
-  // The picker is hidden too, since its international events tell who qualified.
+  // The picker is hidden too, since its international events reveal who qualified.
   if (isHidden) {
     return (
       <>

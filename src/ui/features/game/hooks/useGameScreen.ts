@@ -18,7 +18,7 @@ type GameScreenState = {
   selectGame: (gameNumber: number) => void;
 };
 
-/** While the score is hidden, every game of the format has a tab, so that the tabs do not tell the length. */
+/** While the score is hidden, every game of the format has a tab, so that the tabs do not reveal the length. */
 function listGameNumbers(match: ShownMatch, games: Game[], openGameNumber: number): number[] {
   return Array.from({ length: match.bestOf }, (_, index) => index + 1).filter(
     number => match.isScoreHidden || number === openGameNumber || games.some(game => game.number === number),

@@ -10,7 +10,7 @@ import { CatchUpRow } from './CatchUpRow';
 
 const SERIES_PER_PAGE = 5;
 
-/** "While you were away". It renders nothing once the user has caught up. */
+/** "While you were away". It renders nothing when every series is cleared. */
 export function CatchUpSection({
   catchUp: { series, clearSeries },
 }: {

@@ -8,7 +8,7 @@ import { useOpenScreen } from '@ui/shared/navigation/useOpenScreen';
 
 import { ExpandableSection } from './ExpandableSection';
 
-/** "2025" or "2023–2025". The month of a last game would tell how far the team went in the playoffs. */
+/** "2025" or "2023–2025". The month of a last game would reveal how far the team went in the playoffs. */
 function formatYears(...times: string[]): string {
   return [...new Set(times.map(time => new Date(time).getUTCFullYear()))].join('–');
 }

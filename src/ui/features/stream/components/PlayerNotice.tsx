@@ -12,11 +12,11 @@ type Props = { icon: IconName; title: string; hint: string; children?: ReactNode
 /** Fills the player's frame while there is no picture. */
 export function PlayerNotice({ icon, title, hint, children }: Props): ReactElement {
   const styles = useStyles();
-  // Two buttons wrap on a narrow phone, and then need the icon's room.
-  const isCrowded = useIsCompact() && Children.toArray(children).length > 1;
+  // Two buttons wrap on a narrow phone, and then need the icon's space.
+  const isIconOmitted = useIsCompact() && Children.toArray(children).length > 1;
   return (
     <ScrollView style={styles.notice} contentContainerStyle={styles.content}>
-      {!isCrowded && <Icon name={icon} size={40} color="textMuted" />}
+      {!isIconOmitted && <Icon name={icon} size={40} color="textMuted" />}
       <Text variant="title" role="heading" align="center">
         {title}
       </Text>

@@ -21,7 +21,7 @@ type Props = {
   onOpen: (gameNumber: number) => void;
 };
 
-/** A hidden winner can be shown once its game was opened, so that a stray tap cannot skip ahead. */
+/** A hidden winner can be shown once its game was opened, so that an accidental tap cannot reveal a later game. */
 export const ReplayGameRow = memo(function ReplayGameRow({
   match,
   gameNumber,

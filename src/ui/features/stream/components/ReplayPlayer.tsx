@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getReplayObstacle } from '@domain/replays';
+import { getUnavailableReason } from '@domain/replays';
 import type { MatchReplays } from '@domain/types';
 import { Button } from '@ui/shared/components/Button';
 import { useGameConcealment } from '@ui/shared/spoilers/useSpoilers';
@@ -20,13 +20,13 @@ export function ReplayPlayer({ data, selection, onReload }: Props): ReactElement
   const { t } = useTranslation();
   const { gameNumber, isOpen, replay, streamChoice, openGame } = selection;
   const concealment = useGameConcealment(data.match, gameNumber);
-  const obstacle = useClock(now => getReplayObstacle(data, gameNumber, now));
+  const unavailableReason = useClock(now => getUnavailableReason(data, gameNumber, now));
   const [stream] = streamChoice.rankedStreams;
   const videosButton = stream && <OpenInTwitchButton target={{ videosOf: stream.channel }} />;
 
   if (replay)
     return <ReplayVideo key={`${replay.videoId}:${gameNumber}`} match={data.match} replay={replay} />;
-  if (isOpen && obstacle === 'notPlayed') {
+  if (isOpen && unavailableReason === 'notPlayed') {
     return (
       <ReplayNotice kind="notPlayed" gameNumber={gameNumber}>
         {concealment.isHidden && (
@@ -55,8 +55,8 @@ export function ReplayPlayer({ data, selection, onReload }: Props): ReactElement
     );
   }
   return (
-    <ReplayNotice kind={obstacle} gameNumber={gameNumber}>
-      {obstacle === 'pending' ? <ReloadButton onPress={onReload} /> : videosButton}
+    <ReplayNotice kind={unavailableReason} gameNumber={gameNumber}>
+      {unavailableReason === 'pending' ? <ReloadButton onPress={onReload} /> : videosButton}
     </ReplayNotice>
   );
 }

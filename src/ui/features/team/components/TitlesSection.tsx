@@ -17,7 +17,7 @@ export function TitlesSection({ team }: { team: TeamDetail }): ReactElement | nu
   const openScreen = useOpenScreen();
   const { isHidden, reveal } = useTeamHistoryConcealment([team.leagueId], team.titles);
   const { titles } = team;
-  // The card also appears for a team without a title, since its absence would tell that the team lost a final.
+  // The card also appears for a team without a title, since its absence would reveal that the team lost a final.
   if (isHidden)
     return <HiddenCard text={t('team.titlesHidden')} subject={t('team.titles')} onReveal={reveal} />;
   if (titles.length === 0) return null;
