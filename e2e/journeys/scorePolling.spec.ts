@@ -24,7 +24,7 @@ for (const { name, getPath } of SCREENS) {
     const match = addMatch(stack.feed, { teams: TEAMS, bestOf: 5, games: ['A', 'A', 'B'] });
     const getScore = score => page.getByLabel(`${TITLE}, LEC, Live, ${score}`).filter({ visible: true });
     await waitForIngest(stack, [match]);
-    await page.route('**/events', route => route.abort());
+    await page.route('**/events*', route => route.abort());
     await page.clock.install();
     await page.goto(getPath(match.id));
     await expect(getScore('2 to 1')).toBeVisible();

@@ -63,7 +63,7 @@ export async function setAppTime(page: Page, { apiUrl }: Stack, time: number): P
   await page.clock.setSystemTime(time);
   await page.route(`${apiUrl}/**`, async route => {
     // An endless response cannot be fetched and rewritten.
-    if (route.request().url().endsWith('/events')) return route.abort();
+    if (new URL(route.request().url()).pathname === '/events') return route.abort();
     if (route.request().resourceType() === 'image') return route.continue();
     const response = await route.fetch();
     await route.fulfill({ response, headers: { ...response.headers(), date: new Date(time).toUTCString() } });

@@ -5,6 +5,7 @@ import type { Dependencies } from './dependencies.js';
 import { deleteExpiredOrphanedReminders } from './follows/reminders/orphans.js';
 import { deletePastReminders } from './follows/reminders/queries.js';
 import { deleteOldEvents } from './notifications/deliveries.js';
+import { deleteOldAnnouncements } from './notifications/stream/missedEvents.js';
 
 /** Deletes expired rows. */
 export async function runMaintenance({ pool, clock }: Dependencies): Promise<void> {
@@ -15,4 +16,5 @@ export async function runMaintenance({ pool, clock }: Dependencies): Promise<voi
   await deletePastReminders(pool, now);
   await deleteExpiredOrphanedReminders(pool, now);
   await deleteOldEvents(pool, now);
+  await deleteOldAnnouncements(pool);
 }

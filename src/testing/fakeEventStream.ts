@@ -6,14 +6,24 @@ const HEARTBEAT_INTERVAL_MS = 20_000;
 
 interface FakeConnection {
   token: string | null;
+  missedSeconds: number | null;
   isOpen: boolean;
   controller?: ReadableStreamDefaultController<Uint8Array>;
+}
+
+function formatEvent(event: string, data: object) {
+  return `event: ${event}\ndata: ${JSON.stringify(data)}\n\n`;
 }
 
 /** The server's side of `GET /events`. */
 export function createFakeEventStream() {
   const connections: FakeConnection[] = [];
-  const state = { status: 200, sendsHeartbeats: true };
+  const state = {
+    status: 200,
+    sendsHeartbeats: true,
+    /** What a reconnection receives first. */
+    missedEvents: [['resumed', { isComplete: true }]] as [string, object][],
+  };
 
   const getOpenConnections = () => connections.filter(connection => connection.isOpen);
 
@@ -26,9 +36,11 @@ export function createFakeEventStream() {
     getOpenConnections().forEach(({ controller }) => controller?.enqueue(new TextEncoder().encode(text)));
   }
 
-  const fetchStream: Services['fetchStream'] = async (_url, { headers, signal }) => {
+  const fetchStream: Services['fetchStream'] = async (url, { headers, signal }) => {
+    const missedSeconds = new URL(url).searchParams.get('missedSeconds');
     const connection: FakeConnection = {
       token: headers.Authorization?.replace('Bearer ', '') ?? null,
+      missedSeconds: missedSeconds === null ? null : Number(missedSeconds),
       isOpen: state.status === 200,
     };
     connections.push(connection);
@@ -38,6 +50,7 @@ export function createFakeEventStream() {
       endConnection(connection);
     });
     const body = new ReadableStream({ start: controller => void (connection.controller = controller) });
+    if (missedSeconds !== null) state.missedEvents.forEach(event => writeText(formatEvent(...event)));
     return { ok: connection.isOpen, status: state.status, body };
   };
 
@@ -46,8 +59,7 @@ export function createFakeEventStream() {
     connections,
     fetchStream,
     getOpenConnections,
-    sendEvent: (event: string, data: object) =>
-      writeText(`event: ${event}\ndata: ${JSON.stringify(data)}\n\n`),
+    sendEvent: (event: string, data: object) => writeText(formatEvent(event, data)),
     sendRetryField: (spreadMs: number) => writeText(`retry: ${spreadMs}\n\n`),
     disconnect: () => connections.forEach(endConnection),
   };

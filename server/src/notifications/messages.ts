@@ -1,3 +1,5 @@
+import type { BaseDependencies } from '../baseDependencies.js';
+import { createRecordCache, type RecordLoader } from '../content/recordCache.js';
 import type { Queryable } from '../db/pool.js';
 import type { PushMessage } from './schemas.js';
 
@@ -19,7 +21,7 @@ export async function findMessage(
   return rows[0]?.message;
 }
 
-export async function listMessagesByKeys(db: Queryable, eventKeys: string[]): Promise<PushMessage[]> {
+async function listMessagesByKeys(db: Queryable, eventKeys: string[]): Promise<PushMessage[]> {
   const { rows } = await db.query<{ message: PushMessage }>(
     `select message
        from notification_events event, build_message_json(event) as message
@@ -29,18 +31,31 @@ export async function listMessagesByKeys(db: Queryable, eventKeys: string[]): Pr
   return rows.map(row => row.message);
 }
 
-/** Lists the latest current events that were delivered since the session began, oldest first. */
-export async function listSessionEventKeys(db: Queryable, sessionId: string, now: Date): Promise<string[]> {
+export function createMessageCache(dependencies: BaseDependencies): RecordLoader<PushMessage> {
+  return createRecordCache(
+    dependencies,
+    eventKeys => listMessagesByKeys(dependencies.pool, eventKeys),
+    message => message.eventKey,
+  );
+}
+
+/** Lists the latest current events that were delivered since the session began and since `since`, oldest first. */
+export async function listSessionEventKeys(
+  db: Queryable,
+  sessionId: string,
+  now: Date,
+  since?: Date,
+): Promise<string[]> {
   const { rows } = await db.query<{ eventKey: string }>({
     name: 'list-session-event-keys',
     text: `select event.event_key as "eventKey"
              from list_current_events($2) event
              join notification_deliveries delivery on delivery.event_id = event.id
              join sessions on sessions.user_id = delivery.user_id
-            where sessions.id = $1 and delivery.delivered_at >= sessions.created_at
+            where sessions.id = $1 and delivery.delivered_at >= greatest(sessions.created_at, $4)
             order by delivery.delivered_at desc, event.id desc
             limit $3`,
-    values: [sessionId, now, MAX_PENDING_MESSAGE_COUNT],
+    values: [sessionId, now, MAX_PENDING_MESSAGE_COUNT, since],
   });
   return rows.map(row => row.eventKey).reverse();
 }

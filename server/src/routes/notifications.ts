@@ -1,7 +1,6 @@
-import { createRecordCache } from '../content/recordCache.js';
 import { createSharedRecords } from '../content/sharedRecords.js';
 import type { Dependencies } from '../dependencies.js';
-import { listMessagesByKeys, listSessionEventKeys } from '../notifications/messages.js';
+import { createMessageCache, listSessionEventKeys } from '../notifications/messages.js';
 import { skipUnchangedBody } from '../plugins/unchangedBody.js';
 import type { Api } from './api.js';
 import { getSession } from './sessionHooks.js';
@@ -12,11 +11,7 @@ import { pushMessageSchema, scheduledAlertSchema } from '../notifications/schema
 export function registerNotificationRoutes(app: Api, dependencies: Dependencies): void {
   const { pool, clock } = dependencies;
   const { loadMatches } = createSharedRecords(dependencies);
-  const loadMessages = createRecordCache(
-    dependencies,
-    eventKeys => listMessagesByKeys(pool, eventKeys),
-    message => message.eventKey,
-  );
+  const loadMessages = createMessageCache(dependencies);
 
   app.get(
     '/notifications',

@@ -3,8 +3,8 @@ import { get } from 'node:http';
 import { expect, onTestFinished } from 'vitest';
 
 /** Opens `GET /events` over a real socket and collects what arrives. */
-export async function openEventStream(address: string, headers: Record<string, string> = {}) {
-  const request = get(`${address}/events`, { headers, agent: false });
+export async function openEventStream(address: string, headers: Record<string, string> = {}, query = '') {
+  const request = get(`${address}/events${query}`, { headers, agent: false });
   onTestFinished(() => void request.destroy());
   const [response] = await once(request, 'response');
   let text = '';

@@ -12,7 +12,8 @@ export interface CacheUpdater {
   applyMatch(match: Match): void;
   applyDeletion(matchId: string): void;
   applyFollowChange(): void;
-  applyMissedEvents(): void;
+  /** `isComplete` says that the server has sent every missed event. */
+  applyResumption(isComplete: boolean): void;
   stop(): void;
 }
 
@@ -84,7 +85,10 @@ export function createCacheUpdater({
     applyDeletion: matchId =>
       refetchOutdated(query => policy.isOutdatedByDeletion(query, matchId), policy.getRefetchDelayMs),
     applyFollowChange: () => refetchOutdated(policy.isOutdatedByFollowChange, policy.getRefetchDelayMs),
-    applyMissedEvents: () => refetchOutdated(policy.isOutdatedByMissedEvents, policy.getCatchUpDelayMs),
+    applyResumption: isComplete =>
+      isComplete
+        ? refetchOutdated(policy.isOutdatedByOutage, policy.getRefetchDelayMs)
+        : refetchOutdated(policy.isOutdatedByMissedEvents, policy.getCatchUpDelayMs),
     stop: () => clearTimeout(refetchTimer),
   };
 }

@@ -12,18 +12,17 @@ interface ConnectionOptions {
   token: string | undefined;
   fetchStream: Services['fetchStream'];
   getReconnectDelayMs(failureCount: number): number;
-  /** Called when any attempt but the first succeeds. Events sent before this moment were missed. */
-  onReconnect(): void;
   onRetryField(retryMs: number): void;
   onEvent(event: EventSourceMessage): void;
   onUnauthorized(): void;
 }
 
-/** Reads one connection until the server ends it, it fails, it stays idle or `controller` aborts. */
-async function readEvents(
+/** Reads the text of one connection until the server ends it, it fails, it stays idle or `controller` aborts. */
+async function readStream(
+  url: string,
   options: ConnectionOptions,
   controller: AbortController,
-  isRetry: boolean,
+  onText: (text: string) => void,
 ): Promise<void> {
   const { signal } = controller;
   const startIdleTimer = (): ReturnType<typeof setTimeout> =>
@@ -31,18 +30,16 @@ async function readEvents(
   let idleTimer = startIdleTimer();
   try {
     const headers = { Accept: 'text/event-stream', ...getAuthorizationHeaders(options.token) };
-    const response = await options.fetchStream(options.url, { headers, signal });
+    const response = await options.fetchStream(url, { headers, signal });
     if (response.status === 401) options.onUnauthorized();
     if (!response.ok || !response.body || signal.aborted) return;
-    if (isRetry) options.onReconnect();
 
     const reader = response.body.getReader();
     const decoder = new TextDecoder();
-    const parser = createParser({ onEvent: options.onEvent, onRetry: options.onRetryField });
     for (let chunk = await reader.read(); !chunk.done && !signal.aborted; chunk = await reader.read()) {
       clearTimeout(idleTimer);
       idleTimer = startIdleTimer();
-      parser.feed(decoder.decode(chunk.value, { stream: true }));
+      onText(decoder.decode(chunk.value, { stream: true }));
     }
   } finally {
     clearTimeout(idleTimer);
@@ -50,18 +47,40 @@ async function readEvents(
   }
 }
 
-/** Holds a server-sent event connection, reconnecting with backoff. Returns the function that closes it. */
+/**
+ * Holds a server-sent event connection. It reconnects with backoff and asks for the missed events, which end with
+ * `resumed`. Returns the function that closes it.
+ */
 export function openConnection(options: ConnectionOptions): () => void {
   let controller: AbortController;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let failureCount = 0;
   let isClosed = false;
+  /** No event before this time is missing. */
+  let caughtUpAt = Date.now();
+
+  function readEvents(isRetry: boolean): Promise<void> {
+    const missedSeconds = Math.ceil(Math.abs(Date.now() - caughtUpAt) / 1000);
+    const url = isRetry ? `${options.url}?missedSeconds=${missedSeconds}` : options.url;
+    let isCaughtUp = !isRetry;
+    const parser = createParser({
+      onRetry: options.onRetryField,
+      onEvent(message) {
+        options.onEvent(message);
+        isCaughtUp ||= message.event === 'resumed';
+      },
+    });
+    return readStream(url, options, controller, text => {
+      parser.feed(text);
+      if (isCaughtUp) caughtUpAt = Date.now();
+    });
+  }
 
   async function runConnectionAttempt(isRetry: boolean): Promise<void> {
     controller = new AbortController();
     const startedAt = Date.now();
     // Polling keeps the screens current meanwhile, so a failure only schedules the next attempt.
-    await readEvents(options, controller, isRetry).catch(() => undefined);
+    await readEvents(isRetry).catch(() => undefined);
     if (isClosed) return;
     // A connection that is cut soon after opening counts as a failure, so the delay keeps growing.
     if (Date.now() - startedAt > HEARTBEAT_INTERVAL_MS) failureCount = 0;

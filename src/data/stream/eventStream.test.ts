@@ -141,16 +141,6 @@ describe('the connection', () => {
     expect(app.api.stream.getOpenConnections()).toMatchObject([{ token: getFakeToken(user) }]);
   });
 
-  it('catches up after reconnecting', async () => {
-    const app = await renderLeague();
-    app.api.setRoute(LEAGUE_ROUTE, { ...league, standings: [buildStandingRow()] });
-
-    app.api.stream.disconnect();
-    await advanceTime(3_000);
-
-    expect(app.getValue().standings).toHaveLength(1);
-  });
-
   it('recovers a failed screen when the first connection succeeds late', async () => {
     const api = createFakeApi({ [LEAGUE_ROUTE]: buildFailure() });
     api.stream.state.status = 503;

@@ -15,6 +15,7 @@ import { openConnection } from './connection';
 import { DEFAULT_SPREAD_MS, getReconnectDelayMs, isOutdatedByMissedEvents } from './refreshPolicy';
 
 const deletionSchema = z.object({ id: z.string() });
+const resumptionSchema = z.object({ isComplete: z.boolean() });
 
 function selectToken(state: StoreState): string | undefined {
   return selectSession(state)?.token;
@@ -35,7 +36,7 @@ export function startEventStream(dataLayer: DataLayer): StopFunction {
     getSpreadMs: () => spreadMs,
   });
 
-  // An event of the wrong shape throws, which ends the connection; the next one catches up.
+  // An event of the wrong shape throws, which ends the connection. Polls go on until a later one resumes.
   function handleEvent({ event, data }: EventSourceMessage): void {
     if (event === 'match') {
       const match = parseComponent('Match', data);
@@ -47,6 +48,8 @@ export function startEventStream(dataLayer: DataLayer): StopFunction {
     }
     if (event === 'match-deleted') cacheUpdater.applyDeletion(deletionSchema.parse(JSON.parse(data)).id);
     if (event === 'follows-changed') cacheUpdater.applyFollowChange();
+    if (event === 'resumed')
+      cacheUpdater.applyResumption(resumptionSchema.parse(JSON.parse(data)).isComplete);
   }
 
   function replaceConnection(): void {
@@ -60,7 +63,6 @@ export function startEventStream(dataLayer: DataLayer): StopFunction {
       token,
       fetchStream: services.fetchStream,
       getReconnectDelayMs: failureCount => getReconnectDelayMs(spreadMs, failureCount),
-      onReconnect: cacheUpdater.applyMissedEvents,
       onRetryField: retryMs => (spreadMs = retryMs),
       onEvent: handleEvent,
       onUnauthorized: () => token && store.dispatch(expireSession(token)),

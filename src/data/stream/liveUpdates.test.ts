@@ -263,9 +263,10 @@ describe('with a large audience', () => {
     [52_000, 0],
     [54_000, 1],
   ])(
-    'the last app has, %i ms after a restart, read its messages %i times',
+    'the last app has, %i ms after an incomplete resumption, read its messages %i times',
     async (elapsedMs, requestCount) => {
       const app = await renderWithLongestDelays();
+      app.api.stream.state.missedEvents = [['resumed', { isComplete: false }]];
 
       app.api.stream.disconnect();
       await advanceTime(elapsedMs);

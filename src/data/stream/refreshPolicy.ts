@@ -1,4 +1,6 @@
-// Which requests follow which event, and when. Nothing here imports React Native, so benchmarks can import it.
+// Which requests follow which event, and when.
+import type { Query } from '@tanstack/react-query';
+
 import type { FollowTarget } from '@domain/followChanges';
 import { involvesTarget } from '@domain/matchScope';
 import type { Home, Match } from '@domain/types';
@@ -30,9 +32,14 @@ export function isOutdatedByFollowChange(query: CachedQuery): boolean {
   return containsPersonalMatches(query) || getResourceName(query) === 'notification-prefs';
 }
 
-/** After any time without the stream: a launch, the background, no connection or a server restart. */
+/** After a time whose events the server does not send again: a launch, the background or a long disconnection. */
 export function isOutdatedByMissedEvents(query: CachedQuery): boolean {
   return containsMatches(query) || isPersonal(query);
+}
+
+/** After a disconnection whose events the server has sent again, only the requests that failed meanwhile are left. */
+export function isOutdatedByOutage(query: Query): boolean {
+  return query.state.status === 'error' && isOutdatedByMissedEvents(query);
 }
 
 /** After a `match-deleted` event. */

@@ -1,7 +1,7 @@
-import { chunk, keyBy, uniq, uniqBy } from 'es-toolkit';
+import { keyBy, uniq, uniqBy } from 'es-toolkit';
+import { announceMatches } from '../../content/matches/announcements.js';
 import type { Queryable } from '../../db/pool.js';
 import { announceFollowChange } from '../../follows/announcement.js';
-import { publishMessage, type Topic } from '../../db/pubSub.js';
 import { insertOrphanedReminders, restoreOrphanedReminders } from '../../follows/reminders/orphans.js';
 import { recordMatchEvents } from '../../notifications/matchEvents.js';
 import { requestStartAlertCheck } from '../../notifications/fanOut.js';
@@ -23,15 +23,7 @@ import {
 import { mergeBundles } from './matchVersions.js';
 import { insertMissingTeams } from './teamQueries.js';
 
-/** Keeps a message under the size limit of a NOTIFY payload. */
-const MATCH_IDS_PER_MESSAGE = 200;
 const MAX_SERIES_DURATION_MS = 12 * HOUR_MS;
-
-async function publishMatchIds(db: Queryable, topic: Topic, matchIds: string[]): Promise<void> {
-  for (const messageIds of chunk(matchIds, MATCH_IDS_PER_MESSAGE)) {
-    await publishMessage(db, topic, JSON.stringify(messageIds));
-  }
-}
 
 /** Recomputes what derives from the `affected` matches, and publishes the ids of the changed ones. */
 async function propagateChanges(db: Queryable, affected: StoredMatch[], changedIds: string[]): Promise<void> {
@@ -42,7 +34,7 @@ async function propagateChanges(db: Queryable, affected: StoredMatch[], changedI
   }
   const teamIds = affected.flatMap(match => [match.teamAId, match.teamBId]).filter(teamId => teamId !== null);
   await refreshHomeLeagues(db, uniq(teamIds));
-  await publishMatchIds(db, 'match_changed', uniq(publishedIds));
+  await announceMatches(db, 'match_changed', uniq(publishedIds));
 }
 
 /** Splits and teams are only created here: their own endpoints are the source of later changes. */
@@ -105,7 +97,7 @@ export async function expireLiveMatches(db: Queryable, unusableIds: string[], no
 }
 
 export async function storeScoreDelay(db: Queryable, isDelayed: boolean): Promise<void> {
-  await publishMatchIds(db, 'match_changed', await updateScoreDelays(db, isDelayed));
+  await announceMatches(db, 'match_changed', await updateScoreDelays(db, isDelayed));
 }
 
 export async function storeBracket(db: Queryable, entries: BracketEntry[]): Promise<void> {
@@ -121,5 +113,5 @@ export async function removeMatches(db: Queryable, matchIds: string[]): Promise<
   await restoreReminders(db);
   await propagateChanges(db, matches, []);
   const deletedIds = matches.map(match => match.id);
-  await publishMatchIds(db, 'match_deleted', deletedIds);
+  await announceMatches(db, 'match_deleted', deletedIds);
 }

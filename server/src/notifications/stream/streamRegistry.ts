@@ -48,7 +48,7 @@ export function createStreamRegistry(): StreamRegistry {
   return { all, addStream, listByClient: listByKey, listByUser: listByKey, listBySession: listByKey };
 }
 
-type EventName = 'match' | 'match-deleted' | 'notification' | 'follows-changed';
+type EventName = 'match' | 'match-deleted' | 'notification' | 'follows-changed' | 'resumed';
 
 export function formatEvent(name: EventName, data: object): string {
   return `event: ${name}\ndata: ${JSON.stringify(data)}\n\n`;
