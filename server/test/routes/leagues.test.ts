@@ -151,10 +151,24 @@ describe('GET /leagues/:id', () => {
     const { upcoming } = await getJson(app, '/leagues/lec');
     const rest = await getJson(
       app,
-      `/matches?splitId=lec-split&status=live,scheduled,postponed&cursor=${upcoming.nextCursor}`,
+      `/matches?splitId=lec-split&status=scheduled,postponed&cursor=${upcoming.nextCursor}`,
     );
 
     expect(listIds([...upcoming.items, ...rest.items])).toEqual([...postponedIds, ...scheduledIds]);
+  });
+
+  it('lists a match that went live early once across the upcoming pages', async () => {
+    const { app, pool } = await createLeague();
+    const scheduledIds = await insertMany(21, () => insertMatch(pool));
+    await insertMatch(pool, { id: 'early', status: 'live', start_time: '2027-03-01T17:00:00Z' });
+
+    const { upcoming } = await getJson(app, '/leagues/lec');
+    const rest = await getJson(
+      app,
+      `/matches?splitId=lec-split&status=scheduled,postponed&cursor=${upcoming.nextCursor}`,
+    );
+
+    expect(listIds([...upcoming.items, ...rest.items])).toEqual(['early', ...scheduledIds]);
   });
 
   it("has every table, and the default tables' rows as standings", async () => {

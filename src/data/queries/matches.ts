@@ -29,7 +29,8 @@ export interface MatchFilter {
 
 const LIST_QUERIES = {
   results: { status: 'completed', order: 'desc' },
-  upcoming: { status: 'live,scheduled,postponed', order: 'asc' },
+  // The first page has every live match.
+  upcoming: { status: 'scheduled,postponed', order: 'asc' },
 } as const;
 
 type MatchListName = keyof typeof LIST_QUERIES;
