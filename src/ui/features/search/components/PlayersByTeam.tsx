@@ -36,7 +36,7 @@ function TeamSections({ players }: { players: PlayerWithTeam[] }): ReactElement[
         {players
           .filter(player => player.team?.name === teamName)
           .map(player => (
-            <StarredPlayerRow key={player.id} player={player} query="" />
+            <StarredPlayerRow key={player.id} player={player} query="" isUnderTeamHeading />
           ))}
       </CardList>
     </Section>

@@ -11,11 +11,20 @@ import { FavouriteStar } from '@ui/shared/follow/FavouriteStar';
 import { joinDetails } from '@ui/shared/i18n/joinDetails';
 import { useOpenScreen } from '@ui/shared/navigation/useOpenScreen';
 
-export function StarredPlayerRow({ player, query }: { player: PlayerWithTeam; query: string }): ReactElement {
+type Props = {
+  player: PlayerWithTeam;
+  query: string;
+  /** Shows the full name instead of repeating the team's. */
+  isUnderTeamHeading?: boolean;
+};
+
+export function StarredPlayerRow({ player, query, isUnderTeamHeading = false }: Props): ReactElement {
   const { t } = useTranslation();
   const openScreen = useOpenScreen();
   const isFoundByFullName = query.trim() !== '' && splitAtMatch(player.handle, query).match === '';
-  const subtitle = joinDetails(isFoundByFullName && player.fullName, getPlayerSubtitle(t, player));
+  const subtitle = isUnderTeamHeading
+    ? joinDetails(player.role && t(`common.role.${player.role}`), player.fullName)
+    : joinDetails(isFoundByFullName && player.fullName, getPlayerSubtitle(t, player));
   return (
     <ListRow
       leading={<PlayerPortrait photoUrl={player.photoUrl} accentColor={player.team?.accentColor} size={40} />}
