@@ -17,8 +17,11 @@ export const account = {
     all: 'All',
     none: 'None',
     some: '{{selected}} of {{total}}',
-    explanation:
-      'For these leagues, Laneside hides scores, standings, statistics, result headlines and who plays each playoff or Swiss round. In those rounds, you get your team’s next alert once you reveal its last result or its next match. This setting stays on this phone.',
+    contentNote:
+      'Hidden for these leagues: scores, standings, statistics, result headlines and who plays each playoff or Swiss round.',
+    alertsNote:
+      'In playoff and Swiss rounds, your team’s next alert comes once you reveal its last result or its next match.',
+    deviceNote: 'This setting stays on this phone.',
   },
   signOut: {
     title: 'Sign out',

@@ -13,14 +13,17 @@ export const account: Translation<'account'> = {
   options: { system: 'Sistema', light: 'Claro', dark: 'Oscuro' },
   spoilers: {
     title: 'Ocultar spoilers',
-    hint: 'Toca el ojo para ver un resultado',
+    hint: 'El ojo muestra un marcador',
     screenTitle: 'Spoilers',
-    leagues: 'Ligas ocultas',
+    leagues: 'Ligas sin spoilers',
     all: 'Todas',
     none: 'Ninguna',
     some: '{{selected}} de {{total}}',
-    explanation:
-      'En estas ligas, Laneside oculta los resultados, las clasificaciones, las estadísticas, los titulares de resultados y quién juega cada ronda de playoffs o de fase suiza. En esas rondas, recibes el siguiente aviso de tu equipo en cuanto desvelas su último resultado o su próximo partido. Este ajuste se queda en este teléfono.',
+    contentNote:
+      'En estas ligas se ocultan los marcadores, las clasificaciones, las estadísticas, los titulares de resultados y los cruces de playoffs y de fase suiza.',
+    alertsNote:
+      'En playoffs y en fase suiza, el siguiente aviso de tu equipo llega cuando desvelas su último resultado o su próximo partido.',
+    deviceNote: 'Este ajuste solo se aplica a este teléfono.',
   },
   signOut: {
     title: 'Cerrar sesión',

@@ -15,16 +15,16 @@ export const auth: Translation<'auth'> = {
     title: 'Tu cuenta de Laneside',
     hint: 'Sigue a tus equipos y recibe sus avisos.',
     followTitle: 'Seguir a {{name}}',
-    followHint: 'Inicia sesión y lo añadiremos a tus favoritos.',
+    followHint: 'Inicia sesión para guardar este favorito.',
     picksTitle: 'Guarda tus {{teamCount}} equipos',
-    picksHint: 'Inicia sesión o crea una cuenta y los añadiremos por ti.',
+    picksHint: 'Inicia sesión o crea una cuenta para seguirlos.',
     dismiss: 'Ahora no',
     reminderTitle: 'Recibir un recordatorio',
     reminderHint: 'Inicia sesión y lo activaremos por ti.',
   },
   checkEmail: {
     title: 'Revisa tu correo',
-    hint: 'Hemos escrito a {{email}}. Abre el enlace en este teléfono antes de 15 minutos.',
+    hint: 'Hemos enviado un enlace a esta dirección. Ábrelo en este teléfono en los próximos 15\u00a0minutos.',
     resend: 'Volver a enviarlo',
     resent: 'Enviado de nuevo. Mira también en la carpeta de spam.',
     back: 'Usar otro correo o una contraseña',
@@ -39,7 +39,7 @@ export const auth: Translation<'auth'> = {
     otherAccountTitle: 'Este enlace es de otra cuenta',
     otherAccountHint:
       'Has iniciado sesión como {{email}}. Para cambiar, cierra la sesión y pide otro enlace.',
-    openAccount: 'Abrir la cuenta',
+    openAccount: 'Ver mi cuenta',
     sendNew: 'Enviar otro enlace',
     otherPhoneTitle: 'Usa el teléfono que pidió este enlace',
     otherPhoneHint:
@@ -57,7 +57,7 @@ export const auth: Translation<'auth'> = {
     done: 'Correo confirmado',
     failed: 'No se pudo comprobar el enlace',
     signInTitle: 'Inicia sesión para confirmar tu correo',
-    signInHint: 'Inicia sesión con tu contraseña y vuelve a abrir este enlace.',
+    signInHint: 'Usa tu contraseña y vuelve a abrir este enlace.',
   },
   setPassword: {
     title: 'Crear una contraseña',

@@ -24,7 +24,7 @@ export const favourites: Translation<'favourites'> = {
   add: { team: 'Añadir equipos', league: 'Añadir ligas', player: 'Añadir jugadores' },
   emptyTitle: { team: 'Aún no hay equipos', league: 'Aún no hay ligas', player: 'Aún no hay jugadores' },
   emptyHint: {
-    team: 'Sigue a un equipo para ver antes sus partidos y recibir sus avisos.',
+    team: 'Sigue a un equipo para ver primero sus partidos y recibir sus avisos.',
     league: 'Sigue una liga para recibir avisos de todos sus partidos.',
     player: 'Sigue a un jugador para estar al día de sus partidos y fichajes.',
   },
@@ -32,6 +32,6 @@ export const favourites: Translation<'favourites'> = {
   guestHint: 'Inicia sesión para seguir equipos, ligas y jugadores, y recibir sus avisos.',
   nextMatch: '{{when}} vs {{opponent}}',
   remove: 'Quitar',
-  removed: 'Favorito quitado: {{name}}',
+  removed: '{{name}} ya no está en favoritos',
   undo: 'Deshacer',
 };

@@ -2,7 +2,7 @@ import type { Translation } from '../translation';
 
 export const onboarding: Translation<'onboarding'> = {
   title: '¿A quién sigues?',
-  hint: 'Elige equipos para ver antes sus partidos.',
+  hint: 'Elige equipos para ver primero sus partidos.',
   skip: 'Omitir',
   pick: 'Elige tus equipos',
   follow_one: 'Seguir a {{count}} equipo',
@@ -13,9 +13,9 @@ export const onboarding: Translation<'onboarding'> = {
     title: '¿Ves los partidos en diferido?',
     hint: 'Puedes cambiarlo cuando quieras en Cuenta.',
     hide: 'Ocultar resultados',
-    hideHint: 'Los marcadores quedan ocultos hasta que tocas el ojo',
+    hideHint: 'Toca el ojo para ver un marcador',
     show: 'Mostrar resultados',
-    showHint: 'Mira cada marcador al momento',
+    showHint: 'Todos los marcadores, al momento',
     next: 'Siguiente: elige tus equipos',
   },
   example: { title: 'Ejemplo', blueTeam: 'Equipo azul', redTeam: 'Equipo rojo' },

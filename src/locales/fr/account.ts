@@ -13,14 +13,17 @@ export const account: Translation<'account'> = {
   options: { system: 'Système', light: 'Clair', dark: 'Sombre' },
   spoilers: {
     title: 'Masquer les spoilers',
-    hint: 'Touchez pour révéler',
+    hint: 'L’œil révèle un score',
     screenTitle: 'Spoilers',
     leagues: 'Ligues à masquer',
     all: 'Toutes',
     none: 'Aucune',
     some: '{{selected}} sur {{total}}',
-    explanation:
-      'Pour ces ligues, Laneside masque les scores, les classements, les statistiques, les titres de résultats et les équipes de chaque tour de playoffs ou de ronde suisse. Dans ces tours, vous recevez la prochaine alerte de votre équipe dès que vous dévoilez son dernier résultat ou son prochain match. Ce réglage reste sur ce téléphone.',
+    contentNote:
+      'Sont masqués pour ces ligues\u00a0: les scores, les classements, les statistiques, les titres de résultats et les affiches des playoffs et des rondes suisses.',
+    alertsNote:
+      'En playoffs et en ronde suisse, la prochaine alerte de votre équipe arrive dès que vous dévoilez son dernier résultat ou son prochain match.',
+    deviceNote: 'Ce réglage reste sur ce téléphone.',
   },
   signOut: {
     title: 'Se déconnecter',

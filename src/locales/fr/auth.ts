@@ -15,19 +15,19 @@ export const auth: Translation<'auth'> = {
     title: 'Votre compte Laneside',
     hint: 'Suivez vos équipes et recevez leurs alertes.',
     followTitle: 'Suivre {{name}}',
-    followHint: 'Connectez-vous, nous ajouterons ce favori.',
+    followHint: 'Connectez-vous pour garder ce favori.',
     picksTitle: 'Gardez vos {{teamCount}} équipes',
-    picksHint: 'Connectez-vous ou créez un compte, et nous les ajouterons pour vous.',
+    picksHint: 'Connectez-vous ou créez un compte pour les suivre.',
     dismiss: 'Pas maintenant',
     reminderTitle: 'Recevoir un rappel',
     reminderHint: 'Connectez-vous, nous l’activerons pour vous.',
   },
   checkEmail: {
     title: 'Consultez vos e-mails',
-    hint: 'Nous avons écrit à {{email}}. Ouvrez le lien sur ce téléphone dans les 15 minutes.',
+    hint: 'Nous avons envoyé un lien à cette adresse. Ouvrez-le sur ce téléphone dans les 15\u00a0minutes.',
     resend: 'Renvoyer l’e-mail',
     resent: 'E-mail renvoyé. Vérifiez aussi vos indésirables.',
-    back: 'Utiliser un autre e-mail ou un mot de passe',
+    back: 'Autre e-mail ou mot de passe',
   },
   link: {
     signingIn: 'Connexion en cours…',
@@ -40,7 +40,7 @@ export const auth: Translation<'auth'> = {
     otherAccountTitle: 'Ce lien concerne un autre compte',
     otherAccountHint:
       'Vous utilisez le compte {{email}}. Pour en changer, déconnectez-vous et demandez un nouveau lien.',
-    openAccount: 'Ouvrir le compte',
+    openAccount: 'Voir mon compte',
     sendNew: 'Envoyer un nouveau lien',
     otherPhoneTitle: 'Utilisez le téléphone qui a demandé ce lien',
     otherPhoneHint:
@@ -58,7 +58,7 @@ export const auth: Translation<'auth'> = {
     done: 'E-mail confirmé',
     failed: 'Impossible de vérifier ce lien',
     signInTitle: 'Connectez-vous pour confirmer votre e-mail',
-    signInHint: 'Connectez-vous avec votre mot de passe, puis rouvrez ce lien.',
+    signInHint: 'Utilisez votre mot de passe, puis rouvrez ce lien.',
   },
   setPassword: {
     title: 'Définir un mot de passe',

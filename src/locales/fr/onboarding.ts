@@ -11,9 +11,9 @@ export const onboarding: Translation<'onboarding'> = {
   emptyHint: 'Essayez une autre ligue, ou ajoutez des équipes plus tard depuis Favoris.',
   spoilers: {
     title: 'Regardez-vous les matchs en différé\u00a0?',
-    hint: 'Vous pourrez changer d’avis dans Compte.',
+    hint: 'Modifiable à tout moment dans Compte.',
     hide: 'Masquer les résultats',
-    hideHint: 'Touchez l’œil pour voir un score',
+    hideHint: 'Touchez l’œil pour révéler un score',
     show: 'Afficher les résultats',
     showHint: 'Tous les scores, sans attendre',
     next: 'Suivant\u00a0: vos équipes',

@@ -58,5 +58,5 @@ const useStyles = createStylesHook(colors => ({
     borderWidth: 1,
     borderColor: colors.transparent,
   },
-  selected: { backgroundColor: colors.surfaceRaised, borderColor: colors.border },
+  selected: { backgroundColor: colors.surface, borderColor: colors.track },
 }));

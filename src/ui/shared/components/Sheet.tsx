@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createStylesHook } from '../theme/theme';
+import { createStylesHook, useTheme } from '../theme/theme';
 import { radii, spacing } from '../theme/tokens';
 import { useOpenSheetRegistration } from './SheetHost';
 import { Text } from './Text';
@@ -18,6 +18,7 @@ import { Text } from './Text';
 export const IsInSheetContext = createContext(false);
 
 const TALL_SNAP_POINTS = ['90%'];
+const BACKDROP_OPACITIES = { dark: 0.6, light: 0.32 };
 
 type Props = {
   isOpen: boolean;
@@ -96,12 +97,13 @@ export function Sheet({ isOpen, onClose, title, isTall = false, children }: Prop
 
 function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
   const { t } = useTranslation();
+  const { scheme } = useTheme();
   return (
     <BottomSheetBackdrop
       {...props}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
-      opacity={0.6}
+      opacity={BACKDROP_OPACITIES[scheme]}
       accessibilityLabel={t('common.close')}
       accessibilityHint=""
     />

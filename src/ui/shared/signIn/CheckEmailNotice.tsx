@@ -22,11 +22,14 @@ export function CheckEmailNotice({ onBack }: { onBack: () => void }): ReactEleme
 
   return (
     <View style={styles.notice}>
-      <MessageState
-        icon="email-check-outline"
-        title={t('auth.checkEmail.title')}
-        hint={t('auth.checkEmail.hint', { email: request.email })}
-      />
+      <View style={styles.message}>
+        <MessageState
+          icon="email-check-outline"
+          title={t('auth.checkEmail.title')}
+          subject={request.email}
+          hint={t('auth.checkEmail.hint')}
+        />
+      </View>
       {resend.isSuccess && (
         <Text variant="small" color="win" align="center" role="alert" aria-live="polite">
           {t('auth.checkEmail.resent')}
@@ -44,4 +47,8 @@ export function CheckEmailNotice({ onBack }: { onBack: () => void }): ReactEleme
   );
 }
 
-const styles = StyleSheet.create({ notice: { flexGrow: 1, gap: spacing.sm } });
+const styles = StyleSheet.create({
+  notice: { flexGrow: 1, gap: spacing.sm },
+  // Cancels the message's own padding, since the card or sheet around it has one.
+  message: { flexGrow: 1, marginHorizontal: -spacing.xxl },
+});

@@ -61,7 +61,7 @@ export function SetPasswordForm({ needsCurrentPassword, onSaved }: Props): React
   return (
     <View style={styles.form}>
       {asksCurrentPassword && (
-        <>
+        <View style={styles.currentPassword}>
           <PasswordField
             control={control}
             name="currentPassword"
@@ -75,7 +75,7 @@ export function SetPasswordForm({ needsCurrentPassword, onSaved }: Props): React
           <Text variant="small" color="textMuted">
             {t('auth.setPassword.forgotten')}
           </Text>
-        </>
+        </View>
       )}
       <PasswordField
         control={control}
@@ -90,4 +90,7 @@ export function SetPasswordForm({ needsCurrentPassword, onSaved }: Props): React
   );
 }
 
-const styles = StyleSheet.create({ form: { gap: spacing.md } });
+const styles = StyleSheet.create({
+  form: { gap: spacing.md },
+  currentPassword: { gap: spacing.xs, marginBottom: spacing.xs },
+});

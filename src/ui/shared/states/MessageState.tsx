@@ -10,12 +10,14 @@ import { radii, spacing } from '../theme/tokens';
 type Props = {
   icon: IconName;
   title: string;
+  /** What the message is about, such as an email address, on a line of its own. */
+  subject?: string;
   hint: string;
   action?: { label: string; onPress: () => void; isLoading?: boolean };
 };
 
 /** An empty or error state, centred in the space that its parent leaves. */
-export function MessageState({ icon, title, hint, action }: Props): ReactElement {
+export function MessageState({ icon, title, subject, hint, action }: Props): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.state}>
@@ -25,6 +27,11 @@ export function MessageState({ icon, title, hint, action }: Props): ReactElement
       <Text variant="title" role="heading" align="center">
         {title}
       </Text>
+      {subject !== undefined && (
+        <Text variant="bodyStrong" align="center">
+          {subject}
+        </Text>
+      )}
       <Text color="textMuted" align="center">
         {hint}
       </Text>

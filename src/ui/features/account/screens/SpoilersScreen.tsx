@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { useLeagues } from '@data/queries/leagues';
 import { useStoreDispatch, useStoreSelector } from '@data/store/hooks';
@@ -9,10 +10,10 @@ import { isProtectedOnlyAsInternational } from '@domain/spoilers';
 import { CardList } from '@ui/shared/components/Card';
 import { Footnote } from '@ui/shared/components/Footnote';
 import { Section } from '@ui/shared/components/Section';
-import { Text } from '@ui/shared/components/Text';
 import { listLeagueGroups } from '@ui/shared/directory/leagueGroups';
 import { DetailScreen } from '@ui/shared/layout/DetailScreen';
 import { ScreenScroll } from '@ui/shared/layout/ScreenScroll';
+import { spacing } from '@ui/shared/theme/tokens';
 
 import { LeagueGroupRow } from '../components/LeagueGroupRow';
 import { SpoilerSwitchRow } from '../components/SpoilerSwitchRow';
@@ -46,12 +47,16 @@ export function SpoilersScreen(): ReactElement {
               />
             ))}
           </CardList>
-          {hasInternationalHint && <Footnote icon="earth" text={t('spoilers.internationalHint')} />}
         </Section>
-        <Text variant="small" color="textMuted">
-          {t('account.spoilers.explanation')}
-        </Text>
+        <View style={styles.notes}>
+          <Footnote icon="eye-off-outline" text={t('account.spoilers.contentNote')} />
+          {hasInternationalHint && <Footnote icon="earth" text={t('spoilers.internationalHint')} />}
+          <Footnote icon="bell-outline" text={t('account.spoilers.alertsNote')} />
+          <Footnote icon="cellphone" text={t('account.spoilers.deviceNote')} />
+        </View>
       </ScreenScroll>
     </DetailScreen>
   );
 }
+
+const styles = StyleSheet.create({ notes: { gap: spacing.md } });

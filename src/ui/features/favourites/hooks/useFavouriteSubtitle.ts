@@ -8,6 +8,7 @@ import { getMatchPhase } from '@domain/matchPhase';
 import { getTeamScope } from '@domain/matchScope';
 import { concealMatch, isListingRevealing, type ShownMatch } from '@domain/spoilers';
 import { getPlayerSubtitle, getTeamSubtitle } from '@ui/shared/directory/subtitles';
+import { capitalizeFirstLetter } from '@ui/shared/i18n/capitalizeFirstLetter';
 import { getTeamText } from '@ui/shared/match/matchText';
 import { useClock } from '@ui/shared/time/useClock';
 import { useTimeFormatter } from '@ui/shared/time/useTimeFormatter';
@@ -47,7 +48,10 @@ export function useFavouriteSubtitle(favourite: FavouriteTarget): { text: string
   }
 
   const opponent = match.teamAId === favourite.team.id ? match.teamB : match.teamA;
-  const when = phase === 'scheduled' ? formatDayAndTime(match.startTime) : t(`common.phase.${phase}`);
+  const when =
+    phase === 'scheduled'
+      ? capitalizeFirstLetter(formatDayAndTime(match.startTime))
+      : t(`common.phase.${phase}`);
   return {
     text: t('favourites.nextMatch', { when, opponent: getTeamText(t, match, opponent, 'name') }),
     isLive: phase === 'live',
