@@ -21,7 +21,7 @@ export const leagues: Translation<'leagues'> = {
   },
   standings: {
     record: 'V–D',
-    remaining: 'Faltan',
+    remaining: 'Pend.',
     groups: 'Grupos',
     numberedPhase: '{{name}} {{number}}',
     spokenRow: '{{team}}, victorias: {{wins}}, derrotas: {{losses}}',

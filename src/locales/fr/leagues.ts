@@ -11,7 +11,7 @@ export const leagues: Translation<'leagues'> = {
     northAmerica: 'Amérique du Nord',
     asiaPacific: 'Asie-Pacifique',
   },
-  split: { title: 'Choisir un segment', label: 'Segment : {{name}}' },
+  split: { title: 'Choisir un split', label: 'Split : {{name}}' },
   noSplit: {
     title: 'Pas encore de saison',
     hint: 'Le classement et les matchs {{league}} apparaîtront dès la sortie du calendrier.',
@@ -40,7 +40,7 @@ export const leagues: Translation<'leagues'> = {
     footnote:
       'Classement par séries gagnées, puis par différence de parties (+/−). Le départage officiel peut différer.',
     emptyTitle: 'Pas de classement',
-    emptyHint: 'Il apparaît quand ce segment compte des matchs de saison régulière.',
+    emptyHint: 'Il apparaît quand ce split compte des matchs de saison régulière.',
     hiddenTitle: 'Classement masqué',
     hiddenHint: 'Il dévoilerait les derniers résultats.',
     reveal: 'Afficher le classement',
@@ -52,9 +52,9 @@ export const leagues: Translation<'leagues'> = {
   },
   results: {
     emptyTitle: 'Pas encore de résultat',
-    emptyHint: 'Les matchs terminés de ce segment apparaîtront ici.',
+    emptyHint: 'Les matchs terminés de ce split apparaîtront ici.',
   },
-  upcoming: { emptyTitle: 'Aucun match à venir', emptyHint: 'Plus rien n’est programmé dans ce segment.' },
+  upcoming: { emptyTitle: 'Aucun match à venir', emptyHint: 'Plus rien n’est programmé dans ce split.' },
   playoffs: {
     upper: 'Tableau supérieur',
     lower: 'Tableau inférieur',
