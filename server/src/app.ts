@@ -1,3 +1,4 @@
+import { constants } from 'node:zlib';
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import rateLimit from '@fastify/rate-limit';
@@ -61,6 +62,8 @@ export async function createApp(dependencies: Dependencies): Promise<Api> {
     encodings: ['gzip'],
     globalDecompression: false,
     syncThreshold: MAX_SYNC_GZIP_BYTES,
+    // These responses are compressed for one user. Those that are cached use the default level.
+    zlibOptions: { level: constants.Z_BEST_SPEED },
   });
   await app.register(rateLimit, {
     max: config.rateLimitPerMinute,

@@ -1,6 +1,8 @@
+import DataLoader from 'dataloader';
+import { keyBy } from 'es-toolkit';
 import type { BaseDependencies } from '../baseDependencies.js';
 import { SECOND_MS } from '../time.js';
-import { storeFingerprint } from './fingerprint.js';
+import { storeRecordJson } from './recordJson.js';
 
 /** Resolves to the records of `ids`, in that order. An unknown id is left out. */
 export type RecordLoader<Item> = (ids: string[]) => Promise<Item[]>;
@@ -9,35 +11,32 @@ export type RecordLoader<Item> = (ids: string[]) => Promise<Item[]>;
 const MAX_AGE_MS = 30 * SECOND_MS;
 
 /**
- * Shares records between personal responses, whose own queries then select only ids. The records are kept until
- * any process changes content.
+ * Shares records between personal responses, whose own queries then select only ids. Concurrent misses share one
+ * query. The records are kept until any process changes content.
  */
 export function createRecordCache<Item extends object>(
   { pubSub, clock }: Pick<BaseDependencies, 'pubSub' | 'clock'>,
   listRecords: (ids: string[]) => Promise<Item[]>,
   getId: (record: Item) => string,
 ): RecordLoader<Item> {
-  let currentCache = new Map<string, Item>();
+  const loader = new DataLoader<string, Item | undefined>(async ids => {
+    const records = await listRecords([...ids]);
+    records.forEach(storeRecordJson);
+    const recordsById = keyBy(records, getId);
+    return ids.map(id => recordsById[id]);
+  });
   let expiryTime = 0;
 
-  function replaceCache(): void {
-    currentCache = new Map();
+  function clearCache(): void {
+    loader.clearAll();
     expiryTime = clock.now().getTime() + MAX_AGE_MS;
   }
-  pubSub.subscribe('content_changed', replaceCache);
-  pubSub.onReconnect(replaceCache);
+  pubSub.subscribe('content_changed', clearCache);
+  pubSub.onReconnect(clearCache);
 
   return async ids => {
-    if (clock.now().getTime() >= expiryTime) replaceCache();
-    // A load that began before a change may have read the old rows, and finishes in the discarded cache.
-    const cache = currentCache;
-    const missingIds = ids.filter(id => !cache.has(id));
-    if (missingIds.length > 0) {
-      for (const record of await listRecords(missingIds)) {
-        storeFingerprint(record);
-        cache.set(getId(record), record);
-      }
-    }
-    return ids.map(id => cache.get(id)).filter(record => record !== undefined);
+    if (clock.now().getTime() >= expiryTime) clearCache();
+    const records = await Promise.all(ids.map(id => loader.load(id)));
+    return records.filter(record => record !== undefined);
   };
 }

@@ -1,8 +1,8 @@
 import type { BaseDependencies } from '../baseDependencies.js';
 import { listMatchesByIds } from './matches/queries.js';
-import type { Match } from './matches/schemas.js';
+import { matchSchema, type Match } from './matches/schemas.js';
 import { listNewsByIds } from './news/queries.js';
-import type { NewsItem } from './news/schemas.js';
+import { newsItemSchema, type NewsItem } from './news/schemas.js';
 import { createRecordCache, type RecordLoader } from './recordCache.js';
 
 export interface SharedRecords {
@@ -10,17 +10,18 @@ export interface SharedRecords {
   loadNews: RecordLoader<NewsItem>;
 }
 
+/** Each record passes its schema here, once, so the routes that send many of them use `stringifyWithRecords`. */
 export function createSharedRecords(dependencies: BaseDependencies): SharedRecords {
   const { pool } = dependencies;
   return {
     loadMatches: createRecordCache(
       dependencies,
-      ids => listMatchesByIds(pool, ids),
+      async ids => (await listMatchesByIds(pool, ids)).map(match => matchSchema.parse(match)),
       match => match.id,
     ),
     loadNews: createRecordCache(
       dependencies,
-      ids => listNewsByIds(pool, ids),
+      async ids => (await listNewsByIds(pool, ids)).map(item => newsItemSchema.parse(item)),
       item => item.id,
     ),
   };

@@ -1,9 +1,8 @@
-import { loadHome } from '../content/home/home.js';
-import { homeSchema } from '../content/home/schemas.js';
+import { stringifyWithRecords } from '../content/recordJson.js';
 import { createSharedRecords } from '../content/sharedRecords.js';
 import type { Dependencies } from '../dependencies.js';
-import { loadUserHome } from '../follows/followedContent.js';
-import { skipUnchangedBody } from '../plugins/unchangedBody.js';
+import { loadHome } from '../follows/home/home.js';
+import { homeSchema } from '../follows/home/schemas.js';
 import { errorResponses } from '../schemas.js';
 import type { Api } from './api.js';
 import { findSession } from './sessionHooks.js';
@@ -16,7 +15,7 @@ export function registerHomeRoutes(app: Api, dependencies: Dependencies): void {
     '/home',
     {
       config: { isCacheable: true, isPersonal: request => findSession(request) !== null },
-      preSerialization: skipUnchangedBody,
+      serializerCompiler: () => stringifyWithRecords,
       schema: {
         operationId: 'getHome',
         summary: "Live matches, next matches, results and news; those of the user's favourites with a bearer",
@@ -24,11 +23,6 @@ export function registerHomeRoutes(app: Api, dependencies: Dependencies): void {
         response: { 200: homeSchema, ...errorResponses },
       },
     },
-    request => {
-      const session = findSession(request);
-      return session
-        ? loadUserHome(pool, records, session.userId, clock.now())
-        : loadHome(pool, records, clock.now());
-    },
+    request => loadHome(pool, records, findSession(request)?.userId ?? null, clock.now()),
   );
 }

@@ -9,7 +9,7 @@ import {
   matchSchema,
 } from '../content/matches/schemas.js';
 import type { Dependencies } from '../dependencies.js';
-import { listFavouriteMatchPage } from '../follows/followedContent.js';
+import { listFavouriteMatchPage } from '../follows/favourites/matchPage.js';
 import { createPageSchema, errorResponses, idParamsSchema } from '../schemas.js';
 import type { Api } from './api.js';
 import { findSession } from './sessionHooks.js';

@@ -1,7 +1,7 @@
+import { stringifyWithRecords } from '../content/recordJson.js';
 import { createSharedRecords } from '../content/sharedRecords.js';
 import type { Dependencies } from '../dependencies.js';
 import { createMessageCache, listSessionEventKeys } from '../notifications/messages.js';
-import { skipUnchangedBody } from '../plugins/unchangedBody.js';
 import type { Api } from './api.js';
 import { getSession } from './sessionHooks.js';
 import { createPageSchema, errorResponses } from '../schemas.js';
@@ -30,7 +30,7 @@ export function registerNotificationRoutes(app: Api, dependencies: Dependencies)
   app.get(
     '/notifications/scheduled',
     {
-      preSerialization: skipUnchangedBody,
+      serializerCompiler: () => stringifyWithRecords,
       schema: {
         operationId: 'listScheduledAlerts',
         response: { 200: createPageSchema(scheduledAlertSchema), ...errorResponses },

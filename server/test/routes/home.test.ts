@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { publishMessage } from '../../src/db/pubSub.js';
-import { homeSchema } from '../../src/content/home/schemas.js';
+import { homeSchema } from '../../src/follows/home/schemas.js';
 import { getJson, insertSignedInUser, listIds } from '../support/requests.js';
 import {
   insertMany,

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { matchSchema } from '../matches/schemas.js';
-import { newsItemSchema } from '../news/schemas.js';
+import { matchSchema } from '../../content/matches/schemas.js';
+import { newsItemSchema } from '../../content/news/schemas.js';
 
 const priorRankSchema = z
   .int()
