@@ -12,13 +12,14 @@ export const notifications = {
   leadTime: { label: 'When to alert you', atStart: 'At start', before: '{{minutes}} min before' },
   quietHours: {
     title: 'Quiet hours',
-    hint: 'Alerts arrive without sound. Bells still ring.',
+    hint: 'Only your reminders make a sound',
     period: 'From {{start}} to {{end}}',
     scope: 'Every day, on this phone, in its time zone.',
     startMinute: { label: 'Start', earlier: 'Start earlier', later: 'Start later' },
     endMinute: { label: 'End', earlier: 'End earlier', later: 'End later' },
     done: 'Done',
   },
+  alertLevelTitle: 'Alerts for {{name}}',
   alertLevel: {
     all: 'All alerts',
     results: 'Results only',

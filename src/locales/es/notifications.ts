@@ -14,13 +14,14 @@ export const notifications: Translation<'notifications'> = {
   leadTime: { label: 'Cuándo avisarte', atStart: 'Al empezar', before: '{{minutes}} min antes' },
   quietHours: {
     title: 'Horas de silencio',
-    hint: 'Los avisos llegan sin sonido. Los recordatorios sí suenan.',
+    hint: 'Solo suenan tus recordatorios',
     period: 'De {{start}} a {{end}}',
     scope: 'Todos los días, en este teléfono y en su hora local.',
     startMinute: { label: 'Inicio', earlier: 'Empezar antes', later: 'Empezar después' },
     endMinute: { label: 'Fin', earlier: 'Terminar antes', later: 'Terminar después' },
     done: 'Listo',
   },
+  alertLevelTitle: 'Avisos de {{name}}',
   alertLevel: {
     all: 'Todos los avisos',
     results: 'Solo resultados',

@@ -14,13 +14,14 @@ export const notifications: Translation<'notifications'> = {
   leadTime: { label: 'Quand vous prévenir', atStart: 'Au début', before: '{{minutes}} min avant' },
   quietHours: {
     title: 'Heures silencieuses',
-    hint: 'Les alertes arrivent sans son. Les rappels sonnent toujours.',
+    hint: 'Seuls vos rappels sonnent',
     period: 'De {{start}} à {{end}}',
-    scope: 'Tous les jours, sur ce téléphone, à son heure locale.',
+    scope: 'Tous les jours, sur ce téléphone, à l’heure locale.',
     startMinute: { label: 'Début', earlier: 'Commencer plus tôt', later: 'Commencer plus tard' },
     endMinute: { label: 'Fin', earlier: 'Finir plus tôt', later: 'Finir plus tard' },
     done: 'Terminé',
   },
+  alertLevelTitle: 'Alertes pour {{name}}',
   alertLevel: {
     all: 'Toutes les alertes',
     results: 'Résultats uniquement',

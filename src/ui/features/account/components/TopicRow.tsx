@@ -22,7 +22,9 @@ export function TopicRow({
         <Text variant="bodyStrong" role="heading">
           {title}
         </Text>
-        <Text color="textMuted">{body}</Text>
+        <Text variant="small" color="textMuted">
+          {body}
+        </Text>
       </View>
     </View>
   );

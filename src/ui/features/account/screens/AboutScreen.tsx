@@ -49,5 +49,10 @@ export function AboutScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  identity: { alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.md },
+  identity: {
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.md,
+    paddingHorizontal: spacing.xl,
+  },
 });

@@ -36,7 +36,7 @@ function AlertLevelRow({ favourite }: { favourite: FavouriteTarget }): ReactElem
       <OptionSheet
         isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}
-        title={name}
+        title={t('notifications.alertLevelTitle', { name })}
         options={LEVELS_BY_KIND[favourite.kind].map(value => ({
           value,
           label: t(`notifications.alertLevel.${value}`),
