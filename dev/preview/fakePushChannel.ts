@@ -7,6 +7,7 @@ const MAX_TIMEOUT_MS = 2 ** 31 - 1;
 /** The parts of the operating system that the preview draws. */
 interface SystemInterface {
   showBanner(notification: LocalNotification, open: () => void): void;
+  listBannerIds(): string[];
   removeBanner(id: string): void;
   showSettings(): void;
 }
@@ -58,6 +59,7 @@ export function createFakePushChannel(system: SystemInterface): PushChannel {
     openExactAlarmSettings: async () => system.showSettings(),
     setCategoryNames: async () => {},
     display,
+    listDisplayedIds: async () => system.listBannerIds(),
     dismiss: async id => system.removeBanner(id),
     async schedule(notification, fireAt) {
       cancelTimer(notification.id);

@@ -11,7 +11,7 @@ import { createApp } from '@ui/app/createApp';
 
 import { createFakePushChannel } from './fakePushChannel';
 import { IframeStreamView } from './IframeStreamView';
-import { drawSystemBars, removeBanner, showBanner, showSettings } from './systemInterface';
+import { drawSystemBars, listBannerIds, removeBanner, showBanner, showSettings } from './systemInterface';
 
 declare global {
   interface Window {
@@ -32,7 +32,7 @@ const FONTS = {
 const services: Services = {
   apiBaseUrl: parseApiBaseUrl(window.lanesidePreview?.apiBaseUrl ?? process.env.EXPO_PUBLIC_API_BASE_URL),
   linkPrefixes: [window.location.origin],
-  pushChannel: createFakePushChannel({ removeBanner, showBanner, showSettings }),
+  pushChannel: createFakePushChannel({ listBannerIds, removeBanner, showBanner, showSettings }),
   StreamView: IframeStreamView,
   fetchStream: (url, options) => fetch(url, options),
 };

@@ -40,6 +40,10 @@ export function showBanner({ id, title, body }: LocalNotification, open: () => v
   setTimeout(() => banner.remove(), BANNER_DURATION_MS);
 }
 
+export function listBannerIds(): string[] {
+  return Array.from(banners.children, banner => banner.id);
+}
+
 export function removeBanner(id: string): void {
   banners.children.namedItem(id)?.remove();
 }

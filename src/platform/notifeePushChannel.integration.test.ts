@@ -14,6 +14,7 @@ jest.mock('@notifee/react-native', () => {
     createChannels: jest.fn(async () => {}),
     createTriggerNotification: jest.fn(async () => {}),
     displayNotification: jest.fn(async () => {}),
+    getDisplayedNotifications: jest.fn(async () => [{ id: 'summary:1', notification: { id: 'summary:1' } }]),
     getInitialNotification: jest.fn(async () => null),
     getNotificationSettings: jest.fn(async () => ({
       authorizationStatus: 1,
@@ -49,6 +50,10 @@ it('hands a scheduled alert to the system under its event key, at its time', asy
     expect.objectContaining({ id: START_ALERT.id, data: { path: START_ALERT.path } }),
     expect.objectContaining({ timestamp: fireAt, repeatFrequency: -1 }),
   );
+});
+
+it('lists the ids of the notifications in the tray', async () => {
+  expect(await createNotifeePushChannel().listDisplayedIds()).toEqual(['summary:1']);
 });
 
 it('names the categories in a form that Notifee accepts', async () => {

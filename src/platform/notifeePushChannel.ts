@@ -159,6 +159,8 @@ export function createNotifeePushChannel(): PushChannel {
       await notifee.displayNotification(toNotifeeNotification(notification));
     },
 
+    listDisplayedIds: async () => (await notifee.getDisplayedNotifications()).flatMap(({ id }) => id ?? []),
+
     dismiss: id => notifee.cancelDisplayedNotification(id),
 
     async schedule(notification, fireAt) {

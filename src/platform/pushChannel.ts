@@ -36,6 +36,8 @@ export interface PushChannel {
 
   setCategoryNames(names: Record<NotificationCategory, string>): Promise<void>;
   display(notification: LocalNotification): Promise<void>;
+  /** The ids of the notifications in the tray. */
+  listDisplayedIds(): Promise<string[]>;
   /** Removes a displayed notification, if there is one with this id. */
   dismiss(id: string): Promise<void>;
   /** `fireAt` is a future time on the device's clock, in epoch milliseconds. */

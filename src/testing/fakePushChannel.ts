@@ -10,6 +10,7 @@ export function createFakePushChannel(initialPermission: PermissionStatus = 'gra
   const tokenListeners = new Set<(token: ChannelToken) => void>();
   const openListeners = new Set<(path: string) => void>();
   const displayed: LocalNotification[] = [];
+  const tray = new Map<string, LocalNotification>();
   const scheduled = new Map<string, LocalNotification & { fireAt: number }>();
   let permission = initialPermission;
 
@@ -31,8 +32,12 @@ export function createFakePushChannel(initialPermission: PermissionStatus = 'gra
     canScheduleExactly: jest.fn(async () => true),
     openExactAlarmSettings: jest.fn(async () => {}),
     setCategoryNames: jest.fn(async () => {}),
-    display: async notification => void displayed.push(notification),
-    dismiss: jest.fn(async () => {}),
+    async display(notification) {
+      displayed.push(notification);
+      tray.set(notification.id, notification);
+    },
+    listDisplayedIds: async () => [...tray.keys()],
+    dismiss: async id => void tray.delete(id),
     schedule: async (notification, fireAt) =>
       void scheduled.set(notification.id, { ...notification, fireAt }),
     listScheduledIds: async () => [...scheduled.keys()],
@@ -47,6 +52,7 @@ export function createFakePushChannel(initialPermission: PermissionStatus = 'gra
   return {
     ...channel,
     displayed,
+    tray,
     scheduled,
     setPermission: (status: PermissionStatus) => void (permission = status),
     tapNotification: (path: string) => openListeners.forEach(listener => listener(path)),

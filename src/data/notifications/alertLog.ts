@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { z } from 'zod';
 
+import type { LocalNotification } from '@platform/pushChannel';
+
 import { ALERT_LOG_STORAGE_KEY } from '../storage/keys';
 import { readRow, writeRow } from '../storage/rows';
 
@@ -11,6 +13,8 @@ const entrySchema = z.object({
   state: z.enum(['shown', 'scheduled']),
   alertAt: z.number(),
   path: z.string().optional(),
+  /** What a summary stands for. */
+  items: z.array(z.custom<LocalNotification>()).optional(),
 });
 const storedLogSchema = z.array(z.tuple([z.string(), entrySchema]));
 

@@ -61,6 +61,32 @@ describe('replaceScheduledAlerts', () => {
     expect([...triggers.keys()]).toEqual([START_ALERT.id]);
   });
 
+  it('cancels a late inexact alarm that the server no longer lists', async () => {
+    await replaceScheduledAlerts(channel, [PLANNED_ALERT]);
+    jest.setSystemTime(FIRE_AT + 10 * 60_000);
+
+    await replaceScheduledAlerts(channel, []);
+
+    expect(triggers.size).toBe(0);
+  });
+
+  it('keeps a late inexact alarm whose alert is unchanged', async () => {
+    await replaceScheduledAlerts(channel, [PLANNED_ALERT]);
+    jest.setSystemTime(FIRE_AT + 10 * 60_000);
+
+    await replaceScheduledAlerts(channel, [PLANNED_ALERT]);
+
+    expect([...triggers.keys()]).toEqual([START_ALERT.id]);
+  });
+
+  it('cancels the trigger of an alert that has moved into the past', async () => {
+    await replaceScheduledAlerts(channel, [PLANNED_ALERT]);
+
+    await replaceScheduledAlerts(channel, [{ ...PLANNED_ALERT, fireAt: NOW - 60_000 }]);
+
+    expect(triggers.size).toBe(0);
+  });
+
   it('skips a time in the past', async () => {
     await replaceScheduledAlerts(channel, [{ ...PLANNED_ALERT, fireAt: NOW - 1 }]);
 

@@ -4,6 +4,8 @@ import { clearAlertLog, readAlertLog, writeAlertLog, type AlertLog } from './ale
 
 // Notifee rejects a trigger whose time has passed when it is validated.
 const MIN_SCHEDULING_LEAD_MS = 1_000;
+// Covers the delay of an exact trigger, and a change of the measured clock offset.
+const FIRE_TIME_TOLERANCE_MS = 30_000;
 // The longest lead time (1 h), the drift that is not announced again (2 h) and a start alert's lifetime (30 min).
 const MAX_SAME_START_GAP_MS = 3.5 * 3_600_000;
 
@@ -28,6 +30,18 @@ function wasShown(id: string, alertAt: number, log: AlertLog, pendingIds: string
   return isDue(id, log) && !pendingIds.includes(id) && alertAt - entry.alertAt <= MAX_SAME_START_GAP_MS;
 }
 
+function canSchedule({ fireAt }: PlannedAlert): boolean {
+  return fireAt >= Date.now() + MIN_SCHEDULING_LEAD_MS;
+}
+
+/** Whether a pending trigger matches `alert` or will be replaced by it. An inexact alarm can be long overdue. */
+function shouldKeepTrigger(id: string, alert: PlannedAlert | undefined, log: AlertLog): boolean {
+  const alertAt = log.get(id)?.alertAt ?? Infinity;
+  // The server stops listing an alert at its time, when its trigger may be about to fire.
+  if (!alert) return isDue(id, log) && Date.now() - alertAt < FIRE_TIME_TOLERANCE_MS;
+  return canSchedule(alert) || Math.abs(alert.fireAt - alertAt) < FIRE_TIME_TOLERANCE_MS;
+}
+
 /** A corrected result, a new start time or a cancellation makes its subject's earlier notifications untrue. */
 async function dismissSuperseded(
   channel: PushChannel,
@@ -41,12 +55,15 @@ async function dismissSuperseded(
 
 /**
  * Logs the notifications that have not been shown, cancels their triggers, and displays what `selectDisplayed`
- * returns for them.
+ * returns for them. Its changes to the log are stored.
  */
 export async function displayOnce(
   channel: PushChannel,
   notifications: LocalNotification[],
-  selectDisplayed = (unshown: LocalNotification[]): LocalNotification[] => unshown,
+  selectDisplayed: (
+    unshown: LocalNotification[],
+    log: AlertLog,
+  ) => Promise<LocalNotification[]> = async unshown => unshown,
 ): Promise<void> {
   const permission = await channel.permissionStatus();
   // These are read again once the user has answered the prompt.
@@ -64,9 +81,9 @@ export async function displayOnce(
   if (unshown.length === 0) return;
 
   // A blocked notification is logged too, so that it is not displayed once notifications are allowed.
+  const displayed = permission === 'granted' ? await selectDisplayed(unshown, log) : [];
   await writeAlertLog(log);
-  if (permission !== 'granted') return;
-  for (const notification of selectDisplayed(unshown)) await channel.display(notification);
+  for (const notification of displayed) await channel.display(notification);
 }
 
 /** Makes the channel's triggers equal to `alerts`, leaving out those already shown. */
@@ -76,16 +93,16 @@ export async function replaceScheduledAlerts(channel: PushChannel, alerts: Plann
 
   try {
     for (const id of pendingIds) {
-      // The server stops listing an alert at its time, when its trigger may be about to fire.
-      if (isDue(id, log) || allowedAlerts.some(alert => alert.notification.id === id)) continue;
+      const alert = allowedAlerts.find(({ notification }) => notification.id === id);
+      if (shouldKeepTrigger(id, alert, log)) continue;
       await channel.cancelScheduled(id);
       log.delete(id);
     }
 
     // An unchanged alert is scheduled again: its text, the time zone or the alarm permission may differ.
-    for (const { notification, fireAt } of allowedAlerts) {
-      if (wasShown(notification.id, fireAt, log, pendingIds) || fireAt < Date.now() + MIN_SCHEDULING_LEAD_MS)
-        continue;
+    for (const alert of allowedAlerts) {
+      const { notification, fireAt } = alert;
+      if (wasShown(notification.id, fireAt, log, pendingIds) || !canSchedule(alert)) continue;
       await channel.schedule(notification, fireAt);
       log.set(notification.id, { state: 'scheduled', alertAt: fireAt, path: notification.path });
     }

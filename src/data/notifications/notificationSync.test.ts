@@ -2,12 +2,14 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildMatch, buildPage, buildTeamDetail, buildUser, getTimeFromNow } from '@testing/builders';
 import { createFakeApi } from '@testing/fakeApi';
+import { readStorage, setUpDevice } from '@testing/fakeDevice';
 import { createFakePushChannel } from '@testing/fakePushChannel';
 import { buildFailure, respondAfter } from '@testing/fakeResponses';
 import { advanceTime } from '@testing/launchElement';
 import { buildPushMessage, buildScheduledAlert } from '@testing/notificationBuilders';
 import { renderApp } from '@testing/renderApp';
 import { renderDataHook } from '@testing/renderDataHook';
+import { createApp } from '@ui/app/createApp';
 
 import { languageChosen } from '../store/preferences';
 
@@ -119,8 +121,14 @@ describe('start alerts', () => {
 
   it('are not restored at launch from a list that the background task has replaced', async () => {
     const device = await (await renderApp('', { user, routes: ALERT_ROUTES })).kill();
+    device.api.setRoute(SCHEDULED_ROUTE, buildPage([]));
+    await createApp((await setUpDevice(device)).services).syncInBackground();
 
-    const app = await renderDataHook(() => null, { ...device, isOnline: false });
+    const app = await renderDataHook(() => null, {
+      api: device.api,
+      storage: await readStorage(),
+      isOnline: false,
+    });
     await app.runAction(() => app.dataLayer.store.dispatch(languageChosen('fr')));
 
     expect(app.services.pushChannel.scheduled.size).toBe(0);

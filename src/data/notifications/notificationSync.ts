@@ -1,9 +1,12 @@
+import type { QueryCacheNotifyEvent } from '@tanstack/react-query';
+
 import { getViewer, type DataLayer, type Viewer } from '../dataContext';
 import { subscribeToDeviceState } from '../deviceState';
 import { getFollowsQuery } from '../queries/follows';
 import { invalidateResources } from '../queries/invalidation';
+import { listMatches } from '../queries/matchLocations';
 import { getMessagesQuery, getScheduledAlertsQuery } from '../queries/notifications';
-import { subscribeToQuery } from '../queries/queryClient';
+import { getResourceName, subscribeToQuery } from '../queries/queryClient';
 import { combineStopFunctions, type StopFunction } from '../stopFunction';
 import { changeQueued } from '../store/queue';
 import { selectSession, sessionEnded } from '../store/session';
@@ -14,11 +17,9 @@ import { permissionAnswered, startPermissionPrompt } from './permission';
 
 /** Shows the user's messages, and keeps the device's start alerts equal to the server's list. */
 function startDelivery({ store, queryClient, notifier }: DataLayer, viewer: Viewer): StopFunction {
-  const alertsQuery = getScheduledAlertsQuery(viewer);
-
-  function rewriteAlerts(): void {
-    const alerts = queryClient.getQueryData(alertsQuery.queryKey);
-    if (alerts) void notifier.scheduleAlerts(alerts);
+  function applyFetchedMatches(event: QueryCacheNotifyEvent): void {
+    if (event.type !== 'updated' || event.action.type !== 'success') return;
+    void notifier.applyMatches(listMatches(getResourceName(event.query), event.query.state.data));
   }
 
   void notifier.rescheduleIfZoneChanged();
@@ -27,11 +28,12 @@ function startDelivery({ store, queryClient, notifier }: DataLayer, viewer: View
     // The device reports no change of its time zone.
     subscribeToDeviceState(notifier.rescheduleIfZoneChanged),
     subscribeToQuery(queryClient, getMessagesQuery(viewer), notifier.showMessages),
-    subscribeToQuery(queryClient, alertsQuery, notifier.scheduleAlerts),
+    subscribeToQuery(queryClient, getScheduledAlertsQuery(viewer), notifier.scheduleAlerts),
+    queryClient.getQueryCache().subscribe(applyFetchedMatches),
     // Preferences and follows decide an alert's text and sound, and whether it is scheduled.
-    subscribeToSelection(store, state => state.preferences, rewriteAlerts),
-    subscribeToQuery(queryClient, { ...getFollowsQuery(viewer), enabled: false }, rewriteAlerts),
-    subscribeToAction(store, changeQueued, rewriteAlerts),
+    subscribeToSelection(store, state => state.preferences, notifier.rewriteAlerts),
+    subscribeToQuery(queryClient, { ...getFollowsQuery(viewer), enabled: false }, notifier.rewriteAlerts),
+    subscribeToAction(store, changeQueued, notifier.rewriteAlerts),
     subscribeToAction(store, permissionAnswered, () =>
       invalidateResources(queryClient, ['messages', 'scheduled-alerts']),
     ),

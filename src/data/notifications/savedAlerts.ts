@@ -1,22 +1,24 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { z } from 'zod';
 
-import type { ScheduledAlert } from '@domain/types';
-
 import { RESPONSE_SCHEMA_HASH } from '../api/validation';
+import type { StartAlert } from '../queries/notifications';
 import { SAVED_ALERTS_STORAGE_KEY } from '../storage/keys';
 import { readRow, writeRow } from '../storage/rows';
 
-/** The server's last list of start alerts, and the time zone in which the device scheduled them. */
 export interface SavedAlerts {
-  alerts: ScheduledAlert[];
+  /** The server's last list, with the newest version of each match that the device has received. */
+  alerts: StartAlert[];
+  unfollowedKeys: string[];
+  /** The zone in which the device scheduled the alerts. */
   timeZone: string;
 }
 
 // Like the query cache, the row holds a validated response and is discarded when the response schemas change.
 const storedSchema = z.object({
   schemaHash: z.literal(RESPONSE_SCHEMA_HASH),
-  alerts: z.array(z.custom<ScheduledAlert>()),
+  alerts: z.array(z.custom<StartAlert>()),
+  unfollowedKeys: z.array(z.string()),
   timeZone: z.string(),
 });
 

@@ -18,6 +18,13 @@ const SHARED_OPTIONS = {
   meta: TRANSIENT_QUERY_META,
 } as const;
 
+/** Due `leadMs` before the start of its match, so a newer version of the match moves it. */
+export type StartAlert = Omit<ScheduledAlert, 'fireAt'> & { leadMs: number };
+
+function toStartAlert({ fireAt, ...alert }: ScheduledAlert): StartAlert {
+  return { ...alert, leadMs: Date.parse(alert.match.startTime) - Date.parse(fireAt) };
+}
+
 /** The user's unexpired messages, whether or not this device has shown them. */
 export function getMessagesQuery({ api, userId }: Viewer): TypedQuery<PushMessage[]> {
   return queryOptions({
@@ -28,11 +35,11 @@ export function getMessagesQuery({ api, userId }: Viewer): TypedQuery<PushMessag
   });
 }
 
-export function getScheduledAlertsQuery({ api, userId }: Viewer): TypedQuery<ScheduledAlert[]> {
+export function getScheduledAlertsQuery({ api, userId }: Viewer): TypedQuery<StartAlert[]> {
   return queryOptions({
     ...SHARED_OPTIONS,
     refetchInterval: query => getPollDelayMs(query, SYNC_INTERVAL_MS),
     queryKey: createQueryKey(userId, 'scheduled-alerts'),
-    queryFn: async () => (await api.GET('/notifications/scheduled')).items,
+    queryFn: async () => (await api.GET('/notifications/scheduled')).items.map(toStartAlert),
   });
 }

@@ -40,7 +40,9 @@ export function startEventStream(dataLayer: DataLayer): StopFunction {
   function handleEvent({ event, data }: EventSourceMessage): void {
     if (event === 'match') {
       const match = parseComponent('Match', data);
-      if (match) cacheUpdater.applyMatch(match);
+      if (!match) return;
+      cacheUpdater.applyMatch(match);
+      void notifier.applyMatches([match]);
     }
     if (event === 'notification') {
       const message = parseComponent('PushMessage', data);
