@@ -32,7 +32,7 @@ export function MessageState({ icon, title, subject, hint, action }: Props): Rea
           {subject}
         </Text>
       )}
-      <Text color="textMuted" align="center">
+      <Text color="textMuted" align="center" style={styles.hint}>
         {hint}
       </Text>
       {action && (
@@ -61,5 +61,6 @@ const useStyles = createStylesHook(colors => ({
     borderRadius: radii.pill,
     backgroundColor: colors.primarySoft,
   },
+  hint: { maxWidth: 290 },
   action: { marginTop: spacing.md },
 }));

@@ -4,6 +4,8 @@ import { View, type DimensionValue } from 'react-native';
 
 import { CardList } from '../components/Card';
 import { Pulse } from '../components/Pulse';
+import { MatchRowColumns } from '../match/MatchRowLayout';
+import { MatchRowSideLayout, ROW_LOGO_SIZE } from '../match/MatchRowSide';
 import { createStylesHook } from '../theme/theme';
 import { spacing } from '../theme/tokens';
 
@@ -25,7 +27,7 @@ export function SkeletonBlock({ width = '100%', height, radius = spacing.sm }: B
   return <View style={[styles.block, { width, height, borderRadius: radius }]} />;
 }
 
-type RowShape = 'match' | 'news' | 'list';
+type RowShape = 'match' | 'news' | 'list' | 'table';
 
 export function SkeletonRows({ shape, count }: { shape: RowShape; count: number }): ReactElement {
   return (
@@ -39,17 +41,17 @@ export function SkeletonRows({ shape, count }: { shape: RowShape; count: number 
 
 function SkeletonRow({ shape }: { shape: RowShape }): ReactElement {
   const styles = useStyles();
-  if (shape === 'match') {
+  if (shape === 'match') return <SkeletonMatchRow />;
+  if (shape === 'table') {
     return (
-      <View style={styles.row}>
-        <SkeletonBlock width={36} height={14} />
-        <SkeletonBlock width={32} height={32} />
-        <View style={styles.matchCentre}>
-          <SkeletonBlock width={48} height={18} />
-          <SkeletonBlock width={64} height={10} />
+      <View style={[styles.row, styles.tableRow]}>
+        <SkeletonBlock width={12} height={12} />
+        <SkeletonBlock width={26} height={26} />
+        <View style={styles.lines}>
+          <SkeletonBlock width="70%" height={12} />
         </View>
-        <SkeletonBlock width={32} height={32} />
-        <SkeletonBlock width={36} height={14} />
+        <SkeletonBlock width={32} height={12} />
+        <SkeletonBlock width={20} height={12} />
       </View>
     );
   }
@@ -65,6 +67,27 @@ function SkeletonRow({ shape }: { shape: RowShape }): ReactElement {
   );
 }
 
+function SkeletonMatchRow(): ReactElement {
+  const styles = useStyles();
+  return (
+    <MatchRowColumns
+      renderTeam={(side, width) => (
+        <MatchRowSideLayout
+          side={side}
+          width={width}
+          logo={<SkeletonBlock width={ROW_LOGO_SIZE} height={ROW_LOGO_SIZE} />}
+          renderLabel={box => <SkeletonBlock width={box.width} height={12} />}
+        />
+      )}
+    >
+      <View style={styles.matchCentre}>
+        <SkeletonBlock width={48} height={18} />
+        <SkeletonBlock width={64} height={10} />
+      </View>
+    </MatchRowColumns>
+  );
+}
+
 const useStyles = createStylesHook(colors => ({
   skeleton: { flex: 1, overflow: 'hidden' },
   content: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingTop: spacing.md },
@@ -77,6 +100,7 @@ const useStyles = createStylesHook(colors => ({
     gap: spacing.md,
     padding: spacing.md,
   },
-  matchCentre: { alignItems: 'center', gap: spacing.xs + 2, paddingHorizontal: spacing.sm },
+  tableRow: { minHeight: 46, paddingVertical: 0 },
+  matchCentre: { alignItems: 'center', gap: spacing.xs + 2, paddingTop: spacing.xs },
   lines: { flex: 1, gap: spacing.sm },
 }));

@@ -24,47 +24,40 @@ export function StaleDataBanner({ updatedAt, onRetry }: Props): ReactElement {
   const isFromToday = getDayKey(updatedAt, timeZone) === today;
   const time = isFromToday ? formatTime(updatedAt) : `${formatDay(updatedAt)}, ${formatTime(updatedAt)}`;
   return (
-    <View aria-live="polite" style={styles.banner}>
-      <View style={styles.offline}>
+    <View aria-live="polite" style={styles.backdrop}>
+      <View style={styles.banner}>
         <Icon name="cloud-off-outline" size={18} color="warning" />
-        <Text variant="smallStrong" color="warning" style={styles.offlineText}>
-          {t('common.states.offlineSince', { time })}
-        </Text>
-      </View>
-      {onRetry && (
-        <View style={styles.failure}>
-          <Text variant="smallStrong">{t('common.states.loadFailed')}</Text>
+        <View style={[styles.text, onRetry && styles.textBesideRetry]}>
+          <Text variant="smallStrong" color="warning">
+            {t('common.states.offlineSince', { time })}
+          </Text>
+          {onRetry && <Text variant="caption">{t('common.states.loadFailed')}</Text>}
+        </View>
+        {onRetry && (
           <Touchable label={t('common.states.retry')} onPress={onRetry} style={styles.retry}>
-            <Text variant="smallStrong" color="primary" align="right">
+            <Text variant="smallStrong" align="right" style={styles.retryText}>
               {t('common.states.retry')}
             </Text>
           </Touchable>
-        </View>
-      )}
+        )}
+      </View>
     </View>
   );
 }
 
 const useStyles = createStylesHook(colors => ({
-  banner: { backgroundColor: colors.background },
-  offline: {
+  // The banner's colour is translucent, and a hero's gradient can lie behind it.
+  backdrop: { backgroundColor: colors.background },
+  banner: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.gutter,
-    paddingVertical: spacing.sm,
     backgroundColor: colors.warningSoft,
   },
-  offlineText: { flexShrink: 1 },
-  failure: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    paddingHorizontal: spacing.gutter,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.border,
-    backgroundColor: colors.surface,
-  },
+  text: { flexShrink: 1, paddingVertical: spacing.sm },
+  textBesideRetry: { flexGrow: 1 },
   retry: { justifyContent: 'center' },
+  retryText: { textDecorationLine: 'underline' },
 }));

@@ -28,7 +28,11 @@ export function LeagueScreen({ route }: ScreenProps<'League'>): ReactElement {
     <>
       {!league && <ProfileBannerSkeleton size={LEAGUE_LOGO_SIZE} radius={radii.card} />}
       {!league && <SkeletonBlock height={32} />}
-      <SkeletonRows shape={tab === 'standings' ? 'list' : 'match'} count={8} />
+      {tab === 'standings' ? (
+        <SkeletonRows shape="table" count={11} />
+      ) : (
+        <SkeletonRows shape="match" count={8} />
+      )}
     </>
   );
   return (

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { MIN_SEARCH_LENGTH, useSearch } from '@data/queries/search';
 import { SearchField } from '@ui/shared/components/SearchField';
@@ -7,6 +8,7 @@ import { BackHeader } from '@ui/shared/layout/BackHeader';
 import { Screen } from '@ui/shared/layout/Screen';
 import type { ScreenProps } from '@ui/shared/navigation/routes';
 import { QueryBoundary } from '@ui/shared/states/QueryBoundary';
+import { spacing } from '@ui/shared/theme/tokens';
 
 import { DirectorySkeleton } from '../components/DirectorySkeleton';
 import { PlayersByTeam } from '../components/PlayersByTeam';
@@ -22,14 +24,16 @@ export function BrowseScreen({ route }: ScreenProps<'Search'>): ReactElement {
   const directory = listsPlayers ? <PlayersByTeam /> : <TeamsByLeague />;
   return (
     <Screen>
-      <BackHeader>
-        <SearchField
-          label={t('search.placeholder')}
-          value={text}
-          onChangeText={setText}
-          autoFocus={!listsPlayers}
-        />
-      </BackHeader>
+      <View style={styles.header}>
+        <BackHeader>
+          <SearchField
+            label={t('search.placeholder')}
+            value={text}
+            onChangeText={setText}
+            autoFocus={!listsPlayers}
+          />
+        </BackHeader>
+      </View>
       {showsResults ? (
         <QueryBoundary resource={results} skeleton={<DirectorySkeleton />}>
           {data => <ResultSections results={data} query={text} onClear={() => setText('')} />}
@@ -40,3 +44,5 @@ export function BrowseScreen({ route }: ScreenProps<'Search'>): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ header: { paddingBottom: spacing.xs } });
