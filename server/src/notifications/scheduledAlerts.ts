@@ -24,10 +24,9 @@ async function listAlertRows(db: Queryable, userId: string, now: Date): Promise<
               where user_id = $1 and alert_level = 'all' and status = 'scheduled' and start_time > $2)
            select coalesce(event.event_key, 'match-start:' || match_id) as "eventKey",
                   match_id as "matchId", format_timestamp(start_time - lead_time) as "fireAt",
-                  (select stages.kind = 'knockout'
+                  (select stage_id in (select id from stages where kind = 'knockout')
                      from matches
-                     join stages on stages.id = matches.stage_id
-                    where matches.id = match_id) as "isPlayoff"
+                    where id = match_id) as "isPlayoff"
              from starts
              join settings on is_enabled and start_time - lead_time > $2
              left join latest_events event on event.type = 'match-start' and event.subject_id = match_id
