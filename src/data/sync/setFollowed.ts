@@ -31,7 +31,7 @@ export function setFollowed(dataLayer: DataLayer, target: FollowTarget, isActive
 }
 
 /** Adds every target. A guest is asked to sign in once, for all of them. */
-export function followAll(dataLayer: DataLayer, targets: FollowTarget[]): void {
+export function followTargets(dataLayer: DataLayer, targets: FollowTarget[]): void {
   const { store } = dataLayer;
   if (selectSession(store.getState())) targets.forEach(target => setFollowed(dataLayer, target, true));
   else store.dispatch(signInPrompted(targets));

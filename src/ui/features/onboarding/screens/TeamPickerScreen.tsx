@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useDataLayer } from '@data/dataContext';
 import { useTeams } from '@data/queries/teams';
-import { followAll } from '@data/sync/setFollowed';
-import { getLeagueCode, REGIONAL_LEAGUE_IDS } from '@domain/leagues';
+import { followTargets } from '@data/sync/setFollowed';
+import { REGIONAL_LEAGUE_IDS } from '@domain/leagues';
 import type { Team } from '@domain/types';
-import { Chip, ChipRow } from '@ui/shared/components/Chip';
+import { LeagueChips } from '@ui/shared/directory/LeagueChips';
 import { ScreenScroll } from '@ui/shared/layout/ScreenScroll';
 import { QueryBoundary } from '@ui/shared/states/QueryBoundary';
 
@@ -32,7 +32,7 @@ export function TeamPickerScreen(): ReactElement {
   }
 
   function followSelectedTeams(): void {
-    followAll(
+    followTargets(
       dataLayer,
       selectedTeams.map(team => ({ kind: 'team', team })),
     );
@@ -51,17 +51,7 @@ export function TeamPickerScreen(): ReactElement {
       }}
       onSkip={openHome}
     >
-      <ChipRow>
-        {REGIONAL_LEAGUE_IDS.map(id => (
-          <Chip
-            key={id}
-            role="radio"
-            text={getLeagueCode(id)}
-            isSelected={id === leagueId}
-            onPress={() => setLeagueId(id)}
-          />
-        ))}
-      </ChipRow>
+      <LeagueChips selectedId={leagueId} onSelect={setLeagueId} />
       <QueryBoundary resource={resource} skeleton={<TeamGridSkeleton />}>
         {teams => (
           <ScreenScroll key={leagueId}>

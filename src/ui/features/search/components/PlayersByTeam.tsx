@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { useCachedFavourites } from '@data/queries/favourites';
 import { useLeaguePlayers } from '@data/queries/players';
 import type { FavouriteTarget } from '@domain/followChanges';
-import { getLeagueCode, REGIONAL_LEAGUE_IDS } from '@domain/leagues';
+import { REGIONAL_LEAGUE_IDS } from '@domain/leagues';
 import type { PlayerWithTeam } from '@domain/types';
 import { CardList } from '@ui/shared/components/Card';
-import { Chip, ChipRow } from '@ui/shared/components/Chip';
 import { Section } from '@ui/shared/components/Section';
+import { LeagueChips } from '@ui/shared/directory/LeagueChips';
 import { ScreenScroll } from '@ui/shared/layout/ScreenScroll';
 import { MessageState } from '@ui/shared/states/MessageState';
 import { QueryBoundary } from '@ui/shared/states/QueryBoundary';
@@ -51,17 +51,7 @@ export function PlayersByTeam(): ReactElement {
   const resource = useLeaguePlayers(leagueId);
   return (
     <>
-      <ChipRow>
-        {REGIONAL_LEAGUE_IDS.map(id => (
-          <Chip
-            key={id}
-            role="radio"
-            text={getLeagueCode(id)}
-            isSelected={id === leagueId}
-            onPress={() => setLeagueId(id)}
-          />
-        ))}
-      </ChipRow>
+      <LeagueChips selectedId={leagueId} onSelect={setLeagueId} />
       <QueryBoundary resource={resource} skeleton={<DirectorySkeleton />}>
         {players => (
           <ScreenScroll key={leagueId} onRefresh={resource.refresh}>
