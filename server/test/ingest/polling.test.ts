@@ -96,18 +96,28 @@ describe('with two server processes', () => {
     });
   }
 
+  async function startTwoServers() {
+    const feed = await createFeedContext();
+    const listTokens = () => [...new Set(feed.provider.requests.map(request => request.authorization))];
+    feed.provider.matches = [buildCurrentMatch('not_started')];
+    const firstServer = await startServer(feed, 'first');
+    await expect.poll(() => listStatuses(feed)).toEqual(['scheduled']);
+    await startServer(feed, 'second');
+    await expect.poll(() => countLockConnections(feed)).toBe(2);
+    return { feed, firstServer, listTokens };
+  }
+
+  it('polls from the first alone', { timeout: 120_000 }, async () => {
+    const { listTokens } = await startTwoServers();
+
+    expect(listTokens()).toEqual(['Bearer first']);
+  });
+
   it.each(['SIGKILL', 'SIGSTOP'] as const)(
-    'polls from one, and from the other once the first gets %s',
+    'polls from the second once the first gets %s',
     { timeout: 120_000 },
     async signal => {
-      const feed = await createFeedContext();
-      const listTokens = () => [...new Set(feed.provider.requests.map(request => request.authorization))];
-      feed.provider.matches = [buildCurrentMatch('not_started')];
-      const firstServer = await startServer(feed, 'first');
-      await expect.poll(() => listStatuses(feed)).toEqual(['scheduled']);
-      await startServer(feed, 'second');
-      await expect.poll(() => countLockConnections(feed)).toBe(2);
-      expect(listTokens()).toEqual(['Bearer first']);
+      const { feed, firstServer, listTokens } = await startTwoServers();
 
       firstServer.child.kill(signal);
       feed.provider.matches = [buildCurrentMatch('running')];
