@@ -28,7 +28,7 @@ const rescheduled = { ...scheduled, startTime: getTimeFromNow(5_000), updatedAt:
 
 const useList = () => useMatches({}).data;
 
-/** Opens Home for a user whose one favourite is `teamId`, and forgets the requests of the launch. */
+/** Opens Home for a user whose one favourite is `teamId`, and clears the recorded requests. */
 async function renderHome(teamId, homeFields, useScreen = useHome) {
   const favourite = buildFavourite({ kind: 'team', team: buildTeam({ id: teamId }) });
   const home = buildHome({ isPersonalised: true, listedTeamIds: [teamId], ...homeFields });

@@ -12,8 +12,8 @@ interface HomeSelection extends Pick<Home, 'isPersonalised' | 'listedTeamIds' | 
 /**
  * Every open phone polls this, so it is one prepared statement. Without a favourite, the scope is null, which selects
  * every league. The next matches and results are those of the favourite teams; without any, of the favourite players'
- * teams and the favourite leagues. They hold more matches than the app shows: the spare ones replace those that
- * spoiler protection removes. The catch-up list goes by start time, because the end time tells the length of a series.
+ * teams and the favourite leagues. They hold more matches than the app shows: the extra ones replace those that
+ * spoiler protection removes. The catch-up list is ordered by start time, because the end time reveals the length of a series.
  */
 export async function selectHomeContent(
   db: Queryable,

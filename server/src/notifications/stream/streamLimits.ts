@@ -4,7 +4,7 @@ import { closeStreams, type StreamRegistry } from './streamRegistry.js';
 
 const MAX_STREAMS_PER_SESSION = 4;
 
-/** Throws when the process or the client has no room for another stream. */
+/** Throws when the process or the client has reached its stream limit. */
 export function assertStreamCapacity(streams: StreamRegistry, clientKey: string, config: Config): void {
   if (streams.all.size >= config.maxEventStreams) {
     const message = `The limit of ${config.maxEventStreams} open streams is reached`;

@@ -86,7 +86,7 @@ export function createNotificationComposer({
   function composeMessage(message: PushMessage): LocalNotification {
     const notification = { id: message.eventKey, ...composeContent(message) };
     if (message.type !== 'match-result' || !message.isCorrection) return notification;
-    // A second alert would tell that the winner changed, so a hidden result keeps the id of the first.
+    // A second alert would reveal that the winner changed, so a hidden result keeps the id of the first.
     return concealMatch(spoilers, message.match).isScoreHidden
       ? { ...notification, id: `match-result:${message.match.id}` }
       : { ...notification, body: t('notifications.text.correction', { result: notification.body }) };

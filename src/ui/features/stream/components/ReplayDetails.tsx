@@ -30,7 +30,7 @@ export function ReplayDetails({
   const { isScoreHidden } = useShownMatch(match).match;
   const { gameNumber, isOpen, replay, watchedNumbers, streamChoice, openGame } = selection;
   const nextNumber = gameNumber + 1;
-  // An open game that was not played has already told that the series is over.
+  // An open game that was not played has already revealed that the series is over.
   const isSeriesKnownOver = isGameUnplayed(match, isScoreHidden ? gameNumber : nextNumber);
   const selectedChannel = streamChoice.rankedStreams[0]?.channel;
 
