@@ -30,3 +30,9 @@ test("the app's controls pause the player", async ({ page }) => {
 
   await expect(getButton(page, 'Resume')).toBeVisible();
 });
+
+test('skipping into the next game ends the replay', async ({ page }) => {
+  await getButton(page, 'Forward 5 minutes').click({ clickCount: 15 });
+
+  await expect(page.getByText('End of game 1')).toBeVisible();
+});

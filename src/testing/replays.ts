@@ -31,6 +31,7 @@ export function buildMatchReplays(winners: string, overrides: Partial<Match> = {
         channel,
         videoId: `10${streamIndex}`,
         startSeconds: (index + 1) * 3_000,
+        endSeconds: (index + 2) * 3_000,
       })),
     ),
   };

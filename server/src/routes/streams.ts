@@ -12,6 +12,12 @@ const MAX_START_SECONDS = 48 * 3600;
 
 const videoQuerySchema = z.object({
   startSeconds: z.coerce.number().int().min(0).max(MAX_START_SECONDS).default(0),
+  endSeconds: z.coerce
+    .number()
+    .int()
+    .min(1)
+    .optional()
+    .describe('The position at which the page ends the video'),
   controls: z
     .enum(['true', 'false'])
     .default('true')
@@ -55,9 +61,9 @@ export function registerStreamRoutes(app: Api, { config, twitchScriptUrl }: Depe
         response: { 200: describeContent('text/html'), ...errorResponses },
       },
     },
-    async ({ params: { videoId }, query: { startSeconds, controls } }, reply) => {
+    async ({ params: { videoId }, query: { startSeconds, endSeconds, controls } }, reply) => {
       reply.headers(headers);
-      const source = { videoId, startSeconds, hasControls: controls === 'true' };
+      const source = { videoId, startSeconds, endSeconds, hasControls: controls === 'true' };
       return renderPlayerPage(source, twitchScriptUrl, parentUrls);
     },
   );

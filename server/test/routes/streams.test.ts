@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
 import { runInNewContext } from 'node:vm';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { createTestApp } from '../support/testApp.js';
 
 function extractScript(html) {
@@ -142,12 +142,46 @@ describe('GET /streams/videos/:videoId', () => {
     expect(playerCalls).toEqual(expectedCalls);
   });
 
-  it.each(['12%22%3E', '2201?startSeconds=-1', '2201?startSeconds=1h', '2201?controls=no'])(
-    'rejects %s',
-    async path => {
+  describe('with endSeconds', () => {
+    async function openVideo(endSeconds) {
       const { app } = await createTestApp();
+      const { Twitch, playerCalls } = createTwitchApi();
+      const windowListeners = {};
+      const setInterval = vi.fn();
+      const { body } = await app.inject(`/streams/videos/2201?endSeconds=${endSeconds}`);
+      const messages = runPage(body, { Twitch, setInterval }, windowListeners);
+      return { messages, playerCalls, windowListeners, runInterval: () => setInterval.mock.calls[0][0]() };
+    }
 
-      expect((await app.inject(`/streams/videos/${path}`)).statusCode).toBe(400);
-    },
-  );
+    it.each([
+      [100, [['pause']], [{ type: 'offline' }]],
+      [101, [], []],
+    ])('of %i, at second 100, makes the calls %j', async (endSeconds, expectedCalls, expectedMessages) => {
+      const { messages, playerCalls, runInterval } = await openVideo(endSeconds);
+
+      runInterval();
+
+      expect([playerCalls, messages]).toEqual([expectedCalls, expectedMessages]);
+    });
+
+    it('ends the video in place of a seek past it', async () => {
+      const { messages, playerCalls, windowListeners } = await openVideo(120);
+
+      windowListeners.message({ data: 'seek:30' });
+
+      expect([playerCalls, messages]).toEqual([[['pause']], [{ type: 'offline' }]]);
+    });
+  });
+
+  it.each([
+    '12%22%3E',
+    '2201?endSeconds=%22',
+    '2201?startSeconds=-1',
+    '2201?startSeconds=1h',
+    '2201?controls=no',
+  ])('rejects %s', async path => {
+    const { app } = await createTestApp();
+
+    expect((await app.inject(`/streams/videos/${path}`)).statusCode).toBe(400);
+  });
 });

@@ -42,7 +42,7 @@ export const stream = {
     expiredHint: 'Twitch keeps broadcasts for a limited time. Titles there can give results away.',
     noStream: 'No replay for this match',
     noStreamHint: 'We know of no Twitch channel that showed it.',
-    ended: 'The video has ended',
+    ended: 'End of game {{number}}',
     endedHint: 'Reload to watch game {{number}} again.',
     failed: "Couldn't play the replay",
     failedHint: "Try again, or watch it in Twitch, which shows the video's title and length.",

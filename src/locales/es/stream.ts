@@ -44,7 +44,7 @@ export const stream: Translation<'stream'> = {
     expiredHint: 'Twitch guarda los vídeos por un tiempo. Sus títulos pueden desvelar resultados.',
     noStream: 'Este partido no tiene repetición',
     noStreamHint: 'No nos consta que se emitiera en Twitch.',
-    ended: 'El vídeo ha terminado',
+    ended: 'Fin de la partida {{number}}',
     endedHint: 'Recarga para volver a ver la partida {{number}}.',
     failed: 'No se pudo reproducir',
     failedHint: 'Reinténtalo o abre Twitch, que muestra el título y la duración del vídeo.',

@@ -44,7 +44,7 @@ export const stream: Translation<'stream'> = {
     expiredHint: 'Twitch ne garde les vidéos qu’un temps. Leurs titres peuvent révéler des résultats.',
     noStream: 'Pas de rediffusion pour ce match',
     noStreamHint: 'À notre connaissance, aucune chaîne Twitch ne l’a diffusé.',
-    ended: 'La vidéo est terminée',
+    ended: 'Fin de la partie {{number}}',
     endedHint: 'Rechargez pour revoir la partie {{number}}.',
     failed: 'Lecture impossible',
     failedHint: 'Réessayez, ou ouvrez Twitch, qui affiche le titre et la durée de la vidéo.',

@@ -7,6 +7,7 @@ const replaySchema = z
     channel: z.string().describe("The channel of one of the match's streams"),
     videoId: z.string().describe('On Twitch'),
     startSeconds: z.int().describe("The start of the game's draft in the video"),
+    endSeconds: z.int().describe("The start of the channel's next game, or else the end of the video"),
   })
   .meta({ id: 'Replay' });
 

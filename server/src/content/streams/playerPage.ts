@@ -32,10 +32,21 @@ try {
   player.addEventListener(Twitch.Player.ENDED, function () { postEvent('offline'); });
   player.addEventListener(Twitch.Player.PLAYING, function () { postEvent('playing'); });
   player.addEventListener(Twitch.Player.PAUSE, function () { postEvent('paused'); });
+  // Twitch has neither an option for the end of playback nor an event for its position.
+  var endSeconds = Number(settings.end || Infinity);
+  function endVideo() {
+    player.pause();
+    postEvent('offline');
+  }
+  function seekTo(seconds) {
+    if (seconds >= endSeconds) endVideo();
+    else player.seek(Math.max(0, seconds));
+  }
+  if (settings.end) setInterval(function () { if (player.getCurrentTime() >= endSeconds) endVideo(); }, 1000);
   // Android's WebView dispatches the app's commands on the document, without bubbling, so they are captured.
   window.addEventListener('message', function (event) {
     var seekCommand = /^seek:(-?[0-9]+)$/.exec(event.data);
-    if (seekCommand) player.seek(Math.max(0, player.getCurrentTime() + Number(seekCommand[1])));
+    if (seekCommand) seekTo(player.getCurrentTime() + Number(seekCommand[1]));
     if (event.data === 'play') player.play();
     if (event.data === 'pause') player.pause();
   }, true);
@@ -57,7 +68,8 @@ export function buildPlayerPolicy(scriptUrl: string, embeddingOrigins: string[])
   ].join('; ');
 }
 
-type PlayerSource = { channel: string } | { videoId: string; startSeconds: number; hasControls: boolean };
+type PlayerSource =
+  { channel: string } | { videoId: string; startSeconds: number; endSeconds?: number; hasControls: boolean };
 
 /** Formats an offset as the player's `time` option, such as "1h2m3s". */
 function formatVideoTime(seconds: number): string {
@@ -67,7 +79,7 @@ function formatVideoTime(seconds: number): string {
 function renderSourceAttributes(source: PlayerSource): string {
   if ('channel' in source) return `data-channel="${source.channel}"`;
   const time = formatVideoTime(source.startSeconds);
-  return `data-video="${source.videoId}" data-time="${time}" data-controls="${source.hasControls}"`;
+  return `data-video="${source.videoId}" data-time="${time}" data-end="${source.endSeconds ?? ''}" data-controls="${source.hasControls}"`;
 }
 
 /** `source` must be validated. Twitch requires the host name of every page above its frame as a parent. */

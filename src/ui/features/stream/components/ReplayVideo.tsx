@@ -26,6 +26,9 @@ export function ReplayVideo({ match, replay }: { match: Match; replay: Replay })
   const viewRef = useRef<StreamViewHandle>(null);
   const [isPlaying, setIsPlaying] = useState(false);
   const { gameNumber, videoId, startSeconds } = replay;
+  // A refetch can move the end, and a changed URL would restart the video.
+  const [endSeconds] = useState(replay.endSeconds);
+  const protectionQuery = isProtected ? `endSeconds=${endSeconds}&controls=false` : 'controls=true';
 
   function handleEvent(event: StreamEvent): void {
     if (event === 'playing') dispatch(gameWatched({ matchId: match.id, number: gameNumber }));
@@ -33,7 +36,7 @@ export function ReplayVideo({ match, replay }: { match: Match; replay: Replay })
   }
 
   const { status, loadCount, viewProps, reload } = usePlayerPage(
-    `/streams/videos/${encodeURIComponent(videoId)}?startSeconds=${startSeconds}&controls=${!isProtected}`,
+    `/streams/videos/${encodeURIComponent(videoId)}?startSeconds=${startSeconds}&${protectionQuery}`,
     handleEvent,
   );
 
@@ -42,7 +45,7 @@ export function ReplayVideo({ match, replay }: { match: Match; replay: Replay })
     reload();
   }
 
-  // The page reports the end of a video as `offline`. Twitch would then suggest other videos.
+  // The page reports the end of the video, or `endSeconds`, as `offline`. Twitch would then suggest other videos.
   if (status === 'offline' || status === 'failed' || (status === 'loading' && !isOnline)) {
     const failureKind = isOnline ? 'failed' : 'offline';
     const kind = status === 'offline' ? 'ended' : failureKind;

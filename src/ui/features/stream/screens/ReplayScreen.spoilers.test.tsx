@@ -58,6 +58,12 @@ it("hides Twitch's controls", async () => {
   expect(screen.getByTestId('stream-view')).toHaveProp('url', expect.stringMatching(/&controls=false$/));
 });
 
+it('has the page stop before the next game', async () => {
+  await playFirstGame();
+
+  expect(screen.getByTestId('stream-view')).toHaveProp('url', expect.stringContaining('&endSeconds=6000&'));
+});
+
 it.each([
   ['Pause', 'pause'],
   ['Back 30 seconds', 'seek:-30'],

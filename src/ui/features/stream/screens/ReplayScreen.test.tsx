@@ -165,7 +165,7 @@ it('removes the player when the video ends', async () => {
 
   postPlayerEvent('offline');
 
-  expect(screen.getByText('The video has ended')).toBeOnTheScreen();
+  expect(screen.getByText(/^End of game/)).toBeOnTheScreen();
   expect(screen.queryByTestId('stream-view')).toBeNull();
 });
 
