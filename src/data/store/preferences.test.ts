@@ -2,8 +2,8 @@ import { DEFAULT_SPOILER_SETTINGS } from '@domain/spoilers';
 
 import { gameWatched, preferencesSlice, spoilersRevealed } from './preferences';
 
-it('keeps only the latest 5,000 reveals', () => {
-  const revealedKeys = Array.from({ length: 5_000 }, (_, index) => `match:${index}`);
+it('keeps only the latest 30,000 reveals', () => {
+  const revealedKeys = Array.from({ length: 30_000 }, (_, index) => `match:${index}`);
   const state = {
     ...preferencesSlice.getInitialState(),
     spoilers: { ...DEFAULT_SPOILER_SETTINGS, revealedKeys },

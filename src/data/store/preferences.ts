@@ -8,8 +8,9 @@ import { LANGUAGES } from '@locales/registry';
 export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
 export const LANGUAGE_PREFERENCES = ['system', ...LANGUAGES] as const;
 
-// About a season of matches in every league, and about 100 kB in storage.
-const MAX_REVEALED_KEY_COUNT = 5_000;
+// Revealing every game and story of every league stores about 15,000 keys a season. The limit is about 700 kB,
+// and Android cannot read a row above 2 MB.
+const MAX_REVEALED_KEY_COUNT = 30_000;
 // More than the games that Twitch still has of every league.
 const MAX_WATCHED_GAME_COUNT = 1_000;
 
