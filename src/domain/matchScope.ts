@@ -21,6 +21,11 @@ export function getFavouriteScope(favourites: FavouriteTarget[]): MatchScope {
   };
 }
 
+export function getHomeLeagueId(favourite: FavouriteTarget): string | null {
+  if (favourite.kind === 'league') return favourite.league.id;
+  return favourite.kind === 'team' ? favourite.team.leagueId : (favourite.player.team?.leagueId ?? null);
+}
+
 export function isInScope(match: Match, { teamIds, leagueIds }: MatchScope): boolean {
   return (
     leagueIds.includes(match.leagueId) || teamIds.some(id => id === match.teamAId || id === match.teamBId)

@@ -9,6 +9,8 @@ export const revealKeys = {
   game: (matchId: string, gameNumber: number) => `game:${matchId}:${gameNumber}`,
   /** That the team plays the match. */
   team: (matchId: string, teamId: string) => `team:${matchId}:${teamId}`,
+  /** The teams of every match of a seeded phase. */
+  phase: (phaseId: string) => `phase:${phaseId}`,
   /** Stored by version 1.0, which did not record the teams' ids. */
   bothTeams: (matchId: string) => `teams:${matchId}`,
   news: (item: NewsItem) => `news:${item.id}`,
@@ -24,8 +26,9 @@ export function countDecidedGames(match: Match): number {
 }
 
 export function listTeamRevealKeys(match: Match): string[] {
-  const teamIds = hasDerivedTeams(match) ? [match.teamAId, match.teamBId] : [];
-  return teamIds.filter(teamId => teamId !== null).map(teamId => revealKeys.team(match.id, teamId));
+  const teamIds = [match.teamAId, match.teamBId].filter(teamId => teamId !== null);
+  if (match.seededPhaseId !== null && teamIds.length > 0) return [revealKeys.phase(match.seededPhaseId)];
+  return hasDerivedTeams(match) ? teamIds.map(teamId => revealKeys.team(match.id, teamId)) : [];
 }
 
 function listScoreRevealKeys(match: Match): string[] {
@@ -50,5 +53,5 @@ export function listGameRevealKeys(match: Match, gameNumber: number): string[] {
 
 /** The keys among `keys` that reveal any part of the match. */
 export function findMatchRevealKeys(keys: string[], matchId: string): string[] {
-  return keys.filter(key => !key.startsWith('news:') && key.split(':')[1] === matchId);
+  return keys.filter(key => !/^(news|phase):/.test(key) && key.split(':')[1] === matchId);
 }

@@ -97,6 +97,28 @@ describe('the teams of a match', () => {
   });
 });
 
+describe('the teams of a seeded phase', () => {
+  const fixture = buildMatch({ id: 'fixture', seededPhaseId: 'groups' });
+  const otherResult = { ...result, seededPhaseId: 'groups' };
+  const revealed = withReveals(listMatchRevealKeys(fixture));
+
+  it('are hidden', () => {
+    expect(concealMatch(enabled, fixture)).toMatchObject({ teamA: null, teamB: null, areTeamsHidden: true });
+  });
+
+  it('show in all of its matches after one reveal, without their scores', () => {
+    expect(concealMatch(revealed, otherResult)).toMatchObject({ areTeamsHidden: false, isScoreHidden: true });
+  });
+
+  it('stay hidden when another phase is revealed', () => {
+    expect(concealMatch(revealed, buildMatch({ seededPhaseId: 'later' })).areTeamsHidden).toBe(true);
+  });
+
+  it('are not revealed by a match whose teams are undecided', () => {
+    expect(listMatchRevealKeys({ ...fixture, teamAId: null, teamBId: null })).toEqual([]);
+  });
+});
+
 describe('a revealed live score', () => {
   const live = { ...result, status: 'live', scoreA: 1, scoreB: 0 };
   const settings = withReveals(listMatchRevealKeys(live));

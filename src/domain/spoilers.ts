@@ -48,8 +48,13 @@ export function isProtectedOnlyAsInternational(
   );
 }
 
-function isRevealed(settings: SpoilerSettings, key: string): boolean {
-  return settings.revealedKeys.includes(key);
+// Each row looks up several keys among thousands, so a stored array is indexed once.
+const keySets = new WeakMap<string[], Set<string>>();
+
+export function isRevealed({ revealedKeys }: SpoilerSettings, key: string): boolean {
+  const keySet = keySets.get(revealedKeys) ?? new Set(revealedKeys);
+  keySets.set(revealedKeys, keySet);
+  return keySet.has(key);
 }
 
 function isResultHidden(settings: SpoilerSettings, match: Match): boolean {
@@ -66,9 +71,10 @@ export function isGameHidden(settings: SpoilerSettings, match: Match, gameNumber
   return isScoreHidden(settings, match) && !isRevealed(settings, revealKeys.game(match.id, gameNumber));
 }
 
-/** A team is known from every result that decides the match, or from its own previous result. */
+/** A team is known from every result that decides the match, from its own previous result, or with its phase. */
 function isTeamHidden(settings: SpoilerSettings, match: Match, teamId: string | null): boolean {
   if (teamId === null || !isResultHidden(settings, match)) return false;
+  if (match.seededPhaseId !== null) return !isRevealed(settings, revealKeys.phase(match.seededPhaseId));
   const knownMatchIds = match.previousMatchIds.filter(id => isRevealed(settings, revealKeys.result(id)));
   if (!match.hasSeededTeam && knownMatchIds.length === match.previousMatchIds.length) return false;
   return (
@@ -109,10 +115,12 @@ function isNewsProtected(settings: SpoilerSettings, { leagueIds, eventLeagueIds 
   return [...leagueIds, ...eventLeagueIds].some(leagueId => isLeagueProtected(settings, leagueId));
 }
 
+export function isResultStory({ category }: NewsItem): boolean {
+  return category === 'result' || category === 'highlight';
+}
+
 export function isNewsHidden(settings: SpoilerSettings, item: NewsItem): boolean {
   return (
-    (item.category === 'result' || item.category === 'highlight') &&
-    isNewsProtected(settings, item) &&
-    !isRevealed(settings, revealKeys.news(item))
+    isResultStory(item) && isNewsProtected(settings, item) && !isRevealed(settings, revealKeys.news(item))
   );
 }

@@ -172,6 +172,7 @@ export function buildMatch(overrides: Partial<Match> = {}): Match {
     isUpNext: false,
     previousMatchIds: [],
     hasSeededTeam: false,
+    seededPhaseId: null,
     updatedAt: '2026-01-01T00:00:00.000Z',
     ...overrides,
   };

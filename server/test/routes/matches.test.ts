@@ -72,6 +72,7 @@ describe('GET /matches', () => {
         isScoreDelayed: false,
         isUpNext: false,
         hasSeededTeam: false,
+        seededPhaseId: null,
         previousMatchIds: ['semifinal'],
         updatedAt: '2027-01-20T00:00:00.000Z',
         league: {

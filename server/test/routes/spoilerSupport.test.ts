@@ -50,3 +50,58 @@ it('names the international events of the 14 days before a story', async () => {
 
   expect((await getJson(app, '/news/story')).eventLeagueIds).toEqual(['msi']);
 });
+
+describe('a list that seeded phases fill', () => {
+  async function createSeededPhases() {
+    const { app, pool } = await createTestApp();
+    await insertTeams(pool, ['wolves', 'owls']);
+    const insertPhase = (name, count, month, seeded_phase_id = name) =>
+      insertMany(count, async index => {
+        const day = String(index + 1).padStart(2, '0');
+        await insertResult(pool, 'wolves', 'owls', {
+          seeded_phase_id,
+          start_time: `2026-0${9 - month}-${day}T17:00:00Z`,
+        });
+        await insertMatch(pool, {
+          team_a_id: 'wolves',
+          seeded_phase_id,
+          start_time: `2027-0${2 + month}-${day}T17:00:00Z`,
+        });
+      });
+    await insertPhase('nearest', 12, 0);
+    await insertPhase('second', 6, 1);
+    await insertPhase('table', 6, 2, null);
+    await insertPhase('furthest', 1, 3);
+    return { app, headers: await insertSignedInUser(pool, { team: ['wolves'] }) };
+  }
+
+  it.each(['recentResults', 'nextMatches'])(
+    'continues %s with five matches of each phase, up to the fifth table match',
+    async field => {
+      const { app, headers } = await createSeededPhases();
+
+      const matches = (await getJson(app, '/home', headers))[field];
+
+      expect(matches.slice(10).map(match => match.seededPhaseId)).toEqual([
+        ...Array(5).fill('second'),
+        ...Array(5).fill(null),
+      ]);
+    },
+  );
+});
+
+it.each(['/home', '/teams/wolves', '/players/mid'])(
+  'continues the news of %s past five result stories',
+  async url => {
+    const { app, pool } = await createTestApp();
+    await insertTeams(pool, ['wolves']);
+    await insertPlayer(pool, { id: 'mid', team_id: 'wolves' });
+    const tags = { teamIds: ['wolves'], playerIds: ['mid'] };
+    await insertMany(6, () => insertNews(pool, { ...tags, published_at: '2027-01-01T00:00:00Z' }));
+    await insertMany(6, () => insertNews(pool, { ...tags, category: 'result' }));
+
+    const { news } = await getJson(app, url, await insertSignedInUser(pool, { team: ['wolves'] }));
+
+    expect(news.map(item => item.category)).toEqual([...Array(5).fill('result'), ...Array(5).fill('roster')]);
+  },
+);

@@ -3,7 +3,7 @@ export const spoilers = {
   undo: 'Undo',
   hideAgain: 'Hide again',
   teams: 'teams',
-  omitted: 'Playoff and Swiss matches that would give away a result are left out, and so are their alerts.',
+  omitted: 'Matches whose teams would give away an earlier result are left out, and so are their alerts.',
   omittedSubject: 'matches that are left out',
   omittedNews: 'Stories about results and highlights are left out.',
   omittedNewsSubject: 'stories that are left out',

@@ -30,6 +30,8 @@ export const match: Translation<'match'> = {
   notice: {
     scoreDelayed: 'Los marcadores pueden ir con retraso: nuestra fuente de datos no responde.',
     teamsHidden: 'Los equipos están ocultos porque revelarían un resultado anterior.',
+    groupsHidden:
+      'Los grupos dependen de resultados anteriores. Puedes mostrar los equipos de todos sus partidos, sin ningún marcador.',
     forfeit: 'Esta serie se decidió por incomparecencia.',
     postponed: 'Este partido se ha aplazado. La nueva hora aparecerá aquí en cuanto se anuncie.',
     cancelled: 'Este partido se ha cancelado y no se jugará.',

@@ -5,8 +5,7 @@ export const spoilers: Translation<'spoilers'> = {
   undo: 'Deshacer',
   hideAgain: 'Volver a ocultar',
   teams: 'los equipos',
-  omitted:
-    'Se omiten los partidos de playoffs y de fase suiza que desvelarían un resultado, y también sus avisos.',
+  omitted: 'Se omiten los partidos cuyos equipos desvelarían un resultado anterior, y también sus avisos.',
   omittedSubject: 'los partidos omitidos',
   omittedNews: 'Se omiten las noticias de resultados y los momentos destacados.',
   omittedNewsSubject: 'las noticias omitidas',

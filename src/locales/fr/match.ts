@@ -30,6 +30,8 @@ export const match: Translation<'match'> = {
   notice: {
     scoreDelayed: 'Les scores peuvent être en retard : notre source de données ne répond pas.',
     teamsHidden: 'Les équipes sont masquées, car elles dévoileraient un résultat précédent.',
+    groupsHidden:
+      'Les groupes découlent de résultats précédents. Vous pouvez afficher les équipes de tous leurs matchs, sans aucun score.',
     forfeit: 'Cette série a été remportée par forfait.',
     postponed: 'Ce match est reporté. Son nouvel horaire s’affichera ici dès son annonce.',
     cancelled: 'Ce match est annulé et ne sera pas joué.',

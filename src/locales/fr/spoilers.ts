@@ -6,7 +6,7 @@ export const spoilers: Translation<'spoilers'> = {
   hideAgain: 'Masquer à nouveau',
   teams: 'les équipes',
   omitted:
-    'Les matchs de playoffs et de ronde suisse qui dévoileraient un résultat sont omis, tout comme leurs alertes.',
+    'Les matchs dont les équipes dévoileraient un résultat précédent sont omis, tout comme leurs alertes.',
   omittedSubject: 'les matchs omis',
   omittedNews: 'Les articles de résultats et les temps forts sont omis.',
   omittedNewsSubject: 'les articles omis',

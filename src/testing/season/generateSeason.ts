@@ -1,4 +1,5 @@
-// Eight teams play a table and playoffs in the LEC, then a Swiss stage and a bracket at Worlds, then a new table.
+// Eight teams play a table and playoffs in the LEC, then a Swiss stage and a bracket at Worlds, then a new table,
+// whose ranking divides them into two groups.
 import { createHash } from 'node:crypto';
 
 import type { KnockoutMatch, Match, Team } from '@domain/types';
@@ -86,6 +87,23 @@ function playSeason({ seed, flippedIndex = Infinity }: SeasonOptions): Series[] 
     }).flat();
   }
 
+  function playSeededGroups(rankedTeams: Team[]): void {
+    const phase = { splitId: 'spring', seededPhaseId: 'upper', round: null, bestOf: 3 };
+    const decidedAtIndex = season.length;
+    playRound(
+      'upper',
+      rankedTeams.slice(0, 4),
+      { ...phase, stageId: 'upper', stage: 'Upper Group' },
+      decidedAtIndex,
+    );
+    playRound(
+      'lower',
+      rankedTeams.slice(4),
+      { ...phase, stageId: 'lower', stage: 'Lower Group' },
+      decidedAtIndex,
+    );
+  }
+
   function playSwissStage(seededTeams: Team[]): Series[] {
     const stage = { league: WORLDS, splitId: 'worlds', stageId: 'swiss', stage: 'Swiss Stage', bestOf: 3 };
     const linkToRound = (round: Series[]) => ({ ...stage, previousMatchIds: round.map(match => match.id) });
@@ -124,7 +142,7 @@ function playSeason({ seed, flippedIndex = Infinity }: SeasonOptions): Series[] 
   const tableOrder = rankTeams(playTable('winter', 3));
   playBracket(LEC, tableOrder);
   playBracket(WORLDS, rankTeams(playSwissStage(tableOrder)));
-  playTable('spring', 1);
+  playSeededGroups(rankTeams(playTable('spring', 1)));
   return season;
 }
 

@@ -98,6 +98,7 @@ function getMatchRoutes(season: KnockoutMatch[], match: KnockoutMatch) {
     channel: 'lec',
     videoId: '1',
     startSeconds: 0,
+    endSeconds: 3_000,
   }));
   return {
     [`GET /matches/${match.id}`]: detail,
@@ -111,11 +112,19 @@ function getMatchRoutes(season: KnockoutMatch[], match: KnockoutMatch) {
   };
 }
 
-/** Only a winner gets a story. */
+/** Only a winner gets a story. The team's five announcements are older. */
 function listStories(results: Match[], team: Team) {
-  return results
+  const highlights = results
     .filter(match => getWinner(match) === team)
     .map(match => buildNewsItem({ id: `story-${match.id}`, category: 'highlight' }));
+  const announcements = [1, 2, 3, 4, 5].map(number =>
+    buildNewsItem({
+      id: `announcement-${number}`,
+      category: 'announcement',
+      title: `Announcement ${number}`,
+    }),
+  );
+  return [...highlights.slice(0, 5), ...announcements];
 }
 
 function getTeamRoutes(season: Match[], team: Team) {
@@ -194,7 +203,7 @@ export function serveSeason(season: KnockoutMatch[]): Pick<DeviceOptions, 'route
     teams: [winner],
   });
   const leagues = [LEC, WORLDS].map(league => getLeagueDetail(season, league));
-  const nextTableMatch = upcoming.find(match => match.stage === 'Regular Season');
+  const nextTableMatch = upcoming.find(match => !match.hasSeededTeam && match.previousMatchIds.length === 0);
   const alerts = upcoming
     .filter(match => match.status === 'scheduled')
     .map(match => buildScheduledAlert(match));

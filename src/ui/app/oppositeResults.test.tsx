@@ -15,6 +15,7 @@ const SCENARIOS = [
   { seed: 'a', liveMatchId: 'lec-semifinal-2', lastMatchId: 'lec-semifinal-1', revealedCount: 0 },
   { seed: 'b', liveMatchId: 'swiss-2-2', lastMatchId: 'swiss-2-1', revealedCount: 15 },
   { seed: 'c', liveMatchId: 'spring-1-1', lastMatchId: 'worlds-final', revealedCount: 12 },
+  { seed: 'd', liveMatchId: 'upper-2', lastMatchId: 'upper-1', revealedCount: 28 },
 ];
 
 const LEAGUE_TABS = [

@@ -47,6 +47,12 @@ export const matchSchema = z
     hasSeededTeam: z
       .boolean()
       .describe('A team comes from results that previousMatchIds omits: a table, another stage or event'),
+    seededPhaseId: z
+      .string()
+      .nullable()
+      .describe(
+        "Shared by the matches of a regional league's phase whose groups follow from earlier results",
+      ),
     updatedAt: timestampSchema,
     league: leagueSummarySchema,
     teamA: teamSchema.nullable(),

@@ -2,6 +2,7 @@ import { findFinal } from './brackets.js';
 import { endsShortlyBefore, getWinnerId } from './matches.js';
 import { listPhases } from './phases.js';
 import { deriveTeamOrigins, type TeamOrigins } from './previousMatches.js';
+import { indexSeededPhaseIds } from './seededPhases.js';
 import { classifyStages, guessStageKind } from './stageKind.js';
 import { indexStakes, type Stakes } from './stakes.js';
 import { deriveTables, type Table } from './tables.js';
@@ -16,6 +17,8 @@ export interface SplitSchedule {
   isInternational: boolean;
   endsAt: Date | null;
   stages: { id: string; name: string }[];
+  /** The teams of the league's previous split, the last to play first. */
+  previousSplitTeamIds?: string[];
   /** In start order. */
   matches: SplitMatch[];
 }
@@ -23,7 +26,7 @@ export interface SplitSchedule {
 export interface DerivedSplit {
   stages: { id: string; kind: StageKind }[];
   tables: Table[];
-  matches: (TeamOrigins & { id: string; stakes: Stakes | null })[];
+  matches: (TeamOrigins & { id: string; seededPhaseId: string | null; stakes: Stakes | null })[];
   finalWinnerTeamId: string | null;
   /** True for an event of brackets alone, such as a wild card or a season's finals. */
   isPostSeason: boolean;
@@ -65,6 +68,10 @@ export function deriveSplit(schedule: SplitSchedule): DerivedSplit {
   const originsByMatchId = new Map(
     stages.flatMap(stage => [...deriveTeamOrigins(stage, schedule.isInternational)]),
   );
+  const seededPhaseIds = indexSeededPhaseIds(
+    schedule.isInternational ? [] : phases,
+    schedule.previousSplitTeamIds ?? [],
+  );
   const stakesByMatchId = indexStakes(phases, final);
   return {
     stages: stages.map(({ id, kind }) => ({ id, kind })),
@@ -72,6 +79,7 @@ export function deriveSplit(schedule: SplitSchedule): DerivedSplit {
     matches: schedule.matches.map(({ id }) => ({
       id,
       ...(originsByMatchId.get(id) ?? { previousMatchIds: [], hasSeededTeam: false }),
+      seededPhaseId: seededPhaseIds.get(id) ?? null,
       stakes: stakesByMatchId.get(id) ?? null,
     })),
     finalWinnerTeamId: final ? getWinnerId(final) : null,

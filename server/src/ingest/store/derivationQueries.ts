@@ -11,7 +11,19 @@ export async function findSplitDescription(
     `select league_id as "leagueId",
             (select kind = 'international' from leagues where id = league_id) as "isInternational",
             ends_at as "endsAt",
-            array(select jsonb_build_object('id', id, 'name', name) from stages where split_id = $1) as stages
+            array(select jsonb_build_object('id', id, 'name', name) from stages where split_id = $1) as stages,
+            array(select team_id
+                    from matches, unnest(array[team_a_id, team_b_id]) as team_id
+                   where status = 'completed'
+                     and split_id = (select previous.id
+                                       from splits previous
+                                      where previous.league_id = splits.league_id
+                                        and previous.is_regular
+                                        and previous.starts_at < splits.starts_at
+                                      order by previous.starts_at desc
+                                      limit 1)
+                   group by team_id
+                   order by max(start_time) desc, team_id) as "previousSplitTeamIds"
        from splits
       where id = $1`,
     [splitId],
@@ -79,12 +91,13 @@ export async function updateDerivedMatches(
     `update matches
         set previous_match_ids = incoming."previousMatchIds",
             has_seeded_team = incoming."hasSeededTeam",
+            seeded_phase_id = incoming."seededPhaseId",
             stakes = incoming.stakes
        from jsonb_to_recordset($1) as incoming (
-              id text, "previousMatchIds" text[], "hasSeededTeam" boolean, stakes jsonb)
+              id text, "previousMatchIds" text[], "hasSeededTeam" boolean, "seededPhaseId" text, stakes jsonb)
       where matches.id = incoming.id
-        and (matches.previous_match_ids, matches.has_seeded_team, matches.stakes)
-            is distinct from (incoming."previousMatchIds", incoming."hasSeededTeam", incoming.stakes)
+        and (matches.previous_match_ids, matches.has_seeded_team, matches.seeded_phase_id, matches.stakes)
+            is distinct from (incoming."previousMatchIds", incoming."hasSeededTeam", incoming."seededPhaseId", incoming.stakes)
      returning matches.id`,
     [JSON.stringify(matches)],
   );

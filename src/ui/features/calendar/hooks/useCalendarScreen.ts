@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
 import { useFavouriteScope } from '@data/queries/favourites';
 import { useMatches } from '@data/queries/matches';
@@ -10,6 +10,7 @@ import { DEFAULT_CALENDAR_FILTER, getCalendarRange, type CalendarFilter } from '
 import type { DayKey } from '@domain/days';
 import { getTeamScope, type MatchScope } from '@domain/matchScope';
 import type { Match } from '@domain/types';
+import { useSkipOmittedPages } from '@ui/shared/spoilers/useSkipOmittedPages';
 import { useMatchListing } from '@ui/shared/spoilers/useSpoilers';
 import { useTimeFormatter } from '@ui/shared/time/useTimeFormatter';
 
@@ -64,13 +65,7 @@ export function useCalendarScreen(): CalendarScreenState {
   const scope = useFilterScope(filter);
   const { listedMatches, omittedMatches } = useMatchListing(resource.data ?? [], scope);
   const entries = listCalendarEntries(listedMatches, timeZone);
-
-  // Spoiler protection can remove a whole page, and an empty list has no end to scroll to.
-  const { hasMore, failure, loadMore } = resource;
-  const needsNextPage = entries.length === 0 && hasMore && failure === null;
-  useEffect(() => {
-    if (needsNextPage) loadMore();
-  }, [needsNextPage, loadMore]);
+  useSkipOmittedPages(resource, entries.length);
 
   function updateFilter(changes: Partial<CalendarFilter>): void {
     setStoredFilter(current => ({ ...current, ...changes }));

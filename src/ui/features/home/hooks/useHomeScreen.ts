@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { useFavouriteIds, useFavouriteScope } from '@data/queries/favourites';
+import { useCachedFavourites, useFavouriteIds, useFavouriteScope } from '@data/queries/favourites';
 import { useHome } from '@data/queries/home';
 import type { Resource } from '@data/queries/resource';
 import { useStoreSelector } from '@data/store/hooks';
 import { selectUserId } from '@data/store/session';
-import { getTeamScope, isInScope } from '@domain/matchScope';
+import { getHomeLeagueId, getTeamScope, isInScope } from '@domain/matchScope';
 import type { Home, Match } from '@domain/types';
 import { useIsTeamHistoryProtected, useMatchListing } from '@ui/shared/spoilers/useSpoilers';
 
@@ -25,6 +25,7 @@ type HomeScreenState = {
   /** At most one: a later match would tell how this one ended. */
   omittedMatches: Match[];
   canOmitMatches: boolean;
+  favouriteLeagueIds: (string | null)[];
   openBrowse: () => void;
   openCalendar: () => void;
   openNews: () => void;
@@ -74,6 +75,7 @@ export function useHomeScreen(): HomeScreenState {
     catchUp,
     omittedMatches: omittedMatch ? [omittedMatch] : [],
     canOmitMatches: isProtected && followsTeams,
+    favouriteLeagueIds: useCachedFavourites().map(getHomeLeagueId),
     openBrowse: () => navigation.navigate('Search'),
     openCalendar: () => navigation.navigate('Tabs', { screen: 'Calendar' }),
     openNews: () => navigation.navigate('Tabs', { screen: 'News' }),

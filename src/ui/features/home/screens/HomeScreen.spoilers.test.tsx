@@ -84,3 +84,15 @@ it('reveals a live score on a tap', async () => {
 
   expect(await screen.findByRole('button', { name: /Live, 1 to 0$/ })).toBeOnTheScreen();
 });
+
+it('keeps the highlights of a favourite team whose league is not protected', async () => {
+  const highlight = buildNewsItem({ category: 'highlight', leagueIds: ['lec'] });
+
+  await renderHome(buildHome({ isPersonalised: true, news: [highlight] }), {
+    user: buildUser(),
+    account: { favourites: [buildFavourite()] },
+    preferences: { spoilers: { isEnabled: true, leagueIds: ['lck'] } },
+  });
+
+  expect(await screen.findByText(highlight.title)).toBeOnTheScreen();
+});

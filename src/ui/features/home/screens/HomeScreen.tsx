@@ -28,6 +28,7 @@ export function HomeScreen(): ReactElement {
     catchUp,
     omittedMatches,
     canOmitMatches,
+    favouriteLeagueIds,
     openBrowse,
     openCalendar,
     openNews,
@@ -65,7 +66,7 @@ export function HomeScreen(): ReactElement {
                 title={t('home.yourNews')}
                 action={newsAction}
                 items={news}
-                homeLeagueIds={[]}
+                homeLeagueIds={favouriteLeagueIds}
               />
             ) : (
               <NewsListSection title={t('home.latestNews')} action={newsAction} items={news} />

@@ -12,6 +12,7 @@ import { NoticeCard } from './NoticeCard';
 
 const NOTICE_ICONS = {
   teamsHidden: 'eye-off-outline',
+  groupsHidden: 'eye-off-outline',
   forfeit: 'flag-outline',
   postponed: 'calendar-clock-outline',
   cancelled: 'calendar-remove-outline',
@@ -22,7 +23,7 @@ const NOTICE_ICONS = {
 } satisfies Record<string, IconName>;
 
 function getNoticeKind({ match, phase }: MatchView<MatchDetail>): keyof typeof NOTICE_ICONS | null {
-  if (match.areTeamsHidden) return 'teamsHidden';
+  if (match.areTeamsHidden) return match.seededPhaseId === null ? 'teamsHidden' : 'groupsHidden';
   switch (phase) {
     case 'live':
       return listStreams(match).length === 0 ? 'noStream' : null;
@@ -42,14 +43,15 @@ type Props = { view: MatchView<MatchDetail>; onRevealTeams: () => void };
 export function MatchNotice({ view, onRevealTeams }: Props): ReactElement | null {
   const { t } = useTranslation();
   const kind = getNoticeKind(view);
-  if (view.match.isScoreDelayed && kind !== 'teamsHidden') return <DelayedScoresNotice />;
+  const { isScoreDelayed, areTeamsHidden } = view.match;
+  if (isScoreDelayed && !areTeamsHidden) return <DelayedScoresNotice />;
   if (kind === null) return null;
   return (
     <NoticeCard
       icon={NOTICE_ICONS[kind]}
       text={t(`match.notice.${kind}`, { league: view.match.league.code })}
     >
-      {kind === 'teamsHidden' && <RevealButton subject={t('spoilers.teams')} onPress={onRevealTeams} />}
+      {areTeamsHidden && <RevealButton subject={t('spoilers.teams')} onPress={onRevealTeams} />}
     </NoticeCard>
   );
 }

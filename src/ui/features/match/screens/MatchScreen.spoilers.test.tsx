@@ -83,6 +83,36 @@ it('reveals the teams of a completed match without its score', async () => {
   expect(screen.getByRole('button', { name: 'Show Sample Wolves vs Lisbon Ravens' })).toBeOnTheScreen();
 });
 
+describe('a match of a seeded phase', () => {
+  const series = { ...buildSeries('completed', ['wolves', 'wolves']), seededPhaseId: 'groups' };
+  const notice = /^The groups follow from earlier results/;
+
+  it('says that Show covers the whole phase', async () => {
+    await renderMatch(series, options);
+
+    expect(screen.getByText(notice)).toBeOnTheScreen();
+  });
+
+  it("hides the phase's teams with Hide again", async () => {
+    await renderMatch(series, options);
+    await pressControl('Show teams');
+
+    await pressControl('Hide again');
+
+    expect(screen.getByText(notice)).toBeOnTheScreen();
+  });
+
+  it("keeps the phase's teams when its score is hidden again", async () => {
+    await renderMatch(series, options);
+    await pressControl('Show teams');
+    await pressControl('Show Sample Wolves vs Lisbon Ravens');
+
+    await pressControl('Hide again');
+
+    expect(screen.getByRole('button', { name: 'Show Sample Wolves vs Lisbon Ravens' })).toBeOnTheScreen();
+  });
+});
+
 it.each(['Undo', 'Hide again'])('hides a revealed score with %s', async name => {
   await renderMatch(buildSeries('completed', ['wolves', 'wolves']), options);
   await pressControl('Show Sample Wolves vs Lisbon Ravens');

@@ -5,6 +5,7 @@ import { getTeamScope } from '@domain/matchScope';
 import type { Match, Team } from '@domain/types';
 import type { StackRoutes } from '@ui/shared/navigation/routes';
 import { useOpenScreen } from '@ui/shared/navigation/useOpenScreen';
+import { useSkipOmittedPages } from '@ui/shared/spoilers/useSkipOmittedPages';
 import { useMatchListing } from '@ui/shared/spoilers/useSpoilers';
 
 type TeamMatchesScreenState = {
@@ -23,6 +24,7 @@ export function useTeamMatchesScreen({ teamId, list }: StackRoutes['TeamMatches'
     resource.data ?? [],
     getTeamScope(teamId),
   );
+  useSkipOmittedPages(resource, matches.length);
   return {
     resource,
     team: matches.flatMap(match => [match.teamA, match.teamB]).find(team => team?.id === teamId),

@@ -32,6 +32,20 @@ it('loads the previous split at the end of the list', async () => {
   expect(await screen.findByText('Autumn 2026')).toBeOnTheScreen();
 });
 
+it('loads the next page when spoiler protection omits the whole first one', async () => {
+  const seededPage = buildPage(
+    [{ ...result, id: 'match-2', seededPhaseId: 'groups', splitName: 'Spring 2027' }],
+    'next',
+  );
+
+  await renderApp('teams/wolves/results', {
+    routes: { 'GET /teams/wolves/matches': ({ query }) => (query.cursor ? page : seededPage) },
+    preferences: { spoilers: { isEnabled: true } },
+  });
+
+  expect(await screen.findByText('Winter 2027')).toBeOnTheScreen();
+});
+
 it('opens the league of a group of matches', async () => {
   await renderApp('teams/wolves/results', {
     routes: { 'GET /teams/wolves/matches': page, 'GET /leagues/lec': buildLeagueDetail() },

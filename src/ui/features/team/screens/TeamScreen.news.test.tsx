@@ -8,17 +8,39 @@ const HIDDEN_HEADLINE = 'Headline hidden to avoid spoilers';
 const announcement = buildNewsItem({ title: 'Sample Wolves promote Kestrel' });
 const highlight = buildNewsItem({ id: 'news-2', category: 'highlight' });
 
-async function renderNews(news) {
+async function renderNews(news, spoilers = { isEnabled: true }) {
   await renderApp('teams/wolves', {
     routes: { 'GET /teams/wolves': buildTeamDetail({ news }) },
-    preferences: { spoilers: { isEnabled: true } },
+    preferences: { spoilers },
   });
   await screen.findByRole('heading', { name: 'Roster' });
 }
 
 beforeEach(() => jest.useFakeTimers());
 
+const stories = [1, 2, 3, 4, 5, 6].map(number =>
+  buildNewsItem({ id: `${number}`, title: `Story ${number}` }),
+);
+
+it('lists five stories', async () => {
+  await renderNews(stories, { isEnabled: false });
+
+  expect(screen.getAllByText(/^Story \d$/)).toHaveLength(5);
+});
+
 describe('with spoilers hidden', () => {
+  it('fills the list with older stories', async () => {
+    await renderNews([highlight, ...stories]);
+
+    expect(screen.getAllByText(/^Story \d$/)).toHaveLength(5);
+  });
+
+  it('omits a revealed highlight too, which a hidden one could displace', async () => {
+    await renderNews([highlight], { isEnabled: true, revealedKeys: [`news:${highlight.id}`] });
+
+    expect(screen.queryByText(highlight.title)).not.toBeOnTheScreen();
+  });
+
   it('omits a hidden story and keeps the others', async () => {
     await renderNews([highlight, announcement]);
 

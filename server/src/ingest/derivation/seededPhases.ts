@@ -1,0 +1,56 @@
+import { consistsOfRoundRobins, listGroups } from './groups.js';
+import { isTableMatch, listTeamIds, omitCancelled } from './matches.js';
+import type { Phase } from './types.js';
+
+/** A tier outlasts the other teams in at least this share of the pairs. A drawn group does in about half. */
+const MIN_TIER_SHARE = 0.9;
+
+function listPhaseGroups(phase: Phase): string[][] {
+  return phase.stages.flatMap(stage => listGroups(stage.matches.filter(isTableMatch)));
+}
+
+/** True when every team of `earlierPhases` meets every other again, so that the pairings tell no result. */
+function isFullRoundRobin(phase: Phase, earlierPhases: Phase[]): boolean {
+  const matches = phase.matches.filter(isTableMatch);
+  const teamIds = listTeamIds(matches);
+  const earlierTeamIds = listTeamIds(omitCancelled(earlierPhases.flatMap(earlier => earlier.matches)));
+  return (
+    consistsOfRoundRobins(matches) &&
+    listPhaseGroups(phase).length === 1 &&
+    earlierTeamIds.every(teamId => teamIds.includes(teamId))
+  );
+}
+
+/** True when one group has the teams that went furthest in the previous split. */
+function hasTopTier(phase: Phase, previousSplitTeamIds: string[]): boolean {
+  const groups = listPhaseGroups(phase).map(teamIds =>
+    teamIds.map(teamId => previousSplitTeamIds.indexOf(teamId)).filter(rank => rank >= 0),
+  );
+  return groups.some(ranks => {
+    const otherRanks = groups.filter(other => other !== ranks).flat();
+    const comparisons = ranks.flatMap(rank => otherRanks.map(otherRank => rank < otherRank));
+    return (
+      comparisons.length > 0 && comparisons.filter(Boolean).length >= MIN_TIER_SHARE * comparisons.length
+    );
+  });
+}
+
+/**
+ * The phase id of each table match whose group follows from earlier results, by match id.
+ * Phones store the id, so it is the phase's lowest stage id, which a rescheduled match does not change.
+ */
+export function indexSeededPhaseIds(phases: Phase[], previousSplitTeamIds: string[]): Map<string, string> {
+  const seededPhases = phases.filter(
+    (phase, index) =>
+      phase.kind === 'table' &&
+      (index === 0
+        ? hasTopTier(phase, previousSplitTeamIds)
+        : !isFullRoundRobin(phase, phases.slice(0, index))),
+  );
+  return new Map(
+    seededPhases.flatMap(({ stages, matches }) => {
+      const phaseId = stages.map(stage => stage.id).reduce((lowest, id) => (id < lowest ? id : lowest));
+      return matches.filter(isTableMatch).map(match => [match.id, phaseId]);
+    }),
+  );
+}
