@@ -38,7 +38,7 @@ export const STATISTICS_SCENES: Scene[] = [
     ({ page, t }) =>
       page
         .getByRole('heading', { name: t('statistics.title') })
-        .evaluate(heading => heading.scrollIntoView()),
+        .evaluate(heading => heading.parentElement?.scrollIntoView()),
   ),
   createStatisticsScene('league', 'guest', () => '/leagues/lec?tab=statistics'),
   createStatisticsScene('league-spoilers', 'spoilerFreeUser', () => '/leagues/lec?tab=statistics'),

@@ -34,6 +34,6 @@ export const games = {
   notPlayed: { title: 'Game {{number}} was not played', hint: 'The series is over.' },
   unavailable: {
     title: 'No statistics for game {{number}}',
-    hint: 'When our data source has them, they arrive a few minutes after the game ends.',
+    hint: 'If a game has statistics, they arrive a few minutes after it ends.',
   },
 };

@@ -35,7 +35,7 @@ export const games: Translation<'games'> = {
   },
   notPlayed: { title: 'La partida {{number}} no se jugó', hint: 'La serie ha terminado.' },
   unavailable: {
-    title: 'Sin estadísticas de la partida {{number}}',
-    hint: 'Cuando nuestra fuente de datos las tiene, llegan unos minutos después de la partida.',
+    title: 'Partida {{number}} sin estadísticas',
+    hint: 'Si las hay, llegan unos minutos después de que termine la partida.',
   },
 };

@@ -48,10 +48,10 @@ export function ProfileStatistics<Statistics extends { splitId: string; splits: 
   // The picker is hidden too, since its international events reveal who qualified.
   if (isHidden) {
     return (
-      <>
+      <Section title={title}>
         <HiddenCard text={t('statistics.hidden')} subject={title} onReveal={reveal} />
         <InternationalNote homeLeagueIds={leagueIds} />
-      </>
+      </Section>
     );
   }
 

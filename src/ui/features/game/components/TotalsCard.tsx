@@ -127,5 +127,5 @@ const styles = StyleSheet.create({
   value: { flex: 1 },
   bar: { minWidth: 5, height: 5, borderRadius: radii.pill },
   objectives: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm },
-  objective: { flexGrow: 1, alignItems: 'center', gap: 2 },
+  objective: { flexGrow: 1, minWidth: '24%', alignItems: 'center', gap: 2 },
 });

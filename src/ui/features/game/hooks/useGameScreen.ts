@@ -9,6 +9,7 @@ import { concealMatch, type ShownMatch } from '@domain/spoilers';
 import type { Game, MatchGames } from '@domain/types';
 import { getMatchTitle } from '@ui/shared/match/matchText';
 import type { StackRoutes } from '@ui/shared/navigation/routes';
+import { useIsCompact } from '@ui/shared/theme/useIsCompact';
 
 type GameScreenState = {
   resource: Resource<MatchGames>;
@@ -29,12 +30,13 @@ export function useGameScreen({ matchId, gameNumber }: StackRoutes['Game']): Gam
   const { t } = useTranslation();
   const navigation = useNavigation<NavigationProp<StackRoutes, 'Game'>>();
   const spoilerSettings = useStoreSelector(selectSpoilerSettings);
+  const isCompact = useIsCompact();
   const resource = useMatchGames(matchId);
   const data = resource.failure?.kind === 'not-found' ? undefined : resource.data;
   const match = data && concealMatch(spoilerSettings, data.match);
   return {
     resource,
-    title: match && getMatchTitle(t, match),
+    title: match && getMatchTitle(t, match, isCompact ? 'code' : 'name'),
     gameNumbers: data && match ? listGameNumbers(match, data.games, gameNumber) : [],
     selectGame: number => navigation.setParams({ gameNumber: number }),
   };

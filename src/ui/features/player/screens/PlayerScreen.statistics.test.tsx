@@ -28,7 +28,8 @@ beforeEach(() => jest.useFakeTimers({ now: Date.parse('2027-01-23T12:00:00Z') })
 it('shows the full name and age', async () => {
   await renderPlayer({ fullName: 'Mikkel Holm', age: 19 });
 
-  expect(screen.getByText('Mikkel Holm · Age 19')).toBeOnTheScreen();
+  expect(screen.getByText('Mikkel Holm')).toBeOnTheScreen();
+  expect(screen.getByText('Mid · Denmark · Age 19')).toBeOnTheScreen();
 });
 
 it.each([

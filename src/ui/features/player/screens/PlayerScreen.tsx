@@ -39,7 +39,6 @@ export function PlayerScreen({ route }: ScreenProps<'Player'>): ReactElement {
     >
       {player => {
         const { handle, fullName, age, photoUrl, team, standing, statistics, formerTeams, news } = player;
-        const identity = joinDetails(fullName, age !== null && t('player.age', { age }));
         return (
           <>
             <ProfileBanner
@@ -48,9 +47,9 @@ export function PlayerScreen({ route }: ScreenProps<'Player'>): ReactElement {
               }
               title={handle}
             >
-              {identity !== '' && <Text>{identity}</Text>}
+              {Boolean(fullName) && <Text>{fullName}</Text>}
               <Text variant="small" color="textMuted">
-                {subtitle}
+                {joinDetails(subtitle, age !== null && t('player.age', { age }))}
               </Text>
             </ProfileBanner>
             {team ? (

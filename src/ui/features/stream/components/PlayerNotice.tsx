@@ -20,7 +20,7 @@ export function PlayerNotice({ icon, title, hint, children }: Props): ReactEleme
       <Text variant="title" role="heading" align="center">
         {title}
       </Text>
-      <Text variant="small" color="textMuted" align="center">
+      <Text variant="small" color="textMuted" align="center" style={styles.hint}>
         {hint}
       </Text>
       {children && <View style={styles.actions}>{children}</View>}
@@ -47,5 +47,6 @@ const useStyles = createStylesHook(colors => ({
     gap: spacing.sm,
     padding: spacing.lg,
   },
+  hint: { maxWidth: 300 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', marginTop: spacing.xs },
 }));

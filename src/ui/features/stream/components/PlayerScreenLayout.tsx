@@ -12,6 +12,7 @@ import { getMatchTitle } from '@ui/shared/match/matchText';
 import { QueryBoundary } from '@ui/shared/states/QueryBoundary';
 import { SkeletonBlock, SkeletonRows } from '@ui/shared/states/Skeleton';
 import { radii } from '@ui/shared/theme/tokens';
+import { useIsCompact } from '@ui/shared/theme/useIsCompact';
 
 const skeleton = (
   <>
@@ -31,10 +32,11 @@ export function PlayerScreenLayout<Data>({ resource, match, children }: Props<Da
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
   const spoilerSettings = useStoreSelector(selectSpoilerSettings);
+  const isCompact = useIsCompact();
   const isFullScreen = width > height && match !== undefined;
   return (
     <DetailScreen
-      title={match && getMatchTitle(t, concealMatch(spoilerSettings, match))}
+      title={match && getMatchTitle(t, concealMatch(spoilerSettings, match), isCompact ? 'code' : 'name')}
       isHeaderHidden={isFullScreen}
     >
       <QueryBoundary resource={resource} skeleton={skeleton}>
