@@ -9,7 +9,7 @@ const WINDOW_SECONDS = 15 * 60;
 /** Many phones can share a carrier's address. */
 const MAX_ATTEMPTS_PER_CLIENT = 200;
 const MAX_ATTEMPTS_PER_SUBJECT_AND_CLIENT = { password: 10, 'sign-up': 10, 'magic-link': 5 };
-/** One client cannot lock a subject's owner out: the subject's own limit takes this many to reach. */
+/** One client cannot use up a subject's own limit: that takes this many. */
 const CLIENT_COUNT_PER_SUBJECT = 10;
 /** One subscriber can hold a whole /48, whose /64 networks would otherwise reach the subject's limit. */
 const SUBSCRIBER_IPV6_PREFIX_LENGTH = 48;
@@ -55,8 +55,12 @@ async function refundAttempt(counters: Counter[]): Promise<void> {
   for (const { limiter, key } of counters) await limiter.reward(key);
 }
 
-/** Counts the attempt against its client and its subject, or throws 429 and counts nothing. */
-export async function countAttempt(db: Queryable, attempt: Attempt): Promise<void> {
+export function createTooManyAttemptsError(): HttpError {
+  return new HttpError(429, 'too_many_attempts', 'Too many attempts. Try again in 15 minutes.');
+}
+
+/** Counts the attempt against its client and its subject. Past a limit, it counts nothing and returns false. */
+export async function tryCountAttempt(db: Queryable, attempt: Attempt): Promise<boolean> {
   const counters = listCounters(db, attempt);
   for (const [index, { limiter, key }] of counters.entries()) {
     try {
@@ -64,9 +68,15 @@ export async function countAttempt(db: Queryable, attempt: Attempt): Promise<voi
     } catch (error) {
       if (!(error instanceof RateLimiterRes)) throw error;
       await refundAttempt(counters.slice(0, index + 1));
-      throw new HttpError(429, 'too_many_attempts', 'Too many attempts. Try again in 15 minutes.');
+      return false;
     }
   }
+  return true;
+}
+
+/** Throws 429 past a limit. */
+export async function countAttempt(db: Queryable, attempt: Attempt): Promise<void> {
+  if (!(await tryCountAttempt(db, attempt))) throw createTooManyAttemptsError();
 }
 
 /**

@@ -11,8 +11,10 @@ const WINDOW_MS = 15 * MINUTE_MS;
 beforeEach(() => void vi.useFakeTimers({ toFake: ['Date'], now: TEST_NOW }));
 afterEach(() => void vi.useRealTimers());
 
+/** With this intent, a request past a limit is refused. */
 function postMagic(app, email: string, remoteAddress: string) {
-  return app.inject({ method: 'POST', url: '/auth/magic', body: { email }, remoteAddress });
+  const body = { email, intent: 'sign-up' };
+  return app.inject({ method: 'POST', url: '/auth/magic', body, remoteAddress });
 }
 
 describe('attempt limits', () => {
@@ -60,6 +62,13 @@ describe('attempt limits', () => {
     const { app } = await createTestApp();
 
     expect(await countStatuses(11, () => postSignUp(app))).toEqual({ 201: 1, 409: 9, 429: 1 });
+  });
+
+  it('stops telling a client that an address has an account after 200 sign-ups', async () => {
+    const { app } = await createTestApp();
+    await countStatuses(200, index => postSignUp(app, `${index}@example.com`));
+
+    expect((await postSignUp(app, '0@example.com')).json().code).toBe('too_many_attempts');
   });
 
   it('shares the count between servers', async () => {

@@ -37,4 +37,11 @@ describe('GET /auth/account-status', () => {
 
     expect(await getJson(app, `/auth/account-status?userId=${user.userId}`)).toEqual({ isDeleted });
   });
+
+  it('does not take an address in place of the random id', async () => {
+    const { app } = await createTestApp();
+    await signUpClient(app, 'fan@example.com');
+
+    expect((await app.inject('/auth/account-status?userId=fan@example.com')).statusCode).toBe(400);
+  });
 });

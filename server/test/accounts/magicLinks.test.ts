@@ -88,10 +88,10 @@ describe('POST /auth/magic', () => {
     expect((await smtp.waitForMail()).subject).toBe(subject);
   });
 
-  it('allows five mails to one address in a window', async () => {
+  it('allows five sign-up mails to one address in a window', async () => {
     const { postMagic } = await createMailApp();
 
-    expect(await countStatuses(6, () => postMagic())).toEqual({ 202: 5, 429: 1 });
+    expect(await countStatuses(6, () => postMagic({ intent: 'sign-up' }))).toEqual({ 202: 5, 429: 1 });
   });
 });
 

@@ -21,9 +21,14 @@ export function createMailSender(dependencies: BaseDependencies): () => Promise<
     const pendingMail = await claimNextMail(pool, tokenHash, clock.now());
     if (!pendingMail) return false;
 
-    const { linkId, email, intent, language, earlierAttemptCount } = pendingMail;
+    const { linkId, email, intent, language, isBatch, earlierAttemptCount } = pendingMail;
     const user = await findUserByEmail(pool, email);
     const hasLink = user !== undefined || intent === 'sign-up';
+    if (isBatch && !hasLink) {
+      await deleteMagicLink(pool, linkId);
+      return true;
+    }
+
     // A fragment is never sent to a server, so no proxy log holds the token.
     const url = `${config.publicUrl}/auth/magic#token=${token}`;
     const mail = hasLink

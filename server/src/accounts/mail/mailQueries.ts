@@ -11,10 +11,14 @@ export interface PendingMail {
   email: string;
   intent: MagicLinkIntent;
   language: Language;
+  isBatch: boolean;
   earlierAttemptCount: number;
 }
 
-/** Takes the lease on one unsent link that is due, stores its token and starts its lifetime. New links come first. */
+/**
+ * Takes the lease on one unsent link that is due, stores its token and starts its lifetime. New links come before
+ * retries, and single requests before batches.
+ */
 export async function claimNextMail(
   db: Queryable,
   tokenHash: Buffer,
@@ -31,10 +35,11 @@ export async function claimNextMail(
       where id = (select id
                     from magic_links
                    where not is_sent and next_attempt_at <= $1
-                   order by attempt_count, requested_at
+                   order by attempt_count, batch_time is not null, requested_at
                    limit 1
                      for update skip locked)
-     returning id as "linkId", email, intent, language, attempt_count - 1 as "earlierAttemptCount"`,
+     returning id as "linkId", email, intent, language, batch_time is not null as "isBatch",
+               attempt_count - 1 as "earlierAttemptCount"`,
     [now, tokenHash, addMilliseconds(now, SEND_LEASE_MS)],
   );
   return rows[0];
