@@ -3,6 +3,7 @@ import type { BaseDependencies } from '../baseDependencies.js';
 import { HttpError } from '../errors.js';
 import { verifyPasswordAttempt } from './attemptLimits.js';
 import { hashPassword } from './passwords.js';
+import { logPasswordRevocation } from './revocationLog.js';
 import { endUserSessions, withUserLock, type UserSession } from './sessions.js';
 import { getSessionUser, updateCredentials, type User } from './users.js';
 
@@ -28,7 +29,7 @@ export async function changePassword(
   { password, currentPassword }: { password: string; currentPassword?: string },
   clientAddress: string,
 ): Promise<void> {
-  const { pool, clock } = dependencies;
+  const { pool, clock, logger } = dependencies;
   const user = await getSessionUser(pool, session);
 
   const isAllowed =
@@ -42,5 +43,6 @@ export async function changePassword(
     const lockedUser = await getSessionUser(client, session);
     await updateCredentials(client, { ...lockedUser, passwordHash: newPasswordHash });
     if (lockedUser.passwordHash !== null) await endUserSessions(client, user.id, session.sessionId);
+    logPasswordRevocation(logger, lockedUser);
   });
 }

@@ -17,12 +17,14 @@ function parseEmailArgument(commandArguments: string[]): string {
 
 try {
   const email = parseEmailArgument(process.argv.slice(2));
-  const pool = createPool(parseDatabaseUrl(process.env), createLogger('warn'));
+  const logger = createLogger('warn');
+  const pool = createPool(parseDatabaseUrl(process.env), logger);
   const user = await findUserByEmail(pool, email);
   if (!user) throw new Error(`No account with email "${email}"`);
-  await deleteAccount(pool, user.id);
+  await deleteAccount({ pool, logger }, user.id);
   await pool.end();
-  console.log(`Deleted the account of ${email}`);
+  // Standard output is kept with the logs, which hold no address.
+  console.error(`Deleted the account of ${email}`);
 } catch (error) {
   exitWithError('Cannot delete the account', error);
 }

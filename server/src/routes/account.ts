@@ -28,7 +28,7 @@ export function registerAccountRoutes(app: Api, dependencies: Dependencies): voi
     '/account',
     { schema: { operationId: 'deleteAccount', response: noContentResponses } },
     async (request, reply) => {
-      await deleteAccount(pool, getSession(request).userId);
+      await deleteAccount(dependencies, getSession(request).userId);
       return reply.code(204).send(null);
     },
   );
