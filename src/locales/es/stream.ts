@@ -33,7 +33,7 @@ export const stream: Translation<'stream'> = {
     everyGameListed: 'Aparecen las {{bestOf}} partidas, para que la duración de la serie sea una sorpresa.',
     otherChannel: '{{selectedChannel}} no tiene esta partida, así que se ve en {{channel}}.',
     start: 'Partida a partida',
-    startHint: 'Cada una empieza en su draft, en Twitch.',
+    startHint: 'Cada repetición de Twitch empieza en el draft.',
     external: 'Las repeticiones están en Twitch',
     externalHint: 'El título y la duración de los vídeos pueden desvelar resultados.',
     notPlayed: 'La serie ha terminado',

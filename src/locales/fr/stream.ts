@@ -33,7 +33,7 @@ export const stream: Translation<'stream'> = {
     everyGameListed: 'Les {{bestOf}} parties sont listées, pour que la durée de la série reste une surprise.',
     otherChannel: '{{selectedChannel}} n’a pas cette partie : elle est lue sur {{channel}}.',
     start: 'Une partie à la fois',
-    startHint: 'Chacune démarre à sa draft, sur Twitch.',
+    startHint: 'Chaque rediffusion Twitch démarre à la draft.',
     external: 'Les rediffusions sont sur Twitch',
     externalHint: 'Le titre et la durée des vidéos peuvent révéler des résultats.',
     notPlayed: 'La série est terminée',
