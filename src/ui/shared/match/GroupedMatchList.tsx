@@ -12,6 +12,7 @@ import { PagedList } from '../layout/PagedList';
 import { spacing } from '../theme/tokens';
 import { MatchRow } from './MatchRow';
 import type { MatchRowDetail } from './MatchRowCentre';
+import { useHasActionColumn } from './useHasActionColumn';
 
 type Heading = { title: string; subtitle: string; onPress?: () => void };
 type Row = { match: Match; heading: Heading | null; isLast: boolean };
@@ -26,6 +27,7 @@ type Props = {
 
 /** A paged list with a heading and a card for each group of matches. */
 export function GroupedMatchList({ groups, getHeading, detail, paging, footer }: Props): ReactElement {
+  const hasActionColumn = useHasActionColumn(groups.flatMap(group => group.matches));
   const rows = groups.flatMap(group =>
     group.matches.map<Row>((match, index) => ({
       match,
@@ -39,18 +41,20 @@ export function GroupedMatchList({ groups, getHeading, detail, paging, footer }:
       paging={paging}
       keyExtractor={row => row.match.id}
       getItemType={row => (row.heading ? 'first' : 'following')}
-      renderItem={({ item }) => <GroupRow {...item} detail={detail} />}
+      renderItem={({ item }) => <GroupRow {...item} detail={detail} hasActionColumn={hasActionColumn} />}
       ListFooterComponent={footer}
     />
   );
 }
 
-function GroupRow({ match, heading, isLast, detail }: Row & { detail: MatchRowDetail }): ReactElement {
+type RowProps = Row & { detail: MatchRowDetail; hasActionColumn: boolean };
+
+function GroupRow({ match, heading, isLast, detail, hasActionColumn }: RowProps): ReactElement {
   return (
     <View style={isLast && styles.lastRow}>
       {heading && <GroupHeading {...heading} />}
       <CardSegment isFirst={heading !== null} isLast={isLast}>
-        <MatchRow match={match} detail={detail} />
+        <MatchRow match={match} detail={detail} hasActionColumn={hasActionColumn} />
       </CardSegment>
     </View>
   );

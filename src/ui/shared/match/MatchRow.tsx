@@ -10,11 +10,14 @@ import { RevealIconButton } from '../spoilers/RevealIconButton';
 import { MatchRowCentre, type MatchRowDetail } from './MatchRowCentre';
 import { MatchRowAction, MatchRowColumns } from './MatchRowLayout';
 import { MatchRowSide } from './MatchRowSide';
+import { hasReminderBell } from './useHasActionColumn';
 import { useMatchView } from './useMatchView';
 
 type Props = {
   match: Match;
   detail?: MatchRowDetail;
+  /** The list's `useHasActionColumn`, so that its rows stay aligned. */
+  hasActionColumn?: boolean;
   /** Replaces the default, which opens Match detail. */
   onPress?: () => void;
 };
@@ -23,12 +26,12 @@ type Props = {
 export const MatchRow = memo(function MatchRow({
   match: fullMatch,
   detail = 'none',
+  hasActionColumn,
   onPress,
 }: Props): ReactElement {
   const openScreen = useOpenScreen();
   const view = useMatchView(fullMatch);
   const { match } = view;
-  const hasBell = match.status === 'scheduled' || match.status === 'postponed';
   return (
     <View>
       <Touchable
@@ -36,6 +39,7 @@ export const MatchRow = memo(function MatchRow({
         onPress={onPress ?? (() => openScreen('Match', { matchId: match.id }))}
       >
         <MatchRowColumns
+          hasActionColumn={hasActionColumn}
           renderTeam={(side, width) => <MatchRowSide match={match} side={side} width={width} />}
         >
           <MatchRowCentre view={view} detail={detail} />
@@ -46,7 +50,7 @@ export const MatchRow = memo(function MatchRow({
           <RevealIconButton subject={view.title} onPress={view.reveal} />
         </MatchRowAction>
       )}
-      {hasBell && (
+      {hasReminderBell(match) && (
         <MatchRowAction>
           <ReminderBell match={fullMatch} label={view.title} />
         </MatchRowAction>

@@ -4,15 +4,15 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { maxFontScales, spacing } from '../theme/tokens';
 import { useFontScale } from '../theme/useFontScale';
 
-const CENTRE_WIDTH = 108;
-const LEFT_INSET = 6;
-const ACTION_CLEARANCE = 34;
+const CENTRE_WIDTH = 106;
+const EDGE_INSET = spacing.sm;
+const ACTION_CLEARANCE = 38;
 const MIN_TEAM_WIDTH = 50;
 const MAX_TEAM_WIDTH = 150;
 
 /** The teams get the width that the centre, which grows with the text size, leaves beside the action. */
-function useColumnWidths(): { centreWidth: number; teamWidth: number } {
-  const availableWidth = useWindowDimensions().width - 2 * spacing.gutter - LEFT_INSET - ACTION_CLEARANCE;
+function useColumnWidths(rightInset: number): { centreWidth: number; teamWidth: number } {
+  const availableWidth = useWindowDimensions().width - 2 * spacing.gutter - EDGE_INSET - rightInset;
   const centreWidth = Math.min(
     CENTRE_WIDTH * useFontScale(maxFontScales.dense),
     availableWidth - 2 * MIN_TEAM_WIDTH,
@@ -22,14 +22,17 @@ function useColumnWidths(): { centreWidth: number; teamWidth: number } {
 
 type Props = {
   renderTeam: (side: 'A' | 'B', width: number) => ReactElement;
+  /** False centres the row, which then has no room for a `MatchRowAction`. */
+  hasActionColumn?: boolean;
   /** The centre column's content. */
   children: ReactNode;
 };
 
-export function MatchRowColumns({ renderTeam, children }: Props): ReactElement {
-  const { centreWidth, teamWidth } = useColumnWidths();
+export function MatchRowColumns({ renderTeam, hasActionColumn = true, children }: Props): ReactElement {
+  const rightInset = hasActionColumn ? ACTION_CLEARANCE : EDGE_INSET;
+  const { centreWidth, teamWidth } = useColumnWidths(rightInset);
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, { paddingRight: rightInset }]}>
       {renderTeam('A', teamWidth)}
       <View style={[styles.centre, { width: centreWidth }]}>{children}</View>
       {renderTeam('B', teamWidth)}
@@ -48,8 +51,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     minHeight: 64,
     paddingVertical: spacing.sm,
-    paddingLeft: LEFT_INSET,
-    paddingRight: ACTION_CLEARANCE,
+    paddingLeft: EDGE_INSET,
   },
   centre: { alignItems: 'center', paddingTop: 3 },
   action: { position: 'absolute', top: 0, right: 0, bottom: 0, justifyContent: 'center' },

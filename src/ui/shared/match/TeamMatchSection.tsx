@@ -8,6 +8,7 @@ import { Section } from '../components/Section';
 import { EmptySection } from '../states/EmptySection';
 import { MatchGroupHeader } from './MatchGroupHeader';
 import { MatchRow } from './MatchRow';
+import { useHasActionColumn } from './useHasActionColumn';
 
 type Props = Pick<ComponentProps<typeof Section>, 'title' | 'action'> & {
   team: Team;
@@ -17,6 +18,7 @@ type Props = Pick<ComponentProps<typeof Section>, 'title' | 'action'> & {
 
 /** A profile's list of one team's matches. Those outside the team's league get a card headed by their event. */
 export function TeamMatchSection({ title, action, team, matches, emptyMessage }: Props): ReactElement {
+  const hasActionColumn = useHasActionColumn(matches);
   if (matches.length === 0)
     return <EmptySection title={title} icon="calendar-blank-outline" message={emptyMessage} />;
 
@@ -32,7 +34,7 @@ export function TeamMatchSection({ title, action, team, matches, emptyMessage }:
             <MatchGroupHeader match={{ ...firstMatch, round: null }} />
           )}
           {[firstMatch, ...otherMatches].map(match => (
-            <MatchRow key={match.id} match={match} detail="day" />
+            <MatchRow key={match.id} match={match} detail="day" hasActionColumn={hasActionColumn} />
           ))}
         </CardList>
       ))}

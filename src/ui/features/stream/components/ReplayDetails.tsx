@@ -79,6 +79,7 @@ export function ReplayDetails({
             <MatchRow
               match={match}
               detail="league"
+              hasActionColumn={false}
               onPress={() => navigation.navigate('Match', { matchId: match.id }, { pop: true })}
             />
           </CardList>

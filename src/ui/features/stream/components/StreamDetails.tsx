@@ -8,6 +8,7 @@ import { Section } from '@ui/shared/components/Section';
 import { ScreenScroll } from '@ui/shared/layout/ScreenScroll';
 import { MatchGroupHeader } from '@ui/shared/match/MatchGroupHeader';
 import { MatchRow } from '@ui/shared/match/MatchRow';
+import { useHasActionColumn } from '@ui/shared/match/useHasActionColumn';
 import { useLiveGameText } from '@ui/shared/match/useLiveGameText';
 import { useShownMatch } from '@ui/shared/spoilers/useSpoilers';
 
@@ -21,6 +22,7 @@ export function StreamDetails({ match, streamChoice }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const liveGameText = useLiveGameText(useShownMatch(match).match);
+  const hasActionColumn = useHasActionColumn([match, ...match.otherLiveMatches]);
   const [stream] = streamChoice.rankedStreams;
 
   function openLiveMatch({ id, twitchChannel }: Match): void {
@@ -33,11 +35,12 @@ export function StreamDetails({ match, streamChoice }: Props): ReactElement {
         <MatchGroupHeader match={match} detail={liveGameText} />
         <MatchRow
           match={match}
+          hasActionColumn={hasActionColumn}
           onPress={() => navigation.navigate('Match', { matchId: match.id }, { pop: true })}
         />
       </CardList>
-      <StreamLanguageSection choice={streamChoice} />
       {stream && <OpenInTwitchButton target={{ channel: stream.channel }} />}
+      <StreamLanguageSection choice={streamChoice} />
       {match.otherLiveMatches.length > 0 && (
         <Section title={t('stream.alsoLive')}>
           <CardList>
@@ -46,6 +49,7 @@ export function StreamDetails({ match, streamChoice }: Props): ReactElement {
                 key={liveMatch.id}
                 match={liveMatch}
                 detail="league"
+                hasActionColumn={hasActionColumn}
                 onPress={() => openLiveMatch(liveMatch)}
               />
             ))}
