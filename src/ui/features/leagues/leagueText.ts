@@ -14,6 +14,9 @@ export function getLeagueSubtitle(t: TFunction, league: League): string {
 export function formatShortRound(t: TFunction, round: string): string {
   if (/^upper bracket final$/i.test(round)) return t('stages.upperFinal');
   if (/^lower bracket final$/i.test(round)) return t('stages.lowerFinal');
-  const name = translateStageName(t, round.replace(/^(upper|lower) bracket /i, ''));
+  const name = translateStageName(t, round.replace(/^(upper|lower) bracket /i, '')).replace(
+    t('stages.quarterfinal'),
+    t('stages.quarterfinalShort'),
+  );
   return capitalizeFirstLetter(name).replace(/ (?=\d)/g, '\u00a0');
 }

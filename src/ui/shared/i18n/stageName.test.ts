@@ -7,6 +7,8 @@ it.each([
   ['fr', 'Group B', 'Groupe B'],
   ['fr', 'Semi-finals 2', 'Demi-finale 2'],
   ['fr', 'Upper Bracket Final', 'Tableau supérieur, finale'],
+  ['es', 'Rounds 1-2', 'Rondas 1-2'],
+  ['es', 'Qualification', 'Clasificatorio'],
   ['es', 'Group Stage', 'Fase de grupos'],
   ['es', 'Lower bracket round 1 match 2', 'Cuadro inferior, ronda 1, partido 2'],
   ['en', 'Lower bracket round 1 match 2', 'Lower bracket round 1 match 2'],

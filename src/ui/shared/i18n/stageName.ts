@@ -10,6 +10,7 @@ const TERM_PATTERNS = [
   [/^group$/i, 'group'],
   [/^week$/i, 'week'],
   [/^round$/i, 'round'],
+  [/^rounds$/i, 'rounds'],
   [/^quarter-?finals?$/i, 'quarterfinal'],
   [/^semi-?finals?$/i, 'semifinal'],
   [/^finals?$/i, 'final'],
@@ -18,6 +19,7 @@ const TERM_PATTERNS = [
   [/^tie-?breakers?$/i, 'tiebreaker'],
   [/^elimination$/i, 'elimination'],
   [/^qualifying$/i, 'qualifying'],
+  [/^qualification$/i, 'qualification'],
   [/^placements$/i, 'placements'],
   [/^qualification match$/i, 'qualificationMatch'],
   [/^winners match$/i, 'winnersMatch'],
@@ -25,9 +27,9 @@ const TERM_PATTERNS = [
   [/^decider match$/i, 'deciderMatch'],
 ] as const;
 
-// A term with an optional bracket side, number or letter, and match number: "Lower bracket round 1 match 2".
+// A term with an optional bracket side, number, range or letter, and match number: "Lower bracket round 1 match 2".
 const NAME_PATTERN =
-  /^(?:(upper|lower) bracket )?(qualification match|elimination match|.+?)( \d+| [a-z])?(?: match (\d+))?$/i;
+  /^(?:(upper|lower) bracket )?(qualification match|elimination match|.+?)( \d+(?:-\d+)?| [a-z])?(?: match (\d+))?$/i;
 
 /** The feed names stages and rounds in English. A `name` with an unknown term is returned unchanged. */
 export function translateStageName(t: TFunction, name: string): string {

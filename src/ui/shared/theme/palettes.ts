@@ -9,6 +9,7 @@ const fixedColors = {
   video: '#000000',
   shadow: 'rgba(2, 6, 23, 0.25)',
   neutralAccent: '#5B8DEF',
+  goldAccent: '#FBBF24',
   transparent: 'transparent',
 };
 

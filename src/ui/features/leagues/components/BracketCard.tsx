@@ -22,16 +22,19 @@ import { formatShortRound } from '../leagueText';
 
 export const BRACKET_MAX_FONT_SCALE = 1.6;
 
-/** In points at the default text size: the round above a card, the card, and the start time below it. */
-export const BRACKET_HEIGHTS = { label: 30, card: 88, footer: 17 };
+/** In points at the default text size: the round above a card, and the start time below it. */
+export const BRACKET_HEIGHTS = { label: 30, footer: 17 };
 
 const CAPTION = { variant: 'tabLabel', maxFontSizeMultiplier: BRACKET_MAX_FONT_SCALE } as const;
 
 /** One match of a bracket, with its round and start time. It fills its parent. */
 export const BracketCard = memo(function BracketCard({
   match: fullMatch,
+  cardHeight,
 }: {
   match: KnockoutMatch;
+  /** In points at the default text size. */
+  cardHeight: number;
 }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -46,7 +49,7 @@ export const BracketCard = memo(function BracketCard({
           {fullMatch.round && formatShortRound(t, fullMatch.round)}
         </Text>
       </View>
-      <View style={[styles.card, view.phase === 'live' && styles.liveCard]}>
+      <View style={[styles.card, { flex: cardHeight }, view.phase === 'live' && styles.liveCard]}>
         <Touchable
           label={[round, view.description, ...slots].filter(Boolean).join(', ')}
           onPress={() => openScreen('Match', { matchId: fullMatch.id })}
@@ -92,7 +95,7 @@ function TeamLine({ view, side }: { view: MatchView<KnockoutMatch>; side: 'A' | 
 
   const [team, score] = side === 'A' ? [match.teamA, match.scoreA] : [match.teamB, match.scoreB];
   const color = team === null || getLosingSide(match) === side ? 'textMuted' : 'text';
-  const code = team === null && match.areTeamsHidden ? '' : getTeamText(t, match, team, 'code');
+  const code = getTeamText(t, match, team, 'code');
   return (
     <View style={styles.teamLine}>
       <LogoTile owner={team} size={20} isHidden={match.areTeamsHidden} />
@@ -135,7 +138,6 @@ function Schedule({ view: { match, phase } }: { view: MatchView }): ReactElement
 const useStyles = createStylesHook(colors => ({
   label: { flex: BRACKET_HEIGHTS.label, justifyContent: 'flex-end', paddingHorizontal: 2, paddingBottom: 2 },
   card: {
-    flex: BRACKET_HEIGHTS.card,
     borderRadius: radii.field,
     borderWidth: 1,
     borderColor: colors.border,

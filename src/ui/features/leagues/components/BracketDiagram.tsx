@@ -11,20 +11,40 @@ import { useFontScale } from '@ui/shared/theme/useFontScale';
 
 import { BRACKET_HEIGHTS, BRACKET_MAX_FONT_SCALE, BracketCard } from './BracketCard';
 
+const MAX_FITTING_COLUMN_COUNT = 3;
+// The edge of the screen cuts a column, which shows that the diagram scrolls.
+const SCROLLING_COLUMN_COUNT = 2.6;
+
 // In points at the default text size. The whole diagram grows with the text.
-const VISIBLE_COLUMN_COUNT = 3;
 const COLUMN_GAP = 12;
 const MAX_CARD_WIDTH = 170;
-const NODE_HEIGHT = BRACKET_HEIGHTS.label + BRACKET_HEIGHTS.card + BRACKET_HEIGHTS.footer;
-const ROW_PITCH = NODE_HEIGHT + spacing.xs;
+const ROW_GAP = spacing.xs;
+// An undecided team takes up to three lines: "Winner of Round 1 match 2".
+const CARD_HEIGHTS = { decided: 72, undecided: 88 };
 
-function getConnectorPath({ from, to }: BracketLayout['connectors'][number], columnPitch: number): string {
-  const centreY = BRACKET_HEIGHTS.label + BRACKET_HEIGHTS.card / 2;
+type Grid = { columnPitch: number; rowPitch: number; cardHeight: number };
+
+function getGrid({ nodes, columnCount }: BracketLayout, availableWidth: number): Grid {
+  const visibleCount = columnCount > MAX_FITTING_COLUMN_COUNT ? SCROLLING_COLUMN_COUNT : columnCount;
+  const isDecided = nodes.every(({ match }) => match.teamAId !== null && match.teamBId !== null);
+  const cardHeight = isDecided ? CARD_HEIGHTS.decided : CARD_HEIGHTS.undecided;
+  return {
+    columnPitch: Math.min(availableWidth / visibleCount, MAX_CARD_WIDTH + COLUMN_GAP),
+    rowPitch: BRACKET_HEIGHTS.label + cardHeight + BRACKET_HEIGHTS.footer + ROW_GAP,
+    cardHeight,
+  };
+}
+
+function getConnectorPath(
+  { from, to }: BracketLayout['connectors'][number],
+  { columnPitch, rowPitch, cardHeight }: Grid,
+): string {
+  const centreY = BRACKET_HEIGHTS.label + cardHeight / 2;
   const endX = to.column * columnPitch;
   return [
-    `M${(from.column + 1) * columnPitch - COLUMN_GAP} ${from.row * ROW_PITCH + centreY}`,
+    `M${(from.column + 1) * columnPitch - COLUMN_GAP} ${from.row * rowPitch + centreY}`,
     `H${endX - COLUMN_GAP / 2}`,
-    `V${to.row * ROW_PITCH + centreY}`,
+    `V${to.row * rowPitch + centreY}`,
     `H${endX}`,
   ].join('');
 }
@@ -35,10 +55,10 @@ export function BracketDiagram({ layout }: { layout: BracketLayout }): ReactElem
   const scrollRef = useRef<ScrollView>(null);
   const scale = useFontScale(BRACKET_MAX_FONT_SCALE);
   const availableWidth = useWindowDimensions().width - 2 * spacing.gutter + COLUMN_GAP;
-  const visibleCount = Math.min(layout.columnCount, VISIBLE_COLUMN_COUNT);
-  const columnPitch = Math.min(availableWidth / visibleCount, MAX_CARD_WIDTH + COLUMN_GAP);
+  const grid = getGrid(layout, availableWidth);
+  const { columnPitch, rowPitch } = grid;
   const width = layout.columnCount * columnPitch - COLUMN_GAP;
-  const height = layout.rowCount * ROW_PITCH;
+  const height = layout.rowCount * rowPitch;
 
   function scrollToCurrentRound(): void {
     const centreX = (findCurrentColumn(layout) + 0.5) * columnPitch * scale;
@@ -46,7 +66,7 @@ export function BracketDiagram({ layout }: { layout: BracketLayout }): ReactElem
   }
 
   return (
-    <View>
+    <View style={styles.diagram}>
       <ScrollView
         ref={scrollRef}
         horizontal
@@ -57,7 +77,7 @@ export function BracketDiagram({ layout }: { layout: BracketLayout }): ReactElem
         <View>
           <Svg width={width * scale} height={height * scale} viewBox={`0 0 ${width} ${height}`}>
             <Path
-              d={layout.connectors.map(connector => getConnectorPath(connector, columnPitch)).join('')}
+              d={layout.connectors.map(connector => getConnectorPath(connector, grid)).join('')}
               fill="none"
               stroke={colors.track}
               strokeWidth={1.5}
@@ -71,13 +91,13 @@ export function BracketDiagram({ layout }: { layout: BracketLayout }): ReactElem
                 styles.node,
                 {
                   left: column * columnPitch * scale,
-                  top: row * ROW_PITCH * scale,
+                  top: row * rowPitch * scale,
                   width: (columnPitch - COLUMN_GAP) * scale,
-                  height: NODE_HEIGHT * scale,
+                  height: (rowPitch - ROW_GAP) * scale,
                 },
               ]}
             >
-              <BracketCard match={match} />
+              <BracketCard match={match} cardHeight={grid.cardHeight} />
             </View>
           ))}
         </View>
@@ -88,7 +108,7 @@ export function BracketDiagram({ layout }: { layout: BracketLayout }): ReactElem
           key={row}
           variant="title"
           role="heading"
-          style={[styles.heading, { top: row * ROW_PITCH * scale }]}
+          style={[styles.heading, { top: row * rowPitch * scale }]}
         >
           {t(`leagues.playoffs.${side}`)}
         </Text>
@@ -98,6 +118,8 @@ export function BracketDiagram({ layout }: { layout: BracketLayout }): ReactElem
 }
 
 const styles = StyleSheet.create({
+  // The first row starts with the blank space that separates it from a previous one.
+  diagram: { marginTop: -spacing.lg },
   scroll: { flexGrow: 0, marginHorizontal: -spacing.gutter },
   content: { paddingHorizontal: spacing.gutter },
   heading: { position: 'absolute', left: 0, paddingTop: spacing.lg, pointerEvents: 'none' },

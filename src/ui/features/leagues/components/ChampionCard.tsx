@@ -41,7 +41,7 @@ export function ChampionCard({ league }: { league: LeagueDetail }): ReactElement
   const result = describeFinal(t, findFinal(league.brackets), champion);
   return (
     <Card>
-      <AccentGlow accentColors={[colors.star]} shape="card" />
+      <AccentGlow accentColors={[colors.goldAccent]} shape="card" />
       <Touchable
         label={[title, champion.name, result].filter(Boolean).join(', ')}
         onPress={() => openScreen('Team', { teamId: champion.id })}
