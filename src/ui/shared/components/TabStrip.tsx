@@ -15,27 +15,30 @@ type Props<T extends string> = {
   onChange: (value: T) => void;
 };
 
+/** The smallest offset that shows the whole `selected` tab and cuts no tab at the left edge. */
+function getScrollOffset(layouts: LayoutRectangle[], selected: LayoutRectangle, width: number): number {
+  const leadingTabs = layouts.filter(({ x }) => selected.x + selected.width - x <= width - spacing.gutter);
+  return Math.min(selected.x, ...leadingTabs.map(({ x }) => x)) - spacing.gutter;
+}
+
 export function TabStrip<T extends string>({ tabs, value, onChange }: Props<T>): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const [contentWidth, setContentWidth] = useState(0);
   const [isAtEnd, setIsAtEnd] = useState(false);
-  const [layouts, setLayouts] = useState<Partial<Record<T, LayoutRectangle>>>({});
-  const selectedLayout = layouts[value];
+  const [layouts, setLayouts] = useState<Record<string, LayoutRectangle>>({});
+  const selectedLayout: LayoutRectangle | undefined = layouts[value];
   const scrollRef = useRef<ScrollView>(null);
   const windowWidth = useWindowDimensions().width;
   // The trailing padding may be cut off.
   const isOverflowing = contentWidth - spacing.gutter > windowWidth;
   const width = isOverflowing ? windowWidth - TOUCH_SIZE : windowWidth;
+  const scrollOffset = selectedLayout ? getScrollOffset(Object.values(layouts), selectedLayout, width) : 0;
   const isMotionReduced = useReducedMotion();
 
   useEffect(() => {
-    if (selectedLayout === undefined) return;
-    scrollRef.current?.scrollTo({
-      x: Math.max(0, selectedLayout.x + (selectedLayout.width - width) / 2),
-      animated: !isMotionReduced,
-    });
-  }, [selectedLayout, width, isMotionReduced]);
+    scrollRef.current?.scrollTo({ x: scrollOffset, animated: !isMotionReduced });
+  }, [value, scrollOffset, isMotionReduced]);
 
   return (
     <View style={styles.strip}>
@@ -65,7 +68,7 @@ export function TabStrip<T extends string>({ tabs, value, onChange }: Props<T>):
               <Text variant="bodyStrong" color={tab.value === value ? 'text' : 'textMuted'}>
                 {tab.label}
               </Text>
-              {tab.count !== undefined && (
+              {Boolean(tab.count) && (
                 <View style={styles.count}>
                   <Text variant="caption" color="textMuted" align="center">
                     {tab.count}
