@@ -5,7 +5,7 @@ export const search = {
   teams: 'Teams',
   players: 'Players',
   noResults: 'No results for “{{text}}”',
-  noResultsHint: 'Try a team name, a team code or an in-game name.',
+  noResultsHint: 'Try a team’s name or code, or a player’s nickname.',
   browse: 'Browse teams',
   noPlayers: 'No players yet',
   noPlayersHint: 'Players appear when their teams publish a roster.',

@@ -1,6 +1,6 @@
 export const statistics = {
   title: 'Statistics',
-  hidden: 'Statistics are hidden to avoid spoilers.',
+  hidden: 'Statistics hidden',
   hiddenTitle: 'Statistics are hidden',
   hiddenHint: 'They include results that you may not have seen.',
   reveal: 'Show statistics',

@@ -2,7 +2,7 @@ import type { Translation } from '../translation';
 
 export const statistics: Translation<'statistics'> = {
   title: 'Estadísticas',
-  hidden: 'Las estadísticas están ocultas para evitar spoilers.',
+  hidden: 'Estadísticas ocultas',
   hiddenTitle: 'Estadísticas ocultas',
   hiddenHint: 'Incluyen resultados que quizá no hayas visto.',
   reveal: 'Mostrar estadísticas',

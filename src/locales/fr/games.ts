@@ -3,7 +3,7 @@ import type { Translation } from '../translation';
 export const games: Translation<'games'> = {
   betweenGames: 'Entre deux parties',
   justStarted: 'vient de commencer',
-  startedMinutesAgo: 'commencée il y a {{minutes}} min',
+  startedMinutesAgo: 'depuis {{minutes}} min',
   patch: 'Patch {{patch}}',
   teamWin: 'Victoire {{team}}',
   win: 'Victoire',

@@ -2,7 +2,7 @@ import type { Translation } from '../translation';
 
 export const statistics: Translation<'statistics'> = {
   title: 'Statistiques',
-  hidden: 'Les statistiques sont masquées pour éviter les spoilers.',
+  hidden: 'Statistiques masquées',
   hiddenTitle: 'Statistiques masquées',
   hiddenHint: 'Elles incluent des résultats que vous n’avez peut-être pas vus.',
   reveal: 'Afficher les statistiques',
@@ -33,7 +33,7 @@ export const statistics: Translation<'statistics'> = {
   mostPicked: 'Les plus joués',
   mostBanned: 'Les plus bannis par {{team}}',
   leaders: 'Meilleurs joueurs',
-  minimumGames_one: 'Joueurs ayant disputé au moins {{count}} partie dans ce segment.',
-  minimumGames_other: 'Joueurs ayant disputé au moins {{count}} parties dans ce segment.',
+  minimumGames_one: 'Joueurs ayant disputé au moins {{count}} partie dans ce split.',
+  minimumGames_other: 'Joueurs ayant disputé au moins {{count}} parties dans ce split.',
   championOrder: 'Les champions les plus joués ou bannis, avec leurs victoires et leurs défaites.',
 };

@@ -40,6 +40,8 @@ const useStyles = createStylesHook(colors => ({
     paddingHorizontal: spacing.sm + 2,
     paddingVertical: spacing.xs,
     borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: colors.track,
     backgroundColor: colors.surfaceRaised,
   },
 }));

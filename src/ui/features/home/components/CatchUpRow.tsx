@@ -9,9 +9,9 @@ import { Text } from '@ui/shared/components/Text';
 import { Touchable } from '@ui/shared/components/Touchable';
 import { joinDetails } from '@ui/shared/i18n/joinDetails';
 import { translateStageName } from '@ui/shared/i18n/stageName';
-import { getMatchTitle } from '@ui/shared/match/matchText';
+import { getMatchTitle, getTeamText } from '@ui/shared/match/matchText';
 import { SeriesScore } from '@ui/shared/match/SeriesScore';
-import { useMatchView } from '@ui/shared/match/useMatchView';
+import { useMatchView, type MatchView } from '@ui/shared/match/useMatchView';
 import { useOpenScreen } from '@ui/shared/navigation/useOpenScreen';
 import { useIsLeagueProtected } from '@ui/shared/spoilers/useSpoilers';
 import { spacing } from '@ui/shared/theme/tokens';
@@ -20,8 +20,17 @@ import { useTimeFormatter } from '@ui/shared/time/useTimeFormatter';
 
 import { CatchUpActions } from './CatchUpActions';
 
-// About two lines beside the logos and the buttons.
-const MAX_NAMED_TITLE_LENGTH = 44;
+// About one line beside the logos and the buttons.
+const MAX_LINE_LENGTH = 22;
+
+/** The names on one line or on a line each, so that neither wraps, or else the codes. */
+function formatTeams(t: TFunction, { match, title }: MatchView): string {
+  if (title.length <= MAX_LINE_LENGTH) return title;
+  const nameA = getTeamText(t, match, match.teamA, 'name');
+  const nameB = getTeamText(t, match, match.teamB, 'name');
+  if (Math.max(nameA.length, nameB.length) > MAX_LINE_LENGTH) return getMatchTitle(t, match, 'code');
+  return t('common.match.versus', { teamA: nameA, teamB: `\n${nameB}` });
+}
 
 /** Ranks follow from every earlier result of the table, so a protected league gets the round instead. */
 function describeStakes(t: TFunction, series: CatchUpSeries, isProtected: boolean): string {
@@ -41,14 +50,10 @@ export const CatchUpRow = memo(function CatchUpRow({ series }: { series: CatchUp
   const isCompact = useIsCompact();
   const { formatDayAndTime } = useTimeFormatter();
   const view = useMatchView(series.match);
-  const { match, title, description } = view;
+  const { match, description } = view;
   const stakes = describeStakes(t, series, useIsLeagueProtected(match.leagueId));
   const logoSize = isCompact ? 24 : 32;
-  const teamsText = getMatchTitle(
-    t,
-    match,
-    isCompact || title.length > MAX_NAMED_TITLE_LENGTH ? 'code' : 'name',
-  );
+  const teamsText = isCompact ? getMatchTitle(t, match, 'code') : formatTeams(t, view);
   const hasTeam = match.teamA !== null || match.teamB !== null;
   return (
     <View style={styles.row}>

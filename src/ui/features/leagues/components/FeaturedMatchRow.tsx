@@ -2,10 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { getRoundName } from '@domain/matchGroups';
 import type { Match } from '@domain/types';
 import { LogoTile } from '@ui/shared/artwork/LogoTile';
 import { Text } from '@ui/shared/components/Text';
 import { Touchable } from '@ui/shared/components/Touchable';
+import { describeStage } from '@ui/shared/match/matchText';
 import { useMatchView } from '@ui/shared/match/useMatchView';
 import { useOpenScreen } from '@ui/shared/navigation/useOpenScreen';
 import { spacing } from '@ui/shared/theme/tokens';
@@ -19,6 +21,7 @@ export function FeaturedMatchRow({ match: fullMatch }: { match: Match }): ReactE
   const { formatDayAndTime } = useTimeFormatter();
   const openScreen = useOpenScreen();
   const { match, phase, title, description } = useMatchView(fullMatch);
+  const hasTeam = match.teamA !== null || match.teamB !== null;
 
   function getTimeText(): string {
     if (phase === 'scheduled') return formatDayAndTime(match.startTime);
@@ -38,7 +41,7 @@ export function FeaturedMatchRow({ match: fullMatch }: { match: Match }): ReactE
         <LogoTile owner={match.teamA} size={LOGO_SIZE} isHidden={match.areTeamsHidden} />
         <LogoTile owner={match.teamB} size={LOGO_SIZE} isHidden={match.areTeamsHidden} />
         <Text variant="smallStrong" style={styles.title}>
-          {title}
+          {hasTeam ? title : describeStage(t, match.stage, getRoundName(match))}
         </Text>
       </View>
     </Touchable>
@@ -47,15 +50,10 @@ export function FeaturedMatchRow({ match: fullMatch }: { match: Match }): ReactE
 
 const styles = StyleSheet.create({
   row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    alignContent: 'center',
-    justifyContent: 'space-between',
     gap: spacing.xs,
     paddingHorizontal: spacing.md + 2,
     paddingVertical: spacing.sm,
   },
   title: { flexShrink: 1 },
-  teams: { width: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.xs + 2 },
+  teams: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs + 2 },
 });

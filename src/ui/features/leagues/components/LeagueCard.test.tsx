@@ -21,6 +21,15 @@ it('omits the champion while spoilers are hidden', async () => {
   expect(screen.queryByText('Sample Wolves')).toBeNull();
 });
 
+it('names the stage of a next match that has no team yet', async () => {
+  const featuredMatch = buildMatch({ teamA: null, teamB: null, stage: 'Playoffs', round: 'Grand final' });
+  await renderApp('leagues', {
+    routes: { 'GET /leagues': buildPage([{ ...buildLeagueOverview(), featuredMatch }]) },
+  });
+
+  expect(await screen.findByText('Playoffs · Grand final')).toBeOnTheScreen();
+});
+
 it('opens an international event on the split of its next match', async () => {
   const featuredMatch = buildMatch({ splitId: 'next', splitName: '2028' });
   const event = { ...buildLeagueOverview({ code: 'FST', kind: 'international' }), featuredMatch };

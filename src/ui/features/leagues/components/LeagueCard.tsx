@@ -17,17 +17,20 @@ import { useOpenScreen } from '@ui/shared/navigation/useOpenScreen';
 import { useIsLeagueProtected } from '@ui/shared/spoilers/useSpoilers';
 import { createStylesHook } from '@ui/shared/theme/theme';
 import { radii, spacing, TOUCH_SIZE } from '@ui/shared/theme/tokens';
+import { useIsCompact } from '@ui/shared/theme/useIsCompact';
 
 import { getLeagueSubtitle } from '../leagueText';
 import { ChampionRow } from './ChampionRow';
 import { FeaturedMatchRow } from './FeaturedMatchRow';
 
 const LOGO_SIZE = 52;
+const MAX_COMPACT_LINE_LENGTH = 23;
 
 export function LeagueCard({ league }: { league: LeagueOverview }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const openScreen = useOpenScreen();
+  const isCompact = useIsCompact();
   const isHidden = useIsLeagueProtected(league.id);
   // An international event has one split a year, so its next match matters more than last year's result.
   const split =
@@ -35,10 +38,9 @@ export function LeagueCard({ league }: { league: LeagueOverview }): ReactElement
       ? { id: league.featuredMatch.splitId, name: league.featuredMatch.splitName, champion: null }
       : league.currentSplit;
   const champion = isHidden ? null : split?.champion;
-  const subtitle = joinDetails(
-    league.kind === 'regional' ? getRegionName(t, league.region) : getLeagueSubtitle(t, league),
-    split?.name,
-  );
+  const description =
+    league.kind === 'regional' ? getRegionName(t, league.region) : getLeagueSubtitle(t, league);
+  const subtitle = joinDetails(description, split?.name);
   return (
     <Card>
       <AccentGlow accentColors={[league.accentColor]} shape="card" />
@@ -60,7 +62,9 @@ export function LeagueCard({ league }: { league: LeagueOverview }): ReactElement
               {league.featuredMatch?.status === 'live' && <StatusPill status="live" />}
             </View>
             <Text variant="small" color="textMuted">
-              {subtitle}
+              {isCompact && split && subtitle.length > MAX_COMPACT_LINE_LENGTH
+                ? `${description}\n${split.name}`
+                : subtitle}
             </Text>
           </View>
         </Touchable>

@@ -62,6 +62,6 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
   },
   banner: { flex: 1 },
-  picker: { maxWidth: '46%' },
-  barPicker: { flexDirection: 'row' },
+  picker: { maxWidth: '50%' },
+  barPicker: { flexDirection: 'row', marginRight: -spacing.sm },
 });

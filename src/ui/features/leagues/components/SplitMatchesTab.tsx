@@ -7,6 +7,7 @@ import { getDayKey } from '@domain/days';
 import { getRoundName, groupAdjacentMatches } from '@domain/matchGroups';
 import type { Match, Page } from '@domain/types';
 import { Button } from '@ui/shared/components/Button';
+import { capitalizeFirstLetter } from '@ui/shared/i18n/capitalizeFirstLetter';
 import { joinDetails } from '@ui/shared/i18n/joinDetails';
 import { translateStageName } from '@ui/shared/i18n/stageName';
 import { GroupedMatchList } from '@ui/shared/match/GroupedMatchList';
@@ -43,7 +44,7 @@ export function SplitMatchesTab({ splitId, list, firstPage, onRefresh }: Props):
 
   function getTitle(match: Match): string {
     const status = getLeadingStatus(match);
-    return status ? t(`common.phase.${status}`) : formatDay(match.startTime);
+    return status ? t(`common.phase.${status}`) : capitalizeFirstLetter(formatDay(match.startTime));
   }
 
   const pages = useSplitMatches(splitId, list, firstPage);

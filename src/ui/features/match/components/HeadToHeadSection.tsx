@@ -70,7 +70,7 @@ function WinTally({ teamA, teamB, meetings }: { teamA: Team; teamB: Team; meetin
         >
           {caption}
         </Text>
-        <WinCount count={winsB} isMirrored />
+        <WinCount count={winsB} />
       </View>
       <View style={styles.bar}>
         {winsA > 0 && (
@@ -91,10 +91,10 @@ function WinTally({ teamA, teamB, meetings }: { teamA: Team; teamB: Team; meetin
   );
 }
 
-function WinCount({ count, isMirrored = false }: { count: number; isMirrored?: boolean }): ReactElement {
+function WinCount({ count }: { count: number }): ReactElement {
   const { t } = useTranslation();
   return (
-    <View style={[styles.wins, isMirrored && styles.mirrored]}>
+    <View style={styles.wins}>
       <Text variant="score">{count}</Text>
       <Text variant="caption" color="textMuted" maxFontSizeMultiplier={maxFontScales.dense}>
         {t('match.wins', { count })}

@@ -84,7 +84,9 @@ function HeroTeam({ match, side, showsStanding }: TeamProps): ReactElement {
   const name = describeSlot(t, match, side) ?? getTeamText(t, match, team, 'name');
   // At an international event, a group-stage rank would read as the team's final rank.
   const standing = showsStanding && match.league.kind === 'regional' && match[`side${side}`]?.standing;
-  const record = standing && describeStanding(t, standing, '\n');
+  // The line above the teams already names the match's own group.
+  const groupName = standing && standing.groupName !== match.stage ? standing.groupName : null;
+  const record = standing && describeStanding(t, { ...standing, groupName }, '\n');
 
   const content = (
     <>

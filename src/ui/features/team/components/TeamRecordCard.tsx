@@ -42,11 +42,9 @@ export function TeamRecordCard({ team }: { team: TeamDetail }): ReactElement | n
             >
               <Text variant="score">{formatRank(t, standing) ?? '–'}</Text>
             </Statistic>
-            <View style={styles.divider} />
             <Statistic label={t('team.series')}>
               <Text variant="score">{formatRecord(standing)}</Text>
             </Statistic>
-            <View style={styles.divider} />
           </>
         )}
         <Statistic label={t('common.form.title')}>
@@ -82,7 +80,14 @@ const useStyles = createStylesHook(colors => ({
     rowGap: spacing.sm,
     paddingVertical: spacing.md,
   },
-  statistic: { flexGrow: 1, alignItems: 'center', paddingHorizontal: spacing.sm },
+  // The card clips the divider of the first statistic in each line.
+  statistic: {
+    flexGrow: 1,
+    alignItems: 'center',
+    marginLeft: -1,
+    paddingHorizontal: spacing.sm,
+    borderLeftWidth: 1,
+    borderLeftColor: colors.border,
+  },
   value: { flexGrow: 1, minHeight: 26, justifyContent: 'center' },
-  divider: { width: 1, backgroundColor: colors.border },
 }));

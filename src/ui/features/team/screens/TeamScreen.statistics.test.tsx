@@ -75,6 +75,6 @@ it('refreshes the chosen split on a pull', async () => {
 it('hides the statistics while spoilers are hidden', async () => {
   await renderTeam(buildTeamStatistics(), { preferences: { spoilers: { isEnabled: true } } });
 
-  expect(screen.getByText('Statistics are hidden to avoid spoilers.')).toBeOnTheScreen();
+  expect(screen.getByText('Statistics hidden')).toBeOnTheScreen();
   expect(screen.queryByText('Win rate')).not.toBeOnTheScreen();
 });
