@@ -14,7 +14,7 @@ export const match = {
   noMeetings: 'No previous meetings',
   wins_one: 'win',
   wins_other: 'wins',
-  historyHidden: 'Head to head, form and table positions are hidden to avoid spoilers.',
+  historyHidden: 'Meetings, form and standings hidden',
   previousMeetings: 'Previous meetings',
   rosters: 'Rosters',
   currentRosters: 'Current rosters',

@@ -16,7 +16,7 @@ export const match: Translation<'match'> = {
   noMeetings: 'Sin duelos anteriores',
   wins_one: 'victoria',
   wins_other: 'victorias',
-  historyHidden: 'El cara a cara, la racha y la clasificación están ocultos para evitar spoilers.',
+  historyHidden: 'Duelos, racha y clasificación ocultos',
   previousMeetings: 'Duelos anteriores',
   rosters: 'Plantillas',
   currentRosters: 'Plantillas actuales',

@@ -16,7 +16,7 @@ export const match: Translation<'match'> = {
   noMeetings: 'Aucun duel précédent',
   wins_one: 'victoire',
   wins_other: 'victoires',
-  historyHidden: 'Le face-à-face, la forme et le classement sont masqués pour éviter les spoilers.',
+  historyHidden: 'Duels, forme et classement masqués',
   previousMeetings: 'Duels précédents',
   rosters: 'Effectifs',
   currentRosters: 'Effectifs actuels',
