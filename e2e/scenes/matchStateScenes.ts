@@ -39,6 +39,19 @@ export const MATCH_STATE_SCENES: Scene[] = [
     },
   },
   {
+    name: 'league-unranked',
+    async show({ page, stack, openPath }) {
+      await page.route(`${stack.apiUrl}/leagues/lec*`, async route => {
+        const response = await route.fetch();
+        const json: unknown = JSON.parse(await response.text(), (key, value) =>
+          key === 'isRanked' ? false : value,
+        );
+        await route.fulfill({ response, json });
+      });
+      await openPath('/leagues/lec');
+    },
+  },
+  {
     name: 'stream-ended',
     async show({ stack, t, openPath, tapControl, waitForText }) {
       stack.feed.twitchMode = 'offline';

@@ -31,6 +31,7 @@ export const leagues = {
     swissRound: 'Round {{number}} of {{total}}',
     favourite: 'favourite',
     footnote: 'Ranked by series won, then game difference (+/−). Official tiebreakers may differ.',
+    unrankedFootnote: 'Ranks appear once the schedule shows which teams share a table.',
     emptyTitle: 'No standings',
     emptyHint: 'A table appears when this split has regular-season matches.',
     hiddenTitle: 'Standings hidden',

@@ -34,6 +34,7 @@ export const leagues: Translation<'leagues'> = {
     favourite: 'favorito',
     footnote:
       'Orden por series ganadas y luego por diferencia de partidas (+/−). El desempate oficial puede variar.',
+    unrankedFootnote: 'Los puestos aparecerán cuando el calendario muestre qué equipos comparten grupo.',
     emptyTitle: 'Sin clasificación',
     emptyHint: 'Aparece cuando este split tiene partidos de fase regular.',
     hiddenTitle: 'Clasificación oculta',

@@ -39,6 +39,8 @@ export const leagues: Translation<'leagues'> = {
     favourite: 'favori',
     footnote:
       'Classement par séries gagnées, puis par différence de parties (+/−). Le départage officiel peut différer.',
+    unrankedFootnote:
+      'Les rangs apparaîtront quand le calendrier montrera quelles équipes sont dans le même groupe.',
     emptyTitle: 'Pas de classement',
     emptyHint: 'Il apparaît quand ce split compte des matchs de saison régulière.',
     hiddenTitle: 'Classement masqué',

@@ -52,6 +52,12 @@ it('shows no rank before the first result', async () => {
   expect(screen.getByRole('button', { name: /^Sample Wolves, won 0/ })).toBeOnTheScreen();
 });
 
+it('says why a table with results has no ranks', async () => {
+  await renderTables({ rows: [buildStandingRow({ isRanked: false })] });
+
+  expect(screen.getByText(/Ranks appear once the schedule shows/)).toBeOnTheScreen();
+});
+
 it('draws the qualifying line', async () => {
   await renderTables({
     qualifyingLine: QUALIFYING_LINE,

@@ -79,6 +79,7 @@ function PhaseTables({ tables }: { tables: StageTable[] }): ReactElement {
 
   const rows = tables.flatMap(table => table.rows);
   const hasRemaining = rows.some(row => row.remainingMatchCount > 0);
+  const hasUnrankedResults = rows.some(row => !row.isRanked && row.wins > 0);
   const marks = QUALIFICATIONS.filter(mark => rows.some(row => row.qualification === mark));
   return (
     <View style={styles.tables}>
@@ -97,7 +98,10 @@ function PhaseTables({ tables }: { tables: StageTable[] }): ReactElement {
           ))}
         </View>
       )}
-      <Footnote icon="information-outline" text={t('leagues.standings.footnote')} />
+      <Footnote
+        icon="information-outline"
+        text={t(`leagues.standings.${hasUnrankedResults ? 'unrankedFootnote' : 'footnote'}`)}
+      />
     </View>
   );
 }
