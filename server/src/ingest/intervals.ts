@@ -32,7 +32,7 @@ export interface FeedIntervals {
   lockCheckMs: number;
 }
 
-/** At most about 780 provider requests an hour, of a quota of 1,000. */
+/** At most about 800 provider requests an hour, of a quota of 1,000. */
 export const DEFAULT_FEED_INTERVALS: FeedIntervals = {
   liveMs: 5 * SECOND_MS,
   idleMs: MINUTE_MS,

@@ -53,6 +53,24 @@ describe('a deleted match', () => {
     expect(await listMatchIds()).toEqual([]);
   });
 
+  it('goes at the next catalog read when it was completed in an ended split', async () => {
+    const keptMatch = buildResult(2, 3, 4, IN_ENDED_SERIE);
+    await readMatches('catalog', buildResult(1, 1, 2, IN_ENDED_SERIE), keptMatch);
+
+    await readMatches('catalog', keptMatch);
+
+    expect(await listMatchIds()).toEqual(['2']);
+  });
+
+  it('stays in an ended split while the provider lists no match at all', async () => {
+    await readMatches('catalog', buildResult(1, 1, 2, IN_ENDED_SERIE));
+    feed.provider.matches = [];
+
+    await feed.runJobs('catalog');
+
+    expect(await listMatchIds()).toEqual(['1']);
+  });
+
   it('is published', async () => {
     const listener = vi.fn();
     feed.dependencies.pubSub.subscribe('match_deleted', listener);

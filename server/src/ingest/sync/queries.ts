@@ -51,6 +51,19 @@ export async function listOpenSplitIds(db: Queryable, now: Date): Promise<string
   return rows.map(row => row.id);
 }
 
+/** The matches of the backfilled splits that are not in `openSplitIds`. */
+export async function listClosedMatchIds(db: Queryable, openSplitIds: string[]): Promise<string[]> {
+  const { rows } = await db.query<{ id: string }>(
+    `select matches.id
+       from matches
+       join splits on splits.id = matches.split_id
+      where is_backfilled and splits.id <> all($1)
+      order by matches.id`,
+    [openSplitIds],
+  );
+  return rows.map(row => row.id);
+}
+
 export async function markSplitBackfilled(db: Queryable, splitId: string): Promise<void> {
   await db.query('update splits set is_backfilled = true where id = $1 and not is_backfilled', [splitId]);
 }

@@ -1,6 +1,6 @@
-import { uniqBy } from 'es-toolkit';
+import { chunk, uniqBy } from 'es-toolkit';
 import { mapSplit } from '../mapping/competitions.js';
-import { ProviderStatusError } from '../provider/client.js';
+import { PAGE_SIZE, ProviderStatusError } from '../provider/client.js';
 import { findLeagueId, isPrimaryLeague, PROVIDER_LEAGUE_IDS } from '../provider/leagues.js';
 import { bracketEntrySchema, leagueSchema, serieSchema } from '../provider/schemas.js';
 import type { LeagueRecord, SplitRecord } from '../records.js';
@@ -13,6 +13,7 @@ import { deleteSplitIfEmpty, listOmittedSplitIds } from './deletionQueries.js';
 import { syncMatches, syncOmittedMatches } from './matchReads.js';
 import {
   listBracketStageIds,
+  listClosedMatchIds,
   listOpenSplitIds,
   listPendingSplitIds,
   listSplitMatchIds,
@@ -89,9 +90,20 @@ async function syncLeagues(context: SyncContext): Promise<void> {
   });
 }
 
-/** Reads the leagues, then backfills each split that has not been read, with the rosters of its teams. */
+/** Reads the matches that reconciliation no longer reads, since no list of changes includes a deleted match. */
+async function syncClosedMatches(context: SyncContext): Promise<void> {
+  const openSplitIds = await listOpenSplitIds(context.pool, context.clock.now());
+  for (const matchIds of chunk(await listClosedMatchIds(context.pool, openSplitIds), PAGE_SIZE)) {
+    const listedIds = await syncMatches(context, { 'filter[id]': matchIds.join(',') });
+    const omittedIds = matchIds.filter(matchId => !listedIds.has(matchId));
+    await syncOmittedMatches(context, omittedIds);
+  }
+}
+
+/** Reads the leagues and the ended splits, then backfills each unread split, with the rosters of its teams. */
 export async function syncCatalog(context: SyncContext): Promise<void> {
   await syncLeagues(context);
+  await syncClosedMatches(context);
   let hasBackfilled = false;
   for (const splitId of await listPendingSplitIds(context.pool)) {
     if (await syncSplit(context, splitId)) hasBackfilled = true;
