@@ -22,6 +22,7 @@ export interface StageRecord {
   name: string;
   hasBracket: boolean;
   startsAt: Date | null;
+  endsAt: Date | null;
 }
 
 export interface TeamRecord {

@@ -76,6 +76,37 @@ describe('titles', () => {
   });
 });
 
+describe('when the provider names a winner that did not win the final', () => {
+  async function importSerie(serie) {
+    feed.provider.leagues = [buildLeague(LEC_ID, [serie])];
+    feed.provider.matches = [buildResult(1, 1, 2, { name: 'Grand final: T1 vs T2', tournament: PLAYOFFS })];
+    await feed.runJobs('catalog');
+  }
+
+  it("a promotion's champion is the final's winner", async () => {
+    await importSerie(buildSerie(10, { full_name: 'Promotion 2027', winner_id: 3 }));
+
+    expect(await feed.queryValues('select team_id from split_champions')).toEqual(['1']);
+  });
+
+  it("a regular split's final no longer claims the title", async () => {
+    await importSerie(buildSerie(10));
+
+    await importSerie(buildSerie(10, { winner_id: 2 }));
+
+    expect(await feed.queryValues(`select stakes -> 'winner' from matches`)).toEqual([null]);
+  });
+});
+
+it('ranks no teams while their stage ends long after its listed matches', async () => {
+  const tournament = { ...buildTournament(), end_at: '2027-03-01T00:00:00Z' };
+  feed.provider.matches = [buildResult(1, 1, 2, { tournament }), buildResult(2, 3, 4, { tournament })];
+
+  await feed.runJobs('catalog');
+
+  expect(await feed.queryValues('select is_ranked from standing_tables')).toEqual([false]);
+});
+
 it('reads the links of a stage that only has_bracket marks as a bracket', async () => {
   const tournament = { ...buildTournament(100, 'Group Stage'), has_bracket: true };
   feed.provider.matches = [

@@ -11,7 +11,11 @@ export const standingRowSchema = z
     teamId: z.string(),
     groupName: z.string().nullable().describe('Null when the phase has one table'),
     rank: z.int().describe('Within the group'),
-    isRanked: z.boolean().describe("False before the table's first result, when every rank is 1"),
+    isRanked: z
+      .boolean()
+      .describe(
+        "False before the table's first result and while its phase's groups are uncertain. Every rank is then 1.",
+      ),
     wins: z.int(),
     losses: z.int(),
     gameDiff: z.int(),

@@ -1,5 +1,6 @@
 import { sumBy } from 'es-toolkit';
 import type { MatchSource } from '../records.js';
+import { getWinnerId, hasTeam, omitCancelled } from './matches.js';
 import type { SplitMatch } from './types.js';
 
 const FINAL_ROUND = /^(grand[- ]?)?finals?( reset)?$/i;
@@ -26,6 +27,27 @@ export function findFinal(matches: SplitMatch[]): SplitMatch | undefined {
   return matches.findLast(match => match.status !== 'cancelled' && FINAL_ROUND.test(match.round ?? ''));
 }
 
+function listTitleRaceMatches(matches: SplitMatch[]): SplitMatch[] {
+  return omitCancelled(matches).filter(match => !THIRD_PLACE_ROUND.test(match.round ?? ''));
+}
+
+function doesWinnerPlayOn(match: SplitMatch, laterMatches: SplitMatch[]): boolean {
+  const winnerId = getWinnerId(match);
+  return (
+    findNextMatch(laterMatches, match, 'winner') !== undefined ||
+    (winnerId !== null && laterMatches.some(other => hasTeam(other, winnerId)))
+  );
+}
+
+/** The last match of a bracket in which the winner of every other match plays on. A qualifier has several such winners. */
+export function findUnnamedFinal(stageMatches: SplitMatch[]): SplitMatch | undefined {
+  const matches = listTitleRaceMatches(stageMatches);
+  const hasOneWinner = matches
+    .slice(0, -1)
+    .every((match, index) => doesWinnerPlayOn(match, matches.slice(index + 1)));
+  return hasOneWinner && matches.length >= MIN_MATCH_COUNT_WITHOUT_FINAL ? matches.at(-1) : undefined;
+}
+
 /** The slots of `match` that no link fills. */
 function countUnlinkedSlots(match: SplitMatch): number {
   return 2 - match.sources.length;
@@ -44,9 +66,7 @@ function mayLackLoserLink(matches: SplitMatch[]): boolean {
 
 /** The number of teams that enter a bracket. Null when a match or a link seems to be missing. */
 export function countEntrySlots(stageMatches: SplitMatch[]): number | null {
-  const matches = stageMatches.filter(
-    match => match.status !== 'cancelled' && !THIRD_PLACE_ROUND.test(match.round ?? ''),
-  );
+  const matches = listTitleRaceMatches(stageMatches);
   const lastMatches = matches.filter(
     match => !findNextMatch(matches, match, 'winner') && !findNextMatch(matches, match, 'loser'),
   );

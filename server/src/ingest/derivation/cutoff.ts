@@ -1,6 +1,8 @@
 import { countEntrySlots, findFinal } from './brackets.js';
-import { isFollowedDirectly, isKnockoutRound, listTeamIds } from './matches.js';
+import { isFollowedDirectly, isKnockoutRound, listTeamIds, omitCancelled } from './matches.js';
 import type { Phase } from './types.js';
+
+const LETTERED_GROUP_NAME = /^group [a-z]$/i;
 
 /** What follows a phase in its split. */
 export interface LaterSchedule {
@@ -9,7 +11,7 @@ export interface LaterSchedule {
   isComplete: boolean;
 }
 
-/** The top `teamCount` teams of a phase's only table play on. */
+/** The top `teamCount` teams of each table of a phase play on. */
 export interface Cutoff {
   teamCount: number;
   stageName: string;
@@ -21,16 +23,36 @@ export interface Cutoff {
   startTime: Date;
 }
 
-/** Null unless the entry slots of the next bracket can only be filled from this phase's ranking. */
-export function findCutoff(phase: Phase, later: LaterSchedule): Cutoff | null {
+/**
+ * Each group's share of the bracket's `slotCount` entry slots. Only lettered groups of one size are known to have equal
+ * shares: groups with other names, or with none, may be tiers.
+ */
+function countGroupSlots(phase: Phase, groups: string[][], bracket: Phase, slotCount: number): number | null {
+  if (groups.length === 1 && phase.stages.length === 1) return slotCount;
+  const share = slotCount / groups.length;
+  const entrantIds = listTeamIds(omitCancelled(bracket.matches));
+  const areLettered =
+    phase.stages.length === groups.length &&
+    phase.stages.every(stage => LETTERED_GROUP_NAME.test(stage.name));
+  const areEqual = groups.every(
+    teamIds =>
+      teamIds.length === groups[0]?.length && teamIds.filter(id => entrantIds.includes(id)).length <= share,
+  );
+  return areLettered && areEqual && Number.isInteger(share) ? share : null;
+}
+
+/** Null unless the entry slots of the next bracket can only be filled from the rankings of `groups`, the team ids of each table. */
+export function findCutoff(phase: Phase, groups: string[][], later: LaterSchedule): Cutoff | null {
   const [bracket, ...otherPhases] = later.phases;
   if (bracket?.kind !== 'knockout' || !isFollowedDirectly(phase.matches, bracket.matches)) return null;
   if (phase.kind === 'table' && phase.matches.some(isKnockoutRound)) return null;
 
   const teamIds = listTeamIds(phase.matches);
-  const teamCount = countEntrySlots(bracket.matches);
+  const slotCount = countEntrySlots(bracket.matches);
   const hasOtherEntrants = listTeamIds(bracket.matches).some(teamId => !teamIds.includes(teamId));
-  if (teamCount === null || teamCount >= teamIds.length || hasOtherEntrants) return null;
+  if (slotCount === null || slotCount >= teamIds.length || hasOtherEntrants) return null;
+  const teamCount = countGroupSlots(phase, groups, bracket, slotCount);
+  if (teamCount === null) return null;
 
   const hasFinal = findFinal(bracket.matches) !== undefined;
   const isLastPhase = otherPhases.length === 0;

@@ -23,7 +23,7 @@ function countPairings(opponents: OpponentsByTeamId, teamIds: string[]): number 
   return teamIds.reduce((sum, teamId) => sum + new Set(opponents.get(teamId)).size, 0) / 2;
 }
 
-function listConnectedComponents(opponents: OpponentsByTeamId): string[][] {
+export function listConnectedComponents(opponents: OpponentsByTeamId): string[][] {
   const components: string[][] = [];
   for (const firstTeamId of opponents.keys()) {
     if (components.some(component => component.includes(firstTeamId))) continue;
@@ -83,4 +83,28 @@ export function consistsOfRoundRobins(matches: SplitMatch[]): boolean {
   const opponents = indexOpponents(matches);
   const components = listConnectedComponents(opponents);
   return components.length > 0 && components.every(teamIds => isRoundRobin(opponents, teamIds));
+}
+
+/** True when each team meets every other team of its group, or every team of the other group. */
+export function isCompleteSchedule(matches: SplitMatch[]): boolean {
+  const opponents = indexOpponents(matches);
+  const [firstGroup = [], secondGroup = []] = findCrossGroups(opponents) ?? [];
+  const isCrossComplete =
+    countPairings(opponents, [...opponents.keys()]) === firstGroup.length * secondGroup.length;
+  return isCrossComplete || consistsOfRoundRobins(matches);
+}
+
+export function canHoldGroups(matches: SplitMatch[]): boolean {
+  return listTeamIds(matches).length >= 2 * MIN_GROUP_SIZE;
+}
+
+/** True when the pairings connect all teams, and do not divide them into two groups that only meet each other. */
+export function isProvenGroup(matches: SplitMatch[]): boolean {
+  const opponents = indexOpponents(matches);
+  // Common opponents connect the teams of each side of a bipartite graph, and all teams of any other graph.
+  const sides = listConnectedComponents(
+    new Map([...opponents].map(([teamId, ids]) => [teamId, ids.flatMap(id => opponents.get(id) ?? [])])),
+  );
+  const mayBeCrossGroups = sides.length > 1 && sides.every(teamIds => teamIds.length >= MIN_GROUP_SIZE);
+  return listConnectedComponents(opponents).length === 1 && !mayBeCrossGroups;
 }

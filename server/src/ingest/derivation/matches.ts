@@ -29,6 +29,10 @@ export function isPending(match: SplitMatch): boolean {
   return match.status !== 'completed' && match.status !== 'cancelled';
 }
 
+export function hasBegun(matches: SplitMatch[]): boolean {
+  return matches.some(match => match.status === 'live' || match.status === 'completed');
+}
+
 export function isKnockoutRound(match: SplitMatch): boolean {
   return !match.isTiebreaker && (match.sources.length > 0 || KNOCKOUT_ROUND.test(match.round ?? ''));
 }

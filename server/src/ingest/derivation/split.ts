@@ -1,4 +1,3 @@
-import { findFinal } from './brackets.js';
 import { endsShortlyBefore, getWinnerId } from './matches.js';
 import { listPhases } from './phases.js';
 import { deriveTeamOrigins, type TeamOrigins } from './previousMatches.js';
@@ -6,17 +5,22 @@ import { indexSeededPhaseIds } from './seededPhases.js';
 import { classifyStages, guessStageKind } from './stageKind.js';
 import { indexStakes, type Stakes } from './stakes.js';
 import { deriveTables, type Table } from './tables.js';
+import { flagTiebreakers } from './tiebreakers.js';
+import { findTitleMatch } from './titleMatch.js';
 import type { Phase, SplitMatch, Stage, StageKind } from './types.js';
 
-/** A stage that selects teams for another event. It is stored in a split, but is no step towards its title. */
+/** A stage or a split that selects teams for another event, and is no step towards a title. */
 const SIDE_EVENT_NAME = /regional (final|qualifier)|gauntlet/i;
-const PRELIMINARY_STAGE_NAME = /play[- ]?in|qualifier|road to|group/i;
+/** The leagues whose later groups start from the records of the split's earlier tables. No feed shows this. */
+const CARRY_OVER_LEAGUE_IDS = ['lck'];
 
 export interface SplitSchedule {
   leagueId: string;
   isInternational: boolean;
+  name: string;
   endsAt: Date | null;
-  stages: { id: string; name: string }[];
+  providerWinnerTeamId: string | null;
+  stages: Pick<Stage, 'id' | 'name' | 'endsAt'>[];
   /** The teams of the league's previous split, the last to play first. */
   previousSplitTeamIds?: string[];
   /** In start order. */
@@ -36,17 +40,19 @@ function listStages({ stages, matches }: SplitSchedule): Stage[] {
   const stageIds = [...new Set(matches.map(match => match.stageId))];
   return classifyStages(
     stageIds.map(id => ({
-      id,
-      name: stages.find(stage => stage.id === id)?.name ?? '',
+      ...(stages.find(stage => stage.id === id) ?? { id, name: '', endsAt: null }),
       matches: matches.filter(match => match.stageId === id),
     })),
   );
 }
 
-function findTitleMatch(lastPhase: Phase | undefined): SplitMatch | undefined {
-  const isPreliminary =
-    lastPhase?.kind === 'knockout' && PRELIMINARY_STAGE_NAME.test(lastPhase.stages[0].name);
-  return lastPhase && !isPreliminary ? findFinal(lastPhase.matches) : undefined;
+/** Undefined for a qualifier, and when the provider names another winner than the match's. */
+function findSplitFinal(schedule: SplitSchedule, lastPhase: Phase | undefined): SplitMatch | undefined {
+  if (!lastPhase || SIDE_EVENT_NAME.test(schedule.name)) return undefined;
+  const final = findTitleMatch(lastPhase, schedule.endsAt);
+  const winnerId = final && getWinnerId(final);
+  const isOverruled = winnerId && schedule.providerWinnerTeamId && winnerId !== schedule.providerWinnerTeamId;
+  return isOverruled ? undefined : final;
 }
 
 /** A regular season can also be played as a bracket, under a name such as "Group Stage". */
@@ -59,12 +65,13 @@ function isRegularStage({ kind, name }: Stage): boolean {
  * A table or Swiss phase gives tables, and a knockout phase gives the stakes of its matches.
  */
 export function deriveSplit(schedule: SplitSchedule): DerivedSplit {
-  const stages = listStages(schedule);
+  const carriesOver = CARRY_OVER_LEAGUE_IDS.includes(schedule.leagueId);
+  const stages = flagTiebreakers(listStages(schedule), carriesOver);
   const phases = listPhases(
     stages.filter(stage => stage.kind !== 'other' && !SIDE_EVENT_NAME.test(stage.name)),
   );
   const isComplete = schedule.endsAt === null || endsShortlyBefore(schedule.matches, schedule.endsAt);
-  const final = isComplete ? findTitleMatch(phases.at(-1)) : undefined;
+  const final = isComplete ? findSplitFinal(schedule, phases.at(-1)) : undefined;
   const originsByMatchId = new Map(
     stages.flatMap(stage => [...deriveTeamOrigins(stage, schedule.isInternational)]),
   );
@@ -75,7 +82,7 @@ export function deriveSplit(schedule: SplitSchedule): DerivedSplit {
   const stakesByMatchId = indexStakes(phases, final);
   return {
     stages: stages.map(({ id, kind }) => ({ id, kind })),
-    tables: deriveTables(schedule.leagueId, phases, isComplete),
+    tables: deriveTables(phases, carriesOver, isComplete),
     matches: schedule.matches.map(({ id }) => ({
       id,
       ...(originsByMatchId.get(id) ?? { previousMatchIds: [], hasSeededTeam: false }),

@@ -18,6 +18,7 @@ export type Standing = TeamTotals & { rank: number };
 type Comparator = (a: TeamTotals, b: TeamTotals) => number;
 
 export const compareByGameDiff: Comparator = (a, b) => b.wins - a.wins || b.gameDiff - a.gameDiff;
+export const compareAsEqual: Comparator = () => 0;
 export const compareByLosses: Comparator = (a, b) => b.wins - a.wins || a.losses - b.losses;
 
 function sumResults(teamId: string, matches: SplitMatch[]): TeamTotals {

@@ -1,14 +1,13 @@
 import { findCutoff, type LaterSchedule } from './cutoff.js';
+import { isGroupingCertain } from './grouping.js';
 import { listGroups } from './groups.js';
-import { isPending, isTableMatch, listTeamIds, omitCancelled } from './matches.js';
+import { hasBegun, isPending, isTableMatch, listTeamIds, omitCancelled } from './matches.js';
 import { listPriorRanks, type PriorRanks } from './priorRanks.js';
 import { deriveQualification } from './qualification.js';
-import { compareByGameDiff, compareByLosses, computeStandings, type Standing } from './standings.js';
+import { findQualifyingLine, type MarkedStanding, type QualifyingLine } from './qualifyingLine.js';
+import { compareAsEqual, compareByGameDiff, compareByLosses, computeStandings } from './standings.js';
 import { isSwissMatch, listRounds } from './swiss.js';
-import type { Phase, Qualification, SplitMatch, Stage } from './types.js';
-
-/** The leagues whose later groups start from the records of the split's earlier tables. No feed shows this. */
-const CARRY_OVER_LEAGUE_IDS = ['lck'];
+import type { Phase, SplitMatch, Stage } from './types.js';
 
 interface Group {
   /** The stage's id, followed by a letter when the stage has several groups. */
@@ -31,12 +30,12 @@ export interface Table extends Omit<Group, 'teamIds'> {
   isDefault: boolean;
   /** True when the phase has other tables. */
   isGroup: boolean;
-  /** False before the first result. */
+  /** False before the first result, and while the phase's groups are uncertain. */
   isRanked: boolean;
-  qualifyingLine: { teamCount: number; stageName: string } | null;
+  qualifyingLine: QualifyingLine | null;
   swissRound: SwissRound | null;
   priorRanks: PriorRanks[];
-  rows: (Standing & { qualification: Qualification })[];
+  rows: MarkedStanding[];
 }
 
 function listCountedMatches({ kind, matches }: Phase | Stage): SplitMatch[] {
@@ -77,11 +76,10 @@ function findSwissRound(phase: Phase): SwissRound {
 
 /** The latest phase, unless it has not begun and an earlier one has scheduled matches. */
 function findDefaultPhase(phases: Phase[]): Phase | undefined {
-  const hasStatus = (phase: Phase, ...statuses: SplitMatch['status'][]): boolean =>
-    phase.matches.some(match => statuses.includes(match.status));
-  const begunIndex = phases.findLastIndex(phase => hasStatus(phase, 'live', 'completed'));
+  const isUnderWay = (match: SplitMatch): boolean => match.status === 'live' || match.status === 'scheduled';
+  const begunIndex = phases.findLastIndex(phase => hasBegun(phase.matches));
   const openPhases = phases.slice(Math.max(begunIndex, 0));
-  return openPhases.find(phase => hasStatus(phase, 'live', 'scheduled')) ?? phases.at(-1);
+  return openPhases.find(phase => phase.matches.some(isUnderWay)) ?? phases.at(-1);
 }
 
 function derivePhaseTables(
@@ -96,23 +94,26 @@ function derivePhaseTables(
     .flatMap(stage => listStageGroups(stage, earlierMatches));
   const matches = [...(carriesOver && !isSwiss ? earlierMatches : []), ...listCountedMatches(phase)];
   const isGroup = groups.length > 1 || phase.stages.length > 1;
-  // No feed says how a bracket's slots are shared between groups.
-  const cutoff = isGroup ? null : findCutoff(phase, later);
+  const isCertain = isGroupingCertain(phase, later.phases);
+  const groupTeamIds = groups.map(group => group.teamIds);
+  const cutoff = isCertain ? findCutoff(phase, groupTeamIds, later) : null;
+  const compareRows = isSwiss ? compareByLosses : compareByGameDiff;
 
   const tables = groups.map(({ teamIds, ...group }) => {
-    const rows = computeStandings(teamIds, matches, isSwiss ? compareByLosses : compareByGameDiff);
+    const rows = computeStandings(teamIds, matches, isCertain ? compareRows : compareAsEqual);
+    const markedRows = rows.map(row => ({
+      ...row,
+      qualification: deriveQualification(row, rows, phase, later, cutoff),
+    }));
     return {
       ...group,
       isGroup,
-      isRanked: rows.some(row => row.wins + row.losses > 0),
+      isRanked: isCertain && rows.some(row => row.wins + row.losses > 0),
       phaseName: phase.stages.length === 1 ? phase.stages[0].name : null,
-      qualifyingLine: cutoff?.isExact ? { teamCount: cutoff.teamCount, stageName: cutoff.stageName } : null,
+      qualifyingLine: findQualifyingLine(markedRows, phase, later.phases, cutoff),
       swissRound: isSwiss ? findSwissRound(phase) : null,
-      priorRanks: isSwiss ? [] : listPriorRanks(teamIds, listCountedMatches(phase), matches),
-      rows: rows.map(row => ({
-        ...row,
-        qualification: deriveQualification(row, rows, phase, later, cutoff),
-      })),
+      priorRanks: isSwiss || !isCertain ? [] : listPriorRanks(teamIds, listCountedMatches(phase), matches),
+      rows: markedRows,
     };
   });
   // A phase from which every team plays on has no race.
@@ -121,15 +122,20 @@ function derivePhaseTables(
 }
 
 /** One table for each group of each table or Swiss phase that has teams, earliest phase first. */
-export function deriveTables(leagueId: string, phases: Phase[], isScheduleComplete: boolean): Table[] {
-  const tablePhases = phases.filter(
-    phase => phase.kind !== 'knockout' && listTeamIds(listScheduledMatches(phase)).length > 0,
-  );
+export function deriveTables(phases: Phase[], carriesOver: boolean, isScheduleComplete: boolean): Table[] {
+  const listLaterPhases = (phase: Phase): Phase[] => phases.slice(phases.indexOf(phase) + 1);
+  const tablePhases = phases
+    .filter(phase => phase.kind !== 'knockout' && listTeamIds(listScheduledMatches(phase)).length > 0)
+    // A later phase that has neither results nor certain groups says less than the one before it.
+    .filter(
+      (phase, index) =>
+        index === 0 || hasBegun(phase.matches) || isGroupingCertain(phase, listLaterPhases(phase)),
+    );
   const defaultPhase = findDefaultPhase(tablePhases);
   return tablePhases.flatMap((phase, index) => {
     const earlierMatches = tablePhases.slice(0, index).flatMap(listCountedMatches);
-    const later = { phases: phases.slice(phases.indexOf(phase) + 1), isComplete: isScheduleComplete };
-    const tables = derivePhaseTables(phase, earlierMatches, CARRY_OVER_LEAGUE_IDS.includes(leagueId), later);
+    const later = { phases: listLaterPhases(phase), isComplete: isScheduleComplete };
+    const tables = derivePhaseTables(phase, earlierMatches, carriesOver, later);
     return tables.map(table => ({ ...table, phaseNumber: index + 1, isDefault: phase === defaultPhase }));
   });
 }

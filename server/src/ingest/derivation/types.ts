@@ -13,6 +13,8 @@ export interface Stage {
   id: string;
   name: string;
   kind: StageKind;
+  /** The provider's planned end. */
+  endsAt: Date | null;
   matches: SplitMatch[];
 }
 

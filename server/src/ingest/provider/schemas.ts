@@ -32,7 +32,13 @@ export const serieSchema = z.object({
 /** Series are validated one by one, so that an invalid serie does not discard its league. */
 export const leagueSchema = z.object({ id, name, image_url: optionalUrl, series: z.array(z.unknown()) });
 
-const tournamentSchema = z.object({ id, name, begin_at: timestamp.nullish(), has_bracket: flag });
+const tournamentSchema = z.object({
+  id,
+  name,
+  begin_at: timestamp.nullish(),
+  end_at: timestamp.nullable().catch(null),
+  has_bracket: flag,
+});
 
 const teamSchema = z.object({
   id,

@@ -39,7 +39,7 @@ export async function upsertSplits(db: Queryable, splits: SplitRecord[]): Promis
   );
 }
 
-/** Stores the winner of each of `splits` that has one, and deletes that of the others. */
+/** Stores the winner of each of `splits` that has one, and deletes that of the others. A change outdates the split. */
 export async function replaceSplitWinners(db: Queryable, splits: SplitRecord[]): Promise<void> {
   await db.query(
     `with incoming as (
@@ -47,6 +47,12 @@ export async function replaceSplitWinners(db: Queryable, splits: SplitRecord[]):
               from jsonb_to_recordset($1) as split (
                      id text, "leagueId" text, name text, "startsAt" timestamptz, "isRegular" boolean,
                      "winnerTeamId" text)),
+          outdated as (
+            update splits
+               set is_outdated = true
+              from incoming
+              left join split_winners on split_winners.split_id = incoming.id
+             where splits.id = incoming.id and split_winners.team_id is distinct from incoming."winnerTeamId"),
           deleted as (
             delete from split_winners
              where split_id in (select id from incoming where "winnerTeamId" is null))
@@ -65,16 +71,16 @@ export async function replaceSplitWinners(db: Queryable, splits: SplitRecord[]):
 /** Returns the ids of the stages that are new or changed. */
 export async function upsertStages(db: Queryable, stages: StageRecord[]): Promise<string[]> {
   const { rows } = await db.query<{ id: string }>(
-    `insert into stages (id, split_id, name, has_bracket, starts_at)
+    `insert into stages (id, split_id, name, has_bracket, starts_at, ends_at)
      select *
        from jsonb_to_recordset($1) as incoming (
-              id text, "splitId" text, name text, "hasBracket" boolean, "startsAt" timestamptz)
+              id text, "splitId" text, name text, "hasBracket" boolean, "startsAt" timestamptz, "endsAt" timestamptz)
      except
-     select id, split_id, name, has_bracket, starts_at
+     select id, split_id, name, has_bracket, starts_at, ends_at
        from stages
          on conflict (id) do update
         set split_id = excluded.split_id, name = excluded.name, has_bracket = excluded.has_bracket,
-            starts_at = excluded.starts_at
+            starts_at = excluded.starts_at, ends_at = excluded.ends_at
      returning id`,
     [JSON.stringify(stages)],
   );

@@ -3,15 +3,15 @@ import type { PriorRanks } from '../derivation/priorRanks.js';
 import type { DerivedSplit, SplitSchedule } from '../derivation/split.js';
 import type { SplitMatch } from '../derivation/types.js';
 
-export async function findSplitDescription(
-  db: Queryable,
-  splitId: string,
-): Promise<Omit<SplitSchedule, 'matches'> | null> {
-  const { rows } = await db.query<Omit<SplitSchedule, 'matches'>>(
+type SplitDescription = Omit<SplitSchedule, 'stages' | 'matches'>;
+
+export async function findSplitDescription(db: Queryable, splitId: string): Promise<SplitDescription | null> {
+  const { rows } = await db.query<SplitDescription>(
     `select league_id as "leagueId",
             (select kind = 'international' from leagues where id = league_id) as "isInternational",
+            name,
             ends_at as "endsAt",
-            array(select jsonb_build_object('id', id, 'name', name) from stages where split_id = $1) as stages,
+            (select team_id from split_winners where split_id = $1) as "providerWinnerTeamId",
             array(select team_id
                     from matches, unnest(array[team_a_id, team_b_id]) as team_id
                    where status = 'completed'
@@ -29,6 +29,14 @@ export async function findSplitDescription(
     [splitId],
   );
   return rows[0] ?? null;
+}
+
+export async function listSplitStages(db: Queryable, splitId: string): Promise<SplitSchedule['stages']> {
+  const { rows } = await db.query<SplitSchedule['stages'][number]>(
+    'select id, name, ends_at as "endsAt" from stages where split_id = $1',
+    [splitId],
+  );
+  return rows;
 }
 
 export async function listSplitMatches(db: Queryable, splitId: string): Promise<SplitMatch[]> {

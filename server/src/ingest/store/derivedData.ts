@@ -5,6 +5,7 @@ import {
   findSplitDescription,
   listOutdatedSplitIds,
   listSplitMatches,
+  listSplitStages,
   updateDerivedMatches,
   updateDerivedSplit,
   updatePriorRanks,
@@ -16,7 +17,11 @@ import { replaceStandings } from './standingQueries.js';
 export async function refreshSplit(db: Queryable, splitId: string): Promise<string[]> {
   const description = await findSplitDescription(db, splitId);
   if (!description) return [];
-  const split = deriveSplit({ ...description, matches: await listSplitMatches(db, splitId) });
+  const split = deriveSplit({
+    ...description,
+    stages: await listSplitStages(db, splitId),
+    matches: await listSplitMatches(db, splitId),
+  });
   await updateDerivedSplit(db, splitId, split);
   await updateStageKinds(db, split.stages);
   await replaceStandings(db, splitId, split.tables);

@@ -137,9 +137,29 @@ describe("the final's winner", () => {
     ['it is live', [['Playoffs', [{ ...FINAL, status: 'live' }]]], {}],
     ['it ends a play-in', [['Play-In', [FINAL]]], {}],
     ['it ends the upper bracket', [['Playoffs', [{ ...FINAL, round: 'Upper bracket final' }]]], {}],
+    ['the split is a qualifier', [['Playoffs', [FINAL]]], { name: 'Regional Finals 2027' }],
+    ['the provider names another team', [['Playoffs', [FINAL]]], { providerWinnerTeamId: 'b' }],
     ['the split lasts months longer', [['Playoffs', [FINAL]]], { endsAt: new Date('2027-04-01') }],
   ])('is no champion when %s', (_description, stages, overrides) => {
     expect(deriveStages(stages, overrides).finalWinnerTeamId).toBeNull();
+  });
+});
+
+describe('a last match that is not named a final', () => {
+  const SPLIT_END = { endsAt: new Date('2027-01-01T12:00:00Z') };
+  const getWinner = (pairs, overrides) =>
+    deriveStages([['Playoffs', pairs.split(' ').map(pair => buildWin(pair))]], overrides).finalWinnerTeamId;
+
+  it('decides the title when every other winner has played on', () => {
+    expect(getWinner('ad bc ab', SPLIT_END)).toBe('a');
+  });
+
+  it.each([
+    ['the bracket has several winners', 'ab cd bc', SPLIT_END],
+    ['the split ends a week later', 'ad bc ab', { endsAt: new Date('2027-01-08') }],
+    ['the split has no end date', 'ad bc ab', {}],
+  ])('decides no title when %s', (_description, pairs, overrides) => {
+    expect(getWinner(pairs, overrides)).toBeNull();
   });
 });
 

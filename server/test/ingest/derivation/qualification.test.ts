@@ -72,6 +72,52 @@ describe('the qualifying line', () => {
   });
 });
 
+describe("a group's qualifying line", () => {
+  const listLines = stages =>
+    deriveStages(stages).tables.map(
+      ({ qualifyingLine: line }) => line && `${line.teamCount} ${line.stageName}`,
+    );
+  const GROUP_A = ['Group A', buildRoundRobin('abcd')];
+  const GROUP_B = ['Group B', buildRoundRobin('efgh'), 0];
+  const TIERS = ['Season', [...buildRoundRobin('abcd'), ...buildRoundRobin('efgh')]];
+
+  it('has an equal share of the entry slots when the groups are lettered and of one size', () => {
+    expect(listLines([GROUP_A, GROUP_B, PLAYOFFS])).toEqual(['2 Playoffs', '2 Playoffs']);
+  });
+
+  it('gives marks before the next stage names its teams', () => {
+    expect(formatMarks([GROUP_A, GROUP_B, PLAYOFFS])).toBe('abef/cdgh');
+  });
+
+  it.each([
+    ['the names of the groups may be tiers', [['Legend', GROUP_A[1]], ['Rise', GROUP_B[1], 0], PLAYOFFS]],
+    ['the groups differ in size', [GROUP_A, ['Group B', buildRoundRobin('efg'), 0], PLAYOFFS]],
+    ['the next stage names only some teams', [TIERS, ['Playoffs', buildPlayoffs('a?e?')]]],
+  ])('is absent when %s', (_description, stages) => {
+    expect(listLines(stages)).toEqual([null, null]);
+  });
+
+  it('follows the teams that the next stage names', () => {
+    expect(listLines([TIERS, ['Playoffs', buildPlayoffs('aebc')]])).toEqual(['3 Playoffs', '1 Playoffs']);
+  });
+
+  it('is not an equal share once the next stage contradicts it', () => {
+    expect(listLines([GROUP_A, GROUP_B, ['Playoffs', buildPlayoffs('a?bc')]])).toEqual([null, null]);
+  });
+
+  it('names the stage that its first team enters', () => {
+    const playIn = ['Play-In', ['de', 'fg'].map(pair => buildWin(pair, { round: 'Qualification match' }))];
+
+    expect(listLines([TIERS, playIn, ['Playoffs', [...buildPlayoffs('afbc'), buildPairing('d?')]]])[0]).toBe(
+      '3 Playoffs',
+    );
+  });
+
+  it('is absent when the teams that play on are not the first', () => {
+    expect(listLines([TIERS, ['Playoffs', buildPlayoffs('aecf')]])).toEqual([null, '2 Playoffs']);
+  });
+});
+
 describe('marks', () => {
   it('follow the final wins', () => {
     expect(formatMarks([SEASON, PLAYOFFS])).toBe('abcd/ef');

@@ -1,6 +1,6 @@
 // Schedules for the derivation's pure functions. A team's id is one letter, and an earlier letter is the stronger team.
 import { deriveSplit } from '../../../src/ingest/derivation/split.js';
-import { HOUR_MS } from '../../../src/time.js';
+import { DAY_MS, HOUR_MS } from '../../../src/time.js';
 
 const START_MS = Date.parse('2027-01-01T00:00:00Z');
 
@@ -52,7 +52,7 @@ export function buildPlayoffs(teams = '????') {
   ];
 }
 
-/** A stage is `[name, matches, dayIndex]`. Matches start an hour apart, and by default stages a week apart. */
+/** A stage is `[name, matches, dayIndex, endDayIndex]`. Matches start an hour apart, and by default stages a week apart. */
 export function deriveStages(stages, overrides = {}) {
   const matches = stages.flatMap(([name, stageMatches, dayIndex], stageIndex) =>
     stageMatches.map((match, index) => ({
@@ -65,8 +65,14 @@ export function deriveStages(stages, overrides = {}) {
   return deriveSplit({
     leagueId: 'lec',
     isInternational: false,
+    name: 'Winter 2027',
     endsAt: null,
-    stages: stages.map(([name]) => ({ id: name, name })),
+    providerWinnerTeamId: null,
+    stages: stages.map(([name, , , endDayIndex]) => ({
+      id: name,
+      name,
+      endsAt: endDayIndex === undefined ? null : new Date(START_MS + endDayIndex * DAY_MS),
+    })),
     matches: matches.toSorted((a, b) => a.startTime - b.startTime),
     ...overrides,
   });

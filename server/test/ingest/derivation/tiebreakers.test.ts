@@ -1,0 +1,56 @@
+import { describe, expect, it } from 'vitest';
+import { buildPairing, buildRound, buildRoundRobin, buildWin, deriveStages } from '../support/schedules.js';
+
+const buildWins = pairs => pairs.split(' ').map(pair => buildWin(pair));
+const listRows = (stages, overrides) =>
+  deriveStages(stages, overrides)
+    .tables.filter(table => table.isDefault)
+    .map(table => table.rows);
+
+/** Teams a and b end at 2–1, c and d at 1–2. */
+const ROUND_ROBIN = buildWins('ab ac da bc bd cd');
+
+describe('an unnamed tiebreaker', () => {
+  it.each([
+    ['a round robin', ROUND_ROBIN, buildWins('ba')],
+    ['a double round robin', [...ROUND_ROBIN, ...ROUND_ROBIN], buildWins('ba')],
+    ['a round robin with two ties', ROUND_ROBIN, buildWins('ba dc')],
+    ['a tie of three teams', buildWins('ab bc ca ad bd cd'), buildWins('ab ca')],
+    ['one of two groups', [...ROUND_ROBIN, ...buildRoundRobin('efg')], buildWins('ba')],
+    ['two groups that only meet each other', buildWins('ad ae af bd be bf dc ec cf'), buildWins('ba')],
+    ['a round robin, before it is played', ROUND_ROBIN, [buildPairing('ba')]],
+    [
+      'a Swiss stage',
+      [...buildRound(1, 'ah bg cf de'), ...buildRound(2, 'ab cd ef gh'), ...buildRound(3, 'ac bd eg fh')],
+      buildWins('df'),
+    ],
+  ])('does not count after %s', (_description, matches, tiebreakers) => {
+    expect(listRows([['Season', [...matches, ...tiebreakers]]])).toEqual(listRows([['Season', matches]]));
+  });
+
+  it('does not count between teams that are level with their carried records', () => {
+    const opening = ['Opening', buildWins('ba')];
+    const closing = buildRoundRobin('abc');
+
+    expect(listRows([opening, ['Closing', [...closing, buildWin('ba')]]], { leagueId: 'lck' })).toEqual(
+      listRows([opening, ['Closing', closing]], { leagueId: 'lck' }),
+    );
+  });
+
+  it('has teams that come from the table', () => {
+    const { matches } = deriveStages([['Season', [...ROUND_ROBIN, buildPairing('ba')]]]);
+
+    expect(matches.at(-1).hasSeededTeam).toBe(true);
+  });
+});
+
+describe('a repeated pairing', () => {
+  it.each([
+    ['its teams are not level', ['Season', [...ROUND_ROBIN, buildWin('ac')]]],
+    ['another one is between teams that are not level', ['Season', [...ROUND_ROBIN, ...buildWins('ab cb')]]],
+    ['the stage ends weeks later', ['Season', [...ROUND_ROBIN, buildWin('ab')], 0, 30]],
+    ['the round robin is incomplete', ['Season', buildWins('ab ac bd cd eb ec ad')]],
+  ])('counts when %s', (_description, stage) => {
+    expect(listRows([stage])[0].find(row => row.teamId === 'a').wins).toBe(3);
+  });
+});
