@@ -12,7 +12,7 @@ export const privacy = {
   },
   logs: {
     title: 'Logs and sign-in attempts',
-    body: 'Logs hold no email, token or IP address. Sign-in attempts are counted under a hash, which is deleted when its time limit ends.',
+    body: 'Logs hold no email, token or IP address. A deletion or password change is logged under the random number of your account, so that restoring a backup cannot undo it. Sign-in attempts are counted under a hash, which is deleted when its time limit ends.',
   },
   phone: {
     title: 'On this phone',

@@ -14,7 +14,7 @@ export const privacy: Translation<'privacy'> = {
   },
   logs: {
     title: 'Registros e intentos de acceso',
-    body: 'Los registros no contienen correos, tokens ni direcciones IP. Los intentos de acceso se cuentan con un hash, que se borra al vencer su plazo.',
+    body: 'Los registros no contienen correos, tokens ni direcciones IP. Una eliminación o un cambio de contraseña se anota con el número aleatorio de tu cuenta, para que restaurar una copia de seguridad no lo deshaga. Los intentos de acceso se cuentan con un hash, que se borra al vencer su plazo.',
   },
   phone: {
     title: 'En este teléfono',

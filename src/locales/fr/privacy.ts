@@ -14,7 +14,7 @@ export const privacy: Translation<'privacy'> = {
   },
   logs: {
     title: 'Journaux et tentatives de connexion',
-    body: 'Les journaux ne contiennent ni e-mail, ni jeton, ni adresse IP. Les tentatives de connexion sont comptées sous une empreinte, supprimée à la fin de son délai.',
+    body: 'Les journaux ne contiennent ni e-mail, ni jeton, ni adresse IP. Une suppression ou un changement de mot de passe y est noté sous le numéro aléatoire de votre compte, pour qu’une sauvegarde restaurée ne l’annule pas. Les tentatives de connexion sont comptées sous une empreinte, supprimée à la fin de son délai.',
   },
   phone: {
     title: 'Sur ce téléphone',
