@@ -9,12 +9,14 @@ import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { PagedList } from '../layout/PagedList';
+import { useOpenScreen } from '../navigation/useOpenScreen';
 import { spacing } from '../theme/tokens';
 import { MatchRow } from './MatchRow';
 import type { MatchRowDetail } from './MatchRowCentre';
 import { useHasActionColumn } from './useHasActionColumn';
 
-type Heading = { title: string; subtitle: string; onPress?: () => void };
+/** With `leagueId`, a link to that league's split. A callback would render every heading on each list change. */
+type Heading = { title: string; subtitle: string; leagueId?: string; splitId?: string };
 type Row = { match: Match; heading: Heading | null; isLast: boolean };
 
 type Props = {
@@ -60,7 +62,8 @@ function GroupRow({ match, heading, isLast, detail, hasActionColumn }: RowProps)
   );
 }
 
-function GroupHeading({ title, subtitle, onPress }: Heading): ReactElement {
+function GroupHeading({ title, subtitle, leagueId, splitId }: Heading): ReactElement {
+  const openScreen = useOpenScreen();
   const text = (
     <View style={styles.heading}>
       <Text variant="title" role="heading">
@@ -71,9 +74,14 @@ function GroupHeading({ title, subtitle, onPress }: Heading): ReactElement {
       </Text>
     </View>
   );
-  if (!onPress) return <View style={styles.headingRow}>{text}</View>;
+  if (!leagueId) return <View style={styles.headingRow}>{text}</View>;
   return (
-    <Touchable role="link" label={`${title}, ${subtitle}`} onPress={onPress} style={styles.link}>
+    <Touchable
+      role="link"
+      label={`${title}, ${subtitle}`}
+      onPress={() => openScreen('League', { leagueId, splitId })}
+      style={styles.link}
+    >
       {text}
       <Icon name="chevron-right" size={22} color="textMuted" />
     </Touchable>

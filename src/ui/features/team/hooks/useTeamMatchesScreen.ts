@@ -4,7 +4,6 @@ import { groupAdjacentMatches, type MatchGroup } from '@domain/matchGroups';
 import { getTeamScope } from '@domain/matchScope';
 import type { Match, Team } from '@domain/types';
 import type { StackRoutes } from '@ui/shared/navigation/routes';
-import { useOpenScreen } from '@ui/shared/navigation/useOpenScreen';
 import { useSkipOmittedPages } from '@ui/shared/spoilers/useSkipOmittedPages';
 import { useMatchListing } from '@ui/shared/spoilers/useSpoilers';
 
@@ -14,11 +13,9 @@ type TeamMatchesScreenState = {
   team: Team | null | undefined;
   splitGroups: MatchGroup[];
   omittedMatches: Match[];
-  openLeague: (match: Match) => void;
 };
 
 export function useTeamMatchesScreen({ teamId, list }: StackRoutes['TeamMatches']): TeamMatchesScreenState {
-  const openScreen = useOpenScreen();
   const resource = useTeamMatchList(teamId, list);
   const { listedMatches: matches, omittedMatches } = useMatchListing(
     resource.data ?? [],
@@ -30,6 +27,5 @@ export function useTeamMatchesScreen({ teamId, list }: StackRoutes['TeamMatches'
     team: matches.flatMap(match => [match.teamA, match.teamB]).find(team => team?.id === teamId),
     splitGroups: groupAdjacentMatches(matches, match => match.splitId),
     omittedMatches,
-    openLeague: ({ leagueId, splitId }) => openScreen('League', { leagueId, splitId }),
   };
 }

@@ -16,7 +16,7 @@ import { useTeamMatchesScreen } from '../hooks/useTeamMatchesScreen';
 export function TeamMatchesScreen({ route }: ScreenProps<'TeamMatches'>): ReactElement {
   const { t } = useTranslation();
   const { list } = route.params;
-  const { resource, team, splitGroups, omittedMatches, openLeague } = useTeamMatchesScreen(route.params);
+  const { resource, team, splitGroups, omittedMatches } = useTeamMatchesScreen(route.params);
   const note = (
     <OmittedMatchesNote homeLeagueIds={[team?.leagueId ?? null]} omittedMatches={omittedMatches} />
   );
@@ -39,7 +39,8 @@ export function TeamMatchesScreen({ route }: ScreenProps<'TeamMatches'>): ReactE
               getHeading={({ matches: [match] }) => ({
                 title: match.league.code,
                 subtitle: match.splitName,
-                onPress: () => openLeague(match),
+                leagueId: match.leagueId,
+                splitId: match.splitId,
               })}
               detail="day"
               paging={resource}
