@@ -5,7 +5,7 @@ import { getButton, getText, hideSpoilers } from '../support/phone';
 import { waitForReplays } from '../support/replays';
 import { test } from '../support/test';
 
-const TITLE = 'Seoul Tigers vs Incheon Hydra';
+const TITLE = 'Night Owls vs Toro Madrid';
 const SERIES_RESULT_PATTERN = new RegExp(`^${TITLE}, .*\\d to \\d`);
 
 // The series would otherwise share "While you were away" with those that other tests add.
@@ -31,8 +31,7 @@ test('a best of five is watched game by game, and its winner is known only at th
   await hideSpoilers(page);
   await page.goto('about:blank');
   const match = addMatch(stack.feed, {
-    league: 'LCK',
-    teams: ['TGR', 'HYD'],
+    teams: ['OWL', 'BUL'],
     bestOf: 5,
     games: ['B', 'A', 'B', 'B'],
     channel: 'sample_channel',
@@ -43,15 +42,15 @@ test('a best of five is watched game by game, and its winner is known only at th
   await page.goto('/');
   await getButton(page, `Play ${TITLE}`).click();
   await getButton(page, 'Play game 1').click();
-  await watchGame(page, { number: 1, startTime: '00:20:00', winner: 'Incheon Hydra' });
+  await watchGame(page, { number: 1, startTime: '00:20:00', winner: 'Toro Madrid' });
   await getButton(page, 'Next game').click();
-  await watchGame(page, { number: 2, startTime: '00:58:00', winner: 'Seoul Tigers' });
+  await watchGame(page, { number: 2, startTime: '00:58:00', winner: 'Night Owls' });
   await page.reload();
   await getButton(page, 'Play game 3').click();
-  await watchGame(page, { number: 3, startTime: '01:36:00', winner: 'Incheon Hydra' });
+  await watchGame(page, { number: 3, startTime: '01:36:00', winner: 'Toro Madrid' });
   await getButton(page, 'Next game').click();
-  await watchGame(page, { number: 4, startTime: '02:14:00', winner: 'Incheon Hydra' });
+  await watchGame(page, { number: 4, startTime: '02:14:00', winner: 'Toro Madrid' });
 
-  await expect(getButton(page, `${TITLE}, LCK, Completed, 1 to 3`)).toBeVisible();
+  await expect(getButton(page, `${TITLE}, LEC, Completed, 1 to 3`)).toBeVisible();
   await expect(getText(page, 'Not played')).toBeVisible();
 });

@@ -32,7 +32,7 @@ test("the app's controls pause the player", async ({ page }) => {
 });
 
 test('skipping into the next game ends the replay', async ({ page }) => {
-  await getButton(page, 'Forward 5 minutes').click({ clickCount: 15 });
+  await getButton(page, 'Forward 5 minutes').click({ clickCount: 8 });
 
   await expect(page.getByText('End of game 1')).toBeVisible();
 });

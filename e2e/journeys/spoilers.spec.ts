@@ -4,10 +4,10 @@ import { getButton, getTab, getText, hideSpoilers } from '../support/phone';
 import { waitForIngest } from '../support/server';
 import { test } from '../support/test';
 
-const TITLE = 'Seoul Tigers vs Busan Eagles';
+const TITLE = 'Ember Foxes vs Night Owls';
 
 async function openFinishedMatch(page, stack) {
-  const match = addMatch(stack.feed, { league: 'LCK', teams: ['TGR', 'EGL'], games: ['B', 'A', 'B'] });
+  const match = addMatch(stack.feed, { teams: ['FOX', 'OWL'], games: ['B', 'A', 'B'] });
   await waitForIngest(stack, [match]);
   await page.goto(`/matches/${match.id}`);
 }
@@ -17,13 +17,13 @@ test.beforeEach(({ page }) => hideSpoilers(page));
 test('a finished match hides its score and its games', async ({ page, stack }) => {
   await openFinishedMatch(page, stack);
 
-  await expect(page.getByRole('region', { name: `${TITLE}, LCK, Completed, score hidden` })).toBeVisible();
+  await expect(page.getByRole('region', { name: `${TITLE}, LEC, Completed, score hidden` })).toBeVisible();
   await expect(page.getByLabel(/won by|\d to \d/)).toHaveCount(0);
 });
 
 test('a revealed match stays revealed after a restart', async ({ page, stack }) => {
   await openFinishedMatch(page, stack);
-  const summary = page.getByRole('region', { name: `${TITLE}, LCK, Completed, 1 to 2` });
+  const summary = page.getByRole('region', { name: `${TITLE}, LEC, Completed, 1 to 2` });
 
   await getButton(page, `Show ${TITLE}`).first().click();
   await expect(summary).toBeVisible();
@@ -59,4 +59,17 @@ test('result and highlight headlines are hidden', async ({ page }) => {
 
   await expect(getText(page, 'Headline hidden to avoid spoilers').first()).toBeVisible();
   await expect(page.getByText('The Baron steal')).toHaveCount(0);
+});
+
+test('a tap on the centre of a live card opens the match and reveals nothing', async ({ page, stack }) => {
+  const match = addMatch(stack.feed, { teams: ['FOX', 'OWL'], games: ['B'] });
+  await waitForIngest(stack, [match]);
+  await page.goto('/');
+  const card = getButton(page, `${TITLE}, LEC, Live, score hidden`).first();
+  await card.scrollIntoViewIfNeeded();
+  const { x, y, width, height } = await card.boundingBox();
+
+  await page.mouse.click(x + width / 2, y + height / 2);
+
+  await expect(page.getByRole('region', { name: `${TITLE}, LEC, Live, score hidden` })).toBeVisible();
 });

@@ -15,8 +15,7 @@ async function getSeries(stack: Stack): Promise<MatchState> {
   const series =
     seriesByStack.get(stack) ??
     addMatch(stack.feed, {
-      league: 'LCK',
-      teams: ['TGR', 'HYD'],
+      teams: ['OWL', 'BUL'],
       bestOf: 5,
       games: ['B', 'A', 'B', 'B'],
       startTime: new Date(Date.now() - 480 * MINUTE_MS).toISOString(),

@@ -19,7 +19,8 @@ import { StatusPill } from '@ui/shared/match/StatusPill';
 import { TeamLabel } from '@ui/shared/match/TeamLabel';
 import { useMatchView } from '@ui/shared/match/useMatchView';
 import { useOpenScreen } from '@ui/shared/navigation/useOpenScreen';
-import { RevealButton } from '@ui/shared/spoilers/RevealButton';
+import { HiddenScore } from '@ui/shared/spoilers/HiddenScore';
+import { RevealIconButton } from '@ui/shared/spoilers/RevealIconButton';
 import { maxFontScales, spacing } from '@ui/shared/theme/tokens';
 import { useFontScale } from '@ui/shared/theme/useFontScale';
 
@@ -43,7 +44,7 @@ export const LiveSeriesCard = memo(function LiveSeriesCard({ match: fullMatch, w
         onPress={() => openScreen('Match', { matchId: match.id })}
         style={styles.body}
       >
-        <View style={styles.header}>
+        <View style={[styles.header, match.isScoreHidden && styles.headerBesideReveal]}>
           <Text
             variant="caption"
             numberOfLines={2}
@@ -60,7 +61,11 @@ export const LiveSeriesCard = memo(function LiveSeriesCard({ match: fullMatch, w
         <View style={styles.teams}>
           <LiveTeam match={match} team={match.teamA} width={teamWidth} />
           <View style={styles.score}>
-            {!match.isScoreHidden && (
+            {match.isScoreHidden ? (
+              <View style={styles.hiddenScore}>
+                <HiddenScore />
+              </View>
+            ) : (
               <>
                 <SeriesScore match={match} variant="scoreLarge" />
                 <Text
@@ -80,7 +85,7 @@ export const LiveSeriesCard = memo(function LiveSeriesCard({ match: fullMatch, w
       </Touchable>
       {match.isScoreHidden && (
         <View style={styles.reveal}>
-          <RevealButton subject={title} onPress={reveal} />
+          <RevealIconButton subject={title} onPress={reveal} />
         </View>
       )}
     </Card>
@@ -106,21 +111,16 @@ function LiveTeam({
 }
 
 const styles = StyleSheet.create({
-  body: { flex: 1, justifyContent: 'space-between', gap: spacing.md, padding: spacing.md },
+  body: { flex: 1, gap: spacing.md, padding: spacing.md },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  headerBesideReveal: { paddingRight: spacing.xl + spacing.sm },
   stage: { flex: 1 },
   // Long names may use most of the card's padding.
   teams: { flexDirection: 'row', marginHorizontal: spacing.xs - spacing.md },
   team: { flex: 1, alignItems: 'center', gap: spacing.xs + 2 },
   game: { maxWidth: SCORE_WIDTH },
   score: { minWidth: SCORE_WIDTH, alignItems: 'center', paddingTop: spacing.xs + 2 },
+  hiddenScore: { paddingTop: spacing.sm },
   // The button overlays the card, because a screen reader cannot reach nested controls.
-  reveal: {
-    position: 'absolute',
-    inset: 0,
-    top: spacing.md,
-    alignItems: 'center',
-    justifyContent: 'center',
-    pointerEvents: 'box-none',
-  },
+  reveal: { position: 'absolute', top: 0, right: 0 },
 });
