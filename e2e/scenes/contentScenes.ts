@@ -114,6 +114,9 @@ export const CONTENT_SCENES: Scene[] = [
   createScene('team-other-region', 'guest', getTeamPath('TCN')),
   createScene('team-results', 'guest', `${getTeamPath('WLF')}/results`),
   createScene('team-calendar-feed', 'guest', getTeamPath('WLF'), t => [t('common.addToCalendar')]),
+  createScene('team-calendar-feed-spoilers', 'spoilerFreeUser', getTeamPath('WLF'), t => [
+    t('common.addToCalendar'),
+  ]),
   createScene('team-spoilers', 'spoilerFreeUser', getTeamPath('TGR')),
   createScene('account-spoilers-international', 'spoilerFreeUser', '/account/spoilers', () => ['LEC']),
   {
@@ -129,8 +132,8 @@ export const CONTENT_SCENES: Scene[] = [
     name: 'match-revealed',
     viewer: 'spoilerFreeUser',
     async show({ openPath, tapControl, matches, t }) {
-      await openPath(`/matches/${matches.completed.id}`);
-      await tapControl(t('common.spoilers.showLabel', { subject: 'Jade Dragons' }));
+      await openPath(`/matches/${matches.live.id}`);
+      await tapControl(t('common.spoilers.showLabel', { subject: 'Sample Wolves' }));
     },
   },
   createScene('player', 'user', `/players/${getPlayer('Kestrel').id}`),

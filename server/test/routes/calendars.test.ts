@@ -206,3 +206,42 @@ describe('calendar feeds', () => {
     );
   });
 });
+
+describe('a feed with hideSpoilers', () => {
+  const DERIVED_MATCHES = [
+    { has_seeded_team: true },
+    { previous_match_ids: ['semifinal'] },
+    { seeded_phase_id: 'groups' },
+  ];
+
+  it.each(DERIVED_MATCHES)("names no team of a league's match with %j", async origin => {
+    const { app, pool } = await createTeams();
+    await insertMatch(pool, { team_a_id: 'wolves', team_b_id: 'owls', round: 'Final', ...origin });
+    await app.inject('/calendars/leagues/lec.ics');
+
+    expect(await readEvents(app, '/calendars/leagues/lec.ics?hideSpoilers=true')).toMatchObject([
+      { summary: 'Final (LEC)' },
+    ]);
+  });
+
+  it.each(DERIVED_MATCHES)("omits a team's match with %j", async origin => {
+    const { app, pool } = await createTeams();
+    await insertMatch(pool, { team_a_id: 'wolves', ...origin });
+    await insertMatch(pool, { team_a_id: 'wolves', team_b_id: 'owls' });
+
+    expect(await readEvents(app, '/calendars/teams/wolves.ics?hideSpoilers=true')).toMatchObject([
+      { summary: 'Sample Wolves vs Night Owls (LEC)' },
+    ]);
+  });
+
+  it('tells no forfeit, by its own event or by the end of the previous one', async () => {
+    const { app, pool } = await createTeams();
+    await insertMatch(pool, { start_time: '2027-01-19T15:00:00Z' });
+    await insertResult(pool, 'wolves', 'owls', { start_time: '2027-01-19T17:00:00Z', is_forfeit: true });
+
+    expect(await readEvents(app, '/calendars/leagues/lec.ics?hideSpoilers=true')).toMatchObject([
+      { end: '2027-01-19T17:00:00Z' },
+      { summary: 'Sample Wolves vs Night Owls (LEC)', status: 'CONFIRMED' },
+    ]);
+  });
+});

@@ -54,7 +54,6 @@ export const leagues = {
   calendarFeed: {
     description:
       '{{name}} matches appear in your calendar and move when the schedule does. No scores are shown.',
-    spoilerWarning: 'Your calendar will show who plays in each playoff round.',
     subscribe: 'Subscribe',
     shareLink: 'Share link',
     openInApp: 'Open in another app',

@@ -7,6 +7,10 @@ export const spoilers = {
   omittedSubject: 'matches that are left out',
   omittedNews: 'Stories about results and highlights are left out.',
   omittedNewsSubject: 'stories that are left out',
+  calendarFeed: {
+    teams: 'Leaves out playoffs, international events and groups that follow from results.',
+    leagues: 'Names no teams in playoffs, international events and groups that follow from results.',
+  },
   noneListed: 'No match to show',
   noneOmitted: 'No match is left out',
   international: 'Hidden because it can include international matches, which you hide.',

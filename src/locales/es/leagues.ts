@@ -63,7 +63,6 @@ export const leagues: Translation<'leagues'> = {
   calendarFeed: {
     description:
       'Los partidos de {{name}} aparecen en tu calendario y siguen los cambios de horario, sin marcadores.',
-    spoilerWarning: 'Tu calendario mostrará quién juega cada ronda de los playoffs.',
     subscribe: 'Suscribirse',
     shareLink: 'Compartir enlace',
     openInApp: 'Abrir en otra app',

@@ -9,6 +9,11 @@ export const spoilers: Translation<'spoilers'> = {
   omittedSubject: 'los partidos omitidos',
   omittedNews: 'Se omiten las noticias de resultados y los momentos destacados.',
   omittedNewsSubject: 'las noticias omitidas',
+  calendarFeed: {
+    teams: 'Omite los playoffs, los torneos internacionales y los grupos que dependen de resultados.',
+    leagues:
+      'No nombra a los equipos de playoffs, torneos internacionales y grupos que dependen de resultados.',
+  },
   noneListed: 'No hay partidos que mostrar',
   noneOmitted: 'No se omite ningún partido',
   international: 'Oculto porque puede incluir partidos internacionales, que tienes ocultos.',

@@ -66,7 +66,6 @@ export const leagues: Translation<'leagues'> = {
   calendarFeed: {
     description:
       '{{name}} : les matchs s’affichent dans votre agenda et suivent les changements d’horaire, sans les scores.',
-    spoilerWarning: 'Votre agenda indiquera qui joue chaque tour des playoffs.',
     subscribe: 'S’abonner',
     shareLink: 'Partager le lien',
     openInApp: 'Ouvrir dans une autre app',

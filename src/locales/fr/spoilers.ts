@@ -10,6 +10,11 @@ export const spoilers: Translation<'spoilers'> = {
   omittedSubject: 'les matchs omis',
   omittedNews: 'Les articles de résultats et les temps forts sont omis.',
   omittedNewsSubject: 'les articles omis',
+  calendarFeed: {
+    teams: 'Omet les playoffs, les tournois internationaux et les groupes issus de résultats.',
+    leagues:
+      'Ne nomme pas les équipes des playoffs, des tournois internationaux et des groupes issus de résultats.',
+  },
   noneListed: 'Aucun match à afficher',
   noneOmitted: 'Aucun match n’est omis',
   international: 'Masqué, car des matchs internationaux, que vous masquez, peuvent y figurer.',

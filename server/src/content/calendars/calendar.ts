@@ -15,10 +15,13 @@ const UNPLAYED_STATES: Partial<
   forfeit: { status: ICalEventStatus.CANCELLED, prefix: 'Forfeit: ' },
 };
 
+function formatTeams({ teamA, teamB }: Match): string {
+  return `${teamA?.name ?? 'TBD'} vs ${teamB?.name ?? 'TBD'}`;
+}
+
 /** Neither the text nor the duration depends on the score. */
-export function createEvent({ match, endTime }: CalendarMatch): ICalEventData {
+export function createEvent(match: Match, endTime: Date, title = formatTeams(match)): ICalEventData {
   const unplayed = UNPLAYED_STATES[match.isForfeit ? 'forfeit' : match.status];
-  const teams = `${match.teamA?.name ?? 'TBD'} vs ${match.teamB?.name ?? 'TBD'}`;
   const context = [
     `${match.league.code} ${match.splitName}`,
     match.stage,
@@ -30,10 +33,20 @@ export function createEvent({ match, endTime }: CalendarMatch): ICalEventData {
     start: new Date(match.startTime),
     end: endTime,
     status: unplayed?.status ?? ICalEventStatus.CONFIRMED,
-    summary: `${unplayed?.prefix ?? ''}${teams} (${match.league.code})`,
+    summary: `${unplayed?.prefix ?? ''}${title} (${match.league.code})`,
     description: context.filter(Boolean).join(' · '),
     url: match.twitchChannel && !unplayed ? `https://www.twitch.tv/${match.twitchChannel}` : null,
   };
+}
+
+/** Tells no forfeit, and names the round in place of teams that follow from earlier results. */
+export function createSpoilerFreeEvent({
+  match,
+  spoilerFreeEndTime,
+  areTeamsSpoilers,
+}: CalendarMatch): ICalEventData {
+  const title = areTeamsSpoilers ? (match.round ?? match.stage) : formatTeams(match);
+  return createEvent({ ...match, isForfeit: false }, spoilerFreeEndTime, title);
 }
 
 export function addRevision(event: ICalEventData, revisedAt: Date): ICalEventData {

@@ -5,6 +5,10 @@ import type { Match } from '../matches/schemas.js';
 export interface CalendarMatch {
   match: Match;
   endTime: Date;
+  /** As if no match was forfeited. */
+  spoilerFreeEndTime: Date;
+  /** True when earlier results decide the teams. */
+  areTeamsSpoilers: boolean;
 }
 
 /**
@@ -19,14 +23,18 @@ export async function listCalendarMatches(
 ): Promise<CalendarMatch[]> {
   const { rows } = await db.query<CalendarMatch>(
     `select build_match_json(matches) as match,
-            least(start_time + best_of * interval '1 hour',
-                  (select min(following.start_time)
-                     from matches following
-                    where following.league_id = matches.league_id
-                      and following.start_time >= matches.start_time + (matches.best_of + 1) / 2 * interval '30 minutes'
-                      and following.status not in ('postponed', 'cancelled')
-                      and not following.is_forfeit)) as "endTime"
+            least(start_time + best_of * interval '1 hour', next_match.played_start_time) as "endTime",
+            least(start_time + best_of * interval '1 hour', next_match.any_start_time) as "spoilerFreeEndTime",
+            has_derived_teams(matches) or seeded_phase_id is not null as "areTeamsSpoilers"
        from matches
+      cross join lateral (
+              select min(following.start_time) filter (where not following.is_forfeit) as played_start_time,
+                     min(following.start_time) as any_start_time
+                from matches following
+               where following.league_id = matches.league_id
+                 and following.start_time >= matches.start_time + (matches.best_of + 1) / 2 * interval '30 minutes'
+                 and following.start_time < matches.start_time + matches.best_of * interval '1 hour'
+                 and following.status not in ('postponed', 'cancelled')) as next_match
       where is_in_scope(matches, $1, $2) and start_time >= $3
       order by start_time, id
       limit $4`,

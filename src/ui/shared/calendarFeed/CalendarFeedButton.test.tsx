@@ -53,8 +53,21 @@ it('shares the link to the feed', async () => {
   expect(share).toHaveBeenCalledWith({ message: `${app.services.apiBaseUrl}/calendars/teams/wolves.ics` });
 });
 
-it('warns that the calendar names playoff teams while spoilers are hidden', async () => {
-  await openSheet('teams/wolves', { spoilers: { isEnabled: true } });
+describe('with spoilers hidden', () => {
+  const preferences = { spoilers: { isEnabled: true } };
 
-  expect(await screen.findByText(/who plays in each playoff round/)).toBeOnTheScreen();
+  it.each(['teams/wolves', 'leagues/lec'])('offers the spoiler-free feed of %s', async path => {
+    const app = await openSheet(path, preferences);
+
+    const url = `${app.services.apiBaseUrl}/calendars/${path}.ics?hideSpoilers=true`;
+    expect(await screen.findByText(url)).toBeOnTheScreen();
+  });
+
+  it('offers the full feed once its switch is off', async () => {
+    const app = await openSheet('teams/wolves', preferences);
+
+    fireEvent.press(await screen.findByRole('switch', { name: 'Hide spoilers' }));
+
+    expect(screen.getByText(`${app.services.apiBaseUrl}/calendars/teams/wolves.ics`)).toBeOnTheScreen();
+  });
 });

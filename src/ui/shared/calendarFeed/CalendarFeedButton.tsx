@@ -1,10 +1,10 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Footnote } from '../components/Footnote';
 import { IconButton } from '../components/IconButton';
 import { InlineError } from '../components/InlineError';
+import { PreferenceRow } from '../components/PreferenceRow';
 import { Sheet } from '../components/Sheet';
 import { Text } from '../components/Text';
 import { createStylesHook } from '../theme/theme';
@@ -16,15 +16,17 @@ type Props = {
   collection: 'teams' | 'leagues';
   id: string;
   name: string;
-  /** Warns that the calendar names the teams of playoff matches, which the app hides. */
-  hasSpoilerWarning: boolean;
+  /** Offers the feed without spoilers, by default. */
+  isProtected: boolean;
 };
 
 /** A header button whose sheet subscribes to the iCalendar feed of a team or league. */
-export function CalendarFeedButton({ collection, id, name, hasSpoilerWarning }: Props): ReactElement {
+export function CalendarFeedButton({ collection, id, name, isProtected }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const feed = useCalendarFeed(`/calendars/${collection}/${encodeURIComponent(id)}.ics`);
+  const [hidesSpoilers, setHidesSpoilers] = useState(true);
+  const query = isProtected && hidesSpoilers ? '?hideSpoilers=true' : '';
+  const feed = useCalendarFeed(`/calendars/${collection}/${encodeURIComponent(id)}.ics${query}`);
   return (
     <>
       <IconButton icon="calendar-plus" label={t('common.addToCalendar')} onPress={feed.openSheet} />
@@ -35,7 +37,16 @@ export function CalendarFeedButton({ collection, id, name, hasSpoilerWarning }: 
             {feed.url}
           </Text>
         </View>
-        {hasSpoilerWarning && <Footnote icon="eye-outline" text={t('leagues.calendarFeed.spoilerWarning')} />}
+        {isProtected && (
+          <PreferenceRow
+            kind="switch"
+            icon="eye-off-outline"
+            title={t('account.spoilers.title')}
+            subtitle={t(`spoilers.calendarFeed.${collection}`)}
+            isOn={hidesSpoilers}
+            onPress={() => setHidesSpoilers(!hidesSpoilers)}
+          />
+        )}
         {feed.failure && <InlineError message={t(feed.failure)} />}
         <CalendarFeedActions onSubscribe={feed.subscribe} onShareLink={feed.shareLink} />
       </Sheet>

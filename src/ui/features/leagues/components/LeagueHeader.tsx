@@ -27,12 +27,7 @@ export function LeagueHeader({ league, split, onSelectSplit }: Props): ReactElem
   const picker = split && <SplitPicker splits={league.splits} splitId={split.id} onSelect={onSelectSplit} />;
   const actions = (
     <>
-      <CalendarFeedButton
-        collection="leagues"
-        id={league.id}
-        name={league.code}
-        hasSpoilerWarning={isHidden}
-      />
+      <CalendarFeedButton collection="leagues" id={league.id} name={league.code} isProtected={isHidden} />
       <FavouriteStar target={{ kind: 'league', league }} isInHeader />
     </>
   );

@@ -33,7 +33,7 @@ export function TeamScreen({ route }: ScreenProps<'Team'>): ReactElement {
   const { data } = resource;
   const actions = data && (
     <>
-      <CalendarFeedButton collection="teams" id={data.id} name={data.name} hasSpoilerWarning={isProtected} />
+      <CalendarFeedButton collection="teams" id={data.id} name={data.name} isProtected={isProtected} />
       <FavouriteStar target={{ kind: 'team', team: data }} isInHeader />
     </>
   );
