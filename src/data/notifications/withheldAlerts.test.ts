@@ -45,6 +45,20 @@ function renderSchedule() {
   });
 }
 
+describe('the alert of a favourite team in a seeded phase', () => {
+  const match = buildMatch({ seededPhaseId: 'groups' });
+
+  it('is withheld', async () => {
+    expect(await receiveMessage({ match })).toEqual([]);
+  });
+
+  it('arrives once another match of the phase is revealed', async () => {
+    const revealedKeys = listMatchRevealKeys({ ...match, id: 'other' });
+
+    expect(await receiveMessage({ match }, undefined, revealedKeys)).toHaveLength(1);
+  });
+});
+
 describe("the alert of a favourite team's next round", () => {
   it.each(['match-start', 'match-result'])('is withheld for a %s', async type => {
     expect(await receiveMessage({ type })).toEqual([]);
