@@ -44,7 +44,7 @@ export function listMatchRevealKeys(match: Match): string[] {
   return [...listTeamRevealKeys(match), ...listScoreRevealKeys(match)];
 }
 
-/** The deciding game gives away the series, as does a game that is undecided or was never played. */
+/** The deciding game reveals the series, as does a game that is undecided or was never played. */
 export function listGameRevealKeys(match: Match, gameNumber: number): string[] {
   const lastGameNumber = countDecidedGames(match) + (match.status === 'completed' ? 0 : 1);
   if (match.isForfeit || gameNumber >= lastGameNumber) return listMatchRevealKeys(match);

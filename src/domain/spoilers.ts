@@ -66,7 +66,7 @@ function isScoreHidden(settings: SpoilerSettings, match: Match): boolean {
   return isResultHidden(settings, match) && !(match.status === 'live' && isRevealed(settings, liveScoreKey));
 }
 
-/** Also true for a game that was never played, so that the answer does not tell the length of the series. */
+/** Also true for a game that was never played, so that the answer does not reveal the length of the series. */
 export function isGameHidden(settings: SpoilerSettings, match: Match, gameNumber: number): boolean {
   return isScoreHidden(settings, match) && !isRevealed(settings, revealKeys.game(match.id, gameNumber));
 }
@@ -103,7 +103,7 @@ export function concealMatch<T extends Match>(settings: SpoilerSettings, match: 
   };
 }
 
-/** True when only a hidden team puts the match in `scope`, so that listing it would tell who advanced. */
+/** True when only a hidden team puts the match in `scope`, so that listing it would reveal who advanced. */
 export function isListingRevealing(settings: SpoilerSettings, match: Match, scope: MatchScope): boolean {
   const shownMatch = concealMatch(settings, match);
   return shownMatch.areTeamsHidden && !isInScope(shownMatch, scope);

@@ -16,7 +16,7 @@ const SUBSCRIBER_IPV6_PREFIX_LENGTH = 48;
 
 export interface Attempt {
   action: keyof typeof MAX_ATTEMPTS_PER_SUBJECT_AND_CLIENT;
-  /** What the attempt is aimed at, such as an email address. */
+  /** The target of the attempt, such as an email address. */
   subject: string;
   clientAddress: string;
 }

@@ -1,4 +1,4 @@
-// Two seasons share a schedule and the revealed results, and differ in every other result. Nothing may tell them apart.
+// Two seasons share a schedule and the revealed results, and differ in every other result. Their output must be equal.
 import { listMatchRevealKeys } from '@domain/reveals';
 import { buildUser } from '@testing/builders';
 import { setUpDevice } from '@testing/fakeDevice';

@@ -3,7 +3,7 @@ import { addMilliseconds, SECOND_MS } from '../../time.js';
 import type { Language } from '../locales/registry.js';
 import type { MagicLinkIntent } from '../magicLinkQueries.js';
 
-/** An attempt that has recorded no outcome after this long has died with its process or connection. */
+/** An attempt that has recorded no outcome after this long has lost its process or connection. */
 const SEND_LEASE_MS = 90 * SECOND_MS;
 
 export interface PendingMail {

@@ -19,7 +19,7 @@ async function loadCalendar(
 ): Promise<string> {
   const from = addMilliseconds(now, -HISTORY_MS);
   const matches = await listCalendarMatches(db, scope, from, MAX_EVENT_COUNT);
-  // In a team's feed, the event's presence would tell that the team advanced.
+  // In a team's feed, the event's presence would reveal that the team advanced.
   const omitsSpoilers = hidesSpoilers && scope.teamIds.length > 0;
   // Both variants share one revision, so that requests for one do not revise the other.
   const variantsByMatchId = new Map(

@@ -6,15 +6,15 @@ import type { Standing } from './standings.js';
 import { findDecisiveResultCount } from './swiss.js';
 import type { Phase, Qualification, SplitMatch } from './types.js';
 
-/** Compares wins alone, and gives every tie to the rival, since leagues break ties in different ways. */
+/** Compares wins alone, and resolves every tie against the team, since leagues break ties in different ways. */
 function markByWins(row: Standing, rows: Standing[], phase: Phase, cutoff: Cutoff): Qualification {
   const maxWinsByTeamId = computeMaxWins(rows, phase.matches.filter(isTableMatch), cutoff.startTime);
-  const canCatchUp = (chaser: Standing, leader: Standing): boolean =>
-    (maxWinsByTeamId.get(chaser.teamId) ?? Infinity) >= leader.wins;
+  const canReachWins = (trailingRow: Standing, leader: Standing): boolean =>
+    (maxWinsByTeamId.get(trailingRow.teamId) ?? Infinity) >= leader.wins;
   const rivals = rows.filter(other => other !== row);
-  if (rivals.filter(rival => canCatchUp(rival, row)).length < cutoff.teamCount) return 'qualified';
+  if (rivals.filter(rival => canReachWins(rival, row)).length < cutoff.teamCount) return 'qualified';
 
-  const unreachableCount = rivals.filter(rival => !canCatchUp(row, rival)).length;
+  const unreachableCount = rivals.filter(rival => !canReachWins(row, rival)).length;
   return cutoff.isEliminating && unreachableCount >= cutoff.teamCount ? 'eliminated' : null;
 }
 

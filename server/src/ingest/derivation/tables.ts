@@ -116,7 +116,7 @@ function derivePhaseTables(
       rows: markedRows,
     };
   });
-  // A phase from which every team plays on has no race.
+  // A phase from which every team advances has no qualifying line.
   if (tables.some(table => table.rows.some(row => row.qualification !== 'qualified'))) return tables;
   return tables.map(table => ({ ...table, rows: table.rows.map(row => ({ ...row, qualification: null })) }));
 }

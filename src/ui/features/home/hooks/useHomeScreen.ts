@@ -22,7 +22,7 @@ type HomeScreenState = {
   nextMatches: Match[];
   recentResults: Match[];
   catchUp: CatchUp;
-  /** At most one: a later match would tell how this one ended. */
+  /** At most one: a later match would reveal how this one ended. */
   omittedMatches: Match[];
   canOmitMatches: boolean;
   favouriteLeagueIds: (string | null)[];
@@ -31,7 +31,7 @@ type HomeScreenState = {
   openNews: () => void;
 };
 
-/** Puts the series of favourite teams first, unless that position would tell who is playing. */
+/** Puts the series of favourite teams first, unless that position would reveal who is playing. */
 function useLiveMatches(matches: Match[]): Match[] {
   // A live update ends a series before the lists are fetched again.
   const liveMatches = matches.filter(match => match.status === 'live');
@@ -42,7 +42,7 @@ function useLiveMatches(matches: Match[]): Match[] {
   return [...new Set([...favouriteMatches, ...liveMatches])];
 }
 
-/** The server's order, by end time, tells which of two simultaneous series was longer. */
+/** The server's order, by end time, reveals which of two simultaneous series was longer. */
 function orderResults(results: Match[], isProtected: boolean): Match[] {
   if (!isProtected) return results;
   return [...results].sort((a, b) => b.startTime.localeCompare(a.startTime) || b.id.localeCompare(a.id));
