@@ -8,7 +8,9 @@ interface MailContent {
   language: Language;
   subject: string;
   heading: string;
-  paragraphs: string[];
+  body: string;
+  /** What the action would remove, set apart from the body. */
+  warning?: string;
   action?: { label: string; url: string };
   note: string;
 }
@@ -21,13 +23,18 @@ export interface RenderedMail {
 
 const { light, dark } = COLORS;
 
-function renderText({ language, heading, paragraphs, action, note }: MailContent): string {
-  const actionParagraphs = action ? [`${action.label}\n${action.url}`] : [];
-  return `${[heading, ...paragraphs, ...actionParagraphs, note, LOCALES[language].mail.tagline].join('\n\n')}\n`;
+function renderText({ language, heading, body, warning, action, note }: MailContent): string {
+  const actionText = action && `${action.label}\n${action.url}`;
+  const parts = [heading, body, warning, actionText, note, LOCALES[language].mail.tagline];
+  return `${parts.filter(Boolean).join('\n\n')}\n`;
 }
 
 function renderParagraph(text: string): string {
   return `<p class="text" style="margin:0 0 24px;font-size:16px;line-height:25px;color:${light.text}">${text}</p>`;
+}
+
+function renderWarning(text: string): string {
+  return `<p class="text page" style="margin:0 0 24px;padding:12px 16px;border-radius:12px;background:${light.background};font-size:14px;line-height:21px;font-weight:600;color:${light.text}">${text}</p>`;
 }
 
 function renderAction(language: Language, { label, url }: { label: string; url: string }): string {
@@ -41,7 +48,7 @@ function renderAction(language: Language, { label, url }: { label: string; url: 
 }
 
 /** Uses tables and inline styles, which every mail client supports, and no remote image. */
-function renderHtml({ language, subject, heading, paragraphs, action, note }: MailContent): string {
+function renderHtml({ language, subject, heading, body, warning, action, note }: MailContent): string {
   return `<!doctype html>
 <html lang="${language}">
 <head>
@@ -67,7 +74,8 @@ function renderHtml({ language, subject, heading, paragraphs, action, note }: Ma
 <tr><td class="text" style="padding:0 4px 16px;font:700 22px/26px ${DISPLAY_FONT};letter-spacing:1px;color:${light.text}"><span class="accent" style="color:${light.primary}" aria-hidden="true">/</span> LANESIDE</td></tr>
 <tr><td class="card" style="padding:32px 24px 24px;background:${light.surface};border:1px solid ${light.border};border-radius:16px">
 <h1 class="text" style="margin:0 0 12px;font:700 28px/32px ${DISPLAY_FONT};color:${light.text}">${heading}</h1>
-${paragraphs.map(renderParagraph).join('\n')}
+${renderParagraph(body)}
+${warning ? renderWarning(warning) : ''}
 ${action ? renderAction(language, action) : ''}
 <p class="muted" style="margin:0;padding-top:20px;border-top:1px solid ${light.border};font-size:13px;line-height:18px;color:${light.textMuted}">${note}</p>
 </td></tr>
@@ -94,15 +102,18 @@ interface LinkMailOptions {
 export function renderLinkMail({ language, intent, user, url }: LinkMailOptions): RenderedMail {
   const { mail } = LOCALES[language];
   const { introduction, button, ...text } = mail[user && intent === 'sign-up' ? 'sign-in' : intent];
-  const paragraphs = [introduction];
-  if (intent !== 'confirm-email') {
-    paragraphs.push(mail.linkInstructions);
-    if (user && !user.isEmailVerified) paragraphs.push(mail.unconfirmedWarning);
-  }
-  return renderMail({ ...text, language, paragraphs, action: { label: button, url } });
+  const action = { label: button, url };
+  if (intent === 'confirm-email') return renderMail({ ...text, language, body: introduction, action });
+  return renderMail({
+    ...text,
+    language,
+    body: `${introduction} ${mail.linkInstructions}`,
+    warning: user && !user.isEmailVerified ? mail.unconfirmedWarning : undefined,
+    action,
+  });
 }
 
 export function renderUnknownAddressMail(language: Language): RenderedMail {
   const { introduction, ...text } = LOCALES[language].mail.unknownAddress;
-  return renderMail({ ...text, language, paragraphs: [introduction] });
+  return renderMail({ ...text, language, body: introduction });
 }
