@@ -38,7 +38,7 @@ configure({
 });
 
 const MATCH_COUNT = 500;
-const SETTLE_MS = 2_000;
+const SETTLE_TIME_MS = 2_000;
 
 // React's profiler reads `performance`, which therefore keeps real time.
 export function startFakeClock() {
@@ -79,7 +79,7 @@ function buildRoutes(matches) {
 }
 
 /** Returns what has rendered since the last call, once for each render. */
-function takeRenders() {
+function drainRenders() {
   const renders = {
     matchIds: matchViewSpy.mock.calls.map(([match]) => match.id),
     labels: touchableSpy.mock.calls.map(([props]) => props.label),
@@ -108,7 +108,7 @@ export async function measureUpdate(
     async beforeEach() {
       jest.clearAllTimers();
       startFakeClock();
-      takeRenders();
+      drainRenders();
       const matches = buildMatches();
       Object.assign(
         run,
@@ -120,16 +120,16 @@ export async function measureUpdate(
     async scenario() {
       await screen.findAllByLabelText(readyLabel);
       prepare();
-      await advanceTime(SETTLE_MS);
+      await advanceTime(SETTLE_TIME_MS);
       onCommit.mockClear();
-      run.opening = takeRenders();
+      run.opening = drainRenders();
       run.api.requests.length = 0;
       await update(run);
-      await advanceTime(SETTLE_MS);
+      await advanceTime(SETTLE_TIME_MS);
     },
   });
 
-  const { matchIds, labels, texts } = takeRenders();
+  const { matchIds, labels, texts } = drainRenders();
   const updateMs = onCommit.mock.calls.reduce((sum, [, , durationMs]) => sum + durationMs, 0);
   process.stdout.write(
     `${expect.getState().currentTestName}: match rows ${matchIds.length}, controls ${labels.length}, commits ${onCommit.mock.calls.length}, ` +

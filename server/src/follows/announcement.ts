@@ -7,7 +7,7 @@ export interface FollowChangeSignal {
   sessionId?: string;
 }
 
-/** Tells the user's open apps, on commit, that a favourite, a reminder or a notification preference changed. */
+/** Notifies the user's open apps, on commit, that a favourite, a reminder or a notification preference changed. */
 export async function announceFollowChange(db: Queryable, signal: FollowChangeSignal): Promise<void> {
   await db.query('insert into follow_announcements (user_id) values ($1)', [signal.userId]);
   await publishMessage(db, 'follows_changed', JSON.stringify(signal));

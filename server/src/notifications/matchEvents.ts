@@ -57,7 +57,7 @@ async function recordStart(db: Queryable, change: MatchChange, now: Date): Promi
     const announcedStartTime = latest.announcedStartTime ?? previous.startTime;
     const isStarting = hasBegun || current.status === 'scheduled';
     if (isStarting && isRescheduled(change, announcedStartTime, now)) {
-      // Another time was announced, so a new key notifies them again.
+      // Another time was announced, so a new key notifies the recipients again.
       await upsertEvent(db, { ...event, eventKey: generateEventKey(event.type, current.id) }, now);
       return;
     }
@@ -89,7 +89,7 @@ async function recordResult(db: Queryable, { previous, current }: MatchChange, n
     addMilliseconds(current.endedAt ?? current.startTime, MAX_EVENT_AGE_MS) > now;
 
   if (hasWinnerChanged && latest.hasDeliveries) {
-    // Another winner was announced, so a new key notifies them again.
+    // Another winner was announced, so a new key notifies the recipients again.
     const eventKey = generateEventKey(event.type, current.id);
     await upsertEvent(db, { ...event, eventKey, isCorrection: true }, now);
   } else if (hasWinnerChanged || hasJustEnded) {

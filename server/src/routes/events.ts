@@ -42,7 +42,7 @@ export function registerEventRoutes(app: Api, dependencies: Dependencies): void 
   let isClosing = false;
 
   /** Covers what was published before the stream was registered, which can include the end of its session. */
-  async function catchUpStream(stream: EventStream, missedSeconds: number | undefined): Promise<void> {
+  async function sendMissedEvents(stream: EventStream, missedSeconds: number | undefined): Promise<void> {
     const { session } = stream;
     if (session && !(await hasSession(pool, session.sessionId))) return closeStreams([stream]);
     if (missedSeconds === undefined) return;
@@ -84,7 +84,7 @@ export function registerEventRoutes(app: Api, dependencies: Dependencies): void 
       writeToStreams([stream], formatRetryField(streams.all.size));
       if (session) closeOldestStreams(streams, session.sessionId);
 
-      await catchUpStream(stream, request.query.missedSeconds).catch((error: unknown) => {
+      await sendMissedEvents(stream, request.query.missedSeconds).catch((error: unknown) => {
         logger.warn({ err: error }, 'Catching up failed; closing the event stream');
         closeStreams([stream]);
       });

@@ -21,7 +21,7 @@ async function correctResult(app, index) {
   await advanceTime(50);
 }
 
-function listTray(app) {
+function listTrayNotifications(app) {
   return [...app.services.pushChannel.tray.values()];
 }
 
@@ -30,7 +30,7 @@ it('removes a corrected result from its summary, without a sound', async () => {
 
   await correctResult(app, 1);
 
-  expect(listTray(app)).toMatchObject([
+  expect(listTrayNotifications(app)).toMatchObject([
     { title: '3 updates while you were away', body: expect.not.stringContaining('2–1'), category: 'quiet' },
     { body: expect.stringContaining('Correction') },
   ]);
@@ -43,7 +43,7 @@ it('shows the last remaining result of a summary by itself', async () => {
   await correctResult(app, 2);
   await correctResult(app, 3);
 
-  expect(listTray(app)[0]).toMatchObject({ path: '/matches/match-4' });
+  expect(listTrayNotifications(app)[0]).toMatchObject({ path: '/matches/match-4' });
 });
 
 it('removes a summary whose results are all corrected', async () => {
@@ -54,7 +54,9 @@ it('removes a summary whose results are all corrected', async () => {
   await correctResult(app, 3);
   await correctResult(app, 4);
 
-  expect(listTray(app).map(({ id }) => id)).not.toContainEqual(expect.stringContaining('summary'));
+  expect(listTrayNotifications(app).map(({ id }) => id)).not.toContainEqual(
+    expect.stringContaining('summary'),
+  );
 });
 
 it('does not bring back a summary that the user has dismissed', async () => {
@@ -63,7 +65,7 @@ it('does not bring back a summary that the user has dismissed', async () => {
 
   await correctResult(app, 1);
 
-  expect(listTray(app)).toMatchObject([{ id: 'match-result:match-1:2' }]);
+  expect(listTrayNotifications(app)).toMatchObject([{ id: 'match-result:match-1:2' }]);
 });
 
 it("leaves a summary unchanged when another match's result is corrected", async () => {

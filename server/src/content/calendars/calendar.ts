@@ -39,7 +39,7 @@ export function createEvent(match: Match, endTime: Date, title = formatTeams(mat
   };
 }
 
-/** Tells no forfeit, and names the round in place of teams that follow from earlier results. */
+/** Omits a forfeit, and names the round in place of teams that follow from earlier results. */
 export function createSpoilerFreeEvent({
   match,
   spoilerFreeEndTime,

@@ -27,7 +27,10 @@ async function loadCalendar(
       .filter(entry => !(omitsSpoilers && entry.areTeamsSpoilers))
       .map(entry => [
         entry.match.id,
-        { full: createEvent(entry.match, entry.endTime), spoilerFree: createSpoilerFreeEvent(entry) },
+        {
+          completeEvent: createEvent(entry.match, entry.endTime),
+          spoilerFreeEvent: createSpoilerFreeEvent(entry),
+        },
       ]),
   );
 
@@ -35,8 +38,8 @@ async function loadCalendar(
   const revisionTimes = await listRevisionTimes(db, [...variantsByMatchId.keys()]);
   return renderCalendar(
     name,
-    [...variantsByMatchId].map(([matchId, { full, spoilerFree }]) =>
-      addRevision(hidesSpoilers ? spoilerFree : full, revisionTimes.get(matchId) ?? now),
+    [...variantsByMatchId].map(([matchId, { completeEvent, spoilerFreeEvent }]) =>
+      addRevision(hidesSpoilers ? spoilerFreeEvent : completeEvent, revisionTimes.get(matchId) ?? now),
     ),
   );
 }

@@ -5,7 +5,7 @@ import { publishMessage } from '../../db/pubSub.js';
 /** Keeps a message under the size limit of a NOTIFY payload. */
 const MATCH_IDS_PER_MESSAGE = 200;
 
-/** Tells every open app, on commit, that the matches changed or were deleted. `matchIds` are distinct. */
+/** Notifies every open app, on commit, that the matches changed or were deleted. `matchIds` are distinct. */
 export async function announceMatches(
   db: Queryable,
   topic: 'match_changed' | 'match_deleted',

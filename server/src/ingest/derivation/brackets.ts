@@ -27,11 +27,11 @@ export function findFinal(matches: SplitMatch[]): SplitMatch | undefined {
   return matches.findLast(match => match.status !== 'cancelled' && FINAL_ROUND.test(match.round ?? ''));
 }
 
-function listTitleRaceMatches(matches: SplitMatch[]): SplitMatch[] {
+function listTitlePathMatches(matches: SplitMatch[]): SplitMatch[] {
   return omitCancelled(matches).filter(match => !THIRD_PLACE_ROUND.test(match.round ?? ''));
 }
 
-function doesWinnerPlayOn(match: SplitMatch, laterMatches: SplitMatch[]): boolean {
+function hasWinnerAdvanced(match: SplitMatch, laterMatches: SplitMatch[]): boolean {
   const winnerId = getWinnerId(match);
   return (
     findNextMatch(laterMatches, match, 'winner') !== undefined ||
@@ -39,12 +39,12 @@ function doesWinnerPlayOn(match: SplitMatch, laterMatches: SplitMatch[]): boolea
   );
 }
 
-/** The last match of a bracket in which the winner of every other match plays on. A qualifier has several such winners. */
+/** The last match of a bracket in which the winner of every other match advances. A qualifier has several such winners. */
 export function findUnnamedFinal(stageMatches: SplitMatch[]): SplitMatch | undefined {
-  const matches = listTitleRaceMatches(stageMatches);
+  const matches = listTitlePathMatches(stageMatches);
   const hasOneWinner = matches
     .slice(0, -1)
-    .every((match, index) => doesWinnerPlayOn(match, matches.slice(index + 1)));
+    .every((match, index) => hasWinnerAdvanced(match, matches.slice(index + 1)));
   return hasOneWinner && matches.length >= MIN_MATCH_COUNT_WITHOUT_FINAL ? matches.at(-1) : undefined;
 }
 
@@ -66,7 +66,7 @@ function mayLackLoserLink(matches: SplitMatch[]): boolean {
 
 /** The number of teams that enter a bracket. Null when a match or a link seems to be missing. */
 export function countEntrySlots(stageMatches: SplitMatch[]): number | null {
-  const matches = listTitleRaceMatches(stageMatches);
+  const matches = listTitlePathMatches(stageMatches);
   const lastMatches = matches.filter(
     match => !findNextMatch(matches, match, 'winner') && !findNextMatch(matches, match, 'loser'),
   );

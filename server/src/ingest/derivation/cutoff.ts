@@ -11,7 +11,7 @@ export interface LaterSchedule {
   isComplete: boolean;
 }
 
-/** The top `teamCount` teams of each table of a phase play on. */
+/** The top `teamCount` teams of each table of a phase advance. */
 export interface Cutoff {
   teamCount: number;
   stageName: string;

@@ -2,14 +2,14 @@ import { consistsOfRoundRobins, listGroups } from './groups.js';
 import { isTableMatch, listTeamIds, omitCancelled } from './matches.js';
 import type { Phase } from './types.js';
 
-/** A tier outlasts the other teams in at least this share of the pairs. A drawn group does in about half. */
+/** The least share of team pairs in which a tier's team played later in the previous split. A random group has 0.5. */
 const MIN_TIER_SHARE = 0.9;
 
 function listPhaseGroups(phase: Phase): string[][] {
   return phase.stages.flatMap(stage => listGroups(stage.matches.filter(isTableMatch)));
 }
 
-/** True when every team of `earlierPhases` meets every other again, so that the pairings tell no result. */
+/** True when every team of `earlierPhases` meets every other again, so that the pairings reveal no result. */
 function isFullRoundRobin(phase: Phase, earlierPhases: Phase[]): boolean {
   const matches = phase.matches.filter(isTableMatch);
   const teamIds = listTeamIds(matches);
@@ -49,7 +49,7 @@ export function indexSeededPhaseIds(phases: Phase[], previousSplitTeamIds: strin
   );
   return new Map(
     seededPhases.flatMap(({ stages, matches }) => {
-      const phaseId = stages.map(stage => stage.id).reduce((lowest, id) => (id < lowest ? id : lowest));
+      const phaseId = stages.map(stage => stage.id).reduce((lowestId, id) => (id < lowestId ? id : lowestId));
       return matches.filter(isTableMatch).map(match => [match.id, phaseId]);
     }),
   );

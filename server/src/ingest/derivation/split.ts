@@ -9,7 +9,7 @@ import { flagTiebreakers } from './tiebreakers.js';
 import { findTitleMatch } from './titleMatch.js';
 import type { Phase, SplitMatch, Stage, StageKind } from './types.js';
 
-/** A stage or a split that selects teams for another event, and is no step towards a title. */
+/** A stage or a split that selects teams for another event, and does not lead to a title. */
 const SIDE_EVENT_NAME = /regional (final|qualifier)|gauntlet/i;
 /** The leagues whose later groups start from the records of the split's earlier tables. No feed shows this. */
 const CARRY_OVER_LEAGUE_IDS = ['lck'];

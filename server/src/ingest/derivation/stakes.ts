@@ -43,7 +43,7 @@ function findNextStage(match: SplitMatch, bracket: Phase, nextPhase: Phase | und
 }
 
 /** True when the loser of `match` may play again although no link says so. */
-function mayLoserPlayOn(match: SplitMatch, bracket: Phase, nextPhase: Phase | undefined): boolean {
+function canLoserPlayAgain(match: SplitMatch, bracket: Phase, nextPhase: Phase | undefined): boolean {
   const hasUnlinkedLowerBracket =
     bracket.matches.some(other => LOWER_ROUND.test(other.round ?? '')) &&
     bracket.matches.every(other => other.sources.length === 0);
@@ -55,7 +55,7 @@ function mayLoserPlayOn(match: SplitMatch, bracket: Phase, nextPhase: Phase | un
 function deriveStakes(match: SplitMatch, bracket: Phase, nextPhase: Phase | undefined): Stakes {
   const winner = findLinkedMatch(match, bracket, 'winner') ?? findNextStage(match, bracket, nextPhase);
   const loser = findLinkedMatch(match, bracket, 'loser');
-  if (loser || !winner || mayLoserPlayOn(match, bracket, nextPhase)) return { winner, loser };
+  if (loser || !winner || canLoserPlayAgain(match, bracket, nextPhase)) return { winner, loser };
   return { winner, loser: { kind: 'elimination', name: bracket.stages[0].name } };
 }
 

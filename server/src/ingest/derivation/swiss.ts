@@ -50,7 +50,7 @@ function pairsEqualRecords(match: SplitMatch, earlierMatches: SplitMatch[]): boo
   return histories.every(history => history.isKnown && history.wins === histories[0]?.wins);
 }
 
-/** True for numbered rounds in which the first round's losers play on, against teams with their record. */
+/** True for numbered rounds in which the first round's losers play again, against teams with their record. */
 export function hasSwissPairings(matches: SplitMatch[]): boolean {
   const numberedMatches = matches.filter(match => parseRoundNumber(match) !== null);
   const rounds = listRounds(numberedMatches);

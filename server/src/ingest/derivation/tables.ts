@@ -76,10 +76,11 @@ function findSwissRound(phase: Phase): SwissRound {
 
 /** The latest phase, unless it has not begun and an earlier one has scheduled matches. */
 function findDefaultPhase(phases: Phase[]): Phase | undefined {
-  const isUnderWay = (match: SplitMatch): boolean => match.status === 'live' || match.status === 'scheduled';
+  const isUnfinished = (match: SplitMatch): boolean =>
+    match.status === 'live' || match.status === 'scheduled';
   const begunIndex = phases.findLastIndex(phase => hasBegun(phase.matches));
   const openPhases = phases.slice(Math.max(begunIndex, 0));
-  return openPhases.find(phase => phase.matches.some(isUnderWay)) ?? phases.at(-1);
+  return openPhases.find(phase => phase.matches.some(isUnfinished)) ?? phases.at(-1);
 }
 
 function derivePhaseTables(

@@ -18,12 +18,12 @@ function countRegularMatches(matches: SplitMatch[]): number {
 }
 
 /** True when both teams of `match` have finished `matches` with equal wins. */
-function pairsLevelTeams(match: SplitMatch, matches: SplitMatch[]): boolean {
+function hasTeamsWithEqualWins(match: SplitMatch, matches: SplitMatch[]): boolean {
   const rows = computeStandings(listTeamIds([match]), matches, compareByGameDiff);
   return rows.every(row => row.remainingMatchCount === 0 && row.wins === rows[0]?.wins);
 }
 
-/** The matches after a complete schedule, provided that each pairs level teams. A further leg also pairs others. */
+/** The matches after a complete schedule, provided that each pairs teams with equal wins, unlike a further leg. */
 function listGroupTiebreakers(matches: SplitMatch[], carriedMatches: SplitMatch[]): SplitMatch[] {
   const regularCount = countRegularMatches(matches);
   const [extraMatches, regularMatches] = partition(matches, match =>
@@ -33,7 +33,7 @@ function listGroupTiebreakers(matches: SplitMatch[], carriedMatches: SplitMatch[
   );
   const areTiebreakers =
     isCompleteSchedule(regularMatches) &&
-    extraMatches.every(match => pairsLevelTeams(match, [...carriedMatches, ...regularMatches]));
+    extraMatches.every(match => hasTeamsWithEqualWins(match, [...carriedMatches, ...regularMatches]));
   return areTiebreakers ? extraMatches : [];
 }
 

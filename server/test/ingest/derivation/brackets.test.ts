@@ -150,7 +150,7 @@ describe('a last match that is not named a final', () => {
   const getWinner = (pairs, overrides) =>
     deriveStages([['Playoffs', pairs.split(' ').map(pair => buildWin(pair))]], overrides).finalWinnerTeamId;
 
-  it('decides the title when every other winner has played on', () => {
+  it('decides the title when every other winner has advanced', () => {
     expect(getWinner('ad bc ab', SPLIT_END)).toBe('a');
   });
 

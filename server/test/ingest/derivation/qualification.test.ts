@@ -1,3 +1,4 @@
+import { without } from 'es-toolkit';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import {
@@ -113,7 +114,7 @@ describe("a group's qualifying line", () => {
     );
   });
 
-  it('is absent when the teams that play on are not the first', () => {
+  it('is absent when the teams that advance are not the first', () => {
     expect(listLines([TIERS, ['Playoffs', buildPlayoffs('aecf')]])).toEqual([null, '2 Playoffs']);
   });
 });
@@ -124,7 +125,7 @@ describe('marks', () => {
   });
 
   it('leave out the teams that are level on wins across the line', () => {
-    const matches = listPairs('abcdef').map(pair => buildWin(pair === 'df' ? 'fd' : pair));
+    const matches = [...without(listPairs('abcdef'), 'df'), 'fd'].map(pair => buildWin(pair));
 
     expect(formatMarks([['Season', matches], PLAYOFFS])).toBe('abc/');
   });
@@ -134,7 +135,7 @@ describe('marks', () => {
     ['cancelled', [buildPairing('de', { status: 'cancelled' })]],
     ['not listed', []],
   ])('wait for a deciding match that is %s', (_description, decidingMatches) => {
-    const results = listPairs('abcdef').flatMap(pair => (pair === 'de' ? [] : buildWin(pair)));
+    const results = without(listPairs('abcdef'), 'de').map(pair => buildWin(pair));
 
     expect(formatMarks([['Season', [...results, ...decidingMatches]], PLAYOFFS])).toBe('abc/f');
   });
@@ -175,7 +176,7 @@ describe('marks', () => {
     expect(formatMarks([SEASON, playIn, PLAYOFFS])).toBe('abcde/');
   });
 
-  it('are absent when every team plays on', () => {
+  it('are absent when every team advances', () => {
     expect(formatMarks([SEASON, ['Second Half', buildRoundRobin('abcdef', buildPairing)]])).toBe('/');
   });
 
@@ -189,7 +190,7 @@ describe('marks', () => {
     expect(formatMarks([['Swiss Stage', rounds], PLAYOFFS])).toBe('ac/fh');
   });
 
-  it('are absent from a Swiss stage in which teams with two wins play on', () => {
+  it('are absent from a Swiss stage in which teams with two wins advance', () => {
     const rounds = [
       ...buildRound(1, 'ah bg cf de'),
       ...buildRound(2, 'ab cd ef gh'),

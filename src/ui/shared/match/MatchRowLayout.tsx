@@ -22,7 +22,7 @@ function useColumnWidths(rightInset: number): { centreWidth: number; teamWidth: 
 
 type Props = {
   renderTeam: (side: 'A' | 'B', width: number) => ReactElement;
-  /** False centres the row, which then has no room for a `MatchRowAction`. */
+  /** False centres the row, which then has no space for a `MatchRowAction`. */
   hasActionColumn?: boolean;
   /** The centre column's content. */
   children: ReactNode;
