@@ -13,7 +13,7 @@ export const account: Translation<'account'> = {
   options: { system: 'Sistema', light: 'Claro', dark: 'Oscuro' },
   spoilers: {
     title: 'Ocultar spoilers',
-    hint: 'El ojo muestra un marcador',
+    hint: 'Toca el ojo para ver un marcador',
     screenTitle: 'Spoilers',
     leagues: 'Ligas sin spoilers',
     all: 'Todas',

@@ -27,7 +27,7 @@ export const auth: Translation<'auth'> = {
     hint: 'Hemos enviado un enlace a esta dirección. Ábrelo en este teléfono en los próximos 15\u00a0minutos.',
     resend: 'Volver a enviarlo',
     resent: 'Enviado de nuevo. Mira también en la carpeta de spam.',
-    back: 'Usar otro correo o una contraseña',
+    back: 'Otro correo o contraseña',
   },
   link: {
     signingIn: 'Iniciando sesión…',

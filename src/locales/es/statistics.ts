@@ -11,7 +11,7 @@ export const statistics: Translation<'statistics'> = {
   figures: {
     gameCount: 'Partidas',
     winRate: 'Victorias',
-    averageLength: 'Duración media',
+    averageLength: 'Dur. media',
     kda: 'KDA',
     killsPerGame: 'Kills por partida',
     creepScorePerMinute: 'CS/min',

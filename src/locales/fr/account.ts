@@ -13,7 +13,7 @@ export const account: Translation<'account'> = {
   options: { system: 'Système', light: 'Clair', dark: 'Sombre' },
   spoilers: {
     title: 'Masquer les spoilers',
-    hint: 'L’œil révèle un score',
+    hint: 'Touchez l’œil pour voir un score',
     screenTitle: 'Spoilers',
     leagues: 'Ligues à masquer',
     all: 'Toutes',

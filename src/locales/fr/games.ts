@@ -36,6 +36,6 @@ export const games: Translation<'games'> = {
   notPlayed: { title: 'La partie {{number}} n’a pas été jouée', hint: 'La série est terminée.' },
   unavailable: {
     title: 'Pas de statistiques pour la partie {{number}}',
-    hint: 'Quand notre source de données les fournit, elles arrivent quelques minutes après la fin de la partie.',
+    hint: 'S’il y en a, elles arrivent quelques minutes après la fin de la partie.',
   },
 };

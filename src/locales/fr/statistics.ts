@@ -13,7 +13,7 @@ export const statistics: Translation<'statistics'> = {
     winRate: 'Victoires',
     averageLength: 'Durée moy.',
     kda: 'KDA',
-    killsPerGame: 'Kills par partie',
+    killsPerGame: 'Kills moy.',
     creepScorePerMinute: 'CS/min',
     killParticipation: 'Part. kills',
   },

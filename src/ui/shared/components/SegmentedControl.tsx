@@ -58,5 +58,5 @@ const useStyles = createStylesHook(colors => ({
     borderWidth: 1,
     borderColor: colors.transparent,
   },
-  selected: { backgroundColor: colors.surface, borderColor: colors.track },
+  selected: { backgroundColor: colors.selectedSegment, borderColor: colors.track },
 }));

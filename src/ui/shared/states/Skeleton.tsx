@@ -76,7 +76,11 @@ function SkeletonMatchRow(): ReactElement {
           side={side}
           width={width}
           logo={<SkeletonBlock width={ROW_LOGO_SIZE} height={ROW_LOGO_SIZE} />}
-          renderLabel={box => <SkeletonBlock width={box.width} height={12} />}
+          renderLabel={({ align }) => (
+            <View style={align === 'right' && styles.endAligned}>
+              <SkeletonBlock width={44} height={12} />
+            </View>
+          )}
         />
       )}
     >
@@ -100,6 +104,7 @@ const useStyles = createStylesHook(colors => ({
     gap: spacing.md,
     padding: spacing.md,
   },
+  endAligned: { alignItems: 'flex-end' },
   tableRow: { minHeight: 46, paddingVertical: 0 },
   matchCentre: { alignItems: 'center', gap: spacing.xs + 2, paddingTop: spacing.xs },
   lines: { flex: 1, gap: spacing.sm },

@@ -26,7 +26,7 @@ export function StaleDataBanner({ updatedAt, onRetry }: Props): ReactElement {
   return (
     <View aria-live="polite" style={styles.backdrop}>
       <View style={styles.banner}>
-        <Icon name="cloud-off-outline" size={18} color="warning" />
+        {!onRetry && <Icon name="cloud-off-outline" size={18} color="warning" />}
         <View style={[styles.text, onRetry && styles.textBesideRetry]}>
           <Text variant="smallStrong" color="warning">
             {t('common.states.offlineSince', { time })}

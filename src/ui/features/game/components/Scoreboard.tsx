@@ -43,7 +43,14 @@ export function Scoreboard({ game, teamA, teamB }: Props): ReactElement | null {
 const TEXT_STYLES = {
   handle: { variant: 'smallStrong' },
   kda: { variant: 'smallStrong' },
-  champion: { variant: 'caption', color: 'textMuted' },
+  // The tile shows the champion too, so a long name shrinks rather than moving the creep score.
+  champion: {
+    variant: 'caption',
+    color: 'textMuted',
+    numberOfLines: 1,
+    adjustsFontSizeToFit: true,
+    style: { flex: 1 },
+  },
   creepScore: { variant: 'caption', color: 'textMuted' },
 } as const;
 
@@ -81,7 +88,12 @@ const PlayerLine = memo(function PlayerLine({ line, team, isMirrored = false }: 
         {textRows.map((texts, index) => (
           <View key={index} style={[styles.textRow, direction]}>
             {texts.map(key => (
-              <Text key={key} {...TEXT_STYLES[key]} maxFontSizeMultiplier={maxFontScales.dense}>
+              <Text
+                key={key}
+                {...TEXT_STYLES[key]}
+                align={isMirrored ? 'right' : 'left'}
+                maxFontSizeMultiplier={maxFontScales.dense}
+              >
                 {values[key]}
               </Text>
             ))}
@@ -106,6 +118,6 @@ const useStyles = createStylesHook(colors => ({
   unmirrored: { flexDirection: 'row' },
   mirrored: { flexDirection: 'row-reverse' },
   text: { flex: 1 },
-  // A number moves under a long name, which would otherwise break within the word.
+  // A number moves under a long handle, which would otherwise break within the word.
   textRow: { flexWrap: 'wrap', alignItems: 'baseline', justifyContent: 'space-between', columnGap: 2 },
 }));

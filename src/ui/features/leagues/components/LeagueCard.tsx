@@ -15,6 +15,7 @@ import { ProfileBannerSkeleton } from '@ui/shared/layout/ProfileBanner';
 import { StatusPill } from '@ui/shared/match/StatusPill';
 import { useOpenScreen } from '@ui/shared/navigation/useOpenScreen';
 import { useIsLeagueProtected } from '@ui/shared/spoilers/useSpoilers';
+import { SkeletonBlock } from '@ui/shared/states/Skeleton';
 import { createStylesHook } from '@ui/shared/theme/theme';
 import { radii, spacing, TOUCH_SIZE } from '@ui/shared/theme/tokens';
 import { useIsCompact } from '@ui/shared/theme/useIsCompact';
@@ -98,7 +99,9 @@ export function LeagueCardSkeleton(): ReactElement {
       <View style={styles.placeholder}>
         <ProfileBannerSkeleton size={LOGO_SIZE} radius={radii.button} />
       </View>
-      <View style={styles.footer} />
+      <View style={[styles.footer, styles.placeholder]}>
+        <SkeletonBlock width="60%" height={12} />
+      </View>
     </Card>
   );
 }

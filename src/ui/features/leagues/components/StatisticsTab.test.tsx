@@ -34,7 +34,7 @@ it('ranks by the chosen metric', async () => {
 it('offers no metric without leaders', async () => {
   await renderStatistics(buildSplitStatistics());
 
-  expect(screen.queryByRole('radio', { name: 'CS a minute' })).not.toBeOnTheScreen();
+  expect(screen.queryByRole('radio', { name: 'CS/min' })).not.toBeOnTheScreen();
 });
 
 it('shows the champions', async () => {

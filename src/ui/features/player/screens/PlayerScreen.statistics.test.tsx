@@ -35,7 +35,7 @@ it('shows the full name and age', async () => {
 it.each([
   'Games, 19',
   'KDA, 5.4',
-  'CS a minute, 9.3',
+  'CS/min, 9.3',
   'Kill part., 71%',
   'Ember, 7 games · 7.1 KDA, won 6, lost 1',
   'vs Lisbon Ravens, Yesterday · Game 2, win, Ember, kills 9, deaths 0, assists 8',
@@ -55,7 +55,7 @@ it('opens with one request', async () => {
 it('leaves out a missing number', async () => {
   await renderPlayer({ statistics: buildPlayerStatistics({ creepScorePerMinute: null }) });
 
-  expect(screen.queryByText('CS a minute')).not.toBeOnTheScreen();
+  expect(screen.queryByText('CS/min')).not.toBeOnTheScreen();
 });
 
 it('has no empty section without statistics', async () => {
