@@ -28,7 +28,6 @@ export interface Cutoff {
  * shares: groups with other names, or with none, may be tiers.
  */
 function countGroupSlots(phase: Phase, groups: string[][], bracket: Phase, slotCount: number): number | null {
-  if (groups.length === 1 && phase.stages.length === 1) return slotCount;
   const share = slotCount / groups.length;
   const entrantIds = listTeamIds(omitCancelled(bracket.matches));
   const areLettered =
@@ -51,11 +50,16 @@ export function findCutoff(phase: Phase, groups: string[][], later: LaterSchedul
   const slotCount = countEntrySlots(bracket.matches);
   const hasOtherEntrants = listTeamIds(bracket.matches).some(teamId => !teamIds.includes(teamId));
   if (slotCount === null || slotCount >= teamIds.length || hasOtherEntrants) return null;
-  const teamCount = countGroupSlots(phase, groups, bracket, slotCount);
-  if (teamCount === null) return null;
 
   const hasFinal = findFinal(bracket.matches) !== undefined;
   const isLastPhase = otherPhases.length === 0;
+  const isEliminating = isLastPhase && hasFinal && later.isComplete;
+  const hasGroups = groups.length > 1 || phase.stages.length > 1;
+  // A bracket that does not end the split can be for each group's third team as well as for its first.
+  if (hasGroups && !isEliminating) return null;
+  const teamCount = hasGroups ? countGroupSlots(phase, groups, bracket, slotCount) : slotCount;
+  if (teamCount === null) return null;
+
   return {
     teamCount,
     stageName: bracket.stages[0].name,
@@ -64,6 +68,6 @@ export function findCutoff(phase: Phase, groups: string[][], later: LaterSchedul
     isExact: isLastPhase
       ? hasFinal
       : !otherPhases.some(other => isFollowedDirectly(bracket.matches, other.matches)),
-    isEliminating: isLastPhase && hasFinal && later.isComplete,
+    isEliminating,
   };
 }

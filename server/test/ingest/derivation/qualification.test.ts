@@ -92,6 +92,10 @@ describe("a group's qualifying line", () => {
 
   it.each([
     ['the names of the groups may be tiers', [['Legend', GROUP_A[1]], ['Rise', GROUP_B[1], 0], PLAYOFFS]],
+    [
+      'the bracket does not end the split, and so may be for teams of any rank',
+      [GROUP_A, GROUP_B, PLAYOFFS, ['Championship', [buildPairing('??', { round: 'Final' })], 60]],
+    ],
     ['the groups differ in size', [GROUP_A, ['Group B', buildRoundRobin('efg'), 0], PLAYOFFS]],
     ['the next stage names only some teams', [TIERS, ['Playoffs', buildPlayoffs('a?e?')]]],
   ])('is absent when %s', (_description, stages) => {
