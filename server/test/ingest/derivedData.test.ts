@@ -8,6 +8,7 @@ import {
   buildSerie,
   buildTournament,
   LCK_ID,
+  LEC_ID,
   PLAYOFFS,
   WORLDS_ID,
 } from './support/records.js';
@@ -125,4 +126,25 @@ describe('bracket', () => {
     expect(await getFinal()).toEqual({ sources: [], previous_match_ids: ['1', '2'] });
     expect((await feed.getHealth()).jobs.catalog.status).toBe('ok');
   });
+});
+
+it("seeds a split's groups from the previous split, which is imported after it", async () => {
+  const previousSerie = buildSerie(9, { begin_at: '2026-09-01T00:00:00Z', end_at: '2026-10-01T00:00:00Z' });
+  const previous = { serie: previousSerie, tournament: buildTournament(90) };
+  feed.provider.leagues = [buildLeague(LEC_ID, [previousSerie, buildSerie()])];
+  feed.provider.matches = [
+    buildResult(1, 3, 4, { ...previous, scheduled_at: '2026-09-02T17:00:00Z' }),
+    buildResult(2, 1, 2, { ...previous, scheduled_at: '2026-09-30T17:00:00Z' }),
+    buildResult(3, 1, 2, { tournament: buildTournament(101, 'Group A') }),
+    buildResult(4, 3, 4, { tournament: buildTournament(102, 'Group B') }),
+  ];
+
+  await feed.runJobs('catalog');
+
+  expect(await feed.queryValues('select seeded_phase_id from matches order by id')).toEqual([
+    null,
+    null,
+    '101',
+    '101',
+  ]);
 });

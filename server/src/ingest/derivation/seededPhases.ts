@@ -1,12 +1,22 @@
-import { consistsOfRoundRobins, listGroups } from './groups.js';
+import { consistsOfRoundRobins, indexOpponents, listConnectedComponents, listGroups } from './groups.js';
 import { isTableMatch, listTeamIds, omitCancelled } from './matches.js';
-import type { Phase } from './types.js';
+import type { Phase, Stage } from './types.js';
 
 /** The least share of team pairs in which a tier's team played later in the previous split. A random group has 0.5. */
 const MIN_TIER_SHARE = 0.9;
 
-function listPhaseGroups(phase: Phase): string[][] {
-  return phase.stages.flatMap(stage => listGroups(stage.matches.filter(isTableMatch)));
+/** The groups that a stage begins with. They can meet each other later, to decide promotion between them. */
+function listOpeningGroups(stage: Stage): string[][] {
+  const matches = stage.matches.filter(isTableMatch);
+  const groups = listGroups(matches);
+  if (groups.length > 1) return groups;
+  const teamCount = listTeamIds(matches).length;
+  const joiningIndex = matches.findIndex(
+    (_, index) =>
+      listConnectedComponents(indexOpponents(matches.slice(0, index + 1)))[0]?.length === teamCount,
+  );
+  const openingGroups = joiningIndex < 0 ? [] : listGroups(matches.slice(0, joiningIndex));
+  return openingGroups.length > 1 ? openingGroups : groups;
 }
 
 /** True when every team of `earlierPhases` meets every other again, so that the pairings reveal no result. */
@@ -16,16 +26,16 @@ function isFullRoundRobin(phase: Phase, earlierPhases: Phase[]): boolean {
   const earlierTeamIds = listTeamIds(omitCancelled(earlierPhases.flatMap(earlier => earlier.matches)));
   return (
     consistsOfRoundRobins(matches) &&
-    listPhaseGroups(phase).length === 1 &&
+    listConnectedComponents(indexOpponents(matches)).length === 1 &&
     earlierTeamIds.every(teamId => teamIds.includes(teamId))
   );
 }
 
 /** True when one group has the teams that went furthest in the previous split. */
 function hasTopTier(phase: Phase, previousSplitTeamIds: string[]): boolean {
-  const groups = listPhaseGroups(phase).map(teamIds =>
-    teamIds.map(teamId => previousSplitTeamIds.indexOf(teamId)).filter(rank => rank >= 0),
-  );
+  const groups = phase.stages
+    .flatMap(listOpeningGroups)
+    .map(teamIds => teamIds.map(teamId => previousSplitTeamIds.indexOf(teamId)).filter(rank => rank >= 0));
   return groups.some(ranks => {
     const otherRanks = groups.filter(other => other !== ranks).flat();
     const comparisons = ranks.flatMap(rank => otherRanks.map(otherRank => rank < otherRank));

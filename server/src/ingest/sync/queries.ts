@@ -64,6 +64,17 @@ export async function listClosedMatchIds(db: Queryable, openSplitIds: string[]):
   return rows.map(row => row.id);
 }
 
+/** A split's groups can follow from the previous split, and splits are backfilled newest first. */
+export async function markLaterSplitsOutdated(db: Queryable, splitId: string): Promise<void> {
+  await db.query(
+    `update splits
+        set is_outdated = true
+       from splits earlier
+      where earlier.id = $1 and splits.league_id = earlier.league_id and splits.starts_at > earlier.starts_at`,
+    [splitId],
+  );
+}
+
 export async function markSplitBackfilled(db: Queryable, splitId: string): Promise<void> {
   await db.query('update splits set is_backfilled = true where id = $1 and not is_backfilled', [splitId]);
 }

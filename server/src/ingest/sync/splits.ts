@@ -17,6 +17,7 @@ import {
   listOpenSplitIds,
   listPendingSplitIds,
   listSplitMatchIds,
+  markLaterSplitsOutdated,
   markSplitBackfilled,
 } from './queries.js';
 import { syncRosters } from './rosters.js';
@@ -106,9 +107,13 @@ export async function syncCatalog(context: SyncContext): Promise<void> {
   await syncClosedMatches(context);
   let hasBackfilled = false;
   for (const splitId of await listPendingSplitIds(context.pool)) {
-    if (await syncSplit(context, splitId)) hasBackfilled = true;
+    if (!(await syncSplit(context, splitId))) continue;
+    await markLaterSplitsOutdated(context.pool, splitId);
+    hasBackfilled = true;
   }
-  if (hasBackfilled) await syncRosters(context);
+  if (!hasBackfilled) return;
+  await withContentTransaction(context.pool, db => refreshOutdatedSplits(db, context.clock.now()));
+  await syncRosters(context);
 }
 
 export async function reconcileOpenSplits(context: SyncContext): Promise<void> {

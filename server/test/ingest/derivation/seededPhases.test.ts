@@ -49,6 +49,14 @@ describe("a split's first phase", () => {
     expect(listSeededPhaseIds([UPPER_GROUP, LOWER_GROUP], { previousSplitTeamIds })).toEqual([expected]);
   });
 
+  it('is seeded when its tiers meet each other later in one stage', () => {
+    const matches = [...UPPER_GROUP[1], ...LOWER_GROUP[1], buildPairing('cd'), buildPairing('af')];
+
+    expect(listSeededPhaseIds([['Groups', matches]], { previousSplitTeamIds: [...'abcdef'] })).toEqual([
+      'Groups',
+    ]);
+  });
+
   it('is not seeded as a single table', () => {
     expect(listSeededPhaseIds([TABLE], { previousSplitTeamIds: [...'abcdef'] })).toEqual([null]);
   });
