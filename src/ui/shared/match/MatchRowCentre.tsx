@@ -21,28 +21,36 @@ export type MatchRowDetail = 'none' | 'day' | 'league';
 
 type Props = { view: MatchView; detail: MatchRowDetail };
 
+const MAX_INLINE_CODE_LENGTH = 3;
+
 function getCaption(t: TFunction, { view: { match, phase }, detail }: Props, day: string): string {
   const phaseText = t(`common.phase.${phase}`);
   const bestOf = t('common.match.bestOfShort', { bestOf: match.bestOf });
   const league = detail === 'league' && match.league.code;
+
+  function joinParts(...parts: (string | false)[]): string {
+    const needsOwnLine = league && league.length > MAX_INLINE_CODE_LENGTH;
+    return needsOwnLine ? parts.filter(Boolean).join('\n') : joinDetails(...parts);
+  }
+
   switch (phase) {
     case 'live': {
       if (match.isScoreDelayed) return t('match.scoreDelayed');
       const live = t('common.phase.liveShort');
-      if (match.isScoreHidden || isBetweenGames(match)) return joinDetails(live, league);
-      return joinDetails(league || live, getLiveGameName(t, match));
+      if (match.isScoreHidden || isBetweenGames(match)) return joinParts(live, league);
+      return joinParts(league || live, getLiveGameName(t, match));
     }
     case 'completed':
-      return detail === 'none' ? phaseText : joinDetails(day, league);
+      return detail === 'none' ? phaseText : joinParts(day, league);
     case 'forfeit':
-      return joinDetails(detail !== 'none' && day, phaseText);
+      return joinParts(detail !== 'none' && day, phaseText);
     case 'scheduled':
-      return joinDetails(detail !== 'none' && day, league || bestOf);
+      return joinParts(detail !== 'none' && day, league || bestOf);
     case 'postponed':
     case 'cancelled':
       return league || bestOf;
     default:
-      return joinDetails(phaseText, league);
+      return joinParts(phaseText, league);
   }
 }
 

@@ -35,7 +35,7 @@ export const LiveSeriesCard = memo(function LiveSeriesCard({ match: fullMatch, w
   const openScreen = useOpenScreen();
   const { match, title, description, reveal } = useMatchView(fullMatch);
   const bestOf = t('common.match.bestOfShort', { bestOf: match.bestOf });
-  const teamWidth = (width - SCORE_WIDTH * useFontScale(maxFontScales.dense)) / 2 - spacing.xs;
+  const teamWidth = (width - SCORE_WIDTH * useFontScale(maxFontScales.dense)) / 2 - spacing.sm;
   return (
     <Card style={{ width }}>
       <AccentGlow accentColors={getAccentColors(match)} shape="card" />
@@ -115,8 +115,8 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   headerBesideReveal: { paddingRight: spacing.xl + spacing.sm },
   stage: { flex: 1 },
-  // Long names may use most of the card's padding.
-  teams: { flexDirection: 'row', marginHorizontal: spacing.xs - spacing.md },
+  // Long names may use part of the card's padding.
+  teams: { flexDirection: 'row', marginHorizontal: spacing.sm - spacing.md },
   team: { flex: 1, alignItems: 'center', gap: spacing.xs + 2 },
   game: { maxWidth: SCORE_WIDTH },
   score: { minWidth: SCORE_WIDTH, alignItems: 'center', paddingTop: spacing.xs + 2 },

@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import {
   buildFavourite,
   buildHome,
+  buildLeague,
   buildMatch,
   buildMatchDetail,
   buildNewsDetail,
@@ -215,4 +216,11 @@ it('warns that scores may be late when the feed fails during a series', async ()
   await app.sendEvent('match', { ...match, isScoreDelayed: true });
 
   expect(await screen.findByText(/^Scores may be late/)).toBeOnTheScreen();
+});
+
+it('names an international event once when it has all the next matches', async () => {
+  const league = buildLeague({ code: 'WORLDS', kind: 'international' });
+  await renderHome(buildHome({ nextMatches: buildMatches(3, { status: 'scheduled', league }) }));
+
+  expect(await screen.findAllByText(/WORLDS/)).toHaveLength(1);
 });

@@ -7,6 +7,7 @@ import type { Match, Team } from '@domain/types';
 import { LogoTile } from '@ui/shared/artwork/LogoTile';
 import { Text } from '@ui/shared/components/Text';
 import { Touchable } from '@ui/shared/components/Touchable';
+import { formatStartTime } from '@ui/shared/match/matchText';
 import { useMatchView } from '@ui/shared/match/useMatchView';
 import { useOpenScreen } from '@ui/shared/navigation/useOpenScreen';
 import { maxFontScales, spacing, textStyles } from '@ui/shared/theme/tokens';
@@ -20,27 +21,29 @@ const LOGO_SIZE = 28;
 export function SwissPairing({ match }: { match: Match }): ReactElement {
   const { t } = useTranslation();
   const openScreen = useOpenScreen();
-  const { formatDay, formatTime, formatDayAndTime } = useTimeFormatter();
+  const formatter = useTimeFormatter();
   const { phase } = useMatchView(match);
   const title = t('common.match.versus', { teamA: match.teamA?.name, teamB: match.teamB?.name });
   const phaseText = t(`common.phase.${phase}`);
   const isScheduled = phase === 'scheduled';
   return (
     <Touchable
-      label={`${title}, ${isScheduled ? formatDayAndTime(match.startTime) : phaseText}`}
+      label={`${title}, ${isScheduled ? formatter.formatDayAndTime(match.startTime) : phaseText}`}
       onPress={() => openScreen('Match', { matchId: match.id })}
       style={styles.row}
     >
       <PairedTeam team={match.teamA} isMirrored />
       <View style={styles.centre}>
-        {isScheduled && <Text variant="score">{formatTime(match.startTime)}</Text>}
+        {match.status === 'scheduled' && (
+          <Text variant="score">{formatStartTime(formatter, match, phase)}</Text>
+        )}
         <Text
           variant="caption"
           color={phase === 'live' ? 'live' : 'textMuted'}
           align="center"
           maxFontSizeMultiplier={maxFontScales.dense}
         >
-          {isScheduled ? formatDay(match.startTime) : phaseText}
+          {isScheduled ? formatter.formatDay(match.startTime) : phaseText}
         </Text>
       </View>
       <PairedTeam team={match.teamB} />

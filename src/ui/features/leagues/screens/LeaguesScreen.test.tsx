@@ -46,6 +46,22 @@ it('lists international events in their own section', async () => {
   expect(screen.getByRole('button', { name: /^MSI, Mid-Season Invitational/ })).toBeOnTheScreen();
 });
 
+it.each([
+  ['before', '2027-01-24T08:00:00.000Z', /^MSI, /],
+  ['after', '2027-05-01T08:00:00.000Z', /^LEC, /],
+])('picks the first card when an event plays %s the next regional match', async (_, startTime, expected) => {
+  const regionalMatch = buildMatch({ startTime: '2027-01-25T17:00:00.000Z' });
+  const page = buildPage([
+    { ...lec, featuredMatch: regionalMatch },
+    { ...msi, featuredMatch: buildMatch({ id: 'event-match', startTime }) },
+  ]);
+  await renderApp('leagues', { routes: { 'GET /leagues': page } });
+
+  const [firstCard] = await screen.findAllByRole('button', { name: /^(LEC|MSI), / });
+
+  expect(firstCard).toHaveAccessibleName(expected);
+});
+
 it('translates the region', async () => {
   await renderApp('leagues', { routes, preferences: { language: 'fr' } });
 

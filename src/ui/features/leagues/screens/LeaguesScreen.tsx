@@ -16,7 +16,7 @@ import { useLeaguesScreen } from '../hooks/useLeaguesScreen';
 
 export function LeaguesScreen(): ReactElement {
   const { t } = useTranslation();
-  const { resource, regionalLeagues, internationalEvents } = useLeaguesScreen();
+  const { resource, leadingLeagues, internationalEvents } = useLeaguesScreen();
   return (
     <TabScreen title={t('common.tabs.Leagues')}>
       <QueryBoundary
@@ -34,7 +34,7 @@ export function LeaguesScreen(): ReactElement {
                 hint={t('leagues.empty.hint')}
               />
             ) : (
-              <LeagueCards leagues={regionalLeagues} />
+              <LeagueCards leagues={leadingLeagues} />
             )}
             {internationalEvents.length > 0 && (
               <Section title={t('leagues.internationalEvents')}>
