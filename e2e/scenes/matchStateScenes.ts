@@ -1,4 +1,5 @@
 import { addMatch, changeMatch } from '../../dev/feed/control/commands';
+import { waitForContent } from '../support/phone';
 import { waitForIngest } from '../support/server';
 import type { Scene, SceneContext } from './scene';
 
@@ -29,7 +30,17 @@ function createDelayedScene(name: string, getPath: (context: SceneContext) => st
 
 export const MATCH_STATE_SCENES: Scene[] = [
   createDelayedScene('home', () => '/'),
-  createDelayedScene('calendar', () => '/calendar'),
+  {
+    name: 'delayed-calendar',
+    async show(context) {
+      const { page, t, openPath } = context;
+      await setMatchFlag(context, 'live', 'isScoreDelayed');
+      await openPath('/calendar');
+      await page.getByRole('checkbox', { name: 'LEC' }).click();
+      await waitForContent(page);
+      await page.getByText(t('match.scoreDelayed')).first().scrollIntoViewIfNeeded();
+    },
+  },
   createDelayedScene('match', ({ matches }) => `/matches/${matches.live.id}`),
   {
     name: 'league-playoffs-forfeit',
