@@ -29,7 +29,7 @@ export const match = {
     scoreDelayed: 'Scores may be late: our data source is not responding.',
     teamsHidden: 'The teams are hidden, because they would give away an earlier result.',
     groupsHidden:
-      'The groups follow from earlier results. Show names the teams of all their matches, and no score.',
+      'The groups follow from earlier results. You can show the teams of all their matches, without the scores.',
     forfeit: 'This series was awarded by forfeit.',
     postponed: 'This match has been postponed. Its new time will appear here once it is announced.',
     cancelled: 'This match has been cancelled and will not be played.',
