@@ -1,11 +1,11 @@
 import {
   buildLeague,
-  buildLeagueDetail,
   buildPlayerDetail,
   buildPlayerWithTeam,
   buildTeam,
   buildTeamDetail,
 } from '@testing/builders';
+import { buildLeagueDetail } from '@testing/leagueBuilders';
 
 import { applyQueuedChanges, exceedsFavouriteLimit, omitDetailFields } from './followChanges';
 

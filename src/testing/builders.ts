@@ -1,30 +1,20 @@
 import type {
-  Favourite,
   Home,
   League,
-  LeagueDetail,
-  LeagueOverview,
   Match,
   MatchDetail,
   NewsDetail,
   NewsItem,
-  NotificationPrefs,
   Page,
   Player,
   PlayerDetail,
   PlayerWithTeam,
   Split,
-  StageTable,
-  StandingRow,
   Team,
   TeamDetail,
-  UserProfile,
 } from '@domain/types';
-import type { FavouriteTarget } from '@domain/followChanges';
-import { getTargetId } from '@domain/followChanges';
 
 const NO_ARTWORK = { logoUrl: null, accentColor: null, logoBackground: 'dark' } as const;
-const USER_ID = '11111111-1111-4111-8111-111111111111';
 
 export function getTimeFromNow(minuteCount: number): string {
   return new Date(Date.now() + minuteCount * 60_000).toISOString();
@@ -58,24 +48,6 @@ export function buildSplit(overrides: Partial<Split> = {}): Split {
     championTeamId: overrides.champion?.id ?? null,
     champion: null,
     ...overrides,
-  };
-}
-
-export function buildLeagueOverview(overrides: Partial<LeagueOverview> = {}): LeagueOverview {
-  return { currentSplit: buildSplit(), featuredMatch: null, ...buildLeague(overrides) };
-}
-
-export function buildLeagueDetail(overrides: Partial<LeagueDetail> = {}): LeagueDetail {
-  return {
-    splits: [buildSplit()],
-    split: buildSplit(),
-    standings: [],
-    stageTables: overrides.standings ? [buildStageTable({ rows: overrides.standings })] : [],
-    results: buildPage([]),
-    upcoming: buildPage([]),
-    brackets: [],
-    statistics: null,
-    ...buildLeague(overrides),
   };
 }
 
@@ -201,39 +173,6 @@ export function buildMatchDetail(overrides: Partial<MatchDetail> = {}): MatchDet
   };
 }
 
-export function buildStandingRow(overrides: Partial<StandingRow> = {}): StandingRow {
-  const { team = buildTeam() } = overrides;
-  return {
-    splitId: 'winter',
-    team,
-    teamId: team.id,
-    groupName: null,
-    rank: 1,
-    isRanked: true,
-    remainingMatchCount: 0,
-    qualification: null,
-    wins: 5,
-    losses: 2,
-    gameDiff: 4,
-    form: [],
-    ...overrides,
-  };
-}
-
-export function buildStageTable(overrides: Partial<StageTable> = {}): StageTable {
-  return {
-    stageId: 'regular',
-    name: 'Regular Season',
-    phaseNumber: 1,
-    phaseName: 'Regular Season',
-    isDefault: true,
-    qualifyingLine: null,
-    swissRound: null,
-    rows: [buildStandingRow()],
-    ...overrides,
-  };
-}
-
 export function buildNewsItem(overrides: Partial<NewsItem> = {}): NewsItem {
   return {
     id: 'news-1',
@@ -265,42 +204,6 @@ export function buildHome(overrides: Partial<Home> = {}): Home {
     recentResults: [],
     catchUp: [],
     news: [],
-    ...overrides,
-  };
-}
-
-export function buildUser(overrides: Partial<UserProfile> = {}): UserProfile {
-  return {
-    userId: USER_ID,
-    email: 'fan@example.com',
-    createdAt: '2026-01-15T12:00:00.000Z',
-    hasPassword: true,
-    ...overrides,
-  };
-}
-
-export function buildFavourite(target: FavouriteTarget = { kind: 'team', team: buildTeam() }): Favourite {
-  return {
-    userId: USER_ID,
-    targetId: getTargetId(target),
-    alertLevel: 'all',
-    createdAt: '2026-01-15T12:00:00.000Z',
-    ...(target.kind === 'team'
-      ? { ...target, nextMatch: target.nextMatch ?? null, nextTableMatch: target.nextTableMatch ?? null }
-      : target),
-  };
-}
-
-export function buildNotificationPrefs(overrides: Partial<NotificationPrefs> = {}): NotificationPrefs {
-  return {
-    userId: USER_ID,
-    enabled: true,
-    matchStart: true,
-    matchStartLeadMin: 15,
-    results: true,
-    highlights: true,
-    news: true,
-    players: true,
     ...overrides,
   };
 }

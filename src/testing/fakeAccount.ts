@@ -1,15 +1,8 @@
 import type { FavouriteTarget } from '@domain/followChanges';
 import type { Account, Favourite, NotificationPrefs } from '@domain/types';
 
-import {
-  buildFavourite,
-  buildLeague,
-  buildNotificationPrefs,
-  buildPage,
-  buildPlayerWithTeam,
-  buildTeam,
-  buildUser,
-} from './builders';
+import { buildFavourite, buildNotificationPrefs, buildUser } from './accountBuilders';
+import { buildLeague, buildPage, buildPlayerWithTeam, buildTeam } from './builders';
 import type { FakeRequest, Responder } from './fakeResponses';
 
 /** What the server holds for the signed-in user. */

@@ -1,9 +1,10 @@
 import { createHash } from 'node:crypto';
 
-import { buildHome, buildLeagueOverview, buildPage } from './builders';
+import { buildHome, buildPage } from './builders';
 import { createAccountRoutes, type FakeAccount } from './fakeAccount';
 import { createFakeEventStream } from './fakeEventStream';
 import { Failure, buildFailure, type FakeRequest, type Responder } from './fakeResponses';
+import { buildLeagueOverview } from './leagueBuilders';
 
 const CONTENT_ROUTES: Record<string, Responder> = {
   'GET /home': buildHome(),

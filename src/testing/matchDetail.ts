@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildMatch, buildMatchDetail, buildPlayer, buildStandingRow } from './builders';
+import { buildMatch, buildMatchDetail, buildPlayer } from './builders';
+import { buildStandingRow } from './leagueBuilders';
 import { renderApp } from './renderApp';
 
 export const MATCH_ROUTE = 'GET /matches/match-1';

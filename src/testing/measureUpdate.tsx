@@ -8,20 +8,20 @@ import * as textModule from '@ui/shared/components/Text';
 import * as touchableModule from '@ui/shared/components/Touchable';
 import * as matchViewModule from '@ui/shared/match/useMatchView';
 
+import { buildUser } from './accountBuilders';
 import {
   buildHome,
-  buildLeagueDetail,
   buildMatch,
   buildMatchDetail,
   buildNewsItem,
   buildPage,
   buildTeam,
-  buildUser,
   getTimeFromNow,
 } from './builders';
 import { setUpDevice } from './fakeDevice';
 import { buildGameSummary } from './gameBuilders';
 import { advanceTime } from './launchElement';
+import { buildLeagueDetail } from './leagueBuilders';
 import { getScreenContent } from './screenContent';
 
 // Every match row calls `useMatchView`, every control is a `Touchable` and every row has a `Text`, so their calls

@@ -5,7 +5,8 @@ import { setFollowed } from '@data/sync/setFollowed';
 import type { FavouriteTarget } from '@domain/followChanges';
 import type { UserProfile } from '@domain/types';
 
-import { buildTeam, buildUser } from './builders';
+import { buildUser } from './accountBuilders';
+import { buildTeam } from './builders';
 import { getFakeToken } from './fakeAccount';
 import type { DeviceOptions } from './fakeDevice';
 import { renderDataHook } from './renderDataHook';

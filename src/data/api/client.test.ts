@@ -1,4 +1,5 @@
-import { buildHome, buildUser } from '@testing/builders';
+import { buildUser } from '@testing/accountBuilders';
+import { buildHome } from '@testing/builders';
 import { setUpDevice } from '@testing/fakeDevice';
 import { buildFailure, neverRespond, respondAfter } from '@testing/fakeResponses';
 

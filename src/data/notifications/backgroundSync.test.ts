@@ -1,4 +1,5 @@
-import { buildMatch, buildPage, buildUser } from '@testing/builders';
+import { buildUser } from '@testing/accountBuilders';
+import { buildMatch, buildPage } from '@testing/builders';
 import { setUpDevice } from '@testing/fakeDevice';
 import { buildFailure } from '@testing/fakeResponses';
 import { buildPushMessage, buildScheduledAlert } from '@testing/notificationBuilders';

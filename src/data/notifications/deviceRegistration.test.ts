@@ -1,6 +1,6 @@
 import { waitFor } from '@testing-library/react-native';
 
-import { buildUser } from '@testing/builders';
+import { buildUser } from '@testing/accountBuilders';
 import { FAKE_CHANNEL_TOKEN } from '@testing/fakePushChannel';
 import { buildFailure } from '@testing/fakeResponses';
 import { advanceTime } from '@testing/launchElement';

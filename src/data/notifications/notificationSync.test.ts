@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { buildMatch, buildPage, buildTeamDetail, buildUser, getTimeFromNow } from '@testing/builders';
+import { buildUser } from '@testing/accountBuilders';
+import { buildMatch, buildPage, buildTeamDetail, getTimeFromNow } from '@testing/builders';
 import { createFakeApi } from '@testing/fakeApi';
 import { readStorage, setUpDevice } from '@testing/fakeDevice';
 import { createFakePushChannel } from '@testing/fakePushChannel';

@@ -1,4 +1,5 @@
-import { buildFavourite, buildLeague, buildMatch, buildPage, buildTeam, buildUser } from '@testing/builders';
+import { buildFavourite, buildUser } from '@testing/accountBuilders';
+import { buildLeague, buildMatch, buildPage, buildTeam } from '@testing/builders';
 import { buildFailure } from '@testing/fakeResponses';
 import { buildScheduledAlert } from '@testing/notificationBuilders';
 import { renderDataHook } from '@testing/renderDataHook';

@@ -1,4 +1,5 @@
-import { buildMatch, buildMatchDetail, buildPage, buildUser } from '@testing/builders';
+import { buildUser } from '@testing/accountBuilders';
+import { buildMatch, buildMatchDetail, buildPage } from '@testing/builders';
 import { buildFailure } from '@testing/fakeResponses';
 import { advanceTime } from '@testing/launchElement';
 import { buildPushMessage, buildScheduledAlert } from '@testing/notificationBuilders';

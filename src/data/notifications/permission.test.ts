@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { buildFavourite, buildPage, buildTeamDetail, buildUser } from '@testing/builders';
+import { buildFavourite, buildUser } from '@testing/accountBuilders';
+import { buildPage, buildTeamDetail } from '@testing/builders';
 import { createFakePushChannel } from '@testing/fakePushChannel';
 import { advanceTime } from '@testing/launchElement';
 import { buildScheduledAlert } from '@testing/notificationBuilders';

@@ -1,4 +1,5 @@
-import { buildMatch, buildPage, buildUser } from '@testing/builders';
+import { buildUser } from '@testing/accountBuilders';
+import { buildMatch, buildPage } from '@testing/builders';
 import { advanceTime } from '@testing/launchElement';
 import { buildPushMessage } from '@testing/notificationBuilders';
 import { renderDataHook } from '@testing/renderDataHook';

@@ -1,6 +1,7 @@
 import { getTimeZone } from 'react-native-localize';
 
-import { buildMatch, buildPage, buildUser } from '@testing/builders';
+import { buildUser } from '@testing/accountBuilders';
+import { buildMatch, buildPage } from '@testing/builders';
 import { createFakePushChannel } from '@testing/fakePushChannel';
 import { readStorage, setUpDevice } from '@testing/fakeDevice';
 import { advanceTime } from '@testing/launchElement';

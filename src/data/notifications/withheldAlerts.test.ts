@@ -1,13 +1,7 @@
 import { DEFAULT_QUIET_HOURS } from '@domain/quietHours';
 import { listMatchRevealKeys } from '@domain/reveals';
-import {
-  buildFavourite,
-  buildLeague,
-  buildMatch,
-  buildNewsItem,
-  buildPage,
-  buildUser,
-} from '@testing/builders';
+import { buildFavourite, buildUser } from '@testing/accountBuilders';
+import { buildLeague, buildMatch, buildNewsItem, buildPage } from '@testing/builders';
 import { setUpDevice } from '@testing/fakeDevice';
 import { buildPlayoffs, wolves } from '@testing/knockoutBuilders';
 import { buildPushMessage, buildScheduledAlert } from '@testing/notificationBuilders';

@@ -1,7 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { QueryObserver } from '@tanstack/react-query';
 
-import { buildHome, buildMatch, buildNewsItem, buildPage, buildUser } from '@testing/builders';
+import { buildUser } from '@testing/accountBuilders';
+import { buildHome, buildMatch, buildNewsItem, buildPage } from '@testing/builders';
 import { readStorage } from '@testing/fakeDevice';
 import { buildFailure, neverRespond } from '@testing/fakeResponses';
 import { advanceTime } from '@testing/launchElement';

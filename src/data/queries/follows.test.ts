@@ -1,4 +1,5 @@
-import { buildTeam, buildUser } from '@testing/builders';
+import { buildUser } from '@testing/accountBuilders';
+import { buildTeam } from '@testing/builders';
 import { buildFailure } from '@testing/fakeResponses';
 import { advanceTime } from '@testing/launchElement';
 import { renderDataHook } from '@testing/renderDataHook';

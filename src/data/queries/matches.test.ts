@@ -1,12 +1,7 @@
-import {
-  buildLeagueDetail,
-  buildMatch,
-  buildMatchDetail,
-  buildPage,
-  buildUser,
-  getTimeFromNow,
-} from '@testing/builders';
+import { buildUser } from '@testing/accountBuilders';
+import { buildMatch, buildMatchDetail, buildPage, getTimeFromNow } from '@testing/builders';
 import { advanceTime } from '@testing/launchElement';
+import { buildLeagueDetail } from '@testing/leagueBuilders';
 import { renderDataHook } from '@testing/renderDataHook';
 
 import { useLeague } from './leagues';

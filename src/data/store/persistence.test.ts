@@ -1,7 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
 
-import { buildTeam, buildUser } from '@testing/builders';
+import { buildUser } from '@testing/accountBuilders';
+import { buildTeam } from '@testing/builders';
 import { readStorage, setUpDevice } from '@testing/fakeDevice';
 
 import { getSliceStorageKey, QUERY_CACHE_STORAGE_KEY } from '../storage/keys';

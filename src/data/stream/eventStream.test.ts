@@ -1,17 +1,10 @@
-import {
-  buildHome,
-  buildLeagueDetail,
-  buildMatch,
-  buildMatchDetail,
-  buildPage,
-  buildStandingRow,
-  buildUser,
-  getTimeFromNow,
-} from '@testing/builders';
+import { buildUser } from '@testing/accountBuilders';
+import { buildHome, buildMatch, buildMatchDetail, buildPage, getTimeFromNow } from '@testing/builders';
 import { getFakeToken } from '@testing/fakeAccount';
 import { createFakeApi } from '@testing/fakeApi';
 import { buildFailure, respondAfter } from '@testing/fakeResponses';
 import { advanceTime } from '@testing/launchElement';
+import { buildLeagueDetail, buildStandingRow } from '@testing/leagueBuilders';
 import { renderDataHook } from '@testing/renderDataHook';
 
 import { useHome } from '../queries/home';

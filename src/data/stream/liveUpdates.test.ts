@@ -1,11 +1,10 @@
+import { buildFavourite, buildUser } from '@testing/accountBuilders';
 import {
-  buildFavourite,
   buildHome,
   buildMatch,
   buildMatchDetail,
   buildPage,
   buildTeam,
-  buildUser,
   getTimeFromNow,
 } from '@testing/builders';
 import { buildFailure, neverRespond, respondAfter } from '@testing/fakeResponses';

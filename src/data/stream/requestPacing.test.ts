@@ -1,11 +1,5 @@
-import {
-  buildFavourite,
-  buildHome,
-  buildMatch,
-  buildMatchDetail,
-  buildUser,
-  getTimeFromNow,
-} from '@testing/builders';
+import { buildFavourite, buildUser } from '@testing/accountBuilders';
+import { buildHome, buildMatch, buildMatchDetail, getTimeFromNow } from '@testing/builders';
 import { advanceTime } from '@testing/launchElement';
 import { renderDataHook } from '@testing/renderDataHook';
 

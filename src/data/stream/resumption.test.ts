@@ -1,13 +1,8 @@
-import {
-  buildLeagueDetail,
-  buildMatch,
-  buildPage,
-  buildStandingRow,
-  buildUser,
-  getTimeFromNow,
-} from '@testing/builders';
+import { buildUser } from '@testing/accountBuilders';
+import { buildMatch, buildPage, getTimeFromNow } from '@testing/builders';
 import { buildFailure } from '@testing/fakeResponses';
 import { advanceTime } from '@testing/launchElement';
+import { buildLeagueDetail, buildStandingRow } from '@testing/leagueBuilders';
 import { renderDataHook } from '@testing/renderDataHook';
 
 import { useLeague } from '../queries/leagues';

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
-import { buildFavourite, buildTeam, buildUser } from '@testing/builders';
+import { buildFavourite, buildUser } from '@testing/accountBuilders';
+import { buildTeam } from '@testing/builders';
 import { buildFavouriteList, getFakeToken } from '@testing/fakeAccount';
 import { createFakeApi } from '@testing/fakeApi';
 import { buildFailure } from '@testing/fakeResponses';

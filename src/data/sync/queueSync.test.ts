@@ -1,4 +1,5 @@
-import { buildFavourite, buildHome, buildUser } from '@testing/builders';
+import { buildFavourite, buildUser } from '@testing/accountBuilders';
+import { buildHome } from '@testing/builders';
 import { buildFavouriteList } from '@testing/fakeAccount';
 import { buildFailure, neverRespond, respondAfter } from '@testing/fakeResponses';
 import { advanceTime } from '@testing/launchElement';

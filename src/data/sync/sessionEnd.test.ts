@@ -1,4 +1,4 @@
-import { buildUser } from '@testing/builders';
+import { buildUser } from '@testing/accountBuilders';
 import { getFakeToken } from '@testing/fakeAccount';
 import { buildFailure } from '@testing/fakeResponses';
 import { advanceTime } from '@testing/launchElement';

@@ -1,7 +1,8 @@
 // What the server derives from a season's results. Every number differs when a result does.
 import type { Match, Team } from '@domain/types';
 
-import { buildPlayer, buildSplit, buildStandingRow } from '../builders';
+import { buildPlayer, buildSplit } from '../builders';
+import { buildStandingRow } from '../leagueBuilders';
 import { getWinner, rankTeams } from './generateSeason';
 
 export function listTeamMatches(matches: Match[], team: Team): Match[] {

@@ -1,19 +1,18 @@
 import type { KnockoutMatch, League, Match, Team } from '@domain/types';
 
+import { buildFavourite } from '../accountBuilders';
 import {
-  buildFavourite,
   buildHome,
-  buildLeagueDetail,
   buildMatchDetail,
   buildNewsDetail,
   buildNewsItem,
   buildPage,
   buildPlayerDetail,
   buildSplit,
-  buildStageTable,
   buildTeamDetail,
 } from '../builders';
 import type { DeviceOptions } from '../fakeDevice';
+import { buildLeagueDetail, buildStageTable } from '../leagueBuilders';
 import { buildPushMessage, buildScheduledAlert } from '../notificationBuilders';
 import {
   getForm,

@@ -2,15 +2,8 @@
 import { useHome } from '@data/queries/home';
 import { useMatch } from '@data/queries/matches';
 import traffic from '@testing/appTraffic.json';
-import {
-  buildFavourite,
-  buildHome,
-  buildMatch,
-  buildMatchDetail,
-  buildTeam,
-  buildUser,
-  getTimeFromNow,
-} from '@testing/builders';
+import { buildFavourite, buildUser } from '@testing/accountBuilders';
+import { buildHome, buildMatch, buildMatchDetail, buildTeam, getTimeFromNow } from '@testing/builders';
 import { advanceTime } from '@testing/launchElement';
 import { buildPushMessage } from '@testing/notificationBuilders';
 import { renderApp } from '@testing/renderApp';

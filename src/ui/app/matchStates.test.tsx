@@ -2,8 +2,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
 
 import { DEFAULT_SPOILER_SETTINGS } from '@domain/spoilers';
-import { buildLeagueDetail, buildMatchDetail, buildPage } from '@testing/builders';
+import { buildMatchDetail, buildPage } from '@testing/builders';
 import { buildKnockoutMatch } from '@testing/knockoutBuilders';
+import { buildLeagueDetail } from '@testing/leagueBuilders';
 import { buildPushMessage } from '@testing/notificationBuilders';
 import { renderApp } from '@testing/renderApp';
 import { createNotificationComposer } from '@ui/features/notifications/notificationComposer';

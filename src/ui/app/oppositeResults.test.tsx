@@ -1,6 +1,6 @@
 // Two seasons share a schedule and the revealed results, and differ in every other result. Their output must be equal.
 import { listMatchRevealKeys } from '@domain/reveals';
-import { buildUser } from '@testing/builders';
+import { buildUser } from '@testing/accountBuilders';
 import { setUpDevice } from '@testing/fakeDevice';
 import { advanceTime } from '@testing/launchElement';
 import { renderApp } from '@testing/renderApp';

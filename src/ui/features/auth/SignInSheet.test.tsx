@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildFavourite, buildHome, buildMatch, buildTeamDetail } from '@testing/builders';
+import { buildFavourite } from '@testing/accountBuilders';
+import { buildHome, buildMatch, buildTeamDetail } from '@testing/builders';
 import { buildFailure, neverRespond } from '@testing/fakeResponses';
 import { advanceTime } from '@testing/launchElement';
 import { renderApp } from '@testing/renderApp';

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { buildMatchDetail, buildTeam, buildUser } from '@testing/builders';
+import { buildUser } from '@testing/accountBuilders';
+import { buildMatchDetail, buildTeam } from '@testing/builders';
 import { createFakePushChannel } from '@testing/fakePushChannel';
 import { renderApp } from '@testing/renderApp';
 import { pressControl } from '@testing/userActions';

@@ -1,8 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking, Platform, Share } from 'react-native';
 
-import { buildLeagueDetail, buildTeamDetail } from '@testing/builders';
+import { buildTeamDetail } from '@testing/builders';
 import { advanceTime } from '@testing/launchElement';
+import { buildLeagueDetail } from '@testing/leagueBuilders';
 import { renderApp } from '@testing/renderApp';
 
 const routes = { 'GET /teams/wolves': buildTeamDetail(), 'GET /leagues/lec': buildLeagueDetail() };

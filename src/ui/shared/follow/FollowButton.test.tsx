@@ -1,14 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import {
-  buildFavourite,
-  buildHome,
-  buildMatch,
-  buildNotificationPrefs,
-  buildTeam,
-  buildTeamDetail,
-  buildUser,
-} from '@testing/builders';
+import { buildFavourite, buildNotificationPrefs, buildUser } from '@testing/accountBuilders';
+import { buildHome, buildMatch, buildTeam, buildTeamDetail } from '@testing/builders';
 import { buildFailure } from '@testing/fakeResponses';
 import { createFakePushChannel } from '@testing/fakePushChannel';
 import { renderApp } from '@testing/renderApp';

@@ -1,16 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import {
-  buildLeagueDetail,
-  buildLeagueOverview,
-  buildMatch,
-  buildPage,
-  buildPlayer,
-  buildPlayerDetail,
-  buildStandingRow,
-  buildTeamDetail,
-} from '@testing/builders';
+import { buildMatch, buildPage, buildPlayer, buildPlayerDetail, buildTeamDetail } from '@testing/builders';
 import { buildFailure, neverRespond } from '@testing/fakeResponses';
+import { buildLeagueDetail, buildLeagueOverview, buildStandingRow } from '@testing/leagueBuilders';
 import { renderApp } from '@testing/renderApp';
 import { pressControl } from '@testing/userActions';
 

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildTeamDetail, buildUser } from '@testing/builders';
+import { buildUser } from '@testing/accountBuilders';
+import { buildTeamDetail } from '@testing/builders';
 import { buildAccount } from '@testing/fakeAccount';
 import { buildFailure, neverRespond, respondAfter } from '@testing/fakeResponses';
 import { advanceTime } from '@testing/launchElement';

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { buildFavourite, buildNotificationPrefs, buildTeamDetail, buildUser } from '@testing/builders';
+import { buildFavourite, buildNotificationPrefs, buildUser } from '@testing/accountBuilders';
+import { buildTeamDetail } from '@testing/builders';
 import { buildFailure } from '@testing/fakeResponses';
 import { createFakePushChannel } from '@testing/fakePushChannel';
 import { renderApp } from '@testing/renderApp';

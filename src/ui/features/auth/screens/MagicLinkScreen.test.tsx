@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildTeamDetail, buildUser } from '@testing/builders';
+import { buildUser } from '@testing/accountBuilders';
+import { buildTeamDetail } from '@testing/builders';
 import { buildFailure, neverRespond } from '@testing/fakeResponses';
 import { renderApp } from '@testing/renderApp';
 import { fillField, pressControl } from '@testing/userActions';

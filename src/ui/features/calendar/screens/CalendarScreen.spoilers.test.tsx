@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildFavourite, buildMatch, buildPage, buildTeam, buildUser } from '@testing/builders';
+import { buildFavourite, buildUser } from '@testing/accountBuilders';
+import { buildMatch, buildPage, buildTeam } from '@testing/builders';
 import { findListedCodes, renderCalendar } from '@testing/calendar';
 import { renderApp } from '@testing/renderApp';
 import { getScreenContent } from '@testing/screenContent';

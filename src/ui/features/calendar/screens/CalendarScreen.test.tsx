@@ -1,17 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import {
-  buildLeague,
-  buildLeagueDetail,
-  buildMatch,
-  buildMatchDetail,
-  buildPage,
-  buildTeam,
-  buildUser,
-} from '@testing/builders';
+import { buildUser } from '@testing/accountBuilders';
+import { buildLeague, buildMatch, buildMatchDetail, buildPage, buildTeam } from '@testing/builders';
 import { findListedCodes, renderCalendar } from '@testing/calendar';
 import { buildFailure, neverRespond } from '@testing/fakeResponses';
 import { advanceTime } from '@testing/launchElement';
+import { buildLeagueDetail } from '@testing/leagueBuilders';
 import { renderApp } from '@testing/renderApp';
 import { pressControl } from '@testing/userActions';
 

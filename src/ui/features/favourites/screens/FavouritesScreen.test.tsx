@@ -1,14 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import {
-  buildFavourite,
-  buildLeague,
-  buildMatch,
-  buildPlayerWithTeam,
-  buildTeam,
-  buildTeamDetail,
-  buildUser,
-} from '@testing/builders';
+import { buildFavourite, buildUser } from '@testing/accountBuilders';
+import { buildLeague, buildMatch, buildPlayerWithTeam, buildTeam, buildTeamDetail } from '@testing/builders';
 import { buildFailure, neverRespond } from '@testing/fakeResponses';
 import { advanceTime } from '@testing/launchElement';
 import { renderApp } from '@testing/renderApp';

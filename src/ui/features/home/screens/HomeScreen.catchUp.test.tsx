@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildFavourite, buildHome, buildMatch, buildUser } from '@testing/builders';
+import { buildFavourite, buildUser } from '@testing/accountBuilders';
+import { buildHome, buildMatch } from '@testing/builders';
 import { buildPlayoffs, wolves } from '@testing/knockoutBuilders';
 import { renderApp } from '@testing/renderApp';
 import { pressControl } from '@testing/userActions';

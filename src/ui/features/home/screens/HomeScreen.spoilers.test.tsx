@@ -1,14 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import {
-  buildFavourite,
-  buildHome,
-  buildLeague,
-  buildMatch,
-  buildNewsItem,
-  buildTeam,
-  buildUser,
-} from '@testing/builders';
+import { buildFavourite, buildUser } from '@testing/accountBuilders';
+import { buildHome, buildLeague, buildMatch, buildNewsItem, buildTeam } from '@testing/builders';
 import { renderApp } from '@testing/renderApp';
 import { getScreenContent } from '@testing/screenContent';
 

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { buildFavourite, buildUser } from '@testing/accountBuilders';
 import {
-  buildFavourite,
   buildHome,
   buildLeague,
   buildMatch,
@@ -9,7 +9,6 @@ import {
   buildNewsDetail,
   buildNewsItem,
   buildTeam,
-  buildUser,
 } from '@testing/builders';
 import { buildFailure, neverRespond } from '@testing/fakeResponses';
 import { advanceTime } from '@testing/launchElement';

@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildLeagueDetail, buildLeagueOverview, buildMatch, buildPage, buildSplit } from '@testing/builders';
+import { buildMatch, buildPage, buildSplit } from '@testing/builders';
 import { wolves } from '@testing/knockoutBuilders';
+import { buildLeagueDetail, buildLeagueOverview } from '@testing/leagueBuilders';
 import { renderApp } from '@testing/renderApp';
 
 const routes = {

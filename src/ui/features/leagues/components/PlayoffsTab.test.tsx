@@ -1,7 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { buildLeagueDetail, buildMatchDetail, buildSplit } from '@testing/builders';
+import { buildMatchDetail, buildSplit } from '@testing/builders';
 import { buildKnockoutMatch, buildPlayoffs, wolves } from '@testing/knockoutBuilders';
+import { buildLeagueDetail } from '@testing/leagueBuilders';
 import { renderApp } from '@testing/renderApp';
 
 const { semifinal, final } = buildPlayoffs(wolves);

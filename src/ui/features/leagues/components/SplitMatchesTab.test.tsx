@@ -1,8 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildLeagueDetail, buildMatch, buildPage } from '@testing/builders';
+import { buildMatch, buildPage } from '@testing/builders';
 import { buildFailure } from '@testing/fakeResponses';
 import { foxes } from '@testing/knockoutBuilders';
+import { buildLeagueDetail } from '@testing/leagueBuilders';
 import { renderApp } from '@testing/renderApp';
 
 const firstMatch = buildMatch({ startTime: '2027-01-24T12:00:00.000Z' });

@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildLeagueDetail, buildMatch, buildStageTable, buildStandingRow } from '@testing/builders';
+import { buildMatch } from '@testing/builders';
 import { foxes, ravens, wolves } from '@testing/knockoutBuilders';
+import { buildLeagueDetail, buildStageTable, buildStandingRow } from '@testing/leagueBuilders';
 import { renderApp } from '@testing/renderApp';
 
 const QUALIFYING_LINE = { teamCount: 1, stageName: 'Playoffs' };

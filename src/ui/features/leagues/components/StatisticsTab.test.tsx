@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildLeagueDetail, buildSplit } from '@testing/builders';
+import { buildSplit } from '@testing/builders';
 import { buildSplitStatistics } from '@testing/gameBuilders';
+import { buildLeagueDetail } from '@testing/leagueBuilders';
 import { renderApp } from '@testing/renderApp';
 
 const ROUTE = 'GET /leagues/lec';

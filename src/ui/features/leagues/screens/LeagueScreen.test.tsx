@@ -1,16 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import {
-  buildFavourite,
-  buildLeagueDetail,
-  buildPage,
-  buildSplit,
-  buildStandingRow,
-  buildTeamDetail,
-  buildUser,
-} from '@testing/builders';
+import { buildFavourite, buildUser } from '@testing/accountBuilders';
+import { buildPage, buildSplit, buildTeamDetail } from '@testing/builders';
 import { buildFailure } from '@testing/fakeResponses';
 import { buildPlayoffs, foxes, ravens, wolves } from '@testing/knockoutBuilders';
+import { buildLeagueDetail, buildStandingRow } from '@testing/leagueBuilders';
 import { renderApp } from '@testing/renderApp';
 import { renderHiddenContent } from '@testing/renderHiddenContent';
 

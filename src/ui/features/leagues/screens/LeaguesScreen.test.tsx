@@ -1,14 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import {
-  buildLeagueDetail,
-  buildLeagueOverview,
-  buildMatch,
-  buildMatchDetail,
-  buildPage,
-  buildUser,
-} from '@testing/builders';
+import { buildUser } from '@testing/accountBuilders';
+import { buildMatch, buildMatchDetail, buildPage } from '@testing/builders';
 import { buildPlayoffs, ravens, wolves } from '@testing/knockoutBuilders';
+import { buildLeagueDetail, buildLeagueOverview } from '@testing/leagueBuilders';
 import { renderApp } from '@testing/renderApp';
 import { renderHiddenContent } from '@testing/renderHiddenContent';
 

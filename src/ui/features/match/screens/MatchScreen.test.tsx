@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildLeague, buildMatchDetail, buildUser, getTimeFromNow } from '@testing/builders';
+import { buildUser } from '@testing/accountBuilders';
+import { buildLeague, buildMatchDetail, getTimeFromNow } from '@testing/builders';
 import { buildFailure, neverRespond } from '@testing/fakeResponses';
 import { advanceTime } from '@testing/launchElement';
 import { buildContext, buildSeries, MATCH_ROUTE, renderMatch, STAGE_LABEL } from '@testing/matchDetail';

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { buildNotificationPrefs, buildPage, buildUser } from '@testing/builders';
+import { buildNotificationPrefs, buildUser } from '@testing/accountBuilders';
+import { buildPage } from '@testing/builders';
 import type { DeviceOptions } from '@testing/fakeDevice';
 import { createFakePushChannel } from '@testing/fakePushChannel';
 import { buildFailure, neverRespond } from '@testing/fakeResponses';

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildFavourite, buildLeague, buildUser } from '@testing/builders';
+import { buildFavourite, buildUser } from '@testing/accountBuilders';
+import { buildLeague } from '@testing/builders';
 import { advanceTime } from '@testing/launchElement';
 import { renderApp } from '@testing/renderApp';
 import { pressControl } from '@testing/userActions';

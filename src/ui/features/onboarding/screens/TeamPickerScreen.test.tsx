@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildPage, buildTeam, buildUser } from '@testing/builders';
+import { buildUser } from '@testing/accountBuilders';
+import { buildPage, buildTeam } from '@testing/builders';
 import { buildFailure, neverRespond } from '@testing/fakeResponses';
 import { renderApp } from '@testing/renderApp';
 import { pressControl } from '@testing/userActions';

@@ -1,14 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import {
-  buildMatch,
-  buildNewsItem,
-  buildPlayerDetail,
-  buildStandingRow,
-  buildTeamDetail,
-  buildUser,
-} from '@testing/builders';
+import { buildUser } from '@testing/accountBuilders';
+import { buildMatch, buildNewsItem, buildPlayerDetail, buildTeamDetail } from '@testing/builders';
 import { buildPlayoffs, ravens, wolves } from '@testing/knockoutBuilders';
+import { buildStandingRow } from '@testing/leagueBuilders';
 import { renderApp } from '@testing/renderApp';
 import { renderHiddenContent } from '@testing/renderHiddenContent';
 

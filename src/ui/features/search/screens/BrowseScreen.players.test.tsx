@@ -1,13 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import {
-  buildFavourite,
-  buildLeague,
-  buildPage,
-  buildPlayerWithTeam,
-  buildTeam,
-  buildUser,
-} from '@testing/builders';
+import { buildFavourite, buildUser } from '@testing/accountBuilders';
+import { buildLeague, buildPage, buildPlayerWithTeam, buildTeam } from '@testing/builders';
 import { renderApp } from '@testing/renderApp';
 import { pressControl } from '@testing/userActions';
 

@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildLeagueDetail, buildMatch, buildPage } from '@testing/builders';
+import { buildMatch, buildPage } from '@testing/builders';
 import { buildPlayoffs, foxes, ravens, wolves } from '@testing/knockoutBuilders';
+import { buildLeagueDetail } from '@testing/leagueBuilders';
 import { renderApp } from '@testing/renderApp';
 import { renderHiddenContent } from '@testing/renderHiddenContent';
 

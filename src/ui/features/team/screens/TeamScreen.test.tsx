@@ -1,17 +1,16 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { buildUser } from '@testing/accountBuilders';
 import {
   buildLeague,
-  buildLeagueDetail,
   buildMatch,
   buildNewsItem,
   buildPlayer,
   buildPlayerDetail,
-  buildStandingRow,
   buildTeamDetail,
-  buildUser,
 } from '@testing/builders';
 import { buildPlayoffs, foxes, ravens, wolves } from '@testing/knockoutBuilders';
+import { buildLeagueDetail, buildStandingRow } from '@testing/leagueBuilders';
 import { renderApp } from '@testing/renderApp';
 import { renderHiddenContent } from '@testing/renderHiddenContent';
 
