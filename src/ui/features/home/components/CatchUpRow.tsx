@@ -28,8 +28,10 @@ function formatTeams(t: TFunction, { match, title }: MatchView): string {
   if (title.length <= MAX_LINE_LENGTH) return title;
   const nameA = getTeamText(t, match, match.teamA, 'name');
   const nameB = getTeamText(t, match, match.teamB, 'name');
-  if (Math.max(nameA.length, nameB.length) > MAX_LINE_LENGTH) return getMatchTitle(t, match, 'code');
-  return t('common.match.versus', { teamA: nameA, teamB: `\n${nameB}` });
+  const lines = [`${nameA} ${t('common.match.vs')}`, nameB];
+  return lines.every(line => line.length <= MAX_LINE_LENGTH)
+    ? lines.join('\n')
+    : getMatchTitle(t, match, 'code');
 }
 
 /** Ranks follow from every earlier result of the table, so a protected league gets the round instead. */

@@ -23,6 +23,7 @@ import { HiddenScore } from '@ui/shared/spoilers/HiddenScore';
 import { RevealIconButton } from '@ui/shared/spoilers/RevealIconButton';
 import { maxFontScales, spacing } from '@ui/shared/theme/tokens';
 import { useFontScale } from '@ui/shared/theme/useFontScale';
+import { useIsCompact } from '@ui/shared/theme/useIsCompact';
 
 const SCORE_WIDTH = 84;
 const MIN_WIDTH_FOR_STRONG_NAME = 96;
@@ -34,7 +35,9 @@ export const LiveSeriesCard = memo(function LiveSeriesCard({ match: fullMatch, w
   const { t } = useTranslation();
   const openScreen = useOpenScreen();
   const { match, title, description, reveal } = useMatchView(fullMatch);
-  const bestOf = t('common.match.bestOfShort', { bestOf: match.bestOf });
+  // On a narrow phone, the reveal button takes this text's room.
+  const hasBestOf = !useIsCompact() || !match.isScoreHidden;
+  const bestOf = hasBestOf && t('common.match.bestOfShort', { bestOf: match.bestOf });
   const teamWidth = (width - SCORE_WIDTH * useFontScale(maxFontScales.dense)) / 2 - spacing.sm;
   return (
     <Card style={{ width }}>

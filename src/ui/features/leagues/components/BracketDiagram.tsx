@@ -61,8 +61,9 @@ export function BracketDiagram({ layout }: { layout: BracketLayout }): ReactElem
   const height = layout.rowCount * rowPitch;
 
   function scrollToCurrentRound(): void {
-    const centreX = (findCurrentColumn(layout) + 0.5) * columnPitch * scale;
-    scrollRef.current?.scrollTo({ x: Math.max(0, centreX - availableWidth / 2), animated: false });
+    const showsPreviousRound = availableWidth >= 2 * columnPitch * scale;
+    const firstColumn = Math.max(0, findCurrentColumn(layout) - (showsPreviousRound ? 1 : 0));
+    scrollRef.current?.scrollTo({ x: firstColumn * columnPitch * scale, animated: false });
   }
 
   return (
