@@ -37,11 +37,33 @@ function listGroupTiebreakers(matches: SplitMatch[], carriedMatches: SplitMatch[
   return areTiebreakers ? extraMatches : [];
 }
 
-/** A single match without a round name after the last round. */
+/** The most losses that a team of `match` had before it. `matches` include it. */
+function countPriorLosses(match: SplitMatch, matches: SplitMatch[]): number {
+  const earlierMatches = matches.slice(0, matches.indexOf(match));
+  const rows = computeStandings(listTeamIds([match]), earlierMatches, compareByGameDiff);
+  return Math.max(0, ...rows.map(row => row.losses));
+}
+
+/** True for the only match without a round name, when no named match has a team with as many losses. */
+function pairsEliminatedTeams(match: SplitMatch, matches: SplitMatch[]): boolean {
+  const otherMatches = matches.filter(other => other !== match);
+  return (
+    otherMatches.length > 0 &&
+    otherMatches.every(
+      other => other.round !== null && countPriorLosses(other, matches) < countPriorLosses(match, matches),
+    )
+  );
+}
+
+/** A single match without a round name, after the last round or between eliminated teams. */
 function listSwissTiebreakers(matches: SplitMatch[]): SplitMatch[] {
   const [lastRound = [], previousRound = []] = listRounds(matches).toReversed();
   const isExtra = lastRound.length === 1 && previousRound.length >= MIN_PREVIOUS_ROUND_SIZE;
-  return isExtra ? lastRound.filter(match => match.round === null) : [];
+  return matches.filter(
+    match =>
+      match.round === null &&
+      ((isExtra && lastRound.includes(match)) || pairsEliminatedTeams(match, matches)),
+  );
 }
 
 function listUnnamedTiebreakers(stage: Stage, carriedMatches: SplitMatch[]): SplitMatch[] {

@@ -37,6 +37,15 @@ describe('an unnamed tiebreaker', () => {
     );
   });
 
+  it('does not count between two eliminated teams of a Swiss stage that goes on', () => {
+    const firstRounds = [...buildRound(1, 'ah bg cf de'), ...buildRound(2, 'ab cd ef gh')];
+    const lastRound = buildRound(3, 'be dg');
+
+    expect(listRows([['Swiss', [...firstRounds, buildWin('fh'), ...lastRound]]])).toEqual(
+      listRows([['Swiss', [...firstRounds, ...lastRound]]]),
+    );
+  });
+
   it('has teams that come from the table', () => {
     const { matches } = deriveStages([['Season', [...ROUND_ROBIN, buildPairing('ba')]]]);
 
