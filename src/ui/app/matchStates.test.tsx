@@ -12,7 +12,7 @@ import { createTranslator } from '@ui/shared/i18n/translator';
 import { createTimeFormatter } from '@ui/shared/time/timeFormatter';
 
 // eslint-disable-next-line import/no-restricted-paths -- The calendar feed is the one surface that the server writes.
-import { renderCalendar } from '../../../server/src/content/calendars/calendar';
+import { createEvent, renderCalendar } from '../../../server/src/content/calendars/calendar';
 
 const TITLE = 'Sample Wolves vs Lisbon Ravens';
 const LINK = 'https://www.twitch.tv/lec';
@@ -192,7 +192,7 @@ describe.each(STATES)('a match that is $name', ({ overrides, statusLabel, ...exp
   });
 
   it('says so in a calendar feed', () => {
-    const feed = renderCalendar('LEC', [{ match: buildState(overrides), endTime: new Date('2027-01-24') }]);
+    const feed = renderCalendar('LEC', [createEvent(buildState(overrides), new Date('2027-01-24'))]);
 
     expect(feed.match(/^(SUMMARY|URL|STATUS).*/gm)).toEqual(expected.event);
   });
