@@ -35,7 +35,7 @@ export const LiveSeriesCard = memo(function LiveSeriesCard({ match: fullMatch, w
   const { t } = useTranslation();
   const openScreen = useOpenScreen();
   const { match, title, description, reveal } = useMatchView(fullMatch);
-  // On a narrow phone, the reveal button takes this text's room.
+  // On a narrow phone, the reveal button takes this text's space.
   const hasBestOf = !useIsCompact() || !match.isScoreHidden;
   const bestOf = hasBestOf && t('common.match.bestOfShort', { bestOf: match.bestOf });
   const teamWidth = (width - SCORE_WIDTH * useFontScale(maxFontScales.dense)) / 2 - spacing.sm;
