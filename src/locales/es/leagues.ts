@@ -29,7 +29,8 @@ export const leagues: Translation<'leagues'> = {
     spokenRemaining: 'partidos por jugar: {{number}}',
     qualified: 'Clasificados',
     eliminated: 'Eliminados',
-    qualifyingLine: 'Top {{teamCount}} · {{stage}}',
+    qualifyingLine_one: '1.er puesto · {{stage}}',
+    qualifyingLine_other: 'Top {{count}} · {{stage}}',
     swissRound: 'Ronda {{number}} de {{total}}',
     favourite: 'favorito',
     footnote:

@@ -34,7 +34,8 @@ export const leagues: Translation<'leagues'> = {
     spokenRemaining: 'matchs à jouer : {{number}}',
     qualified: 'Qualifiés',
     eliminated: 'Éliminés',
-    qualifyingLine: 'Top {{teamCount}} · {{stage}}',
+    qualifyingLine_one: '1re place · {{stage}}',
+    qualifyingLine_other: 'Top {{count}} · {{stage}}',
     swissRound: 'Tour {{number}} sur {{total}}',
     favourite: 'favori',
     footnote:

@@ -65,14 +65,14 @@ it('draws the qualifying line', async () => {
     rows: [buildStandingRow(), buildStandingRow({ team: foxes })],
   });
 
-  expect(screen.getByText('Top 1 reach Playoffs')).toBeOnTheScreen();
+  expect(screen.getByText('First place reaches Playoffs')).toBeOnTheScreen();
 });
 
 it('omits the line when a tiebreaker has qualified a team below it', async () => {
   const rows = [buildStandingRow(), buildStandingRow({ team: foxes, qualification: 'qualified' })];
   await renderTables({ qualifyingLine: QUALIFYING_LINE, rows });
 
-  expect(screen.queryByText('Top 1 reach Playoffs')).toBeNull();
+  expect(screen.queryByText('First place reaches Playoffs')).toBeNull();
 });
 
 describe('a Swiss stage', () => {

@@ -83,6 +83,9 @@ function PhaseTables({ tables }: { tables: StageTable[] }): ReactElement {
   const marks = QUALIFICATIONS.filter(mark => rows.some(row => row.qualification === mark));
   return (
     <View style={styles.tables}>
+      {hasUnrankedResults && (
+        <Footnote icon="information-outline" text={t('leagues.standings.unrankedFootnote')} />
+      )}
       {tables.map(table => (
         <StandingsTable key={table.stageId} table={table} hasRemaining={hasRemaining} />
       ))}
@@ -98,10 +101,7 @@ function PhaseTables({ tables }: { tables: StageTable[] }): ReactElement {
           ))}
         </View>
       )}
-      <Footnote
-        icon="information-outline"
-        text={t(`leagues.standings.${hasUnrankedResults ? 'unrankedFootnote' : 'footnote'}`)}
-      />
+      {!hasUnrankedResults && <Footnote icon="information-outline" text={t('leagues.standings.footnote')} />}
     </View>
   );
 }

@@ -58,7 +58,7 @@ export function StandingsTable({ table, hasRemaining }: Props): ReactElement {
           <Icon name="arrow-up" size={14} color="primary" />
           <Text variant="overline" color="primary" style={styles.fill}>
             {t('leagues.standings.qualifyingLine', {
-              teamCount: line.teamCount,
+              count: line.teamCount,
               stage: translateStageName(t, line.stageName),
             })}
           </Text>
