@@ -25,6 +25,20 @@ export function logPasswordRevocation(logger: Logger, { id, passwordHash }: User
   logRevocation(logger, { revoked: 'password', userId: id, fingerprint });
 }
 
+function createFormatError(location: string): Error {
+  return new Error(
+    `Invalid log file "${location}": expected the server's JSON lines, uncompressed and unprefixed`,
+  );
+}
+
+function parseRevocation(line: string, location: string): Revocation {
+  try {
+    return revocationSchema.parse(JSON.parse(line));
+  } catch {
+    throw createFormatError(location);
+  }
+}
+
 /** Rejects a file in another format, whose revocations would be missed. */
 export async function readRevocations(logPath: string): Promise<Revocation[]> {
   const revocations: Revocation[] = [];
@@ -32,14 +46,10 @@ export async function readRevocations(logPath: string): Promise<Revocation[]> {
   let serverLineCount = 0;
   for await (const line of (await open(logPath)).readLines()) {
     lineCount += 1;
-    if (!line.startsWith('{"level":')) continue;
-    serverLineCount += 1;
-    if (line.endsWith('"msg":"Revocation"}')) revocations.push(revocationSchema.parse(JSON.parse(line)));
+    if (line.startsWith('{"level":')) serverLineCount += 1;
+    if (line.includes('"msg":"Revocation"'))
+      revocations.push(parseRevocation(line, `${logPath}:${lineCount}`));
   }
-  if (lineCount > 0 && serverLineCount === 0) {
-    throw new Error(
-      `Invalid log file "${logPath}": expected the server's JSON lines, uncompressed and unprefixed`,
-    );
-  }
+  if (lineCount > 0 && serverLineCount === 0) throw createFormatError(logPath);
   return revocations;
 }

@@ -112,6 +112,17 @@ describe('a restored backup', () => {
     expect(await listTablesContaining(pool, EMAIL)).toEqual([]);
   });
 
+  it('lacks a deleted account when a log collector has appended fields', async () => {
+    const { user, logLines, createBackup, restoreBackup } = await createAccount();
+    await createBackup();
+    await user.delete('/account');
+    const collectedLines = logLines.map(line => JSON.stringify({ ...JSON.parse(line), source: 'stdout' }));
+
+    const { pool } = await restoreBackup([collectedLines.join('\n')]);
+
+    expect(await listTablesContaining(pool, EMAIL)).toEqual([]);
+  });
+
   it('refuses every password when there is no log', async () => {
     const { createBackup, restoreBackup } = await createAccount();
     await createBackup();
@@ -124,6 +135,7 @@ describe('a restored backup', () => {
   it.each([
     ['compressed', gzipSync],
     ['wrapped by a container runtime', text => JSON.stringify({ log: text })],
+    ['prefixed after its first line', text => `{"level":30}\n${text.replace(/^/gm, 'laneside: ')}`],
   ])('is not completed with a log that is %s', async (_description, convertLog) => {
     const { user, logLines, createBackup, restoreBackup } = await createAccount();
     await createBackup();
