@@ -148,7 +148,63 @@ create or replace function list_related_news(team_ids text[], league_ids text[],
      order by published_at desc, news_id desc;
   end;
 
+-- A favourite's nextTableMatch also passes over a seeded phase.
+create or replace function find_next_match_json(team_id text, includes_derived boolean, now timestamptz) returns jsonb
+  language sql stable parallel safe
+  return (select build_match_json(matches)
+            from matches
+           where team_id in (team_a_id, team_b_id)
+             and (status = 'live' or status = 'scheduled' and not is_overdue(matches, now))
+             and (includes_derived or not has_derived_teams(matches) and seeded_phase_id is null)
+           order by status <> 'live', start_time, id
+           limit 1);
+
+create or replace function build_favourite_target_json(target_kind text, target_id text, now timestamptz) returns jsonb
+  language sql stable parallel safe
+  return case target_kind
+    when 'league' then jsonb_build_object(
+      'league', (select build_league_json(leagues) from leagues where id = target_id))
+    when 'player' then jsonb_build_object(
+      'player', (select build_player_with_team_json(players) from players where id = target_id))
+    when 'team' then (
+      select jsonb_build_object(
+               'team', (select build_team_json(teams) from teams where id = target_id),
+               'nextMatch', next_match,
+               'nextTableMatch', case when next_match -> 'hasSeededTeam' = 'true' or next_match -> 'previousMatchIds' <> '[]'
+                                           or next_match ->> 'seededPhaseId' is not null
+                                      then find_next_match_json(target_id, false, now)
+                                 end)
+        from find_next_match_json(target_id, true, now) as next_match)
+  end;
+
 -- Down Migration
+
+create or replace function find_next_match_json(team_id text, includes_derived boolean, now timestamptz) returns jsonb
+  language sql stable parallel safe
+  return (select build_match_json(matches)
+            from matches
+           where team_id in (team_a_id, team_b_id)
+             and (status = 'live' or status = 'scheduled' and not is_overdue(matches, now))
+             and (includes_derived or not has_derived_teams(matches))
+           order by status <> 'live', start_time, id
+           limit 1);
+
+create or replace function build_favourite_target_json(target_kind text, target_id text, now timestamptz) returns jsonb
+  language sql stable parallel safe
+  return case target_kind
+    when 'league' then jsonb_build_object(
+      'league', (select build_league_json(leagues) from leagues where id = target_id))
+    when 'player' then jsonb_build_object(
+      'player', (select build_player_with_team_json(players) from players where id = target_id))
+    when 'team' then (
+      select jsonb_build_object(
+               'team', (select build_team_json(teams) from teams where id = target_id),
+               'nextMatch', next_match,
+               'nextTableMatch', case when next_match -> 'hasSeededTeam' = 'true' or next_match -> 'previousMatchIds' <> '[]'
+                                      then find_next_match_json(target_id, false, now)
+                                 end)
+        from find_next_match_json(target_id, true, now) as next_match)
+  end;
 
 create or replace function build_match_json(match matches) returns jsonb
   language sql stable parallel safe

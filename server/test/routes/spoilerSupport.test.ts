@@ -42,6 +42,17 @@ describe('a list that playoff matches fill', () => {
   });
 });
 
+it("gives a favourite team's next table match after a seeded phase", async () => {
+  const { app, pool } = await createTestApp();
+  await insertTeams(pool, ['wolves']);
+  await insertMatch(pool, { id: 'seeded', team_a_id: 'wolves', seeded_phase_id: 'groups' });
+  await insertMatch(pool, { id: 'table-next', team_a_id: 'wolves', start_time: '2027-03-01T17:00:00Z' });
+
+  const { items } = await getJson(app, '/favourites', await insertSignedInUser(pool, { team: ['wolves'] }));
+
+  expect(items).toMatchObject([{ nextMatch: { id: 'seeded' }, nextTableMatch: { id: 'table-next' } }]);
+});
+
 it('names the international events of the 14 days before a story', async () => {
   const { app, pool } = await createTestApp();
   await insertMatch(pool, { league_id: 'msi', start_time: '2027-01-10T08:00:00Z' });
