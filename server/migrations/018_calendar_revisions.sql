@@ -1,3 +1,5 @@
+-- Up Migration
+
 -- The calendar event that was last served for each match. An event depends on other rows than its match's
 -- (its teams, its league's next match), so a change is detected by comparing the content.
 create table calendar_revisions (
@@ -5,3 +7,7 @@ create table calendar_revisions (
   content jsonb not null,
   revised_at timestamptz not null
 );
+
+-- Down Migration
+
+drop table calendar_revisions;
