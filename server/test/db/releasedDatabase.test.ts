@@ -20,7 +20,20 @@ const RELEASED_MIGRATIONS = [
   ['001_content.sql', 'e853a406ccc87e04'],
   ['002_accounts.sql', 'a27ac85273463ef7'],
   ['003_notifications.sql', '042d265231888afd'],
+  ['004_jobs.sql', '1752724416871c66'],
+  ['005_attempt_limits.sql', '7c0d2b3240146f25'],
+  ['006_competitions.sql', '84abbaec17b1aca7'],
+  ['007_alerts.sql', '764e2e78e37a7468'],
+  ['008_games.sql', '6fc8a9c1a421de43'],
+  ['009_replays.sql', '57dbfbaa71b0204e'],
+  ['010_account_links.sql', 'a0016b23f23e4df5'],
+  ['011_news.sql', 'd5be46ba3a9eca70'],
+  ['012_operations.sql', 'd28dcbfbda1a2403'],
+  ['013_content_records.sql', '06d32984eef6374d'],
+  ['014_notification_queries.sql', 'd3ca5d2583e9b7ba'],
 ];
+/** Those of version 1.0.0, whose schema releasedDatabase.sql fills. */
+const FIRST_RELEASE_MIGRATION_COUNT = 3;
 /** A migration may replace these tables: their rows last minutes, or are derived and read back through the API. */
 const REPLACEABLE_TABLES = ['attempt_counters', 'start_alert_checks', 'standings', 'stage_standings'];
 const HEADERS = { authorization: `Bearer ${'s'.repeat(43)}` };
@@ -47,7 +60,7 @@ beforeAll(async () => {
     dbClient: client,
     dir: MIGRATIONS_DIRECTORY,
     direction: 'up',
-    count: RELEASED_MIGRATIONS.length,
+    count: FIRST_RELEASE_MIGRATION_COUNT,
     migrationsTable: 'schema_migrations',
     log: () => {},
   });
