@@ -14,6 +14,12 @@ it('keeps only the latest 30,000 reveals', () => {
   expect(spoilers.revealedKeys).toEqual([...revealedKeys.slice(1), 'match:latest']);
 });
 
+it('stores the key that the matches of a seeded phase share once', () => {
+  const { spoilers } = preferencesSlice.reducer(undefined, spoilersRevealed(['phase:1', 'phase:1']));
+
+  expect(spoilers.revealedKeys).toEqual(['phase:1']);
+});
+
 it('keeps only the latest 1,000 watched games', () => {
   const games = Array.from({ length: 1_000 }, (_, index) => ({ matchId: `match-${index}`, number: 1 }));
   const latestGame = { matchId: 'match-0', number: 2 };

@@ -57,7 +57,7 @@ export const preferencesSlice = createSlice({
       state.spoilers.leagueIds = payload;
     },
     spoilersRevealed({ spoilers }, { payload: keys }: PayloadAction<string[]>) {
-      spoilers.revealedKeys = [...spoilers.revealedKeys, ...keys].slice(-MAX_REVEALED_KEY_COUNT);
+      spoilers.revealedKeys = [...spoilers.revealedKeys, ...new Set(keys)].slice(-MAX_REVEALED_KEY_COUNT);
     },
     spoilersConcealed({ spoilers }, { payload: keys }: PayloadAction<string[]>) {
       spoilers.revealedKeys = spoilers.revealedKeys.filter(key => !keys.includes(key));
