@@ -1,9 +1,7 @@
-import type { FastifyRequest } from 'fastify';
 import type { Pool, PoolClient } from 'pg';
 import { publishMessage } from '../db/pubSub.js';
 import type { Queryable } from '../db/pool.js';
 import { withTransaction } from '../db/transaction.js';
-import type { BaseDependencies } from '../baseDependencies.js';
 import { HttpError } from '../errors.js';
 import { addMilliseconds, DAY_MS } from '../time.js';
 import { generateToken, computeSha256 } from './tokens.js';
@@ -13,25 +11,7 @@ export interface UserSession {
   userId: string;
 }
 
-interface StoredSession extends UserSession {
-  lastUsedAt: Date;
-}
-
-const IDLE_TIMEOUT_MS = 90 * DAY_MS;
-/** `last_used_at` is written at most this often, so that reads cause no writes. */
-const RENEWAL_INTERVAL_MS = DAY_MS;
-const BEARER_HEADER = /^bearer +(\S+)$/i;
-
-async function findSession(db: Queryable, token: string): Promise<StoredSession | undefined> {
-  const { rows } = await db.query<StoredSession>({
-    name: 'find-session',
-    text: `select id as "sessionId", user_id as "userId", last_used_at as "lastUsedAt"
-             from sessions
-            where token_hash = $1`,
-    values: [computeSha256(token)],
-  });
-  return rows[0];
-}
+export const IDLE_TIMEOUT_MS = 90 * DAY_MS;
 
 export function createInvalidSessionError(): HttpError {
   return new HttpError(401, 'invalid_session', 'The session token is missing, expired or signed out');
@@ -51,28 +31,6 @@ export async function createSession(
     [userId, computeSha256(token), now, passwordResetExpiresAt],
   );
   return token;
-}
-
-/** Returns null for a request without an Authorization header, and throws 401 for an invalid one. */
-export async function authenticateRequest(
-  { pool, clock }: Pick<BaseDependencies, 'pool' | 'clock'>,
-  request: Pick<FastifyRequest, 'headers'>,
-): Promise<UserSession | null> {
-  const { authorization } = request.headers;
-  if (authorization === undefined) return null;
-  const token = BEARER_HEADER.exec(authorization)?.[1];
-  if (token === undefined) throw createInvalidSessionError();
-
-  const row = await findSession(pool, token);
-  if (!row) throw createInvalidSessionError();
-
-  const now = clock.now();
-  const idleMs = now.getTime() - row.lastUsedAt.getTime();
-  if (idleMs >= IDLE_TIMEOUT_MS) throw createInvalidSessionError();
-  if (idleMs >= RENEWAL_INTERVAL_MS) {
-    await pool.query('update sessions set last_used_at = $2 where id = $1', [row.sessionId, now]);
-  }
-  return { sessionId: row.sessionId, userId: row.userId };
 }
 
 /**
@@ -96,7 +54,7 @@ export function withUserLock<Result>(
   });
 }
 
-export async function hasSession(db: Queryable, sessionId: string): Promise<boolean> {
+async function hasSession(db: Queryable, sessionId: string): Promise<boolean> {
   const { rowCount } = await db.query({
     name: 'has-session',
     text: 'select from sessions where id = $1',

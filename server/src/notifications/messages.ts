@@ -39,23 +39,18 @@ export function createMessageCache(dependencies: BaseDependencies): RecordLoader
   );
 }
 
-/** Lists the latest current events that were delivered since the session began and since `since`, oldest first. */
-export async function listSessionEventKeys(
-  db: Queryable,
-  sessionId: string,
-  now: Date,
-  since?: Date,
-): Promise<string[]> {
+/** Lists the latest current events that were delivered since the session began, oldest first. */
+export async function listSessionEventKeys(db: Queryable, sessionId: string, now: Date): Promise<string[]> {
   const { rows } = await db.query<{ eventKey: string }>({
     name: 'list-session-event-keys',
     text: `select event.event_key as "eventKey"
              from list_current_events($2) event
              join notification_deliveries delivery on delivery.event_id = event.id
              join sessions on sessions.user_id = delivery.user_id
-            where sessions.id = $1 and delivery.delivered_at >= greatest(sessions.created_at, $4)
+            where sessions.id = $1 and delivery.delivered_at >= sessions.created_at
             order by delivery.delivered_at desc, event.id desc
             limit $3`,
-    values: [sessionId, now, MAX_PENDING_MESSAGE_COUNT, since],
+    values: [sessionId, now, MAX_PENDING_MESSAGE_COUNT],
   });
   return rows.map(row => row.eventKey).reverse();
 }

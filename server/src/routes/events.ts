@@ -1,7 +1,7 @@
 import type { OutgoingHttpHeaders } from 'node:http';
 import { normalizeIP } from '@fastify/rate-limit';
 import { z } from 'zod';
-import { authenticateRequest, hasSession } from '../accounts/sessions.js';
+import { createAuthenticator } from '../accounts/authentication.js';
 import { createSharedRecords } from '../content/sharedRecords.js';
 import type { Dependencies } from '../dependencies.js';
 import { HttpError } from '../errors.js';
@@ -16,7 +16,6 @@ import {
   closeStreams,
   createStreamRegistry,
   writeToStreams,
-  type EventStream,
 } from '../notifications/stream/streamRegistry.js';
 
 const STREAM_HEADERS = {
@@ -36,18 +35,11 @@ const eventsQuerySchema = z.object({
 
 export function registerEventRoutes(app: Api, dependencies: Dependencies): void {
   const { config, pool, clock, logger } = dependencies;
+  const authenticateRequest = createAuthenticator(dependencies);
   const streams = createStreamRegistry();
   const stopRelay = startRelay(dependencies, streams);
   const records = { ...createSharedRecords(dependencies), loadMessages: createMessageCache(dependencies) };
   let isClosing = false;
-
-  /** Covers what was published before the stream was registered, which can include the end of its session. */
-  async function sendMissedEvents(stream: EventStream, missedSeconds: number | undefined): Promise<void> {
-    const { session } = stream;
-    if (session && !(await hasSession(pool, session.sessionId))) return closeStreams([stream]);
-    if (missedSeconds === undefined) return;
-    writeToStreams([stream], await formatMissedEvents(pool, records, session, missedSeconds, clock.now()));
-  }
 
   app.addHook('preClose', done => {
     isClosing = true;
@@ -70,7 +62,7 @@ export function registerEventRoutes(app: Api, dependencies: Dependencies): void 
       },
     },
     async (request, reply) => {
-      const session = await authenticateRequest(dependencies, request);
+      const session = await authenticateRequest(request);
       const clientKey = normalizeIP(request.ip);
       if (isClosing) throw new HttpError(503, 'unavailable', 'The server is shutting down');
       assertStreamCapacity(streams, clientKey, config);
@@ -84,10 +76,19 @@ export function registerEventRoutes(app: Api, dependencies: Dependencies): void 
       writeToStreams([stream], formatRetryField(streams.all.size));
       if (session) closeOldestStreams(streams, session.sessionId);
 
-      await sendMissedEvents(stream, request.query.missedSeconds).catch((error: unknown) => {
-        logger.warn({ err: error }, 'Catching up failed; closing the event stream');
+      try {
+        // The end of the session can be announced between the authentication and the registration.
+        await authenticateRequest(request);
+        const { missedSeconds } = request.query;
+        if (missedSeconds === undefined) return;
+        writeToStreams(
+          [stream],
+          await formatMissedEvents(pool, records, session?.userId, missedSeconds, clock.now()),
+        );
+      } catch (error) {
+        logger.warn({ err: error }, 'Closing an event stream that failed to start');
         closeStreams([stream]);
-      });
+      }
     },
   );
 }

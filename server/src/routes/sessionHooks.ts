@@ -1,5 +1,6 @@
 import type { FastifyRequest } from 'fastify';
-import { authenticateRequest, createInvalidSessionError, type UserSession } from '../accounts/sessions.js';
+import { createAuthenticator } from '../accounts/authentication.js';
+import { createInvalidSessionError, type UserSession } from '../accounts/sessions.js';
 import type { Dependencies } from '../dependencies.js';
 import type { Api } from './api.js';
 
@@ -7,12 +8,13 @@ const SESSION_DECORATOR = 'userSession';
 
 /** Makes every route of `scope` answer 401 without a valid session, before its input is read. */
 export function requireSession(scope: Api, dependencies: Dependencies): void {
+  const authenticateRequest = createAuthenticator(dependencies);
   scope.decorateRequest(SESSION_DECORATOR, null);
   scope.addHook('onRoute', route => {
     route.schema = { ...route.schema, security: [{ bearer: [] }] };
   });
   scope.addHook('onRequest', async request => {
-    const session = await authenticateRequest(dependencies, request);
+    const session = await authenticateRequest(request);
     if (!session) throw createInvalidSessionError();
     request.setDecorator(SESSION_DECORATOR, session);
   });
@@ -20,9 +22,10 @@ export function requireSession(scope: Api, dependencies: Dependencies): void {
 
 /** Lets guests use the routes of `scope`, and answers 401 to an invalid token. */
 export function acceptSession(scope: Api, dependencies: Dependencies): void {
+  const authenticateRequest = createAuthenticator(dependencies);
   scope.decorateRequest(SESSION_DECORATOR, null);
   scope.addHook('preValidation', async request => {
-    request.setDecorator(SESSION_DECORATOR, await authenticateRequest(dependencies, request));
+    request.setDecorator(SESSION_DECORATOR, await authenticateRequest(request));
   });
 }
 

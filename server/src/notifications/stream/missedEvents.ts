@@ -1,9 +1,6 @@
-import type { UserSession } from '../../accounts/sessions.js';
 import type { Match } from '../../content/matches/schemas.js';
 import type { RecordLoader } from '../../content/recordCache.js';
 import type { Queryable } from '../../db/pool.js';
-import { addMilliseconds, SECOND_MS } from '../../time.js';
-import { listSessionEventKeys } from '../messages.js';
 import type { PushMessage } from '../schemas.js';
 import { formatEvent } from './streamRegistry.js';
 
@@ -17,30 +14,39 @@ export interface EventRecords {
   loadMessages: RecordLoader<PushMessage>;
 }
 
-interface Announcements {
+interface RecentChanges {
   matchIds: string[];
+  eventKeys: string[];
   hasFollowChange: boolean;
 }
 
-async function selectAnnouncements(
+/** Announcements carry the database's time, and deliveries that of the server's clock, which is `now`. */
+async function selectRecentChanges(
   db: Queryable,
-  maxAgeSeconds: number,
   userId: string | undefined,
-): Promise<Announcements> {
-  const { rows } = await db.query<Announcements>({
-    name: 'select-announcements',
-    text: `select array(select match_id
-                          from match_announcements
-                         where announced_at > now() - make_interval(secs => $1)
-                         order by announced_at
-                         limit $3) as "matchIds",
-                  exists (select
-                            from follow_announcements
-                           where user_id = $2
-                             and announced_at > now() - make_interval(secs => $1)) as "hasFollowChange"`,
-    values: [maxAgeSeconds, userId, MAX_MISSED_MATCH_COUNT + 1],
+  maxAgeSeconds: number,
+  now: Date,
+): Promise<RecentChanges> {
+  const { rows } = await db.query<{ changes: RecentChanges }>({
+    name: 'select-recent-changes',
+    text: `select json_build_object(
+                    'matchIds', array(select match_id
+                                        from match_announcements
+                                       where announced_at > now() - max_age
+                                       order by announced_at
+                                       limit $4),
+                    'eventKeys', array(select event_key
+                                         from list_current_events($3) event
+                                         join notification_deliveries on event_id = event.id
+                                        where user_id = $1 and delivered_at > $3 - max_age
+                                        order by delivered_at, event.id),
+                    'hasFollowChange', exists (select
+                                                 from follow_announcements
+                                                where user_id = $1 and announced_at > now() - max_age)) as changes
+             from make_interval(secs => $2) as max_age`,
+    values: [userId, maxAgeSeconds, now, MAX_MISSED_MATCH_COUNT + 1],
   });
-  return rows[0] as Announcements;
+  return rows[0]?.changes as RecentChanges;
 }
 
 export async function deleteOldAnnouncements(db: Queryable): Promise<void> {
@@ -56,18 +62,16 @@ export async function deleteOldAnnouncements(db: Queryable): Promise<void> {
 export async function formatMissedEvents(
   db: Queryable,
   { loadMatches, loadMessages }: EventRecords,
-  session: UserSession | null,
+  userId: string | undefined,
   missedSeconds: number,
   now: Date,
 ): Promise<string> {
   if (missedSeconds > MAX_MISSED_SECONDS) return formatEvent('resumed', { isComplete: false });
 
   const maxAgeSeconds = missedSeconds + MAX_RELAY_DELAY_SECONDS;
-  const { matchIds, hasFollowChange } = await selectAnnouncements(db, maxAgeSeconds, session?.userId);
+  const { matchIds, eventKeys, hasFollowChange } = await selectRecentChanges(db, userId, maxAgeSeconds, now);
   if (matchIds.length > MAX_MISSED_MATCH_COUNT) return formatEvent('resumed', { isComplete: false });
 
-  const since = addMilliseconds(now, -maxAgeSeconds * SECOND_MS);
-  const eventKeys = session ? await listSessionEventKeys(db, session.sessionId, now, since) : [];
   const [matches, messages] = await Promise.all([loadMatches(matchIds), loadMessages(eventKeys)]);
   const deletedIds = matchIds.filter(id => !matches.some(match => match.id === id));
   return [
