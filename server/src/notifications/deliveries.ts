@@ -26,7 +26,7 @@ export async function insertDeliveries(
   now: Date,
   userIds: string[] | null = null,
 ): Promise<void> {
-  await db.query(
+  const { rowCount: batchCount } = await db.query(
     `with inserted as (
        insert into notification_deliveries (event_id, user_id, delivered_at)
        select $1, user_id, $2
@@ -46,6 +46,9 @@ export async function insertDeliveries(
       group by batch_index`,
     [event.id, now, event.type, event.subjectId, event.dueLeadMin, userIds, PUSH_BATCH_SIZE],
   );
+  // Statements that were prepared while the table was small scan all of it. New statistics make them plan again at
+  // this commit, where autovacuum would take up to a minute.
+  if (Number(batchCount) > 1) await db.query('analyze (skip_locked) notification_deliveries');
 }
 
 /** Call it first in the transaction that deletes the user. */
