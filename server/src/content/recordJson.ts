@@ -1,3 +1,5 @@
+import { isPlainObject } from 'es-toolkit';
+
 const jsonByRecord = new WeakMap<object, string>();
 
 /** For a record that many responses hold. It must not change afterwards. */
@@ -5,13 +7,16 @@ export function storeRecordJson(record: object): void {
   jsonByRecord.set(record, JSON.stringify(record));
 }
 
-/** Like `JSON.stringify` for a value that holds only JSON types, but reuses the text of each stored record. */
+/** Returns what `JSON.stringify` does, but reuses the text of each stored record. */
 export function stringifyWithRecords(value: unknown): string {
-  if (typeof value !== 'object' || value === null) return JSON.stringify(value);
-  if (Array.isArray(value)) return `[${value.map(stringifyWithRecords).join()}]`;
-  return jsonByRecord.get(value) ?? `{${Object.entries(value).map(stringifyMember).join()}}`;
+  if (Array.isArray(value)) return `[${value.map(item => stringifyWithRecords(item ?? null)).join()}]`;
+  if (!isPlainObject(value)) return JSON.stringify(value);
+  return jsonByRecord.get(value) ?? stringifyMembers(value);
 }
 
-function stringifyMember([name, value]: [string, unknown]): string {
-  return `${JSON.stringify(name)}:${stringifyWithRecords(value)}`;
+function stringifyMembers(object: object): string {
+  const members = Object.entries(object)
+    .filter(([, value]) => value !== undefined)
+    .map(([name, value]) => `${JSON.stringify(name)}:${stringifyWithRecords(value)}`);
+  return `{${members.join()}}`;
 }

@@ -11,6 +11,14 @@ it('gives the text of JSON.stringify for any JSON value', () => {
   );
 });
 
+it.each([
+  ['an undefined member', { round: undefined }],
+  ['an undefined item', [undefined]],
+  ['a date', { startTime: new Date(0) }],
+])('gives the text of JSON.stringify for %s', (_description, value) => {
+  expect(stringifyWithRecords(value)).toBe(JSON.stringify(value));
+});
+
 it('reuses the text of a stored record', () => {
   const record = { score: 1 };
   storeRecordJson(record);
