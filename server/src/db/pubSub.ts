@@ -28,6 +28,7 @@ export interface PubSub {
   subscribe(topic: Topic, listener: (payload: string) => void): Unsubscribe;
   /** Messages published while the connection was down are lost, so listeners reload their state. */
   onReconnect(listener: () => void): Unsubscribe;
+  isConnected(): boolean;
   /** Rejects when the first connection fails. */
   start(): Promise<void>;
   stop(): Promise<void>;
@@ -112,6 +113,7 @@ export function createPubSub(databaseUrl: string, logger: Logger): PubSub {
       reconnectListeners.add(listener);
       return () => reconnectListeners.delete(listener);
     },
+    isConnected: () => client !== undefined,
     start: openConnection,
     async stop() {
       const connection = client;

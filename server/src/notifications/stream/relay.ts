@@ -57,7 +57,7 @@ export function startRelay(dependencies: RelayDependencies, streams: StreamRegis
     if (message) writeToStreams(recipients, formatEvent('notification', message));
   }
 
-  /** Phones would miss the message, so they are made to reconnect and reload. */
+  /** Phones would miss the message, so they are made to reconnect and resume. */
   function handleRelayFailure(error: unknown): void {
     logger.error({ err: error }, 'Relay failed after its retries; closing the event streams');
     closeStreams(streams.all);
@@ -71,7 +71,12 @@ export function startRelay(dependencies: RelayDependencies, streams: StreamRegis
     });
   }
 
-  const heartbeatTimer = setInterval(() => broadcastTexts([HEARTBEAT]), intervals.heartbeatMs);
+  /** An app takes a heartbeat to mean that it has missed nothing. */
+  function sendHeartbeat(): void {
+    if (pubSub.isConnected()) broadcastTexts([HEARTBEAT]);
+  }
+
+  const heartbeatTimer = setInterval(sendHeartbeat, intervals.heartbeatMs);
   const subscriptions = [
     subscribeInOrder('match_changed', relayMatches),
     subscribeInOrder('notification', relayNotification),

@@ -64,7 +64,7 @@ export function writeToStreams(streams: Iterable<EventStream>, text: string): vo
   }
 }
 
-/** A phone whose stream closes reconnects and reloads what it shows. */
+/** A phone whose stream closes reconnects and gets the events that it missed. */
 export function closeStreams(streams: Iterable<EventStream>): void {
   for (const { response } of streams) {
     response.end();
