@@ -10,7 +10,7 @@ import { selectQueue } from '../store/queue';
 import type { AppStore } from '../store/store';
 import { displayOnce, removeAllAlerts, replaceScheduledAlerts, type PlannedAlert } from './alerts';
 import { clearSavedAlerts, readSavedAlerts, writeSavedAlerts, type SavedAlerts } from './savedAlerts';
-import { applyNewerMatches, listUnfollowedKeys } from './startAlerts';
+import { applyNewerMatches, buildDeletedVersion, listUnfollowedKeys } from './startAlerts';
 import { removeSupersededItems, summarizeBacklog, type SummaryComposer } from './summaries';
 
 export interface NotificationComposer {
@@ -34,6 +34,8 @@ export interface Notifier {
   rewriteAlerts(): Promise<void>;
   /** Moves or cancels the start alerts that `matches` show to be outdated. */
   applyMatches(matches: Match[]): Promise<void>;
+  /** Cancels the start alert of a deleted match. */
+  applyDeletion(matchId: string): Promise<void>;
   /** An iOS trigger is a wall-clock time, and an alert's text names a local time. Needs no connection. */
   rescheduleIfZoneChanged(): Promise<void>;
   clearNotifications(): Promise<void>;
@@ -139,6 +141,11 @@ export function createNotifier(
       updateAlerts(saved => applyNewerMatches(alerts, saved?.alerts.map(({ match }) => match) ?? [])),
     rewriteAlerts: () => updateAlerts(saved => saved?.alerts),
     applyMatches,
+    applyDeletion: matchId =>
+      updateAlerts(saved => {
+        const alert = saved?.alerts.find(({ match }) => match.id === matchId);
+        return saved && alert && applyNewerMatches(saved.alerts, [buildDeletedVersion(alert.match)]);
+      }),
     rescheduleIfZoneChanged: () =>
       updateAlerts(saved => {
         const { timeZone } = createComposer(store.getState().preferences);

@@ -105,3 +105,38 @@ it('does not restore a cancelled alert from a list with an older copy of the mat
 
   expect(getFireAt(app)).toBeUndefined();
 });
+
+describe('after a `match-deleted` event', () => {
+  async function deleteMatch(id) {
+    const app = await scheduleAlert();
+    await app.sendEvent('match-deleted', { id });
+    await advanceTime(50);
+    return app;
+  }
+
+  it("cancels the match's alert", async () => {
+    expect(getFireAt(await deleteMatch(MATCH.id))).toBeUndefined();
+  });
+
+  it("keeps another match's alert", async () => {
+    expect(getFireAt(await deleteMatch('other-match'))).toBeCloseTo(Date.parse(ALERT.fireAt), -4);
+  });
+
+  it('does not restore the alert from a list that predates the event', async () => {
+    const app = await deleteMatch(MATCH.id);
+    app.api.setRoute(SCHEDULED_ROUTE, buildPage([ALERT]));
+
+    await advanceTime(6 * 60_000);
+
+    expect(getFireAt(app)).toBeUndefined();
+  });
+
+  it('schedules the alert again when the match returns', async () => {
+    const app = await deleteMatch(MATCH.id);
+
+    await app.sendEvent('match', MOVED_MATCH);
+    await advanceTime(50);
+
+    expect(getFireAt(app)).toBeCloseTo(MOVED_FIRE_AT, -4);
+  });
+});

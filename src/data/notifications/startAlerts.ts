@@ -14,6 +14,15 @@ export function applyNewerMatches(alerts: StartAlert[], matches: Match[]): Start
   });
 }
 
+/** A cancelled version that is newer than `match`, so that a list from before its deletion does not replace it. */
+export function buildDeletedVersion(match: Match): Match {
+  return {
+    ...match,
+    status: 'cancelled',
+    updatedAt: new Date(Date.parse(match.updatedAt) + 1).toISOString(),
+  };
+}
+
 /**
  * The alerts that a change on this device has removed. A list from the server can predate the change even after it
  * is sent, so a key in `previousKeys` remains until its match is followed again.

@@ -48,7 +48,11 @@ export function startEventStream(dataLayer: DataLayer): StopFunction {
       const message = parseComponent('PushMessage', data);
       if (message) void notifier.showMessages([message]);
     }
-    if (event === 'match-deleted') cacheUpdater.applyDeletion(deletionSchema.parse(JSON.parse(data)).id);
+    if (event === 'match-deleted') {
+      const { id } = deletionSchema.parse(JSON.parse(data));
+      cacheUpdater.applyDeletion(id);
+      void notifier.applyDeletion(id);
+    }
     if (event === 'follows-changed') cacheUpdater.applyFollowChange();
     if (event === 'resumed')
       cacheUpdater.applyResumption(resumptionSchema.parse(JSON.parse(data)).isComplete);
