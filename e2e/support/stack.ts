@@ -18,7 +18,8 @@ export interface Stack extends Backend {
 
 async function isIngestComplete(apiUrl: string): Promise<boolean> {
   const health = await (await fetch(`${apiUrl}/health`)).json();
-  return health.status === 'ok' && health.images.pendingCount === 0;
+  const jobs = Object.values<{ status: string }>(health.jobs);
+  return jobs.every(job => job.status === 'ok') && health.images.pendingCount === 0;
 }
 
 /**
