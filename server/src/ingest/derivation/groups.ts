@@ -19,8 +19,12 @@ export function indexOpponents(matches: SplitMatch[]): OpponentsByTeamId {
   );
 }
 
-function countPairings(opponents: OpponentsByTeamId, teamIds: string[]): number {
+export function countPairings(opponents: OpponentsByTeamId, teamIds: string[]): number {
   return teamIds.reduce((sum, teamId) => sum + new Set(opponents.get(teamId)).size, 0) / 2;
+}
+
+export function countAllPairings({ length }: string[]): number {
+  return (length * (length - 1)) / 2;
 }
 
 export function listConnectedComponents(opponents: OpponentsByTeamId): string[][] {
@@ -36,8 +40,7 @@ export function listConnectedComponents(opponents: OpponentsByTeamId): string[][
 }
 
 function isRoundRobin(opponents: OpponentsByTeamId, teamIds: string[]): boolean {
-  const size = teamIds.length;
-  return size >= MIN_GROUP_SIZE && countPairings(opponents, teamIds) === (size * (size - 1)) / 2;
+  return teamIds.length >= MIN_GROUP_SIZE && countPairings(opponents, teamIds) === countAllPairings(teamIds);
 }
 
 /** The first two rounds of one round robin also form components, but never with more pairings than teams. */
@@ -46,7 +49,7 @@ function isGroup(opponents: OpponentsByTeamId, teamIds: string[]): boolean {
 }
 
 /** The two sets of a stage in which each team meets the other set and never its own. */
-function findCrossGroups(opponents: OpponentsByTeamId): string[][] | null {
+export function findCrossGroups(opponents: OpponentsByTeamId): string[][] | null {
   const teamIds = [...opponents.keys()];
   // The team with the most opponents is the likeliest to have met the whole other set.
   const secondGroup = [...opponents.values()]
@@ -63,11 +66,16 @@ function findCrossGroups(opponents: OpponentsByTeamId): string[][] | null {
   return isBipartite && crossShare > MAX_ACCIDENTAL_CROSS_SHARE ? groups : null;
 }
 
+/** The sets of teams that never meet each other, or one set of all teams unless each of those is a group. */
+export function splitIntoGroups(opponents: OpponentsByTeamId): string[][] {
+  const components = listConnectedComponents(opponents);
+  return components.every(teamIds => isGroup(opponents, teamIds)) ? components : [components.flat()];
+}
+
 function partitionTeams(matches: SplitMatch[]): string[][] {
   const opponents = indexOpponents(matches);
-  const components = listConnectedComponents(opponents);
-  if (components.length === 1) return findCrossGroups(opponents) ?? components;
-  return components.every(teamIds => isGroup(opponents, teamIds)) ? components : [components.flat()];
+  const isConnected = listConnectedComponents(opponents).length === 1;
+  return (isConnected ? findCrossGroups(opponents) : null) ?? splitIntoGroups(opponents);
 }
 
 /**
@@ -83,15 +91,6 @@ export function consistsOfRoundRobins(matches: SplitMatch[]): boolean {
   const opponents = indexOpponents(matches);
   const components = listConnectedComponents(opponents);
   return components.length > 0 && components.every(teamIds => isRoundRobin(opponents, teamIds));
-}
-
-/** True when each team meets every other team of its group, or every team of the other group. */
-export function isCompleteSchedule(matches: SplitMatch[]): boolean {
-  const opponents = indexOpponents(matches);
-  const [firstGroup = [], secondGroup = []] = findCrossGroups(opponents) ?? [];
-  const isCrossComplete =
-    countPairings(opponents, [...opponents.keys()]) === firstGroup.length * secondGroup.length;
-  return isCrossComplete || consistsOfRoundRobins(matches);
 }
 
 export function canHoldGroups(matches: SplitMatch[]): boolean {

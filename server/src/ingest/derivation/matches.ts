@@ -16,6 +16,13 @@ export function hasTeam(match: SplitMatch, teamId: string): boolean {
   return match.teamAId === teamId || match.teamBId === teamId;
 }
 
+/** The most matches that a team of `match` has before it in `matches`. -Infinity when it has no team. */
+export function countEarlierMatches(matches: SplitMatch[], match: SplitMatch): number {
+  const earlierMatches = matches.slice(0, matches.indexOf(match));
+  const counts = listTeamIds([match]).map(id => earlierMatches.filter(other => hasTeam(other, id)).length);
+  return Math.max(...counts);
+}
+
 export function getWinnerId(match: SplitMatch): string | null {
   if (match.status !== 'completed' || match.scoreA === match.scoreB) return null;
   return match.scoreA > match.scoreB ? match.teamAId : match.teamBId;
@@ -34,12 +41,18 @@ export function hasBegun(matches: SplitMatch[]): boolean {
 }
 
 export function isKnockoutRound(match: SplitMatch): boolean {
-  return !match.isTiebreaker && (match.sources.length > 0 || KNOCKOUT_ROUND.test(match.round ?? ''));
+  if (match.isTiebreaker) return false;
+  return match.isCrossover === true || match.sources.length > 0 || KNOCKOUT_ROUND.test(match.round ?? '');
 }
 
 /** False for the tiebreakers and seeding matches that the provider stores in a table's stage. */
 export function isTableMatch(match: SplitMatch): boolean {
   return !match.isTiebreaker && !isKnockoutRound(match);
+}
+
+/** True for a table match whose teams are set before its stage begins. */
+export function hasFixedPairing(match: SplitMatch): boolean {
+  return isTableMatch(match) && !match.isPairedByResults;
 }
 
 /** True when no unlisted phase fits between the last of `matches` and `time`. */

@@ -1,4 +1,4 @@
-import { isTableMatch, listTeamIds } from './matches.js';
+import { hasFixedPairing, listTeamIds } from './matches.js';
 import { listRounds } from './swiss.js';
 import type { SplitMatch, Stage } from './types.js';
 
@@ -41,7 +41,7 @@ export function deriveTeamOrigins(
 ): Map<string, TeamOrigins> {
   if (kind === 'knockout') return new Map(listKnockoutOrigins(matches));
   const seededMatches =
-    kind === 'table' && !isInternational ? matches.filter(match => !isTableMatch(match)) : matches;
+    kind === 'table' && !isInternational ? matches.filter(match => !hasFixedPairing(match)) : matches;
   return new Map([
     ...seededMatches.map((match): OriginsEntry => [match.id, { previousMatchIds: [], hasSeededTeam: true }]),
     ...(kind === 'swiss' ? listSwissOrigins(matches) : []),

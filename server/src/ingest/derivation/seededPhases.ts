@@ -1,5 +1,6 @@
 import { consistsOfRoundRobins, indexOpponents, listConnectedComponents, listGroups } from './groups.js';
-import { isTableMatch, listTeamIds, omitCancelled } from './matches.js';
+import { hasFixedPairing, isTableMatch, listTeamIds, omitCancelled } from './matches.js';
+import { listOpeningMatches } from './scheduleShapes.js';
 import type { Phase, Stage } from './types.js';
 
 /** The least share of team pairs in which a tier's team played later in the previous split. A random group has 0.5. */
@@ -9,14 +10,7 @@ const MIN_TIER_SHARE = 0.9;
 function listOpeningGroups(stage: Stage): string[][] {
   const matches = stage.matches.filter(isTableMatch);
   const groups = listGroups(matches);
-  if (groups.length > 1) return groups;
-  const teamCount = listTeamIds(matches).length;
-  const joiningIndex = matches.findIndex(
-    (_, index) =>
-      listConnectedComponents(indexOpponents(matches.slice(0, index + 1)))[0]?.length === teamCount,
-  );
-  const openingGroups = joiningIndex < 0 ? [] : listGroups(matches.slice(0, joiningIndex));
-  return openingGroups.length > 1 ? openingGroups : groups;
+  return groups.length > 1 ? groups : listGroups(listOpeningMatches(matches));
 }
 
 /** True when every team of `earlierPhases` meets every other again, so that the pairings reveal no result. */
@@ -60,7 +54,7 @@ export function indexSeededPhaseIds(phases: Phase[], previousSplitTeamIds: strin
   return new Map(
     seededPhases.flatMap(({ stages, matches }) => {
       const phaseId = stages.map(stage => stage.id).reduce((lowestId, id) => (id < lowestId ? id : lowestId));
-      return matches.filter(isTableMatch).map(match => [match.id, phaseId]);
+      return matches.filter(hasFixedPairing).map(match => [match.id, phaseId]);
     }),
   );
 }

@@ -2,6 +2,7 @@ import { endsShortlyBefore, getWinnerId } from './matches.js';
 import { listPhases } from './phases.js';
 import { deriveTeamOrigins, type TeamOrigins } from './previousMatches.js';
 import { indexSeededPhaseIds } from './seededPhases.js';
+import { flagSparseSchedules } from './sparseSchedules.js';
 import { classifyStages, guessStageKind } from './stageKind.js';
 import { indexStakes, type Stakes } from './stakes.js';
 import { deriveTables, type Table } from './tables.js';
@@ -66,7 +67,7 @@ function isRegularStage({ kind, name }: Stage): boolean {
  */
 export function deriveSplit(schedule: SplitSchedule): DerivedSplit {
   const carriesOver = CARRY_OVER_LEAGUE_IDS.includes(schedule.leagueId);
-  const stages = flagTiebreakers(listStages(schedule), carriesOver);
+  const stages = flagTiebreakers(flagSparseSchedules(listStages(schedule)), carriesOver);
   const phases = listPhases(
     stages.filter(stage => stage.kind !== 'other' && !SIDE_EVENT_NAME.test(stage.name)),
   );

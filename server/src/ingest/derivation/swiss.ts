@@ -1,5 +1,12 @@
 import { isEqual } from 'es-toolkit';
-import { getWinnerId, hasTeam, isPending, listTeamIds, omitCancelled } from './matches.js';
+import {
+  countEarlierMatches,
+  getWinnerId,
+  hasTeam,
+  isPending,
+  listTeamIds,
+  omitCancelled,
+} from './matches.js';
 import type { SplitMatch } from './types.js';
 
 const MIN_FIRST_ROUND_SIZE = 4;
@@ -21,12 +28,6 @@ export function isSwissMatch(match: SplitMatch): boolean {
 function parseRoundNumber(match: SplitMatch): number | null {
   const digits = match.round?.match(/^(?:swiss )?round (\d+)/i)?.[1];
   return digits ? Number(digits) : null;
-}
-
-function countEarlierMatches(matches: SplitMatch[], match: SplitMatch): number {
-  const earlierMatches = matches.slice(0, matches.indexOf(match));
-  const counts = listTeamIds([match]).map(id => earlierMatches.filter(other => hasTeam(other, id)).length);
-  return Math.max(...counts);
 }
 
 /** The matches of each round, in order. A match without a round name or a team is in none. */

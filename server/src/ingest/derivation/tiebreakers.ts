@@ -1,7 +1,8 @@
-import { partition } from 'es-toolkit';
+import { difference, uniq } from 'es-toolkit';
 import { isPartlyListed, listPairings } from './grouping.js';
-import { indexOpponents, isCompleteSchedule, listConnectedComponents } from './groups.js';
-import { hasTeam, listTeamIds } from './matches.js';
+import { indexOpponents, listConnectedComponents } from './groups.js';
+import { countEarlierMatches, hasTeam, isPending, listTeamIds } from './matches.js';
+import { consistsOfLegs } from './scheduleShapes.js';
 import { compareByGameDiff, computeStandings } from './standings.js';
 import { listRounds } from './swiss.js';
 import type { SplitMatch, Stage } from './types.js';
@@ -9,32 +10,32 @@ import type { SplitMatch, Stage } from './types.js';
 /** A Swiss round of one match can only follow one of two. */
 const MIN_PREVIOUS_ROUND_SIZE = 3;
 
-/** The number of matches of each team in the legs that every team has in full. */
-function countRegularMatches(matches: SplitMatch[]): number {
-  const opponentLists = [...indexOpponents(matches).values()];
-  const legLength = Math.min(...opponentLists.map(ids => new Set(ids).size));
-  const minMatchCount = Math.min(...opponentLists.map(ids => ids.length));
-  return minMatchCount - (minMatchCount % legLength);
+/**
+ * True when both teams of `match` have finished `matches` before it, with equal records.
+ * A team that lacks a match has the other's wins or the other's losses.
+ */
+function pairsTiedTeams(match: SplitMatch, matches: SplitMatch[]): boolean {
+  const teamIds = listTeamIds([match]);
+  const isUnfinished = (other: SplitMatch): boolean => isPending(other) || other.startTime > match.startTime;
+  if (matches.some(other => isUnfinished(other) && teamIds.some(teamId => hasTeam(other, teamId))))
+    return false;
+  const [first, second] = computeStandings(teamIds, matches, compareByGameDiff);
+  return first?.wins === second?.wins || first?.losses === second?.losses;
 }
 
-/** True when both teams of `match` have finished `matches` with equal wins. */
-function hasTeamsWithEqualWins(match: SplitMatch, matches: SplitMatch[]): boolean {
-  const rows = computeStandings(listTeamIds([match]), matches, compareByGameDiff);
-  return rows.every(row => row.remainingMatchCount === 0 && row.wins === rows[0]?.wins);
-}
-
-/** The matches after a complete schedule, provided that each pairs teams with equal wins, unlike a further leg. */
+/** The matches after a group's last leg, provided that each pairs tied teams, unlike a further leg. */
 function listGroupTiebreakers(matches: SplitMatch[], carriedMatches: SplitMatch[]): SplitMatch[] {
-  const regularCount = countRegularMatches(matches);
-  const [extraMatches, regularMatches] = partition(matches, match =>
-    listTeamIds([match]).every(
-      teamId => matches.filter(other => hasTeam(other, teamId)).indexOf(match) >= regularCount,
-    ),
-  );
-  const areTiebreakers =
-    isCompleteSchedule(regularMatches) &&
-    extraMatches.every(match => hasTeamsWithEqualWins(match, [...carriedMatches, ...regularMatches]));
-  return areTiebreakers ? extraMatches : [];
+  const earlierCounts = matches.map(match => countEarlierMatches(matches, match));
+  for (const regularCount of uniq(earlierCounts)) {
+    const regularMatches = matches.filter((_, index) => (earlierCounts[index] ?? 0) < regularCount);
+    const extraMatches = difference(matches, regularMatches);
+    const areTiebreakers =
+      extraMatches.length < regularMatches.length &&
+      extraMatches.every(match => pairsTiedTeams(match, [...carriedMatches, ...regularMatches])) &&
+      consistsOfLegs(regularMatches, regularCount);
+    if (areTiebreakers) return extraMatches;
+  }
+  return [];
 }
 
 /** The most losses that a team of `match` had before it. `matches` include it. */

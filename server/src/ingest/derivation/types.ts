@@ -6,7 +6,14 @@ export type StageKind = 'table' | 'swiss' | 'knockout' | 'other';
 export type SplitMatch = Pick<
   MatchRecord,
   'id' | 'stageId' | 'round' | 'teamAId' | 'teamBId' | 'status' | 'scoreA' | 'scoreB' | 'isTiebreaker'
-> & { startTime: Date; sources: MatchSource[] };
+> & {
+  startTime: Date;
+  sources: MatchSource[];
+  /** A match that follows a stage's groups and counts in none of their tables. */
+  isCrossover?: boolean;
+  /** A match that counts in a table whose earlier results decide its teams. */
+  isPairedByResults?: boolean;
+};
 
 /** A stage with at least one match. `matches` are in start order. */
 export interface Stage {

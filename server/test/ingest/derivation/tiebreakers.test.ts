@@ -20,6 +20,19 @@ describe('an unnamed tiebreaker', () => {
     ['two groups that only meet each other', buildWins('ad ae af bd be bf dc ec cf'), buildWins('ba')],
     ['a round robin, before it is played', ROUND_ROBIN, [buildPairing('ba')]],
     [
+      'a round robin with a cancelled match',
+      [...ROUND_ROBIN.slice(0, -1), buildPairing('cd', { status: 'cancelled' })],
+      buildWins('ba'),
+    ],
+    ['a round robin with a deleted match', ROUND_ROBIN.slice(0, -1), buildWins('ba')],
+    ['a round robin that lacks a win of a tied team', buildWins('ab da bc bd cd'), buildWins('ba')],
+    [
+      'a double round robin with a deleted match',
+      [...ROUND_ROBIN, ...ROUND_ROBIN.slice(0, -1)],
+      buildWins('ba'),
+    ],
+    ['two groups that lack a match with each other', buildWins('ad ae af bd be bf dc ec'), buildWins('ba')],
+    [
       'a Swiss stage',
       [...buildRound(1, 'ah bg cf de'), ...buildRound(2, 'ab cd ef gh'), ...buildRound(3, 'ac bd eg fh')],
       buildWins('df'),
@@ -58,6 +71,9 @@ describe('a repeated pairing', () => {
     ['its teams are not level', ['Season', [...ROUND_ROBIN, buildWin('ac')]]],
     ['another one is between teams that are not level', ['Season', [...ROUND_ROBIN, ...buildWins('ab cb')]]],
     ['the stage ends weeks later', ['Season', [...ROUND_ROBIN, buildWin('ab')], 0, 30]],
+    ['its teams play regular matches after it', ['Season', buildWins('ab ab ac da bc bd cd')]],
+    ['it comes before the last round', ['Season', buildWins('ab ab cd ac bd bc da')]],
+    ['it belongs to a full leg', ['Season', buildWins('ab bc ca ab bc ac')]],
     ['the round robin is incomplete', ['Season', buildWins('ab ac bd cd eb ec ad')]],
   ])('counts when %s', (_description, stage) => {
     expect(listRows([stage])[0].find(row => row.teamId === 'a').wins).toBe(3);
