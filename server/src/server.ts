@@ -9,6 +9,9 @@ import type { BackgroundService } from './jobs/service.js';
 import type { Api } from './routes/api.js';
 import { startWorker } from './worker.js';
 
+/** Connections queue while a score is written to every stream. One past the queue is retried only seconds later. */
+const CONNECTION_BACKLOG = 4096;
+
 export interface RunningServer {
   /** The origin that the server listens on, such as `http://127.0.0.1:3000`. */
   address: string;
@@ -42,7 +45,7 @@ export async function startServer(config: Config, overrides?: DependencyOverride
     await pubSub.start();
     const app = await createApp(dependencies);
     services.push({ stop: () => closeApp(app) });
-    const address = await app.listen({ host: config.host, port: config.port });
+    const address = await app.listen({ host: config.host, port: config.port, backlog: CONNECTION_BACKLOG });
     services.push(startWorker(jobDependencies), startFeedPolling(jobDependencies));
     return { address, stop: stopServer };
   } catch (error) {
