@@ -1,22 +1,26 @@
-import { isPlainObject } from 'es-toolkit';
+import { randomUUID } from 'node:crypto';
 
-const jsonByRecord = new WeakMap<object, string>();
+/** Stands for a stored record in JSON text. It is random, so no outside text can equal it. */
+const PLACEHOLDER = randomUUID();
+
+const jsonByRecord = new WeakMap<object, Buffer>();
 
 /** For a record that many responses hold. It must not change afterwards. */
 export function storeRecordJson(record: object): void {
-  jsonByRecord.set(record, JSON.stringify(record));
+  jsonByRecord.set(record, Buffer.from(JSON.stringify(record)));
 }
 
-/** Returns what `JSON.stringify` does, but reuses the text of each stored record. */
-export function stringifyWithRecords(value: unknown): string {
-  if (Array.isArray(value)) return `[${value.map(item => stringifyWithRecords(item ?? null)).join()}]`;
-  if (!isPlainObject(value)) return JSON.stringify(value);
-  return jsonByRecord.get(value) ?? stringifyMembers(value);
-}
-
-function stringifyMembers(object: object): string {
-  const members = Object.entries(object)
-    .filter(([, value]) => value !== undefined)
-    .map(([name, value]) => `${JSON.stringify(name)}:${stringifyWithRecords(value)}`);
-  return `{${members.join()}}`;
+/** Returns the bytes of `JSON.stringify(value)`, but copies those of each stored record instead of encoding it. */
+export function encodeWithRecords(value: object): Buffer {
+  const records: Buffer[] = [];
+  const text = JSON.stringify(value, (_key, part) => {
+    const json = jsonByRecord.get(part);
+    if (!json) return part;
+    records.push(json);
+    return PLACEHOLDER;
+  });
+  const fragments = text.split(`"${PLACEHOLDER}"`).map(fragment => Buffer.from(fragment));
+  return Buffer.concat(
+    fragments.flatMap((fragment, index) => [fragment, ...records.slice(index, index + 1)]),
+  );
 }

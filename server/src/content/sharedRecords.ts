@@ -10,7 +10,7 @@ export interface SharedRecords {
   loadNews: RecordLoader<NewsItem>;
 }
 
-/** Each record passes its schema here, once, so the routes that send many of them use `stringifyWithRecords`. */
+/** Each record passes its schema here, once, so the routes that send many of them use `sendWithRecords`. */
 export function createSharedRecords(dependencies: BaseDependencies): SharedRecords {
   const { pool } = dependencies;
   return {

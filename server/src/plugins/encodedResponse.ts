@@ -2,6 +2,7 @@ import { hash } from 'node:crypto';
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
 import type { FastifyReply } from 'fastify';
+import { encodeWithRecords } from '../content/recordJson.js';
 
 /** A response that is serialized, compressed and hashed once, and sent many times. */
 export interface EncodedResponse {
@@ -41,4 +42,9 @@ export function sendEncodedResponse(reply: FastifyReply, response: EncodedRespon
   if (clientTags.includes(response.opaqueTag)) return reply.code(304).send();
   if (ACCEPTS_GZIP.test(encodings)) return reply.header('content-encoding', 'gzip').send(response.gzipBody);
   return reply.send(response.body);
+}
+
+/** For a large personal result made of shared records, which have each passed their schema. */
+export function sendWithRecords(reply: FastifyReply, result: object): FastifyReply {
+  return reply.type(JSON_CONTENT_TYPE).send(encodeWithRecords(result));
 }

@@ -1,9 +1,9 @@
-import { stringifyWithRecords } from '../content/recordJson.js';
 import { createSharedRecords } from '../content/sharedRecords.js';
 import type { Dependencies } from '../dependencies.js';
 import { loadHome } from '../follows/home/home.js';
 import { homeSchema } from '../follows/home/schemas.js';
 import { errorResponses } from '../schemas.js';
+import { sendWithRecords } from '../plugins/encodedResponse.js';
 import type { Api } from './api.js';
 import { findSession } from './sessionHooks.js';
 
@@ -15,7 +15,6 @@ export function registerHomeRoutes(app: Api, dependencies: Dependencies): void {
     '/home',
     {
       config: { isCacheable: true, isPersonal: request => findSession(request) !== null },
-      serializerCompiler: () => stringifyWithRecords,
       schema: {
         operationId: 'getHome',
         summary: "Live matches, next matches, results and news; those of the user's favourites with a bearer",
@@ -23,6 +22,10 @@ export function registerHomeRoutes(app: Api, dependencies: Dependencies): void {
         response: { 200: homeSchema, ...errorResponses },
       },
     },
-    request => loadHome(pool, records, findSession(request)?.userId ?? null, clock.now()),
+    async (request, reply) => {
+      const userId = findSession(request)?.userId ?? null;
+      const home = await loadHome(pool, records, userId, clock.now());
+      return userId ? sendWithRecords(reply, home) : home;
+    },
   );
 }

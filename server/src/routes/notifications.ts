@@ -1,7 +1,7 @@
-import { stringifyWithRecords } from '../content/recordJson.js';
 import { createSharedRecords } from '../content/sharedRecords.js';
 import type { Dependencies } from '../dependencies.js';
 import { createMessageCache, listSessionEventKeys } from '../notifications/messages.js';
+import { sendWithRecords } from '../plugins/encodedResponse.js';
 import type { Api } from './api.js';
 import { getSession } from './sessionHooks.js';
 import { createPageSchema, errorResponses } from '../schemas.js';
@@ -30,15 +30,14 @@ export function registerNotificationRoutes(app: Api, dependencies: Dependencies)
   app.get(
     '/notifications/scheduled',
     {
-      serializerCompiler: () => stringifyWithRecords,
       schema: {
         operationId: 'listScheduledAlerts',
         response: { 200: createPageSchema(scheduledAlertSchema), ...errorResponses },
       },
     },
-    async request => ({
-      items: await listScheduledAlerts(pool, loadMatches, getSession(request).userId, clock.now()),
-      nextCursor: null,
-    }),
+    async (request, reply) => {
+      const items = await listScheduledAlerts(pool, loadMatches, getSession(request).userId, clock.now());
+      return sendWithRecords(reply, { items, nextCursor: null });
+    },
   );
 }

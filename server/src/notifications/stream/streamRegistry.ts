@@ -1,6 +1,5 @@
 import type { ServerResponse } from 'node:http';
 import type { UserSession } from '../../accounts/sessions.js';
-import { stringifyWithRecords } from '../../content/recordJson.js';
 
 /** A client that is this far behind, beyond the kernel's socket buffers, has stopped reading. */
 const MAX_BUFFERED_BYTES = 256 * 1024;
@@ -52,7 +51,7 @@ export function createStreamRegistry(): StreamRegistry {
 type EventName = 'match' | 'match-deleted' | 'notification' | 'follows-changed' | 'resumed';
 
 export function formatEvent(name: EventName, data: object): string {
-  return `event: ${name}\ndata: ${stringifyWithRecords(data)}\n\n`;
+  return `event: ${name}\ndata: ${JSON.stringify(data)}\n\n`;
 }
 
 /** Every stream shares one buffer, so the memory does not grow with the number of streams. */
