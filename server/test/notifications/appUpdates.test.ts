@@ -55,8 +55,8 @@ describe('a follows-changed event', () => {
 describe('the retry field', () => {
   it.each([
     [1, 500],
-    [5_001, 12_503],
-    [50_000, 40_000],
+    [5_000, 15_000],
+    [50_000, 50_000],
   ])('spreads the requests of %i apps over %i ms', (streamCount, spreadMs) => {
     expect(formatRetryField(streamCount)).toBe(`retry: ${spreadMs}\n\n`);
   });
