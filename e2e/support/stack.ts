@@ -18,8 +18,7 @@ export interface Stack extends Backend {
 
 async function isIngestComplete(apiUrl: string): Promise<boolean> {
   const health = await (await fetch(`${apiUrl}/health`)).json();
-  const jobs = Object.values<{ status: string }>(health.jobs);
-  return jobs.every(job => job.status === 'ok') && health.images.pendingCount === 0;
+  return health.status === 'ok' && health.images.pendingCount === 0;
 }
 
 /**

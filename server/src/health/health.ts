@@ -14,18 +14,11 @@ import type { Health, JobHealth } from './schemas.js';
 
 /** Added to a job's interval before the job counts as stale, to cover the duration of a run. */
 const STALE_MARGIN_MS = 5 * MINUTE_MS;
-/** How long after the process starts a job can be without a run. First runs wait for each other, and for the import. */
-const FIRST_RUN_TIMEOUT_MS = 30 * MINUTE_MS;
 
-function describeJob(
-  row: JobStatusRow | undefined,
-  intervalMs: number,
-  startedAt: Date,
-  now: Date,
-): JobHealth {
+function describeJob(row: JobStatusRow | undefined, intervalMs: number, now: Date): JobHealth {
   if (!row) {
     return {
-      status: now.getTime() - startedAt.getTime() > FIRST_RUN_TIMEOUT_MS ? 'stale' : 'pending',
+      status: 'pending',
       lastAttemptAt: null,
       lastSuccessAt: null,
       lastError: null,
@@ -43,22 +36,21 @@ function describeJob(
   };
 }
 
-/** `startedAt` is when this process started. */
-export async function getHealth(dependencies: FeedDependencies, startedAt: Date): Promise<Health> {
+export async function getHealth(dependencies: FeedDependencies): Promise<Health> {
   const { pool, clock } = dependencies;
   const now = clock.now();
   const rows = await listJobStatuses(pool);
   const jobs = Object.fromEntries(
     listJobIntervals(dependencies).map(({ name, intervalMs }) => {
       const row = rows.find(({ job }) => job === name);
-      return [name, describeJob(row, intervalMs, startedAt, now)];
+      return [name, describeJob(row, intervalMs, now)];
     }),
   );
   const stuckLiveMatchIds = await listStuckLiveMatchIds(pool, now);
   const mail = await countPendingMail(pool);
   const stalledConnectionCount = await countStalledConnections(pool);
   const isHealthy =
-    Object.values(jobs).every(job => job.status === 'ok' || job.status === 'pending') &&
+    Object.values(jobs).every(job => job.status === 'ok') &&
     stuckLiveMatchIds.length === 0 &&
     stalledConnectionCount === 0 &&
     mail.failingCount === 0;

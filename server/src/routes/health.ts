@@ -5,8 +5,6 @@ import { errorResponses } from '../schemas.js';
 import type { Api } from './api.js';
 
 export function registerHealthRoutes(app: Api, dependencies: Dependencies): void {
-  const startedAt = dependencies.clock.now();
-
   app.get(
     '/health',
     {
@@ -19,7 +17,7 @@ export function registerHealthRoutes(app: Api, dependencies: Dependencies): void
     },
     async (_request, reply) => {
       reply.header('cache-control', 'no-store');
-      return getHealth(dependencies, startedAt);
+      return getHealth(dependencies);
     },
   );
 }
