@@ -1,5 +1,6 @@
 import ICAL from 'ical.js';
 import { describe, expect, it } from 'vitest';
+import { listRevisionTimes, upsertRevisions } from '../../src/content/calendars/queries.js';
 import { publishMessage } from '../../src/db/pubSub.js';
 import { insertMatch, insertResult, insertTeam } from '../support/rows.js';
 import { createTestApp } from '../support/testApp.js';
@@ -244,4 +245,12 @@ describe('a feed with hideSpoilers', () => {
       { summary: 'Sample Wolves vs Night Owls (LEC)', status: 'CONFIRMED' },
     ]);
   });
+});
+
+it('stores no revision of a match that was deleted during the request', async () => {
+  const { pool } = await createTeams();
+
+  await upsertRevisions(pool, { deleted: {} }, new Date());
+
+  expect(await listRevisionTimes(pool, ['deleted'])).toEqual(new Map());
 });

@@ -53,9 +53,11 @@ export async function upsertRevisions(
     `insert into calendar_revisions (match_id, content, revised_at)
      select incoming.key, incoming.value, $2
        from jsonb_each($1) incoming
+       join matches on matches.id = incoming.key
        left join calendar_revisions stored on stored.match_id = incoming.key
       where stored.content is distinct from incoming.value
       order by incoming.key
+        for key share of matches
          on conflict (match_id) do update
         set content = excluded.content,
             revised_at = greatest(excluded.revised_at, calendar_revisions.revised_at + interval '1 second')`,
