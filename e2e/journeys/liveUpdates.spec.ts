@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { getTeamTarget, sendJson } from '../../dev/accounts';
-import { addMatch, deleteMatch } from '../../dev/feed/control/commands';
+import { runStatement } from '../../dev/database';
+import { addMatch, changeMatch, deleteMatch } from '../../dev/feed/control/commands';
 import { getButton, getText, signIn } from '../support/phone';
 import { createUser, waitForIngest } from '../support/server';
 import { test } from '../support/test';
@@ -27,4 +28,22 @@ test('the open screen of a deleted match says that it is gone', async ({ page, s
 
   // Shorter than the screen's poll interval, so the event must have caused the request.
   await expect(getText(page, 'Nothing here')).toBeVisible({ timeout: 20_000 });
+});
+
+test('a stream that connects late brings the score that it missed', async ({ page, stack }) => {
+  // The first import has just changed more matches than the server sends again.
+  await runStatement(stack.databaseUrl, 'delete from match_announcements');
+  const match = addMatch(stack.feed, { teams: ['WLF', 'RVN'], games: ['A'] });
+  await waitForIngest(stack, [match]);
+  await page.route('**/events*', route => route.abort());
+  await page.goto(`/matches/${match.id}`);
+  await expect(page.getByRole('region', { name: /1 to 0$/ })).toBeVisible();
+  // Without its requests, the screen can learn the score only from the stream.
+  await page.route(`${stack.apiUrl}/matches/*`, route => route.abort());
+  changeMatch(stack.feed, match.id, { action: 'advance', winner: 'B' });
+  await waitForIngest(stack, [match]);
+
+  await page.unroute('**/events*');
+
+  await expect(page.getByRole('region', { name: /1 to 1$/ })).toBeVisible({ timeout: 40_000 });
 });

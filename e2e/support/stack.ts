@@ -13,6 +13,7 @@ import { createPreviewServer } from './previewExport';
 const HOST = '127.0.0.1';
 
 export interface Stack extends Backend {
+  databaseUrl: string;
   previewUrl: string;
 }
 
@@ -62,7 +63,7 @@ export async function startStack({ usesProductionIntervals = false } = {}): Prom
     backend.feed.plan = 'free';
 
     await waitUntil('the first ingest', () => isIngestComplete(backend.apiUrl));
-    return { ...backend, previewUrl, stop: stopStack };
+    return { ...backend, databaseUrl, previewUrl, stop: stopStack };
   } catch (error) {
     await stopStack();
     throw error;
