@@ -27,6 +27,11 @@ export function neverRespond(): Promise<never> {
   return new Promise(() => {});
 }
 
+/** A responder whose connection fails before it answers. */
+export function dropConnection(): Promise<never> {
+  return Promise.reject(new TypeError('Network request failed'));
+}
+
 /** A responder that answers with `result` after `delayMs`. */
 export function respondAfter(delayMs: number, result: object): () => Promise<object> {
   return () => new Promise(resolve => setTimeout(resolve, delayMs, result));

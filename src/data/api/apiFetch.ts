@@ -12,6 +12,14 @@ async function fetchText(request: Request, signal: AbortSignal): Promise<TextRes
   return { status: response.status, headers: response.headers, body: await response.text() };
 }
 
+/** A change of network or a closed idle connection fails a request in flight. A GET is safe to repeat. */
+function fetchWithRetry(request: Request, signal: AbortSignal): Promise<TextResponse> {
+  return fetchText(request, signal).catch((error: unknown) => {
+    if (request.method !== 'GET' || signal.aborted) throw error;
+    return fetchText(request, signal);
+  });
+}
+
 /** The timer rejects by itself: on Android, `text()` never settles once the connection fails or is aborted. */
 function fetchWithTimeout(request: Request): Promise<TextResponse> {
   const controller = new AbortController();
@@ -20,7 +28,7 @@ function fetchWithTimeout(request: Request): Promise<TextResponse> {
       reject(new Error(`${request.method} ${request.url} timed out after ${REQUEST_TIMEOUT_MS} ms`));
       controller.abort();
     }, REQUEST_TIMEOUT_MS);
-    void fetchText(request, controller.signal)
+    void fetchWithRetry(request, controller.signal)
       .then(resolve, reject)
       .finally(() => clearTimeout(timer));
   });

@@ -1,7 +1,7 @@
 import { buildUser } from '@testing/accountBuilders';
 import { buildHome } from '@testing/builders';
 import { setUpDevice } from '@testing/fakeDevice';
-import { buildFailure, neverRespond, respondAfter } from '@testing/fakeResponses';
+import { buildFailure, dropConnection, neverRespond, respondAfter } from '@testing/fakeResponses';
 
 import { selectClockOffsetMs } from '../store/clock';
 import { selectSession } from '../store/session';
@@ -55,6 +55,36 @@ it('rejects after 10 seconds when the body ignores the abort', async () => {
   await jest.advanceTimersByTimeAsync(10_000);
 
   expect(onFailure).toHaveBeenCalled();
+});
+
+it('repeats a read whose connection fails', async () => {
+  const respond = jest.fn().mockImplementationOnce(dropConnection).mockReturnValue(buildHome());
+  const { client } = await createClient({ 'GET /home': respond });
+
+  expect(await client.GET('/home')).toEqual(buildHome());
+});
+
+it('rejects a read whose connection fails twice', async () => {
+  const { client, server } = await createClient({ 'GET /home': dropConnection });
+
+  await expect(client.GET('/home')).rejects.toThrow('Network request failed');
+  expect(server.requests).toHaveLength(2);
+});
+
+it('does not repeat a change whose connection fails', async () => {
+  const { client, server } = await createClient({ 'POST /auth/magic': dropConnection });
+
+  await expect(client.POST('/auth/magic', { body: {} })).rejects.toThrow('Network request failed');
+  expect(server.requests).toHaveLength(1);
+});
+
+it('does not repeat a read that times out', async () => {
+  const { client, server } = await createClient({ 'GET /home': neverRespond });
+  client.GET('/home').catch(jest.fn());
+
+  await jest.advanceTimersByTimeAsync(20_000);
+
+  expect(server.requests).toHaveLength(1);
 });
 
 it('resolves a 304 to the body that it confirms', async () => {
