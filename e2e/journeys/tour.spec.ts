@@ -26,7 +26,7 @@ const test = baseTest.extend({
 test.describe.configure({ mode: 'parallel' });
 
 function recordActivity(page) {
-  const activity = { messages: [], origins: new Set() };
+  const activity = { messages: [], failedRequests: [], origins: new Set() };
   page.on('pageerror', error => activity.messages.push(error.message));
   page.on('console', message => {
     const isWarningOrError = ['error', 'warning'].includes(message.type());
@@ -37,7 +37,24 @@ function recordActivity(page) {
     // The stream page, in its own frame, is the one place that may contact Twitch.
     if (request.frame() === page.mainFrame()) activity.origins.add(new URL(request.url()).origin);
   });
+  page.on('requestfailed', request => {
+    activity.failedRequests.push(`${request.url()}: ${request.failure().errorText}`);
+  });
+  page.on('response', response => {
+    if (response.status() >= 400) activity.failedRequests.push(`${response.url()}: ${response.status()}`);
+  });
   return activity;
+}
+
+/** Puts the page's state in the error, because a CI log has no screenshot. */
+async function showScene(scene, sceneContext, { messages, failedRequests }) {
+  try {
+    await scene.show(sceneContext);
+  } catch (cause) {
+    const { page } = sceneContext;
+    const state = { url: page.url(), text: await page.locator('body').innerText(), failedRequests, messages };
+    throw new Error(`Cannot show scene ${scene.name}: ${JSON.stringify(state)}`, { cause });
+  }
 }
 
 async function listSeriousViolations(page) {
@@ -79,7 +96,7 @@ for (const [index, scene] of SCENES.entries()) {
     const { page, stack } = sceneContext;
     const activity = recordActivity(page);
 
-    await scene.show(sceneContext);
+    await showScene(scene, sceneContext, activity);
 
     expect.soft(await listSeriousViolations(page), 'axe violations').toEqual([]);
     expect.soft(await listSmallTargets(page), 'small targets').toEqual([]);
