@@ -36,6 +36,7 @@ const TRIGGERS = {
   },
   otherResult: app => app.sendEvent('match', buildResult(otherMatch)),
   disconnection: app => app.api.stream.disconnect(),
+  incompleteResumption: app => app.sendEvent('resumed', { isComplete: false }),
 };
 
 const DEVICE_OPTIONS = {
