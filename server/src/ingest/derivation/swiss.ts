@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit';
+import { isEqual, isSubset } from 'es-toolkit';
 import {
   countEarlierMatches,
   getWinnerId,
@@ -9,7 +9,9 @@ import {
 } from './matches.js';
 import type { SplitMatch } from './types.js';
 
-const MIN_FIRST_ROUND_SIZE = 4;
+const MIN_ROUND_SIZE = 4;
+/** A missing match leaves two of a round's four pairings with complete records. A bracket's byes leave fewer. */
+const MIN_COMPARED_SHARE = 0.5;
 /** An odd number of teams with one record forces a pairing of unequal records. */
 const MIN_EQUAL_PAIRING_SHARE = 0.75;
 /** Later rounds have too few teams left to pair equal records. */
@@ -44,26 +46,39 @@ function pairsEqualRecords(match: SplitMatch, earlierMatches: SplitMatch[]): boo
   const histories = listTeamIds([match]).map(teamId => {
     const ownMatches = earlierMatches.filter(other => hasTeam(other, teamId));
     return {
-      isKnown: ownMatches.length > 0 && !ownMatches.some(isPending),
+      isKnown: !ownMatches.some(isPending),
       wins: ownMatches.filter(other => getWinnerId(other) === teamId).length,
     };
   });
   return histories.every(history => history.isKnown && history.wins === histories[0]?.wins);
 }
 
-/** True for numbered rounds in which the first round's losers play again, against teams with their record. */
+/** False when a team of `match` is absent from one of `rounds`: it has a bye, or its match is cancelled or deleted. */
+function hasCompleteRecords(match: SplitMatch, rounds: SplitMatch[][]): boolean {
+  return rounds.map(listTeamIds).every(teamIds => isSubset(teamIds, listTeamIds([match])));
+}
+
+/**
+ * True for numbered rounds in which the first round's losers play again, against teams with their record.
+ * One of the first two rounds can lack a match.
+ */
 export function hasSwissPairings(matches: SplitMatch[]): boolean {
   const numberedMatches = matches.filter(match => parseRoundNumber(match) !== null);
-  const rounds = listRounds(numberedMatches);
-  const [firstRound = [], secondRound = []] = rounds;
-  if (firstRound.length < MIN_FIRST_ROUND_SIZE || secondRound.length !== firstRound.length) return false;
+  const rounds = listRounds(numberedMatches).slice(0, COMPARED_ROUND_COUNT);
+  const [firstSize = 0, secondSize = 0] = rounds.map(round => round.length);
+  if (Math.max(firstSize, secondSize) < MIN_ROUND_SIZE || Math.abs(firstSize - secondSize) > 1) return false;
 
-  const outcomes = rounds
-    .slice(1, COMPARED_ROUND_COUNT)
-    .flatMap((round, index) =>
-      round.map(match => pairsEqualRecords(match, rounds.slice(0, index + 1).flat())),
-    );
-  return outcomes.filter(Boolean).length >= outcomes.length * MIN_EQUAL_PAIRING_SHARE;
+  const laterRounds = rounds.slice(1);
+  const outcomes = laterRounds.flatMap((round, index) => {
+    const earlierRounds = rounds.slice(0, index + 1);
+    return round
+      .filter(match => hasCompleteRecords(match, earlierRounds))
+      .map(match => pairsEqualRecords(match, earlierRounds.flat()));
+  });
+  return (
+    outcomes.length >= laterRounds.flat().length * MIN_COMPARED_SHARE &&
+    outcomes.filter(Boolean).length >= outcomes.length * MIN_EQUAL_PAIRING_SHARE
+  );
 }
 
 /** The number of wins that qualifies a team and of losses that eliminates it. Null for another format. */

@@ -45,6 +45,29 @@ it.each([
   ['swiss', 'rounds of equal records', 'Group Stage', [...FIRST_ROUND, ...buildRound(2, 'ab cd ef gh')]],
   [
     'swiss',
+    'a first round with a deleted match',
+    'Group Stage',
+    [...FIRST_ROUND.slice(1), ...buildRound(2, 'ab cd ef gh')],
+  ],
+  [
+    'swiss',
+    'a second round with a cancelled match',
+    'Group Stage',
+    [
+      ...FIRST_ROUND,
+      ...buildRound(2, 'ab cd ef'),
+      buildPairing('gh', { round: 'Round 2', status: 'cancelled' }),
+    ],
+  ],
+  ['knockout', 'a second round of winners', 'Playoffs', [...FIRST_ROUND, ...buildRound(2, 'ab cd')]],
+  [
+    'knockout',
+    'a second round of winners and seeded teams',
+    'Playoffs',
+    [...FIRST_ROUND, ...buildRound(2, 'ia jb kc ld')],
+  ],
+  [
+    'swiss',
     'an undrawn round',
     'Group Stage',
     [...FIRST_ROUND, ...buildRound(2, '?? ?? ?? ??', buildPairing)],
