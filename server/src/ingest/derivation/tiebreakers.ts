@@ -1,4 +1,4 @@
-import { difference, uniq } from 'es-toolkit';
+import { difference, isSubset, uniq } from 'es-toolkit';
 import { isPartlyListed, listPairings } from './grouping.js';
 import { indexOpponents, listConnectedComponents } from './groups.js';
 import { countEarlierMatches, hasTeam, isPending, listTeamIds } from './matches.js';
@@ -31,6 +31,7 @@ function listGroupTiebreakers(matches: SplitMatch[], carriedMatches: SplitMatch[
     const extraMatches = difference(matches, regularMatches);
     const areTiebreakers =
       extraMatches.length < regularMatches.length &&
+      isSubset(listTeamIds(regularMatches), listTeamIds(extraMatches)) &&
       extraMatches.every(match => pairsTiedTeams(match, [...carriedMatches, ...regularMatches])) &&
       consistsOfLegs(regularMatches, regularCount);
     if (areTiebreakers) return extraMatches;

@@ -37,6 +37,11 @@ describe('an unnamed tiebreaker', () => {
       [...buildRound(1, 'ah bg cf de'), ...buildRound(2, 'ab cd ef gh'), ...buildRound(3, 'ac bd eg fh')],
       buildWins('df'),
     ],
+    [
+      'a Swiss stage with a deleted match',
+      [...buildRound(1, 'bg cf de'), ...buildRound(2, 'ab cd ef gh'), ...buildRound(3, 'ac bd eg fh')],
+      buildWins('df'),
+    ],
   ])('does not count after %s', (_description, matches, tiebreakers) => {
     expect(listRows([['Season', [...matches, ...tiebreakers]]])).toEqual(listRows([['Season', matches]]));
   });
@@ -64,6 +69,12 @@ describe('an unnamed tiebreaker', () => {
 
     expect(matches.at(-1).hasSeededTeam).toBe(true);
   });
+});
+
+it('counts the matches of a team that begins after the others have all met', () => {
+  const [rows] = listRows([['Season', buildWins('ab ac bc ad dc')]]);
+
+  expect(rows.find(row => row.teamId === 'd')).toMatchObject({ wins: 1, losses: 1 });
 });
 
 describe('a repeated pairing', () => {
