@@ -9,7 +9,7 @@ import {
 } from './matches.js';
 import type { SplitMatch } from './types.js';
 
-const MIN_ROUND_SIZE = 4;
+const MIN_TEAM_COUNT = 8;
 /** A missing match leaves two of a round's four pairings with complete records. A bracket's byes leave fewer. */
 const MIN_COMPARED_SHARE = 0.5;
 /** An odd number of teams with one record forces a pairing of unequal records. */
@@ -58,17 +58,22 @@ function hasCompleteRecords(match: SplitMatch, rounds: SplitMatch[][]): boolean 
   return rounds.map(listTeamIds).every(teamIds => isSubset(teamIds, listTeamIds([match])));
 }
 
-/**
- * True for numbered rounds in which the first round's losers play again, against teams with their record.
- * One of the first two rounds can lack a match.
- */
+/** True when the first round's losers play again, in fewer rounds than a round robin has. One match can be missing. */
+function hasSwissRoundSizes(rounds: SplitMatch[][]): boolean {
+  const [firstSize = 0, secondSize = 0] = rounds.map(round => round.length);
+  const teamCount = 2 * Math.max(firstSize, secondSize);
+  return (
+    teamCount >= MIN_TEAM_COUNT && Math.abs(firstSize - secondSize) <= 1 && rounds.length < teamCount - 1
+  );
+}
+
+/** True for numbered rounds in which the first round's losers play again, against teams with their record. */
 export function hasSwissPairings(matches: SplitMatch[]): boolean {
   const numberedMatches = matches.filter(match => parseRoundNumber(match) !== null);
-  const rounds = listRounds(numberedMatches).slice(0, COMPARED_ROUND_COUNT);
-  const [firstSize = 0, secondSize = 0] = rounds.map(round => round.length);
-  if (Math.max(firstSize, secondSize) < MIN_ROUND_SIZE || Math.abs(firstSize - secondSize) > 1) return false;
+  const rounds = listRounds(numberedMatches);
+  if (!hasSwissRoundSizes(rounds)) return false;
 
-  const laterRounds = rounds.slice(1);
+  const laterRounds = rounds.slice(1, COMPARED_ROUND_COUNT);
   const outcomes = laterRounds.flatMap((round, index) => {
     const earlierRounds = rounds.slice(0, index + 1);
     return round
