@@ -30,9 +30,12 @@ const CAPTION = { variant: 'tabLabel', maxFontSizeMultiplier: BRACKET_MAX_FONT_S
 /** One match of a bracket, with its round and start time. It fills its parent. */
 export const BracketCard = memo(function BracketCard({
   match: fullMatch,
+  column,
   cardHeight,
 }: {
   match: KnockoutMatch;
+  /** Numbers a round that the feed does not name. */
+  column: number;
   /** In points at the default text size. */
   cardHeight: number;
 }): ReactElement {
@@ -40,13 +43,14 @@ export const BracketCard = memo(function BracketCard({
   const styles = useStyles();
   const openScreen = useOpenScreen();
   const view = useMatchView(fullMatch);
-  const round = fullMatch.round && translateStageName(t, fullMatch.round);
+  const roundName = fullMatch.round ?? `Round ${column + 1}`;
+  const round = translateStageName(t, roundName);
   const slots = [describeSlot(t, view.match, 'A'), describeSlot(t, view.match, 'B')];
   return (
     <>
       <View aria-hidden style={styles.label}>
         <Text {...CAPTION} color="textMuted" numberOfLines={2}>
-          {fullMatch.round && formatShortRound(t, fullMatch.round)}
+          {formatShortRound(t, roundName)}
         </Text>
       </View>
       <View style={[styles.card, { flex: cardHeight }, view.phase === 'live' && styles.liveCard]}>
@@ -62,7 +66,7 @@ export const BracketCard = memo(function BracketCard({
         {view.isHidden && (
           <Touchable
             label={t('common.spoilers.showLabel', {
-              subject: [round, view.title].filter(Boolean).join(', '),
+              subject: `${round}, ${view.title}`,
             })}
             onPress={view.reveal}
             style={styles.reveal}

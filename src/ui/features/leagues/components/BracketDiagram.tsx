@@ -98,7 +98,7 @@ export function BracketDiagram({ layout }: { layout: BracketLayout }): ReactElem
                 },
               ]}
             >
-              <BracketCard match={match} cardHeight={grid.cardHeight} />
+              <BracketCard match={match} column={column} cardHeight={grid.cardHeight} />
             </View>
           ))}
         </View>

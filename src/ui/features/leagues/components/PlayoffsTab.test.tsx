@@ -22,6 +22,12 @@ it('draws each match with its round and score', async () => {
   ).toHaveTextContent(/WLF3.*RVN1/);
 });
 
+it('numbers a round that has no name', async () => {
+  await renderPlayoffs([{ ...semifinal, round: null }, final]);
+
+  expect(await screen.findByRole('button', { name: /^Round 1, Sample Wolves/ })).toBeOnTheScreen();
+});
+
 it('opens a match', async () => {
   const app = await renderPlayoffs([semifinal, final]);
 
