@@ -68,6 +68,39 @@ describe('standings', () => {
   });
 });
 
+describe('a Swiss stage that the provider calls "Group Stage"', () => {
+  const tournament = buildTournament(100, 'Group Stage');
+  const firstRound = [1, 3, 5, 7].map(id =>
+    buildResult(id, id, id + 1, { tournament, name: 'Round 1: A vs B' }),
+  );
+  const secondRound = [11, 12, 13, 14].map(id =>
+    buildMatch(id, { teamIds: [], tournament, name: 'Round 2: TBD vs TBD' }),
+  );
+  const getBody = async url => (await feed.app.inject(url)).json();
+
+  it('has one name in its matches and its table', async () => {
+    feed.provider.matches = [...firstRound, ...secondRound];
+
+    await feed.runJobs('catalog');
+
+    expect(await getBody('/matches/1')).toMatchObject({ stage: 'Swiss Stage' });
+    expect(await getBody('/leagues/lec')).toMatchObject({
+      stageTables: [{ name: 'Swiss Stage', phaseName: 'Swiss Stage' }],
+    });
+  });
+
+  it('announces its earlier matches when a new round shows its format', async () => {
+    feed.provider.matches = firstRound;
+    await feed.runJobs('catalog');
+    await feed.pool.query('delete from match_announcements');
+    feed.provider.matches = [...firstRound, ...secondRound];
+
+    await feed.runJobs('reconciliation');
+
+    expect(await feed.queryValues('select match_id from match_announcements')).toContain('1');
+  });
+});
+
 describe('home league', () => {
   const laterSerie = buildSerie(20, { begin_at: '2027-01-18T00:00:00Z' });
 

@@ -8,7 +8,7 @@ import { indexStakes, type Stakes } from './stakes.js';
 import { deriveTables, type Table } from './tables.js';
 import { flagTiebreakers } from './tiebreakers.js';
 import { findTitleMatch } from './titleMatch.js';
-import type { Phase, SplitMatch, Stage, StageKind } from './types.js';
+import type { Phase, SplitMatch, Stage } from './types.js';
 
 /** A stage or a split that selects teams for another event, and does not lead to a title. */
 const SIDE_EVENT_NAME = /regional (final|qualifier)|gauntlet/i;
@@ -29,7 +29,7 @@ export interface SplitSchedule {
 }
 
 export interface DerivedSplit {
-  stages: { id: string; kind: StageKind }[];
+  stages: Pick<Stage, 'id' | 'kind' | 'name'>[];
   tables: Table[];
   matches: (TeamOrigins & { id: string; seededPhaseId: string | null; stakes: Stakes | null })[];
   finalWinnerTeamId: string | null;
@@ -82,7 +82,7 @@ export function deriveSplit(schedule: SplitSchedule): DerivedSplit {
   );
   const stakesByMatchId = indexStakes(phases, final);
   return {
-    stages: stages.map(({ id, kind }) => ({ id, kind })),
+    stages: stages.map(({ id, kind, name }) => ({ id, kind, name })),
     tables: deriveTables(phases, carriesOver, isComplete),
     matches: schedule.matches.map(({ id }) => ({
       id,

@@ -4,6 +4,7 @@ import { hasSwissPairings } from './swiss.js';
 import type { SplitMatch, Stage, StageKind } from './types.js';
 
 const GROUP_NAME = /group/i;
+const GROUP_STAGE_NAME = /^groups?( stage| phase)?$/i;
 
 /** The first rule that matches wins. */
 const KINDS_BY_NAME: [pattern: RegExp, kind: StageKind][] = [
@@ -44,12 +45,17 @@ function isUnnamedPlayIn({ name, kind, matches }: Stage, nextStage: Stage | unde
   );
 }
 
-/** `stages` are those of one split, in the order of their first matches. */
+/** The provider can call a Swiss stage "Group Stage", although it has no groups. */
+function getDisplayName(name: string, kind: StageKind): string {
+  return kind === 'swiss' && GROUP_STAGE_NAME.test(name) ? 'Swiss Stage' : name;
+}
+
+/** Sets each stage's kind and display name. `stages` are those of one split, in the order of their first matches. */
 export function classifyStages(stages: Omit<Stage, 'kind'>[]): Stage[] {
-  const detectedStages = stages.map(stage => ({
-    ...stage,
-    kind: detectStageKind(stage.name, stage.matches),
-  }));
+  const detectedStages = stages.map(stage => {
+    const kind = detectStageKind(stage.name, stage.matches);
+    return { ...stage, kind, name: getDisplayName(stage.name, kind) };
+  });
   return detectedStages.map((stage, index) =>
     index > 0 && isUnnamedPlayIn(stage, detectedStages[index + 1]) ? { ...stage, kind: 'knockout' } : stage,
   );

@@ -66,14 +66,20 @@ export async function updateDerivedSplit(db: Queryable, splitId: string, split: 
   );
 }
 
-export async function updateStageKinds(db: Queryable, stages: DerivedSplit['stages']): Promise<void> {
-  await db.query(
-    `update stages
-        set kind = incoming.kind
-       from jsonb_to_recordset($1) as incoming (id text, kind text)
-      where stages.id = incoming.id and stages.kind <> incoming.kind`,
+/** Returns the ids of the changed stages' matches, whose records include the stage's name. */
+export async function updateDerivedStages(db: Queryable, stages: DerivedSplit['stages']): Promise<string[]> {
+  const { rows } = await db.query<{ id: string }>(
+    `with changed as (
+            update stages
+               set kind = incoming.kind, display_name = incoming.name
+              from jsonb_to_recordset($1) as incoming (id text, kind text, name text)
+             where stages.id = incoming.id
+               and (stages.kind, stages.display_name) is distinct from (incoming.kind, incoming.name)
+            returning stages.id)
+     select id from matches where stage_id in (select id from changed)`,
     [JSON.stringify(stages)],
   );
+  return rows.map(row => row.id);
 }
 
 /** Clears the ranks of the split's other matches. */

@@ -1,3 +1,4 @@
+import { union } from 'es-toolkit';
 import type { Queryable } from '../../db/pool.js';
 import { listTeamIds } from '../derivation/matches.js';
 import { deriveSplit } from '../derivation/split.js';
@@ -8,8 +9,8 @@ import {
   listSplitStages,
   updateDerivedMatches,
   updateDerivedSplit,
+  updateDerivedStages,
   updatePriorRanks,
-  updateStageKinds,
 } from './derivationQueries.js';
 import { replaceStandings } from './standingQueries.js';
 
@@ -23,14 +24,14 @@ export async function refreshSplit(db: Queryable, splitId: string): Promise<stri
     matches: await listSplitMatches(db, splitId),
   });
   await updateDerivedSplit(db, splitId, split);
-  await updateStageKinds(db, split.stages);
+  const stageMatchIds = await updateDerivedStages(db, split.stages);
   await replaceStandings(db, splitId, split.tables);
   await updatePriorRanks(
     db,
     splitId,
     split.tables.flatMap(table => table.priorRanks),
   );
-  return updateDerivedMatches(db, split.matches);
+  return union(stageMatchIds, await updateDerivedMatches(db, split.matches));
 }
 
 /** A team's league is that of its latest match in a regular split, promotions and international events aside. */

@@ -10,6 +10,15 @@ import {
 } from '../support/schedules.js';
 
 const FIRST_ROUND = buildRound(1, 'ah bg cf de');
+const NUMBERED_ROUND_ROBIN = [
+  'ah bg cf de',
+  'ab cd ef gh',
+  'ac be dg fh',
+  'ad bh ce fg',
+  'ae bf cg dh',
+  'af bd ch eg',
+  'ag bc df eh',
+].flatMap((pairs, index) => buildRound(index + 1, pairs));
 const UNNAMED_BRACKET = [
   buildWin('ab', { id: '1' }),
   buildWin('cd', { id: '2' }),
@@ -84,20 +93,8 @@ it.each([
       ...buildRound(5, 'ad bh', buildPairing),
     ],
   ],
-  [
-    'table',
-    'a round robin whose first rounds pair equal records by chance',
-    'Stage 1',
-    [
-      'ah bg cf de',
-      'ab cd ef gh',
-      'ac be dg fh',
-      'ad bh ce fg',
-      'ae bf cg dh',
-      'af bd ch eg',
-      'ag bc df eh',
-    ].flatMap((pairs, index) => buildRound(index + 1, pairs)),
-  ],
+  ['table', 'a round robin whose first rounds pair equal records by chance', 'Stage 1', NUMBERED_ROUND_ROBIN],
+  ['table', 'such a round robin with a deleted match', 'Stage 1', NUMBERED_ROUND_ROBIN.slice(1)],
   ['knockout', 'matches that show nothing', 'Knights Rivals', [buildPairing('??')]],
   ['swiss', 'one round', 'Swiss Stage', FIRST_ROUND],
   ['other', 'a round robin', 'Promotion', buildRoundRobin('abc')],
@@ -121,3 +118,13 @@ it.each([
     expect(deriveStages(stages).stages[1].kind).toBe(expectedKind);
   },
 );
+
+it.each([
+  ['Group Stage', 'Swiss Stage'],
+  ['Group A', 'Group A'],
+  ['Regular Season', 'Regular Season'],
+])('shows the Swiss stage %s as %s', (name, expectedName) => {
+  const matches = [...FIRST_ROUND, ...buildRound(2, 'ab cd ef gh')];
+
+  expect(deriveStages([[name, matches]]).stages[0].name).toBe(expectedName);
+});

@@ -77,6 +77,7 @@ it('omits the line when a tiebreaker has qualified a team below it', async () =>
 
 describe('a Swiss stage', () => {
   const table = {
+    name: 'Swiss Stage',
     swissRound: { number: 5, count: 5, matches: [buildMatch()] },
     rows: [
       buildStandingRow({ team: foxes, wins: 3, losses: 0, qualification: 'qualified' }),
@@ -91,6 +92,12 @@ describe('a Swiss stage', () => {
     expect(screen.getAllByRole('heading').map(heading => heading.props.children)).toEqual(
       expect.arrayContaining(['Swiss Stage', 'Qualified', '2–2']),
     );
+  });
+
+  it('is titled with the name that its matches show', async () => {
+    await renderTables({ ...table, name: 'Lock-In' });
+
+    expect(screen.getByRole('heading', { name: 'Lock-In' })).toBeOnTheScreen();
   });
 
   it('lists a paired team only in its pairing', async () => {

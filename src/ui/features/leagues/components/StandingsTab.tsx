@@ -75,7 +75,9 @@ export function StandingsTab({ league, onRefresh }: Props): ReactElement {
 function PhaseTables({ tables }: { tables: StageTable[] }): ReactElement {
   const { t } = useTranslation();
   const [firstTable] = tables;
-  if (firstTable?.swissRound) return <SwissStage rows={firstTable.rows} round={firstTable.swissRound} />;
+  if (firstTable?.swissRound) {
+    return <SwissStage name={firstTable.name} rows={firstTable.rows} round={firstTable.swissRound} />;
+  }
 
   const rows = tables.flatMap(table => table.rows);
   const hasRemaining = rows.some(row => row.remainingMatchCount > 0);

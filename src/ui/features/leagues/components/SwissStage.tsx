@@ -7,6 +7,7 @@ import type { StageTable, StandingRow } from '@domain/types';
 import { CardList } from '@ui/shared/components/Card';
 import { Icon } from '@ui/shared/components/Icon';
 import { Text } from '@ui/shared/components/Text';
+import { translateStageName } from '@ui/shared/i18n/stageName';
 import { formatRecord } from '@ui/shared/match/standingText';
 import type { ColorName } from '@ui/shared/theme/palettes';
 import { spacing } from '@ui/shared/theme/tokens';
@@ -15,10 +16,10 @@ import { QualificationMark, type Qualification } from './QualificationMark';
 import { SwissPairing } from './SwissPairing';
 import { SwissTeams } from './SwissTeams';
 
-type Props = { rows: StandingRow[]; round: NonNullable<StageTable['swissRound']> };
+type Props = { name: string; rows: StandingRow[]; round: NonNullable<StageTable['swissRound']> };
 
 /** The qualified teams, then each open record with its next pairings, then the eliminated teams. */
-export function SwissStage({ rows, round }: Props): ReactElement {
+export function SwissStage({ name, rows, round }: Props): ReactElement {
   const { t } = useTranslation();
   const groupMarkedRows = (qualification: StandingRow['qualification']): RecordGroup[] =>
     groupByRecord(
@@ -29,7 +30,7 @@ export function SwissStage({ rows, round }: Props): ReactElement {
     <View style={styles.stage}>
       <View style={styles.titleRow}>
         <Text variant="title" role="heading">
-          {t('stages.swissStage')}
+          {translateStageName(t, name)}
         </Text>
         <Text variant="small" color="textMuted">
           {t('leagues.standings.swissRound', { number: round.number, total: round.count })}
