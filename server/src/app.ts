@@ -16,6 +16,7 @@ import { registerDocumentRoutes } from './routes/documentRoutes.js';
 import { registerEventRoutes } from './routes/events.js';
 import { registerHealthRoutes } from './routes/health.js';
 import { registerMediaRoutes } from './routes/media.js';
+import { createRouteDependencies } from './routes/routeDependencies.js';
 import { registerUserRoutes } from './routes/userRoutes.js';
 import { MINUTE_MS } from './time.js';
 
@@ -77,11 +78,12 @@ export async function createApp(dependencies: Dependencies): Promise<Api> {
     },
   });
 
-  await app.register(scope => registerContentRoutes(scope.withTypeProvider(), dependencies));
-  registerMediaRoutes(app, dependencies);
-  await app.register(scope => registerDocumentRoutes(scope.withTypeProvider(), dependencies));
-  registerHealthRoutes(app, dependencies);
-  registerEventRoutes(app, dependencies);
-  await app.register(scope => registerUserRoutes(scope.withTypeProvider(), dependencies));
+  const routeDependencies = createRouteDependencies(dependencies);
+  await app.register(scope => registerContentRoutes(scope.withTypeProvider(), routeDependencies));
+  registerMediaRoutes(app, routeDependencies);
+  await app.register(scope => registerDocumentRoutes(scope.withTypeProvider(), routeDependencies));
+  registerHealthRoutes(app, routeDependencies);
+  registerEventRoutes(app, routeDependencies);
+  await app.register(scope => registerUserRoutes(scope.withTypeProvider(), routeDependencies));
   return app;
 }

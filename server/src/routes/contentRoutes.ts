@@ -1,8 +1,8 @@
 import etag from '@fastify/etag';
 import { registerResponseCache } from '../plugins/responseCache.js';
-import type { Dependencies } from '../dependencies.js';
 import { registerQueryNormalization } from '../plugins/queryNormalization.js';
 import type { Api } from './api.js';
+import type { RouteDependencies } from './routeDependencies.js';
 import { registerAboutRoutes } from './about.js';
 import { registerCalendarRoutes } from './calendars.js';
 import { registerHomeRoutes } from './home.js';
@@ -17,7 +17,7 @@ import { registerStandingsRoutes } from './standings.js';
 import { registerTeamRoutes } from './teams.js';
 
 /** Everything that a guest can read. `app` is a scope of its own, so these hooks reach no other route. */
-export async function registerContentRoutes(app: Api, dependencies: Dependencies): Promise<void> {
+export async function registerContentRoutes(app: Api, dependencies: RouteDependencies): Promise<void> {
   await app.register(etag, { weak: true });
   registerResponseCache(app, dependencies);
   registerQueryNormalization(app);

@@ -2,12 +2,10 @@ import type { OutgoingHttpHeaders } from 'node:http';
 import { normalizeIP } from '@fastify/rate-limit';
 import { z } from 'zod';
 import { createAuthenticator } from '../accounts/authentication.js';
-import { createSharedRecords } from '../content/sharedRecords.js';
-import type { Dependencies } from '../dependencies.js';
 import { HttpError } from '../errors.js';
 import type { Api } from './api.js';
+import type { RouteDependencies } from './routeDependencies.js';
 import { describeContent, errorResponses } from '../schemas.js';
-import { createMessageCache } from '../notifications/messages.js';
 import { formatMissedEvents } from '../notifications/stream/missedEvents.js';
 import { formatRetryField } from '../notifications/stream/pacing.js';
 import { startRelay } from '../notifications/stream/relay.js';
@@ -33,12 +31,11 @@ const eventsQuerySchema = z.object({
     .describe('How long the client has been without events. They are sent again, and then `resumed`.'),
 });
 
-export function registerEventRoutes(app: Api, dependencies: Dependencies): void {
-  const { config, pool, clock, logger } = dependencies;
+export function registerEventRoutes(app: Api, dependencies: RouteDependencies): void {
+  const { config, pool, clock, logger, records } = dependencies;
   const authenticateRequest = createAuthenticator(dependencies);
   const streams = createStreamRegistry();
   const stopRelay = startRelay(dependencies, streams);
-  const records = { ...createSharedRecords(dependencies), loadMessages: createMessageCache(dependencies) };
   let isClosing = false;
 
   app.addHook('preClose', done => {

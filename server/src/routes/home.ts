@@ -1,16 +1,12 @@
-import { createSharedRecords } from '../content/sharedRecords.js';
-import type { Dependencies } from '../dependencies.js';
 import { loadHome } from '../follows/home/home.js';
 import { homeSchema } from '../follows/home/schemas.js';
 import { errorResponses } from '../schemas.js';
 import { sendWithRecords } from '../plugins/encodedResponse.js';
 import type { Api } from './api.js';
+import type { RouteDependencies } from './routeDependencies.js';
 import { findSession } from './sessionHooks.js';
 
-export function registerHomeRoutes(app: Api, dependencies: Dependencies): void {
-  const { pool, clock } = dependencies;
-  const records = createSharedRecords(dependencies);
-
+export function registerHomeRoutes(app: Api, { pool, clock, records }: RouteDependencies): void {
   app.get(
     '/home',
     {

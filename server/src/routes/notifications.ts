@@ -1,17 +1,14 @@
-import { createSharedRecords } from '../content/sharedRecords.js';
-import type { Dependencies } from '../dependencies.js';
-import { createMessageCache, listSessionEventKeys } from '../notifications/messages.js';
+import { listSessionEventKeys } from '../notifications/messages.js';
 import { sendWithRecords } from '../plugins/encodedResponse.js';
 import type { Api } from './api.js';
+import type { RouteDependencies } from './routeDependencies.js';
 import { getSession } from './sessionHooks.js';
 import { createPageSchema, errorResponses } from '../schemas.js';
 import { listScheduledAlerts } from '../notifications/scheduledAlerts.js';
 import { pushMessageSchema, scheduledAlertSchema } from '../notifications/schemas.js';
 
-export function registerNotificationRoutes(app: Api, dependencies: Dependencies): void {
-  const { pool, clock } = dependencies;
-  const { loadMatches } = createSharedRecords(dependencies);
-  const loadMessages = createMessageCache(dependencies);
+export function registerNotificationRoutes(app: Api, { pool, clock, records }: RouteDependencies): void {
+  const { loadMatches, loadMessages } = records;
 
   app.get(
     '/notifications',

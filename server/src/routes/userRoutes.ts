@@ -1,8 +1,8 @@
 import etag from '@fastify/etag';
-import type { Dependencies } from '../dependencies.js';
 import { registerBodyParsing } from '../plugins/bodyParsing.js';
 import { registerAccountRoutes } from './account.js';
 import type { Api } from './api.js';
+import type { RouteDependencies } from './routeDependencies.js';
 import { registerAuthRoutes } from './auth.js';
 import { registerDeviceRoutes } from './devices.js';
 import { registerFavouriteRoutes } from './favourites.js';
@@ -11,7 +11,7 @@ import { registerNotificationRoutes } from './notifications.js';
 import { requireSession } from './sessionHooks.js';
 import { registerReminderRoutes } from './reminders.js';
 
-async function registerSignedInRoutes(scope: Api, dependencies: Dependencies): Promise<void> {
+async function registerSignedInRoutes(scope: Api, dependencies: RouteDependencies): Promise<void> {
   await scope.register(etag, { weak: true });
   requireSession(scope, dependencies);
   registerAccountRoutes(scope, dependencies);
@@ -23,7 +23,7 @@ async function registerSignedInRoutes(scope: Api, dependencies: Dependencies): P
 }
 
 /** Sign-in and everything that needs a session. `app` is a scope of its own, whose responses no cache may store. */
-export async function registerUserRoutes(app: Api, dependencies: Dependencies): Promise<void> {
+export async function registerUserRoutes(app: Api, dependencies: RouteDependencies): Promise<void> {
   registerBodyParsing(app);
   app.addHook('onRequest', async (_request, reply) => {
     reply.header('cache-control', 'private, no-store');
