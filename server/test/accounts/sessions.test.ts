@@ -24,6 +24,23 @@ describe('sessions', () => {
     expect((await tablet.get('/account')).statusCode).toBe(200);
   });
 
+  it("resolves each concurrent request to its own token's user", async () => {
+    const { app } = await createTestApp();
+    const first = await signUpClient(app, 'first@example.com');
+    const ended = await signUpClient(app, 'ended@example.com');
+    const second = await signUpClient(app, 'second@example.com');
+    await ended.post('/auth/logout');
+
+    const responses = await Promise.all([second, ended, first, second].map(user => user.get('/account')));
+
+    expect(responses.map(response => response.json().userId)).toEqual([
+      second.userId,
+      undefined,
+      first.userId,
+      second.userId,
+    ]);
+  });
+
   it('stays valid for more than 90 days while it is used', async () => {
     const { app, clock } = await createTestApp();
     const user = await signUpClient(app);
