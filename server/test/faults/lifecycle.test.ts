@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { connect } from 'node:net';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { countRows } from '../support/databaseSearch.js';
 import { createTemporaryDatabase } from '../support/databases.js';
@@ -44,5 +46,18 @@ describe('SIGTERM', () => {
 
     expect(await (await pendingResponse).json()).toMatchObject({ id: 'item' });
     expect(await exit).toBe(0);
+  });
+
+  it('does not wait for a connection that has sent no request', async () => {
+    const { databaseUrl } = await createTestDependencies();
+    const server = await startTestServer({ DATABASE_URL: databaseUrl });
+    const { port, hostname } = new URL(server.address);
+    const socket = connect(Number(port), hostname);
+    onTestFinished(() => void socket.destroy());
+    await once(socket, 'connect');
+    // Connections are accepted in order, so the server holds the first once it answers on a second.
+    await fetch(`${server.address}/about`);
+
+    expect(await server.stop('SIGTERM')).toBe(0);
   });
 });
