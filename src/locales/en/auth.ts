@@ -22,7 +22,7 @@ export const auth = {
   },
   checkEmail: {
     title: 'Check your email',
-    hint: 'We sent a link to this address. Open it on this phone within 15 minutes.',
+    hint: 'We sent a link to this address. It can take two minutes to arrive. Open it on this phone within 15 minutes.',
     resend: 'Send it again',
     resent: 'Sent again. Look in your spam folder too.',
     back: 'Use another email or a password',

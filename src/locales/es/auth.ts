@@ -24,7 +24,7 @@ export const auth: Translation<'auth'> = {
   },
   checkEmail: {
     title: 'Revisa tu correo',
-    hint: 'Hemos enviado un enlace a esta dirección. Ábrelo en este teléfono en los próximos 15\u00a0minutos.',
+    hint: 'Hemos enviado un enlace a esta dirección. Puede tardar dos minutos en llegar. Ábrelo en este teléfono en los próximos 15\u00a0minutos.',
     resend: 'Volver a enviarlo',
     resent: 'Enviado de nuevo. Mira también en la carpeta de spam.',
     back: 'Otro correo o contraseña',

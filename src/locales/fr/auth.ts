@@ -24,7 +24,7 @@ export const auth: Translation<'auth'> = {
   },
   checkEmail: {
     title: 'Consultez vos e-mails',
-    hint: 'Nous avons envoyé un lien à cette adresse. Ouvrez-le sur ce téléphone dans les 15\u00a0minutes.',
+    hint: 'Nous avons envoyé un lien à cette adresse. Il peut mettre deux minutes à arriver. Ouvrez-le sur ce téléphone dans les 15\u00a0minutes.',
     resend: 'Renvoyer l’e-mail',
     resent: 'E-mail renvoyé. Vérifiez aussi vos indésirables.',
     back: 'Autre e-mail ou mot de passe',
