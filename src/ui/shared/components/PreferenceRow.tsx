@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../theme/tokens';
+import { useIsExtraCompact } from '../theme/useIsCompact';
 import { useIsTextLarge } from '../theme/useIsTextLarge';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -22,7 +23,7 @@ export function PreferenceRow(props: Props): ReactElement {
   const { icon, title, subtitle, onPress, isDisabled } = props;
   const isDestructive = props.kind === 'destructive';
   const value = props.kind === 'link' ? props.value : undefined;
-
+  const isIconOmitted = useIsExtraCompact();
   const isValueBelow = useIsTextLarge() && subtitle === undefined;
   const secondLine = isValueBelow ? value : subtitle;
   return (
@@ -35,7 +36,7 @@ export function PreferenceRow(props: Props): ReactElement {
       onPress={onPress}
       style={styles.row}
     >
-      <Icon name={icon} size={22} color={isDestructive ? 'loss' : 'textMuted'} />
+      {!isIconOmitted && <Icon name={icon} size={22} color={isDestructive ? 'loss' : 'textMuted'} />}
       <View style={styles.text}>
         <Text variant="bodyStrong" color={isDestructive ? 'loss' : 'text'}>
           {title}

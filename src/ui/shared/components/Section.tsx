@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { maxFontScales, spacing } from '../theme/tokens';
+import { useIsExtraCompact } from '../theme/useIsCompact';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -25,6 +26,7 @@ export function Section({
   accessory,
   children,
 }: Props): ReactElement {
+  const isAccessoryBelow = useIsExtraCompact();
   return (
     <View style={styles.section}>
       <View style={styles.header}>
@@ -41,7 +43,7 @@ export function Section({
             {caption}
           </Text>
         )}
-        {accessory && <View style={styles.accessory}>{accessory}</View>}
+        {accessory && !isAccessoryBelow && <View style={styles.accessory}>{accessory}</View>}
         {action && (
           <Touchable
             role="link"
@@ -60,6 +62,7 @@ export function Section({
           </Touchable>
         )}
       </View>
+      {accessory && isAccessoryBelow && <View style={styles.accessoryBelow}>{accessory}</View>}
       {children}
     </View>
   );
@@ -71,6 +74,7 @@ const styles = StyleSheet.create({
   title: { flex: 1 },
   overline: { paddingHorizontal: spacing.xs },
   accessory: { maxWidth: '60%', marginVertical: -spacing.xs },
+  accessoryBelow: { flexDirection: 'row' },
   // The touch target extends past the heading without making the row taller.
   action: { justifyContent: 'center', marginVertical: -9 },
 });

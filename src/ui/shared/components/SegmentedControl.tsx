@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { createStylesHook } from '../theme/theme';
 import { maxFontScales, radii, spacing } from '../theme/tokens';
+import { useIsExtraCompact } from '../theme/useIsCompact';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -16,8 +17,10 @@ type Props<T> = {
 
 export function SegmentedControl<T>({ label, options, value, onChange, isDisabled }: Props<T>): ReactElement {
   const styles = useStyles();
+  // Side by side, three or more labels would break within a word.
+  const isStacked = useIsExtraCompact(maxFontScales.dense) && options.length > 2;
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <View role="radiogroup" aria-label={label} style={[styles.track, !isStacked && styles.row]}>
       {options.map(option => {
         const isSelected = option.value === value;
         return (
@@ -28,7 +31,7 @@ export function SegmentedControl<T>({ label, options, value, onChange, isDisable
             aria-checked={isSelected}
             disabled={isDisabled}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, !isStacked && styles.fill]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               <Text
@@ -48,8 +51,10 @@ export function SegmentedControl<T>({ label, options, value, onChange, isDisable
 }
 
 const useStyles = createStylesHook(colors => ({
-  track: { flexDirection: 'row', borderRadius: radii.field, backgroundColor: colors.background },
-  target: { flex: 1, padding: 3 },
+  row: { flexDirection: 'row' },
+  fill: { flex: 1 },
+  track: { borderRadius: radii.field, backgroundColor: colors.background },
+  target: { padding: 3 },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

@@ -16,7 +16,12 @@ type Props<T extends string> = {
 };
 
 /** The smallest offset that shows the whole `selected` tab and cuts no tab at the left edge. */
-function getScrollOffset(layouts: LayoutRectangle[], selected: LayoutRectangle, width: number): number {
+function getScrollOffset(
+  layouts: LayoutRectangle[],
+  selected: LayoutRectangle | undefined,
+  width: number,
+): number {
+  if (!selected) return 0;
   const leadingTabs = layouts.filter(({ x }) => selected.x + selected.width - x <= width - spacing.gutter);
   return Math.min(selected.x, ...leadingTabs.map(({ x }) => x)) - spacing.gutter;
 }
@@ -24,16 +29,18 @@ function getScrollOffset(layouts: LayoutRectangle[], selected: LayoutRectangle, 
 export function TabStrip<T extends string>({ tabs, value, onChange }: Props<T>): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const [contentWidth, setContentWidth] = useState(0);
+  const [tabsWidth, setTabsWidth] = useState(0);
   const [isAtEnd, setIsAtEnd] = useState(false);
   const [layouts, setLayouts] = useState<Record<string, LayoutRectangle>>({});
   const selectedLayout: LayoutRectangle | undefined = layouts[value];
   const scrollRef = useRef<ScrollView>(null);
   const windowWidth = useWindowDimensions().width;
   // The trailing padding may be cut off.
-  const isOverflowing = contentWidth - spacing.gutter > windowWidth;
+  const isOverflowing = tabsWidth - spacing.gutter > windowWidth;
   const width = isOverflowing ? windowWidth - TOUCH_SIZE : windowWidth;
-  const scrollOffset = selectedLayout ? getScrollOffset(Object.values(layouts), selectedLayout, width) : 0;
+  const scrollOffset = getScrollOffset(Object.values(layouts), selectedLayout, width);
+  const lastTab = tabs.at(-1);
+  const endOffset = getScrollOffset(Object.values(layouts), lastTab && layouts[lastTab.value], width);
   const isMotionReduced = useReducedMotion();
 
   useEffect(() => {
@@ -47,12 +54,17 @@ export function TabStrip<T extends string>({ tabs, value, onChange }: Props<T>):
         horizontal
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={16}
-        onContentSizeChange={setContentWidth}
+        // Shorter content would clamp the offset and cut a tab at the left edge.
+        contentContainerStyle={isOverflowing && { minWidth: endOffset + width }}
         onScroll={({ nativeEvent }) =>
-          setIsAtEnd(nativeEvent.contentOffset.x + width >= contentWidth - spacing.gutter)
+          setIsAtEnd(nativeEvent.contentOffset.x + width >= tabsWidth - spacing.gutter)
         }
       >
-        <View role="tablist" style={styles.tabs}>
+        <View
+          role="tablist"
+          onLayout={({ nativeEvent }) => setTabsWidth(nativeEvent.layout.width)}
+          style={styles.tabs}
+        >
           {tabs.map(tab => (
             <Touchable
               key={tab.value}
@@ -84,7 +96,7 @@ export function TabStrip<T extends string>({ tabs, value, onChange }: Props<T>):
         <Touchable
           label={t('leagues.moreTabs')}
           onPress={() =>
-            scrollRef.current?.scrollTo({ x: isAtEnd ? 0 : contentWidth - width, animated: !isMotionReduced })
+            scrollRef.current?.scrollTo({ x: isAtEnd ? 0 : endOffset, animated: !isMotionReduced })
           }
           style={styles.more}
         >

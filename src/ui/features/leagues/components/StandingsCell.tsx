@@ -13,6 +13,12 @@ const COLUMNS = {
 
 type Props = ComponentProps<typeof Text> & { column: keyof typeof COLUMNS };
 
+/** The total width of a row's cells at the default text size. */
+export function getCellsWidth(hasRemaining: boolean): number {
+  const { rank, record, gameDiff, remaining } = COLUMNS;
+  return rank.width + record.width + gameDiff.width + (hasRemaining ? remaining.width : 0);
+}
+
 export function StandingsCell({ column, ...textProps }: Props): ReactElement {
   const { width, align } = COLUMNS[column];
   const scale = useFontScale(maxFontScales.dense);

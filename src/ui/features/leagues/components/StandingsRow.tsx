@@ -1,8 +1,9 @@
 import type { TFunction } from 'i18next';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
+import { getTeamLabel } from '@domain/teamLabel';
 import type { StandingRow } from '@domain/types';
 import { LogoTile } from '@ui/shared/artwork/LogoTile';
 import { Icon } from '@ui/shared/components/Icon';
@@ -11,11 +12,17 @@ import { Touchable } from '@ui/shared/components/Touchable';
 import { formatRank, formatRecord } from '@ui/shared/match/standingText';
 import { useOpenScreen } from '@ui/shared/navigation/useOpenScreen';
 import { createStylesHook } from '@ui/shared/theme/theme';
-import { maxFontScales, radii, spacing } from '@ui/shared/theme/tokens';
+import { maxFontScales, radii, spacing, textStyles } from '@ui/shared/theme/tokens';
+import { useFontScale } from '@ui/shared/theme/useFontScale';
 import { useIsCompact } from '@ui/shared/theme/useIsCompact';
 
 import { QualificationMark } from './QualificationMark';
-import { StandingsCell } from './StandingsCell';
+import { getCellsWidth, StandingsCell } from './StandingsCell';
+
+const LOGO_SIZE = 26;
+const HORIZONTAL_PADDING = 2 * (spacing.gutter + spacing.md) + spacing.sm + spacing.xs;
+/** A star or a qualification mark, with its gap. */
+const MARK_WIDTH = 20;
 
 type Props = { row: StandingRow; hasRemaining: boolean; isAboveLine: boolean; isFavourite: boolean };
 
@@ -38,6 +45,16 @@ function describeRow(t: TFunction, row: StandingRow, isFavourite: boolean): stri
     .join(', ');
 }
 
+/** The team's name where it fits two lines, or else its code. */
+function useTeamLabel(row: StandingRow, hasRemaining: boolean, isFavourite: boolean): string {
+  const scale = useFontScale(maxFontScales.dense);
+  const marksWidth = [isFavourite, row.qualification].filter(Boolean).length * MARK_WIDTH;
+  const occupiedWidth = HORIZONTAL_PADDING + LOGO_SIZE + getCellsWidth(hasRemaining) * scale + marksWidth;
+  const lineWidthEm =
+    (useWindowDimensions().width - occupiedWidth) / (textStyles.smallStrong.fontSize * scale);
+  return useIsCompact() && hasRemaining ? row.team.code : getTeamLabel(row.team, lineWidthEm);
+}
+
 export const StandingsRow = memo(function StandingsRow({
   row,
   hasRemaining,
@@ -47,7 +64,7 @@ export const StandingsRow = memo(function StandingsRow({
   const { t } = useTranslation();
   const styles = useStyles();
   const openScreen = useOpenScreen();
-  const showsCode = useIsCompact() && hasRemaining;
+  const teamLabel = useTeamLabel(row, hasRemaining, isFavourite);
   const signColor = row.gameDiff > 0 ? 'win' : 'loss';
   return (
     <Touchable
@@ -59,7 +76,7 @@ export const StandingsRow = memo(function StandingsRow({
       <StandingsCell column="rank" variant="small" color="textMuted">
         {row.isRanked ? row.rank : '–'}
       </StandingsCell>
-      <LogoTile owner={row.team} size={26} />
+      <LogoTile owner={row.team} size={LOGO_SIZE} />
       <View style={styles.team}>
         <Text
           variant="smallStrong"
@@ -67,7 +84,7 @@ export const StandingsRow = memo(function StandingsRow({
           maxFontSizeMultiplier={maxFontScales.dense}
           style={styles.name}
         >
-          {showsCode ? row.team.code : row.team.name}
+          {teamLabel}
         </Text>
         {isFavourite && <Icon name="star" size={13} color="star" />}
         {row.qualification && <QualificationMark qualification={row.qualification} />}

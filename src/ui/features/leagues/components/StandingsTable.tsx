@@ -10,7 +10,8 @@ import { Icon } from '@ui/shared/components/Icon';
 import { Text } from '@ui/shared/components/Text';
 import { translateStageName } from '@ui/shared/i18n/stageName';
 import { createStylesHook } from '@ui/shared/theme/theme';
-import { spacing } from '@ui/shared/theme/tokens';
+import { maxFontScales, spacing } from '@ui/shared/theme/tokens';
+import { useIsExtraCompact } from '@ui/shared/theme/useIsCompact';
 
 import { StandingsCell } from './StandingsCell';
 import { StandingsRow } from './StandingsRow';
@@ -21,13 +22,14 @@ export function StandingsTable({ table, hasRemaining }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const favouriteIds = useFavouriteIds('team');
+  const showsRemaining = !useIsExtraCompact(maxFontScales.dense) && hasRemaining;
   const line = getShownQualifyingLine(table);
   const qualifyingCount = line?.teamCount ?? 0;
   const rows = table.rows.map((row, index) => (
     <StandingsRow
       key={row.teamId}
       row={row}
-      hasRemaining={hasRemaining}
+      hasRemaining={showsRemaining}
       isAboveLine={index < qualifyingCount}
       isFavourite={favouriteIds.includes(row.teamId)}
     />
@@ -46,7 +48,7 @@ export function StandingsTable({ table, hasRemaining }: Props): ReactElement {
         <StandingsCell column="gameDiff" {...heading}>
           +/−
         </StandingsCell>
-        {hasRemaining && (
+        {showsRemaining && (
           <StandingsCell column="remaining" {...heading}>
             {t('leagues.standings.remaining')}
           </StandingsCell>

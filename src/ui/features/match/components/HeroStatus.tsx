@@ -108,6 +108,7 @@ function StartCaption({ view: { match, phase } }: Props): ReactElement {
       variant="caption"
       color="textMuted"
       align="center"
+      maxFontSizeMultiplier={maxFontScales.dense}
       style={!PHASE_TRAITS[phase].hasStartTime && styles.obsoleteTime}
     >
       {isLiveSinceToday

@@ -32,8 +32,10 @@ export const RecentGameRow = memo(function RecentGameRow({ game }: { game: Recen
       <ResultBadge result={isWin ? 'win' : 'loss'} />
       <ChampionTile champion={champion} size={32} />
       <View style={styles.text}>
-        <Text variant="smallStrong">{title}</Text>
-        <Text variant="caption" color="textMuted">
+        <Text variant="smallStrong" maxFontSizeMultiplier={maxFontScales.dense}>
+          {title}
+        </Text>
+        <Text variant="caption" color="textMuted" maxFontSizeMultiplier={maxFontScales.dense}>
           {subtitle}
         </Text>
       </View>

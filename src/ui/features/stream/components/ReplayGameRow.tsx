@@ -5,17 +5,19 @@ import { View } from 'react-native';
 import { isGameUnplayed } from '@domain/replays';
 import type { Match } from '@domain/types';
 import { LogoTile } from '@ui/shared/artwork/LogoTile';
-import { Icon } from '@ui/shared/components/Icon';
+import { Icon, type IconName } from '@ui/shared/components/Icon';
 import { Text } from '@ui/shared/components/Text';
 import { Touchable } from '@ui/shared/components/Touchable';
 import { RevealButton } from '@ui/shared/spoilers/RevealButton';
 import { useGameConcealment } from '@ui/shared/spoilers/useSpoilers';
 import { createStylesHook } from '@ui/shared/theme/theme';
 import { spacing } from '@ui/shared/theme/tokens';
+import { useIsExtraCompact } from '@ui/shared/theme/useIsCompact';
 
 type Props = {
   match: Match;
   gameNumber: number;
+  isPlayable: boolean;
   isOpen: boolean;
   isWatched: boolean;
   onOpen: (gameNumber: number) => void;
@@ -25,12 +27,14 @@ type Props = {
 export const ReplayGameRow = memo(function ReplayGameRow({
   match,
   gameNumber,
+  isPlayable,
   isOpen,
   isWatched,
   onOpen,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isStacked = useIsExtraCompact();
   const { isHidden, reveal } = useGameConcealment(match, gameNumber);
   const name = t('common.match.game', { number: gameNumber });
   const winnerId = match.games.find(game => game.number === gameNumber)?.winnerTeamId;
@@ -42,35 +46,44 @@ export const ReplayGameRow = memo(function ReplayGameRow({
     isUnplayed && t('stream.replay.unplayed'),
     isWatched && t('stream.replay.watched'),
   ];
-  const closedIcon = isWatched ? 'check-circle-outline' : 'play-circle-outline';
+
+  function getIconName(): IconName {
+    if (isUnplayed) return 'minus-circle-outline';
+    if (isOpen) return 'equalizer';
+    return isWatched ? 'check-circle-outline' : 'play-circle-outline';
+  }
 
   return (
-    <View style={[styles.row, isOpen && styles.openRow]}>
+    <View style={[isStacked ? styles.stackedRow : styles.row, isOpen && styles.openRow]}>
       <Touchable
         label={label.filter(Boolean).join(', ')}
         aria-current={isOpen}
         onPress={() => onOpen(gameNumber)}
-        style={styles.main}
+        style={[styles.main, !isStacked && styles.fill]}
       >
-        {isUnplayed ? (
-          <Icon name="minus-circle-outline" size={22} color="textMuted" />
-        ) : (
-          <Icon name={isOpen ? 'equalizer' : closedIcon} size={22} color={isOpen ? 'primary' : 'textMuted'} />
+        {isPlayable && (
+          <Icon name={getIconName()} size={22} color={isOpen && !isUnplayed ? 'primary' : 'textMuted'} />
         )}
-        <Text variant="bodyStrong" color={isUnplayed ? 'textMuted' : 'text'} style={styles.name}>
-          {name}
-        </Text>
-        {winner && (
-          <View style={styles.winner}>
-            <LogoTile owner={winner} size={24} />
-            <Text variant="smallStrong">{t('games.teamWin', { team: winner.code })}</Text>
-          </View>
-        )}
-        {isUnplayed && (
-          <Text variant="small" color="textMuted">
-            {t('stream.replay.unplayed')}
+        <View style={[styles.fill, !isStacked && styles.line]}>
+          <Text
+            variant="bodyStrong"
+            color={isUnplayed ? 'textMuted' : 'text'}
+            style={!isStacked && styles.fill}
+          >
+            {name}
           </Text>
-        )}
+          {winner && (
+            <View style={styles.winner}>
+              <LogoTile owner={winner} size={24} />
+              <Text variant="smallStrong">{t('games.teamWin', { team: winner.code })}</Text>
+            </View>
+          )}
+          {isUnplayed && (
+            <Text variant="small" color="textMuted">
+              {t('stream.replay.unplayed')}
+            </Text>
+          )}
+        </View>
       </Touchable>
       {isHidden && !isUnplayed && (isOpen || isWatched) && (
         <RevealButton
@@ -85,9 +98,9 @@ export const ReplayGameRow = memo(function ReplayGameRow({
 
 const useStyles = createStylesHook(colors => ({
   row: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.md },
+  stackedRow: { paddingRight: spacing.md },
   openRow: { backgroundColor: colors.primarySoft },
   main: {
-    flex: 1,
     minHeight: 52,
     flexDirection: 'row',
     alignItems: 'center',
@@ -95,6 +108,7 @@ const useStyles = createStylesHook(colors => ({
     paddingLeft: spacing.md,
     paddingVertical: spacing.sm,
   },
-  name: { flex: 1 },
+  fill: { flex: 1 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   winner: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 }));

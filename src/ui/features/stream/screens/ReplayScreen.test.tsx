@@ -1,14 +1,18 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions, Linking } from 'react-native';
 
 import { buildMatchDetail, getTimeFromNow } from '@testing/builders';
 import { buildFailure, neverRespond } from '@testing/fakeResponses';
 import { advanceTime } from '@testing/launchElement';
 import { renderApp } from '@testing/renderApp';
 import { buildMatchReplays } from '@testing/replays';
+import { ICON_GLYPHS } from '@ui/shared/components/iconGlyphs';
 
 const PATH = 'matches/match-1/replay';
 const series = buildMatchReplays('ABAA');
+const defaultWindow = Dimensions.get('window');
+
+afterEach(() => act(() => Dimensions.set({ window: defaultWindow })));
 
 function renderReplay(responder = series, preferences = {}) {
   return renderApp(PATH, { routes: { 'GET /matches/match-1/replays': responder }, preferences });
@@ -108,6 +112,28 @@ it('offers no next game after the last', async () => {
   await pressButton(/^Game 4/);
 
   expect(screen.queryByRole('button', { name: 'Next game' })).toBeNull();
+});
+
+it('offers the next game in the heading on a narrow phone', async () => {
+  Dimensions.set({ window: { ...defaultWindow, width: 320, fontScale: 1 } });
+  await renderReplay();
+  await pressButton('Play game 1');
+
+  fireEvent.press(screen.getByRole('link', { name: 'Next game, Replay' }));
+
+  expect(getPageUrl()).toContain('startSeconds=6000');
+});
+
+it.each([
+  [4, 'a stream', {}],
+  [0, 'no stream', { streams: [], replays: [] }],
+  [0, 'no Twitch credentials', { areReplaysEnabled: false, replays: [] }],
+])('shows %i play icons for four games with %s', async (iconCount, _name, change) => {
+  const playGlyph = String.fromCodePoint(ICON_GLYPHS['play-circle-outline']);
+  await renderReplay({ ...series, ...change });
+  await screen.findByText('Game 5');
+
+  expect(screen.queryAllByText(playGlyph, { includeHiddenElements: true })).toHaveLength(iconCount);
 });
 
 it('plays a replay that has appeared on Reload', async () => {

@@ -35,7 +35,7 @@ function ReplayContent({ data, isFullScreen, onReload }: ContentProps): ReactEle
       <PlayerFrame isFullScreen={isFullScreen}>
         <ReplayPlayer data={data} selection={selection} onReload={onReload} />
       </PlayerFrame>
-      {!isFullScreen && <ReplayDetails match={data.match} selection={selection} />}
+      {!isFullScreen && <ReplayDetails data={data} selection={selection} />}
     </>
   );
 }
