@@ -64,7 +64,8 @@ export function openConnection(options: ConnectionOptions): () => void {
     const url = isRetry ? `${options.url}?missedSeconds=${missedSeconds}` : options.url;
     let isCaughtUp = !isRetry;
     const parser = createParser({
-      onRetry: options.onRetryField,
+      // A process that has just started has few streams, so its first value is too short for the apps still to come.
+      onRetry: retryMs => isCaughtUp && options.onRetryField(retryMs),
       onEvent(message) {
         options.onEvent(message);
         isCaughtUp ||= message.event === 'resumed';

@@ -18,9 +18,9 @@ export function getRefetchDelayMs(spreadMs: number): number {
   return MIN_REFETCH_DELAY_MS + Math.random() * spreadMs;
 }
 
-/** Catching up takes several requests, where an event takes one. */
+/** Catching up takes several requests, so it starts once every app has reconnected, and takes two windows. */
 export function getCatchUpDelayMs(spreadMs: number): number {
-  return getRefetchDelayMs(2.5 * spreadMs);
+  return spreadMs + getRefetchDelayMs(2 * spreadMs);
 }
 
 export function getReconnectDelayMs(spreadMs: number, failureCount: number): number {

@@ -51,8 +51,8 @@ it.each([
 });
 
 it.each([
-  [52_000, 0],
-  [54_000, 1],
+  [59_000, 0],
+  [61_000, 1],
 ])(
   'the last app has, %i ms after an incomplete resumption, read its messages %i times',
   async (elapsedMs, requestCount) => {
@@ -65,6 +65,30 @@ it.each([
     expect(app.api.getRequests('GET /notifications')).toHaveLength(requestCount);
   },
 );
+
+it('the first app sends no request after an incomplete resumption while others reconnect', async () => {
+  const app = await renderWithLongestDelays();
+  jest.spyOn(Math, 'random').mockReturnValue(0);
+  app.api.stream.state.missedEvents = [['resumed', { isComplete: false }]];
+
+  app.api.stream.disconnect();
+  await advanceTime(15_000);
+
+  expect(app.api.requests).toEqual([]);
+});
+
+it('a resuming app keeps its window when a new process announces a shorter one', async () => {
+  const app = await renderWithLongestDelays();
+  app.api.stream.state.missedEvents = [];
+  app.api.stream.disconnect();
+  await advanceTime(15_000);
+
+  await app.runAction(() => app.api.stream.sendRetryField(500));
+  await app.sendEvent('resumed', { isComplete: false });
+  await advanceTime(15_000);
+
+  expect(app.api.getRequests('GET /notifications')).toEqual([]);
+});
 
 it.each([
   ['GET /home', useHome],
